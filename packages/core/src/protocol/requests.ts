@@ -1,0 +1,49 @@
+import { z } from "zod";
+import {
+  LIMITS,
+  nameSchema,
+  recipeBodySchema,
+  suggestionSchema,
+  unitSystemSchema,
+} from "../schemas";
+
+const freeTextSchema = z.string().trim().max(LIMITS.requestChars);
+const inventorySchema = z.array(nameSchema).max(LIMITS.kitchenItems).default([]);
+
+export const suggestRequestSchema = z
+  .object({
+    query: freeTextSchema.default(""),
+    /** The ticked items, to build dishes around. Empty when "Use my kitchen" is off. */
+    inventory: inventorySchema,
+    /** Titles already seen, so that Regenerate brings new ones. */
+    avoid: z.array(suggestionSchema.shape.title).max(50).optional(),
+  })
+  .refine(({ query, inventory }) => query !== "" || inventory.length > 0, {
+    path: ["query"],
+    message: "Name a dish, or tick something from your kitchen",
+  });
+
+export const writeRequestSchema = z.object({
+  title: suggestionSchema.shape.title,
+  inventory: inventorySchema,
+  /** True: build the dish around `inventory`. Otherwise only prefer what is there. */
+  useInventory: z.boolean().optional(),
+  description: freeTextSchema.optional(),
+  query: freeTextSchema.optional(),
+  units: unitSystemSchema.optional(),
+});
+
+export const changeRequestSchema = z.object({
+  request: freeTextSchema.min(1, "Say what to change"),
+  recipe: recipeBodySchema,
+});
+
+export const iconRequestSchema = z.object({
+  title: suggestionSchema.shape.title,
+  garnishes: z.array(nameSchema).max(LIMITS.ingredients).default([]),
+});
+
+export type SuggestRequest = z.infer<typeof suggestRequestSchema>;
+export type WriteRequest = z.infer<typeof writeRequestSchema>;
+export type ChangeRequest = z.infer<typeof changeRequestSchema>;
+export type IconRequest = z.infer<typeof iconRequestSchema>;

@@ -1,0 +1,26 @@
+import { z } from "zod";
+import { LIMITS } from "./limits";
+
+export const SUGGESTION_COUNT = 5;
+
+export const suggestionSchema = z.object({
+  title: z.string().trim().min(1).max(LIMITS.titleChars),
+  description: z.string().max(LIMITS.requestChars),
+});
+
+export const suggestionListSchema = z
+  .array(suggestionSchema)
+  .length(SUGGESTION_COUNT)
+  .refine(
+    (items) => new Set(items.map(({ title }) => title.toLowerCase())).size === items.length,
+    "The titles must differ",
+  );
+
+export const suggestionSetSchema = z.object({
+  query: z.string(),
+  useInventory: z.boolean(),
+  items: suggestionListSchema,
+});
+
+export type Suggestion = z.infer<typeof suggestionSchema>;
+export type SuggestionSet = z.infer<typeof suggestionSetSchema>;
