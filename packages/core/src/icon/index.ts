@@ -1,0 +1,2 @@
+export { drawIcon } from "./draw-icon";
+export { garnishesOf } from "./garnishes";
