@@ -1,0 +1,3 @@
+import type { Alarms } from "./contract";
+
+export declare const alarms: Alarms;

@@ -1,0 +1,3 @@
+import type { BackendAddress } from "./contract";
+
+export declare const backendAddress: BackendAddress;

@@ -1,0 +1,3 @@
+import type { Cache } from "./contract";
+
+export declare const cache: Cache;

@@ -1,0 +1,3 @@
+import type { UseOnline } from "./contract";
+
+export declare const useOnline: UseOnline;

@@ -1,0 +1,4 @@
+export type Haptics = {
+  tick(): void;
+  success(): void;
+};

@@ -1,0 +1,3 @@
+import type { Haptics } from "./contract";
+
+export declare const haptics: Haptics;

@@ -1,0 +1,3 @@
+import type { LiveProgress } from "./contract";
+
+export declare const liveProgress: LiveProgress;

@@ -1,0 +1,3 @@
+import type { OnDeviceAi } from "./contract";
+
+export declare const onDeviceAi: OnDeviceAi;

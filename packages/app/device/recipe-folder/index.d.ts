@@ -1,0 +1,3 @@
+import type { RecipeFolders } from "./contract";
+
+export declare const recipeFolders: RecipeFolders;

@@ -1,0 +1,47 @@
+import { get, set } from "idb-keyval";
+import type { RecipeFolders } from "./contract";
+import { createHandleFolder } from "./handle-folder";
+
+type Access = { mode: "readwrite" };
+type PickedDirectory = FileSystemDirectoryHandle & {
+  queryPermission(access: Access): Promise<PermissionState>;
+};
+
+declare global {
+  interface Window {
+    showDirectoryPicker?(options: Access & { id: string }): Promise<PickedDirectory>;
+  }
+}
+
+const CLOUD_KEY = "cloud-folder";
+const ACCESS: Access = { mode: "readwrite" };
+
+const isReachable = async (directory: PickedDirectory): Promise<boolean> => {
+  if ((await directory.queryPermission(ACCESS)) !== "granted") return false;
+  return directory
+    .keys()
+    .next()
+    .then(
+      () => true,
+      () => false,
+    );
+};
+
+/** The device folder is private to the site. The cloud folder is any that a drive keeps in sync. */
+export const recipeFolders = {
+  device: createHandleFolder(async () =>
+    (await navigator.storage.getDirectory()).getDirectoryHandle("recipes", { create: true }),
+  ),
+  openCloud: async () => {
+    const directory = await get<PickedDirectory>(CLOUD_KEY);
+    if (!directory || !(await isReachable(directory))) return undefined;
+    return createHandleFolder(async () => directory);
+  },
+  chooseCloud: async () => {
+    const directory = await window
+      .showDirectoryPicker?.({ ...ACCESS, id: "recipes" })
+      .catch(() => undefined);
+    if (directory) await set(CLOUD_KEY, directory);
+    return directory !== undefined;
+  },
+} satisfies RecipeFolders;

@@ -1,0 +1,3 @@
+import type { Secrets } from "./contract";
+
+export declare const secrets: Secrets;
