@@ -1,0 +1,4 @@
+/** @type {import("@babel/core").TransformOptions} */
+module.exports = {
+  presets: [["babel-preset-expo", { jsxImportSource: "nativewind" }], "nativewind/babel"],
+};

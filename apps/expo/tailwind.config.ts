@@ -1,0 +1,11 @@
+import type { Config } from "tailwindcss";
+import { themePreset } from "../../packages/ui/src/theme/tailwind-preset";
+
+export default {
+  content: [
+    "./app/**/*.tsx",
+    "../../packages/app/{ai,device,features,provider}/**/*.{ts,tsx}",
+    "../../packages/ui/src/**/*.{ts,tsx}",
+  ],
+  presets: [require("nativewind/preset"), themePreset],
+} satisfies Config;

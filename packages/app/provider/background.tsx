@@ -1,0 +1,9 @@
+import type { ReactElement } from "react";
+import { DamagedStorageWarning } from "./damaged-storage-warning";
+
+/** Work that goes on whichever screen is open. */
+export const Background = (): ReactElement => (
+  <>
+    <DamagedStorageWarning />
+  </>
+);

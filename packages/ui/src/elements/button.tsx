@@ -1,0 +1,91 @@
+import { cva } from "class-variance-authority";
+import type { ReactElement } from "react";
+import { Pressable, type PressableProps, View } from "react-native";
+import { classes } from "../theme/classes";
+import type { Tone } from "../theme/tones";
+import { type Glyph, Icon } from "./icon";
+import { Spinner } from "./spinner";
+import { Text } from "./text";
+
+const INKS = {
+  primary: "onPrimary",
+  soft: "accent",
+  outline: "default",
+  ghost: "accent",
+  danger: "danger",
+} satisfies Record<string, Tone>;
+
+const surface = cva("flex-row items-center justify-center gap-2 rounded-lg active:opacity-70", {
+  variants: {
+    variant: {
+      primary: "bg-primary",
+      soft: "bg-accent",
+      outline: "border border-border bg-card web:hover:bg-muted",
+      ghost: "web:hover:bg-muted",
+      danger: "bg-danger",
+    },
+    size: { regular: "min-h-12 px-4 py-2", small: "min-h-11 px-3 py-1", icon: "h-11 w-11" },
+  },
+});
+
+type SharedProps = Omit<PressableProps, "children"> & {
+  label: string;
+  variant?: keyof typeof INKS;
+};
+
+type ButtonProps = SharedProps & { icon?: Glyph; size?: "regular" | "small"; busy?: boolean };
+
+export const Button = ({
+  label,
+  icon,
+  variant = "primary",
+  size = "regular",
+  busy = false,
+  disabled,
+  className,
+  ...props
+}: ButtonProps): ReactElement => (
+  <Pressable
+    role="button"
+    aria-busy={busy}
+    disabled={busy || disabled}
+    className={classes(surface({ variant, size }), disabled && "opacity-50", className)}
+    {...props}
+  >
+    {busy && (
+      <View aria-hidden>
+        <Spinner label={label} tone={INKS[variant]} />
+      </View>
+    )}
+    {icon && !busy && <Icon as={icon} tone={INKS[variant]} size={18} />}
+    <Text
+      variant="label"
+      tone={INKS[variant]}
+      className={classes("shrink text-center", size === "small" && "text-sm")}
+    >
+      {label}
+    </Text>
+  </Pressable>
+);
+
+type IconButtonProps = SharedProps & { icon: Glyph; tone?: Tone };
+
+export const IconButton = ({
+  label,
+  icon,
+  variant = "ghost",
+  tone = variant === "ghost" ? "default" : INKS[variant],
+  disabled,
+  className,
+  ...props
+}: IconButtonProps): ReactElement => (
+  <Pressable
+    role="button"
+    aria-label={label}
+    disabled={disabled}
+    className={classes(surface({ variant, size: "icon" }), disabled && "opacity-50", className)}
+    {...props}
+  >
+    <Icon as={icon} tone={tone} size={22} />
+  </Pressable>
+);

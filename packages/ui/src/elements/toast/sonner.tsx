@@ -1,0 +1,15 @@
+import type { ReactElement } from "react";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { Toaster } from "sonner-native";
+import { FOOTER_CLEARANCE } from "./clearance";
+
+export { toast } from "sonner-native";
+
+export const Toasts = (): ReactElement => (
+  <Toaster
+    theme="system"
+    position="bottom-center"
+    offset={useSafeAreaInsets().bottom + FOOTER_CLEARANCE}
+    toastOptions={{ actionButtonStyle: { minHeight: 44, justifyContent: "center" } }}
+  />
+);

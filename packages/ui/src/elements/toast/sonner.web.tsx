@@ -1,0 +1,36 @@
+import type { ReactElement } from "react";
+import { Toaster } from "sonner";
+import { usePalette } from "../../theme/use-palette";
+import { FOOTER_CLEARANCE } from "./clearance";
+
+export { toast } from "sonner";
+
+export const Toasts = (): ReactElement => {
+  const palette = usePalette();
+  return (
+    <Toaster
+      theme="system"
+      position="bottom-center"
+      offset={{ bottom: FOOTER_CLEARANCE }}
+      mobileOffset={{ bottom: FOOTER_CLEARANCE }}
+      toastOptions={{
+        style: {
+          background: palette.foreground,
+          color: palette.background,
+          border: 0,
+          fontSize: 15,
+          minHeight: 52,
+          paddingBlock: 6,
+        },
+        actionButtonStyle: {
+          background: "none",
+          color: palette.background,
+          fontSize: 15,
+          fontWeight: 700,
+          height: 44,
+          textDecoration: "underline",
+        },
+      }}
+    />
+  );
+};
