@@ -1,0 +1,85 @@
+import { Failure, toFailure } from "@recipe-writer/core/protocol";
+import { type ChatModel, type ChatRequest, Overrun } from "./model";
+
+export const MODEL_CAPS = {
+  /** The longest silence from a model, which has to cover a slow CPU reading the prompt. */
+  stallMs: 90_000,
+  /** The longest that one reply may take. */
+  replyMs: 600_000,
+  /** How often one line may appear in a reply. */
+  repeats: 3,
+} as const;
+
+/** Twice what English takes, so that `maxTokens` is never the tighter for being estimated. */
+const CHARS_PER_TOKEN = 8;
+/** Some servers leave a reasoning model's thoughts in the reply. */
+const THOUGHT_CHARS = 40_000;
+
+/** The model's pieces, until it finishes, stalls or is cancelled. Leaving early stops it. */
+async function* watched(model: ChatModel, request: ChatRequest): AsyncGenerator<string> {
+  const stop = new AbortController();
+  const halt = (): void => stop.abort();
+  const replyTimer = setTimeout(halt, MODEL_CAPS.replyMs);
+  let stallTimer = setTimeout(halt, MODEL_CAPS.stallMs);
+  request.signal.addEventListener("abort", halt);
+  try {
+    if (request.signal.aborted) throw new Failure("cancelled");
+    for await (const piece of model.stream({ ...request, signal: stop.signal })) {
+      clearTimeout(stallTimer);
+      stallTimer = setTimeout(halt, MODEL_CAPS.stallMs);
+      yield piece;
+    }
+  } catch (error) {
+    if (!stop.signal.aborted && !request.signal.aborted) throw toFailure(error, "model_failed");
+  } finally {
+    clearTimeout(replyTimer);
+    clearTimeout(stallTimer);
+    request.signal.removeEventListener("abort", halt);
+  }
+  if (request.signal.aborted) throw new Failure("cancelled");
+  if (stop.signal.aborted) {
+    throw new Failure("model_failed", { message: "The model took too long, so it was stopped" });
+  }
+}
+
+/** Whole lines, without the model's thoughts, up to the reply's allowance. */
+async function* spokenLines(model: ChatModel, request: ChatRequest): AsyncGenerator<string> {
+  let allowance = request.maxTokens * CHARS_PER_TOKEN;
+  let pending = "";
+  let thought = false;
+  for await (const piece of watched(model, request)) {
+    pending += piece;
+    allowance -= piece.length;
+    const thinking = !thought && pending.trimStart().startsWith("<think>");
+    if (allowance + (thinking ? THOUGHT_CHARS : 0) < 0) throw new Overrun();
+    if (thinking) {
+      const [thoughts = "", spoken] = pending.split("</think>");
+      if (spoken === undefined) continue;
+      [thought, pending, allowance] = [true, spoken, allowance + thoughts.length];
+    }
+    const lines = pending.split("\n");
+    pending = lines.pop() ?? "";
+    yield* lines;
+  }
+  yield pending;
+}
+
+/** Each non-blank line of the reply as it ends. Throws `Overrun` at a model that loops. */
+export async function* readLines(model: ChatModel, request: ChatRequest): AsyncGenerator<string> {
+  const seen = new Map<string, number>();
+  for await (const spoken of spokenLines(model, request)) {
+    const line = spoken.trim();
+    if (line === "") continue;
+    const unnumbered = line.replace(/^\d+[.)] /, "");
+    const count = (seen.get(unnumbered) ?? 0) + 1;
+    if (count > MODEL_CAPS.repeats) throw new Overrun();
+    seen.set(unnumbered, count);
+    yield line;
+  }
+}
+
+export const readReply = async (model: ChatModel, request: ChatRequest): Promise<string> => {
+  const lines: string[] = [];
+  for await (const line of readLines(model, request)) lines.push(line);
+  return lines.join("\n");
+};

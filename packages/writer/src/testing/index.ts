@@ -1,0 +1,3 @@
+export { NOT_FOOD } from "../prompt";
+export { scriptedRecipe } from "./default-replies";
+export * from "./scripted-model";
