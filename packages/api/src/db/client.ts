@@ -1,0 +1,20 @@
+import { mkdir } from "node:fs/promises";
+import { join } from "node:path";
+import { fileURLToPath, pathToFileURL } from "node:url";
+import { migrate } from "drizzle-orm/libsql/migrator";
+import { drizzle } from "drizzle-orm/libsql/sqlite3";
+
+export type Database = ReturnType<typeof drizzle>;
+
+export const DATABASE_FILE = "backend.db";
+
+export const openDatabase = async (dataDir: string): Promise<Database> => {
+  await mkdir(dataDir, { recursive: true, mode: 0o700 });
+  const url = pathToFileURL(join(dataDir, DATABASE_FILE)).href;
+  // One connection, so that the pragmas hold for every statement.
+  const db = drizzle({ connection: { url, concurrency: 1, timeout: 2_000 } });
+  // Commits survive a killed process without each waiting for the disk.
+  await db.$client.executeMultiple("PRAGMA journal_mode = WAL; PRAGMA synchronous = NORMAL;");
+  await migrate(db, { migrationsFolder: fileURLToPath(new URL("migrations", import.meta.url)) });
+  return db;
+};

@@ -1,0 +1,3 @@
+export { runCli } from "./cli";
+export { type RunningServer, startServer } from "./server";
+export type { ServerSettings } from "./settings";

@@ -1,0 +1,109 @@
+import { Failure, type StreamEvent, toFailure } from "@recipe-writer/core/protocol";
+import type { QuotaFeature } from "@recipe-writer/core/schemas";
+import type { ChatModel } from "@recipe-writer/writer";
+import type { Caller } from "../http/caller";
+import { describeError, type Log } from "../log";
+import type { ModelSource } from "../model";
+import type { Quotas } from "../quota/quotas";
+import { createEventLog, type EventLog } from "./event-log";
+import type { Place, Queue } from "./queue";
+
+export type Order = {
+  caller: Caller;
+  feature: QuotaFeature;
+  /** Aborts when the cook cancels. */
+  signal: AbortSignal;
+  /** Passes on events as they come, and returns the closing one. */
+  work(
+    model: ChatModel,
+    signal: AbortSignal,
+    emit: (event: StreamEvent) => void,
+  ): Promise<StreamEvent>;
+  /** Runs before the closing event is sent, so what a reader saw end can be read again. */
+  store?(events: StreamEvent[]): Promise<void>;
+};
+
+export type Calls = {
+  /** Rejects, having charged nothing, if there is no model, no use left or no room to wait. */
+  start(order: Order): Promise<EventLog>;
+  /** Ends every call with an error, and gives back its use. */
+  close(): Promise<void>;
+};
+
+type Parts = { model: ModelSource; quotas: Quotas; queue: Queue; log: Log };
+
+export const interrupted = (): Failure =>
+  new Failure("unreachable", {
+    message: "The recipe server stopped part way. This didn't count against your limit. Try again",
+  });
+
+/** The life of every call to the model: reserve a use, wait for a turn, run, settle. */
+export const createCalls = ({ model, quotas, queue, log }: Parts): Calls => {
+  const running = new Map<AbortController, EventLog>();
+  let closing = false;
+
+  const run = async (
+    order: Order,
+    place: Place,
+    signal: AbortSignal,
+    events: EventLog,
+  ): Promise<StreamEvent> => {
+    signal.addEventListener("abort", place.leave);
+    try {
+      signal.throwIfAborted();
+      await place.turn;
+      signal.throwIfAborted();
+      return await order.work(model.get(), signal, events.push);
+    } catch (cause) {
+      const failure = toFailure(signal.aborted ? signal.reason : cause);
+      if (failure.code === "internal") log(`A call failed: ${describeError(failure.cause)}`);
+      return { type: "error", error: failure.toJSON() };
+    } finally {
+      place.leave();
+    }
+  };
+
+  const start: Calls["start"] = async (order) => {
+    model.get();
+    const use = await quotas.reserve(order.caller, order.feature);
+    const events = createEventLog();
+    let place: Place;
+    try {
+      if (closing) throw interrupted();
+      place = queue.join(order.caller.id, (position) => events.push({ type: "queued", position }));
+    } catch (failure) {
+      await use.giveBack();
+      throw failure;
+    }
+
+    const stop = new AbortController();
+    const cancel = (): void => stop.abort(new Failure("cancelled"));
+    if (order.signal.aborted) cancel();
+    order.signal.addEventListener("abort", cancel);
+    running.set(stop, events);
+    const startedAt = performance.now();
+
+    void run(order, place, stop.signal, events).then(async (last) => {
+      const outcome = last.type === "error" ? last.error.code : "done";
+      const sentLines = events.events.some(({ type }) => type === "line");
+      await order.store?.([...events.events, last]);
+      await (outcome === "done" || (outcome === "cancelled" && sentLines)
+        ? use.keep()
+        : use.giveBack());
+      running.delete(stop);
+      events.push(last);
+      log(
+        `${order.feature}: ${outcome} in ${((performance.now() - startedAt) / 1000).toFixed(1)} s`,
+      );
+    });
+    return events;
+  };
+
+  const close = async (): Promise<void> => {
+    closing = true;
+    for (const stop of running.keys()) stop.abort(interrupted());
+    await Promise.all([...running.values()].map(({ last }) => last));
+  };
+
+  return { start, close };
+};

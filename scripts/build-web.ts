@@ -1,0 +1,4 @@
+import { WEB_DIR } from "./paths";
+import { exportWebIfStale } from "./web-export";
+
+await exportWebIfStale(WEB_DIR);

@@ -1,0 +1,4 @@
+import { runCli } from "@recipe-writer/api";
+import { WEB_DIR } from "./paths";
+
+await runCli({ webDir: WEB_DIR });
