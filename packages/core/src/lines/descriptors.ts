@@ -1,0 +1,50 @@
+import { findUnit, NUMBER, unitAtStart } from "../units";
+import { atStart, BRACKETED, type Draft, moveBefore, type Stage, skip } from "./draft";
+import { readPlainUnit } from "./unit";
+import { ADVERB, END, PREPARATION, PROCESS, SIZE, SOLD_PREPARED, UNIT_QUALIFIER } from "./words";
+
+const TASK = `(?:(?:${ADVERB}[ -]){1,2}(?:${PREPARATION}|${PROCESS})|fresh[ -](?:ground|cracked|grated|squeezed)|${PREPARATION})`;
+const JOINED_TASK = `${PROCESS}(?=(?:,| and|, and) ${TASK})`;
+const DIMENSION = `${NUMBER}[ -]?(?:inch|in\\.?|cm|mm|["”])(?:[ -](?:thick|long|wide))?(?: (?:cubes?|cubed|pieces?|slices?|dice|chunks?))?`;
+const SHAPE = "(?:thin|thick)(?= asparagus| slices)";
+
+const DESCRIPTOR = atStart(
+  `(?:${BRACKETED}|(?:${SIZE}|${TASK}|${JOINED_TASK}|${DIMENSION}|${SHAPE}|heaped|heaping|level|scant|generous)${END})` +
+    `(?:,? (?:and|or|&)(?= (?:${TASK}|${PROCESS}) ))?,? ?(?:${PROCESS} (?<=(?:and|or|&) ${PROCESS} ))?(?=[\\p{L}\\d(])`,
+);
+const PRODUCT = atStart(SOLD_PREPARED);
+const TINNED_TOMATOES = atStart(`${PREPARATION} (?:\\p{L}+ ){0,2}tomatoes`);
+const QUALIFIERS = atStart(`(?:${UNIT_QUALIFIER} )?`);
+const MOST_DESCRIPTORS = 12;
+
+const isTinned = ({ unit = "", before }: Draft): boolean =>
+  /\b(?:tin|can)s?\b/i.test([unit, ...before].join(" "));
+
+/** The "tin" of "400 g tin beans" and the "piece" of "2 cm piece ginger". */
+const containerAtStart = ({ rest, unit }: Draft): string | undefined => {
+  const qualifier = QUALIFIERS.exec(rest)?.[0] ?? "";
+  const found = unitAtStart(skip(rest, qualifier));
+  if (!found || findUnit(unit)?.size === undefined) return undefined;
+  const isContainer =
+    found.unit.kind === "pack" ||
+    /^(?:piece|knob|chunk|bunch|stick|slab|strip)$/.test(found.unit.name);
+  const words = qualifier + found.text;
+  const tail = /^ (?:of )?(?=[\p{L}(])/iu.exec(rest.slice(words.length))?.[0];
+  return isContainer && tail ? words + tail : undefined;
+};
+
+/** Moves aside whatever stands between the amount and the name: "large", "finely chopped". */
+export const readDescriptors: Stage = (start) => {
+  let draft = start;
+  for (let count = 0; count < MOST_DESCRIPTORS; count += 1) {
+    if (draft.unit) draft = { ...draft, rest: draft.rest.replace(/^of (?=\S)/i, "") };
+    if (PRODUCT.test(draft.rest) || (isTinned(draft) && TINNED_TOMATOES.test(draft.rest))) break;
+    const words = containerAtStart(draft) ?? DESCRIPTOR.exec(draft.rest)?.[0];
+    const next = words ? moveBefore(draft, words) : draft;
+    const withUnit =
+      words && !next.unit && next.quantity !== undefined ? readPlainUnit(next) : next;
+    if (withUnit === draft) break;
+    draft = withUnit;
+  }
+  return draft;
+};

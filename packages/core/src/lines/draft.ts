@@ -1,0 +1,27 @@
+import type { Amount } from "../units";
+
+/** A line part-way through being read. Each stage moves words out of `rest`. */
+export type Draft = Amount & {
+  rest: string;
+  /** Remarks that stand before the name: "large", "finely chopped", "(150 g)". */
+  before: string[];
+  /** Remarks that stand after it. */
+  after: string[];
+};
+
+export type Stage = (draft: Draft) => Draft;
+
+/** Matches `source` at the start of a text, in any case. */
+export const atStart = (source: string): RegExp => new RegExp(`^(?:${source})`, "iu");
+
+export const skip = (text: string, start: string): string => text.slice(start.length).trimStart();
+
+/** Moves `words` from the start of the rest to the remarks before the name. */
+export const moveBefore = (draft: Draft, words: string, shownAs = words): Draft => ({
+  ...draft,
+  rest: skip(draft.rest, words),
+  before: [...draft.before, shownAs.trim()],
+});
+
+/** Regex source for a remark in brackets, which may hold one more pair. */
+export const BRACKETED = String.raw`[(\[](?:[^()\[\]]|[(\[][^()\[\]]{0,200}[)\]]){0,400}[)\]]`;

@@ -1,0 +1,48 @@
+import pluralize from "pluralize";
+import type { Ingredient, UnitSystem } from "../schemas";
+import { findMeasures, findUnit, formatAmount } from "../units";
+import { atStart } from "./draft";
+import { appendRemark, type LineFields, splitNote } from "./note";
+import { OPENING } from "./quantity";
+
+type Shown = Omit<LineFields, "scalable"> & Partial<Pick<Ingredient, "asWritten" | "scalable">>;
+
+const OPENINGS = atStart(`(?:${OPENING}(?: |$)){0,2}`);
+const LAST_NOUN = /\p{L}+(?=$| (?:or|in|of|with|from) )/gu;
+
+/** The name as it reads after a count: "egg" after 1, "eggs" after 2. */
+export const nameForCount = (name: string, count: number): string => {
+  const [head = name, ...tail] = name.split(/(?= (?:in|of|with|from) )/);
+  return head.replace(LAST_NOUN, (noun) => pluralize(noun, count > 1 ? 2 : 1)) + tail.join("");
+};
+
+/** A name keeps its spelling until scaling takes its count across one. */
+const shownName = ({ name, quantity = 0, quantityMax, unit, asWritten }: Shown): string => {
+  if (unit || !asWritten) return name;
+  const count = quantityMax ?? quantity;
+  const isPlural = count > 1;
+  const wasPlural = (asWritten.quantityMax ?? asWritten.quantity) > 1;
+  return isPlural === wasPlural ? name : nameForCount(name, count);
+};
+
+/** The writer's own "(5 oz)" beats our conversion, and "1 lb plus 4 oz" must not be half converted. */
+const keepsOwnUnits = (lead: string, tail: string, system: UnitSystem): boolean =>
+  findMeasures(lead).some(
+    ({ unit }) => findUnit(unit)?.system && findUnit(unit)?.kind !== "length",
+  ) ||
+  findMeasures(/^\([^)]*\)/.exec(tail)?.[0] ?? "").some(
+    ({ unit }) => findUnit(unit)?.system === system,
+  );
+
+/** The line as a cook reads it. With no system it is in its own units, and reads back the same. */
+export const formatIngredient = (fields: Shown, system?: UnitSystem): string => {
+  const { lead, tail } = splitNote(fields);
+  const opening = OPENINGS.exec(lead)?.[0] ?? "";
+  const amount = formatAmount(
+    fields,
+    system && keepsOwnUnits(lead, tail, system) ? undefined : system,
+  );
+  const link = fields.unit && fields.quantity === undefined ? "of" : "";
+  const words = [opening.trim(), amount, link, lead.slice(opening.length), shownName(fields)];
+  return appendRemark(words.filter(Boolean).join(" "), tail);
+};

@@ -1,0 +1,94 @@
+import pluralize from "pluralize";
+import { findUnit, measureAtStart, NUMBER } from "../units";
+import { atStart, BRACKETED, type Stage } from "./draft";
+import { measuresAtStart } from "./unit";
+import {
+  ADJECTIVE,
+  ADVERB,
+  END,
+  PREPARATION,
+  PROCESS,
+  REMARK_START,
+  UNIT_AFTER_NAME,
+} from "./words";
+
+const TASK = `(?:${ADVERB} ){0,2}(?:${PREPARATION}|${PROCESS})${END}`;
+const TASK_END = `$|[,;.]| \\(| (?:and|or|in|into|to|with|for|on|at|then|until|if|but|fine|thin|small|well|lengthwise|lengthways|crosswise|overnight|up|\\p{L}+ly)${END}| \\d`;
+
+/** A task ends a name only as a clause ("onion chopped"), not inside one ("dried pitted dates"). */
+const REMARK = atStart(
+  `[,;:(\\[*]| [-–—+(\\[]|[–—]|\\. | ${REMARK_START}${END}| (?:or|and|with|from) (?:about )?${NUMBER}(?![%\\d])| ${TASK}(?=${TASK_END})| [x×] ?\\d`,
+);
+const ONLY_ADJECTIVES = atStart(`(?:(?:${ADJECTIVE}|${PREPARATION}|${ADVERB}|and|or),? ?){1,6}$`);
+const ASIDE = atStart(String.raw` ?\([\p{L} '’-]{1,30}\)(?= \p{L})`);
+const BRACKET = atStart(` ?${BRACKETED}`);
+const BOUNDARY = /[ ,;:([*–—.]/g;
+
+const startsAmount = (text: string): boolean => {
+  const measures = measuresAtStart(text);
+  const end = measures || (measureAtStart(text)?.text ?? "");
+  const isLast = /^(?:$|[,;]| \()/.test(text.slice(end.length));
+  return /^[\d¼-¾⅐-⅞]/.test(end) && isLast && (measures !== "" || /^[1-9]\d?$/.test(end));
+};
+
+const nameLength = (text: string): number => {
+  let resume = 1;
+  for (const { index } of text.matchAll(BOUNDARY)) {
+    if (index < resume) continue;
+    const ahead = text.slice(index, index + 100);
+    const behind = text.slice(Math.max(0, index - 100), index);
+    // "Plain (all-purpose) flour" is one name.
+    const aside = ASIDE.exec(ahead)?.[0];
+    if (aside && !REMARK.test(ahead.slice(aside.length))) {
+      resume = index + aside.length;
+    } else if (REMARK.test(ahead) || (ahead.startsWith(" ") && startsAmount(ahead.slice(1)))) {
+      const isAbbreviation = ahead.startsWith(".") && /(?:^| )\S{1,3}$/.test(behind);
+      const isUnfinished =
+        !BRACKET.test(ahead) &&
+        (ONLY_ADJECTIVES.test(behind) || / (?:or|and|no\.?|type)$/i.test(behind));
+      if (!isAbbreviation && !isUnfinished) return index;
+    }
+  }
+  return text.length;
+};
+
+/** Leaves only the name in `rest`. What follows it is kept as it was written. */
+export const readName: Stage = (draft) => {
+  const length = nameLength(draft.rest);
+  const remark = draft.rest.slice(length).replace(/^[ ,;:.*–—-]+/, "");
+  return {
+    ...draft,
+    rest: draft.rest.slice(0, length),
+    after: remark ? [...draft.after, remark] : draft.after,
+  };
+};
+
+const LAST_WORD_UNIT = new RegExp(` (${UNIT_AFTER_NAME})$`, "iu");
+
+/** "2 garlic cloves" is two cloves of garlic. */
+export const readUnitAfterName: Stage = (draft) => {
+  const found = LAST_WORD_UNIT.exec(draft.rest);
+  if (!found?.[1] || draft.unit || draft.quantity === undefined) return draft;
+  const unit = pluralize.singular(found[1].toLowerCase());
+  return findUnit(unit) ? { ...draft, unit, rest: draft.rest.slice(0, found.index) } : draft;
+};
+
+const WRAPPED = /^\(([^()]*)\)(?:,? |$)|^(?:[x×] ?)?((?:[^,;(]|,\d)*)(?:[,;] ?|$|(?=\())/i;
+
+/** A kitchen list puts the amount last: "Red lentils 500g", "Oats (1 kg)", "eggs x6". */
+export const readAmountAfterName: Stage = (draft) => {
+  const [remark = "", ...others] = draft.after;
+  const found = WRAPPED.exec(remark);
+  const text = (found?.[1] ?? found?.[2] ?? "").trim();
+  const measure = measureAtStart(text);
+  if (draft.quantity !== undefined || draft.unit || !found || measure?.text !== text) return draft;
+  const unit = findUnit(measure.unit);
+  if (unit?.kind === "length") return draft;
+  return {
+    ...draft,
+    quantity: measure.quantity,
+    quantityMax: measure.quantityMax,
+    unit: unit?.name,
+    after: [remark.slice(found[0].length), ...others].filter(Boolean),
+  };
+};

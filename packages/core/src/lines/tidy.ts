@@ -1,0 +1,19 @@
+const BULLET = /^(?:[-–—*+•·◦▪▫●○■□▢☐✓✔] ?)+/;
+/** "Garnish: parsley" is parsley, with a remark. */
+const LABELLED = /^(optional|garnish|(?:to|for) (?:serve|serving|garnish)): (.+)/i;
+
+/** Evens out what differs between keyboards and web pages, and drops list marks. */
+export const tidy = (text: string): string =>
+  text
+    .normalize("NFC")
+    .replace(/\*\*|[\u200b\u00ad\ufeff]/g, "")
+    .replace(/[⁄∕]/g, "/")
+    .replace(/\s+/g, " ")
+    .trim()
+    .replace(BULLET, "")
+    .replace(/ ?[.,;:]$/, "")
+    .replace(/ ([,)])/g, "$1")
+    .replace(/\((?:, ?| )/g, "(")
+    .replace(/\(\(([^()]{1,400})\)\)/g, "($1)")
+    .replace(/^~ ?/, "about ")
+    .replace(LABELLED, (_, label: string, line: string) => `${line}, ${label.toLowerCase()}`);

@@ -1,0 +1,87 @@
+import pluralize from "pluralize";
+import { findUnit, measureAtStart, unitAtStart } from "../units";
+import { atStart, BRACKETED, type Draft, moveBefore, type Stage, skip } from "./draft";
+import { NOT_A_UNIT, UNIT_QUALIFIER } from "./words";
+
+const BRACKET = atStart(BRACKETED);
+const TIMES = atStart(String.raw`[x×](?: |(?=\d))`);
+const QUALIFIERS = atStart(`(?:${UNIT_QUALIFIER},? ){0,2}`);
+const NAME_LIKE_UNIT = atStart(NOT_A_UNIT);
+const NAME_FOLLOWS = atStart(String.raw`(?:${BRACKETED},? ?)?[\p{L}\d/¼-¾⅐-⅞.+"“‘'&]`);
+const ALTERNATIVE = atStart(" ?/ ?| (?=[\\d¼-¾⅐-⅞])|[-–]");
+const EXTRA = atStart("(?:plus|and|minus|less|or) |\\+ ?");
+const MOST_MEASURES = 8;
+
+/** A run of measures, as in "400g/14oz" or "2lb 4oz". Empty if the text starts with none. */
+export const measuresAtStart = (text: string, most = MOST_MEASURES): string => {
+  const measure = measureAtStart(text);
+  if (!measure?.unit) return "";
+  const after = text.slice(measure.text.length);
+  const join = ALTERNATIVE.exec(after)?.[0];
+  const more = join && most > 1 ? measuresAtStart(after.slice(join.length), most - 1) : "";
+  return more ? measure.text + join + more : measure.text;
+};
+
+const isWeighed = (text: string): boolean =>
+  findUnit(measureAtStart(text)?.unit)?.size !== undefined;
+
+/** The size of each thing counted: the 400 g of "2 x 400 g cans" or "2 (400 g) cans". */
+const takeSize = (draft: Draft): { size: string; rest: string } => {
+  const rest = draft.rest.replace(TIMES, "");
+  if (draft.quantity === undefined) return { size: "", rest };
+  const plain = isWeighed(rest) ? measuresAtStart(rest) : "";
+  const bracket = BRACKET.exec(skip(rest, plain))?.[0] ?? "";
+  if (!plain && !isWeighed(bracket.slice(1))) return { size: "", rest };
+  const size = [plain, bracket.slice(1, -1)].filter(Boolean).join("/");
+  return {
+    size: size.replace(/-(?=[ a-z])/gi, " ").replace(/ +/g, " "),
+    rest: skip(skip(rest, plain), bracket),
+  };
+};
+
+/** Reads a unit with its qualifiers, provided that a name is left: "5 cloves" is the spice. */
+export const readPlainUnit: Stage = (draft) => {
+  const qualifiers = QUALIFIERS.exec(draft.rest)?.[0] ?? "";
+  const text = skip(draft.rest, qualifiers);
+  const found = unitAtStart(text);
+  if (!found || NAME_LIKE_UNIT.test(text)) return draft;
+  const rest = skip(text, found.text).replace(/^\(e?s\) /, "");
+  const { name, size } = found.unit;
+  const isLoose = draft.quantity === undefined;
+  const hasName = NAME_FOLLOWS.test(rest) || (size !== undefined && /^[,:–-] ./.test(rest));
+  if (!hasName || (isLoose && size !== undefined && !/^of /i.test(rest))) return draft;
+
+  // A tin stays a tin and a packet a packet: only abbreviations are spelled out.
+  const written = found.text.toLowerCase().replace(".", "");
+  const word = size !== undefined || /^p[ck]/.test(written) ? name : written;
+  const unit =
+    qualifiers.toLowerCase() + (isLoose || word === name ? word : pluralize.singular(word));
+  return { ...draft, unit, rest: rest.replace(/^[,:–-] /, "") };
+};
+
+export const readUnit: Stage = (draft) => {
+  const { size, rest } = takeSize(draft);
+  const read = readPlainUnit({ ...draft, rest });
+  if (!size) return read;
+  const remark = draft.quantity === 1 || /\beach\b/.test(size) ? `(${size})` : `(${size} each)`;
+  return read.unit
+    ? { ...read, before: [...read.before, remark] }
+    : { ...read, after: [remark, ...read.after] };
+};
+
+/** The same amount in other units ("150g/5oz"), or more of it ("1 cup plus 2 tbsp", "1 lb 4 oz"). */
+export const readSecondMeasure: Stage = (draft) => {
+  if (!draft.unit) return draft;
+  const join = /^\/ ?/.exec(draft.rest)?.[0] ?? EXTRA.exec(draft.rest)?.[0] ?? "";
+  const text = draft.rest.slice(join.length);
+  const measures = measuresAtStart(text);
+  const second = findUnit(measureAtStart(text)?.unit);
+  if (!measures || !skip(text, measures)) return draft;
+  if (!join && second?.kind === "length") return draft;
+
+  const isRemainder = !join && draft.unit === "lb" && second?.name === "oz";
+  const isEquivalent = !isRemainder && (!join || join.startsWith("/"));
+  const shownAs = isEquivalent ? `(${measures})` : `${join || "plus "}${measures}`;
+  const read = moveBefore(draft, join + measures, shownAs);
+  return read.before.length < MOST_MEASURES ? readSecondMeasure(read) : read;
+};

@@ -1,0 +1,2 @@
+export { formatCountdown } from "./countdown";
+export { findTimers } from "./find-timers";

@@ -1,0 +1,53 @@
+import { NUMBER, NUMBER_WORD, RANGE_JOIN, readNumber } from "./numbers";
+import { type Unit, unitSpelled } from "./table";
+
+/** An amount as a recipe stores it. No unit means a count. */
+export type Amount = { quantity?: number; quantityMax?: number; unit?: string };
+
+/** An amount found in a text. `unit` is as it was spelled there. */
+export type Measure = Amount & { quantity: number; text: string };
+
+const ANY_NUMBER = `(${NUMBER}|${NUMBER_WORD})`;
+const QUANTITY = new RegExp(`^${ANY_NUMBER}(?:${RANGE_JOIN}${ANY_NUMBER})?`, "i");
+const UNIT_WORD = /^(?:fl(?:uid)?\.? ?|dessert )?[a-z]+(?![\p{L}'’]|-\p{L})\.?/iu;
+const NUMBER_START = new RegExp(
+  String.raw`(?<![\p{L}\d.,])(?:[\d¼-¾⅐-⅞]|\.\d|${NUMBER_WORD})`,
+  "giu",
+);
+
+/** The number or range that the text starts with. */
+export const quantityAtStart = (text: string): Measure | undefined => {
+  const [whole, low, high] = QUANTITY.exec(text) ?? [];
+  if (whole === undefined || low === undefined) return undefined;
+  const quantity = readNumber(low);
+  const quantityMax = high === undefined ? 0 : readNumber(high);
+  return quantityMax > quantity ? { quantity, quantityMax, text: whole } : { quantity, text: low };
+};
+
+/** The unit that the text starts with, and the words that spell it. */
+export const unitAtStart = (text: string): { unit: Unit; text: string } | undefined => {
+  const words = UNIT_WORD.exec(text)?.[0] ?? "";
+  const unit = unitSpelled(words);
+  return unit && { unit, text: words };
+};
+
+/** The number that the text starts with, and its unit if it has one: "400g", "2 cups", "8-ounce". */
+export const measureAtStart = (text: string): Measure | undefined => {
+  const number = quantityAtStart(text);
+  if (!number) return undefined;
+  const after = text.slice(number.text.length);
+  const gap = /^[ -]?/.exec(after)?.[0] ?? "";
+  const unit = unitAtStart(after.slice(gap.length))?.text;
+  return unit ? { ...number, unit, text: number.text + gap + unit } : number;
+};
+
+/** Every number in running text, with its unit if it has one. */
+export const findMeasures = (text: string): (Measure & { index: number })[] => {
+  let end = 0;
+  return [...text.matchAll(NUMBER_START)].flatMap(({ index }) => {
+    const measure = index < end ? undefined : measureAtStart(text.slice(index, index + 60));
+    if (!measure) return [];
+    end = index + measure.text.length;
+    return [{ ...measure, index }];
+  });
+};
