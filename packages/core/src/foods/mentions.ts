@@ -1,0 +1,59 @@
+import { normName } from "./norm-name";
+import type { Shelf } from "./tables";
+import { foodNamed, LONGEST_NAME_WORDS, respell } from "./vocabulary";
+import { wordSet } from "./word-set";
+import { LETTER, wordsOf } from "./words";
+
+/** A food or tool in a text. `name` is `text.slice(start, end)`. */
+export type Mention = { name: string; normName: string; shelf: Shelf; start: number; end: number };
+
+type Token = { word: string; start: number; end: number; endsPhrase: boolean };
+
+const TOKEN = new RegExp(`[${LETTER}][${LETTER}'\u2019]*|&`, "g");
+const JOINS_WORDS = /^[ \u00a0\u2010\u2011-]/;
+/** Spacing does not count within a name, but "be an" is no bean and "so up" no soup. */
+const SMALL_WORDS = wordSet("a an and at be in it me of on or so the to up");
+
+const tokensOf = (text: string): Token[] =>
+  Array.from(text.matchAll(TOKEN), ({ 0: written, index: start }) => {
+    const end = start + written.length;
+    const word = respell(wordsOf(written).join(""));
+    return { word, start, end, endsPhrase: !JOINS_WORDS.test(text.charAt(end)) };
+  });
+
+const longestAt = (tokens: Token[], from: number): { shelf: Shelf; to: number } | undefined => {
+  const words: string[] = [];
+  let longest: { shelf: Shelf; to: number } | undefined;
+  for (const { word, endsPhrase } of tokens.slice(from, from + LONGEST_NAME_WORDS)) {
+    words.push(word);
+    const isSmall = SMALL_WORDS.has(word);
+    if (isSmall && words.length === 1) break;
+    const food = isSmall ? undefined : foodNamed(words);
+    if (food) longest = { shelf: food.shelf, to: from + words.length - 1 };
+    if (endsPhrase) break;
+  }
+  return longest;
+};
+
+// One pass finds both, so that a rice cooker is not also rice.
+const findMentions = (text: string): Mention[] => {
+  const tokens = tokensOf(text);
+  const mentions: Mention[] = [];
+  let taken = -1;
+  tokens.forEach(({ start }, at) => {
+    const match = at > taken ? longestAt(tokens, at) : undefined;
+    if (!match) return;
+    taken = match.to;
+    const end = tokens[taken]?.end ?? start;
+    const name = text.slice(start, end);
+    mentions.push({ name, normName: normName(name), shelf: match.shelf, start, end });
+  });
+  return mentions;
+};
+
+/** The foods that a text mentions, in order. The longest name wins: peanut butter is not butter. */
+export const findFoods = (text: string): Mention[] =>
+  findMentions(text).filter(({ shelf }) => shelf !== "tool");
+
+export const findTools = (text: string): Mention[] =>
+  findMentions(text).filter(({ shelf }) => shelf === "tool");

@@ -1,0 +1,37 @@
+import { singular } from "./singular";
+import { wordSet } from "./word-set";
+import { foldText, nameWords } from "./words";
+
+/** Words that never change what one buys. Not sweet, smoked, dried or ground. */
+export const ADJECTIVES = wordSet(`
+  fresh freshly ripe organic large medium small big cold chilled warm softened melted beaten
+  chopped diced sliced grated peeled toasted finely roughly thinly lightly
+`);
+
+/** The few names in which one of those words does name another product. */
+const SET_PHRASE = new RegExp(
+  [
+    "^fresh (yeast|pasta|cheese|chorizo|ham)$",
+    "^(chopped|diced|peeled) (plum )?tomato$",
+    "^toasted (sesame (seed )?oil|rice)",
+    "^medium (grain|dry|sherry|curry|oatmeal)",
+    "^cold (brew|cut|pressed)",
+  ].join("|"),
+);
+
+const withoutAdjectives = (words: string[]): string[] =>
+  words.filter(
+    (word, at) => !ADJECTIVES.has(word) || SET_PHRASE.test(words.slice(at, at + 4).join(" ")),
+  );
+
+/**
+ * The key under which two names are the same thing: lower-cased, singular and without the
+ * adjectives above. Accents, hyphens and spacing do not count, so "Bread crumbs" is "breadcrumb".
+ */
+export const normName = (name: string): string => {
+  const words = nameWords(name);
+  // A name of emoji alone must not equal every other such name.
+  if (words.length === 0) return foldText(name).replace(/\s/g, "");
+  const kept = withoutAdjectives(words);
+  return singular((kept.length > 0 ? kept : words).join(""));
+};

@@ -1,0 +1,104 @@
+import { ADJECTIVES } from "./norm-name";
+import type { Shelf } from "./tables";
+import { foodNamed } from "./vocabulary";
+import { wordSet } from "./word-set";
+
+/**
+ * How a word beside a food bears on standing in for it.
+ * - mild: either side may lack it (unsalted butter, butter)
+ * - homemade: the cook can get there from the plain food, but not back (cooked rice)
+ * - narrowing: it serves for the plain food, but the plain food does not serve for it (red onion)
+ * - changing: another product (pickled onion, strawberry yogurt)
+ */
+export type Bearing = "mild" | "homemade" | "narrowing" | "changing";
+
+const MILD = wordSet(`
+  ${[...ADJECTIVES].join(" ")} whole raw uncooked frozen thawed defrosted dry plain natural pure
+  regular ordinary standard normal basic good best quality goodquality highquality fine coarse
+  coarsely thick thin thickcut thincut extra very jumbo baby mini little young tender firm soft lean
+  extralean boneless skinless bonein skinon boned skinned shelled unshelled deveined tailon pitted
+  stoned seedless seeded deseeded unpeeled unwaxed washed trimmed cleaned scrubbed drained rinsed
+  halved quartered cubed shredded shaved crumbled torn sifted packed cracked hulled salted unsalted
+  unsmoked unsweetened unbleached unflavored unrefined lowfat reducedfat fullfat nonfat fatfree
+  lowsodium reducedsodium lowsalt reducedsalt nosalt freerange grassfed homemade storebought
+  shopbought readymade readyrolled prepared leftover stale dayold overripe roomtemperature mild
+  mature sharp smooth creamy crunchy chunky runny clear crusty sized size heavy nonstick ovenproof
+  heatproof deep shallow wide heavybased heavybottomed
+`);
+const HOMEMADE = wordSet(`
+  cooked boiled hardboiled softboiled steamed poached fried scrambled grilled baked roasted roast
+  mashed pureed whipped blanched soaked brewed squeezed crushed minced
+`);
+const CHANGING = wordSet(`
+  dried sundried freezedried dehydrated smoked cured pickled preserved fermented candied glace
+  crystallized canned jarred ground powdered instant condensed evaporated sweet sweetened sour hot
+  spiced flavored stuffed marinated breaded battered creamed puffed malted vegan vegetarian mock
+  imitation sea water wild bitter
+`);
+const COLOURS = wordSet("red green yellow orange white black brown purple pink golden dark light");
+
+/** Where a shelf's foods are usually sold so, the word is mild: dried oregano is oregano. */
+const USUAL_STATES: Partial<Record<Shelf, Set<string>>> = {
+  herb: wordSet("dried"),
+  spice: wordSet("dried ground powdered"),
+  pulse: wordSet("dried canned jarred cooked"),
+  grain: wordSet("dried"),
+  seafood: wordSet("canned wild"),
+  nut: wordSet("roasted"),
+};
+
+const CUTS = "piece chunk slice strip cube half wedge round ring shaving";
+/** Last words that name a piece of the food, not another food. Lime leaves are not limes. */
+const PIECES: Partial<Record<Shelf, Set<string>>> = {
+  herb: wordSet("leaf sprig stalk stem frond tip bunch"),
+  spice: wordSet("seed pod stick quill thread strand berry blade powder"),
+  leaf: wordSet(`${CUTS} leaf head heart stalk bunch greens`),
+  vegetable: wordSet(`${CUTS} floret spear stalk stick rib baton bulb head root cap flesh ribbon`),
+  fruit: wordSet(`${CUTS} segment flesh pulp fruit`),
+  meat: wordSet(`${CUTS} fillet meat rasher link joint portion`),
+  seafood: wordSet(`${CUTS} fillet steak loin meat tail portion tube`),
+  nut: wordSet("half piece kernel nut"),
+  dairy: wordSet(`${CUTS} ball block stick crumble`),
+  grain: wordSet("slice cube sheet loaf"),
+  pantry: wordSet("piece chunk slice square bar block sheet"),
+};
+const ANY_PIECE = new Set(Object.values(PIECES).flatMap((pieces) => [...pieces]));
+const PIECES_OF_UNLISTED = wordSet(`${CUTS} leaf sprig stalk fillet floret`);
+
+/** Words of different groups on one line rule each other out. */
+const OPPOSITES = [
+  "fresh | dried | frozen | canned jarred",
+  "ground powdered powder | whole seed pod stick quill berry blade",
+  "whole | fillet steak loin portion piece chunk slice floret tail meat",
+  "salted | unsalted nosalt",
+  "fullfat | lowfat reducedfat nonfat fatfree",
+  "raw uncooked | cooked",
+  "smooth creamy | crunchy chunky",
+].map((line) => line.split(" | ").map(wordSet));
+
+export const isPieceOf = (word: string, shelf: Shelf | undefined): boolean =>
+  (shelf ? PIECES[shelf] : PIECES_OF_UNLISTED)?.has(word) ?? false;
+
+export const isPiece = (word: string): boolean => ANY_PIECE.has(word);
+
+export const isTrait = (word: string): boolean =>
+  MILD.has(word) || HOMEMADE.has(word) || CHANGING.has(word) || COLOURS.has(word);
+
+export const bearingOf = (trait: string, shelf: Shelf | undefined): Bearing => {
+  if (shelf === "tool")
+    return MILD.has(trait) || /^(\d|cm|inch)/.test(trait) ? "mild" : "narrowing";
+  if (MILD.has(trait) || isPieceOf(trait, shelf)) return "mild";
+  if (shelf && USUAL_STATES[shelf]?.has(trait)) return "mild";
+  if (HOMEMADE.has(trait)) return "homemade";
+  if (COLOURS.has(trait)) return "narrowing";
+  // Any other word is taken for a variety or a brand, unless it is itself a food.
+  return CHANGING.has(trait) || foodNamed([trait]) ? "changing" : "narrowing";
+};
+
+export const areOpposed = (some: string[], others: string[]): boolean =>
+  OPPOSITES.some((groups) => {
+    const groupOf = (traits: string[]): Set<string> | undefined =>
+      groups.find((group) => traits.some((trait) => group.has(trait)));
+    const [one, other] = [groupOf(some), groupOf(others)];
+    return one !== undefined && other !== undefined && one !== other;
+  });
