@@ -1,0 +1,2 @@
+export { scaleBody } from "./scale-body";
+export { applyRewording, otherServingsOf, stepsToReword, withWrittenSteps } from "./steps";
