@@ -1,0 +1,2 @@
+export const servingsInWords = (servings: number): string =>
+  `${servings} ${servings === 1 ? "serving" : "servings"}`;
