@@ -1,0 +1,260 @@
+import { emblem, place, sprinkling, strew, times } from "../arrange";
+import { darker, lighter, PAINT } from "../colours";
+import type { Form } from "../dish";
+import { cube } from "../pieces/cuts";
+import { at, box, type Colour, disc, fill, layers, line, oval, type Shape, soft } from "../svg";
+import { shadow, stand } from "./ware";
+
+/** A square cut from a tray, seen corner on. Its sides show `strata`, from the top down. */
+const block = (top: Colour, strata: Colour[], depth: number): Shape =>
+  layers(
+    strata.map((colour, index) => {
+      const thickness = depth / strata.length;
+      return at(
+        { x: 0, y: index * thickness },
+        soft(`M4 13l30-15v${thickness}l-30 15z`, darker(colour, 0.16), 2),
+        soft(`M-34 0l38 13v${thickness}l-38-13z`, colour, 2),
+      );
+    }),
+    soft("M-34 0l30-14 38 12-30 15z", top, 3.5),
+  );
+
+export const pancakes: Form = (dish) =>
+  layers(
+    stand(dish, 30),
+    times(4, (level) =>
+      at(
+        { x: level % 2 ? 1.5 : -1.5, y: 22 - level * 10 },
+        box(-38, -3, 76, 10, 5, PAINT.cream),
+        oval(0, 3.5, 37.5, 11.5, PAINT.cream),
+        oval(0, -2, 37, 11, PAINT.toast),
+      ),
+    ),
+    oval(1, -11, 26, 7.5, PAINT.roast),
+    line("M-14-8v14M-6-6v5M15-8v22", PAINT.roast, 6),
+    place(dish.pieces.length > 0 ? dish.pieces : [cube(PAINT.butter)], [
+      { x: -11, y: -16, turn: -15, size: 1.2 },
+      { x: 12, y: -16, turn: 20, size: 1.2 },
+      { x: 0, y: -24, size: 1.25 },
+      { x: -35, y: 32, size: 1.1 },
+    ]),
+  );
+
+export const cakeSlice: Form = (dish) => {
+  const icing = lighter(dish.colour, 0.2);
+  return layers(
+    stand(dish, 30),
+    soft("M-39 1l76-9v34l-76 10z", dish.colour),
+    line("M-39 13l76-9M-39 25l76-9.5", PAINT.milk, 4),
+    line("M37-8v34", darker(icing, 0.1), 6),
+    soft("M-39 0l50-28q22 4 27 20z", darker(icing, 0.1), 5),
+    soft("M-39-2l50-27q22 4 27 19z", icing, 4),
+    line("M4-20h0M12-22h0M20-19h0M12-17h0", PAINT.china, 11),
+    place(dish.pieces, [
+      { x: 12, y: -31, size: 1.45 },
+      { x: 33, y: 33, turn: 20, size: 1.2 },
+    ]),
+  );
+};
+
+export const cheesecake: Form = (dish) =>
+  layers(
+    stand(dish, 30),
+    soft("M-39 1l77-9v34l-77 10z", lighter(PAINT.cream, 0.3)),
+    soft("M-39 30l77-10v6l-77 10z", PAINT.crust),
+    soft("M-39-1l50-27q22 4 27 19z", dish.colour, 5),
+    line("M-20-2v8M-12-3v3M14-7v11M30-9v5", dish.colour, 5.5),
+    place(dish.pieces, [
+      { x: 10, y: -26, size: 1.3 },
+      { x: 22, y: -18, turn: 25, size: 1.1 },
+      { x: -4, y: -15, turn: -20, size: 1.1 },
+    ]),
+  );
+
+export const muffin: Form = (dish) =>
+  layers(
+    shadow(dish, 45, 30),
+    soft("M-31 4h62l-8 39h-46z", dish.ware, 4),
+    line("M-20 12l4 28M-7 12l1.5 28M7 12l-1.5 28M20 12l-4 28", darker(dish.ware), 3),
+    fill(
+      "M-32 12c-14-2-12-18-4-22 2-36 70-36 72 0 8 4 10 20-4 22q-32 6-64 0z",
+      darker(dish.colour),
+    ),
+    fill("M-32 7c-11-2-11-13-4-17 2-36 70-36 72 0 3 6 1 14-8 16q-30 7-60 1z", dish.colour),
+    strew(dish, dish.pieces, { y: -13, rx: 25, ry: 13, count: 6, size: 0.85 }),
+  );
+
+export const cupcake: Form = (dish) => {
+  const icing = lighter(dish.colour, 0.4);
+  return layers(
+    shadow(dish, 47, 28),
+    box(-32, 0, 64, 18, 9, PAINT.toast),
+    soft("M-29 14h58l-7 31h-44z", dish.ware, 4),
+    line("M-18 19l3 23M-6 19l1 23M6 19l-1 23M18 19l-3 23", darker(dish.ware), 3),
+    times(3, (tier) =>
+      layers(
+        box(tier * 9 - 34, -9 - tier * 12, 68 - tier * 18, 17, 8.5, darker(icing, 0.1)),
+        box(tier * 9 - 34, -9 - tier * 12, 66 - tier * 18, 13.5, 6.7, icing),
+      ),
+    ),
+    place(dish.pieces, [{ x: 0, y: -39, size: 1.35 }]),
+  );
+};
+
+export const cookies: Form = (dish) => {
+  const cookie = (): Shape =>
+    layers(
+      disc(2, 3, 29, dish.shadow),
+      disc(0, 0, 29, darker(dish.colour)),
+      disc(-1, -1.4, 27, dish.colour),
+      strew(dish, [line("M-3 0q3-2 6 0", darker(dish.colour), 1.4)], { rx: 20, count: 6 }),
+      strew(dish, dish.pieces, { x: -1, y: -1, rx: 18, count: 7, size: 0.52 }),
+    );
+  return (
+    at({ x: 19, y: -18 }, cookie()) +
+    at({ x: -15, y: 14, size: 1.14 }, cookie()) +
+    emblem(dish, 36, 34)
+  );
+};
+
+export const squares: Form = (dish) => {
+  const square =
+    block(lighter(dish.colour, 0.14), [dish.colour], 19) +
+    line("M-18-1l8-3 7 2M4-7l8 3M2 5l9-3 7-1", lighter(dish.colour, 0.36), 1.4) +
+    line("M-25 13h0M-14 20h0M-6 18h0M14 18h0M25 10h0", darker(dish.colour, 0.36), 3.2);
+  return layers(
+    stand(dish, 30),
+    at({ x: -2, y: 5 }, square),
+    at({ x: 2, y: -20, turn: -5, size: 0.92 }, square),
+    place(dish.pieces, [
+      { x: 1, y: -26, turn: 15 },
+      { x: 36, y: 31, turn: -15, size: 1.1 },
+    ]),
+  );
+};
+
+export const layered: Form = (dish) =>
+  layers(
+    stand(dish, 29),
+    at(
+      { x: 0, y: -12, size: 1.12 },
+      block(
+        PAINT.butter,
+        [
+          PAINT.butter,
+          dish.colour,
+          PAINT.cream,
+          dish.colour,
+          PAINT.cream,
+          dish.colour,
+          PAINT.cream,
+        ],
+        31,
+      ),
+      line("M-24 4v6M-8 9v4M16 7v7", PAINT.butter, 5),
+      strew(dish, [oval(0, 0, 4, 2, PAINT.toast), oval(0, 0, 3, 1.8, PAINT.tomato)], {
+        rx: 21,
+        ry: 7,
+        count: 8,
+      }),
+      sprinkling(dish, { y: -3, rx: 8, ry: 3, count: 2, size: 1.1 }),
+    ),
+  );
+
+export const tiramisu: Form = (dish) =>
+  stand(dish, 29) +
+  at(
+    { x: 0, y: -12, size: 1.12 },
+    block(dish.colour, [PAINT.milk, PAINT.milk, PAINT.crust, PAINT.milk, PAINT.crust], 31),
+    place(dish.pieces, [
+      { x: -6, y: -3, turn: -20 },
+      { x: 8, y: -2, turn: 25, size: 0.9 },
+    ]),
+  );
+
+export const loaf: Form = (dish) => {
+  const face = "M-19 24v-27c-9-7-4-21 9-21h20c13 0 18 14 9 21v27z";
+  const slice = (): Shape =>
+    soft(face, PAINT.roast, 6) +
+    fill(face, dish.colour) +
+    strew(dish, [oval(0, 0, 1.8, 1.2, darker(dish.colour, 0.25))], { rx: 14, ry: 18, count: 12 });
+  return layers(
+    shadow(dish, 39, 48),
+    times(9, (step) => at({ x: 24 - step * 3.5, y: step * 1.4 - 9 }, soft(face, PAINT.crust, 6))),
+    line("M8-29l19-5", PAINT.dough, 3),
+    at({ x: -6, y: 4 }, slice()),
+    at({ x: -24, y: 12, turn: -8 }, slice()),
+    emblem(dish, 33, 32),
+  );
+};
+
+export const roundLoaf: Form = (dish) =>
+  layers(
+    shadow(dish, 35, 50),
+    box(-52, 24, 104, 11, 5, dish.ware),
+    fill("M-45 14c0-60 90-60 90 0 0 20-90 20-90 0z", PAINT.crust),
+    fill("M-45 12c1-57 84-58 88-4-6 18-82 20-88 4z", PAINT.toast),
+    place(
+      [soft("M0-14q7 14 0 28-4-14 0-28z", PAINT.milk, 2)],
+      [
+        { x: -22, y: -6, turn: 24, size: 0.9 },
+        { x: -2, y: -10, turn: 22, size: 1.15 },
+        { x: 19, y: -5, turn: 20 },
+      ],
+    ),
+    emblem(dish),
+  );
+
+export const buns: Form = (dish) =>
+  layers(
+    stand(dish, 29),
+    place(
+      [
+        layers(
+          box(-22, -2, 44, 24, 10, PAINT.dough),
+          line("M-16 10q8 3 14 1t17-1", PAINT.toast, 1.8),
+          oval(0, -2, 22.5, 13, PAINT.crust),
+          oval(-1, -3.5, 20.5, 11, PAINT.toast),
+          line("M-13-5q3-5 10-5", PAINT.cream, 2.4),
+        ),
+      ],
+      [
+        { x: -21, y: 11 },
+        { x: 22, y: 11 },
+        { x: 0, y: -17, turn: -5 },
+      ],
+    ),
+    emblem(dish, 38, 37),
+  );
+
+export const spiral: Form = (dish) =>
+  layers(
+    stand(dish, 30),
+    fill("M-39-6v24c0 24 78 24 78 0v-24z", PAINT.toast),
+    fill("M39-6v24c0 10-12 16-28 17q16-10 16-41z", PAINT.crust),
+    oval(0, -6, 39, 25, PAINT.dough),
+    line(
+      "M1-7c6 2 2 7-4 6-11-3-7-14 5-14 19 1 20 19 0 22-30 2-34-27-4-30 18-1 31 7 33 17",
+      PAINT.roast,
+      3.6,
+    ),
+    line("M-26-14l14 26M-10-24l16 36M10-24l13 30", PAINT.china, 2.6),
+    emblem(dish, 38, 37),
+  );
+
+export const ring: Form = (dish) =>
+  layers(
+    disc(2, 3.5, 45, dish.shadow),
+    disc(0, 0, 45, PAINT.toast),
+    times(9, (lobe) =>
+      at({ x: 0, y: -1, turn: lobe * 40 }, disc(0, -25, 13.5 + (lobe % 3), dish.colour)),
+    ),
+    disc(0, 0, 16, PAINT.toast),
+    disc(0, 0.5, 11, dish.shadow),
+    times(14, (index) =>
+      at(
+        { x: 0, y: 0, turn: index * 25.7 },
+        line(index % 2 ? "M-2-33l4 2" : "M0-21l1.5-4", index % 3 ? PAINT.china : dish.ware, 2.4),
+      ),
+    ),
+  );
