@@ -1,0 +1,39 @@
+import { Text } from "@recipe-writer/ui";
+import { Image } from "expo-image";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { firstLetter } from "./first-letter";
+import { pngAddress } from "./png-address";
+
+type DishIconProps = { title: string; iconPng?: string; size: number };
+
+/** A square picture of the dish, or its title's first letter. The title beside it names it. */
+export const DishIcon = ({ title, iconPng, size }: DishIconProps): ReactElement => {
+  const uri = pngAddress(iconPng);
+  return (
+    <View
+      aria-hidden
+      className="items-center justify-center overflow-hidden rounded-lg bg-accent"
+      style={{ width: size, height: size }}
+    >
+      {uri ? (
+        <Image
+          source={{ uri }}
+          alt=""
+          recyclingKey={title}
+          cachePolicy="none"
+          style={{ width: size, height: size }}
+        />
+      ) : (
+        <Text
+          tone="accent"
+          allowFontScaling={false}
+          className="font-bold"
+          style={{ fontSize: size * 0.44, lineHeight: size * 0.6 }}
+        >
+          {firstLetter(title)}
+        </Text>
+      )}
+    </View>
+  );
+};
