@@ -1,0 +1,93 @@
+import { findFoods, type Mention, type Shelf, wordsOf } from "../foods";
+import type { RecipeBody } from "../schemas";
+import { createLinker, findFoodUses } from "../sorting";
+import type { Fault } from "./fault";
+
+/** What a dish cannot be made without, where its name does not say. Any one of the foods will do. */
+const ESSENTIALS: [RegExp, string][] = [
+  [/\b(?:omelet(?:te)?|frittata|shakshuka|quiche|carbonara|souffle|benedict)\b/, "egg"],
+  [/\bguacamole\b/, "avocado"],
+  [/\b(?:hummus|falafel|chana)\b/, "chickpea, bean, broad bean"],
+  [
+    /\b(?:risotto|paella|biryani|pilaf|pilau|congee|jambalaya|sushi)\b/,
+    "rice, barley, orzo, quinoa, bulgur",
+  ],
+  [/\b(?:dal|dhal|daal|dahl)\b/, "lentil, dal, split pea"],
+  [/\b(?:carbonara|lasagn[ae]|macaroni|cacio|puttanesca|arrabbiata)\b/, "pasta"],
+  [/\b(?:pad thai|ramen|chow mein|lo mein|pho|laksa|yakisoba)\b/, "noodle, pasta"],
+  [/\b(?:gazpacho|caprese|marinara|margherita|bruschetta)\b/, "tomato, passata, bread"],
+  [/\b(?:porridge|flapjack|granola)\b/, "oat, rice, millet, flour"],
+  [/\b(?:coleslaw|sauerkraut)\b/, "cabbage, coleslaw mix"],
+  [/\b(?:ratatouille|moussaka|baba ghanoush)\b/, "eggplant"],
+  [/\b(?:rosti|latke|hash brown|dauphinoise|aloo)\b/, "potato, sweet potato"],
+  [/\bbrownie\b/, "chocolate, cocoa, chocolate chip"],
+  [/\b(?:tzatziki|raita|lassi)\b/, "yogurt"],
+  [
+    /\b(?:pancake|waffle|crepe|scone|pizza|focaccia)\b/,
+    "flour, oat, egg, pizza dough, bread, pancake mix",
+  ],
+];
+
+/** The shelves of what a dish is made from. Bread, jam or stock in a title may be what it makes. */
+const RAW_SHELVES: Shelf[] = [
+  "meat",
+  "seafood",
+  "vegetable",
+  "leaf",
+  "fruit",
+  "pulse",
+  "nut",
+  "herb",
+];
+const STAPLE_GRAIN =
+  /^(?:rice|pasta|spaghetti|noodle|penne|couscous|quinoa|egg|tofu|feta|miso|chocolate)$/;
+/** Names of dishes that hold a food's name and need not hold the food. */
+const FIGURES_OF_SPEECH =
+  /\bchill?[ie]\b|\bchicken.fried\b(?= steak)|\b(?:cauliflower|tofu|mushroom|cabbage) (?:steak|rice|wing)s?\b|\bwelsh rabbit\b|\bcrab ?apple|\b\w+.(?:free|less|style)\b|\b(?:with|over|on|for) .*/gi;
+const IMITATION = /\b(?:vegan|vegetarian|veggie|mock|meatless|plant.based|faux)\b/i;
+
+type Need = Pick<Mention, "name" | "shelf">[];
+
+const needsOf = (title: string): Need[] => {
+  const words = wordsOf(title).join(" ");
+  const essential = ESSENTIALS.filter(([dish]) => dish.test(words)).map(([, any]) =>
+    findFoods(any),
+  );
+  const named = findFoodUses(title.replace(FIGURES_OF_SPEECH, ","))
+    .filter(({ shelf, normName }) => RAW_SHELVES.includes(shelf) || STAPLE_GRAIN.test(normName))
+    .map((food) => [food]);
+  const isImitated = ([food]: Need): boolean => /meat|seafood|dairy/.test(food?.shelf ?? "");
+  return [...named, ...essential].filter((need) => !(IMITATION.test(title) && isImitated(need)));
+};
+
+const sharesAWord = (ours: string, theirs: string): boolean => {
+  const words = wordsOf(theirs);
+  return wordsOf(ours).some(
+    (word) => !/^(?:and|with|the|a|of|in)$/.test(word) && words.includes(word),
+  );
+};
+
+export const wrongDish = (body: RecipeBody, title: string | undefined): Fault[] => {
+  if (title === undefined || body.ingredients.length === 0) return [];
+  const fault = (message: string, subject: string, blocking: boolean): Fault => ({
+    kind: "wrong_dish",
+    message,
+    blocking,
+    subject,
+  });
+  if (body.title !== title && !sharesAWord(body.title, title)) {
+    return [fault(`The recipe is for ${body.title}, not ${title}.`, body.title, true)];
+  }
+
+  const linker = createLinker(body.ingredients);
+  const needs = needsOf(title);
+  const missing = needs.filter((any) => any.every((food) => linker.meaning(food).length === 0));
+  // One minor food short is still the dish. With its meat or most of its foods gone, it is another.
+  return missing.flatMap((any) =>
+    any.slice(0, 1).map(({ name, shelf }) => {
+      const isMain = shelf === "meat" || shelf === "seafood" || missing.length * 2 > needs.length;
+      const food = name.toLowerCase();
+      return fault(`${title} needs ${food}, and the recipe has none.`, food, isMain);
+    }),
+  );
+};

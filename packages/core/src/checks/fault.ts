@@ -1,0 +1,26 @@
+export type FaultKind =
+  /** Subject: "ingredients", "tools" or "steps". */
+  | "empty_section"
+  /** Subject: the ingredient's name. */
+  | "unused_ingredient"
+  | "repeated_ingredient"
+  | "implausible_amount"
+  /** Subject: the ingredient's name, or the product as a step names it. */
+  | "household_product"
+  /** Subject: the food as the step names it. */
+  | "unlisted_food"
+  /** Subject: the step's text. */
+  | "repeated_step"
+  | "cut_off_step"
+  | "unsafe_temperature"
+  /** Subject: the food that the dish lacks, or the other dish's title. */
+  | "wrong_dish";
+
+export type Fault = {
+  kind: FaultKind;
+  /** One sentence, for the cook and for the model that is asked to repair it. */
+  message: string;
+  /** Every fault prompts a repair. One that is blocking and survives it refuses the recipe. */
+  blocking: boolean;
+  subject?: string;
+};

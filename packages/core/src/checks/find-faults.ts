@@ -1,0 +1,22 @@
+import type { RecipeBody } from "../schemas";
+import { implausibleAmounts } from "./amounts";
+import { wrongDish } from "./dish";
+import type { Fault } from "./fault";
+import { householdProducts } from "./household";
+import { emptySections, repeatedIngredients, unlistedFoods, unusedIngredients } from "./lists";
+import { cutOffSteps, repeatedSteps } from "./steps";
+import { unsafeTemperatures } from "./temperatures";
+
+/** All that is wrong with a recipe, gravest first. `title` is the dish that was asked for. */
+export const findFaults = (body: RecipeBody, { title }: { title?: string } = {}): Fault[] => [
+  ...householdProducts(body),
+  ...unsafeTemperatures(body),
+  ...emptySections(body),
+  ...wrongDish(body, title),
+  ...cutOffSteps(body),
+  ...repeatedSteps(body),
+  ...unlistedFoods(body),
+  ...implausibleAmounts(body),
+  ...repeatedIngredients(body),
+  ...unusedIngredients(body),
+];

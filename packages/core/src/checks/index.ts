@@ -1,0 +1,4 @@
+export type { Fault, FaultKind } from "./fault";
+export { findFaults } from "./find-faults";
+export { isHouseholdProduct } from "./household";
+export { mendBody } from "./mend";

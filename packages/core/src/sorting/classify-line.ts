@@ -1,0 +1,27 @@
+import { isFact, type Part, readHeading, readServings } from "./headings";
+import { describeLine, namesFood, type Shape } from "./line";
+import { stripMarkup } from "./markup";
+
+export type LineClass = {
+  /** Without its markup and list marker. */
+  text: string;
+  shape: Shape;
+  namesFood: boolean;
+  /** The part of a recipe that this line heads. */
+  heading?: Part;
+  servings?: number;
+};
+
+/** What the sorter sees in one line by itself, for finding a recipe among other text. */
+export const classifyLine = (raw: string): LineClass => {
+  const { text, shape } = describeLine(stripMarkup(raw), false);
+  const heading = readHeading(text);
+  const fact = isFact(text);
+  return {
+    text,
+    shape: fact ? "phrase" : shape,
+    namesFood: shape === "measured" && namesFood(text),
+    heading: heading?.inline ? undefined : heading?.part,
+    servings: fact || heading ? readServings(text) : undefined,
+  };
+};

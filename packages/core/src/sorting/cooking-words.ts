@@ -1,0 +1,54 @@
+const wordSet = (words: string): ReadonlySet<string> => new Set(words.split(/\s+/));
+
+/** Verbs that open a step and hardly ever an ingredient. */
+export const STEP_VERBS = wordSet(`add adjust allow arrange assemble bake baste beat begin blanch
+  blend blitz boil braise break bring broil caramelise caramelize carve check chill chop close coat
+  combine continue cook cool cover crack crimp crumble crush cut debone decorate deep-fry deglaze
+  defrost dice discard dissolve divide drain dredge drop dump dunk eat empty enjoy fill finish flatten
+  flip fluff fold form freeze fry gather get give grab grate grease grill grind halve heat hold insert
+  invert keep knead ladle lay layer leave let lift line lower make marinate mash massage measure melt
+  microwave mix moisten move nestle open pan-fry parboil pat peel pick pierce pipe place poach pop
+  position pour pre-heat preheat prep prepare press prick process proof pull pulse push put reduce
+  refrigerate reheat remove repeat reserve rest return rinse roll run saute sauté scatter scoop score
+  scramble scrape scrub seal sear season separate serve set shake shape shred sieve sift simmer skim
+  slice slide smash snap soak soften spoon start steam steep stir stir-fry store strain stretch stuff
+  submerge sweat take taste tear thaw thread throw tie tip top toss transfer trim turn uncover unroll
+  use wait wash weigh whip whisk whizz wipe work wrap`);
+
+/** "Brown the beef" is a step, and "Brown sugar" is not. */
+export const VERBS_THAT_NAME_FOOD = wordSet(`brown brush butter char clean core cream dip dot dress
+  drizzle dry dust flour frost garnish glaze grease ice juice light mince oil pack pinch plate pound
+  puree purée quarter roast rub salt sandwich smoke spray spread sprinkle squeeze toast warm zest`);
+
+export const OBJECT_WORDS = wordSet(`a all an each both it in into on onto over some the them
+  together until up with your`);
+
+/** Words that may stand before a step's verb: "In a bowl, whisk…", "Finely chop…". */
+export const STEP_OPENERS = wordSet(`after afterwards as at before by finally first firstly for from
+  halfway if immediately in inside into just lastly meanwhile next now on once over right second then
+  to using when while whilst with working you`);
+
+/** Parts of a dish. Alone on a line, each heads the lines below it. */
+export const COMPONENT_WORDS = wordSet(`assembly base batter brine buttercream cake coating crumble
+  crust dough dressing filling frosting ganache garnish garnishes glaze icing ingredients marinade
+  optional pastry rub salad sauce seasoning seasonings spices streusel topping toppings`);
+
+/** What a recipe makes on the way, or calls its ingredients together. No one shops for these. */
+export const MADE_THINGS: ReadonlySet<string> = new Set(
+  `ball, batter, biscuit, brine, brownie, bun, burger, buttercream, cake, caramel, chip, cookie, core,
+  crumb, crumble, crust, curd, curry, custard, dip, dough, dressing, dripping, dumpling, fat, filling,
+  flake, fritter, frosting, fruit, ganache, glaze, gravy, green, heart, herb, icing, juice, leaf, loaf,
+  marinade, meat, meatball, meringue, muffin, pancake, paste, pastry, patty, peel, pie, powder, puree,
+  roll, roux, rub, salad, sandwich, sauce, seasoning, seed, shell, skin, slurry, soup, spice, spread,
+  sprinkle, stew, stuffing, syrup, toast, topping, vegetable, veggie, veg, vinaigrette, wrap, zest`.split(
+    /,\s+/,
+  ),
+);
+
+/** Words of a name that say how a food comes, and so cannot stand for it in a step. */
+export const PLAIN_WORDS = wordSet(`a about all an and any at baby big black boiling boneless brown
+  chopped coarse cold cooked cooking crushed cup cut dark diced dried dry extra fine flat for free
+  fresh freshly from frozen full golden good grated green ground half heavy hot in large leaf light
+  long low medium mild minced mix mixed more neutral of on one or other piece plain powder purpose
+  raw ready red reduced ripe roasted room serve serving sharp shredded slice sliced small smooth soft
+  stick style sweet taste the thick thin to toasted top warm water white whole with yellow your`);

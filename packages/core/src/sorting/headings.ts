@@ -1,0 +1,99 @@
+import { LIMITS } from "../schemas";
+import type { Section } from "./sorted-recipe";
+
+/** Notes are kept with the summary. Clutter, such as a nutrition table, is left out. */
+export type Part = Section | "notes" | "clutter";
+
+export type Heading = {
+  part: Part;
+  /** "Ingredients for the sauce" opens a section and a group at once. */
+  group?: string;
+  /** What follows the colon, as in "Tools: whisk, bowl". */
+  inline?: string;
+};
+
+const NEEDED = "(?:what )?you(?:'ll| will)? need";
+
+const PART_NAMES: [Part, string][] = [
+  [
+    "tools",
+    `(?:special |kitchen |recommended )?(?:tools?|equipment|utensils|cookware|supplies)(?: (?:and|&) (?:tools|equipment|utensils))?(?: needed| required| used| ${NEEDED})?`,
+  ],
+  [
+    "ingredients",
+    `(?:main |list of )?ingredients?(?: list| needed| required| used| ${NEEDED})?|${NEEDED}|shopping list|ingr[eé]dient(?:s|es|i)|zutaten`,
+  ],
+  [
+    "steps",
+    "(?:cooking |preparation |step[- ]by[- ]step )?(?:steps|method|instructions?|directions?|procedure)(?: of preparation)?|pr[eé]paration|step[- ]by[- ]step|what to do|how to (?:make|cook|prepare)(?: [^:.]{1,50})?|zubereitung|preparaci[oó]n",
+  ],
+  [
+    "notes",
+    "(?:\\p{L}+'s |recipe notes (?:and|&) |top |pro |optional |helpful )?(?:notes?|tips?|variations?|substitutions?|storage|serving suggestions?)(?: (?:and|&) \\p{L}+| for [^:.]{1,30})?",
+  ],
+  [
+    "clutter",
+    "nutrition(?:al)?(?: facts| info| information| values)?(?: per serving)?|comments|reviews|(?:related|more) recipes|you (?:may|might) also like",
+  ],
+];
+
+const HEADINGS = PART_NAMES.map(([part, names]): [Part, RegExp] => [
+  part,
+  new RegExp(
+    `^(?:the |recipe )?(?:${names})(?: (for [^:.]{1,40}))?(?: ?\\([^()]{0,60}\\))?(?: ?[:：](.*)|[ .\\u2600-\\u27bf\\ufe0f\\u{1f300}-\\u{1faff}-]*)$`,
+    "iu",
+  ),
+]);
+
+const COUNT_WORDS = "one two three four five six seven eight nine ten eleven twelve".split(" ");
+const COUNT = `(\\d{1,3}|${COUNT_WORDS.join("|")})\\b`;
+const ROUGH_COUNT = `(?:about |around |up to )?${COUNT}`;
+const HEAD_COUNT = `${COUNT}(?: ?(?:[–-]|to) ?\\d{1,3})? (?:servings?|portions?|people|persons)\\b(?! (?:of )?\\p{L})`;
+const SERVINGS = [
+  `\\b(?:serves|servings?|portions|feeds|yields?|makes):? ?${ROUGH_COUNT}`,
+  `\\b${HEAD_COUNT}`,
+  `^ingredients \\(?for ${COUNT}`,
+].map((pattern) => new RegExp(pattern, "iu"));
+
+const STAGE =
+  "(?:prep(?:aration)?|cook(?:ing)?|bak(?:e|ing)|rest(?:ing)?|chill(?:ing)?|total|active)";
+const FACT = new RegExp(
+  `^\\(?(?:${[
+    `${STAGE} time\\b`,
+    `${STAGE}: ?${ROUGH_COUNT}`,
+    `(?:time|ready in|calories|servings?|serving size|serves|portions|feeds|yields?|makes):? ?${ROUGH_COUNT}`,
+    "(?:course|cuisine|difficulty|author|source|keywords?|category|servings|yield):",
+    `(?:for )?${HEAD_COUNT}`,
+    "https?://\\S+$",
+  ].join("|")})`,
+  "iu",
+);
+
+export const readHeading = (text: string): Heading | undefined => {
+  const plain = text.replace(/’/g, "'");
+  for (const [part, pattern] of HEADINGS) {
+    const match = pattern.exec(plain);
+    if (!match) continue;
+    const [, purpose, rest] = match;
+    const group = purpose && !readServings(text) ? `F${purpose.slice(1).trim()}` : undefined;
+    return { part, group, inline: rest ? text.slice(-rest.length).trim() : undefined };
+  }
+  return undefined;
+};
+
+export const readServings = (text: string): number | undefined => {
+  const count = SERVINGS.map((pattern) => pattern.exec(text)?.[1]).find(Boolean);
+  if (!count) return undefined;
+  const servings = Number(count) || COUNT_WORDS.indexOf(count.toLowerCase()) + 1;
+  return servings >= LIMITS.minServings && servings <= LIMITS.maxServings ? servings : undefined;
+};
+
+/** A line about the recipe rather than of it: "Serves 4", "Prep time: 10 min". */
+export const isFact = (text: string): boolean => text.length <= 120 && FACT.test(text);
+
+/** "Title: …" and "Summary: …", where the text says outright what a line is. */
+export const readField = (text: string): ["title" | "summary", string] | undefined => {
+  const [, title, summary, value] =
+    /^(?:((?:recipe )?(?:title|name)|recipe|dish)|(summary|description)): ?(.+)$/i.exec(text) ?? [];
+  return value && (title || summary) ? [title ? "title" : "summary", value] : undefined;
+};

@@ -1,0 +1,84 @@
+import {
+  countWords,
+  endsSentence,
+  isChatter,
+  isProse,
+  type Line,
+  labelText,
+  namesFood,
+} from "./line";
+
+const LONGEST_TITLE = 150;
+
+export type Lead = { title?: string; remarks: string[]; rest: Line[] };
+
+const isTitleCase = (text: string): boolean => !/ \p{Ll}\p{L}{3}|\d ?\p{Ll}/u.test(text);
+
+const isCountedFood = (line: Line | undefined): boolean =>
+  line?.shape === "measured" && namesFood(line.text);
+
+/** Two measured foods in a row are a list, heading or not. */
+export const endsInList = (lines: Line[]): boolean =>
+  lines.length >= 2 && lines.slice(-2).every(isCountedFood) && !canBeTitle(lines.at(-2));
+
+const canBeTitle = (line: Line | undefined): boolean => {
+  if (!line || line.marker || line.text === "" || line.text.length > LONGEST_TITLE) return false;
+  if (line.prominent) return !/^for the /i.test(line.text);
+  // "7 Layer Dip" and "15 Bean Soup" are dishes; "2 eggs" is not.
+  if (line.shape === "measured") return isTitleCase(line.text) && countWords(line.text) >= 4;
+  if (line.shape === "label") return !/^(?:for|to) /i.test(line.text);
+  if (line.text.endsWith(":")) return false;
+  return !endsSentence(line.text) || (line.shape === "phrase" && !line.text.endsWith("."));
+};
+
+const belongsToList = (line: Line): boolean =>
+  line.marker === "bullet" ||
+  line.shape === "label" ||
+  (line.shape === "phrase" &&
+    !isChatter(line.text) &&
+    (namesFood(line.text) || !/[\d.!?]/.test(line.text)));
+
+/** Where the recipe starts among lines that no heading introduced. */
+const findStart = (lines: Line[], from: number): number => {
+  const opens = (line: Line): boolean => line.shape === "measured" || line.marker !== undefined;
+  const first = (test: (line: Line) => boolean): number =>
+    lines.findIndex((line, index) => index >= from && test(line));
+  const candidates = [first(opens), first((line) => line.shape === "instruction")];
+  let start = candidates.find((index) => index >= 0) ?? lines.length;
+  while (start > from && belongsToList(lines[start - 1] as Line)) start -= 1;
+  return start;
+};
+
+/**
+ * Reads what stands above the first heading. Unless that heading opens the ingredients, the recipe
+ * may start among these lines; those come back as `rest`.
+ */
+export const readLead = (all: Line[], known: { title: boolean; listFollows: boolean }): Lead => {
+  const lines = all.filter(({ text }) => !isChatter(text));
+  const firstItem = known.listFollows
+    ? -1
+    : lines.findIndex((line) => isCountedFood(line) && !canBeTitle(line));
+  const above = firstItem < 0 ? lines : lines.slice(0, firstItem);
+  const candidates = known.title ? [] : above.filter(canBeTitle);
+  const opening = known.listFollows
+    ? candidates[0]
+    : candidates.find(
+        (line) =>
+          above.indexOf(line) <= 2 &&
+          !above.slice(0, above.indexOf(line)).some((before) => before.shape === "instruction"),
+      );
+  const title =
+    candidates.find((line) => line.prominent && (known.listFollows || line === opening)) ?? opening;
+  const from = title ? lines.indexOf(title) + 1 : 0;
+  const start = known.listFollows ? lines.length : findStart(lines, from);
+  const describes = (line: Line): boolean =>
+    line !== title && !line.text.endsWith(":") && (isProse(line) || endsSentence(line.text));
+  return {
+    title: title && labelText(title),
+    remarks: lines
+      .slice(0, start)
+      .filter(describes)
+      .map(({ text }) => text),
+    rest: lines.slice(start),
+  };
+};

@@ -1,0 +1,118 @@
+import { findFoods } from "../foods";
+import {
+  COMPONENT_WORDS,
+  OBJECT_WORDS,
+  STEP_OPENERS,
+  STEP_VERBS,
+  VERBS_THAT_NAME_FOOD,
+} from "./cooking-words";
+import type { PlainLine } from "./markup";
+
+/** What a line looks like by itself. Where it stands decides what it is. */
+export type Shape =
+  /** "200 g rice" */
+  | "measured"
+  /** "For the sauce:" */
+  | "label"
+  /** "Fry the onion" */
+  | "instruction"
+  /** "This keeps for a week in the fridge." */
+  | "sentence"
+  /** "Salt and pepper", or a title */
+  | "phrase";
+
+export type Line = PlainLine & { shape: Shape; afterBlank: boolean };
+
+const AMOUNT_FIRST = /^(?:about |approx\.? |[~(])?[.,]?[\d¼-¾⅐-⅞]/i;
+const COUNTS_NO_FOOD =
+  /^[\d.]+[ -](?:min(?:ute)?|hour|hr|day|second|ingredient|layer|step|way|comment|review|vote|rating|star|from)s?\b/i;
+const PURPOSE = /^(?:for (?:the )?|to )\p{L}[^,.:\d]*$/iu;
+const CHATTER =
+  /^(?:(?:sure|certainly|absolutely|of course|okay|ok|great(?: choice| idea)?)[,.!]|here(?:['’]s| is| are| you go)\b|(?:i )?hope (?:you|this|that)|let me know|would you like|do you want|feel free to (?:ask|reach|let)|happy (?:cooking|baking)|bon app[eé]tit|i['’]d be (?:happy|glad))/i;
+
+/** Brackets hold asides, which say nothing of what kind of line this is. */
+const withoutAsides = (text: string): string => {
+  const strip = (from: string): string => from.replace(/ ?\([^()]*\)/g, "");
+  return strip(strip(text)).trim();
+};
+
+const wordsOf = (text: string): string[] =>
+  withoutAsides(text)
+    .toLowerCase()
+    .match(/[\p{L}\d][\p{L}\d'’-]*/gu) ?? [];
+
+export const countWords = (text: string): number => wordsOf(text).length;
+
+export const endsSentence = (text: string): boolean => /[.!?…。]["”'’)]{0,2}$/.test(text);
+
+export const namesFood = (text: string): boolean => findFoods(text).length > 0;
+
+export const isMeasured = (text: string): boolean =>
+  AMOUNT_FIRST.test(text) && !COUNTS_NO_FOOD.test(text);
+
+export const isChatter = (text: string): boolean => CHATTER.test(text);
+
+const isVerbAt = (words: string[], index: number): boolean => {
+  const word = words[index] ?? "";
+  const next = words[index + 1] ?? "";
+  // "Slice of bread", "Spray of oil"
+  if (next === "of") return false;
+  return STEP_VERBS.has(word) || (VERBS_THAT_NAME_FOOD.has(word) && OBJECT_WORDS.has(next));
+};
+
+export const givesInstruction = (text: string): boolean => {
+  const words = wordsOf(text);
+  const [first = ""] = words;
+  if (isVerbAt(words, 0) || (first.endsWith("ly") && isVerbAt(words, 1))) return true;
+  const opened = STEP_OPENERS.has(first) && words.length >= 4;
+  return opened && words.some((_, index) => isVerbAt(words, index)) && !PURPOSE.test(text);
+};
+
+const isLabel = ({ text, marker, prominent }: PlainLine): boolean => {
+  const words = wordsOf(text);
+  if (words.length > 7) return false;
+  // "Mix the following:" is a step that runs on.
+  if (text.endsWith(":")) return !/\b(?:following|these|together)\b/i.test(text);
+  if (endsSentence(text)) return false;
+  if (prominent) return marker !== "bullet" && !AMOUNT_FIRST.test(text);
+  if (/^for the /i.test(text)) return PURPOSE.test(text);
+  if (marker) return false;
+  const [first = ""] = words;
+  return (
+    (PURPOSE.test(text) && (words.includes("the") || !namesFood(text))) ||
+    (words.length === 1 && COMPONENT_WORDS.has(first)) ||
+    (words.length === 2 && words[1] === "ingredients")
+  );
+};
+
+const shapeOf = (line: PlainLine): Shape => {
+  const { text } = line;
+  if (isMeasured(text)) return "measured";
+  if (isLabel(line)) return "label";
+  const length = countWords(text);
+  const ended = endsSentence(withoutAsides(text));
+  if (givesInstruction(text)) {
+    // "Top sirloin" and "Stir fry sauce" open with a verb too.
+    const named = !ended && length <= 3 && !wordsOf(text).some((word) => OBJECT_WORDS.has(word));
+    return named ? "phrase" : "instruction";
+  }
+  return (ended && length >= 6) || length >= 16 ? "sentence" : "phrase";
+};
+
+/** A short phrase that may open the method: "Make dough", "French the lollipops", "Mixing". */
+export const soundsLikeAction = (text: string): boolean => {
+  const words = wordsOf(text);
+  const [first = "", second = ""] = words;
+  return isVerbAt(words, 0) || second === "the" || (words.length === 1 && first.endsWith("ing"));
+};
+
+export const describeLine = (plain: PlainLine, afterBlank: boolean): Line => ({
+  ...plain,
+  afterBlank,
+  shape: shapeOf(plain),
+});
+
+export const isProse = ({ shape }: Line): boolean =>
+  shape === "instruction" || shape === "sentence";
+
+export const labelText = ({ text }: Line): string => text.replace(/ ?:$/, "");

@@ -1,0 +1,105 @@
+import { describeName, findFoods, kinKeys, type Mention, wordsOf } from "../foods";
+import type { IngredientFields } from "../schemas";
+import { PLAIN_WORDS, STEP_VERBS } from "./cooking-words";
+import type { SortedStep } from "./sorted-recipe";
+
+type Listed = Pick<IngredientFields, "name" | "note" | "group">;
+
+/** Matches what steps say against one list of ingredients. */
+export type Linker<Item> = {
+  /** The ingredients that a food in a step can mean. None, if it is unlisted. */
+  meaning(mention: Pick<Mention, "name" | "shelf">): Item[];
+  /** The ingredients that a step uses, in the list's order. */
+  usedBy(step: SortedStep): Item[];
+};
+
+type Known = { keys: string[]; kin: Set<string>; words: string[] };
+type Entry<Item> = Known & { item: Item; asides: Known };
+
+const EVERYTHING =
+  /\b(?:all(?: of)?(?: the| your)?|(?:combine|mix|blend|whisk|stir)(?: together)? the) ingredients\b/i;
+/** Chicken stock is no chicken, and peanut butter no butter. */
+const FLAVOURED = /^(?:stock|broth|bouillon|cube|sauce|paste|seasoning|fat|soup|gravy)$/;
+const NUT_BUTTER =
+  /\b(?:peanut|almond|cashew|nut|apple|cocoa) butter\b|\bbutter (?:bean|lettuce)\b/;
+
+const know = (names: string[]): Known => {
+  const described = names.map(describeName);
+  return {
+    keys: described.map(({ foodKey }) => foodKey).filter(Boolean),
+    kin: new Set(described.flatMap((description) => [...kinKeys(description).keys()])),
+    words: names.flatMap(wordsOf),
+  };
+};
+
+const foodsIn = (text: string): string[] => findFoods(text).map(({ name }) => name);
+
+const isShortFor = (said: Known, shelf: Mention["shelf"], listed: Known): boolean => {
+  const isAnimal = shelf === "meat" || shelf === "seafood";
+  if (isAnimal && listed.words.some((word) => FLAVOURED.test(word))) return false;
+  if (String(said.words) === "butter" && NUT_BUTTER.test(listed.words.join(" "))) return false;
+  const telling = said.words.filter((word) => !PLAIN_WORDS.has(word));
+  return (telling.length > 0 ? telling : said.words).every((word) => listed.words.includes(word));
+};
+
+const isSame = (said: Known, listed: Known): boolean =>
+  said.keys.some((key) => listed.keys.includes(key));
+
+const isKin = (said: Known, listed: Known): boolean =>
+  listed.keys.some((key) => said.kin.has(key)) || said.keys.some((key) => listed.kin.has(key));
+
+/** Sugar in the cake and sugar in the icing: a step under "Icing" means the second. */
+const nearest = <Item extends Listed>(items: Item[], group: string | undefined): Item[] => {
+  const part = wordsOf(group ?? "").filter((word) => !PLAIN_WORDS.has(word));
+  const near = items.filter((item) =>
+    wordsOf(item.group ?? "").some((word) => part.includes(word)),
+  );
+  return near.length > 0 ? near : items;
+};
+
+export const createLinker = <Item extends Listed>(items: Item[]): Linker<Item> => {
+  const entries = items.map(
+    (item): Entry<Item> => ({
+      item,
+      ...know(item.name.split(/ (?:or|and|&) |\//i)),
+      asides: know(foodsIn(`${item.name}, ${item.note ?? ""}`)),
+    }),
+  );
+  const meanings = new Map<string, Item[]>();
+
+  const findMeaning: Linker<Item>["meaning"] = ({ name, shelf }) => {
+    const said = know([name]);
+    const closestFirst: ((entry: Entry<Item>) => boolean)[] = [
+      (entry) => isSame(said, entry),
+      (entry) => isKin(said, entry) && isShortFor(said, shelf, entry),
+      (entry) => isKin(said, entry),
+      (entry) => isShortFor(said, shelf, entry),
+      ({ asides }) => isSame(said, asides) || isKin(said, asides),
+    ];
+    const test = closestFirst.find((fits) => entries.some(fits));
+    return test ? entries.filter(test).map(({ item }) => item) : [];
+  };
+
+  const meaning: Linker<Item>["meaning"] = (mention) => {
+    const found = meanings.get(mention.name) ?? findMeaning(mention);
+    meanings.set(mention.name, found);
+    return found;
+  };
+
+  return {
+    meaning,
+    usedBy: ({ text, group }) => {
+      if (EVERYTHING.test(text)) return nearest(items, group);
+      const mentions = findFoods(text);
+      const used = new Set(mentions.flatMap((mention) => nearest(meaning(mention), group)));
+      // A food that the vocabulary lacks is found by the words of its name.
+      const claimed = new Set(mentions.flatMap(({ name }) => wordsOf(name)));
+      const isTelling = (word: string): boolean =>
+        word.length > 2 && !claimed.has(word) && !PLAIN_WORDS.has(word) && !STEP_VERBS.has(word);
+      const spare = new Set(wordsOf(text).filter(isTelling));
+      return entries
+        .filter(({ item, words }) => used.has(item) || words.some((word) => spare.has(word)))
+        .map(({ item }) => item);
+    },
+  };
+};

@@ -1,0 +1,104 @@
+import {
+  endsSentence,
+  isChatter,
+  isProse,
+  type Line,
+  labelText,
+  namesFood,
+  soundsLikeAction,
+} from "./line";
+
+export type ListReader = {
+  /** Returns the lines that open the method, once it is clear that the list is over. */
+  add(line: Line): Line[] | undefined;
+  /** A heading follows, so nothing that was held back is a step. */
+  close(): void;
+  /** The text is over. Returns the lines that were the method after all. */
+  finish(): Line[];
+};
+
+type ListOutput = {
+  item(text: string, group: string | undefined): void;
+  remark(text: string): void;
+};
+
+const opensWithFood = (text: string): boolean => namesFood(text.split(" ", 4).join(" "));
+
+const isItem = (line: Line): boolean => {
+  if (line.shape === "instruction") return !endsSentence(line.text) && opensWithFood(line.text);
+  if (line.shape === "sentence") return opensWithFood(line.text) || !endsSentence(line.text);
+  return line.shape !== "label";
+};
+
+const opensMethod = (line: Line): boolean =>
+  line.shape === "label" ||
+  line.shape === "instruction" ||
+  (line.shape === "sentence" ? endsSentence(line.text) : soundsLikeAction(line.text));
+
+/**
+ * Reads ingredients or tools. A line that may be a sub-heading, a remark or the first step is held
+ * back until a later one settles it.
+ */
+export const createListReader = (output: ListOutput, openingGroup?: string): ListReader => {
+  let group = openingGroup;
+  let held: Line[] = [];
+  let instructions = 0;
+  let last: Line | undefined;
+
+  const release = (): Line[] => {
+    const lines = held;
+    held = [];
+    instructions = 0;
+    return lines;
+  };
+
+  const list = (lines: Line[], next?: Line): void => {
+    lines.forEach((line, index) => {
+      const following = lines[index + 1] ?? next;
+      const headsBullets =
+        line.shape === "phrase" && !line.marker && following?.marker === "bullet";
+      if (line.shape === "label" || headsBullets) group = labelText(line);
+      else if (isItem(line) || line.marker) output.item(line.text, group);
+      else output.remark(line.text);
+    });
+  };
+
+  const finish = (): Line[] => {
+    const lines = release();
+    const first = lines.findIndex(opensMethod);
+    list(first < 0 ? lines : lines.slice(0, first));
+    return first < 0 ? [] : lines.slice(first);
+  };
+
+  const isSurelyItem = (line: Line): boolean => {
+    if (line.shape === "measured") return true;
+    if (line.shape === "label") return false;
+    const inStep = line.marker !== undefined && line.marker === (last ?? line).marker;
+    if (isProse(line))
+      return inStep && line.marker === "bullet" && isItem(line) && !line.afterBlank;
+    if (soundsLikeAction(line.text) || instructions > 0) return false;
+    // An unmarked phrase may head a bulleted list.
+    return inStep || (last !== undefined && !last.marker && !line.marker);
+  };
+
+  return {
+    add: (line) => {
+      if (isChatter(line.text)) return undefined;
+      const startsNumbering =
+        line.marker === "number" && last !== undefined && last.marker !== "number";
+      if (line.namesStep || (startsNumbering && line.shape !== "measured"))
+        return [...finish(), line];
+      if (isSurelyItem(line)) {
+        list(release(), line);
+        output.item(line.text, group);
+        last = line;
+        return undefined;
+      }
+      held.push(line);
+      if (line.shape === "instruction") instructions += 1;
+      return instructions >= 2 ? finish() : undefined;
+    },
+    close: () => list(release()),
+    finish,
+  };
+};
