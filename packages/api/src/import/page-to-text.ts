@@ -1,0 +1,56 @@
+import { Failure } from "@recipe-writer/core/protocol";
+import { LIMITS } from "@recipe-writer/core/schemas";
+import { type ListedLine, layOutRecipe, type RecipeLines } from "@recipe-writer/core/sorting";
+import { IMPORT_LIMITS } from "./limits";
+import { readPageLines, readTabTitle } from "./page-lines";
+import { readStructuredRecipe } from "./structured-recipe";
+import { withinTime } from "./time-limit";
+import { seeLines, type VisibleList } from "./visible-lists";
+import { ingredientLists, readVisibleRecipe } from "./visible-recipe";
+
+const keyOf = ({ text }: ListedLine): string => text.toLowerCase().replace(/[^\p{L}\p{N}]/gu, "");
+
+/**
+ * Structured data has no sub-headings, and the library drops a line that occurs twice, such as the
+ * salt of both dough and filling. A visible list of the very same lines gives both back.
+ */
+const asShown = (listed: ListedLine[], lists: VisibleList[]): ListedLine[] => {
+  const textByKey = new Map(listed.map((line) => [keyOf(line), line.text]));
+  const same = lists.find(({ lines }) => {
+    const keys = new Set(lines.map(keyOf));
+    return keys.size === textByKey.size && [...keys].every((key) => textByKey.has(key));
+  });
+  return same?.lines.map((line) => ({ ...line, text: textByKey.get(keyOf(line)) ?? "" })) ?? listed;
+};
+
+const readRecipe = (html: string, url: string): RecipeLines => {
+  // This comes first because it refuses a page that is nested too deeply.
+  const lines = seeLines(readPageLines(html));
+  const lists = ingredientLists(lines);
+  const visible = readVisibleRecipe(lines, lists[0]);
+  const told = readStructuredRecipe(html, url);
+  // One line is a whole list run together, or a label.
+  const listed = told.ingredients.length > 1 || visible.ingredients.length === 0;
+  const stepsTold = told.steps.some(({ text }) => text.split(" ").length > 3);
+  return {
+    title: told.title ?? visible.title ?? readTabTitle(html),
+    summary: told.summary,
+    servings: told.servings ?? visible.servings,
+    ingredients: listed ? asShown(told.ingredients, lists) : visible.ingredients,
+    tools: visible.tools,
+    steps: stepsTold ? told.steps : visible.steps,
+  };
+};
+
+/** The recipe on a page as plain lines, for the device to sort. */
+export const pageToText = (html: string, url: string): string => {
+  try {
+    const recipe = withinTime(IMPORT_LIMITS.readingMs, () => readRecipe(html, url));
+    const text = layOutRecipe(recipe);
+    const whole = recipe.ingredients.length > 0 && recipe.steps.length > 0;
+    if (whole && text.length <= LIMITS.textChars) return text;
+  } catch (cause) {
+    throw new Failure("unreadable_page", { cause });
+  }
+  throw new Failure("unreadable_page");
+};

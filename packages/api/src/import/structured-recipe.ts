@@ -1,0 +1,62 @@
+import type { ListedLine, RecipeLines } from "@recipe-writer/core/sorting";
+import { DomUtils, parseDocument } from "htmlparser2";
+import { GenericScraper, LogLevel, type RecipeFields } from "recipe-scrapers";
+import { readPageLines } from "./page-lines";
+
+type Groups = RecipeFields["ingredients" | "instructions"];
+
+/** Reads one field at a time, with no promise between, so that a time limit covers all the work. */
+class FieldReader extends GenericScraper {
+  read<Field extends keyof RecipeFields>(field: Field): RecipeFields[Field] | undefined {
+    for (const plugin of this.pluginManager.getExtractors()) {
+      try {
+        if (plugin.supports(field)) return plugin.extract(field) as RecipeFields[Field];
+      } catch {
+        // The library throws for a field that the page lacks.
+      }
+    }
+    return undefined;
+  }
+}
+
+/** The library blends all the recipes of a page into one, so it is shown only the first. */
+const firstRecipeScript = (html: string): string | undefined => {
+  const script = DomUtils.getElementsByTagName("script", parseDocument(html)).find(
+    (element) =>
+      element.attribs.type === "application/ld+json" &&
+      DomUtils.textContent(element).includes('"recipeIngredient"'),
+  );
+  return script && DomUtils.getOuterHTML(script);
+};
+
+/** Values often hold markup and entities, and sometimes a whole list. */
+const textsOf = (value: string | null | undefined): string[] =>
+  readPageLines(value ?? "").map(({ text }) => text);
+
+const oneLine = (value: string | null | undefined): string | undefined =>
+  textsOf(value).join(" ") || undefined;
+
+const linesOf = (groups: Groups | undefined): ListedLine[] =>
+  (groups ?? []).flatMap(({ name, items }) =>
+    items.flatMap(({ value }) => textsOf(value)).map((text) => ({ text, group: oneLine(name) })),
+  );
+
+/** A step's name is often only its first words, cut short. */
+const repeatsNext = ({ text }: ListedLine, next: ListedLine | undefined): boolean =>
+  next?.text.startsWith(text.replace(/(?:\.{3}|…)$/, "")) ?? false;
+
+/** What the page tells search engines about its recipe. Any part of it may be missing. */
+export const readStructuredRecipe = (html: string, url: string): RecipeLines => {
+  const reader = new FieldReader(firstRecipeScript(html) ?? html, url, {
+    logLevel: LogLevel.ERROR,
+  });
+  const steps = linesOf(reader.read("instructions"));
+  return {
+    title: oneLine(reader.read("title")),
+    summary: oneLine(reader.read("description")),
+    servings: Number.parseInt(reader.read("yields") ?? "", 10) || undefined,
+    ingredients: linesOf(reader.read("ingredients")),
+    tools: [],
+    steps: steps.filter((step, index) => !repeatsNext(step, steps[index + 1])),
+  };
+};

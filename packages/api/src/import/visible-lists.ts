@@ -1,0 +1,45 @@
+import { classifyLine, type LineClass, type ListedLine } from "@recipe-writer/core/sorting";
+import type { PageLine } from "./page-lines";
+
+export type SeenLine = PageLine & LineClass;
+
+/** The lines of one list on the page, and the index of the line after it. */
+export type VisibleList = { lines: ListedLine[]; end: number };
+
+export type ListRules = {
+  /** A line that proves where the list is. */
+  anchors(line: SeenLine): boolean;
+  ends(line: SeenLine): boolean;
+};
+
+/** How far below its heading a list may start: switches for units and servings come between. */
+const REACH = 10;
+/** How many other lines, such as an advert or a sub-heading, may interrupt a list. */
+const GAP = 2;
+
+export const seeLines = (lines: PageLine[]): SeenLine[] =>
+  lines.map((line) => ({ ...line, ...classifyLine(line.text) })).filter(({ text }) => text !== "");
+
+const isSubheading = (line: SeenLine): boolean =>
+  line.shape === "label" || (line.prominent && line.shape !== "measured" && line.text.length < 60);
+
+/** Reads the list that starts at or soon after `from`: the lines laid out like its anchor. */
+export const readList = (lines: SeenLine[], from: number, rules: ListRules): VisibleList => {
+  const list: VisibleList = { lines: [], end: from };
+  const anchor = lines.slice(from, from + REACH).find(rules.anchors);
+  if (!anchor) return list;
+  let group: string | undefined;
+
+  for (let index = from; index < lines.length; index += 1) {
+    const line = lines[index] as SeenLine;
+    const started = list.lines.length > 0;
+    if (started && (rules.ends(line) || index - list.end > GAP)) break;
+    if (line.heading && !started) continue;
+    if (isSubheading(line)) group = line.text.replace(/:$/, "");
+    else if (line.path.startsWith(anchor.path)) {
+      list.lines.push({ text: line.text, group });
+      list.end = index + 1;
+    }
+  }
+  return list;
+};
