@@ -24,6 +24,8 @@ export const ingredientSchema = tolerant({
   quantityMax: maybe(quantitySchema),
   unit: maybe(z.string().max(LIMITS.nameChars)),
   note: maybe(z.string().max(LIMITS.stepChars)),
+  /** The note, up to its first semicolon, is shown before the name: "2 large onions". */
+  noteLeads: maybe(z.boolean()),
   scalable: z.boolean(),
   /** The sub-heading above the line, such as "Topping". */
   group: maybe(nameSchema),
@@ -33,6 +35,7 @@ export const ingredientSchema = tolerant({
       servings: servingsSchema,
       quantity: quantitySchema,
       quantityMax: maybe(quantitySchema),
+      note: maybe(z.string().max(LIMITS.stepChars)),
     }),
   ),
 });
@@ -112,3 +115,19 @@ export type RecipeSource = Recipe["source"];
 
 /** An ingredient line as read, before it has an id. */
 export type IngredientFields = Omit<Ingredient, "id" | "asWritten">;
+
+export const bodyOf = ({
+  title,
+  summary,
+  servings,
+  ingredients,
+  tools,
+  steps,
+}: RecipeBody): RecipeBody => ({
+  title,
+  summary,
+  servings,
+  ingredients,
+  tools,
+  steps,
+});

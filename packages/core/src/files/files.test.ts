@@ -1,0 +1,62 @@
+import { readFileSync } from "node:fs";
+import fc from "fast-check";
+import { friedRice, THIRD_OF_MAY } from "../recipe/testing/recipes";
+import { describeTested } from "../tested";
+import { readRecipeFile, recipeFileName, writeRecipeFile } from ".";
+
+const id = "7b0c1c0e-5a0f-4a39-9a55-0d0d2f6f7a11";
+
+test.each([
+  ["Crème brûlée", "creme-brulee"],
+  ["Mum's mac & cheese!", "mums-mac-cheese"],
+  ["../../etc/passwd", "etc-passwd"],
+  ["麻婆豆腐", "麻婆豆腐"],
+  ["Чай с мёдом", "чай-с-мёдом"],
+  ["पनीर टिक्का", "पनीर-टिक्का"],
+  ["🍕", "recipe"],
+])("%s is filed as %s", (title, slug) => {
+  expect(recipeFileName({ title, id })).toBe(`${slug}-7b0c1c0e.recipe`);
+});
+
+test("any title gives a name that every file system takes", () => {
+  const property = fc.property(
+    fc.string({ unit: "binary", maxLength: 300, size: "max" }),
+    (title) => {
+      const name = recipeFileName({ title, id });
+      expect(Buffer.byteLength(name)).toBeLessThan(230);
+      expect(name).toMatch(/^[^.\s/\\:*?"<>|][^\s/\\:*?"<>|]*\.recipe$/);
+    },
+  );
+  fc.assert(property, { seed: 7 });
+});
+
+test("a version 1 file opens whole", () => {
+  const text = readFileSync(new URL("fixtures/version-1.recipe", import.meta.url), "utf8");
+  const recipe = readRecipeFile(text);
+  expect(JSON.parse(writeRecipeFile(recipe))).toEqual(JSON.parse(text));
+  expect(describeTested(recipe, THIRD_OF_MAY)).toMatch(/^Tested \d May, changed since$/);
+});
+
+test("a byte-order mark and CRLF read like a clean file", () => {
+  const text = writeRecipeFile(friedRice());
+  expect(readRecipeFile(`\ufeff${text.replaceAll("\n", "\r\n")}`)).toEqual(readRecipeFile(text));
+});
+
+test.each([
+  ["cut off", '{"id": "7b', "damaged"],
+  ["empty", "", "damaged"],
+  ["another kind of JSON", "[1, 2]", "not a recipe"],
+  ["newer", JSON.stringify({ schemaVersion: 2 }), "newer version"],
+  ["out of range", JSON.stringify({ ...friedRice(), servings: 51 }), '"servings"'],
+  ["nested", `${"[".repeat(100_000)}${"]".repeat(100_000)}`, "levels deep"],
+  ["huge", " ".repeat(5_000_001), "over 5 MB"],
+])("a file that is %s is refused with the cause", (_, text, cause) => {
+  expect(() => readRecipeFile(text)).toThrow(cause);
+});
+
+test("a recipe that could not be read back is not written", () => {
+  expect(() => writeRecipeFile({ ...friedRice(), title: "" })).toThrow('"title"');
+  expect(() => writeRecipeFile({ ...friedRice(), extra: "豆".repeat(2_000_000) })).toThrow(
+    "over 5 MB",
+  );
+});

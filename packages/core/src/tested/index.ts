@@ -1,0 +1,4 @@
+export * from "./history";
+export * from "./mark";
+export * from "./state";
+export * from "./wording";
