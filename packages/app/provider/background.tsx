@@ -1,9 +1,11 @@
 import type { ReactElement } from "react";
+import { LibraryWatcher } from "../library/watcher";
 import { DamagedStorageWarning } from "./damaged-storage-warning";
 
 /** Work that goes on whichever screen is open. */
 export const Background = (): ReactElement => (
   <>
+    <LibraryWatcher />
     <DamagedStorageWarning />
   </>
 );

@@ -1,0 +1,53 @@
+import type { Recipe } from "@recipe-writer/core/schemas";
+import { showWarning } from "@recipe-writer/ui";
+import { type UseQueryResult, useQuery } from "@tanstack/react-query";
+import { randomUUID } from "expo-crypto";
+import { useSyncExternalStore } from "react";
+import { settingsAtom } from "../atoms/settings";
+import { appStore } from "../atoms/store";
+import { cache } from "../device/cache";
+import { recipeFolders } from "../device/recipe-folder";
+import { queryClient } from "../provider/query-client";
+import { createLibrary, type LibraryState } from "./create-library";
+
+const RECIPES = "recipe";
+// Long enough to go back to a recipe; short enough that scrolling a big library holds few.
+const KEEP_UNUSED_MS = 20_000;
+
+const library = createLibrary({
+  folders: recipeFolders,
+  cache,
+  storage: {
+    get: () => appStore.get(settingsAtom).storage,
+    set: (storage) => appStore.set(settingsAtom, (settings) => ({ ...settings, storage })),
+  },
+  lastSeen: (id) => queryClient.getQueryData([RECIPES, id]),
+  onSaved: (recipe) => {
+    const queryKey = [RECIPES, recipe.id];
+    // A read that began before the save would put the old text back.
+    queryClient.cancelQueries({ queryKey }, { revert: false, silent: true });
+    queryClient.setQueryData(queryKey, recipe);
+  },
+  onNotice: showWarning,
+  newId: randomUUID,
+});
+
+export const { addRecipe, updateRecipe, deleteRecipe, receiveRecipeFile, switchStorage } = library;
+
+/** Picks up whatever changed outside the app, in the Library and in any open recipe. */
+export const refreshLibrary = async (): Promise<void> => {
+  await Promise.all([
+    library.rescan(),
+    queryClient.invalidateQueries({ queryKey: [RECIPES] }, { cancelRefetch: false }),
+  ]);
+};
+
+export const useLibrary = (): LibraryState =>
+  useSyncExternalStore(library.subscribe, library.state);
+
+export const useRecipe = (id: string): UseQueryResult<Recipe> =>
+  useQuery({
+    queryKey: [RECIPES, id],
+    queryFn: () => library.readRecipe(id),
+    gcTime: KEEP_UNUSED_MS,
+  });
