@@ -8,6 +8,7 @@ export { default as ChevronLeft } from "lucide-react-native/icons/chevron-left";
 export { default as ChevronRight } from "lucide-react-native/icons/chevron-right";
 export { default as ChevronUp } from "lucide-react-native/icons/chevron-up";
 export { default as CircleAlert } from "lucide-react-native/icons/circle-alert";
+export { default as CircleDashed } from "lucide-react-native/icons/circle-dashed";
 export { default as Dices } from "lucide-react-native/icons/dices";
 export { default as Ellipsis } from "lucide-react-native/icons/ellipsis";
 export { default as History } from "lucide-react-native/icons/history";

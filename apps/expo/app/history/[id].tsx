@@ -1,0 +1,1 @@
+export { HistoryScreen as default } from "@recipe-writer/app/features/tested/history-screen";
