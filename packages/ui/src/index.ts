@@ -12,6 +12,7 @@ export * from "./elements/notice";
 export * from "./elements/progress-bar";
 export * from "./elements/screen";
 export * from "./elements/segments";
+export * from "./elements/sheet";
 export * from "./elements/skeleton-line";
 export * from "./elements/spinner";
 export * from "./elements/switch-row";

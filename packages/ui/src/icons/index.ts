@@ -1,5 +1,6 @@
 // One by one: the library's own barrel would add 2.6 MB to the bundle.
 export { default as BadgeCheck } from "lucide-react-native/icons/badge-check";
+export { default as Bell } from "lucide-react-native/icons/bell";
 export { default as BookOpen } from "lucide-react-native/icons/book-open";
 export { default as Check } from "lucide-react-native/icons/check";
 export { default as ChefHat } from "lucide-react-native/icons/chef-hat";
@@ -11,6 +12,7 @@ export { default as CircleAlert } from "lucide-react-native/icons/circle-alert";
 export { default as CircleDashed } from "lucide-react-native/icons/circle-dashed";
 export { default as Dices } from "lucide-react-native/icons/dices";
 export { default as Ellipsis } from "lucide-react-native/icons/ellipsis";
+export { default as Globe } from "lucide-react-native/icons/globe";
 export { default as History } from "lucide-react-native/icons/history";
 export { default as Info } from "lucide-react-native/icons/info";
 export { default as Minus } from "lucide-react-native/icons/minus";
