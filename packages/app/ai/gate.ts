@@ -1,5 +1,5 @@
 import { FAILURE_MESSAGES } from "@recipe-writer/core/protocol";
-import type { QuotaFeature } from "@recipe-writer/core/schemas";
+import { DAILY_LIMITS, type QuotaFeature } from "@recipe-writer/core/schemas";
 import type { Availability } from "../device/on-device-ai/contract";
 import type { AiSource } from "./contract";
 
@@ -49,12 +49,19 @@ const WORDS: Record<BlockReason, Gate> = {
     detail: "Your recipes, your kitchen, editing and cooking all work without a connection.",
   },
   no_key: { blocked: NO_KEY_MESSAGE, detail: "Add it in Settings, or switch to the app's server." },
-  daily_limit: {
-    blocked: FAILURE_MESSAGES.daily_limit,
-    detail: "With your own AI key there is no limit.",
-  },
+  daily_limit: { blocked: FAILURE_MESSAGES.daily_limit },
   no_model: { blocked: "The recipe server can't write yet" },
 };
+
+const COUNTED: Record<QuotaFeature, string> = {
+  suggest: "rounds of suggestions",
+  write: "recipes",
+  change: "changes",
+  icon: "icons",
+};
+
+const describeLimit = (feature: QuotaFeature): string =>
+  `You've had today's ${DAILY_LIMITS[feature]} ${COUNTED[feature]}. With your own AI key there is no limit.`;
 
 /** The longest-lasting reason comes first, so that the cook never fixes one in vain. */
 const reasonFor = (feature: QuotaFeature, now: Conditions): BlockReason | undefined => {
@@ -69,5 +76,7 @@ const reasonFor = (feature: QuotaFeature, now: Conditions): BlockReason | undefi
 
 export const gateFor = (feature: QuotaFeature, now: Conditions): Gate => {
   const reason = reasonFor(feature, now);
-  return reason ? { reason, detail: now.modelTrouble, ...WORDS[reason] } : {};
+  if (!reason) return {};
+  const detail = reason === "daily_limit" ? describeLimit(feature) : now.modelTrouble;
+  return { reason, detail, ...WORDS[reason] };
 };

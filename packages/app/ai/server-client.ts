@@ -7,6 +7,7 @@ import {
 } from "@recipe-writer/core/schemas";
 import { z } from "zod";
 import { type Backend, callBackend, expectShape } from "./backend";
+import { ConnectionLost } from "./backend-failure";
 import type { AiClient, WriteUpdate } from "./contract";
 import { postForEvents } from "./event-stream";
 
@@ -43,6 +44,11 @@ export const createServerClient = (backend: Backend): AiClient => {
       };
       const call = { url: `${backend.address}/write`, headers, body: request, signal };
       for await (const event of postForEvents(call)) {
+        // The job lives on behind a refused resume, and giving it up would mean paying again.
+        const isRefusal = event.type === "error" && event.eventId === undefined;
+        if (isRefusal && lastEventId !== undefined && event.error.code !== "not_found") {
+          throw new ConnectionLost(event.error.code, event.error);
+        }
         if (event.type !== "result") yield event;
       }
     },
