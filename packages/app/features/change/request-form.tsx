@@ -1,0 +1,83 @@
+import { FAILURE_MESSAGES } from "@recipe-writer/core/protocol";
+import { LIMITS } from "@recipe-writer/core/schemas";
+import { Button, Field, IconButton, Notice, SheetInput, Spinner, Text } from "@recipe-writer/ui";
+import { SendHorizontal } from "@recipe-writer/ui/icons";
+import type { ReactElement } from "react";
+import { Controller, type UseFormReturn } from "react-hook-form";
+import { Keyboard, View } from "react-native";
+import { AiNotice, useAiGate } from "../../ai";
+import type { Change } from "./use-change";
+
+type RequestFormProps = { form: UseFormReturn<{ request: string }>; change: Change };
+
+export const RequestForm = ({ form, change }: RequestFormProps): ReactElement => {
+  const { blocked } = useAiGate("change");
+  const { isSending, sendError } = change;
+  const cannotSend = isSending || Boolean(blocked);
+
+  const submit = form.handleSubmit(({ request }) => {
+    if (cannotSend) return;
+    Keyboard.dismiss();
+    change.send(request);
+  });
+  const send = (): void => void submit();
+
+  return (
+    <>
+      <AiNotice feature="change" />
+      <Controller
+        control={form.control}
+        name="request"
+        render={({ field, fieldState }) => (
+          <Field
+            input={SheetInput}
+            label="What would you like to change?"
+            placeholder="Make it for four, without pork"
+            enterKeyHint="send"
+            maxLength={LIMITS.requestChars}
+            readOnly={isSending}
+            value={field.value}
+            error={fieldState.error?.message}
+            onChangeText={field.onChange}
+            onSubmitEditing={send}
+            trailing={
+              <IconButton
+                label="Send"
+                icon={SendHorizontal}
+                variant="primary"
+                className="h-12 w-12"
+                disabled={cannotSend}
+                onPress={send}
+              />
+            }
+          />
+        )}
+      />
+      {isSending ? (
+        <View className="flex-row items-center gap-3">
+          <Spinner label="Working on the change" />
+          <Text tone="muted" className="flex-1">
+            Rewriting the recipe
+          </Text>
+          <Button label="Stop" variant="outline" size="small" onPress={change.stop} />
+        </View>
+      ) : sendError && !blocked ? (
+        <Notice
+          tone="danger"
+          title={FAILURE_MESSAGES.change_failed}
+          detail={
+            sendError.message === FAILURE_MESSAGES.change_failed
+              ? "Your recipe is as it was."
+              : sendError.message
+          }
+        >
+          <Button label="Retry" variant="outline" size="small" onPress={send} />
+        </Notice>
+      ) : (
+        <Text variant="small" tone="muted">
+          You see what changes before anything is saved.
+        </Text>
+      )}
+    </>
+  );
+};

@@ -1,0 +1,79 @@
+import { readsTheSame } from "@recipe-writer/core/diff";
+import { Failure } from "@recipe-writer/core/protocol";
+import { bodyOf } from "@recipe-writer/core/recipe";
+import type { Recipe, RecipeBody } from "@recipe-writer/core/schemas";
+import { useMutation } from "@tanstack/react-query";
+import { atom, useAtom } from "jotai";
+import { useAiClient } from "../../ai";
+import { useCallSignal } from "../../ai/use-call-signal";
+import { updateRecipe } from "../../library";
+
+/** A change that awaits the cook's word. `base` is the recipe that the model was shown. */
+export type Proposal = { request: string; base: RecipeBody; body: RecipeBody };
+
+// By recipe id, and outside the sheet: a change that was paid for survives closing it.
+const proposalsAtom = atom<Record<string, Proposal | undefined>>({});
+
+const NOTHING_CHANGED = "That left the recipe as it was. Try saying it another way";
+
+export type Change = {
+  proposal?: Proposal;
+  send(request: string): void;
+  isSending: boolean;
+  sendError: Error | null;
+  stop(): void;
+  accept(proposal: Proposal): void;
+  isSaving: boolean;
+  saveError: Error | null;
+  discard(): void;
+};
+
+type Listeners = { onProposed(): void; onAccepted(): void };
+
+export const useChange = (recipe: Recipe, { onProposed, onAccepted }: Listeners): Change => {
+  const client = useAiClient();
+  const signal = useCallSignal();
+  const [proposals, setProposals] = useAtom(proposalsAtom);
+  const propose = (proposal?: Proposal): void =>
+    setProposals((all) => ({ ...all, [recipe.id]: proposal }));
+
+  const sending = useMutation({
+    mutationFn: async (request: string): Promise<Proposal> => {
+      const base = bodyOf(recipe);
+      const body = await client.change({ request, recipe: base }, signal.next());
+      if (readsTheSame(base, body))
+        throw new Failure("change_failed", { message: NOTHING_CHANGED });
+      return { request, base, body };
+    },
+    onSuccess: (proposal) => {
+      propose(proposal);
+      onProposed();
+    },
+  });
+
+  const saving = useMutation({
+    mutationFn: (proposal: Proposal) => updateRecipe(recipe.id, { type: "changed", ...proposal }),
+    onSuccess: () => {
+      propose(undefined);
+      onAccepted();
+    },
+  });
+
+  return {
+    proposal: proposals[recipe.id],
+    send: sending.mutate,
+    isSending: sending.isPending,
+    sendError: sending.error,
+    stop: () => {
+      signal.abort();
+      sending.reset();
+    },
+    accept: saving.mutate,
+    isSaving: saving.isPending,
+    saveError: saving.error,
+    discard: () => {
+      propose(undefined);
+      saving.reset();
+    },
+  };
+};
