@@ -9,6 +9,7 @@ import { MAX_BODY_BYTES } from "./http/input";
 import { createWebApp } from "./http/web-app";
 import { healthRoute } from "./routes/health";
 import { iconRoute } from "./routes/icon";
+import { createImportRoute } from "./routes/import";
 import { suggestRoute } from "./routes/suggest";
 import { cancelRoute, writeRoute } from "./routes/write";
 import type { Services } from "./services";
@@ -39,7 +40,9 @@ export const createApp = (services: Services, settings: FullSettings): Hono => {
     .post("/suggest", guarded, suggestRoute(services))
     .post("/write", guarded, writeRoute(services))
     .delete("/write/:jobId", guarded, cancelRoute(services))
-    .post("/icon", guarded, iconRoute(services));
+    .post("/icon", guarded, iconRoute(services))
+    .use("/import", guarded)
+    .route("/", createImportRoute({ addressOf: services.callers.addressOf, now: services.now }));
   if (settings.webDir) app.route("/", createWebApp(settings.webDir));
 
   const onError = replyToError(settings.now, settings.log);

@@ -13,6 +13,7 @@ Serves the Recipe Writer browser app and its API. Settings are environment varia
   MODEL_NAME         Another model to run, or a .gguf file. With MODEL_URL, the model to ask for
   MODEL_URL          An OpenAI-compatible server, ending in /v1, in place of the built-in model
   MODEL_KEY          That server's key
+  MODEL_CONCURRENCY  How many calls the model is given at once. The rest wait their turn
   REDIS_URL          Shares the daily counts between several backends
   ALLOWED_HOSTS      Host names to answer to, besides localhost and bare addresses
   TRUST_PROXY        false. True takes callers' addresses from X-Forwarded-For

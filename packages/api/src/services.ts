@@ -43,7 +43,7 @@ export const openServices = async (settings: FullSettings): Promise<Services> =>
 
   const { modelName: name, modelUrl: url, modelKey: key } = settings;
   const model = openModel({ name, url, key }, log);
-  const queue = createQueue(() => model.concurrency);
+  const queue = createQueue(() => settings.modelConcurrency ?? model.concurrency);
   const calls = createCalls({ model, quotas, queue, log });
 
   return {

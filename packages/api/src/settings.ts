@@ -9,6 +9,8 @@ export type ServerSettings = {
   modelName?: string;
   modelUrl?: string;
   modelKey?: string;
+  /** How many calls the model is given at once, in place of what suits it by default. */
+  modelConcurrency?: number;
   redisUrl?: string;
   /** Names by which the backend is reached, besides localhost and bare addresses. */
   allowedHosts?: string[];
@@ -53,6 +55,7 @@ const environmentSchema = z.object({
     .url({ protocol: /^https?$/, error: "must look like http://127.0.0.1:8080/v1" })
     .optional(),
   MODEL_KEY: z.string().optional(),
+  MODEL_CONCURRENCY: wholeNumber(1, 10_000).optional(),
   REDIS_URL: z
     .url({ protocol: /^rediss?$/, error: "must look like redis://127.0.0.1:6379" })
     .optional(),
@@ -83,6 +86,7 @@ export const readSettings = (environment: NodeJS.ProcessEnv): ServerSettings => 
     modelName: data.MODEL_NAME,
     modelUrl: data.MODEL_URL,
     modelKey: data.MODEL_KEY,
+    modelConcurrency: data.MODEL_CONCURRENCY,
     redisUrl: data.REDIS_URL,
     allowedHosts: data.ALLOWED_HOSTS,
     trustProxy: data.TRUST_PROXY,

@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { Failure, toFailure } from "@recipe-writer/core/protocol";
+import { Failure } from "@recipe-writer/core/protocol";
 import { dayKeyAt, endOfDay, nextReset } from "@recipe-writer/core/quota";
 import { DAILY_LIMITS, type QuotaFeature } from "@recipe-writer/core/schemas";
 import { eq } from "drizzle-orm";
@@ -27,6 +27,8 @@ type Parts = {
   now: () => Date;
   log: Log;
 };
+
+const UNCOUNTED = "The recipe server couldn't record this use. Its storage may be full. Try again";
 
 export const createQuotas = ({ db, counters, cooksPerAddress, now, log }: Parts): Quotas => {
   const inProgress = new Set<string>();
@@ -76,15 +78,18 @@ export const createQuotas = ({ db, counters, cooksPerAddress, now, log }: Parts)
       return use;
     } catch (cause) {
       await use.giveBack();
-      throw toFailure(cause);
+      throw cause instanceof Failure
+        ? cause
+        : new Failure("internal", { message: UNCOUNTED, cause });
     }
   };
 
   const sweep = async (): Promise<void> => {
-    const running = new Set(inProgress);
-    for (const { id, counter } of await db.select().from(reservations)) {
-      if (!running.has(id) && !inProgress.has(id)) await settle(id, counter);
-    }
+    // A use may begin or end while the table is being read.
+    const before = new Set(inProgress);
+    const noted = await db.select().from(reservations);
+    const orphans = noted.filter(({ id }) => !before.has(id) && !inProgress.has(id));
+    for (const { id, counter } of orphans) await settle(id, counter);
     await counters.sweep();
   };
 

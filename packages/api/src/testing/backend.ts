@@ -3,6 +3,7 @@ import { mkdtempSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { type ScriptedModelOptions, startScriptedModel } from "@recipe-writer/writer/testing";
+import { openDatabase } from "../db/client";
 import { startServer } from "../server";
 import type { ServerSettings } from "../settings";
 import { createClient } from "./client";
@@ -58,4 +59,13 @@ export const startBackend = async (overrides: Partial<ServerSettings> = {}) => {
       server = await startServer(settings);
     },
   };
+};
+
+/** Makes every insert into the table fail, as on a full disk. */
+export const breakTable = async (dataDir: string, table: string) => {
+  const { $client: client } = await openDatabase(dataDir);
+  await client.execute(
+    `create trigger full before insert on ${table} begin select raise(fail, 'disk full'); end`,
+  );
+  client.close();
 };

@@ -1,0 +1,38 @@
+import { failureBodySchema } from "@recipe-writer/core/protocol";
+import { DISH } from "../testing";
+import { startBackend } from "../testing/backend";
+import { MAX_BODY_BYTES } from "./input";
+
+const nested = `{"title":"Soup","extra":${"[".repeat(100_000)}${"]".repeat(100_000)}}`;
+
+test.each([
+  ["a cut-off body", "/write", '{"title": "Sou', {}, 400, /must be JSON/],
+  ["an empty body", "/suggest", "", {}, 400, /must be JSON/],
+  ["a blank title", "/write", { title: "  " }, {}, 400, /^title: /],
+  ["a wrong type", "/write", { title: "Soup", inventory: [1] }, {}, 400, /^inventory\.0: /],
+  ["nothing to go on", "/suggest", {}, {}, 400, /Name a dish/],
+  ["a huge body", "/icon", { title: "x".repeat(MAX_BODY_BYTES) }, {}, 413, /too large/],
+  ["deep nesting", "/write", nested, {}, 413, /nested/],
+  ["a bad install id", "/write", DISH, { "X-Install-Id": "a/b" }, 400, /X-Install-Id/],
+  ["a bad offset", "/write", DISH, { "X-UTC-Offset": "9000" }, 400, /X-UTC-Offset/],
+  ["an unknown path", "/cook", DISH, {}, 404, /Not found/],
+])("%s is refused in the one error shape", async (_, path, body, headers, status, message) => {
+  const { cook, model } = await startBackend();
+  const response = await cook.post(path, body, headers);
+  expect(response.status).toBe(status);
+  expect(failureBodySchema.parse(await response.json()).error.message).toMatch(message);
+  expect(model.requests).toEqual([]);
+});
+
+test("a huge body that does not state its length is refused too", async () => {
+  const { url } = await startBackend();
+  const body = new Blob(["x".repeat(MAX_BODY_BYTES + 1)]).stream();
+  const response = await fetch(`${url()}/write`, { method: "POST", body, duplex: "half" });
+  expect(response.status).toBe(413);
+});
+
+test("JSON with a byte-order mark and no content type is read", async () => {
+  const { url } = await startBackend();
+  const body = Buffer.from(`\uFEFF${JSON.stringify(DISH)}`);
+  expect((await fetch(`${url()}/icon`, { method: "POST", body })).status).toBe(200);
+});

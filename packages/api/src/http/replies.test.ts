@@ -1,0 +1,32 @@
+import { jest } from "@jest/globals";
+import { HEARTBEAT_MS } from "@recipe-writer/core/protocol";
+import { Hono } from "hono";
+import { createEventLog } from "../jobs/event-log";
+import { streamReply } from "./replies";
+
+beforeEach(() => jest.useFakeTimers({ doNotFake: ["nextTick", "queueMicrotask"] }));
+afterEach(() => jest.useRealTimers());
+
+const open = (events) => new Hono().get("/", (c) => streamReply(c, events)).request("/");
+
+test("a quiet stream sends a heartbeat every five seconds, until it closes", async () => {
+  const events = createEventLog();
+  const response = await open(events);
+  jest.advanceTimersByTime(2 * HEARTBEAT_MS);
+  events.push({ type: "line", text: "one\n\ndata: two" });
+  events.push({ type: "end" });
+  expect(jest.getTimerCount()).toBe(0);
+  expect((await response.text()).split("\n\n")).toEqual([
+    ...Array(3).fill(": heartbeat"),
+    'id: 1\ndata: {"type":"line","text":"one\\n\\ndata: two"}',
+    'id: 2\ndata: {"type":"end"}',
+    "",
+  ]);
+});
+
+test("a reader who leaves leaves nothing running", async () => {
+  const events = createEventLog();
+  await (await open(events)).body.cancel();
+  expect(jest.getTimerCount()).toBe(0);
+  expect(() => events.push({ type: "end" })).not.toThrow();
+});
