@@ -3,17 +3,17 @@ import { atStart, BRACKETED, type Draft, moveBefore, type Stage, skip } from "./
 import { readPlainUnit } from "./unit";
 import { ADVERB, END, PREPARATION, PROCESS, SIZE, SOLD_PREPARED, UNIT_QUALIFIER } from "./words";
 
-const TASK = `(?:(?:${ADVERB}[ -]){1,2}(?:${PREPARATION}|${PROCESS})|fresh[ -](?:ground|cracked|grated|squeezed)|${PREPARATION})`;
+const TASK = `(?:(?:${ADVERB}[ -]){1,2}(?:${PREPARATION}|${PROCESS})|freshly [a-zà-ž]+ed|fresh[ -](?:ground|cracked|grated|squeezed)|${PREPARATION})`;
 const JOINED_TASK = `${PROCESS}(?=(?:,| and|, and) ${TASK})`;
 const DIMENSION = `${NUMBER}[ -]?(?:inch|in\\.?|cm|mm|["”])(?:[ -](?:thick|long|wide))?(?: (?:cubes?|cubed|pieces?|slices?|dice|chunks?))?`;
-const SHAPE = "(?:thin|thick)(?= asparagus| slices)";
+const SHAPE = "(?:thin|thick|fat|plump)(?= asparagus| garlic| slices)";
 
 const DESCRIPTOR = atStart(
-  `(?:${BRACKETED}|(?:${SIZE}|${TASK}|${JOINED_TASK}|${DIMENSION}|${SHAPE}|heaped|heaping|level|scant|generous)${END})` +
-    `(?:,? (?:and|or|&)(?= (?:${TASK}|${PROCESS}) ))?,? ?(?:${PROCESS} (?<=(?:and|or|&) ${PROCESS} ))?(?=[\\p{L}\\d(])`,
+  `(?:${BRACKETED}|(?:${SIZE}|${TASK}|${JOINED_TASK}|${DIMENSION}|${SHAPE}|heaped|heaping|level|scant|generous|optional)${END})` +
+    `(?:,? (?:and|or|&)(?= (?:${TASK}|${PROCESS}) ))?,? ?(?:${PROCESS} (?<=(?:and|or|&) ${PROCESS} ))?(?=[^ ,;:.)])`,
 );
 const PRODUCT = atStart(SOLD_PREPARED);
-const TINNED_TOMATOES = atStart(`${PREPARATION} (?:\\p{L}+ ){0,2}tomatoes`);
+const TINNED_TOMATOES = atStart(`${PREPARATION} (?:[a-zà-ž]+ ){0,2}tomatoes`);
 const QUALIFIERS = atStart(`(?:${UNIT_QUALIFIER} )?`);
 const MOST_DESCRIPTORS = 12;
 
@@ -29,7 +29,7 @@ const containerAtStart = ({ rest, unit }: Draft): string | undefined => {
     found.unit.kind === "pack" ||
     /^(?:piece|knob|chunk|bunch|stick|slab|strip)$/.test(found.unit.name);
   const words = qualifier + found.text;
-  const tail = /^ (?:of )?(?=[\p{L}(])/iu.exec(rest.slice(words.length))?.[0];
+  const tail = /^ (?:of )?(?=[^ ,;:.)\d])/i.exec(rest.slice(words.length))?.[0];
   return isContainer && tail ? words + tail : undefined;
 };
 

@@ -11,8 +11,11 @@ export type Draft = Amount & {
 
 export type Stage = (draft: Draft) => Draft;
 
-/** Matches `source` at the start of a text, in any case. */
-export const atStart = (source: string): RegExp => new RegExp(`^(?:${source})`, "iu");
+/**
+ * Matches `source` at the start of a text, in any case. Patterns here spell a letter as [a-zà-ž]:
+ * Unicode classes made them many times slower to compile, which a phone pays for at every launch.
+ */
+export const atStart = (source: string): RegExp => new RegExp(`^(?:${source})`, "i");
 
 export const skip = (text: string, start: string): string => text.slice(start.length).trimStart();
 

@@ -1,20 +1,13 @@
-import pluralize from "pluralize";
 import type { Ingredient, UnitSystem } from "../schemas";
 import { findMeasures, findUnit, formatAmount } from "../units";
 import { atStart } from "./draft";
+import { nameForCount } from "./inflect";
 import { appendRemark, type LineFields, splitNote } from "./note";
 import { OPENING } from "./quantity";
 
 type Shown = Omit<LineFields, "scalable"> & Partial<Pick<Ingredient, "asWritten" | "scalable">>;
 
 const OPENINGS = atStart(`(?:${OPENING}(?: |$)){0,2}`);
-const LAST_NOUN = /\p{L}+(?=$| (?:or|in|of|with|from) )/gu;
-
-/** The name as it reads after a count: "egg" after 1, "eggs" after 2. */
-export const nameForCount = (name: string, count: number): string => {
-  const [head = name, ...tail] = name.split(/(?= (?:in|of|with|from) )/);
-  return head.replace(LAST_NOUN, (noun) => pluralize(noun, count > 1 ? 2 : 1)) + tail.join("");
-};
 
 /** A name keeps its spelling until scaling takes its count across one. */
 const shownName = ({ name, quantity = 0, quantityMax, unit, asWritten }: Shown): string => {

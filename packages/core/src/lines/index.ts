@@ -1,3 +1,4 @@
-export { formatIngredient, nameForCount } from "./format";
+export { formatIngredient } from "./format";
+export { nameForCount } from "./inflect";
 export { isOptional } from "./note";
 export { readIngredientLine } from "./read-line";

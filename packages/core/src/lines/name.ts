@@ -13,17 +13,18 @@ import {
 } from "./words";
 
 const TASK = `(?:${ADVERB} ){0,2}(?:${PREPARATION}|${PROCESS})${END}`;
-const TASK_END = `$|[,;.]| \\(| (?:and|or|in|into|to|with|for|on|at|then|until|if|but|fine|thin|small|well|lengthwise|lengthways|crosswise|overnight|up|\\p{L}+ly)${END}| \\d`;
+const TASK_END = `$|[,;.]| \\(| (?:and|or|in|into|to|with|for|on|at|then|until|if|but|fine|thin|small|well|lengthwise|lengthways|crosswise|overnight|up|[a-zà-ž]+ly)${END}| \\d`;
 
 /** A task ends a name only as a clause ("onion chopped"), not inside one ("dried pitted dates"). */
 const REMARK = atStart(
-  `[,;:(\\[*]| [-–—+(\\[]|[–—]|\\. | ${REMARK_START}${END}| (?:or|and|with|from) (?:about )?${NUMBER}(?![%\\d])| ${TASK}(?=${TASK_END})| [x×] ?\\d`,
+  `[,;:(\\[*]| [-–—(\\[]|[–—]|\\. | ${REMARK_START}${END}| (?:or|and|with|from) (?:about )?${NUMBER}(?![%\\d])| ${TASK}(?=${TASK_END})| (?:\\d+ ?)?[x×] ?\\d`,
 );
 const ONLY_ADJECTIVES = atStart(`(?:(?:${ADJECTIVE}|${PREPARATION}|${ADVERB}|and|or),? ?){1,6}$`);
-const ASIDE = atStart(String.raw` ?\([\p{L} '’-]{1,30}\)(?= \p{L})`);
+const ASIDE = atStart(String.raw` ?\([a-zà-ž '’-]{1,30}\)(?= [a-zà-ž])`);
 const BRACKET = atStart(` ?${BRACKETED}`);
 const BOUNDARY = /[ ,;:([*–—.]/g;
 
+/** An amount that closes the line or a clause: "salt 5 ml", "eggs 6", but not "flour 405". */
 const startsAmount = (text: string): boolean => {
   const measures = measuresAtStart(text);
   const end = measures || (measureAtStart(text)?.text ?? "");
@@ -63,7 +64,7 @@ export const readName: Stage = (draft) => {
   };
 };
 
-const LAST_WORD_UNIT = new RegExp(` (${UNIT_AFTER_NAME})$`, "iu");
+const LAST_WORD_UNIT = new RegExp(` (${UNIT_AFTER_NAME})$`, "i");
 
 /** "2 garlic cloves" is two cloves of garlic. */
 export const readUnitAfterName: Stage = (draft) => {
@@ -71,24 +72,4 @@ export const readUnitAfterName: Stage = (draft) => {
   if (!found?.[1] || draft.unit || draft.quantity === undefined) return draft;
   const unit = pluralize.singular(found[1].toLowerCase());
   return findUnit(unit) ? { ...draft, unit, rest: draft.rest.slice(0, found.index) } : draft;
-};
-
-const WRAPPED = /^\(([^()]*)\)(?:,? |$)|^(?:[x×] ?)?((?:[^,;(]|,\d)*)(?:[,;] ?|$|(?=\())/i;
-
-/** A kitchen list puts the amount last: "Red lentils 500g", "Oats (1 kg)", "eggs x6". */
-export const readAmountAfterName: Stage = (draft) => {
-  const [remark = "", ...others] = draft.after;
-  const found = WRAPPED.exec(remark);
-  const text = (found?.[1] ?? found?.[2] ?? "").trim();
-  const measure = measureAtStart(text);
-  if (draft.quantity !== undefined || draft.unit || !found || measure?.text !== text) return draft;
-  const unit = findUnit(measure.unit);
-  if (unit?.kind === "length") return draft;
-  return {
-    ...draft,
-    quantity: measure.quantity,
-    quantityMax: measure.quantityMax,
-    unit: unit?.name,
-    after: [remark.slice(found[0].length), ...others].filter(Boolean),
-  };
 };

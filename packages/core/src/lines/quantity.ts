@@ -9,12 +9,20 @@ import {
   unitAtStart,
 } from "../units";
 import { atStart, moveBefore, type Stage, skip } from "./draft";
-import { APPROXIMATELY, END, NOT_AN_AMOUNT, PART, UNIT_QUALIFIER, VAGUE_AMOUNT } from "./words";
+import {
+  APPROXIMATELY,
+  END,
+  NOT_AN_AMOUNT,
+  PART,
+  UNIT_QUALIFIER,
+  UTENSIL,
+  VAGUE_AMOUNT,
+} from "./words";
 
 const ANY_NUMBER = String.raw`(?:${NUMBER}|${NUMBER_WORD}|half\b|an?\b)`;
 
 /** Regex source for words that stand before the amount: "about", "juice of", "a few". */
-export const OPENING = String.raw`(?:(?:[\p{L},&-]+ ){0,5}?${PART} (?:of|from)|${APPROXIMATELY}|${VAGUE_AMOUNT})`;
+export const OPENING = String.raw`(?:(?:[a-zà-ž,&-]+ ){0,5}?${PART} (?:of|from)|${APPROXIMATELY}|${VAGUE_AMOUNT})`;
 
 const PART_OR_ESTIMATE = atStart(`${OPENING} (?=(?:${APPROXIMATELY} )?${ANY_NUMBER})`);
 const VAGUE = atStart(`${VAGUE_AMOUNT} `);
@@ -32,6 +40,10 @@ const PHRASES: [pattern: RegExp, quantity: number][] = [
 ];
 
 const NAME_LIKE_AMOUNT = atStart(NOT_AN_AMOUNT + END);
+const TOOL = atStart(`(?:(?!(?:for|in|of|to|from) )[^ ,(]{1,20} ){1,4}${UTENSIL}$`);
+const TIN_SIZE = atStart(
+  String.raw`\d+ ?[x×] ?\d+[ -]?(?:inch|in|cm|")? [a-zà-ž ]{0,30}${UTENSIL}$`,
+);
 const ARTICLE = atStart("an? ");
 const QUALIFIERS = atStart(`(?:${UNIT_QUALIFIER} ){0,2}`);
 const AND_A_HALF = atStart(" and a half ");
@@ -60,7 +72,7 @@ const withoutRepeatedUnit = (text: string): string => {
 };
 
 export const readQuantity: Stage = (draft) => {
-  if (NAME_LIKE_AMOUNT.test(draft.rest)) return draft;
+  if (NAME_LIKE_AMOUNT.test(draft.rest) || TIN_SIZE.test(draft.rest)) return draft;
   for (const [pattern, quantity] of PHRASES) {
     const words = pattern.exec(draft.rest)?.[0];
     if (words) return { ...draft, quantity, rest: skip(draft.rest, words) };
@@ -71,7 +83,9 @@ export const readQuantity: Stage = (draft) => {
   if (!measure || !number) return readArticle(draft);
 
   const after = text.slice(number.text.length);
-  const isSize = after.startsWith("-") && findUnit(measure.unit)?.kind === "length";
+  const isSize =
+    (after.startsWith("-") && findUnit(measure.unit)?.kind === "length") ||
+    (findUnit(measure.unit)?.size !== undefined && TOOL.test(text));
   const isInsideWord = !measure.unit && !/^(?:[ (]|[x×][ \d])/i.test(after);
   if (isSize || isInsideWord) return draft;
 

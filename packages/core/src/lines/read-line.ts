@@ -1,20 +1,49 @@
+import { findUnit, measureAtStart } from "../units";
 import { readDescriptors } from "./descriptors";
 import type { Draft, Stage } from "./draft";
-import { readAmountAfterName, readName, readUnitAfterName } from "./name";
+import { MOST_IN_A_LINE, readList, secondLine } from "./lists";
+import { readName, readUnitAfterName } from "./name";
 import { joinNote, type LineFields } from "./note";
-import { secondLine, splitNames } from "./pairs";
 import { readOpening, readQuantity } from "./quantity";
 import { tidy } from "./tidy";
 import { readSecondMeasure, readUnit } from "./unit";
 
-const AMOUNT_STAGES = [readOpening, readQuantity, readUnit, readSecondMeasure];
-const NAME_STAGES = [readDescriptors, readName, readUnitAfterName, readAmountAfterName];
-const MOST_IN_A_LINE = 6;
+const inTurn =
+  (...stages: Stage[]): Stage =>
+  (start) =>
+    stages.reduce((draft, stage) => stage(draft), start);
 
-const run = (stages: Stage[], start: Draft): Draft =>
-  stages.reduce((draft, stage) => stage(draft), start);
+const readAmount = inTurn(readOpening, readQuantity, readUnit, readSecondMeasure);
+const readFood = inTurn(readDescriptors, readName, readUnitAfterName);
 
 const draftOf = (rest: string): Draft => ({ rest, before: [], after: [] });
+const readItem = (text: string): Draft => readFood(readAmount(draftOf(text)));
+
+const FIRST_CLAUSE = /^\(([^()]*)\),? ?|^(?:[x×] ?)?((?:[^,;(]|,\d)*)[,;]? ?/i;
+
+/** A kitchen list puts the amount last: "Red lentils 500g", "Oats (1 kg)", "eggs x6". */
+const readAmountAfterName: Stage = (draft) => {
+  if (draft.quantity !== undefined || draft.unit) return draft;
+  const [remark = ""] = draft.after;
+  const [clause = "", bracketed, plain] = FIRST_CLAUSE.exec(remark.slice(0, 100)) ?? [];
+  const turned = readItem(`${(bracketed ?? plain ?? "").trim()} ${draft.rest}`);
+  const isAmount = turned.quantity !== undefined && findUnit(turned.unit)?.kind !== "length";
+  if (!isAmount || turned.rest !== draft.rest) return draft;
+  return {
+    ...turned,
+    before: [...turned.before, ...draft.before],
+    after: [...turned.after, remark.slice(clause.length)].filter(Boolean),
+  };
+};
+
+const readDrafts = (line: string, room: number): Draft[] => {
+  const measured = readAmount(draftOf(line));
+  const draft = readAmountAfterName(readFood(measured));
+  if (!draft.rest) return [draftOf(line)];
+  const next = room > 1 ? secondLine(draft) : undefined;
+  if (next) return [{ ...draft, after: draft.after.slice(0, -1) }, ...readDrafts(next, room - 1)];
+  return readList(measured, readItem) ?? [draft];
+};
 
 const toFields = ({ rest, quantity, quantityMax, unit, before, after }: Draft): LineFields => ({
   name: rest.trim(),
@@ -25,31 +54,16 @@ const toFields = ({ rest, quantity, quantityMax, unit, before, after }: Draft): 
   scalable: quantity !== undefined,
 });
 
-const readDrafts = (line: string, room: number): Draft[] => {
-  const measured = run(AMOUNT_STAGES, draftOf(line));
-  const rest = measured.unit ? measured.rest.replace(/^each:? (?:of )?/i, "") : measured.rest;
-  const isEach = rest !== measured.rest;
-  const draft = run(NAME_STAGES, { ...measured, rest });
-  if (!/\p{L}/u.test(draft.rest)) return [draftOf(line)];
-
-  const next = room > 1 ? secondLine(draft) : undefined;
-  if (next) return [{ ...draft, after: draft.after.slice(0, -1) }, ...readDrafts(next, room - 1)];
-
-  const names = splitNames(draft, isEach);
-  if (!names) return [isEach ? { ...draft, before: [...draft.before, "each"] } : draft];
-  const shared = isEach || draft.quantity === undefined ? measured : draftOf("");
-  const second = run([readQuantity, readUnit, readDescriptors], { ...shared, rest: names[1] });
-  return [
-    { ...draft, rest: names[0] },
-    { ...second, after: draft.after },
-  ];
+const isOnlyAnAmount = (line: string): boolean => {
+  const measure = measureAtStart(line);
+  return measure?.text === line && (!measure.unit || findUnit(measure.unit)?.size !== undefined);
 };
 
 /**
  * Reads one line of an ingredient list or a kitchen list. It gives two for "salt and pepper", and
- * none for a blank line. A line that makes no sense is kept whole, as its name.
+ * none for a line that names nothing ("", "200 g"). Any other is kept, at worst whole as its name.
  */
 export const readIngredientLine = (text: string): LineFields[] => {
   const line = tidy(text);
-  return line ? readDrafts(line, MOST_IN_A_LINE).map(toFields) : [];
+  return line && !isOnlyAnAmount(line) ? readDrafts(line, MOST_IN_A_LINE).map(toFields) : [];
 };

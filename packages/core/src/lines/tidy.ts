@@ -15,5 +15,7 @@ export const tidy = (text: string): string =>
     .replace(/ ([,)])/g, "$1")
     .replace(/\((?:, ?| )/g, "(")
     .replace(/\(\(([^()]{1,400})\)\)/g, "($1)")
+    .replace(/ \+ ?(?=[\d¼-¾⅐-⅞]|more|extra)/g, " plus ")
+    .replace(/^([1-9])\.(\d{3}) ?(?=(?:g|ml) )/, "$1$2 ")
     .replace(/^~ ?/, "about ")
     .replace(LABELLED, (_, label: string, line: string) => `${line}, ${label.toLowerCase()}`);

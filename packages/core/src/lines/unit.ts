@@ -7,9 +7,9 @@ const BRACKET = atStart(BRACKETED);
 const TIMES = atStart(String.raw`[x×](?: |(?=\d))`);
 const QUALIFIERS = atStart(`(?:${UNIT_QUALIFIER},? ){0,2}`);
 const NAME_LIKE_UNIT = atStart(NOT_A_UNIT);
-const NAME_FOLLOWS = atStart(String.raw`(?:${BRACKETED},? ?)?[\p{L}\d/¼-¾⅐-⅞.+"“‘'&]`);
+const NAME_FOLLOWS = atStart(String.raw`(?:${BRACKETED},? ?)?[^,;:()\[\]–—-]`);
 const ALTERNATIVE = atStart(" ?/ ?| (?=[\\d¼-¾⅐-⅞])|[-–]");
-const EXTRA = atStart("(?:plus|and|minus|less|or) |\\+ ?");
+const EXTRA = atStart("(?:plus|and|minus|less|or) ");
 const MOST_MEASURES = 8;
 
 /** A run of measures, as in "400g/14oz" or "2lb 4oz". Empty if the text starts with none. */
@@ -21,6 +21,10 @@ export const measuresAtStart = (text: string, most = MOST_MEASURES): string => {
   const more = join && most > 1 ? measuresAtStart(after.slice(join.length), most - 1) : "";
   return more ? measure.text + join + more : measure.text;
 };
+
+/** "400g" and "8-ounce" as "400 g" and "8 ounce". */
+const spaced = (measures: string): string =>
+  measures.replace(/-(?= )/g, "").replace(/-(?=[a-z])|(?<=[\d¼-¾⅐-⅞])(?=[a-z])|(?<=to)-/gi, " ");
 
 const isWeighed = (text: string): boolean =>
   findUnit(measureAtStart(text)?.unit)?.size !== undefined;
@@ -34,7 +38,7 @@ const takeSize = (draft: Draft): { size: string; rest: string } => {
   if (!plain && !isWeighed(bracket.slice(1))) return { size: "", rest };
   const size = [plain, bracket.slice(1, -1)].filter(Boolean).join("/");
   return {
-    size: size.replace(/-(?=[ a-z])/gi, " ").replace(/ +/g, " "),
+    size: spaced(size),
     rest: skip(skip(rest, plain), bracket),
   };
 };
@@ -81,7 +85,7 @@ export const readSecondMeasure: Stage = (draft) => {
 
   const isRemainder = !join && draft.unit === "lb" && second?.name === "oz";
   const isEquivalent = !isRemainder && (!join || join.startsWith("/"));
-  const shownAs = isEquivalent ? `(${measures})` : `${join || "plus "}${measures}`;
+  const shownAs = isEquivalent ? `(${spaced(measures)})` : `${join || "plus "}${measures}`;
   const read = moveBefore(draft, join + measures, shownAs);
   return read.before.length < MOST_MEASURES ? readSecondMeasure(read) : read;
 };

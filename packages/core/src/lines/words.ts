@@ -3,7 +3,7 @@
 const anyOf = (list: string): string => `(?:${list.trim().split(/,\s*/).join("|")})`;
 
 /** The end of a word, where a hyphen does not end one: "medium-grind" is not a size. */
-export const END = String.raw`(?![\p{L}'’-])`;
+export const END = String.raw`(?![a-zà-ž'’-])`;
 
 const ONE_SIZE =
   anyOf(`(?:extra|very|fairly)[ -](?:large|small), small(?:ish)?, medium, large(?:ish)?,
@@ -11,7 +11,7 @@ const ONE_SIZE =
 
 export const SIZE =
   anyOf(String.raw`${ONE_SIZE}(?:(?:-|-? ?(?:to|or)[ -]|/)${ONE_SIZE})?(?:[ -]sized?)?\.?,
-  \p{L}+-sized?, (?:thumb|good|bite) sized?`);
+  [a-zà-ž]+-sized?, (?:thumb|good|bite) sized?`);
 
 /** How full or how big a unit is: "heaped tsp", "thin slices". */
 export const UNIT_QUALIFIER =
@@ -30,7 +30,7 @@ export const PREPARATION =
   skinned, scaled, gutted, scrubbed, cleaned, washed, rinsed, drained, strained, sifted, sieved,
   packed, melted, softened, beaten, whisked, mashed, smashed, bruised, cracked, pur[ée]ed, squeezed,
   juiced, zested, picked, toasted, steamed, warmed, cooled, chilled, thawed, defrosted, soaked,
-  uncooked, lukewarm, (?:hard|soft)[ -](?:boiled|cooked), room[ -]temperature`);
+  topped, tailed, uncooked, lukewarm, (?:hard|soft)[ -](?:boiled|cooked), room[ -]temperature`);
 
 /** Part of a product's name when it stands first ("ground cumin"), but a task after an adverb. */
 export const PROCESS = anyOf(`ground, cooked, roasted, boiled, baked, fried, grilled, blanched,
@@ -38,7 +38,7 @@ export const PROCESS = anyOf(`ground, cooked, roasted, boiled, baked, fried, gri
 
 /** Names that start with a word of preparation and are sold that way. */
 export const SOLD_PREPARED =
-  anyOf(String.raw`minced (?:\p{L}+ )?(?:beef|lamb|pork|veal|chicken|turkey|meat|steak|venison),
+  anyOf(String.raw`minced (?:[a-zà-ž]+ )?(?:beef|lamb|pork|veal|chicken|turkey|meat|steak|venison),
   crushed (?:red pepper|chill?i|chile|tomato|pineapple), toasted sesame(?: seed)? oil,
   shredded (?:coconut|wheat|suet), mashed potato, cracked wheat, chopped tinned, chopped canned`);
 
@@ -47,11 +47,16 @@ export const NOT_AN_AMOUNT =
   anyOf(`(?:5|five|7|seven)[ -]spice, (?:7|seven)[ -]?up, half[ -](?:and|&|n)[ -]half,
   1000 island, (?:three|four|five)[ -](?:cheese|bean)`);
 
+/** The last word of a tool whose name starts like a measure: "sheet pan", "23 cm cake tin". */
+export const UTENSIL = `${anyOf(`pan, saucepan, skillet, tin, dish, tray, pot, bowl, jug, mou?ld, opener,
+  grater, blender, board, holder, casserole, oven`)}(?:e?s)?`;
+
 /** Names that start like a unit. */
 export const NOT_A_UNIT =
   anyOf(`rib[ -]?eye, rib (?:of beef|roast|steak|chop), strip (?:steak|loin),
   cube steak, bottle gourd, pound cake, leaf (?:spinach|gelatine?|lettuce|tea), head cheese,
-  pot (?:roast|barley|sticker), loaf cake, square wonton`);
+  pot (?:roast|barley|sticker), loaf cake, square wonton,
+  [a-z]+ ${UTENSIL}$`);
 
 /** Foods that are counted by a unit which may follow them: "2 garlic cloves". */
 export const UNIT_AFTER_NAME = anyOf(`(?<=garlic )(?:cloves?|heads?), (?<=celery )(?:sticks?|ribs?),

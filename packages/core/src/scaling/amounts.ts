@@ -1,4 +1,4 @@
-import { type Amount, findUnit, mapAmount, roundQuantity } from "../units";
+import { type Amount, mapAmount, roundQuantity } from "../units";
 
 /** An amount for `ratio` times as many people, rounded to what a cook can measure. */
 export const scaleAmount = (amount: Amount, ratio: number): Amount =>
@@ -7,7 +7,3 @@ export const scaleAmount = (amount: Amount, ratio: number): Amount =>
     // Rounding must not turn the change around: fewer people never need ½ where ¼ was written.
     return ratio < 1 ? Math.min(rounded, written) : Math.max(rounded, written);
   });
-
-/** A weight, a volume or a number of packs or pieces. A length is a size, not an amount. */
-export const isAmountUnit = (unit: string | undefined): boolean =>
-  (findUnit(unit)?.kind ?? "length") !== "length";

@@ -1,14 +1,13 @@
 import pluralize from "pluralize";
 import type { Ingredient } from "../schemas";
-import { findMeasures } from "../units";
-import { isAmountUnit } from "./amounts";
+import { findMeasures, findUnit } from "../units";
 
 /** A "2 litre dish" is a size, and "2 tbsp at a time" or "per pancake" a portion: neither scales. */
 const SIZE_OR_PORTION =
-  /^ (?:\p{L}+ ){0,2}?(?:pan|saucepan|pot|dish|casserole|bowl|basin|jug|mould|mold|measure|balls?|portions?|capacity|at a time|per|each)\b/iu;
+  /^ (?:[a-zà-ž]+ ){0,2}?(?:pan|saucepan|pot|dish|casserole|bowl|basin|jug|mould|mold|measure|balls?|portions?|capacity|at a time|per|each)\b/i;
 const NOT_A_COUNT = /^ ?(?:[°%x×]|sec|min|hour|hr|day|degree|more min|times)/i;
 const CUT_INTO = /\binto $/i;
-const NEXT_WORDS = /^(?: (?:of the )?[\p{L}-]+){1,3}/u;
+const NEXT_WORDS = /^(?: (?:of the )?[a-zà-ž-]+){1,3}/i;
 
 const lastNoun = (text: string): string =>
   pluralize.singular(text.toLowerCase().split(" ").at(-1) ?? "");
@@ -18,11 +17,10 @@ export const namesAnAmount = (text: string, linked: Ingredient[]): boolean => {
   const scalable = linked.filter((line) => line.scalable && line.quantity !== undefined);
   if (scalable.length === 0) return false;
   const nouns = new Set(scalable.map(({ name }) => lastNoun(name)));
-  return findMeasures(text).some((measure) => {
-    const end = measure.index + measure.text.length;
+  return findMeasures(text).some(({ start, end, unit }) => {
     const ahead = text.slice(end, end + 80);
-    if (CUT_INTO.test(text.slice(Math.max(0, measure.index - 6), measure.index))) return false;
-    if (measure.unit) return isAmountUnit(measure.unit) && !SIZE_OR_PORTION.test(ahead);
+    if (CUT_INTO.test(text.slice(Math.max(0, start - 6), start))) return false;
+    if (unit) return findUnit(unit)?.kind !== "length" && !SIZE_OR_PORTION.test(ahead);
     const words = NEXT_WORDS.exec(ahead)?.[0].split(" ") ?? [];
     return !NOT_A_COUNT.test(ahead) && words.some((word) => nouns.has(lastNoun(word)));
   });

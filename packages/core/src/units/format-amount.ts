@@ -53,7 +53,7 @@ const inMeasurableUnit = (amount: Amount): Amount => {
 /** "cup" or "cups", as the quantity asks. A unit that we do not know stays as it was written. */
 const unitFor = (quantity: number | undefined, text: string): string => {
   const unit = findUnit(text);
-  if (quantity === undefined || !unit || unit.isSymbol) return text;
+  if (quantity === undefined || !unit || unit.isSymbol || text.length < 3) return text;
   return pluralize(text, quantity > 1 ? 2 : 1);
 };
 

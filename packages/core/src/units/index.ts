@@ -3,7 +3,7 @@ export { formatAmount } from "./format-amount";
 export {
   type Amount,
   findMeasures,
-  type Measure,
+  type Mention,
   measureAtStart,
   quantityAtStart,
   unitAtStart,

@@ -7,12 +7,15 @@ export type Amount = { quantity?: number; quantityMax?: number; unit?: string };
 /** An amount found in a text. `unit` is as it was spelled there. */
 export type Measure = Amount & { quantity: number; text: string };
 
+/** A measure with its place in running text. */
+export type Mention = Measure & { start: number; end: number };
+
 const ANY_NUMBER = `(${NUMBER}|${NUMBER_WORD})`;
 const QUANTITY = new RegExp(`^${ANY_NUMBER}(?:${RANGE_JOIN}${ANY_NUMBER})?`, "i");
-const UNIT_WORD = /^(?:fl(?:uid)?\.? ?|dessert )?[a-z]+(?![\p{L}'’]|-\p{L})\.?/iu;
+const UNIT_WORD = /^(?:fl(?:uid)?\.? ?|dessert )?[a-z]+(?![a-zà-ž'’]|-[a-zà-ž])\.?/i;
 const NUMBER_START = new RegExp(
-  String.raw`(?<![\p{L}\d.,])(?:[\d¼-¾⅐-⅞]|\.\d|${NUMBER_WORD})`,
-  "giu",
+  String.raw`(?<![a-zà-ž\d.,])(?:[\d¼-¾⅐-⅞]|\.\d|${NUMBER_WORD})`,
+  "gi",
 );
 
 /** The number or range that the text starts with. */
@@ -42,12 +45,12 @@ export const measureAtStart = (text: string): Measure | undefined => {
 };
 
 /** Every number in running text, with its unit if it has one. */
-export const findMeasures = (text: string): (Measure & { index: number })[] => {
+export const findMeasures = (text: string): Mention[] => {
   let end = 0;
   return [...text.matchAll(NUMBER_START)].flatMap(({ index }) => {
     const measure = index < end ? undefined : measureAtStart(text.slice(index, index + 60));
     if (!measure) return [];
     end = index + measure.text.length;
-    return [{ ...measure, index }];
+    return [{ ...measure, start: index, end }];
   });
 };

@@ -43,7 +43,7 @@ const MEASURES: Unit[] = [
   { name: "gallon", kind: "volume", size: TEASPOON * 768, system: "imperial", spellings: ["gal"] },
   { name: "mm", kind: "length", size: 0.1, ...metric, spellings: ["millimetre", "millimeter"] },
   { name: "cm", kind: "length", size: 1, ...metric, spellings: ["centimetre", "centimeter"] },
-  { name: "inch", kind: "length", size: 2.54, system: "imperial", spellings: ["in"] },
+  { name: "inch", kind: "length", size: 2.54, ...imperial, spellings: ["in"] },
 ];
 
 /** The first word of a row names the unit, and the rest are other words for it. */

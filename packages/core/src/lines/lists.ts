@@ -1,0 +1,63 @@
+import { describeName, listedFood } from "../foods";
+import { findUnit, measureAtStart } from "../units";
+import { atStart, type Draft } from "./draft";
+import { ADJECTIVE, END, PART, REMARK_START } from "./words";
+
+const SEPARATOR = /(,? (?:and|&) |, )/i;
+const SEASONING = /\b(?:salt(?: flakes)?|pepper)$/i;
+const ONLY_DESCRIBES = atStart(`(?:(?:${ADJECTIVE}|${PART}) ?){1,4}$`);
+const REMARK = atStart(`(?:${REMARK_START}|or|not|from|with|in)${END}`);
+const ONE_DISH = /^mac(?:aroni)? (?:and|&) cheese/i;
+export const MOST_IN_A_LINE = 8;
+
+/** "Kosher salt" is a food alone. "Basil sauce" may be the end of "tomato and basil sauce". */
+const standsAlone = (name: string): boolean => {
+  if (ONLY_DESCRIBES.test(name) || REMARK.test(name)) return false;
+  const { food, traits } = describeName(name);
+  return SEASONING.test(name) || (food !== undefined && !traits.some(listedFood));
+};
+
+/**
+ * The foods of "oil, salt and pepper, to taste", each with the remarks that follow the last. An
+ * amount belongs to one food, so a measured line is a list only with "each" or for seasonings.
+ */
+export const readList = (line: Draft, readItem: (text: string) => Draft): Draft[] | undefined => {
+  const text = line.unit ? line.rest.replace(/^each:? (?:of )?/i, "") : line.rest;
+  const isEach = text !== line.rest;
+  const isShared = isEach || line.quantity === undefined;
+  if (!SEPARATOR.test(text) || ONE_DISH.test(text)) return undefined;
+  if (!isShared && !/\bsalt\b/i.test(text)) return undefined;
+
+  // Items are at the even places, and what separates them at the odd.
+  const pieces = text.split(SEPARATOR);
+  const items: Draft[] = [];
+  for (let at = 0; at < Math.min(pieces.length, MOST_IN_A_LINE * 2); at += 2) {
+    const item = readItem(pieces[at] ?? "");
+    if (!(isEach && at < 4) && !standsAlone(item.rest)) break;
+    items.push(item);
+    if (item.after.length > 0) break;
+  }
+
+  const listed = pieces.slice(0, items.length * 2 - 1);
+  const areSeasonings = items.every(({ rest }) => SEASONING.test(rest));
+  // "Cheese, cheddar" is one food and its kind.
+  const isList = items.length > 2 || (items.length === 2 && (areSeasonings || listed[1] !== ", "));
+  if (!isList || !(isShared || areSeasonings) || listedFood(listed.join(""))) return undefined;
+
+  const remainder = pieces.slice(listed.length).join("");
+  const remark = `${items.at(-1)?.after.join(", ")}${remainder}`.replace(/^[, ]+/, "");
+  return items.map((item, at) => {
+    const source =
+      (isShared || at === 0) && item.quantity === undefined && !item.unit ? line : item;
+    const before = source === line ? [...line.before, ...item.before] : item.before;
+    return { ...source, rest: item.rest, before, after: remark ? [remark] : [] };
+  });
+};
+
+/** The second half of "½ tsp salt and ¼ tsp pepper", which is a line of its own. */
+export const secondLine = ({ after }: Draft): string | undefined => {
+  const text = /^and (.+)/i.exec(after.at(-1) ?? "")?.[1] ?? "";
+  const measure = measureAtStart(text);
+  const isNamed = /^ (?!for |to |more )[a-z]/i.test(text.slice(measure?.text.length));
+  return findUnit(measure?.unit) && isNamed ? text : undefined;
+};
