@@ -2,10 +2,10 @@ import type { Ingredient, UnitSystem } from "../schemas";
 import { findMeasures, findUnit, formatAmount } from "../units";
 import { atStart } from "./draft";
 import { nameForCount } from "./inflect";
-import { appendRemark, type LineFields, splitNote } from "./note";
+import { appendRemark, splitNote } from "./note";
 import { OPENING } from "./quantity";
 
-type Shown = Omit<LineFields, "scalable"> & Partial<Pick<Ingredient, "asWritten" | "scalable">>;
+type Shown = Pick<Ingredient, "name"> & Partial<Ingredient>;
 
 const OPENINGS = atStart(`(?:${OPENING}(?: |$)){0,2}`);
 

@@ -1,4 +1,4 @@
 export { formatIngredient } from "./format";
 export { nameForCount } from "./inflect";
-export { isOptional } from "./note";
+export { isOptional, splitNote } from "./note";
 export { readIngredientLine } from "./read-line";

@@ -1,6 +1,6 @@
 import { describeName, listedFood } from "../foods";
 import { findUnit, measureAtStart } from "../units";
-import { atStart, type Draft } from "./draft";
+import { atStart, type Draft, type Stage } from "./draft";
 import { ADJECTIVE, END, PART, REMARK_START } from "./words";
 
 const SEPARATOR = /(,? (?:and|&) |, )/i;
@@ -52,6 +52,19 @@ export const readList = (line: Draft, readItem: (text: string) => Draft): Draft[
     const before = source === line ? [...line.before, ...item.before] : item.before;
     return { ...source, rest: item.rest, before, after: remark ? [remark] : [] };
   });
+};
+
+const CHOICES =
+  /^((?:[^,;()]{1,40}, ){0,4}[^,;()]{1,40}?),? or ([^,;()]{1,40}?)(?:[,;] | (?=\()|$)/;
+
+/** "Haddock, pollock or hake" is one name, which any of the three satisfies. */
+export const readChoices: Stage = (draft) => {
+  const [remark = "", ...others] = draft.after;
+  const [whole = "", middle = "", last = ""] = CHOICES.exec(remark) ?? [];
+  const names = [draft.rest, ...middle.split(", "), last];
+  if (!whole || /\d/.test(whole) || !names.every(standsAlone)) return draft;
+  const after = [remark.slice(whole.length), ...others].filter(Boolean);
+  return { ...draft, rest: `${draft.rest}, ${middle} or ${last}`, after };
 };
 
 /** The second half of "½ tsp salt and ¼ tsp pepper", which is a line of its own. */

@@ -28,7 +28,9 @@ const BOUNDARY = /[ ,;:([*–—.]/g;
 const startsAmount = (text: string): boolean => {
   const measures = measuresAtStart(text);
   const end = measures || (measureAtStart(text)?.text ?? "");
-  const isLast = /^(?:$|[,;]| \()/.test(text.slice(end.length));
+  const isLast = /^(?: (?:tin|can|jar|bag|box|tub|pack|packet|bottle|carton))?(?:$|[,;]| \()/i.test(
+    text.slice(end.length),
+  );
   return /^[\d¼-¾⅐-⅞]/.test(end) && isLast && (measures !== "" || /^[1-9]\d?$/.test(end));
 };
 

@@ -1,8 +1,6 @@
 import type { IngredientFields } from "../schemas";
 
-export type LineFields = IngredientFields & { noteLeads?: boolean };
-
-type NoteFields = Pick<LineFields, "note" | "noteLeads">;
+type NoteFields = Pick<IngredientFields, "note" | "noteLeads">;
 
 /** Brackets follow a space; anything else follows a comma. */
 export const appendRemark = (text: string, remark: string): string =>

@@ -1,9 +1,10 @@
+import type { IngredientFields } from "../schemas";
 import { findUnit, measureAtStart } from "../units";
 import { readDescriptors } from "./descriptors";
 import type { Draft, Stage } from "./draft";
-import { MOST_IN_A_LINE, readList, secondLine } from "./lists";
+import { MOST_IN_A_LINE, readChoices, readList, secondLine } from "./lists";
 import { readName, readUnitAfterName } from "./name";
-import { joinNote, type LineFields } from "./note";
+import { joinNote } from "./note";
 import { readOpening, readQuantity } from "./quantity";
 import { tidy } from "./tidy";
 import { readSecondMeasure, readUnit } from "./unit";
@@ -42,10 +43,17 @@ const readDrafts = (line: string, room: number): Draft[] => {
   if (!draft.rest) return [draftOf(line)];
   const next = room > 1 ? secondLine(draft) : undefined;
   if (next) return [{ ...draft, after: draft.after.slice(0, -1) }, ...readDrafts(next, room - 1)];
-  return readList(measured, readItem) ?? [draft];
+  return readList(measured, readItem) ?? [readChoices(draft)];
 };
 
-const toFields = ({ rest, quantity, quantityMax, unit, before, after }: Draft): LineFields => ({
+const toFields = ({
+  rest,
+  quantity,
+  quantityMax,
+  unit,
+  before,
+  after,
+}: Draft): IngredientFields => ({
   name: rest.trim(),
   ...(quantity !== undefined && { quantity }),
   ...(quantityMax !== undefined && { quantityMax }),
@@ -63,7 +71,7 @@ const isOnlyAnAmount = (line: string): boolean => {
  * Reads one line of an ingredient list or a kitchen list. It gives two for "salt and pepper", and
  * none for a line that names nothing ("", "200 g"). Any other is kept, at worst whole as its name.
  */
-export const readIngredientLine = (text: string): LineFields[] => {
+export const readIngredientLine = (text: string): IngredientFields[] => {
   const line = tidy(text);
   return line && !isOnlyAnAmount(line) ? readDrafts(line, MOST_IN_A_LINE).map(toFields) : [];
 };

@@ -16,7 +16,7 @@ const NOT_COUNTED =
 
 /** Whether a number in a line's note is an amount of food, and not a size, a time or a pack's weight. */
 export const growsWithServings = (
-  { start, end, text, unit: unitText }: Mention,
+  { index: start, end, text, unit: unitText }: Mention,
   note: string,
   lineUnit: string | undefined,
 ): boolean => {

@@ -2,7 +2,7 @@ import type { Ingredient } from "../schemas";
 import { scaleAmount } from "./amounts";
 import { scaleNote } from "./notes";
 
-type Written = NonNullable<Ingredient["asWritten"]> & { note?: string };
+type Written = NonNullable<Ingredient["asWritten"]>;
 type Scaled = Pick<Ingredient, "quantity" | "quantityMax" | "note">;
 
 const at = (written: Written, unit: string | undefined, servings: number): Scaled => {

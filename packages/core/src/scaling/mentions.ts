@@ -17,7 +17,7 @@ export const namesAnAmount = (text: string, linked: Ingredient[]): boolean => {
   const scalable = linked.filter((line) => line.scalable && line.quantity !== undefined);
   if (scalable.length === 0) return false;
   const nouns = new Set(scalable.map(({ name }) => lastNoun(name)));
-  return findMeasures(text).some(({ start, end, unit }) => {
+  return findMeasures(text).some(({ index: start, end, unit }) => {
     const ahead = text.slice(end, end + 80);
     if (CUT_INTO.test(text.slice(Math.max(0, start - 6), start))) return false;
     if (unit) return findUnit(unit)?.kind !== "length" && !SIZE_OR_PORTION.test(ahead);

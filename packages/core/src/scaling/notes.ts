@@ -6,7 +6,7 @@ import { growsWithServings } from "./growth";
 const isPoundsThenOunces = (first?: Mention, second?: Mention): boolean =>
   canonicalUnit(first?.unit ?? "") === "lb" &&
   canonicalUnit(second?.unit ?? "") === "oz" &&
-  second?.start === (first?.end ?? 0) + 1;
+  second?.index === (first?.end ?? 0) + 1;
 
 /** "2lb 4oz" is one weight, so it is scaled as one. */
 const joinPoundsAndOunces = (measures: Mention[]): Mention[] =>
@@ -37,7 +37,7 @@ export const scaleNote = (note: string, ratio: number, lineUnit: string | undefi
         : (COUNTED.exec(note.slice(measure.end, measure.end + 80))?.[0] ?? "");
       const count = scaled.quantityMax ?? scaled.quantity ?? 1;
       const things = ONLY_A_SIZE.test(counted) ? counted : nameForCount(counted, count);
-      const before = note.slice(copied, measure.start);
+      const before = note.slice(copied, measure.index);
       copied = measure.end + counted.length;
       return before + formatAmount(scaled) + things;
     });

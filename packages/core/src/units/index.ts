@@ -8,7 +8,7 @@ export {
   quantityAtStart,
   unitAtStart,
 } from "./measure";
-export { NUMBER, NUMBER_WORD, RANGE_JOIN, readNumber } from "./numbers";
+export { NUMBER, NUMBER_WORD, RANGE_JOIN, readNumber, withoutDust } from "./numbers";
 export { roundQuantity } from "./round";
 export { canonicalUnit, findUnit } from "./table";
 export { findTemperatures, showTemperatures } from "./temperatures";

@@ -8,7 +8,7 @@ export type Amount = { quantity?: number; quantityMax?: number; unit?: string };
 export type Measure = Amount & { quantity: number; text: string };
 
 /** A measure with its place in running text. */
-export type Mention = Measure & { start: number; end: number };
+export type Mention = Measure & { index: number; end: number };
 
 const ANY_NUMBER = `(${NUMBER}|${NUMBER_WORD})`;
 const QUANTITY = new RegExp(`^${ANY_NUMBER}(?:${RANGE_JOIN}${ANY_NUMBER})?`, "i");
@@ -51,6 +51,6 @@ export const findMeasures = (text: string): Mention[] => {
     const measure = index < end ? undefined : measureAtStart(text.slice(index, index + 60));
     if (!measure) return [];
     end = index + measure.text.length;
-    return [{ ...measure, start: index, end }];
+    return [{ ...measure, index, end }];
   });
 };
