@@ -1,4 +1,5 @@
 import type { ReactElement } from "react";
+import { RunningTimers } from "../features/cooking/running-timers";
 import { LibraryWatcher } from "../library/watcher";
 import { DamagedStorageWarning } from "./damaged-storage-warning";
 
@@ -6,6 +7,7 @@ import { DamagedStorageWarning } from "./damaged-storage-warning";
 export const Background = (): ReactElement => (
   <>
     <LibraryWatcher />
+    <RunningTimers />
     <DamagedStorageWarning />
   </>
 );

@@ -1,0 +1,1 @@
+export { CookingScreen as default } from "@recipe-writer/app/features/cooking/screen";
