@@ -1,7 +1,7 @@
 import { describeName, listedFood } from "../foods";
 import { findUnit, measureAtStart } from "../units";
 import { atStart, type Draft, type Stage } from "./draft";
-import { ADJECTIVE, END, PART, REMARK_START } from "./words";
+import { ADJECTIVE, COMES_IN_KINDS, END, PART, REMARK_START } from "./words";
 
 const SEPARATOR = /(,? (?:and|&) |, )/i;
 const SEASONING = /\b(?:salt(?: flakes)?|pepper)$/i;
@@ -54,6 +54,7 @@ export const readList = (line: Draft, readItem: (text: string) => Draft): Draft[
   });
 };
 
+const HAS_KINDS = new RegExp(`${COMES_IN_KINDS}s?$`, "i");
 const CHOICES =
   /^((?:[^,;()]{1,40}, ){0,4}[^,;()]{1,40}?),? or ([^,;()]{1,40}?)(?:[,;] | (?=\()|$)/;
 
@@ -63,6 +64,8 @@ export const readChoices: Stage = (draft) => {
   const [whole = "", middle = "", last = ""] = CHOICES.exec(remark) ?? [];
   const names = [draft.rest, ...middle.split(", "), last];
   if (!whole || /\d/.test(whole) || !names.every(standsAlone)) return draft;
+  const shelves = new Set(names.map((name) => describeName(name).food?.shelf));
+  if (shelves.size > 1 || HAS_KINDS.test(draft.rest)) return draft;
   const after = [remark.slice(whole.length), ...others].filter(Boolean);
   return { ...draft, rest: `${draft.rest}, ${middle} or ${last}`, after };
 };

@@ -22,7 +22,7 @@ import {
 const ANY_NUMBER = String.raw`(?:${NUMBER}|${NUMBER_WORD}|half\b|an?\b)`;
 
 /** Regex source for words that stand before the amount: "about", "juice of", "a few". */
-export const OPENING = String.raw`(?:(?:[a-zà-ž,&-]+ ){0,5}?${PART} (?:of|from)|${APPROXIMATELY}|${VAGUE_AMOUNT})`;
+export const OPENING = `(?:(?:[a-zà-ž,&-]+ ){0,5}?${PART} (?:of|from)|${APPROXIMATELY}|${VAGUE_AMOUNT})`;
 
 const PART_OR_ESTIMATE = atStart(`${OPENING} (?=(?:${APPROXIMATELY} )?${ANY_NUMBER})`);
 const VAGUE = atStart(`${VAGUE_AMOUNT} `);

@@ -3,7 +3,7 @@
 const anyOf = (list: string): string => `(?:${list.trim().split(/,\s*/).join("|")})`;
 
 /** The end of a word, where a hyphen does not end one: "medium-grind" is not a size. */
-export const END = String.raw`(?![a-zà-ž'’-])`;
+export const END = `(?![a-zà-ž'’-])`;
 
 const ONE_SIZE =
   anyOf(`(?:extra|very|fairly)[ -](?:large|small), small(?:ish)?, medium, large(?:ish)?,
@@ -38,9 +38,14 @@ export const PROCESS = anyOf(`ground, cooked, roasted, boiled, baked, fried, gri
 
 /** Names that start with a word of preparation and are sold that way. */
 export const SOLD_PREPARED =
-  anyOf(String.raw`minced (?:[a-zà-ž]+ )?(?:beef|lamb|pork|veal|chicken|turkey|meat|steak|venison),
+  anyOf(`minced (?:[a-zà-ž]+ )?(?:beef|lamb|pork|veal|chicken|turkey|meat|steak|venison),
   crushed (?:red pepper|chill?i|chile|tomato|pineapple), toasted sesame(?: seed)? oil,
   shredded (?:coconut|wheat|suet), mashed potato, cracked wheat, chopped tinned, chopped canned`);
+
+/** Foods that come in kinds named after other foods: "stock, chicken or beef" is always stock. */
+export const COMES_IN_KINDS =
+  anyOf(`stock, broth, oil, vinegar, juice, flour, milk, cheese, sauce, paste,
+  jam, syrup, butter, fat, sausage, mince, meat, steak, chop, fillet, liver, noodle, seed, extract`);
 
 /** Names that start like an amount. */
 export const NOT_AN_AMOUNT =

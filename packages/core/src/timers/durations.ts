@@ -24,7 +24,7 @@ const REMAINDER = String.raw` ([0-5]\d)(?=[.,;)](?!\d)|$| (?:at|in|on|until|or|t
 const DURATION = new RegExp(
   String.raw`(?<![a-zà-ž\d]|\d[.,/])(${EXACT}|${LOOSE})(?:${AND_A_BIT})?` +
     `(?:${RANGE_JOIN}(${EXACT})(?: and a half)?)?${FILLER}[ -]?` +
-    String.raw`(${UNIT})(?![a-zà-ž'’][a-zà-ž]|[a-zà-ž])(?:${AND_A_BIT}|${REMAINDER})?`,
+    `(${UNIT})(?![a-zà-ž'’][a-zà-ž]|[a-zà-ž])(?:${AND_A_BIT}|${REMAINDER})?`,
   "gi",
 );
 
