@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { RunningTimers } from "../features/cooking/running-timers";
+import { IncomingShares } from "../features/share/incoming-shares";
 import { LibraryWatcher } from "../library/watcher";
 import { DamagedStorageWarning } from "./damaged-storage-warning";
 
@@ -9,5 +10,6 @@ export const Background = (): ReactElement => (
     <LibraryWatcher />
     <RunningTimers />
     <DamagedStorageWarning />
+    <IncomingShares />
   </>
 );

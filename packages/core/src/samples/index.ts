@@ -1,1 +1,2 @@
+export { sampleBody } from "./sample-body";
 export { SAMPLES } from "./texts";

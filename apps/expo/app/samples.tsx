@@ -1,0 +1,1 @@
+export { SamplesScreen as default } from "@recipe-writer/app/features/samples/screen";

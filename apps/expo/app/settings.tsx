@@ -1,0 +1,1 @@
+export { SettingsScreen as default } from "@recipe-writer/app/features/settings/screen";

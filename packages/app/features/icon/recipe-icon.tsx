@@ -1,0 +1,43 @@
+import type { Recipe } from "@recipe-writer/core/schemas";
+import { showError, Text } from "@recipe-writer/ui";
+import type { ReactElement } from "react";
+import { Pressable } from "react-native";
+import { useAiGate } from "../../ai";
+import { DishIcon } from "./dish-icon";
+import { pngAddress } from "./png-address";
+import { useDrawIcon, useIsDrawingIcon } from "./use-draw-icon";
+
+const SIZE = 88;
+
+type RecipeIconProps = { recipe: Recipe };
+
+const DrawIconButton = ({ recipe }: RecipeIconProps): ReactElement => {
+  const draw = useDrawIcon(showError);
+  const isDrawing = useIsDrawingIcon(recipe.id);
+  const { blocked } = useAiGate("icon");
+  const status = isDrawing ? "Drawing…" : blocked;
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={status ? `Draw icon: ${status}` : "Draw icon"}
+      disabled={status !== undefined}
+      onPress={() => draw(recipe)}
+      className="gap-1 active:opacity-70"
+      style={{ width: SIZE }}
+    >
+      <DishIcon title={recipe.title} size={SIZE} />
+      <Text tone={status ? "muted" : "accent"} className="text-center font-semibold text-xs">
+        {status ?? "Draw icon"}
+      </Text>
+    </Pressable>
+  );
+};
+
+/** The recipe's icon. Until it has one, its letter is the button that draws it. */
+export const RecipeIcon = ({ recipe }: RecipeIconProps): ReactElement =>
+  pngAddress(recipe.iconPng) ? (
+    <DishIcon title={recipe.title} iconPng={recipe.iconPng} size={SIZE} />
+  ) : (
+    <DrawIconButton recipe={recipe} />
+  );

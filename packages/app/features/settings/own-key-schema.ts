@@ -1,0 +1,32 @@
+import { LIMITS } from "@recipe-writer/core/schemas";
+import { z } from "zod";
+
+const OWN_NETWORK =
+  /^(localhost|\[::1\]|.+\.local|(127\.\d+|10\.\d+|192\.168|172\.(1[6-9]|2\d|3[01]))\.\d+\.\d+)$/;
+
+const textSchema = z.string().trim().max(LIMITS.nameChars, "That's too long");
+
+const addressSchema = textSchema
+  .pipe(z.url({ protocol: /^https?$/, error: "Enter an address such as https://example.com/v1" }))
+  .transform((text) => new URL(text))
+  .refine(
+    ({ protocol, hostname }) => protocol === "https:" || OWN_NETWORK.test(hostname),
+    "Use https, so that nobody can read your key on its way",
+  )
+  // The address is kept with the settings, which are not secret.
+  .refine(
+    ({ username, password, search }) => !username && !password && !search,
+    "Leave passwords and anything after a ? out of the address",
+  )
+  .transform(({ origin, pathname }) => origin + pathname.replace(/(\/chat\/completions)?\/?$/, ""));
+
+export const ownKeySchema = z.object({
+  baseUrl: addressSchema,
+  model: textSchema.min(1, "Name the model to write with"),
+  /** Left empty, it stands for the key that is already saved. */
+  key: textSchema
+    .overwrite((text) => text.replace(/^Bearer\s+/i, ""))
+    .regex(/^[!-~]*$/, "A key has no spaces or accents. Copy it again"),
+});
+
+export type OwnKeyEntry = z.infer<typeof ownKeySchema>;

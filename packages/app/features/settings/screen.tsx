@@ -1,0 +1,58 @@
+import { Card, Segments, Text } from "@recipe-writer/ui";
+import { useAtomValue } from "jotai";
+import type { ReactElement } from "react";
+import { settingsAtom } from "../../atoms/settings";
+import { Page } from "../page";
+import { chooseSetting } from "./change-settings";
+import { OwnKeyForm } from "./own-key-form";
+import { QuotaCard } from "./quota-card";
+import { StorageCard } from "./storage-card";
+
+const UNITS = [
+  { value: "metric", label: "Metric" },
+  { value: "imperial", label: "Imperial" },
+] as const;
+
+const AI_SOURCES = [
+  { value: "server", label: "App server" },
+  { value: "ownKey", label: "Own key" },
+] as const;
+
+export const SettingsScreen = (): ReactElement => {
+  const settings = useAtomValue(settingsAtom);
+
+  return (
+    <Page title="Settings">
+      <Card>
+        <Text variant="heading">Units</Text>
+        <Segments
+          label="Units"
+          options={UNITS}
+          value={settings.units}
+          onChange={(units) => chooseSetting({ units })}
+        />
+        <Text variant="small" tone="muted">
+          Changes how amounts are shown, never the recipes themselves.
+        </Text>
+      </Card>
+      <StorageCard />
+      <Card>
+        <Text variant="heading">AI source</Text>
+        <Segments
+          label="AI source"
+          options={AI_SOURCES}
+          value={settings.aiSource}
+          onChange={(aiSource) => chooseSetting({ aiSource })}
+        />
+        {settings.aiSource === "ownKey" ? (
+          <OwnKeyForm />
+        ) : (
+          <Text variant="small" tone="muted">
+            Needs no account, and has the daily limits below.
+          </Text>
+        )}
+      </Card>
+      <QuotaCard />
+    </Page>
+  );
+};

@@ -1,0 +1,99 @@
+import { recipeFileName, slugOf, writeRecipeFile } from "@recipe-writer/core/files";
+import { sharedCopy } from "@recipe-writer/core/recipe";
+import type { Recipe } from "@recipe-writer/core/schemas";
+import {
+  Dialog,
+  Icon,
+  Notice,
+  PALETTES,
+  PressableCard,
+  Spinner,
+  showToast,
+  Text,
+} from "@recipe-writer/ui";
+import { FileBraces, FileText, ImageIcon } from "@recipe-writer/ui/icons";
+import { useMutation } from "@tanstack/react-query";
+import { useAtomValue } from "jotai";
+import { type ReactElement, useRef } from "react";
+import { View, type ViewInstance } from "react-native";
+import { match } from "ts-pattern";
+import { settingsAtom } from "../../atoms/settings";
+import { sharing } from "../../device/sharing";
+import { handoutOf } from "./handout";
+import { handoutHtml } from "./handout-html";
+import { HandoutPicture } from "./handout-picture";
+
+const FORMATS = [
+  { name: "Recipe file", use: "Opens in Recipe Writer", icon: FileBraces },
+  { name: "Image", use: "For a message", icon: ImageIcon },
+  { name: "PDF", use: "To print or keep", icon: FileText },
+] as const;
+
+type Format = (typeof FORMATS)[number]["name"];
+type ShareProps = { recipe: Recipe; onClose: () => void };
+
+const ShareChoices = ({ recipe, onClose }: ShareProps): ReactElement => {
+  const handout = handoutOf(recipe, useAtomValue(settingsAtom).units, PALETTES.light);
+  const picture = useRef<ViewInstance>(null);
+  const slug = slugOf(recipe.title);
+
+  const share = useMutation({
+    mutationFn: async (format: Format) =>
+      match(format)
+        .with("Recipe file", () =>
+          sharing.file({ name: recipeFileName(recipe), text: writeRecipeFile(sharedCopy(recipe)) }),
+        )
+        .with(
+          "Image",
+          () =>
+            picture.current &&
+            sharing.image({ name: `${slug}.png`, view: picture.current as never }),
+        )
+        .with("PDF", () => sharing.pdf({ name: `${slug}.pdf`, html: handoutHtml(handout) }))
+        .exhaustive(),
+    onSuccess: (outcome) => {
+      if (outcome === "downloaded") showToast("Saved to your downloads");
+      onClose();
+    },
+  });
+
+  return (
+    <>
+      <Dialog
+        title="Share as"
+        detail={`It goes marked “${handout.mark}”. Your notes and history stay with you.`}
+        open
+        onClose={onClose}
+      >
+        {FORMATS.map(({ name, use, icon }) => (
+          <PressableCard
+            key={name}
+            aria-label={name}
+            disabled={share.isPending}
+            onPress={() => share.mutate(name)}
+            className="flex-row items-center py-3"
+          >
+            <Icon as={icon} tone="accent" size={24} />
+            <View className="flex-1">
+              <Text variant="label">{name}</Text>
+              <Text variant="small" tone="muted">
+                {use}
+              </Text>
+            </View>
+            {share.isPending && share.variables === name && <Spinner label="Preparing" />}
+          </PressableCard>
+        ))}
+        {share.isError && (
+          <Notice tone="danger" title="Couldn't share it" detail={share.error.message} />
+        )}
+      </Dialog>
+      <HandoutPicture handout={handout} ref={picture} />
+    </>
+  );
+};
+
+export const ShareDialog = ({
+  open,
+  ...props
+}: ShareProps & { open: boolean }): ReactElement | null =>
+  open ? <ShareChoices {...props} /> : null;
