@@ -44,7 +44,8 @@ const describeWords = (words: string[]): Description => {
     }
   }
   const traits = traitsOf(before);
-  if (food) return { foodKey: food.id, food, traits };
+  // "Coriander (cilantro)" only says it twice.
+  if (food) return { foodKey: food.id, food, traits: traits.filter((trait) => trait !== food.id) };
   return {
     foodKey: traits.filter((trait) => !isTrait(trait)).join(""),
     traits: traits.filter(isTrait),
@@ -71,3 +72,6 @@ export const listedFood = (name: string): Food | undefined => foodNamed(spelledW
 
 export const guessKind = (name: string): ItemKind =>
   describeName(name).food?.shelf === "tool" ? "tool" : "ingredient";
+
+/** Whether a text only says what a food is like, as "low-fat" and "red, dried" do. */
+export const isOnlyTraits = (text: string): boolean => traitsOf(spelledWords(text)).every(isTrait);

@@ -1,7 +1,9 @@
-export { type Description, describeName, guessKind, listedFood } from "./describe";
+export { alternativesOf } from "./alternatives";
+export { type Description, describeName, guessKind, isOnlyTraits, listedFood } from "./describe";
 export { type Kinship, kinKeys, kinship, traitsAllow } from "./kin";
 export { findFoods, findTools, type Mention } from "./mentions";
 export { normName } from "./norm-name";
+export { singular } from "./singular";
 export type { Shelf } from "./tables";
 export { isTapWater } from "./tap-water";
-export { foldText, wordsOf } from "./words";
+export { foldText, isPlural, wordsOf } from "./words";

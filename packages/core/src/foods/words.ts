@@ -36,6 +36,11 @@ export const wordsOf = (text: string): string[] =>
 
 /** The same for a name, in spoken order: "mustard, Dijon" and "Milk (oat)" put the kind last. */
 export const nameWords = (name: string): string[] => {
-  const cut = name.search(/[,(]/);
+  const cut = name.search(name.trimEnd().endsWith(")") ? /[,(]/ : /,/);
   return wordsOf(cut < 0 ? name : `${name.slice(cut)} ${name.slice(0, cut)}`);
+};
+
+export const isPlural = (name: string): boolean => {
+  const last = foldText(name).match(WORD)?.at(-1) ?? "";
+  return singular(last) !== last;
 };

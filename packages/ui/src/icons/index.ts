@@ -3,6 +3,7 @@ export { default as BadgeCheck } from "lucide-react-native/icons/badge-check";
 export { default as Bell } from "lucide-react-native/icons/bell";
 export { default as BookOpen } from "lucide-react-native/icons/book-open";
 export { default as Check } from "lucide-react-native/icons/check";
+export { default as CheckCheck } from "lucide-react-native/icons/check-check";
 export { default as ChefHat } from "lucide-react-native/icons/chef-hat";
 export { default as ChevronDown } from "lucide-react-native/icons/chevron-down";
 export { default as ChevronLeft } from "lucide-react-native/icons/chevron-left";

@@ -64,7 +64,7 @@ fennel => _ frond
 cauliflower => cauliflower rice
 pea > *garden _/green _/english _, petit pois
 corn/sweetcorn/corn kernel/sweetcorn kernel > corn on the cob/corn cob/ear of corn/ear corn/sweetcorn cob,
-  canned corn/canned sweetcorn
+  *canned corn/canned sweetcorn
 mushroom > *button _/white _/champignon/closed cup _, chestnut _/cremini/cremini _/brown _/swiss brown _/baby bella _,
   portobello, field _/flat _, shiitake, oyster _, king oyster _/king trumpet _, enoki, shimeji,
   maitake/hen of the woods, straw _, wild _

@@ -1,0 +1,85 @@
+import { describeName, listedFood } from "./describe";
+import type { Shelf } from "./tables";
+import { isTrait } from "./traits";
+import { wordSet } from "./word-set";
+import { isPlural, wordsOf } from "./words";
+
+const BETWEEN_CHOICES = /,? (?:and\/or|or) |, | ?\/ ?(?=\D)/i;
+const HAS_CHOICE = /\bor\b|[a-z] ?\/ ?[a-z]/i;
+const MOST_CHOICES = 8;
+
+const RAW_SHELVES = new Set<Shelf | undefined>([
+  "herb",
+  "spice",
+  "leaf",
+  "vegetable",
+  "fruit",
+  "nut",
+  "meat",
+  "seafood",
+]);
+/** Things made from a food, and named after it. */
+const PRODUCTS = wordSet(`
+  oil jam jelly preserve marmalade curd chutney stock broth milk juice zest flour sauce syrup vinegar
+  extract essence paste butter puree powder liqueur brandy cordial tea soup yogurt yoghurt fat seed
+`);
+const SHARED_STATE = /^(dried|ground|minced|smoked|pickled|candied|canned|tinned) /i;
+
+const isRaw = (name: string): boolean => RAW_SHELVES.has(describeName(name).food?.shelf);
+
+/** "Walnut" beside "hazelnut oil" is walnut oil, but "butter" beside "olive oil" is butter. */
+const withSharedEnd = (choice: string, last: string): string => {
+  const words = last.split(" ");
+  const own = wordsOf(choice);
+  const lastWords = wordsOf(last);
+  if (words.length < 2 || own.at(-1) === lastWords.at(-1) || isPlural(choice)) return choice;
+
+  const completed = words.slice(1).map((_, at) => `${choice} ${words.slice(at + 1).join(" ")}`);
+  if (own.every(isTrait)) return completed.find(listedFood) ?? completed[0] ?? choice;
+  // "Garlic or garlic powder" offers the food and its product.
+  if (lastWords.includes(own.at(-1) ?? "")) return choice;
+  const listed = completed.find(listedFood);
+  if (listed) return listed;
+
+  const { food } = describeName(choice);
+  if (food && !isRaw(choice)) return choice;
+  const lastSource = listedFood(words.slice(0, -1).join(" "));
+  const isParallel = food && lastSource?.shelf === food.shelf && !listedFood(last);
+  return isParallel || PRODUCTS.has(lastWords.at(-1) ?? "") ? (completed.at(-1) ?? choice) : choice;
+};
+
+/** "Thighs" after "chicken breasts" is chicken thighs, and "figs" after "dried apricots" are dried. */
+const withSharedStart = (choice: string, first: string): string => {
+  const state = SHARED_STATE.exec(first)?.[0];
+  if (state && isRaw(choice) && !choice.includes(" ")) return state + choice;
+  const completed = `${first.split(" ").slice(0, -1).join(" ")} ${choice}`.trim();
+  return !listedFood(choice) && listedFood(completed) ? completed : choice;
+};
+
+const spellOut = (name: string): string[] => {
+  if (!HAS_CHOICE.test(name)) return [name];
+  const choices = name
+    .replace(/ \((or [^()]*)\)/i, " $1")
+    .split(BETWEEN_CHOICES, MOST_CHOICES)
+    .map((choice) => choice.trim())
+    .filter((choice) => wordsOf(choice).length > 0);
+  const [first, last] = [choices[0], choices.at(-1)];
+  if (!first || !last) return [name];
+  return choices.map((choice, at) => {
+    const ended = at < choices.length - 1 ? withSharedEnd(choice, last) : choice;
+    return at > 0 ? withSharedStart(ended, first) : ended;
+  });
+};
+
+/** The "vegetable" of "chicken stock (or vegetable)" is vegetable stock. */
+const withEndOf = (name: string, aside: string): string =>
+  aside.includes(" ") ? aside : withSharedEnd(aside, name);
+
+/**
+ * Each food that a name allows, spelled out: "beef or veal stock" is beef stock or veal stock.
+ * `aside` is a further choice that was given after the name.
+ */
+export const alternativesOf = (name: string, aside?: string): string[] => [
+  ...spellOut(name),
+  ...(aside ? spellOut(aside).map((choice) => withEndOf(name, choice)) : []),
+];

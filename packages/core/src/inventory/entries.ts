@@ -1,0 +1,89 @@
+import { findFoods, guessKind, isOnlyTraits, listedFood, wordsOf } from "../foods";
+import { readIngredientLine, splitNote } from "../lines";
+import { Failure } from "../protocol";
+import { type IngredientFields, type ItemKind, LIMITS } from "../schemas";
+import { findMeasures, findUnit, measureAtStart } from "../units";
+
+/** One thing to put in the kitchen. */
+export type Entry = {
+  name: string;
+  kind: ItemKind;
+  quantity?: number;
+  unit?: string;
+  note?: string;
+};
+
+const LIST_MARK = /^\s*(?:[-*•] ?)?(?:\d{1,3}[.)] |\[[ x]?\] ?)?/i;
+/** A comma between items: not in "0,75 l", nor inside brackets. */
+const LIST_COMMA = /,(?!\d+(?:\D|$)(?<=\d,\d+\D?))(?![^()]{0,80}\))/;
+const ASIDE =
+  /\b(?:(?:un)?open(?:ed)?|use|best before|exp\w*|bought|left|fridge|freezer|pantry|cupboard|shelf|running|nearly|almost|half|for|from|in the|until|by|organic|about)\b|^low$|\d[/.-]\d/i;
+
+const isAmount = (remark: string): boolean =>
+  !remark.includes("%") && measureAtStart(remark.replace(/^x ?/i, "")) !== undefined;
+
+/** Says how much, when or where, and not what. */
+const isAside = (remark: string): boolean =>
+  ASIDE.test(remark) || isAmount(remark) || findUnit(remark)?.kind === "pack";
+
+const saysNoThing = (piece: string): boolean =>
+  isOnlyTraits(piece) ||
+  measureAtStart(piece)?.text === piece ||
+  (ASIDE.test(piece) && findFoods(piece).length === 0);
+
+/** "Eggs, milk, 2 lemons" is three items, but "mustard, Dijon" and "peas, frozen" are one. */
+const splitAtCommas = (line: string): string[] => {
+  const pieces = line.split(LIST_COMMA).map((piece) => piece.trim().replace(/^and /i, ""));
+  if (pieces.length === 2 && listedFood(line)) return [line];
+  const items: string[] = [];
+  for (const piece of pieces.filter(Boolean)) {
+    const belongsBefore = items.length > 0 && saysNoThing(piece) && !listedFood(piece);
+    items.push(belongsBefore ? `${items.pop()}, ${piece}` : piece);
+  }
+  return items;
+};
+
+const remarksIn = (text: string): string[] =>
+  text
+    .split(/[,;()]/)
+    .map((remark) => remark.trim())
+    .filter(Boolean);
+
+/** A remark stays in the name unless it is plainly an aside: "Milk (oat)" must not pass for milk. */
+const toEntry = (fields: IngredientFields, text: string): Entry => {
+  const { lead, tail } = splitNote(fields);
+  const [before, after] = [remarksIn(lead), remarksIn(tail)];
+  const kinds = after.filter((remark) => !isAside(remark)).join(", ");
+  const name = [...before.filter((remark) => !isAside(remark)), fields.name, kinds && `(${kinds})`]
+    .join(" ")
+    .trim();
+  const kind = guessKind(fields.name);
+  // The size of a tool is part of its name, and no amount.
+  const isSized = findMeasures(text).some(({ unit }) => findUnit(unit)?.kind === "length");
+  if (kind === "tool" && isSized) return { name: text, kind };
+
+  const { quantity, unit } = fields;
+  const note = [...before, ...after].filter(isAside).join(", ");
+  return { name, kind, ...(quantity !== undefined && { quantity, unit }), ...(note && { note }) };
+};
+
+const readEntry = (text: string): Entry[] => {
+  const entries = readIngredientLine(text).map((fields) => toEntry(fields, text));
+  if (entries.every(({ name }) => name.length <= LIMITS.nameChars)) return entries;
+  const message = `“${text.slice(0, 30)}…” is too long for a name. Put one item on each line.`;
+  throw new Failure("too_large", { message });
+};
+
+/** Reads what a cook types or pastes: "6 eggs", "Red lentils 500g", or a whole list of such. */
+export const readEntries = (text: string): Entry[] => {
+  if (text.length > LIMITS.textChars) {
+    throw new Failure("too_large", { message: "That list is too long. Add it in parts." });
+  }
+  return text
+    .split(/[\n\r;]+/)
+    .map((line) => line.replace(LIST_MARK, "").trim())
+    .filter((line) => !line.endsWith(":"))
+    .flatMap(splitAtCommas)
+    .filter((item) => wordsOf(item).some((word) => /\D/.test(word)))
+    .flatMap(readEntry);
+};

@@ -1,0 +1,14 @@
+export type { Kin } from "./finder";
+export { isOpen, type Match, type Row, toBuyRows } from "./rows";
+export { OPEN_SECTIONS } from "./sections";
+export { amountText, listAsText, questionText, shortText } from "./text";
+export {
+  holdRows,
+  NEW_VISIT,
+  type PlacedRow,
+  placeRows,
+  type Shopping,
+  type Tick,
+  tickRows,
+  untickRows,
+} from "./visit";
