@@ -1,0 +1,1 @@
+export { InventoryScreen as default } from "@recipe-writer/app/features/inventory/screen";

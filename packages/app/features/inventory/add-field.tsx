@@ -1,0 +1,54 @@
+import { addEntries, additionsText, readEntries, takeBack } from "@recipe-writer/core/inventory";
+import { Button, Field, showToast } from "@recipe-writer/ui";
+import { type ReactElement, useState } from "react";
+import { changeKitchen, storeChange } from "./kitchen-atom";
+
+const MOST_LINES_SHOWN = 4;
+
+export const AddField = ({ onAdded }: { onAdded: () => void }): ReactElement => {
+  const [text, setText] = useState("");
+  const [error, setError] = useState<string>();
+
+  const add = (): void => {
+    try {
+      const entries = readEntries(text);
+      if (entries.length === 0) {
+        setError("Type a food or a tool, such as “6 eggs”");
+        return;
+      }
+      const { additions } = storeChange((kitchen, stamp) =>
+        addEntries(kitchen, entries, "typed", stamp),
+      );
+      setText("");
+      onAdded();
+      showToast(additionsText(additions), {
+        label: "Undo",
+        onPress: () => changeKitchen((kitchen) => takeBack(kitchen, additions)),
+      });
+    } catch (failure) {
+      setError((failure as Error).message);
+    }
+  };
+
+  // The field has many lines so that a pasted list keeps its own. Return at its end still adds.
+  const onChangeText = (next: string): void => {
+    setError(undefined);
+    if (next === `${text}\n`) add();
+    else setText(next);
+  };
+
+  return (
+    <Field
+      label="Add to your kitchen"
+      hideLabel
+      placeholder="6 eggs, or paste a list"
+      multiline
+      numberOfLines={Math.min(text.split("\n").length, MOST_LINES_SHOWN)}
+      autoCapitalize="none"
+      value={text}
+      error={error}
+      onChangeText={onChangeText}
+      trailing={<Button label="Add" onPress={add} />}
+    />
+  );
+};

@@ -1,0 +1,110 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import {
+  editItem,
+  formOf,
+  type ItemEdit,
+  type ItemForm,
+  itemFormSchema,
+  type KitchenItem,
+} from "@recipe-writer/core/inventory";
+import {
+  Button,
+  Dialog,
+  Field,
+  type FieldProps,
+  Notice,
+  Segments,
+  SwitchRow,
+} from "@recipe-writer/ui";
+import type { ReactElement } from "react";
+import { Controller, useForm } from "react-hook-form";
+import { View } from "react-native";
+import { storeChange } from "./kitchen-atom";
+
+const KINDS = [
+  { value: "ingredient", label: "Ingredient" },
+  { value: "tool", label: "Tool" },
+] as const;
+
+type ItemDialogProps = { item: KitchenItem; onClose: () => void };
+
+const ItemFields = ({ item, onClose }: ItemDialogProps): ReactElement => {
+  const { control, handleSubmit, setError, formState } = useForm<ItemForm, unknown, ItemEdit>({
+    resolver: zodResolver(itemFormSchema),
+    defaultValues: formOf(item),
+  });
+
+  const save = handleSubmit((edit) => {
+    try {
+      storeChange((kitchen, { now }) => ({ kitchen: editItem(kitchen, item.id, edit, now) }));
+      onClose();
+    } catch (error) {
+      setError("root", { message: (error as Error).message });
+    }
+  });
+
+  const textField = (
+    name: "name" | "quantity" | "unit" | "note",
+    props: FieldProps,
+  ): ReactElement => (
+    <Controller
+      control={control}
+      name={name}
+      render={({ field, fieldState }) => (
+        <Field
+          autoCapitalize="none"
+          value={field.value}
+          error={fieldState.error?.message}
+          onChangeText={field.onChange}
+          onSubmitEditing={() => save()}
+          {...props}
+        />
+      )}
+    />
+  );
+
+  return (
+    <>
+      {textField("name", { label: "Name" })}
+      <View className="flex-row gap-3">
+        {textField("quantity", { label: "Quantity", inputMode: "decimal", className: "flex-1" })}
+        {textField("unit", {
+          label: "Unit",
+          placeholder: "g, ml, tins",
+          autoCorrect: false,
+          className: "flex-1",
+        })}
+      </View>
+      {textField("note", { label: "Note" })}
+      <Controller
+        control={control}
+        name="kind"
+        render={({ field }) => (
+          <Segments label="Kind" options={KINDS} value={field.value} onChange={field.onChange} />
+        )}
+      />
+      <Controller
+        control={control}
+        name="needed"
+        render={({ field }) => (
+          <SwitchRow
+            label="Run out"
+            hint="Recipes list it until you buy it"
+            checked={field.value}
+            onChange={field.onChange}
+          />
+        )}
+      />
+      {formState.errors.root?.message ? (
+        <Notice tone="danger" title={formState.errors.root.message} />
+      ) : null}
+      <Button label="Save" onPress={() => save()} />
+    </>
+  );
+};
+
+export const ItemDialog = (props: ItemDialogProps): ReactElement => (
+  <Dialog title="Edit item" open onClose={props.onClose}>
+    <ItemFields {...props} />
+  </Dialog>
+);

@@ -1,0 +1,11 @@
+import { isRunOut, sortItems } from "@recipe-writer/core/inventory";
+import type { InventoryItem } from "@recipe-writer/core/schemas";
+import { atom, useAtomValue } from "jotai";
+import { kitchenAtom } from "./kitchen-atom";
+
+const atHandAtom = atom((get) =>
+  sortItems(get(kitchenAtom).items.filter((item) => !isRunOut(item))),
+);
+
+/** What there is to cook with, alphabetically. Whatever has run out is left out. */
+export const useInventory = (): InventoryItem[] => useAtomValue(atHandAtom);

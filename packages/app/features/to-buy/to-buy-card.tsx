@@ -1,0 +1,88 @@
+import type { Recipe } from "@recipe-writer/core/schemas";
+import { listAsText, OPEN_SECTIONS } from "@recipe-writer/core/to-buy";
+import { Button, Card, IconButton, showError, showToast, Text } from "@recipe-writer/ui";
+import { CheckCheck, Refrigerator, Share2 } from "@recipe-writer/ui/icons";
+import { router } from "expo-router";
+import { useAtomValue } from "jotai";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { settingsAtom } from "../../atoms/settings";
+import { sharing } from "../../device/sharing";
+import { BuyRow } from "./buy-row";
+import { InYourKitchen } from "./in-your-kitchen";
+import { useToBuy } from "./use-to-buy";
+import { useVisit } from "./use-visit";
+
+const share = async (text: string): Promise<void> => {
+  if ((await sharing.text(text)) === "copied") showToast("Copied the list");
+};
+
+const summary = ({ ingredients, tools }: Recipe, count: number): string => {
+  if (ingredients.length + tools.length === 0) return "No ingredients yet.";
+  return count === 0
+    ? "You have everything."
+    : `${count} ${count === 1 ? "thing" : "things"} to get`;
+};
+
+export const ToBuyCard = ({ recipe }: { recipe: Recipe }): ReactElement => {
+  const { units } = useAtomValue(settingsAtom);
+  const { rows, count } = useToBuy(recipe);
+  const { placed, actions } = useVisit(recipe, rows, units);
+  const inKitchen = placed.filter(({ section }) => section === "kitchen").map(({ row }) => row);
+
+  return (
+    <Card role="region" aria-label="To buy">
+      <View className="flex-row items-start">
+        <View className="flex-1">
+          <Text variant="heading">To buy</Text>
+          <Text role="status" variant="small" tone={count === 0 ? "accent" : "muted"}>
+            {summary(recipe, count)}
+          </Text>
+        </View>
+        <IconButton
+          label="Open your kitchen"
+          icon={Refrigerator}
+          onPress={() => router.push("/kitchen")}
+        />
+        <IconButton
+          label="Share the list"
+          icon={Share2}
+          className="-mr-2"
+          disabled={count === 0}
+          onPress={() => share(listAsText(recipe.title, rows, units)).catch(showError)}
+        />
+      </View>
+      {OPEN_SECTIONS.map(({ section, heading }) => {
+        const here = placed.filter((one) => one.section === section);
+        return here.length === 0 ? null : (
+          <View key={section}>
+            {heading && (
+              <Text
+                role="heading"
+                aria-level={3}
+                variant="small"
+                tone="muted"
+                className="font-semibold"
+              >
+                {heading}
+              </Text>
+            )}
+            {here.map((one) => (
+              <BuyRow key={one.row.key} placed={one} units={units} actions={actions} />
+            ))}
+          </View>
+        );
+      })}
+      {placed.length > inKitchen.length && (
+        <Button
+          label="Bought everything"
+          icon={CheckCheck}
+          variant="soft"
+          disabled={count === 0}
+          onPress={actions.buyAll}
+        />
+      )}
+      {inKitchen.length > 0 && <InYourKitchen rows={inKitchen} units={units} />}
+    </Card>
+  );
+};
