@@ -3,7 +3,7 @@ export type Chance = () => number;
 
 /** The same words always give the same numbers, so a dish is drawn alike on every device. */
 export const chanceFrom = (words: string): Chance => {
-  let state = 7;
+  let state = 1;
   for (const letter of words) state = (Math.imul(state, 31) + letter.charCodeAt(0)) | 0;
   return () => {
     state = (state + 0x9e3779b9) | 0;

@@ -43,8 +43,8 @@ export const readDish = ({ title, garnishes }: IconRequest): Reading => {
   const given = [...named, ...garnished.filter(suits)];
   const usual = findLooks(kind.usual).filter(suits);
 
-  // A recipe that lists its garnishes is drawn with its own, wherever it has any.
-  const variety = garnishes.length === 0 && taste === "savoury" ? 3 : 1;
+  // What is usual fills in below this many foods. One fruit is enough for a sweet.
+  const variety = taste === "savoury" ? 2 : 1;
 
   const choose = (roles: Look["role"][], enough: number, most: number): Shape[] => {
     const wanted = (looks: Look[]): Shape[] =>

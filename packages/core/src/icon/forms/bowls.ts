@@ -1,19 +1,13 @@
-import { emblem, type Patch, place, sprinkling, strew, times, topping } from "../arrange";
+import { emblem, place, sprinkling, strew, times, topping } from "../arrange";
 import { darker, lighter, PAINT } from "../colours";
-import type { Dish, Form } from "../dish";
+import type { Form } from "../dish";
 import { leaf } from "../pieces/cuts";
-import { at, box, type Colour, disc, fill, layers, line, oval, type Shape, soft } from "../svg";
+import { at, box, type Colour, fill, layers, line, oval, type Shape, soft } from "../svg";
+import { grains } from "./parts";
 import { bowl, pool, shadow, steam } from "./ware";
 
 const swirl = (colour: Colour): Shape =>
   line("M-2 2c6 3 12-3 3-5-13-2-20 7-6 10 14 2 29-3 24-11", colour, 2.8);
-
-export const grains = (dish: Dish, colour: Colour, patch: Patch): Shape =>
-  strew(
-    dish,
-    [darker(colour, 0.12), lighter(colour, 0.6)].map((tone) => line("M-1.4 0h2.8", tone, 1.7)),
-    patch,
-  );
 
 const spoon = (): Shape =>
   line("M22-2l22-36", PAINT.crust, 5) + line("M39-30l5-8", PAINT.crust, 7.5);
@@ -147,24 +141,3 @@ export const pot: Form = (dish) =>
     ),
     steam(-36),
   );
-
-export const scoops: Form = (dish) => {
-  const scoop = (x: number, y: number, colour: Colour): Shape =>
-    at(
-      { x, y },
-      disc(0, 0, 20, colour),
-      line("M-17 12h0M-9 17h0M1 18h0M11 16h0M18 10h0", colour, 10),
-      line("M-13-4q2-8 10-10", lighter(colour, 0.55), 3),
-    );
-  return bowl(
-    dish,
-    line("M16-14l20-32", PAINT.toast, 7),
-    scoop(0, -23, lighter(dish.colour, 0.3)),
-    scoop(19, -1, darker(dish.colour, 0.06)),
-    scoop(-18, 0, dish.colour),
-    place(dish.pieces, [
-      { x: -1, y: -44, size: 1.15 },
-      { x: 3, y: 10, turn: 20, size: 1.15 },
-    ]),
-  );
-};

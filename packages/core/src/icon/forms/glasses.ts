@@ -1,8 +1,20 @@
 import { emblem, place } from "../arrange";
 import { darker, lighter, PAINT } from "../colours";
 import type { Form } from "../dish";
-import { at, box, faint, fill, layers, line, oval, soft } from "../svg";
-import { glint, shadow, stand, steam } from "./ware";
+import {
+  at,
+  box,
+  type Colour,
+  disc,
+  faint,
+  fill,
+  layers,
+  line,
+  oval,
+  type Shape,
+  soft,
+} from "../svg";
+import { bowl, glint, shadow, stand, steam } from "./ware";
 
 export const glass: Form = (dish) =>
   layers(
@@ -72,3 +84,24 @@ export const moulded: Form = (dish) =>
     line("M-20-13l-2 12M-9-10v5M8-10l1 16", dish.colour, 6),
     place(dish.pieces, [{ x: 0, y: -25, size: 1.4 }]),
   );
+
+export const scoops: Form = (dish) => {
+  const scoop = (x: number, y: number, colour: Colour): Shape =>
+    at(
+      { x, y },
+      disc(0, 0, 20, colour),
+      line("M-17 12h0M-9 17h0M1 18h0M11 16h0M18 10h0", colour, 10),
+      line("M-13-4q2-8 10-10", lighter(colour, 0.55), 3),
+    );
+  return bowl(
+    dish,
+    line("M16-14l20-32", PAINT.toast, 7),
+    scoop(0, -23, lighter(dish.colour, 0.3)),
+    scoop(19, -1, darker(dish.colour, 0.06)),
+    scoop(-18, 0, dish.colour),
+    place(dish.pieces, [
+      { x: -1, y: -44, size: 1.15 },
+      { x: 3, y: 10, turn: 20, size: 1.15 },
+    ]),
+  );
+};

@@ -3,9 +3,8 @@ import { darker, lighter, PAINT } from "../colours";
 import type { Form } from "../dish";
 import { beads } from "../pieces/cuts";
 import { boiledEgg, friedEgg } from "../pieces/savoury";
-import { at, box, disc, layers, line, oval, soft } from "../svg";
-import { grains } from "./bowls";
-import { drumstick } from "./plates";
+import { at, box, disc, layers, line, oval } from "../svg";
+import { drumstick, grains } from "./parts";
 import { ovenDish, pan } from "./ware";
 
 export const eggsInSauce: Form = (dish) =>
@@ -132,60 +131,3 @@ export const crumble: Form = (dish) =>
     ),
     emblem(dish),
   );
-
-export const pizza: Form = (dish) =>
-  layers(
-    disc(2, 3.5, 50, dish.shadow),
-    disc(0, 0, 50, PAINT.toast),
-    disc(-0.6, -0.8, 48, PAINT.dough),
-    disc(0, 0, 42, PAINT.tomato),
-    around(9, disc(0, -27, 11.5, lighter(PAINT.butter, 0.3))),
-    disc(0, 0, 27, lighter(PAINT.butter, 0.3)),
-    around(3, line("M0-48v96", PAINT.toast, 1.2), 15),
-    topping(dish, { rx: 29, count: 10, size: 1.05 }),
-  );
-
-const pastryCase: Form = (dish) =>
-  layers(
-    disc(2, 3.5, 50, dish.shadow),
-    around(20, disc(0, -43, 7.5, PAINT.toast)),
-    disc(0, 0, 44, PAINT.dough),
-    disc(0, 0, 39, darker(dish.colour)),
-    disc(0.5, 1, 37.5, dish.colour),
-  );
-
-export const tart: Form = (dish) =>
-  pastryCase(dish) + topping(dish, { rx: 27, count: 10, size: 1.1 });
-
-export const pie: Form = (dish) => {
-  const lattice = "M-31-25h62M-39-8.5h78M-39 8.5h78M-31 25h62";
-  return layers(
-    pastryCase(dish),
-    around(1, line(lattice, PAINT.toast, 8.5), 30),
-    around(1, line(lattice, PAINT.dough, 8.5), 120),
-    emblem(dish),
-  );
-};
-
-export const flatbread: Form = (dish) => {
-  const bread = layers(
-    soft("M-36 4c0-24 26-30 46-26s30 14 28 26-22 22-44 22-30-8-30-22z", PAINT.toast, 4),
-    soft("M-36 2c0-23 26-29 46-25s29 13 27 24-21 21-43 21-30-7-30-20z", PAINT.cream, 2),
-    strew(dish, [oval(0, 0, 4, 2.6, PAINT.toast), disc(0, 0, 1.8, PAINT.crust)], {
-      rx: 27,
-      ry: 16,
-      count: 12,
-    }),
-  );
-  return layers(
-    disc(2, 3.5, 50, dish.shadow),
-    disc(0, 0, 50, dish.ware),
-    at({ x: 0, y: -13, turn: -8 }, bread),
-    at(
-      { x: 0, y: 11, turn: -20, size: 1.08 },
-      bread,
-      sprinkling(dish, { rx: 28, ry: 17, count: 5 }),
-    ),
-    emblem(dish),
-  );
-};

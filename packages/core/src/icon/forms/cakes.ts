@@ -1,23 +1,10 @@
-import { emblem, place, sprinkling, strew, times } from "../arrange";
+import { emblem, place, strew, times } from "../arrange";
 import { darker, lighter, PAINT } from "../colours";
 import type { Form } from "../dish";
 import { cube } from "../pieces/cuts";
-import { at, box, type Colour, disc, fill, layers, line, oval, type Shape, soft } from "../svg";
+import { at, box, disc, fill, layers, line, oval, type Shape, soft } from "../svg";
+import { block } from "./parts";
 import { shadow, stand } from "./ware";
-
-/** A square cut from a tray, seen corner on. Its sides show `strata`, from the top down. */
-const block = (top: Colour, strata: Colour[], depth: number): Shape =>
-  layers(
-    strata.map((colour, index) => {
-      const thickness = depth / strata.length;
-      return at(
-        { x: 0, y: index * thickness },
-        soft(`M4 13l30-15v${thickness}l-30 15z`, darker(colour, 0.16), 2),
-        soft(`M-34 0l38 13v${thickness}l-38-13z`, colour, 2),
-      );
-    }),
-    soft("M-34 0l30-14 38 12-30 15z", top, 3.5),
-  );
 
 export const pancakes: Form = (dish) =>
   layers(
@@ -133,34 +120,6 @@ export const squares: Form = (dish) => {
   );
 };
 
-export const layered: Form = (dish) =>
-  layers(
-    stand(dish, 29),
-    at(
-      { x: 0, y: -12, size: 1.12 },
-      block(
-        PAINT.butter,
-        [
-          PAINT.butter,
-          dish.colour,
-          PAINT.cream,
-          dish.colour,
-          PAINT.cream,
-          dish.colour,
-          PAINT.cream,
-        ],
-        31,
-      ),
-      line("M-24 4v6M-8 9v4M16 7v7", PAINT.butter, 5),
-      strew(dish, [oval(0, 0, 4, 2, PAINT.toast), oval(0, 0, 3, 1.8, PAINT.tomato)], {
-        rx: 21,
-        ry: 7,
-        count: 8,
-      }),
-      sprinkling(dish, { y: -3, rx: 8, ry: 3, count: 2, size: 1.1 }),
-    ),
-  );
-
 export const tiramisu: Form = (dish) =>
   stand(dish, 29) +
   at(
@@ -170,76 +129,6 @@ export const tiramisu: Form = (dish) =>
       { x: -6, y: -3, turn: -20 },
       { x: 8, y: -2, turn: 25, size: 0.9 },
     ]),
-  );
-
-export const loaf: Form = (dish) => {
-  const face = "M-19 24v-27c-9-7-4-21 9-21h20c13 0 18 14 9 21v27z";
-  const slice = (): Shape =>
-    soft(face, PAINT.roast, 6) +
-    fill(face, dish.colour) +
-    strew(dish, [oval(0, 0, 1.8, 1.2, darker(dish.colour, 0.25))], { rx: 14, ry: 18, count: 12 });
-  return layers(
-    shadow(dish, 39, 48),
-    times(9, (step) => at({ x: 24 - step * 3.5, y: step * 1.4 - 9 }, soft(face, PAINT.crust, 6))),
-    line("M8-29l19-5", PAINT.dough, 3),
-    at({ x: -6, y: 4 }, slice()),
-    at({ x: -24, y: 12, turn: -8 }, slice()),
-    emblem(dish, 33, 32),
-  );
-};
-
-export const roundLoaf: Form = (dish) =>
-  layers(
-    shadow(dish, 35, 50),
-    box(-52, 24, 104, 11, 5, dish.ware),
-    fill("M-45 14c0-60 90-60 90 0 0 20-90 20-90 0z", PAINT.crust),
-    fill("M-45 12c1-57 84-58 88-4-6 18-82 20-88 4z", PAINT.toast),
-    place(
-      [soft("M0-14q7 14 0 28-4-14 0-28z", PAINT.milk, 2)],
-      [
-        { x: -22, y: -6, turn: 24, size: 0.9 },
-        { x: -2, y: -10, turn: 22, size: 1.15 },
-        { x: 19, y: -5, turn: 20 },
-      ],
-    ),
-    emblem(dish),
-  );
-
-export const buns: Form = (dish) =>
-  layers(
-    stand(dish, 29),
-    place(
-      [
-        layers(
-          box(-22, -2, 44, 24, 10, PAINT.dough),
-          line("M-16 10q8 3 14 1t17-1", PAINT.toast, 1.8),
-          oval(0, -2, 22.5, 13, PAINT.crust),
-          oval(-1, -3.5, 20.5, 11, PAINT.toast),
-          line("M-13-5q3-5 10-5", PAINT.cream, 2.4),
-        ),
-      ],
-      [
-        { x: -21, y: 11 },
-        { x: 22, y: 11 },
-        { x: 0, y: -17, turn: -5 },
-      ],
-    ),
-    emblem(dish, 38, 37),
-  );
-
-export const spiral: Form = (dish) =>
-  layers(
-    stand(dish, 30),
-    fill("M-39-6v24c0 24 78 24 78 0v-24z", PAINT.toast),
-    fill("M39-6v24c0 10-12 16-28 17q16-10 16-41z", PAINT.crust),
-    oval(0, -6, 39, 25, PAINT.dough),
-    line(
-      "M1-7c6 2 2 7-4 6-11-3-7-14 5-14 19 1 20 19 0 22-30 2-34-27-4-30 18-1 31 7 33 17",
-      PAINT.roast,
-      3.6,
-    ),
-    line("M-26-14l14 26M-10-24l16 36M10-24l13 30", PAINT.china, 2.6),
-    emblem(dish, 38, 37),
   );
 
 export const ring: Form = (dish) =>
