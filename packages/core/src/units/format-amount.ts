@@ -41,13 +41,15 @@ const inSystem = (amount: Amount, system: UnitSystem | undefined): Amount => {
   return rung ? expressIn(amount, rung[1]) : amount;
 };
 
-/** A twenty-fourth of a cup is two teaspoons. */
+/** A twenty-fourth of a cup is two teaspoons. An amount with no exact twin stays as written. */
 const inMeasurableUnit = (amount: Amount): Amount => {
   const { quantity, unit = "" } = amount;
   const smaller = SMALLER_UNITS[unitSpelled(unit)?.name ?? ""];
   if (!quantity || !smaller || quantity >= smaller.under) return amount;
-  const isPlain = quantity >= 1 / 8 && formatFraction(quantity) !== undefined;
-  return isPlain ? amount : inMeasurableUnit(expressIn(amount, smaller.unit));
+  if (Number.isInteger(quantity * 8)) return amount;
+  const finer = expressIn(amount, smaller.unit);
+  const drift = (convertQuantity(finer.quantity ?? 0, smaller.unit, unit) ?? 0) / quantity - 1;
+  return Math.abs(drift) < 0.005 ? inMeasurableUnit(finer) : amount;
 };
 
 /** "cup" or "cups", as the quantity asks. A unit that we do not know stays as it was written. */
