@@ -8,7 +8,7 @@ export const IMPORT_LIMITS = {
   /** Real pages nest about 30 elements deep. */
   nesting: 256,
   /** Reading a real page takes about 50 ms. */
-  readingMs: 2_000,
+  readingMs: 3_000,
   perMinute: 20,
   atOnce: 16,
 } as const;

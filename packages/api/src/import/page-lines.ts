@@ -19,7 +19,7 @@ const UNSEEN = tags(
   "audio button dialog figcaption footer iframe nav noscript option script select style svg template textarea title video",
 );
 const PROMINENT = tags("b h1 h2 h3 h4 h5 h6 strong");
-const SET_APART = tags("td th label");
+const SET_APART = tags("td th label sup");
 const UNSEEN_CLASS = /(?:^| )(?:sr-only|screen-reader-text|visually-hidden|comment-list)(?: |$)/;
 
 type Open = { path: string; unseen: boolean; prominent: boolean; keepsBreaks: boolean };
@@ -45,7 +45,9 @@ export const readPageLines = (html: string): PageLine[] => {
       line ??= { text: "", path, prominent };
       line.prominent &&= prominent || text.trim() === ":";
     }
-    if (line) line.text += text;
+    // "<b>2</b>eggs" is spaced by its style sheet.
+    const gap = /^\d\p{L}/u.test(`${line?.text.slice(-1)}${text.charAt(0)}`) ? " " : "";
+    if (line) line.text += gap + text;
   };
 
   // An amount and its food are often two boxes side by side in one list item.
@@ -72,8 +74,6 @@ export const readPageLines = (html: string): PageLine[] => {
       open.pop();
       if (name === "li") listItemOpened = false;
       breakAt(name);
-      // "<span>2</span><span>eggs</span>" is spaced by its style sheet.
-      if (name === "span" && /\d$/.test(line?.text.slice(-1) ?? "")) write(" ");
     },
     ontext: (text) => {
       if (here().unseen) return;

@@ -10,17 +10,11 @@ import { ingredientLists, readVisibleRecipe } from "./visible-recipe";
 
 const keyOf = ({ text }: ListedLine): string => text.toLowerCase().replace(/[^\p{L}\p{N}]/gu, "");
 
-/**
- * Structured data has no sub-headings, and the library drops a line that occurs twice, such as the
- * salt of both dough and filling. A visible list of the very same lines gives both back.
- */
-const asShown = (listed: ListedLine[], lists: VisibleList[]): ListedLine[] => {
-  const textByKey = new Map(listed.map((line) => [keyOf(line), line.text]));
-  const same = lists.find(({ lines }) => {
-    const keys = new Set(lines.map(keyOf));
-    return keys.size === textByKey.size && [...keys].every((key) => textByKey.has(key));
-  });
-  return same?.lines.map((line) => ({ ...line, text: textByKey.get(keyOf(line)) ?? "" })) ?? listed;
+/** Structured data has no sub-headings. A visible list of the very same lines lends its own. */
+const withGroups = (listed: ListedLine[], lists: VisibleList[]): ListedLine[] => {
+  const keys = String(listed.map(keyOf));
+  const same = lists.find(({ lines }) => String(lines.map(keyOf)) === keys);
+  return same ? listed.map((line, at) => ({ ...line, group: same.lines[at]?.group })) : listed;
 };
 
 const readRecipe = (html: string, url: string): RecipeLines => {
@@ -36,7 +30,7 @@ const readRecipe = (html: string, url: string): RecipeLines => {
     title: told.title ?? visible.title ?? readTabTitle(html),
     summary: told.summary,
     servings: told.servings ?? visible.servings,
-    ingredients: listed ? asShown(told.ingredients, lists) : visible.ingredients,
+    ingredients: listed ? withGroups(told.ingredients, lists) : visible.ingredients,
     tools: visible.tools,
     steps: stepsTold ? told.steps : visible.steps,
   };

@@ -45,18 +45,42 @@ const linesOf = (groups: Groups | undefined): ListedLine[] =>
 const repeatsNext = ({ text }: ListedLine, next: ListedLine | undefined): boolean =>
   next?.text.startsWith(text.replace(/(?:\.{3}|…)$/, "")) ?? false;
 
+const isStepName = ({ text }: ListedLine, next: ListedLine | undefined): boolean =>
+  /^[^\d.!?,]{1,40}$/.test(text) && (next?.text.length ?? 0) > 60;
+
+/** Where steps have names, the library gives each name as one more step. */
+const withNamesAsHeadings = (steps: ListedLine[]): ListedLine[] => {
+  const names = steps.map((step, at) => isStepName(step, steps[at + 1]));
+  if (names.filter(Boolean).length < 2) return steps;
+  let name: ListedLine | undefined;
+  return steps.flatMap((step, at) => {
+    if (names[at]) name = step;
+    const group = name && name.group === step.group ? [step.group, name.text] : [step.group];
+    return names[at] ? [] : [{ ...step, group: group.filter(Boolean).join(": ") || undefined }];
+  });
+};
+
+const INGREDIENT_ARRAY =
+  /"recipeIngredient"\s*:\s*(\[(?:\s*"(?:[^"\\\p{Cc}]|\\["\\/bfnrt]|\\u[\da-f]{4})*"\s*(?:,(?=\s*")|(?=\])))+\])/iu;
+
+/** The library drops a line that occurs twice, such as the sugar of both cake and icing. */
+const everyIngredient = (script: string | undefined): ListedLine[] | undefined => {
+  const array = INGREDIENT_ARRAY.exec(script ?? "")?.[1];
+  const values: string[] | undefined = array && JSON.parse(array);
+  return values?.flatMap(textsOf).map((text) => ({ text }));
+};
+
 /** What the page tells search engines about its recipe. Any part of it may be missing. */
 export const readStructuredRecipe = (html: string, url: string): RecipeLines => {
-  const reader = new FieldReader(firstRecipeScript(html) ?? html, url, {
-    logLevel: LogLevel.ERROR,
-  });
+  const script = firstRecipeScript(html);
+  const reader = new FieldReader(script ?? html, url, { logLevel: LogLevel.ERROR });
   const steps = linesOf(reader.read("instructions"));
   return {
     title: oneLine(reader.read("title")),
     summary: oneLine(reader.read("description")),
     servings: Number.parseInt(reader.read("yields") ?? "", 10) || undefined,
-    ingredients: linesOf(reader.read("ingredients")),
+    ingredients: everyIngredient(script) ?? linesOf(reader.read("ingredients")),
     tools: [],
-    steps: steps.filter((step, index) => !repeatsNext(step, steps[index + 1])),
+    steps: withNamesAsHeadings(steps.filter((step, at) => !repeatsNext(step, steps[at + 1]))),
   };
 };

@@ -62,7 +62,10 @@ const findSteps = (lines: SeenLine[], after: number): ListedLine[] => {
     ...headed.filter((at) => at < after).reverse(),
   ];
   const lists = starts.map((start) => readList(lines, start, STEPS).lines);
-  return lists.find((steps) => steps.length > 0) ?? [];
+  const steps = lists.find((list) => list.length > 0) ?? [];
+  // A sub-heading over every step is the method's own heading, in the site's words.
+  const hasParts = steps.some(({ group }) => group !== steps[0]?.group);
+  return hasParts ? steps : steps.map(({ text }) => ({ text }));
 };
 
 const findToolList = (lines: SeenLine[]): string[] =>

@@ -20,7 +20,7 @@ const ESSENTIALS: [RegExp, string][] = [
   [/\b(?:coleslaw|sauerkraut)\b/, "cabbage, coleslaw mix"],
   [/\b(?:ratatouille|moussaka|baba ghanoush)\b/, "eggplant"],
   [/\b(?:rosti|latke|hash brown|dauphinoise|aloo)\b/, "potato, sweet potato"],
-  [/\bbrownie\b/, "chocolate, cocoa, chocolate chip"],
+  [/\b(?:brownie|chocolate)\b/, "chocolate, cocoa, cacao, chocolate chip, nutella, cake mix"],
   [/\b(?:tzatziki|raita|lassi)\b/, "yogurt"],
   [
     /\b(?:pancake|waffle|crepe|scone|pizza|focaccia)\b/,
@@ -39,8 +39,7 @@ const RAW_SHELVES: Shelf[] = [
   "nut",
   "herb",
 ];
-const STAPLE_GRAIN =
-  /^(?:rice|pasta|spaghetti|noodle|penne|couscous|quinoa|egg|tofu|feta|miso|chocolate)$/;
+const STAPLE_GRAIN = /^(?:rice|pasta|spaghetti|noodle|penne|couscous|quinoa|egg|tofu|feta|miso)$/;
 /** Names of dishes that hold a food's name and need not hold the food. */
 const FIGURES_OF_SPEECH =
   /\bchill?[ie]\b|\bchicken.fried\b(?= steak)|\b(?:cauliflower|tofu|mushroom|cabbage) (?:steak|rice|wing)s?\b|\bwelsh rabbit\b|\bcrab ?apple|\b\w+.(?:free|less|style)\b|\b(?:with|over|on|for) .*/gi;

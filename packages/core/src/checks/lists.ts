@@ -8,6 +8,10 @@ import type { Fault } from "./fault";
 const STAPLE =
   /^(?:(?:sea|kosher|table|flaky) )?salt$|^(?:black )?pepper$|^(?:cooking )?oil$|spray$/;
 
+const ALWAYS_BOUGHT =
+  /\b(?:rice|pasta|spaghetti|penne|noodle|oat|flour|sugar|honey|oil|vinegar|miso|chocolate|peanut butter)$/;
+const MADE_FRESH = /^(?:chill?i|dal|hummus|lemonade|coffee|tea|(?:ice |whipped )cream|sausage|yogurt)$/;
+
 export const isStaple = ({ name }: FoodUse): boolean => STAPLE.test(wordsOf(name).join(" "));
 
 export const emptySections = (body: RecipeBody): Fault[] =>
@@ -50,15 +54,26 @@ export const repeatedIngredients = ({ ingredients }: RecipeBody): Fault[] => {
     }));
 };
 
+/** Whether a food in a step is the dish, a part of it, or what a listed food gives off. */
+const createMadeTest = ({ title, ingredients, steps }: RecipeBody): ((use: FoodUse) => boolean) => {
+  const groups = [...ingredients, ...steps].map(({ group = "" }) => group);
+  const named = new Set([title, ...groups].flatMap(wordsOf));
+  return ({ name, shelf }) => {
+    const words = wordsOf(name);
+    if (/^(?:grease|fat|dripping)$/.test(words.at(-1) ?? "")) return true;
+    // Hummus makes its hummus, but pork dumplings do not make their pork.
+    const canBeMade = shelf === "grain" || shelf === "pantry" || MADE_FRESH.test(words.join(" "));
+    return canBeMade && !ALWAYS_BOUGHT.test(words.join(" ")) && words.every((word) => named.has(word));
+  };
+};
+
 /** Every use of a food that is not on the list, by food. */
 export const findUnlisted = (body: RecipeBody): FoodUse[][] => {
   const linker = createLinker(body.ingredients);
-  // "Dip the pierogi" speaks of the dish, and "spread the frosting" of a part of it.
-  const parts = [...body.ingredients, ...body.steps].map(({ group }) => group ?? "");
-  const made = new Set([wordsOf(body.title).at(-1), ...parts.flatMap(wordsOf)]);
+  const isMade = createMadeTest(body);
   const byFood = new Map<string, FoodUse[]>();
   for (const use of body.steps.flatMap(({ text }) => findFoodUses(text))) {
-    if (linker.meaning(use).length > 0 || made.has(wordsOf(use.name).at(-1))) continue;
+    if (linker.meaning(use).length > 0 || isMade(use)) continue;
     const uses = byFood.get(normName(use.name)) ?? [];
     uses.push(use);
     byFood.set(normName(use.name), uses);
@@ -71,7 +86,7 @@ export const unlistedFoods = (body: RecipeBody): Fault[] =>
     uses.slice(0, 1).map((first) => ({
       kind: "unlisted_food",
       message: `A step uses ${first.name}, which is not among the ingredients.`,
-      blocking: !isStaple(first) && uses.some(({ isExtra }) => !isExtra),
+      blocking: !isStaple(first) && uses.some(({ role }) => role === "cooked"),
       subject: first.name,
     })),
   );

@@ -47,8 +47,9 @@ const certainLine = ([use, ...later]: FoodUse[]): string[] => {
   if (!use) return [];
   if (use.measured) return later.some(({ measured }) => measured) ? [] : [use.measured];
   const name = use.name.toLowerCase();
-  if (!isStaple(use)) return [];
-  return [/salt|pepper/.test(name) ? `${name}, to taste` : name];
+  if (isStaple(use)) return [/salt|pepper/.test(name) ? `${name}, to taste` : name];
+  const onlyServed = [use, ...later].every(({ role }) => role === "served");
+  return onlyServed ? [`${name}, to serve`] : [];
 };
 
 const listWhatStepsUse = (body: RecipeBody, newId: NewId): RecipeBody => {

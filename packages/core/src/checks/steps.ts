@@ -42,11 +42,13 @@ export const repeatedSteps = ({ steps }: RecipeBody): Fault[] =>
 
 export const cutOffSteps = ({ steps }: RecipeBody): Fault[] => {
   const endings = steps.map(({ text }) => text.slice(-24));
-  const punctuated = steps.length > 1 && endings.slice(0, -1).every((end) => FINISHED.test(end));
+  const punctuated = endings.filter((end) => FINISHED.test(end)).length >= steps.length / 2;
   return steps.flatMap(({ text }, at) => {
     const ending = endings[at] ?? "";
     const dangles = DANGLING.test(ending.replace(/ ?(?:\.{3}|…)$/, ""));
-    const trailsOff = punctuated && !FINISHED.test(ending) && !CLOSES_RECIPE.test(text);
+    // A reply that runs out of room stops in its last step.
+    const isLast = at === steps.length - 1;
+    const trailsOff = isLast && punctuated && !FINISHED.test(ending) && !CLOSES_RECIPE.test(ending);
     if (!dangles && !trailsOff) return [];
     return {
       kind: "cut_off_step",

@@ -17,8 +17,8 @@ export const STEP_VERBS = wordSet(`add adjust allow arrange assemble bake baste 
 
 /** "Brown the beef" is a step, and "Brown sugar" is not. */
 export const VERBS_THAT_NAME_FOOD = wordSet(`brown brush butter char clean core cream dip dot dress
-  drizzle dry dust flour frost garnish glaze grease ice juice light mince oil pack pinch plate pound
-  puree purée quarter roast rub salt sandwich smoke spray spread sprinkle squeeze toast warm zest`);
+  drizzle dry dust flour frost garnish glaze grease ice juice light mince oil pack pickle pinch plate pound
+  puree purée quarter roast rub salt sandwich smoke spray spread sprinkle squeeze toast warm zest crisp spice`);
 
 export const OBJECT_WORDS = wordSet(`a all an each both it in into on onto over some the them
   together until up with your`);
@@ -33,22 +33,21 @@ export const COMPONENT_WORDS = wordSet(`assembly base batter brine buttercream c
   crust dough dressing filling frosting ganache garnish garnishes glaze icing ingredients marinade
   optional pastry rub salad sauce seasoning seasonings spices streusel topping toppings`);
 
-/** What a recipe makes on the way, or calls its ingredients together. No one shops for these. */
-export const MADE_THINGS: ReadonlySet<string> = new Set(
-  `ball, batter, biscuit, brine, brownie, bun, burger, buttercream, cake, caramel, chip, cookie, core,
-  crumb, crumble, crust, curd, curry, custard, dip, dough, dressing, dripping, dumpling, fat, filling,
-  flake, fritter, frosting, fruit, ganache, glaze, gravy, green, heart, herb, icing, juice, leaf, loaf,
-  marinade, meat, meatball, meringue, muffin, pancake, paste, pastry, patty, peel, pie, powder, puree,
-  roll, roux, rub, salad, sandwich, sauce, seasoning, seed, shell, skin, slurry, soup, spice, spread,
-  sprinkle, stew, stuffing, syrup, toast, topping, vegetable, veggie, veg, vinaigrette, wrap, zest`.split(
-    /,\s+/,
-  ),
-);
+/** What a recipe makes on the way. No one shops for these, nor for a "lemon glaze". */
+export const MADE_THINGS = wordSet(`ball batter biscuit brine brownie bun burger buttercream cake
+  caramel cookie crumble crust curd curry custard dip dough dressing dripping dumpling fat filling
+  fritter frosting ganache glaze gravy grease icing loaf marinade meatball meringue muffin pancake
+  pastry patty pie puree roll roux rub salad sandwich sauce slurry soup spread stew stuffing syrup
+  toast topping vinaigrette wrap`);
+
+/** Alone, these point back at foods already named. */
+export const VAGUE_FOODS = wordSet(`chip core crumb flake fruit green heart herb juice leaf meat
+  paste peel powder seasoning seed shell skin spice sprinkle veg vegetable veggie zest`);
 
 /** Words of a name that say how a food comes, and so cannot stand for it in a step. */
 export const PLAIN_WORDS = wordSet(`a about all an and any at baby big black boiling boneless brown
   chopped coarse cold cooked cooking crushed cup cut dark diced dried dry extra fine flat for free
   fresh freshly from frozen full golden good grated green ground half heavy hot in large leaf light
-  long low medium mild minced mix mixed more neutral of on one or other piece plain powder purpose
+  long low medium mild minced mix mixed more neutral of on one or other piece plain purpose
   raw ready red reduced ripe roasted room serve serving sharp shredded slice sliced small smooth soft
   stick style sweet taste the thick thin to toasted top warm water white whole with yellow your`);

@@ -1,12 +1,12 @@
-import { findFoods, isTapWater, type Mention, wordsOf } from "../foods";
+import { findFoods, isTapWater, type Mention, normName } from "../foods";
 import { findMeasures } from "../units";
-import { MADE_THINGS, OBJECT_WORDS, STEP_VERBS, VERBS_THAT_NAME_FOOD } from "./cooking-words";
+import { MADE_THINGS, STEP_VERBS, VAGUE_FOODS, VERBS_THAT_NAME_FOOD } from "./cooking-words";
 
 /** A food that a step needs the cook to have. */
 export type FoodUse = Mention & {
-  /** It is only put on top or beside at the end, or is offered as a choice. */
-  isExtra: boolean;
-  /** "2 tbsp soft butter", where the step gives an amount. */
+  /** Cooked with, only put on top or beside at the end, or offered as a choice. */
+  role: "cooked" | "served" | "optional";
+  /** "2 tbsp soft butter" or "a pinch of nutmeg", where the step says how much. */
   measured?: string;
 };
 
@@ -17,9 +17,17 @@ const SENTENCE_BREAK = /[.!?;] |\n/;
 const ONLY_SPOKEN_OF =
   /\b(?:like|resembles?|resembling|(?:size|consistency|texture|colou?r|thickness|shape) of|such as|e\.g|instead of|than|without|no|not|or|into|forms?|makes?|making)(?: [\p{L}-]+){0,3},? $/iu;
 const DESCRIBES_ANOTHER =
-  /^(?:-(?:size|like|free|style|colou?r|shape|lined)| (?:sized?|colou?r(?:ed)?|shaped?|mixture|mix|pan|tin|tray|dish|bowl|knife|spoon|cutter|board|bags?|sheet|container|setting|flavou?r)\b)/i;
-const OFFERED =
-  /\b(?:serv(?:e|ed|ing)|garnish\w*|enjoy|eat|top(?:ped)? with|decorate|pairs?|goes well|alongside|optional(?:ly)?|if (?:you|desired|using|needed|necessary|too|it|the)|as (?:desired|needed)|favou?rite|of (?:your )?choice|you (?:can|could|may|might)|feel free|I|we|substitute|swap|leftovers?|store|notes?|tips?)\b/i;
+  /^(?:-(?:size|like|free|style|colou?r|shape|lined)| (?:sized?|colou?r(?:ed)?|shaped?|mixture|mix|pan|tin|tray|dish|bowl|knife|spoon|cutter|board|bags?|sheet|container|setting|flavou?r|is|are|was|has|will|can|works?)\b)/i;
+/** A sentence in which the writer talks about the recipe and gives no step of it. */
+const ASIDE =
+  /\b(?:I|my|we|our|traditionally|think|substitute|swap|leftovers?|store|notes?|tips?)\b/i;
+const OPTIONAL =
+  /\b(?:optional(?:ly)?|if (?:you|desired|using|needed|necessary|too|it|the)|as (?:desired|needed)|favou?rite|of (?:your )?choice|you (?:can|could|may|might)|feel free|etc)\b/i;
+const SERVED =
+  /\b(?:serv(?:e|ed|ing)|garnish\w*|enjoy|eat|top(?:ped)? with|decorate|pairs?|goes well)\b/i;
+const ON_THE_SIDE = /\b(?:on the side|alongside|(?:to|for|before) (?:serv|garnish))/i;
+const LOOSE_AMOUNT =
+  /\b(?:some|a (?:little|few|bit of|(?:pinch|dash|splash|drizzle|squeeze|handful|knob|touch|sprinkle) of)) $/i;
 const TIME_OR_HEAT = /^ ?(?:min|hour|hr|sec|deg|°|[cf]\b|more|times?\b|cm\b|inch|mm\b)/i;
 
 const sentenceAround = (text: string, { start, end }: Mention): [string, string] => [
@@ -33,18 +41,22 @@ const sentenceAround = (text: string, { start, end }: Mention): [string, string]
 /** "Cream the butter" needs no cream, though "butter the tin" does need butter. */
 const isVerb = (name: string, before: string, after: string): boolean => {
   const word = name.toLowerCase();
-  if (/^(?:butter|flour|oil|salt)$/.test(word)) return false;
-  const standsAsVerb = /(?:^|[,:]|\b(?:and|then|to|\w+ly)) ?$/i.test(before);
-  const next = after.trim().split(" ")[0]?.toLowerCase() ?? "";
+  if (/^(?:butter|flour|oil|salt|pepper)$/.test(word)) return false;
+  const opensClause = /(?:^|[,:] |\b(?:and|then|to|\w+ly) )$/i.test(before);
+  if (opensClause && /^ (?:the|them|it|your|each)\b/.test(after)) return true;
   const canBeVerb = STEP_VERBS.has(word) || VERBS_THAT_NAME_FOOD.has(word);
-  return (
-    standsAsVerb &&
-    (canBeVerb ? before === "" || next !== "" : /^(?:the|them|it)$/.test(next)) &&
-    (before === "" || OBJECT_WORDS.has(next) || STEP_VERBS.has(word) || word === "toast")
-  );
+  const mayBeListed = /(?:,|\band) $/i.test(before) && !after.startsWith(" together");
+  return canBeVerb && opensClause && !mayBeListed;
+};
+
+const roleOf = (before: string, after: string): FoodUse["role"] => {
+  if (OPTIONAL.test(`${before} ${after}`) || /\([^)]*$/.test(before)) return "optional";
+  return SERVED.test(before) || ON_THE_SIDE.test(after) ? "served" : "cooked";
 };
 
 const amountBefore = (before: string): string | undefined => {
+  const loose = LOOSE_AMOUNT.exec(before)?.[0].toLowerCase();
+  if (loose) return loose.endsWith(" of ") ? loose : "";
   const measure = findMeasures(before).at(-1);
   if (!measure) return undefined;
   const between = before.slice(measure.index + measure.text.length);
@@ -62,9 +74,16 @@ export const findFoodUses = (text: string): FoodUse[] =>
     const { name } = mention;
     const [before, after] = sentenceAround(text, mention);
     const amount = amountBefore(before);
-    const isMade = MADE_THINGS.has(wordsOf(name).join(" "));
-    const onlyNamed = ONLY_SPOKEN_OF.test(before) || DESCRIBES_ANOTHER.test(after);
-    if (isTapWater(name) || isMade || onlyNamed || isVerb(name, before, after)) return [];
-    const isExtra = OFFERED.test(`${before} ${after}`) || /\([^)]*$/.test(before);
-    return [{ ...mention, isExtra, measured: amount && amount + name }];
+    const nextWord = normName(/^ (\p{L}+)/u.exec(after)?.[1] ?? "");
+    const lastWord = before.trimEnd().split(" ").at(-1) ?? "";
+    // "Butter cream" and "lemon glaze" are made as well.
+    const isMade = [mention.normName, nextWord, normName(lastWord + name)].some((word) =>
+      MADE_THINGS.has(word),
+    );
+    const onlyNamed =
+      ONLY_SPOKEN_OF.test(before) || DESCRIBES_ANOTHER.test(after) || ASIDE.test(before);
+    const isNothingNew = isTapWater(name) || isMade || VAGUE_FOODS.has(mention.normName);
+ if (isNothingNew || onlyNamed || isVerb(name, before, after)) return [];
+    const measured = amount === undefined ? undefined : amount + name;
+    return [{ ...mention, role: roleOf(before, after), measured }];
   });

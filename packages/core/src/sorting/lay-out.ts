@@ -1,5 +1,6 @@
 import { formatIngredient } from "../lines";
 import type { RecipeBody } from "../schemas";
+import { classifyLine } from "./classify-line";
 import { tidySpacing } from "./markup";
 
 export type ListedLine = { text: string; group?: string };
@@ -14,10 +15,18 @@ export type RecipeLines = {
   steps: ListedLine[];
 };
 
+/** Brackets mark a sub-heading that would read as something else, such as "Notes" or "2 days ahead". */
+const subheading = (group: string): string => {
+  const name = group.replace(/:$/, "");
+  const { text, shape, heading } = classifyLine(`${name}:`);
+  const isPlain = shape === "label" && !heading && text === `${name}:` && !name.includes(":");
+  return isPlain ? text : `[${name}]`;
+};
+
 const section = (heading: string, lines: ListedLine[], marker: (at: number) => string): string[] =>
   lines.flatMap(({ text, group }, at) => [
     ...(at === 0 ? [heading] : []),
-    ...(group === lines[at - 1]?.group ? [] : [group ? `## ${group}:` : "---"]),
+    ...(group === lines[at - 1]?.group ? [] : [group ? subheading(group) : "---"]),
     `${marker(at)} ${text}`,
   ]);
 

@@ -10,6 +10,8 @@ import {
 
 const LONGEST_TITLE = 150;
 
+type Known = { title: boolean; listFollows: boolean };
+
 export type Lead = { title?: string; remarks: string[]; rest: Line[] };
 
 const isTitleCase = (text: string): boolean => !/ \p{Ll}\p{L}{3}|\d ?\p{Ll}/u.test(text);
@@ -29,6 +31,19 @@ const canBeTitle = (line: Line | undefined): boolean => {
   if (line.shape === "label") return !/^(?:for|to) /i.test(line.text);
   if (line.text.endsWith(":")) return false;
   return !endsSentence(line.text) || (line.shape === "phrase" && !line.text.endsWith("."));
+};
+
+const findTitle = (lines: Line[], { listFollows }: Known): Line | undefined => {
+  const isRecipe = (line: Line): boolean =>
+    !canBeTitle(line) && (isCountedFood(line) || line.shape === "instruction");
+  const end = listFollows ? -1 : lines.findIndex(isRecipe);
+  const candidates = (end < 0 ? lines : lines.slice(0, end)).filter(canBeTitle);
+  // Above the list's own heading, even "5 spice chicken" is no ingredient.
+  const numbered = listFollows && lines[0]?.shape === "measured" ? lines[0] : undefined;
+  const prominent = candidates.find(
+    (line) => line.prominent && (listFollows || line === candidates[0]),
+  );
+  return prominent ?? candidates[0] ?? numbered;
 };
 
 const belongsToList = (line: Line): boolean =>
@@ -53,22 +68,9 @@ const findStart = (lines: Line[], from: number): number => {
  * Reads what stands above the first heading. Unless that heading opens the ingredients, the recipe
  * may start among these lines; those come back as `rest`.
  */
-export const readLead = (all: Line[], known: { title: boolean; listFollows: boolean }): Lead => {
+export const readLead = (all: Line[], known: Known): Lead => {
   const lines = all.filter(({ text }) => !isChatter(text));
-  const firstItem = known.listFollows
-    ? -1
-    : lines.findIndex((line) => isCountedFood(line) && !canBeTitle(line));
-  const above = firstItem < 0 ? lines : lines.slice(0, firstItem);
-  const candidates = known.title ? [] : above.filter(canBeTitle);
-  const opening = known.listFollows
-    ? candidates[0]
-    : candidates.find(
-        (line) =>
-          above.indexOf(line) <= 2 &&
-          !above.slice(0, above.indexOf(line)).some((before) => before.shape === "instruction"),
-      );
-  const title =
-    candidates.find((line) => line.prominent && (known.listFollows || line === opening)) ?? opening;
+  const title = known.title ? undefined : findTitle(lines, known);
   const from = title ? lines.indexOf(title) + 1 : 0;
   const start = known.listFollows ? lines.length : findStart(lines, from);
   const describes = (line: Line): boolean =>

@@ -1,19 +1,25 @@
+import { measureAtStart } from "../units";
 import type { Draft } from "./draft";
 import { type Heading, isFact, readField, readHeading, readServings } from "./headings";
 import { splitIngredients } from "./inline-list";
 import { describeLine, endsSentence, type Line } from "./line";
-import { type PlainLine, stripMarkup } from "./markup";
+import { type PlainLine, stripMarkup, tidySpacing } from "./markup";
 import type { Outline } from "./outline";
 
 const RULE = /^(?:[-_*=—] ?){3,}$/;
 const PART_OF_DISH = /^(for the [^:,.]{1,40}): ?(.+)$/i;
+const BRACKETED = /^\[(.{2,200})\]$/;
 const HOW_TO = /^how to /i;
+
+const isOnlyAmount = (text: string): boolean => measureAtStart(text)?.text === text;
 
 /** Returns a function that takes raw lines, acts on headings and facts, and passes on the rest. */
 export const createLineRouter = (draft: Draft, outline: Outline): ((raw: string) => void) => {
   let afterBlank = false;
   /** "Step 2" on a line of its own numbers the next one. */
   let numbering: PlainLine | undefined;
+  /** Copying from a web page can leave an amount on the line above its food. */
+  let amount = "";
 
   const addItems = (texts: string[]): void => {
     for (const text of texts) {
@@ -77,16 +83,20 @@ export const createLineRouter = (draft: Draft, outline: Outline): ((raw: string)
   };
 
   return (raw) => {
-    if (RULE.test(raw.trim())) {
-      // A rule ends the group above it, like a sub-heading with no words.
-      outline.add({ text: "", shape: "label", prominent: false, namesStep: false, afterBlank });
+    const bracketed = outline.part() && BRACKETED.exec(tidySpacing(raw))?.[1];
+    // A rule ends the group above it, like a sub-heading with no words.
+    if (bracketed || RULE.test(tidySpacing(raw))) {
+      const text = bracketed ?? "";
+      outline.add({ text, shape: "label", prominent: false, namesStep: false, afterBlank });
       afterBlank = true;
       return;
     }
     const plain = stripMarkup(raw);
-    if (/\p{L}/u.test(plain.text)) {
+    if (outline.part() === "ingredients" && isOnlyAmount(plain.text)) amount = `${plain.text} `;
+    else if (/\p{L}/u.test(plain.text)) {
       const carried = numbering && { marker: "number" as const, namesStep: numbering.namesStep };
-      route(describeLine({ ...plain, ...carried }, afterBlank));
+      route(describeLine({ ...plain, ...carried, text: amount + plain.text }, afterBlank));
+      amount = "";
       afterBlank = false;
       numbering = undefined;
     } else if (plain.marker === "number") numbering = plain;

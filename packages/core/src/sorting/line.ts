@@ -26,9 +26,13 @@ export type Line = PlainLine & { shape: Shape; afterBlank: boolean };
 const AMOUNT_FIRST = /^(?:about |approx\.? |[~(])?[.,]?[\d¼-¾⅐-⅞]/i;
 const COUNTS_NO_FOOD =
   /^[\d.]+[ -](?:min(?:ute)?|hour|hr|day|second|ingredient|layer|step|way|comment|review|vote|rating|star|from)s?\b/i;
-const PURPOSE = /^(?:for (?:the )?|to )\p{L}[^,.:\d]*$/iu;
-const CHATTER =
-  /^(?:(?:sure|certainly|absolutely|of course|okay|ok|great(?: choice| idea)?)[,.!]|here(?:['’]s| is| are| you go)\b|(?:i )?hope (?:you|this|that)|let me know|would you like|do you want|feel free to (?:ask|reach|let)|happy (?:cooking|baking)|bon app[eé]tit|i['’]d be (?:happy|glad))/i;
+const PURPOSE = /^(?:for (?:the )?|to (?!taste|your ))\p{L}[^,.:\d]*$/iu;
+const TO_TASTE = /^to (?:your )?taste/i;
+const ASSISTANT =
+  /^(?:(?:sure|certainly|absolutely|of course|great (?:choice|idea))[,.!]|let me know|would you like|do you want|feel free to (?:ask|reach|let)|i['’]d be (?:happy|glad))/i;
+const PLEASANTRY =
+  /^(?:ok(?:ay)?[,.!]|here(?:['’]s| is| are| you go)\b|(?:i )?hope (?:you|this|that)|happy (?:cooking|baking)|bon app[eé]tit)/i;
+const LONGEST_LABEL_CHARS = 60;
 
 /** Brackets hold asides, which say nothing of what kind of line this is. */
 const withoutAsides = (text: string): string => {
@@ -50,7 +54,13 @@ export const namesFood = (text: string): boolean => findFoods(text).length > 0;
 export const isMeasured = (text: string): boolean =>
   AMOUNT_FIRST.test(text) && !COUNTS_NO_FOOD.test(text);
 
-export const isChatter = (text: string): boolean => CHATTER.test(text);
+/** A chat model talking to its user, which no recipe does. */
+export const isAssistantTalk = (text: string): boolean => ASSISTANT.test(text);
+
+export const isChatter = (text: string): boolean => isAssistantTalk(text) || PLEASANTRY.test(text);
+
+export const isShortEnoughToHead = (text: string): boolean =>
+  text.length <= LONGEST_LABEL_CHARS && countWords(text) <= 7;
 
 const isVerbAt = (words: string[], index: number): boolean => {
   const word = words[index] ?? "";
@@ -60,17 +70,31 @@ const isVerbAt = (words: string[], index: number): boolean => {
   return STEP_VERBS.has(word) || (VERBS_THAT_NAME_FOOD.has(word) && OBJECT_WORDS.has(next));
 };
 
-export const givesInstruction = (text: string): boolean => {
+/** "Cream butter and sugar." is a step; "Brown sugar." and "Salt to taste." are not. */
+const opensWithFoodVerb = (text: string, [first = "", second = ""]: string[]): boolean =>
+  VERBS_THAT_NAME_FOOD.has(first) &&
+  endsSentence(text) &&
+  !/^(?:|and|or|for|to|of|from|as)$/.test(second) &&
+  !findFoods(text).some(({ start, name }) => start === 0 && name.length > first.length);
+
+const opensWithVerb = (text: string): boolean => {
   const words = wordsOf(text);
   const [first = ""] = words;
-  if (isVerbAt(words, 0) || (first.endsWith("ly") && isVerbAt(words, 1))) return true;
-  const opened = STEP_OPENERS.has(first) && words.length >= 4;
+  if (isVerbAt(words, first.endsWith("ly") ? 1 : 0) || opensWithFoodVerb(text, words)) return true;
+  const opened = STEP_OPENERS.has(first) && words.length >= 4 && !TO_TASTE.test(text);
   return opened && words.some((_, index) => isVerbAt(words, index)) && !PURPOSE.test(text);
+};
+
+/** The verb may follow a lead-in: "Crust: mix…", "The night before, soak…". */
+const givesInstruction = (text: string): boolean => {
+  const afterLeadIn =
+    /^(?:[^:,]{1,40}:|(?:the|a|an|about|up) [^:,]{1,40},) (.+)/i.exec(text)?.[1] ?? "";
+  return opensWithVerb(text) || (countWords(afterLeadIn) >= 4 && opensWithVerb(afterLeadIn));
 };
 
 const isLabel = ({ text, marker, prominent }: PlainLine): boolean => {
   const words = wordsOf(text);
-  if (words.length > 7) return false;
+  if (!isShortEnoughToHead(text)) return false;
   // "Mix the following:" is a step that runs on.
   if (text.endsWith(":")) return !/\b(?:following|these|together)\b/i.test(text);
   if (endsSentence(text)) return false;
@@ -115,4 +139,4 @@ export const describeLine = (plain: PlainLine, afterBlank: boolean): Line => ({
 export const isProse = ({ shape }: Line): boolean =>
   shape === "instruction" || shape === "sentence";
 
-export const labelText = ({ text }: Line): string => text.replace(/ ?:$/, "");
+export const labelText = ({ text }: Line): string => text.replace(/[ :]{1,3}$/, "");

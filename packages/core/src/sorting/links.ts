@@ -1,4 +1,4 @@
-import { describeName, findFoods, kinKeys, type Mention, wordsOf } from "../foods";
+import { describeName, findFoods, kinKeys, type Mention, type Shelf, wordsOf } from "../foods";
 import type { IngredientFields } from "../schemas";
 import { PLAIN_WORDS, STEP_VERBS } from "./cooking-words";
 import type { SortedStep } from "./sorted-recipe";
@@ -13,15 +13,29 @@ export type Linker<Item> = {
   usedBy(step: SortedStep): Item[];
 };
 
-type Known = { keys: string[]; kin: Set<string>; words: string[] };
+type Known = { keys: string[]; kin: Set<string>; words: string[]; shelf?: Shelf };
 type Entry<Item> = Known & { item: Item; asides: Known };
 
 const EVERYTHING =
   /\b(?:all(?: of)?(?: the| your)?|(?:combine|mix|blend|whisk|stir)(?: together)? the) ingredients\b/i;
+const SALT_OR_PEPPER = /(?:^| )salt$|^(?:ground )?(?:black |white )?pepper$/;
 /** Chicken stock is no chicken, and peanut butter no butter. */
 const FLAVOURED = /^(?:stock|broth|bouillon|cube|sauce|paste|seasoning|fat|soup|gravy)$/;
 const NUT_BUTTER =
   /\b(?:peanut|almond|cashew|nut|apple|cocoa) butter\b|\bbutter (?:bean|lettuce)\b/;
+
+/** Words that take in several ingredients at once. */
+const COLLECTIVES: [RegExp, (listed: Known) => boolean][] = [
+  [
+    / (?:season to taste|season (?:well|generously|lightly)|seasoning) | season $/,
+    ({ words }) => SALT_OR_PEPPER.test(words.join(" ")),
+  ],
+  [/ (?:the|all|and|add|with|ground) (?:spice|seasoning) /, ({ shelf }) => shelf === "spice"],
+  [
+    / (?:the|all|and|add|chopped) (?:vegetable|veg|veggie) (?!oil|stock|broth)/,
+    ({ shelf }) => shelf === "vegetable",
+  ],
+];
 
 const know = (names: string[]): Known => {
   const described = names.map(describeName);
@@ -29,12 +43,13 @@ const know = (names: string[]): Known => {
     keys: described.map(({ foodKey }) => foodKey).filter(Boolean),
     kin: new Set(described.flatMap((description) => [...kinKeys(description).keys()])),
     words: names.flatMap(wordsOf),
+    shelf: described[0]?.food?.shelf,
   };
 };
 
 const foodsIn = (text: string): string[] => findFoods(text).map(({ name }) => name);
 
-const isShortFor = (said: Known, shelf: Mention["shelf"], listed: Known): boolean => {
+const isShortFor = (said: Known, shelf: Shelf, listed: Known): boolean => {
   const isAnimal = shelf === "meat" || shelf === "seafood";
   if (isAnimal && listed.words.some((word) => FLAVOURED.test(word))) return false;
   if (String(said.words) === "butter" && NUT_BUTTER.test(listed.words.join(" "))) return false;
@@ -47,6 +62,15 @@ const isSame = (said: Known, listed: Known): boolean =>
 
 const isKin = (said: Known, listed: Known): boolean =>
   listed.keys.some((key) => said.kin.has(key)) || said.keys.some((key) => listed.kin.has(key));
+
+const isSalt = (words: string[]): boolean => words.at(-1) === "salt";
+
+/** Long names are often spelled two ways in one recipe, but start alike. */
+const isMisspelling = (ours: string, theirs: string): boolean =>
+  Math.min(ours.length, theirs.length) >= 9 &&
+  ours.length - theirs.length <= 1 &&
+  theirs.length - ours.length <= 1 &&
+  ours.slice(0, 6) === theirs.slice(0, 6);
 
 /** Sugar in the cake and sugar in the icing: a step under "Icing" means the second. */
 const nearest = <Item extends Listed>(items: Item[], group: string | undefined): Item[] => {
@@ -75,6 +99,8 @@ export const createLinker = <Item extends Listed>(items: Item[]): Linker<Item> =
       (entry) => isKin(said, entry),
       (entry) => isShortFor(said, shelf, entry),
       ({ asides }) => isSame(said, asides) || isKin(said, asides),
+      ({ words }) => isSalt(words) && isSalt(said.words),
+      ({ words }) => words.some((word) => isMisspelling(word, String(said.words))),
     ];
     const test = closestFirst.find((fits) => entries.some(fits));
     return test ? entries.filter(test).map(({ item }) => item) : [];
@@ -96,9 +122,16 @@ export const createLinker = <Item extends Listed>(items: Item[]): Linker<Item> =
       const claimed = new Set(mentions.flatMap(({ name }) => wordsOf(name)));
       const isTelling = (word: string): boolean =>
         word.length > 2 && !claimed.has(word) && !PLAIN_WORDS.has(word) && !STEP_VERBS.has(word);
-      const spare = new Set(wordsOf(text).filter(isTelling));
+      const said = wordsOf(text);
+      const spare = new Set(said.filter(isTelling));
+      const phrase = ` ${said.join(" ")} `;
+      const together = COLLECTIVES.filter(([word]) => word.test(phrase));
+      const isNamed = (entry: Entry<Item>): boolean =>
+        entry.words.some((word) => spare.has(word)) ||
+        (entry.words.length > 1 && phrase.includes(` ${entry.words.join(" ")} `)) ||
+        together.some(([, takesIn]) => takesIn(entry));
       return entries
-        .filter(({ item, words }) => used.has(item) || words.some((word) => spare.has(word)))
+        .filter((entry) => used.has(entry.item) || isNamed(entry))
         .map(({ item }) => item);
     },
   };

@@ -24,16 +24,19 @@ type ListOutput = {
 
 const opensWithFood = (text: string): boolean => namesFood(text.split(" ", 4).join(" "));
 
-const isItem = (line: Line): boolean => {
-  if (line.shape === "instruction") return !endsSentence(line.text) && opensWithFood(line.text);
-  if (line.shape === "sentence") return opensWithFood(line.text) || !endsSentence(line.text);
-  return line.shape !== "label";
+const IS_SAID = /\b(?:I|we|you|it|this|is|are|can|will|should)\b/i;
+
+const isItem = ({ shape, text }: Line): boolean => {
+  if (shape === "instruction") return !endsSentence(text) && opensWithFood(text);
+  if (shape === "sentence") return !IS_SAID.test(text.split(/[(,]/)[0] ?? "");
+  return shape !== "label";
 };
 
-const opensMethod = (line: Line): boolean =>
-  line.shape === "label" ||
-  line.shape === "instruction" ||
-  (line.shape === "sentence" ? endsSentence(line.text) : soundsLikeAction(line.text));
+const opensMethod = ({ shape, text }: Line): boolean => {
+  if (shape === "sentence") return endsSentence(text) || !opensWithFood(text);
+  if (shape === "phrase") return soundsLikeAction(text) || (endsSentence(text) && !namesFood(text));
+  return true;
+};
 
 /**
  * Reads ingredients or tools. A line that may be a sub-heading, a remark or the first step is held
@@ -76,7 +79,7 @@ export const createListReader = (output: ListOutput, openingGroup?: string): Lis
     const inStep = line.marker !== undefined && line.marker === (last ?? line).marker;
     if (isProse(line))
       return inStep && line.marker === "bullet" && isItem(line) && !line.afterBlank;
-    if (soundsLikeAction(line.text) || instructions > 0) return false;
+    if (opensMethod(line) || instructions > 0) return false;
     // An unmarked phrase may head a bulleted list.
     return inStep || (last !== undefined && !last.marker && !line.marker);
   };
@@ -96,7 +99,9 @@ export const createListReader = (output: ListOutput, openingGroup?: string): Lis
       }
       held.push(line);
       if (line.shape === "instruction") instructions += 1;
-      return instructions >= 2 ? finish() : undefined;
+      // One instruction may be a remark, and "To serve, warm rice" is not even that.
+      const isMethod = instructions >= (endsSentence(line.text) ? 2 : 3);
+      return isMethod ? finish() : undefined;
     },
     close: () => list(release()),
     finish,

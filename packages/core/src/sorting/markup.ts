@@ -1,3 +1,6 @@
+import { findUnit } from "../units";
+import { STEP_OPENERS, STEP_VERBS } from "./cooking-words";
+
 /** A line's words, and what its layout said about them. */
 export type PlainLine = {
   text: string;
@@ -12,10 +15,12 @@ const INVISIBLE = /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]/g;
 const SPACING = /[\s\p{Cc}]+/gu;
 const QUOTED = /^(?:> ?)+/;
 const HEADING = /^#{1,6}(?: |(?=\p{L}))/u;
-const BULLET = /^(?:[-*+–—] |-(?=\p{L})|[•◦▪▫‣⁃·●○■□▢☐☑✓✔✅➤►→][\ufe0f ]*|\[[ xX]?\] )+/u;
+const BULLET =
+  /^(?:[-*+–—] |[*-](?=[\p{L}\d¼-¾][^*]*$)|[•◦▪▫‣⁃·●○■□▢☐☑✓✔✅➤►→][\ufe0f ]*|\[[ xX]?\] )+/u;
 const STEP_NUMBER = /^step ?#?\d{1,3}(?!\d)(?: of \d{1,3})?(?: ?[.:)–—-])? ?/i;
-const NUMBER = /^(?:\(?\d{1,3}(?:\.\)|[.):])(?: |$|(?=\p{L}))|\d\ufe0f?\u20e3 ?)/u;
-const NUMBER_BEFORE_SENTENCE = /^\d{1,2} (?:[–—-] )?(?=\p{Lu}\p{Ll}.{25,}[.!]$)/u;
+const NUMBER =
+  /^(?:\d{1,3}(?:\.\)|[.):])(?: |$|(?=\p{L}))|\(\d{1,3}\) (?=\p{Lu}\p{Ll})|\d\ufe0f?\u20e3 ?)/u;
+const BARE_NUMBER = /^\d{1,2} (?:[–—-] )?(?=(\p{Lu}\p{Ll}+) (?!of ).{12})/u;
 const LINK = /!?\[([^[\]]{0,300})\]\([^()\s]{0,2000}\)/g;
 const EMPHASIS = /(^|[ (])[*_]([^*_ ](?:[^*_]{0,300}[^*_ ])?)[*_](?=$|[ .,:;!?)])/g;
 const BOLD_THROUGHOUT = /^(\*\*|__)[^*_]+\1:?$/;
@@ -35,6 +40,12 @@ const withoutEmphasis = (text: string): string =>
     .replace(/\*\*|__|`/g, "")
     .replace(EMPHASIS, "$1$2")
     .trim();
+
+/** "2 Stir in the rice" is the second step, but "2 Tablespoons butter" is an amount. */
+const countsAStep = (text: string): boolean => {
+  const word = BARE_NUMBER.exec(text)?.[1]?.toLowerCase() ?? "";
+  return (STEP_VERBS.has(word) || STEP_OPENERS.has(word)) && !findUnit(word);
+};
 
 export const tidySpacing = (text: string): string =>
   text.replace(INVISIBLE, "").replace(SPACING, " ").trim().normalize("NFC");
@@ -56,7 +67,7 @@ export const stripMarkup = (raw: string): PlainLine => {
   const listed = take(NUMBER);
   const namesStep = take(STEP_NUMBER);
   // Pages often number a list whose lines carry their own numbers.
-  const numbered = take(NUMBER) || listed || namesStep || take(NUMBER_BEFORE_SENTENCE);
+  const numbered = take(NUMBER) || listed || namesStep || (countsAStep(text) && take(BARE_NUMBER));
   take(BULLET);
   take(PICTOGRAPHS);
 

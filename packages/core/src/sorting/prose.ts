@@ -2,6 +2,7 @@ import { describeName, findTools, kinKeys } from "../foods";
 import { readIngredientLine } from "../lines";
 import type { IngredientFields } from "../schemas";
 import { findFoodUses } from "./food-uses";
+import { isMeasured } from "./line";
 import type { SortedStep } from "./sorted-recipe";
 
 /** Keeps the first name of each thing: after "saucepan", "the pan" is no second one. */
@@ -20,7 +21,7 @@ export const ingredientsInProse = (steps: SortedStep[]): IngredientFields[] => {
   const isFirst = createFirstMentions();
   return steps
     .flatMap(({ text }) => findFoodUses(text))
-    .filter(({ name, measured }) => isFirst(name) || measured)
+    .filter(({ name, measured = "" }) => isFirst(name) || isMeasured(measured))
     .flatMap(({ name, measured }) => readIngredientLine(measured ?? name.toLowerCase()));
 };
 

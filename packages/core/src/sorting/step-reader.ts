@@ -1,4 +1,13 @@
-import { countWords, endsSentence, isChatter, type Line, labelText, namesFood } from "./line";
+import {
+  countWords,
+  endsSentence,
+  isAssistantTalk,
+  isChatter,
+  isShortEnoughToHead,
+  type Line,
+  labelText,
+  namesFood,
+} from "./line";
 
 export type StepReader = {
   add(line: Line): void;
@@ -13,7 +22,6 @@ type StepOutput = {
   remark(text: string): void;
 };
 
-const LONGEST_HEADING_WORDS = 6;
 const SHORTEST_WRAPPED_CHARS = 40;
 
 const isUnfinished = ({ text }: Line): boolean => !endsSentence(text);
@@ -30,7 +38,7 @@ const continues = (open: Line, line: Line): boolean =>
 /** "Shaping", above a full sentence. "Preheat oven to 180" is a step. */
 const heads = (open: Line, line: Line): boolean =>
   !open.marker &&
-  countWords(open.text) <= LONGEST_HEADING_WORDS &&
+  isShortEnoughToHead(open.text) &&
   !/^[^(]*[\d,]/.test(open.text) &&
   (line.marker !== undefined || (endsSentence(line.text) && countWords(line.text) >= 8));
 
@@ -86,7 +94,7 @@ export const createStepReader = (output: StepOutput, openingGroup?: string): Ste
 
   return {
     add: (line) => {
-      if (!line.marker && isChatter(line.text)) return;
+      if (isAssistantTalk(line.text) || (standsApart(line) && isChatter(line.text))) return;
       if (open && trailing.length === 0 && continues(open, line)) {
         open = { ...open, text: `${open.text} ${line.text}` };
         if (endsSentence(line.text)) writeOpen();
