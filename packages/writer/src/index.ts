@@ -1,6 +1,10 @@
+export { changeRecipe } from "./change/change-recipe";
+export { rewordRequest } from "./change/servings";
 export { type ChatClientOptions, createChatClient } from "./chat/client";
 export { type ChatMessage, type ChatModel, type ChatRequest, Overrun } from "./chat/model";
 export { PROVIDERS, type Provider } from "./chat/providers";
 export { testKey } from "./chat/test-key";
 export { suggestDishes } from "./suggest/suggest-dishes";
+export { warmUpPrompts } from "./warm-up";
 export { writeRecipe } from "./write/write-recipe";
+export { bodyFromWritten } from "./write/written-body";

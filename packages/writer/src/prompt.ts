@@ -1,4 +1,4 @@
-import type { ChatMessage } from "./chat/model";
+import type { ChatMessage, ChatRequest } from "./chat/model";
 
 /** The line that opens each kind of question. */
 export const OPENINGS = {
@@ -11,11 +11,24 @@ export const OPENINGS = {
 
 export type PromptKind = keyof typeof OPENINGS;
 
-export const NOT_FOOD = "NOT FOOD";
+export type Prompt = Omit<ChatRequest, "signal">;
 
-const SYSTEM = `You write dependable recipes for home cooks, in plain lines. If what is asked for is not food or drink, reply only: ${NOT_FOOD}`;
+export const oneLine = (text: string): string => text.replace(/\s+/g, " ").trim();
 
-export const converse = (question: string): ChatMessage[] => [
-  { role: "system", content: SYSTEM },
-  { role: "user", content: question },
+/** A question: its opening, then a line for each field that has a value. */
+export const question = (kind: PromptKind, fields: Record<string, string | undefined>): string =>
+  [
+    OPENINGS[kind],
+    // A line break in a cook's text must not start a field of its own.
+    ...Object.entries(fields).flatMap(([label, text]) =>
+      text ? `${label}: ${oneLine(text)}` : [],
+    ),
+  ].join("\n");
+
+/** The standing instructions, then the user and the model in turn. */
+export const conversation = (system: string, ...turns: string[]): ChatMessage[] => [
+  { role: "system", content: system },
+  ...turns.map(
+    (content, turn): ChatMessage => ({ role: turn % 2 ? "assistant" : "user", content }),
+  ),
 ];

@@ -1,17 +1,11 @@
-import { Failure } from "@recipe-writer/core/protocol";
-import { createChatClient } from "@recipe-writer/writer";
+import envPaths from "env-paths";
+import { candidatesFor } from "./candidates";
+import { openLocalModel } from "./local-source";
+import { openRemoteModel } from "./remote-source";
 import type { Log, ModelSettings, ModelSource } from "./source";
 
-export const openModel = ({ name = "default", url, key }: ModelSettings, log: Log): ModelSource => {
-  const message = "No model. Set MODEL_URL to an OpenAI-compatible server.";
-  log(url ? `Writing with ${name}` : message);
-  return {
-    status: () => (url ? { state: "ready", name } : { state: "unavailable", message }),
-    get: () => {
-      if (!url) throw new Failure("no_model", { message });
-      return createChatClient({ baseUrl: url, model: name, key, fetch });
-    },
-    concurrency: 8,
-    close: async () => undefined,
-  };
-};
+/** Returns at once. The model is reached, or downloaded and loaded, in the background. */
+export const openModel = ({ name, url, key }: ModelSettings, log: Log): ModelSource =>
+  url
+    ? openRemoteModel({ name, url, key }, log)
+    : openLocalModel(candidatesFor(name), envPaths("recipe-writer", { suffix: "" }).cache, log);

@@ -13,11 +13,16 @@ export type ModelStatus = {
 
 export type ModelSource = {
   status(): ModelStatus;
-  /** Throws `no_model`, saying why and what to do, unless the model is ready. */
+  /** With no model, this or the first reply throws `no_model`, saying why and what to do. */
   get(): ChatModel;
+  /** Resolves once the model is first ready, or found to be unavailable. */
+  settled: Promise<void>;
   /** How many replies the model writes at once. */
   concurrency: number;
   close(): Promise<void>;
 };
 
 export type Log = (message: string) => void;
+
+export const WAYS_ON =
+  "Start it with MODEL_NAME set to a GGUF file or a model on Hugging Face, or with MODEL_URL set to an OpenAI-compatible server. Or use your own key, in Settings.";

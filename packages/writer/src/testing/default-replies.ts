@@ -1,3 +1,6 @@
+import { findFaults } from "@recipe-writer/core/checks";
+import { findFoods } from "@recipe-writer/core/foods";
+import { buildBody, sortText } from "@recipe-writer/core/sorting";
 import type { PromptKind } from "../prompt";
 
 const field = (question: string, label: string) =>
@@ -27,8 +30,7 @@ const suggestions = (question: string) => {
     .join("\n");
 };
 
-/** The recipe that the scripted model writes for a title. It passes every check. */
-export const scriptedRecipe = (_title: string) =>
+const riceBowl = (extras: string[]) =>
   [
     "Serves 2",
     "Ingredients:",
@@ -36,18 +38,79 @@ export const scriptedRecipe = (_title: string) =>
     "- 1 tbsp olive oil",
     "- 4 eggs",
     "- 100 g spinach",
+    ...extras.map((name) => `- ${name}`),
     "- salt, to taste",
     "Tools:",
     "- saucepan",
     "- frying pan",
     "Steps:",
     "1. Put the rice in a saucepan of boiling water and simmer 10 min.",
-    "2. Heat the olive oil in a frying pan and cook the eggs and spinach for 5 minutes, until cooked through.",
+    `2. Heat the olive oil in a frying pan and cook the ${[...extras, "eggs and spinach"].join(", ")} for 5 minutes, until cooked through.`,
     "3. Stir in the rice, season with salt and serve.",
   ].join("\n");
 
-export const defaultReply = (kind: PromptKind | "other", question: string) => {
-  if (kind === "suggest") return suggestions(question);
-  if (kind === "write") return scriptedRecipe(field(question, "Dish"));
-  return "OK";
+/** The recipe that the scripted model writes: a rice bowl, with whatever the title calls for. */
+export const scriptedRecipe = (title: string) => {
+  const body = buildBody(sortText(riceBowl([])), { title }, () => crypto.randomUUID());
+  return riceBowl(findFaults(body, { title }).map(({ subject = "" }) => subject));
 };
+
+const withoutFood = (line: string, food: string) => {
+  const name = `(?:\\d+ g )?(?:ground |minced )?${food}(?: mince)?`;
+  return line
+    .replace(new RegExp(`${name}(?:,| and) |(?:,| and) (?:the )?${name}`, "gi"), "")
+    .replace(new RegExp(`(?:the )?${name}`, "gi"), "the rest");
+};
+
+/** Takes out the foods that the question forbids; if there are none, adds a squeeze of lemon. */
+const changed = (question: string) => {
+  const [recipe = ""] = question.slice(question.indexOf("\n") + 1).split("\n\nRequest: ");
+  const gone = findFoods(/No step may mention (.*)/.exec(question)?.[1] ?? "");
+  const lines = recipe.split("\n");
+  const isStep = (line: string) => /^\d+\. /.test(line);
+  if (gone.length > 0) {
+    return lines
+      .map((line) =>
+        isStep(line) ? gone.reduce((text, { name }) => withoutFood(text, name), line) : line,
+      )
+      .join("\n");
+  }
+  const listEnd = lines.findIndex((line) => /^(?:Tools|Steps):$/.test(line));
+  const last = `${lines.filter(isStep).length + 1}. Squeeze the lemon over the top.`;
+  return [...lines.slice(0, listEnd), "- 1 lemon", ...lines.slice(listEnd), last].join("\n");
+};
+
+const reworded = (question: string) =>
+  Array.from(
+    question.matchAll(/^(\d+\. )(.*)\n\((.*)\)$/gm),
+    ([, number = "", step = "", swaps = ""]) => {
+      let [done, left] = [number, step];
+      for (const [old = "", scaled] of swaps.split("; ").map((swap) => swap.split(" → "))) {
+        const at = left.indexOf(old);
+        [done, left] = [done + left.slice(0, at) + (scaled ?? ""), left.slice(at + old.length)];
+      }
+      return done + left;
+    },
+  ).join("\n");
+
+/** Fills in missing amounts, or writes the dish again. It leaves faulty steps as they are. */
+const repaired = (question: string) => {
+  const dish = field(question, "Dish");
+  if (dish) return scriptedRecipe(dish);
+  return Array.from(
+    question.matchAll(/^- <amount> (.*)$/gm),
+    ([, name]) => `- 1 tbsp ${name}`,
+  ).join("\n");
+};
+
+const REPLIES: Record<PromptKind | "other", (question: string) => string> = {
+  suggest: suggestions,
+  write: (question) => scriptedRecipe(field(question, "Dish")),
+  repair: repaired,
+  change: changed,
+  reword: reworded,
+  other: () => "OK",
+};
+
+export const defaultReply = (kind: PromptKind | "other", question: string) =>
+  REPLIES[kind](question);

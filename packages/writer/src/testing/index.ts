@@ -1,3 +1,3 @@
-export { NOT_FOOD } from "../prompt";
+export { NOT_FOOD } from "../not-food";
 export { scriptedRecipe } from "./default-replies";
 export * from "./scripted-model";

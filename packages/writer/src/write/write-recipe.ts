@@ -1,19 +1,81 @@
-import { Failure, type WriteEvent, type WriteRequest } from "@recipe-writer/core/protocol";
-import type { ChatModel } from "../chat/model";
+import { findFaults, mendBody } from "@recipe-writer/core/checks";
+import {
+  FAILURE_MESSAGES,
+  Failure,
+  type WriteEvent,
+  type WriteRequest,
+} from "@recipe-writer/core/protocol";
+import type { NewId } from "@recipe-writer/core/schemas";
+import { buildBody } from "@recipe-writer/core/sorting";
+import { type ChatModel, Overrun } from "../chat/model";
 import { readLines } from "../chat/read-lines";
-import { converse, NOT_FOOD, OPENINGS } from "../prompt";
+import { isRefusal, refuseHouseholdProduct } from "../not-food";
+import { question } from "../prompt";
+import { problemOf } from "../repair/problem";
+import { type Draft, repairDraft } from "../repair/repair";
+import { dishFields, recipePrompt } from "./prompt";
+import { sortReply, writtenText } from "./written-body";
 
+/** Only text leaves a write, so its ids need be distinct and no more. */
+const countedIds = (): NewId => {
+  let count = 0;
+  return () => `00000000-0000-4000-8000-${String(count++).padStart(12, "0")}`;
+};
+
+const startDraft = (request: WriteRequest): Omit<Draft, "text" | "overran"> => {
+  const { title } = request;
+  const fields = dishFields(request);
+  const newId = countedIds();
+  return {
+    newId,
+    // A dish from a card is food already.
+    prompt: recipePrompt(question("write", fields), request.description ? "" : title),
+    askAgain: (problems) =>
+      recipePrompt(
+        question("repair", { "Write it afresh, without these faults": problems, ...fields }),
+        "",
+      ),
+    read: (text) => buildBody(sortReply(text), { title }, newId),
+    judge: (drafted) => {
+      const body = mendBody(drafted, newId);
+      return { body, problems: findFaults(body, { title }).map(problemOf) };
+    },
+  };
+};
+
+/**
+ * Sends each line as the model ends it, then checks the recipe. If it had to be mended, `replace`
+ * carries the whole of it. `end` follows only a recipe that holds together; otherwise this throws.
+ */
 export async function* writeRecipe(
   model: ChatModel,
   request: WriteRequest,
   signal: AbortSignal,
 ): AsyncGenerator<WriteEvent> {
-  const messages = converse(
-    `${OPENINGS.write}\nDish: ${request.title}\nKitchen: ${request.inventory.join(", ")}\nGive "Serves N", then Ingredients:, Tools: and Steps:, one item a line.`,
-  );
-  for await (const text of readLines(model, { messages, maxTokens: 900, signal })) {
-    if (text === NOT_FOOD) throw new Failure("not_food");
-    yield { type: "line", text };
+  refuseHouseholdProduct(request.title);
+  const draft = startDraft(request);
+  const lines: string[] = [];
+  let overran = false;
+  try {
+    for await (const text of readLines(model, { ...draft.prompt, signal })) {
+      if (isRefusal(text)) throw new Failure("not_food");
+      lines.push(text);
+      yield { type: "line", text };
+    }
+  } catch (error) {
+    if (!(error instanceof Overrun)) throw error;
+    overran = true;
   }
+
+  const text = lines.join("\n");
+  const { body, problems } = await repairDraft(model, { ...draft, text, overran }, signal);
+  const refusal = problems.find(({ blocking }) => blocking);
+  if (refusal) {
+    throw new Failure("unsound_recipe", {
+      message: `${FAILURE_MESSAGES.unsound_recipe}. ${refusal.message}`,
+    });
+  }
+  const mended = writtenText(body);
+  if (mended !== writtenText(draft.read(text))) yield { type: "replace", text: mended };
   yield { type: "end" };
 }

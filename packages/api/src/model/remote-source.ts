@@ -1,0 +1,102 @@
+import { Failure } from "@recipe-writer/core/protocol";
+import { type ChatModel, type ChatRequest, createChatClient } from "@recipe-writer/writer";
+import { z } from "zod";
+import {
+  type Log,
+  type ModelSettings,
+  type ModelSource,
+  type ModelStatus,
+  WAYS_ON,
+} from "./source";
+
+const PROBE_TIMEOUT_MS = 5_000;
+const PROBE_AGAIN_MS = 2_000;
+/** llama.cpp's server has four slots by default, and the rest would wait there in silence. */
+const CONCURRENCY = { llamaCpp: 4, other: 512 } as const;
+
+const UNREACHABLE = `The recipe server can't reach the model server at its MODEL_URL. ${WAYS_ON}`;
+const KEY_REFUSED = `The model server refused the recipe server's MODEL_KEY. ${WAYS_ON}`;
+
+const listSchema = z.object({
+  data: z.array(z.object({ id: z.string(), owned_by: z.string().nullish() })),
+});
+
+type Connection = ChatModel & { llamaCpp: boolean };
+type RemoteSettings = ModelSettings & { url: string };
+
+/** Asks the server what it runs. One that answers but lists no models is taken on trust. */
+const connect = async (
+  { name, url, key }: RemoteSettings,
+  signal: AbortSignal,
+): Promise<Connection> => {
+  const reply = await fetch(`${url.replace(/\/$/, "")}/models`, {
+    headers: key ? { Authorization: `Bearer ${key}` } : {},
+    signal: AbortSignal.any([signal, AbortSignal.timeout(PROBE_TIMEOUT_MS)]),
+  }).catch(() => undefined);
+  if (!reply || reply.status >= 500) throw new Failure("no_model", { message: UNREACHABLE });
+  const first = listSchema.safeParse(await reply.json().catch(() => undefined)).data?.data[0];
+  if (reply.status === 401) throw new Failure("no_model", { message: KEY_REFUSED });
+  const model = name ?? first?.id ?? "default";
+  const llamaCpp = first?.owned_by === "llamacpp";
+  return { ...createChatClient({ baseUrl: url, model, key, fetch, llamaCpp }), llamaCpp };
+};
+
+/** An OpenAI-compatible server, which may start after this one and may go away. */
+export const openRemoteModel = (settings: RemoteSettings, log: Log): ModelSource => {
+  const stop = new AbortController();
+  let status: ModelStatus = {
+    state: "loading",
+    name: settings.name,
+    message: "Calling the model server",
+  };
+  let client: Connection | undefined;
+  let timer: NodeJS.Timeout | undefined;
+
+  const lose = (message: string): Failure => {
+    client = undefined;
+    clearTimeout(timer);
+    if (!stop.signal.aborted) {
+      if (message !== status.message) log(message);
+      timer = setTimeout(probe, PROBE_AGAIN_MS).unref();
+    }
+    status = { state: "unavailable", name: status.name, message };
+    return new Failure("no_model", { message });
+  };
+
+  const reach = async (): Promise<ChatModel> => {
+    client ??= await connect(settings, stop.signal).catch(({ message }: Failure) => {
+      throw lose(message);
+    });
+    if (status.state !== "ready") log(`Writing with ${client.name}, through MODEL_URL.`);
+    status = { state: "ready", name: client.name };
+    return client;
+  };
+
+  const probe = async (): Promise<void> => {
+    await Promise.allSettled([reach()]);
+  };
+
+  async function* stream(request: ChatRequest): AsyncGenerator<string> {
+    try {
+      yield* (await reach()).stream(request);
+    } catch (error) {
+      // Neither is the cook's connection or the cook's key, so neither may read as if it were.
+      if (error instanceof Failure && error.code === "unreachable") throw lose(UNREACHABLE);
+      if (error instanceof Failure && error.code === "key_rejected") throw lose(KEY_REFUSED);
+      throw error;
+    }
+  }
+
+  return {
+    status: () => status,
+    get: () => ({ name: status.name ?? "default", stream }),
+    settled: probe(),
+    get concurrency(): number {
+      return client?.llamaCpp ? CONCURRENCY.llamaCpp : CONCURRENCY.other;
+    },
+    close: async () => {
+      stop.abort();
+      clearTimeout(timer);
+    },
+  };
+};

@@ -1,0 +1,115 @@
+import { formatIngredient } from "@recipe-writer/core/lines";
+import { scaleBody } from "@recipe-writer/core/scaling";
+import { bodyToText } from "@recipe-writer/core/sorting";
+import { bodyOf, newId, signal, useScriptedModel } from "../testing/harness";
+import { changeRecipe } from "./change-recipe";
+import { rewordRequest } from "./servings";
+
+const scripted = useScriptedModel();
+const recipe = bodyOf(`Title: Pork and cabbage rice
+Summary: Sticky pork over rice.
+Serves 2
+Ingredients:
+- 200 g rice
+- 250 g ground pork
+- 300 g cabbage, shredded
+- 2 tbsp soy sauce
+Tools:
+- wok
+Steps:
+1. Simmer 200 g rice for 10 minutes.
+2. Fry the pork and cabbage for 8 minutes.
+3. Stir in the rice and soy sauce.`);
+
+const change = (request, body = recipe) =>
+  changeRecipe(scripted.model, { request, recipe: body }, { signal, newId });
+const lines = (body) => body.ingredients.map((line) => formatIngredient(line));
+const ids = (items) => items.map(({ id }) => id);
+const kinds = () => scripted.server.requests.map(({ kind }) => kind);
+
+test("make it for four, without the pork", async () => {
+  const changed = await change("make it for four, without the pork");
+  expect(changed).toMatchObject({ title: "Cabbage rice", summary: "", servings: 4 });
+  expect(lines(changed)).toEqual(["400 g rice", "600 g cabbage, shredded", "4 tbsp soy sauce"]);
+  expect(changed.steps.map(({ text }) => text)).toEqual([
+    "Simmer 400 g rice for 10 minutes.",
+    "Fry the cabbage for 8 minutes.",
+    "Stir in the rice and soy sauce.",
+  ]);
+  expect(ids(changed.ingredients)).toEqual(ids(recipe.ingredients.toSpliced(1, 1)));
+  expect(changed.steps[2].id).toBe(recipe.steps[2].id);
+});
+
+test("a change of servings alone needs no model unless a step gives an amount", async () => {
+  const plain = { ...recipe, steps: recipe.steps.slice(1) };
+  expect(await change("Double it, please", plain)).toEqual(scaleBody(plain, 4));
+  expect(kinds()).toEqual([]);
+});
+
+test("the stepper's request re-words only the steps that give an amount", async () => {
+  const scaled = scaleBody(recipe, 6);
+  const reworded = await change(rewordRequest(6), scaled);
+  expect(reworded.steps[0]).toMatchObject({
+    id: recipe.steps[0].id,
+    text: "Simmer 600 g rice for 10 minutes.",
+  });
+  expect(reworded.steps.slice(1)).toEqual(scaled.steps.slice(1));
+  expect(reworded.ingredients).toEqual(scaled.ingredients);
+  expect(scripted.server.requests[0].question).not.toMatch(/cabbage/);
+});
+
+test.each([
+  "1. Simmer 500 g rice for 10 minutes.",
+  "1. Simmer 400 g rice for 20 minutes.",
+  "Done!",
+])("a wrong re-wording (%s) is not taken", async (reply) => {
+  scripted.server.queue("reword", reply);
+  expect(await change("for 4")).toEqual(scaleBody(recipe, 4));
+});
+
+test("unchanged lines stay whole, and a line with a new amount keeps its id", async () => {
+  const scaled = scaleBody({ ...recipe, steps: recipe.steps.slice(1) }, 3);
+  scripted.server.queue("change", bodyToText(scaled).replace("3 tbsp soy", "1 tbsp soy"));
+  const changed = await change("less salty", scaled);
+  expect(changed.ingredients.slice(0, 3)).toEqual(scaled.ingredients.slice(0, 3));
+  expect(changed.ingredients[3]).toMatchObject({ id: recipe.ingredients[3].id, quantity: 1 });
+  expect(changed.ingredients[3].asWritten).toBeUndefined();
+  expect(changed.steps).toEqual(scaled.steps);
+  expect(changed.summary).toBe(recipe.summary);
+});
+
+test("a model that changes the servings and forgets the amounts is helped", async () => {
+  scripted.server.queue("change", bodyToText(recipe).replace("Serves 2", "Serves 4"));
+  expect(lines(await change("pour quatre"))[0]).toBe("400 g rice");
+});
+
+test("a removed food that the model keeps is taken out, and its step asked for again", async () => {
+  scripted.server.queue("change", bodyToText(recipe));
+  scripted.server.queue("repair", "2. Fry the cabbage for 8 minutes.");
+  expect(bodyToText(await change("no pork"))).not.toMatch(/pork/i);
+  expect(scripted.server.requests[1].question).not.toMatch(/<amount>/);
+});
+
+test.each([
+  ["the removed food stays in a step", "without the pork", bodyToText(recipe)],
+  ["the reply is no recipe", "spicier", "I would add some chilli."],
+  ["the request is not about cooking", "tell me a joke", "NOT FOOD"],
+  ["the reply never ends", "spicier", { text: bodyToText(recipe), finishReason: "length" }],
+])("a change fails when %s", async (_, request, reply) => {
+  scripted.server.queue("change", reply, reply);
+  await expect(change(request)).rejects.toMatchObject({
+    code: "change_failed",
+    message: "Change couldn't be applied",
+  });
+});
+
+test("a fault that the recipe already had does not fail a change, and is left alone", async () => {
+  const faulty = bodyOf(
+    bodyToText(recipe).replace(
+      "Stir in the rice",
+      "Melt the butter, add salt, and stir in the rice",
+    ),
+  );
+  expect(lines(await change("brighter", faulty))).toEqual([...lines(faulty), "1 lemon"]);
+  expect(kinds()).toEqual(["change"]);
+});

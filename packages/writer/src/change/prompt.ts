@@ -1,0 +1,60 @@
+import type { RecipeBody } from "@recipe-writer/core/schemas";
+import { bodyToText } from "@recipe-writer/core/sorting";
+import { grammarOf } from "../gbnf";
+import { NOT_FOOD } from "../not-food";
+import { conversation, OPENINGS, oneLine, type Prompt } from "../prompt";
+
+const SYSTEM = `You change recipes for home cooks. Reply with the whole changed recipe in the same layout, with nothing before or after. Update the title, the ingredients and every step that the change touches, and copy all other lines exactly. If the request has nothing to do with cooking, reply only: ${NOT_FOOD}`;
+
+const ask = (recipe: string, request: string): string =>
+  `${OPENINGS.change}\n${recipe}\n\nRequest: ${oneLine(request)}`;
+
+const EXAMPLE = [
+  ask(
+    `Title: Ham toastie
+Serves 1
+Ingredients:
+- 2 slices bread
+- 1 slice ham
+- 40 g cheddar
+Tools:
+- frying pan
+Steps:
+1. Trim the ham.
+2. Put the ham and cheddar between the bread.
+3. Fry for 3 minutes a side, until the ham is hot.`,
+    "no ham, and add something sharp",
+  ),
+  `Title: Mustard toastie
+Serves 1
+Ingredients:
+- 2 slices bread
+- 1 tsp mustard
+- 40 g cheddar
+Tools:
+- frying pan
+Steps:
+1. Put the mustard and cheddar between the bread.
+2. Fry for 3 minutes a side, until the cheddar melts.`,
+];
+
+/** Looser than a new recipe's: a cook's own has sub-headings, and may have any number of lines. */
+const GRAMMAR = grammarOf({
+  root: String.raw`"Title: " text "\nServes " [1-9] [0-9]? "\nIngredients:" item+ ("\nTools:" item+)? "\nSteps:" step+`,
+  item: String.raw`part? "\n- " text`,
+  step: String.raw`part? "\n" [1-9] [0-9]{0,2} ". " text`,
+  part: String.raw`"\n## " text | "\n---"`,
+  text: String.raw`[^\n]+`,
+});
+
+const ROOM_TO_GROW_TOKENS = 400;
+
+export const changePrompt = (body: RecipeBody, request: string): Prompt => {
+  const recipe = bodyToText({ ...body, summary: "" });
+  return {
+    messages: conversation(SYSTEM, ...EXAMPLE, ask(recipe, request)),
+    maxTokens: Math.ceil(recipe.length / 2) + ROOM_TO_GROW_TOKENS,
+    temperature: 0.2,
+    grammar: GRAMMAR,
+  };
+};

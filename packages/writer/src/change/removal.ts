@@ -1,0 +1,80 @@
+import { findFoods, type Mention } from "@recipe-writer/core/foods";
+import type { RecipeBody } from "@recipe-writer/core/schemas";
+import { createLinker, relink } from "@recipe-writer/core/sorting";
+import type { Problem } from "../repair/problem";
+
+const LEAD = "^(?:(?:and|but|also|then|please|can you|could you|i have|i've got) )*";
+const TAKEN_OUT = [
+  /\b(?:without|instead of|in place of|allergic to) (.+)$/i,
+  new RegExp(
+    `${LEAD}(?:no|remove|omit|skip|drop|hold|leave out|take out|i don['’]t (?:have|like|eat)) (.+)$`,
+    "i",
+  ),
+  new RegExp(`${LEAD}(?:replace|swap) (.+?) (?:with|for) `, "i"),
+];
+const AROUND_FOODS = /\b(?:the|any|all|and|or|please)\b|\s/gi;
+
+/** The foods of a phrase that is nothing but foods. "The seeds from the tomatoes" is more. */
+const onlyFoods = (phrase: string): Mention[] => {
+  const foods = findFoods(phrase);
+  const rest = foods.reduce((left, { name }) => left.replace(name, ""), phrase);
+  return rest.replace(AROUND_FOODS, "") === "" ? foods : [];
+};
+
+export type Removal = {
+  /** The recipe without the lines of those foods. */
+  body: RecipeBody;
+  names: string[];
+  /** The removed foods that a text still speaks of. */
+  leftIn(text: string): Mention[];
+};
+
+/** What a request plainly takes out of a recipe: "without the pork", "swap the feta for tofu". */
+export const takeRemoval = (request: string, body: RecipeBody): Removal => {
+  const linker = createLinker(body.ingredients);
+  const foods = request
+    .split(/[,;.!?]| but /i)
+    .flatMap((clause) =>
+      TAKEN_OUT.flatMap((pattern) => onlyFoods(pattern.exec(clause.trim())?.[1] ?? "")),
+    );
+  const lines = foods.flatMap(linker.meaning);
+  const keys = new Set(
+    [...foods, ...lines.flatMap(({ name }) => findFoods(name))].map(({ normName }) => normName),
+  );
+  return {
+    body: { ...body, ingredients: body.ingredients.filter((line) => !lines.includes(line)) },
+    names: [...new Set(foods.map(({ name }) => name))],
+    leftIn: (text) => findFoods(text).filter(({ normName }) => keys.has(normName)),
+  };
+};
+
+const withoutFoods = (title: string, foods: Mention[]): string => {
+  const left = foods
+    .reduceRight((text, { start, end }) => `${text.slice(0, start)}\n${text.slice(end)}`, title)
+    .replace(/\n(?:,| and| &) |(?:,| and| &| with) \n|\n/g, "")
+    .replace(/ +/g, " ")
+    .trim();
+  return left ? left.charAt(0).toUpperCase() + left.slice(1) : title;
+};
+
+/** Takes out what a model put back or left standing, wherever no wording is needed for that. */
+export const enforceRemoval = (body: RecipeBody, { leftIn }: Removal): RecipeBody =>
+  relink({
+    ...body,
+    title: withoutFoods(body.title, leftIn(body.title)),
+    summary: leftIn(body.summary).length > 0 ? "" : body.summary,
+    ingredients: body.ingredients.filter(({ name }) => leftIn(name).length === 0),
+  });
+
+/** The steps that still use a removed food. "The milk" may now mean the oat milk that replaced it. */
+export const removalProblems = (
+  { ingredients, steps }: RecipeBody,
+  { leftIn }: Removal,
+): Problem[] => {
+  const linker = createLinker(ingredients);
+  return steps.flatMap(({ text }, at) => {
+    const food = leftIn(text).find((mention) => linker.meaning(mention).length === 0);
+    const message = `Step ${at + 1} must not mention ${food?.name}, which is gone.`;
+    return food ? { message, blocking: true, remedy: "step" as const, subject: text } : [];
+  });
+};

@@ -1,0 +1,37 @@
+import type { Fault, FaultKind } from "@recipe-writer/core/checks";
+
+/** What a model is asked to send back: one kind of line, or the whole recipe again. */
+export type Remedy = "amount" | "step" | "use" | "tool" | "rewrite";
+
+/** A fault with the smallest remedy for it. `subject` is a food's name, or a step's text. */
+export type Problem = Omit<Fault, "kind"> & { remedy: Remedy };
+
+const REMEDIES: Record<FaultKind, (fault: Fault) => Remedy> = {
+  unlisted_food: () => "amount",
+  implausible_amount: () => "amount",
+  repeated_ingredient: () => "amount",
+  unused_ingredient: () => "use",
+  repeated_step: () => "step",
+  cut_off_step: () => "step",
+  unsafe_temperature: () => "step",
+  household_product: () => "rewrite",
+  empty_section: ({ subject }) => (subject === "tools" ? "tool" : "rewrite"),
+  wrong_dish: () => "rewrite",
+};
+
+export const problemOf = (fault: Fault): Problem => ({
+  ...fault,
+  remedy: REMEDIES[fault.kind](fault),
+});
+
+export const OVERRAN: Problem = {
+  message: "The recipe ran on and never finished.",
+  blocking: true,
+  remedy: "rewrite",
+};
+
+const BLOCKING_WEIGHT = 1_000;
+
+/** Lower is better, and no number of blemishes is as bad as one blocking problem. */
+export const badness = (problems: Problem[]): number =>
+  problems.reduce((sum, { blocking }) => sum + (blocking ? BLOCKING_WEIGHT : 1), 0);

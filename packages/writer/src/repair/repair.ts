@@ -1,0 +1,73 @@
+import type { NewId, RecipeBody } from "@recipe-writer/core/schemas";
+import { type ChatModel, Overrun } from "../chat/model";
+import { readReply } from "../chat/read-lines";
+import type { Prompt } from "../prompt";
+import { applyLine } from "./patch";
+import { badness, OVERRAN, type Problem } from "./problem";
+import { patchPrompt } from "./prompt";
+
+/** A recipe after code has mended what it can, and what is still wrong with it. */
+export type Verdict = { body: RecipeBody; problems: Problem[] };
+
+export type Draft = {
+  prompt: Prompt;
+  /** The model's reply to `prompt`, and whether it had to be stopped. */
+  text: string;
+  overran: boolean;
+  read(text: string): RecipeBody;
+  judge(body: RecipeBody): Verdict;
+  /** Asks for the whole recipe afresh, given what was wrong with it. */
+  askAgain(problems: string): Prompt;
+  newId: NewId;
+};
+
+const IS_WHOLE_RECIPE = /^\W{0,5}ingredients\W*$/im;
+
+/** Takes each line of the reply only if it leaves the recipe better than it was. */
+const patch = (draft: Draft, start: RecipeBody, reply: string): Verdict => {
+  let body = start;
+  let best = draft.judge(body);
+  for (const line of reply.split("\n")) {
+    const edited = applyLine(body, line, draft.newId);
+    const verdict = draft.judge(edited);
+    if (badness(verdict.problems) < badness(best.problems)) [body, best] = [edited, verdict];
+  }
+  return best;
+};
+
+/**
+ * The best that comes of a draft: mended in code, and then by one question to the model if anything
+ * is left. A repair never makes a recipe worse, and one that fails costs a usable recipe nothing.
+ */
+export const repairDraft = async (
+  model: ChatModel,
+  draft: Draft,
+  signal: AbortSignal,
+): Promise<Verdict> => {
+  const body = draft.read(draft.text);
+  const judged = draft.judge(body);
+  const first = draft.overran ? { ...judged, problems: [OVERRAN] } : judged;
+  const { problems } = first;
+  if (problems.length === 0) return first;
+
+  const afresh = problems.some(({ remedy }) => remedy === "rewrite");
+  const prompt = afresh
+    ? draft.askAgain(problems.map(({ message }) => message).join(" "))
+    : patchPrompt(
+        [...draft.prompt.messages, { role: "assistant", content: draft.text }],
+        body,
+        problems,
+      );
+  try {
+    const reply = await readReply(model, { ...prompt, signal });
+    const second =
+      afresh || IS_WHOLE_RECIPE.test(reply)
+        ? draft.judge(draft.read(reply))
+        : patch(draft, body, reply);
+    return badness(second.problems) < badness(problems) ? second : first;
+  } catch (error) {
+    const isUsable = !problems.some(({ blocking }) => blocking);
+    if (!signal.aborted && (isUsable || error instanceof Overrun)) return first;
+    throw error;
+  }
+};
