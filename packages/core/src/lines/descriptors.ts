@@ -3,15 +3,18 @@ import { atStart, BRACKETED, type Draft, moveBefore, type Stage, skip } from "./
 import { readPlainUnit } from "./unit";
 import { ADVERB, END, PREPARATION, PROCESS, SIZE, SOLD_PREPARED, UNIT_QUALIFIER } from "./words";
 
-const TASK = `(?:(?:${ADVERB}[ -]){1,2}(?:${PREPARATION}|${PROCESS})|freshly [a-zà-ž]+ed|fresh[ -](?:ground|cracked|grated|squeezed)|${PREPARATION})`;
-const JOINED_TASK = `${PROCESS}(?=(?:,| and|, and) ${TASK})`;
 const DIMENSION = `${NUMBER}[ -]?(?:inch|in\\.?|cm|mm|["”])(?:[ -](?:thick|long|wide))?(?: (?:cubes?|cubed|pieces?|slices?|dice|chunks?))?`;
 const SHAPE = "(?:thin|thick|fat|plump)(?= asparagus| garlic| slices)";
 
-const DESCRIPTOR = atStart(
-  `(?:${BRACKETED}|(?:${SIZE}|${TASK}|${JOINED_TASK}|${DIMENSION}|${SHAPE}|heaped|heaping|level|scant|generous|optional)${END})` +
-    `(?:,? (?:and|or|&)(?= (?:${TASK}|${PROCESS}) ))?,? ?(?:${PROCESS} (?<=(?:and|or|&) ${PROCESS} ))?(?=[^ ,;:.)])`,
+const ASIDE = atStart(
+  `${BRACKETED}|(?:${SIZE}|${DIMENSION}|${SHAPE}|heaped|heaping|level|scant|generous|optional)${END}`,
 );
+const TASK = atStart(
+  `(?:(?:${ADVERB}[ -]){0,2}${PREPARATION}|(?:${ADVERB}[ -]){1,2}${PROCESS}|freshly [a-z]+ed|fresh[ -](?:ground|cracked|grated|squeezed))${END}`,
+);
+const BARE_PROCESS = atStart(PROCESS + END);
+const CONJUNCTION = /^,? (?:and|or|&) |^, /i;
+const GAP = /^,? ?(?=[^ ,;:.)])/;
 const PRODUCT = atStart(SOLD_PREPARED);
 const TINNED_TOMATOES = atStart(`${PREPARATION} (?:[a-zà-ž]+ ){0,2}tomatoes`);
 const QUALIFIERS = atStart(`(?:${UNIT_QUALIFIER} )?`);
@@ -33,13 +36,35 @@ const containerAtStart = ({ rest, unit }: Draft): string | undefined => {
   return isContainer && tail ? words + tail : undefined;
 };
 
+const stepAtStart = (text: string): string | undefined =>
+  (TASK.exec(text) ?? BARE_PROCESS.exec(text))?.[0];
+
+/** "Peeled and chopped". Alone, "roasted" is part of a name; joined to a task, it is one too. */
+const tasksAtStart = (text: string): string | undefined => {
+  let tasks = stepAtStart(text) ?? "";
+  for (let count = 0; tasks && count < MOST_DESCRIPTORS; count += 1) {
+    const join = CONJUNCTION.exec(text.slice(tasks.length))?.[0];
+    const next = join && stepAtStart(text.slice(tasks.length + join.length));
+    if (!next) break;
+    tasks += join + next;
+  }
+  return tasks.split(" ").some((word) => TASK.test(word)) || TASK.test(tasks) ? tasks : undefined;
+};
+
+/** A descriptor with the gap after it, provided that a name is left. */
+const descriptorAtStart = (text: string): string | undefined => {
+  const words = ASIDE.exec(text)?.[0] ?? tasksAtStart(text);
+  const gap = words && GAP.exec(text.slice(words.length));
+  return gap ? words + gap[0] : undefined;
+};
+
 /** Moves aside whatever stands between the amount and the name: "large", "finely chopped". */
 export const readDescriptors: Stage = (start) => {
   let draft = start;
   for (let count = 0; count < MOST_DESCRIPTORS; count += 1) {
     if (draft.unit) draft = { ...draft, rest: draft.rest.replace(/^of (?=\S)/i, "") };
     if (PRODUCT.test(draft.rest) || (isTinned(draft) && TINNED_TOMATOES.test(draft.rest))) break;
-    const words = containerAtStart(draft) ?? DESCRIPTOR.exec(draft.rest)?.[0];
+    const words = containerAtStart(draft) ?? descriptorAtStart(draft.rest);
     const next = words ? moveBefore(draft, words) : draft;
     const withUnit =
       words && !next.unit && next.quantity !== undefined ? readPlainUnit(next) : next;

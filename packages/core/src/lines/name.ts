@@ -20,7 +20,9 @@ const REMARK = atStart(
   `[,;:(\\[*]| [-–—(\\[]|[–—]|\\. | ${REMARK_START}${END}| (?:or|and|with|from) (?:about )?${NUMBER}(?![%\\d])| ${TASK}(?=${TASK_END})| (?:\\d+ ?)?[x×] ?\\d`,
 );
 const ONLY_ADJECTIVES = atStart(`(?:(?:${ADJECTIVE}|${PREPARATION}|${ADVERB}|and|or),? ?){1,6}$`);
-const ASIDE = atStart(String.raw` ?\([a-zà-ž '’-]{1,30}\)(?= [a-zà-ž])`);
+const ASIDE = atStart(
+  String.raw` ?\([a-zà-ž '’-]{1,30}\)(?=(?: [a-zà-ž-]+){1,3}(?:$|[,;]| \(| (?:for|to|plus) ))`,
+);
 const BRACKET = atStart(` ?${BRACKETED}`);
 const BOUNDARY = /[ ,;:([*–—.]/g;
 

@@ -47,7 +47,7 @@ const TIN_SIZE = atStart(
 const ARTICLE = atStart("an? ");
 const QUALIFIERS = atStart(`(?:${UNIT_QUALIFIER} ){0,2}`);
 const AND_A_HALF = atStart(" and a half ");
-const FILLER = atStart("(?:of )?an? ");
+const FILLER = atStart("(?:of )?an? |item\\(s\\) ");
 const RANGE = atStart(RANGE_JOIN);
 
 /** "A lemon" is one lemon, but "a pinch" and "a handful" stay as loose as they sound. */

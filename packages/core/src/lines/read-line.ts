@@ -40,7 +40,7 @@ const readAmountAfterName: Stage = (draft) => {
 const readDrafts = (line: string, room: number): Draft[] => {
   const measured = readAmount(draftOf(line));
   const draft = readAmountAfterName(readFood(measured));
-  if (!draft.rest) return [draftOf(line)];
+  if (!/[^\d\s]/.test(draft.rest)) return [draftOf(line)];
   const next = room > 1 ? secondLine(draft) : undefined;
   if (next) return [{ ...draft, after: draft.after.slice(0, -1) }, ...readDrafts(next, room - 1)];
   return readList(measured, readItem) ?? [readChoices(draft)];

@@ -17,5 +17,6 @@ export const tidy = (text: string): string =>
     .replace(/\(\(([^()]{1,400})\)\)/g, "($1)")
     .replace(/ \+ ?(?=[\d¼-¾⅐-⅞]|more|extra)/g, " plus ")
     .replace(/^([1-9])\.(\d{3}) ?(?=(?:g|ml) )/, "$1$2 ")
+    .replace(/^(\d+), (?=\d+[ -])/, "$1 ")
     .replace(/^~ ?/, "about ")
     .replace(LABELLED, (_, label: string, line: string) => `${line}, ${label.toLowerCase()}`);
