@@ -18,7 +18,12 @@ describe("testing a key", () => {
     const held = new Map<string, string>();
     const state = {
       diskFull: false,
-      settings: { storage: "device", aiSource: "ownKey", ownKeyRef: "", units: "metric" } as Settings,
+      settings: {
+        storage: "device",
+        aiSource: "ownKey",
+        ownKeyRef: "",
+        units: "metric",
+      } as Settings,
     };
     const ownKey = createOwnKey({
       newId: randomUUID,
@@ -36,7 +41,8 @@ describe("testing a key", () => {
         },
       },
     });
-    const save = (key: string, baseUrl = provider.url, model = "m") => ownKey.testAndSave({ baseUrl, model, key });
+    const save = (key: string, baseUrl = provider.url, model = "m") =>
+      ownKey.testAndSave({ baseUrl, model, key });
     return { held, state, save, remove: ownKey.remove };
   };
 
@@ -84,7 +90,11 @@ describe("testing a key", () => {
     await save(KEY);
     await remove();
     expect(held.size).toBe(0);
-    expect(state.settings).toMatchObject({ aiSource: "server", ownKeyRef: "", ownKeyProvider: undefined });
+    expect(state.settings).toMatchObject({
+      aiSource: "server",
+      ownKeyRef: "",
+      ownKeyProvider: undefined,
+    });
   });
 });
 

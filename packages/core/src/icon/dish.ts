@@ -11,7 +11,7 @@ export type Dish = {
   emblem?: Shape;
   /** Bite-sized things, most telling first. */
   pieces: Shape[];
-  /** The same without the meat, fish or eggs, for a form that draws those itself. */
+  /** The same without the meat, fish or noodles, for a form that draws those itself. */
   sides: Shape[];
   /** Herbs, seeds and shavings. */
   sprinkles: Shape[];

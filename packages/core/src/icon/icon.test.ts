@@ -18,7 +18,7 @@ const ONLY_SHAPES =
 
 describe("the form", () => {
   test.each([
-    ["Tomato Soup", "smoothSoup"],
+    ["Tomato Soup", "soup"],
     ["Chicken noodle soup", "chunkySoup"],
     ["Taco salad with rice", "salad"],
     ["Chocolate chip cookies", "cookies"],

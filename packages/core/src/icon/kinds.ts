@@ -54,7 +54,7 @@ export const COVERED_DISH: Kind = {
 
 export const listKinds = (): [words: string, kind: Kind][] => [
   ...group({ taste: "savoury", tinted: true }, [
-    ["soup, bisque, potage", bowls.smoothSoup, BROTH, "parsley"],
+    ["soup, bisque, potage", bowls.soup, BROTH, "parsley"],
     [
       "curry, masala, korma, vindaloo, rendang, rogan josh, saag, palak",
       bowls.curry,
@@ -125,7 +125,7 @@ export const listKinds = (): [words: string, kind: Kind][] => [
       "ramen, pho, laksa, udon, soba",
       bowls.noodles,
       PAINT.toast,
-      "egg, bok choy, mushroom, scallion",
+      "boiled egg, bok choy, mushroom, scallion",
     ],
     [
       "noodle, pad thai, chow mein, lo mein, yakisoba, japchae, pad see ew",
@@ -140,12 +140,20 @@ export const listKinds = (): [words: string, kind: Kind][] => [
       "pea, carrot, scallion",
     ],
     [
-      "potato salad, pasta salad, egg salad, bean salad, lentil salad, quinoa salad",
+      "potato salad, pasta salad, bean salad, lentil salad, quinoa salad",
       bowls.riceBowl,
       PAINT.cream,
       "chive",
     ],
     ["fish and chip", mains.fillet, PAINT.toast, "potato, pea, lemon"],
+    [
+      "egg salad, deviled egg, devilled egg, boiled egg",
+      plates.heap,
+      PAINT.sprout,
+      "boiled egg, paprika",
+    ],
+    ["cauliflower steak, cabbage steak, tofu steak", pans.tray, PAINT.crust, "lemon, thyme"],
+    ["chicken parmesan, chicken milanese", mains.steak, PAINT.toast, "tomato, basil"],
     ["jollof, jambalaya", bowls.riceBowl, "#ee8b47", "chilli, pea, parsley"],
     ["bowl, poke, donburi", bowls.riceBowl, PAINT.china, "avocado, carrot, edamame, scallion"],
     ["bibimbap", bowls.riceBowl, PAINT.china, "fried egg, spinach, carrot, mushroom"],
@@ -228,7 +236,7 @@ export const listKinds = (): [words: string, kind: Kind][] => [
     ["nacho", bowls.dip, PAINT.yolk, "chilli, scallion"],
     ["wrap, burrito, shawarma, gyro", handhelds.wrap, PAINT.crust, "tomato, corn"],
     [
-      "spring roll, egg roll, summer roll, sausage roll, cabbage roll, lumpia, taquito, wellington, strudel, churro",
+      "spring roll, egg roll, summer roll, sausage roll, cabbage roll, lumpia, taquito, wellington, strudel, turnover, churro",
       platters.rolls,
       PAINT.orange,
       "chilli",
@@ -269,7 +277,7 @@ export const listKinds = (): [words: string, kind: Kind][] => [
     ["bar, square, blondie, flapjack, baklava", cakes.squares, PAINT.toast, "almond"],
     ["doughnut, donut", cakes.ring, PAINT.pink, ""],
     [
-      "smoothie, milkshake, shake, juice, lassi, cocktail, punch, iced tea, iced coffee",
+      "smoothie, milkshake, shake, juice, lassi, cocktail, punch, iced tea, iced coffee, iced latte",
       glasses.glass,
       PAINT.pink,
       "strawberry",
@@ -304,7 +312,7 @@ export const listKinds = (): [words: string, kind: Kind][] => [
     ["pancake, crepe, hotcake, blini", cakes.pancakes, PAINT.toast, ""],
     ["waffle", plates.waffle, PAINT.toast, "strawberry, blueberry"],
     ["french toast", plates.toast, PAINT.toast, "strawberry, blueberry"],
-    ["muffin", cakes.muffin, "#ecb666", ""],
+    ["muffin, souffle, popover", cakes.muffin, "#ecb666", ""],
     [
       "cookie, biscuit, shortbread, snickerdoodle, macaroon, biscotti",
       cakes.cookies,
@@ -312,6 +320,7 @@ export const listKinds = (): [words: string, kind: Kind][] => [
       "",
     ],
     ["brownie, fudge", cakes.squares, "#63361f", ""],
+    ["energy ball, protein ball, chocolate truffle", plates.meatballs, PAINT.cream, ""],
     ["tiramisu", cakes.tiramisu, PAINT.beef, "coffee"],
     ["cinnamon roll, cinnamon bun, danish", breads.spiral, PAINT.toast, ""],
     [
@@ -378,7 +387,7 @@ export const listKinds = (): [words: string, kind: Kind][] => [
     ["rib", mains.ribs, "#963a22", "corn, scallion"],
     ["sausage, bratwurst, banger, hot dog", mains.sausages, PAINT.roast, "potato, pea"],
     ["chicken, wing, drumstick, thigh, duck", mains.chicken, "#d98a3c", "lemon, tomato, parsley"],
-    ["egg, breakfast", pans.fryUp, PAINT.yolk, "tomato, bacon, chive"],
+    ["egg, breakfast", pans.fryUp, PAINT.yolk, "tomato, mushroom, chive"],
     ["rice, quinoa, bulgur", bowls.riceBowl, PAINT.china, "pea, coriander"],
   ]),
   ...group({ rank: "hint", tinted: true }, [

@@ -69,6 +69,7 @@ export const listLooks = (): [words: string, look: Look][] => [
     ["olive, puttanesca", savoury.olive()],
     ["feta, tofu, paneer, halloumi, goat cheese", cut.cube(PAINT.milk)],
     ["mozzarella, burrata, ricotta, scallop", cut.ball(PAINT.china)],
+    ["boiled egg", savoury.boiledEgg()],
     ["crouton, tempeh", cut.cube(PAINT.toast)],
   ]),
   ...group("meat", "savoury", [
@@ -130,7 +131,7 @@ export const listLooks = (): [words: string, look: Look][] => [
   ]),
   ...group("sprinkle", undefined, [["mint", savoury.basil()]]),
   ...group("hidden", undefined, [
-    ["egg", savoury.boiledEgg()],
+    ["egg", undefined, undefined, savoury.boiledEgg()],
     ["fried egg, poached egg", savoury.friedEgg()],
     ["onion, shallot", undefined, PAINT.crust, savoury.bulb(PAINT.toast)],
     ["garlic, aglio", undefined, undefined, savoury.bulb(PAINT.milk)],

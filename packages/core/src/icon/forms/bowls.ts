@@ -28,6 +28,10 @@ export const chunkySoup: Form = (dish) =>
   bowl(dish, pool(dish.colour), topping(dish, { rx: 31, ry: 12, count: 8, size: 0.95 })) +
   steam(-33);
 
+/** Nobody blends a soup that has meat or noodles in it. */
+export const soup: Form = (dish) =>
+  (dish.pieces.every((piece) => dish.sides.includes(piece)) ? smoothSoup : chunkySoup)(dish);
+
 export const curry: Form = (dish) =>
   bowl(
     dish,

@@ -2,7 +2,7 @@ import { around, emblem, place, sprinkling, strew, times, topping } from "../arr
 import { darker, lighter, PAINT } from "../colours";
 import type { Form } from "../dish";
 import { beads } from "../pieces/cuts";
-import { boiledEgg, friedEgg } from "../pieces/savoury";
+import { friedEgg } from "../pieces/savoury";
 import { at, box, disc, layers, line, oval } from "../svg";
 import { drumstick, grains } from "./parts";
 import { ovenDish, pan } from "./ware";
@@ -13,7 +13,7 @@ export const eggsInSauce: Form = (dish) =>
     disc(0, 0, 40, dish.colour),
     strew(dish, [line("M-3 0q3-3 6 0", darker(dish.colour), 2.6)], { rx: 34, count: 20 }),
     around(3, at({ x: 0, y: -20, size: 1.75 }, friedEgg()), 20),
-    around(3, at({ x: 0, y: -28, size: 0.7 }, dish.sides.at(-1) ?? ""), 80),
+    around(3, at({ x: 0, y: -28, size: 0.7 }, dish.sides[0] ?? ""), 80),
     sprinkling(dish, { rx: 34, count: 5 }),
   );
 
@@ -27,14 +27,11 @@ export const fryUp: Form = (dish) =>
         { x: 13, y: -17, turn: 120, size: 2.1 },
       ],
     ),
-    place(
-      dish.pieces.filter((piece) => piece !== boiledEgg()),
-      [
-        { x: -6, y: 27, size: 1.2 },
-        { x: 14, y: 21, turn: -30, size: 1.35 },
-        { x: 28, y: 8, turn: -50, size: 1.1 },
-      ],
-    ),
+    place(dish.pieces, [
+      { x: -6, y: 27, size: 1.2 },
+      { x: 14, y: 21, turn: -30, size: 1.35 },
+      { x: 28, y: 8, turn: -50, size: 1.1 },
+    ]),
     sprinkling(dish, { x: -3, y: -9, rx: 26, ry: 14, count: 3, size: 0.8 }),
   );
 
