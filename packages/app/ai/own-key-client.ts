@@ -1,0 +1,39 @@
+import { Failure, toFailure } from "@recipe-writer/core/protocol";
+import { type NewId, recipeBodySchema } from "@recipe-writer/core/schemas";
+import { type ChatModel, changeRecipe, suggestDishes, writeRecipe } from "@recipe-writer/writer";
+import type { AiClient, WriteUpdate } from "./contract";
+
+type OwnKeyParts = {
+  /** Opened for each call, so that the key is held no longer than the call. */
+  openModel(): Promise<ChatModel>;
+  newId: NewId;
+  icon: AiClient["icon"];
+};
+
+/** Runs the backend's writer on the device, against the cook's provider. No backend is called. */
+export const createOwnKeyClient = ({ openModel, newId, icon }: OwnKeyParts): AiClient => ({
+  source: "ownKey",
+
+  suggest: async (request, signal) => suggestDishes(await openModel(), request, signal),
+
+  async *write({ request }, signal): AsyncGenerator<WriteUpdate> {
+    try {
+      yield* writeRecipe(await openModel(), request, signal);
+    } catch (cause) {
+      if (cause instanceof Failure && cause.code === "unreachable") throw cause;
+      yield { type: "error", error: toFailure(cause).toJSON() };
+    }
+  },
+
+  // Aborting the write closed the provider's stream, which is all that stops its model.
+  cancelWrite: async () => undefined,
+
+  change: async ({ request, recipe }, signal) =>
+    changeRecipe(
+      await openModel(),
+      { request, recipe: recipeBodySchema.parse(recipe) },
+      { signal, newId },
+    ),
+
+  icon,
+});
