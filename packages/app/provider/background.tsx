@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { RunningTimers } from "../features/cooking/running-timers";
 import { IncomingShares } from "../features/share/incoming-shares";
+import { WritingJobs } from "../features/writing/writing-jobs";
 import { LibraryWatcher } from "../library/watcher";
 import { DamagedStorageWarning } from "./damaged-storage-warning";
 
@@ -9,6 +10,7 @@ export const Background = (): ReactElement => (
   <>
     <LibraryWatcher />
     <RunningTimers />
+    <WritingJobs />
     <DamagedStorageWarning />
     <IncomingShares />
   </>

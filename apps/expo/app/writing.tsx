@@ -1,0 +1,1 @@
+export { WritingScreen as default } from "@recipe-writer/app/features/writing/screen";

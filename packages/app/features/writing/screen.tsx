@@ -1,0 +1,52 @@
+import { Button, EmptyState, Text } from "@recipe-writer/ui";
+import { ChefHat } from "@recipe-writer/ui/icons";
+import { router } from "expo-router";
+import { useAtomValue } from "jotai";
+import { type ReactElement, useState } from "react";
+import { View } from "react-native";
+import { CannedNotice } from "../../ai/notice";
+import { Page } from "../page";
+import { currentJobAtom } from "./current-job";
+import { DraftSections } from "./draft-sections";
+import { JobActions } from "./job-actions";
+import { StatusPanel } from "./status-panel";
+
+export const WritingScreen = (): ReactElement => {
+  // The last job stays up while the screen slides away, after a save or a cancel.
+  const current = useAtomValue(currentJobAtom);
+  const [job, setJob] = useState(current);
+  if (current && current !== job) setJob(current);
+
+  if (!job) {
+    return (
+      <Page title="Writing">
+        <EmptyState
+          icon={ChefHat}
+          title="Nothing is being written"
+          detail="Finished recipes are in your library."
+        >
+          <Button label="Go to the library" onPress={() => router.dismissTo("/")} />
+        </EmptyState>
+      </Page>
+    );
+  }
+
+  return (
+    <Page
+      title="Writing"
+      footer={
+        <>
+          <StatusPanel job={job} />
+          <JobActions job={job} />
+        </>
+      }
+    >
+      <CannedNotice />
+      <View className="gap-1">
+        <Text variant="title">{job.request.title}</Text>
+        {job.request.description ? <Text tone="muted">{job.request.description}</Text> : null}
+      </View>
+      <DraftSections job={job} />
+    </Page>
+  );
+};
