@@ -1,0 +1,1 @@
+export { NewRecipeScreen as default } from "@recipe-writer/app/features/new-recipe/screen";

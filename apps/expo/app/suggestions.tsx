@@ -1,0 +1,1 @@
+export { SuggestionsScreen as default } from "@recipe-writer/app/features/new-recipe/suggestions-screen";

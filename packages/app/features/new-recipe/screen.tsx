@@ -1,0 +1,127 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import type { KitchenItem } from "@recipe-writer/core/inventory";
+import { suggestRequestSchema } from "@recipe-writer/core/protocol";
+import { LIMITS } from "@recipe-writer/core/schemas";
+import { Button, Field, SwitchRow } from "@recipe-writer/ui";
+import { History, Sparkles } from "@recipe-writer/ui/icons";
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import { router } from "expo-router";
+import { useAtom } from "jotai";
+import { type ReactElement, useRef, useState } from "react";
+import { Controller, useForm } from "react-hook-form";
+import { Keyboard, View } from "react-native";
+import { AiNotice, useAiGate } from "../../ai";
+import { useInventory } from "../inventory/use-inventory";
+import { Page } from "../page";
+import { ChecklistHeader, ChecklistRow } from "./checklist-parts";
+import type { KitchenRow } from "./kitchen-rows";
+import { OtherWays } from "./other-ways";
+import { useChecklist } from "./use-checklist";
+import { briefAtom } from "./use-suggestions";
+
+const resolveRequest = zodResolver(suggestRequestSchema);
+
+export const NewRecipeScreen = (): ReactElement => {
+  const { blocked } = useAiGate("suggest");
+  const [lastBrief, setBrief] = useAtom(briefAtom);
+  const [usesKitchen, setUsesKitchen] = useState(false);
+  const inventory = useInventory();
+  const checklist = useChecklist(inventory as KitchenItem[]);
+  const list = useRef<FlashListRef<KitchenRow>>(null);
+  const kitchen = (usesKitchen ? checklist.ticked : inventory).map(({ name }) => name);
+
+  const { control, handleSubmit, clearErrors } = useForm({
+    defaultValues: { query: "" },
+    resolver: (({ query }, ...rest) =>
+      resolveRequest(
+        { query, inventory: usesKitchen ? kitchen : [] },
+        ...rest,
+      )) satisfies typeof resolveRequest,
+  });
+
+  const suggest = handleSubmit(
+    ({ query }) => {
+      if (blocked) return;
+      Keyboard.dismiss();
+      setBrief({ query, useInventory: usesKitchen, kitchen, seenTitles: [] });
+      router.navigate("/suggestions");
+    },
+    () => list.current?.scrollToTop(),
+  );
+
+  const form = (
+    <View className="gap-3 pt-1">
+      {/* Suggestions are of little use once no more recipes can be written, so say so early. */}
+      <AiNotice feature={blocked ? "suggest" : "write"} />
+      <Controller
+        control={control}
+        name="query"
+        render={({ field, fieldState }) => (
+          <Field
+            label={usesKitchen ? "Dish (optional)" : "Dish"}
+            placeholder="Pad thai, or something with leeks"
+            enterKeyHint="go"
+            maxLength={LIMITS.requestChars}
+            value={field.value}
+            error={fieldState.error?.message}
+            onChangeText={field.onChange}
+            onSubmitEditing={() => suggest()}
+          />
+        )}
+      />
+      <SwitchRow
+        label="Use my kitchen"
+        hint="Build dishes around what you have"
+        checked={usesKitchen}
+        onChange={(checked) => {
+          setUsesKitchen(checked);
+          clearErrors();
+        }}
+      />
+      {usesKitchen && <ChecklistHeader checklist={checklist} />}
+      {!usesKitchen && lastBrief?.items && (
+        <Button
+          label="Back to the last five ideas"
+          icon={History}
+          variant="soft"
+          onPress={() => router.navigate("/suggestions")}
+        />
+      )}
+    </View>
+  );
+
+  return (
+    <Page
+      title="New recipe"
+      scroll={false}
+      footer={
+        <Button
+          label="Suggest"
+          icon={Sparkles}
+          disabled={Boolean(blocked)}
+          onPress={() => suggest()}
+        />
+      }
+    >
+      <FlashList
+        ref={list}
+        data={usesKitchen ? checklist.rows : []}
+        keyExtractor={(row) => (typeof row === "string" ? row : row.id)}
+        getItemType={(row) => typeof row}
+        renderItem={({ item: row }) => (
+          <ChecklistRow
+            row={row}
+            checked={typeof row !== "string" && !checklist.unticked.has(row.id)}
+            onTick={checklist.tick}
+          />
+        )}
+        ListHeaderComponent={form}
+        ListFooterComponent={OtherWays}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 24 }}
+      />
+    </Page>
+  );
+};
