@@ -1,0 +1,77 @@
+import { writeRecipeFile } from "@recipe-writer/core/files";
+import { openRecipe, readFiles, recipeFrom, seedRecipes, writeFiles } from "./support/recipes";
+import { expect, test } from "./support/test";
+
+const dish = (title: string, food: string, fields = {}) =>
+  recipeFrom(
+    `${title}\nServes 2\nIngredients:\n200 g ${food}\nSteps:\nCook the ${food} until done.`,
+    fields,
+  );
+
+test("check 1: a fresh install shows the empty Library", async ({ page }) => {
+  await page.goto("/");
+  await expect(page.getByText("No recipes yet")).toBeVisible();
+  await expect(page.getByRole("button", { name: "New recipe" })).toBeVisible();
+  await page.getByRole("button", { name: "Add sample" }).click();
+  await expect(page.getByText("1 recipe", { exact: true })).toBeVisible();
+  await page.reload();
+  await expect(page.getByRole("button", { name: /Not tested, a sample/ })).toBeVisible();
+});
+
+test("search finds titles and ingredients, and the filter finds what is tested", async ({
+  page,
+}) => {
+  await seedRecipes(page, dish("Crème brûlée", "cream", { tested: true }), dish("Dal", "lentils"));
+  await page.goto("/");
+  const tiles = page.getByRole("button", { name: /Serves 2/ });
+  const search = page.getByLabel("Search recipes");
+  await expect(tiles).toHaveCount(2);
+  await search.fill("creme");
+  await expect(tiles).toHaveText([/Crème brûlée/]);
+  await search.fill("lentil");
+  await expect(tiles).toHaveText([/Dal/]);
+  await search.fill("zzz");
+  await expect(page.getByText("Nothing matches")).toBeVisible();
+  await search.fill("");
+  await page.getByRole("checkbox", { name: "Tested" }).click();
+  await expect(tiles).toHaveText([/Crème brûlée.*Tested/]);
+});
+
+test("odd files open, broken ones are skipped with the cause, and viewing changes none", async ({
+  page,
+}) => {
+  const files = {
+    "DAL.RECIPE": writeRecipeFile(dish("Dal", "lentils")).replaceAll("\n", "\r\n"),
+    "broken.recipe": '{"title": "Hal',
+  };
+  await writeFiles(page, files);
+  await page.goto("/");
+  await page.getByRole("button", { name: "See why" }).click();
+  await expect(page.getByRole("dialog").getByText("It is damaged, or is not JSON")).toBeVisible();
+  await page.getByRole("button", { name: "Close" }).click();
+  await page.getByRole("button", { name: /^Dal/ }).click();
+  await expect(page.getByText("200 g lentils").first()).toBeVisible();
+  expect(await readFiles(page)).toEqual(files);
+});
+
+test("Delete asks first, then removes the file", async ({ page }) => {
+  await openRecipe(page, dish("Dal", "lentils"));
+  await page.getByRole("button", { name: "Delete" }).click();
+  await page.getByRole("button", { name: "Cancel" }).click();
+  expect(Object.keys(await readFiles(page))).toHaveLength(1);
+  await page.getByRole("button", { name: "Delete" }).click();
+  await page.getByRole("dialog").getByRole("button", { name: "Delete" }).click();
+  await expect(page.getByText("No recipes yet")).toBeVisible();
+  expect(await readFiles(page)).toEqual({});
+});
+
+test("corrupt stored settings are set aside with a warning, and the recipes remain", async ({
+  page,
+}) => {
+  await seedRecipes(page, dish("Dal", "lentils"));
+  await page.evaluate(() => localStorage.setItem("recipe-writer\\settings", '{"version":1,"val'));
+  await page.goto("/");
+  await expect(page.getByText("Couldn't read the stored settings")).toBeVisible();
+  await expect(page.getByRole("button", { name: /^Dal/ })).toBeVisible();
+  expect(await page.evaluate(() => Object.values(localStorage))).toContain('{"version":1,"val');
+});

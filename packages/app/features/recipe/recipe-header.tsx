@@ -1,0 +1,37 @@
+import type { Recipe } from "@recipe-writer/core/schemas";
+import { Text } from "@recipe-writer/ui";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { EditableLine, type Editor } from "../edit/editable-line";
+import { RecipeIcon } from "../icon/recipe-icon";
+import { ServingsStepper } from "../scaling/servings-stepper";
+
+type RecipeHeaderProps = { recipe: Recipe; editor: Editor };
+
+export const RecipeHeader = ({ recipe, editor }: RecipeHeaderProps): ReactElement => (
+  <View className="gap-3">
+    <View className="flex-row items-start gap-4">
+      <RecipeIcon recipe={recipe} />
+      <View className="flex-1 gap-1">
+        <EditableLine line={{ section: "title" }} editor={editor}>
+          <Text variant="title" className="flex-1 leading-7">
+            {recipe.title}
+          </Text>
+        </EditableLine>
+        {(recipe.summary !== "" || editor.editing) && (
+          <EditableLine line={{ section: "summary" }} editor={editor}>
+            <Text variant="small" tone="muted" className="flex-1">
+              {recipe.summary || "Add a summary"}
+            </Text>
+          </EditableLine>
+        )}
+        {recipe.sourceUrl ? (
+          <Text selectable variant="small" tone="muted" numberOfLines={1}>
+            {recipe.sourceUrl.replace(/^https?:\/\/(www\.)?/, "")}
+          </Text>
+        ) : null}
+      </View>
+    </View>
+    <ServingsStepper recipe={recipe} />
+  </View>
+);
