@@ -10,7 +10,8 @@ const STAPLE =
 
 const ALWAYS_BOUGHT =
   /\b(?:rice|pasta|spaghetti|penne|noodle|oat|flour|sugar|honey|oil|vinegar|miso|chocolate|peanut butter)$/;
-const MADE_FRESH = /^(?:chill?i|dal|hummus|lemonade|coffee|tea|(?:ice |whipped )cream|sausage|yogurt)$/;
+const MADE_FRESH =
+  /^(?:chill?i|dal|hummus|lemonade|coffee|tea|(?:ice |whipped )cream|sausage|yogurt)$/;
 
 export const isStaple = ({ name }: FoodUse): boolean => STAPLE.test(wordsOf(name).join(" "));
 
@@ -63,7 +64,9 @@ const createMadeTest = ({ title, ingredients, steps }: RecipeBody): ((use: FoodU
     if (/^(?:grease|fat|dripping)$/.test(words.at(-1) ?? "")) return true;
     // Hummus makes its hummus, but pork dumplings do not make their pork.
     const canBeMade = shelf === "grain" || shelf === "pantry" || MADE_FRESH.test(words.join(" "));
-    return canBeMade && !ALWAYS_BOUGHT.test(words.join(" ")) && words.every((word) => named.has(word));
+    return (
+      canBeMade && !ALWAYS_BOUGHT.test(words.join(" ")) && words.every((word) => named.has(word))
+    );
   };
 };
 

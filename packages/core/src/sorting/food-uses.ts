@@ -83,7 +83,7 @@ export const findFoodUses = (text: string): FoodUse[] =>
     const onlyNamed =
       ONLY_SPOKEN_OF.test(before) || DESCRIBES_ANOTHER.test(after) || ASIDE.test(before);
     const isNothingNew = isTapWater(name) || isMade || VAGUE_FOODS.has(mention.normName);
- if (isNothingNew || onlyNamed || isVerb(name, before, after)) return [];
+    if (isNothingNew || onlyNamed || isVerb(name, before, after)) return [];
     const measured = amount === undefined ? undefined : amount + name;
     return [{ ...mention, role: roleOf(before, after), measured }];
   });

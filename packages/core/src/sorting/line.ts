@@ -25,7 +25,7 @@ export type Line = PlainLine & { shape: Shape; afterBlank: boolean };
 
 const AMOUNT_FIRST = /^(?:about |approx\.? |[~(])?[.,]?[\d¼-¾⅐-⅞]/i;
 const COUNTS_NO_FOOD =
-  /^[\d.]+[ -](?:min(?:ute)?|hour|hr|day|second|ingredient|layer|step|way|comment|review|vote|rating|star|from)s?\b/i;
+  /^(?:about )?[\d.]+(?:[–-]\d+)?[ -](?:min(?:ute)?|hour|hr|day|second|ingredient|layer|step|way|comment|review|vote|rating|star|from)s?\b/i;
 const PURPOSE = /^(?:for (?:the )?|to (?!taste|your ))\p{L}[^,.:\d]*$/iu;
 const TO_TASTE = /^to (?:your )?taste/i;
 const ASSISTANT =
@@ -47,7 +47,8 @@ const wordsOf = (text: string): string[] =>
 
 export const countWords = (text: string): number => wordsOf(text).length;
 
-export const endsSentence = (text: string): boolean => /[.!?…。]["”'’)]{0,2}$/.test(text);
+export const endsSentence = (text: string): boolean =>
+  /(?:[.!?…。]["”'’)]{0,2}|[.!?] ?\P{ASCII}{1,8})$/u.test(text.slice(-24));
 
 export const namesFood = (text: string): boolean => findFoods(text).length > 0;
 

@@ -1,0 +1,1 @@
+export { ImportScreen as default } from "@recipe-writer/app/features/import/screen";

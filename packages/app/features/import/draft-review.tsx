@@ -1,0 +1,89 @@
+import { formatIngredient } from "@recipe-writer/core/lines";
+import { bodyToText } from "@recipe-writer/core/sorting";
+import { showTemperatures } from "@recipe-writer/core/units";
+import { Button, Notice, Text } from "@recipe-writer/ui";
+import { Pencil } from "@recipe-writer/ui/icons";
+import { useMutation } from "@tanstack/react-query";
+import { router } from "expo-router";
+import { useAtomValue } from "jotai";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { settingsAtom } from "../../atoms/settings";
+import { addRecipe } from "../../library";
+import { useDrawIcon } from "../icon/use-draw-icon";
+import type { Draft } from "./draft";
+import { DraftSection } from "./draft-section";
+import { ImportPage } from "./parts";
+
+type DraftReviewProps = {
+  draft: Draft;
+  sourceUrl?: string;
+  onEdit: (text: string) => void;
+  onSaved?: () => void;
+};
+
+export const DraftReview = ({
+  draft,
+  sourceUrl,
+  onEdit,
+  onSaved,
+}: DraftReviewProps): ReactElement => {
+  const { id, body, statesServings } = draft;
+  const { units } = useAtomValue(settingsAtom);
+  const drawIcon = useDrawIcon();
+  const save = useMutation({
+    mutationFn: () => addRecipe(body, { id, source: sourceUrl ? "web" : "manual", sourceUrl }),
+    onSuccess: (recipe) => {
+      drawIcon(recipe);
+      onSaved?.();
+      router.replace(`/recipe/${recipe.id}`);
+    },
+  });
+
+  return (
+    <ImportPage
+      footer={
+        <>
+          {save.error && <Notice tone="danger" title={save.error.message} />}
+          <View className="flex-row flex-wrap gap-2">
+            <Button
+              label="Edit text"
+              icon={Pencil}
+              variant="outline"
+              onPress={() => onEdit(bodyToText(body))}
+            />
+            <Button
+              label="Save"
+              className="grow"
+              busy={save.isPending}
+              onPress={() => save.mutate()}
+            />
+          </View>
+        </>
+      }
+    >
+      <View className="gap-1">
+        <Text variant="title">{body.title}</Text>
+        {body.summary ? (
+          <Text tone="muted" numberOfLines={4}>
+            {body.summary}
+          </Text>
+        ) : null}
+        <Text variant="small" tone="muted">
+          Serves {body.servings}
+          {statesServings ? "" : " (a guess: the recipe doesn't say)"} · Not saved yet
+        </Text>
+      </View>
+      <DraftSection
+        title="Ingredients"
+        lines={body.ingredients.map((item) => ({ ...item, text: formatIngredient(item, units) }))}
+      />
+      <DraftSection title="Tools" lines={body.tools.map((text, at) => ({ id: `${at}`, text }))} />
+      <DraftSection
+        title="Steps"
+        lines={body.steps.map((step) => ({ ...step, text: showTemperatures(step.text, units) }))}
+        numbered
+      />
+    </ImportPage>
+  );
+};
