@@ -1,9 +1,11 @@
 import type { ReactElement } from "react";
+import { RasteriseHost } from "../device/rasterise";
 import { RunningTimers } from "../features/cooking/running-timers";
 import { IncomingShares } from "../features/share/incoming-shares";
 import { WritingJobs } from "../features/writing/writing-jobs";
 import { LibraryWatcher } from "../library/watcher";
 import { DamagedStorageWarning } from "./damaged-storage-warning";
+import { NotificationTaps } from "./notification-taps";
 
 /** Work that goes on whichever screen is open. */
 export const Background = (): ReactElement => (
@@ -13,5 +15,7 @@ export const Background = (): ReactElement => (
     <WritingJobs />
     <DamagedStorageWarning />
     <IncomingShares />
+    <NotificationTaps />
+    <RasteriseHost />
   </>
 );

@@ -1,19 +1,18 @@
 import type { LiveProgress } from "./contract";
+import { showOn } from "./show-on";
+
+const appTitle = document.title;
 
 /** A browser has no lock screen, so progress shows in the tab's title. */
 export const liveProgress = {
-  start: (title) => {
-    const before = document.title;
-    let ended = false;
-    return {
+  start: (title) =>
+    showOn({
       update: ({ stage, percent }) => {
-        if (!ended) document.title = `${Math.round(percent)}% · ${stage} · ${title}`;
+        document.title = `${percent}% · ${stage} · ${title}`;
       },
       end: () => {
-        if (!ended) document.title = before;
-        ended = true;
+        document.title = appTitle;
       },
-    };
-  },
+    }),
   endLeftovers: () => undefined,
 } satisfies LiveProgress;

@@ -1,10 +1,4 @@
-import type { IngredientFields } from "@recipe-writer/core/schemas";
-
-type SortedRecipe = {
-  ingredients: IngredientFields[];
-  tools: string[];
-  steps: { text: string; group?: string }[];
-};
+import type { SortedRecipe } from "@recipe-writer/core/sorting";
 
 export const AVAILABILITIES = [
   "available",

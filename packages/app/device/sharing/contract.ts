@@ -1,4 +1,4 @@
-import type { View } from "react-native";
+import type { ViewInstance } from "react-native";
 
 /** A browser without a share sheet copies text and downloads files instead. */
 export type ShareOutcome = "shared" | "copied" | "downloaded";
@@ -10,5 +10,5 @@ export type Sharing = {
   /** `html` is a whole document. A browser opens its print dialog, which saves PDFs. */
   pdf(document: { name: string; html: string }): Promise<ShareOutcome>;
   /** `view` is mounted, laid out and has `collapsable={false}`. It may be off the screen. */
-  image(picture: { name: string; view: View }): Promise<ShareOutcome>;
+  image(picture: { name: string; view: ViewInstance }): Promise<ShareOutcome>;
 };

@@ -1,0 +1,1 @@
+export { routeSystemLink as redirectSystemPath } from "@recipe-writer/app/device/incoming/system-links";

@@ -1,0 +1,1 @@
+// Stands in for style sheets, which Metro compiles and Jest cannot.

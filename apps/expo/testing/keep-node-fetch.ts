@@ -1,0 +1,2 @@
+// Expo's set-up is about to replace `fetch` with one that needs native code.
+Object.assign(globalThis, { nodeFetch: fetch });

@@ -1,0 +1,64 @@
+import { HStack, Image, ProgressView, Spacer, Text, VStack } from "@expo/ui/swift-ui";
+import {
+  font,
+  foregroundStyle,
+  lineLimit,
+  monospacedDigit,
+  padding,
+  progressViewStyle,
+  tint,
+} from "@expo/ui/swift-ui/modifiers";
+import { createLiveActivity, type LiveActivityComponent } from "expo-widgets";
+import type { Progress } from "./contract";
+
+export type WritingProps = Progress & { title: string };
+
+// The directive turns this into a string that runs in the widget's own process, so it can use
+// nothing from this file but the @expo/ui imports.
+const WritingLayout: LiveActivityComponent<WritingProps> = (props, environment) => {
+  "widget";
+  const teal = environment.colorScheme === "dark" ? "#4fc3e0" : "#1a7b93";
+  const icon = <Image systemName="fork.knife" color={teal} />;
+  const percent = <Text modifiers={[monospacedDigit()]}>{`${props.percent}%`}</Text>;
+  const title = (
+    <Text modifiers={[font({ textStyle: "headline" }), lineLimit(1)]}>{props.title}</Text>
+  );
+  const progress = (
+    <VStack alignment="leading" spacing={6}>
+      <ProgressView
+        value={props.percent / 100}
+        modifiers={[progressViewStyle("linear"), tint(teal)]}
+      />
+      <Text
+        modifiers={[
+          font({ textStyle: "subheadline" }),
+          foregroundStyle({ type: "hierarchical", style: "secondary" }),
+        ]}
+      >
+        {environment.isStale ? "Open Recipe Writer to finish" : props.stage}
+      </Text>
+    </VStack>
+  );
+  return {
+    banner: (
+      <VStack alignment="leading" spacing={10} modifiers={[padding({ all: 16 })]}>
+        <HStack spacing={8}>
+          {icon}
+          {title}
+          <Spacer />
+          {percent}
+        </HStack>
+        {progress}
+      </VStack>
+    ),
+    compactLeading: icon,
+    compactTrailing: percent,
+    minimal: icon,
+    expandedLeading: icon,
+    expandedCenter: title,
+    expandedTrailing: percent,
+    expandedBottom: progress,
+  };
+};
+
+export const writingActivity = createLiveActivity("Writing", WritingLayout);

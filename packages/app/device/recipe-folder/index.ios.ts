@@ -1,0 +1,11 @@
+import { Directory, Paths } from "expo-file-system";
+import type { RecipeFolders } from "./contract";
+import { openICloudFolder } from "./icloud-folder";
+import { createLocalFolder } from "./local-folder";
+
+/** iOS forgets a picked folder at the next launch, so the cloud folder is the app's own in iCloud. */
+export const recipeFolders = {
+  device: createLocalFolder(new Directory(Paths.document, "recipes")),
+  openCloud: openICloudFolder,
+  chooseCloud: async () => (await openICloudFolder()) !== undefined,
+} satisfies RecipeFolders;

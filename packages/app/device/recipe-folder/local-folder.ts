@@ -1,0 +1,54 @@
+import { Directory, File } from "expo-file-system";
+import type { FolderEntry, RecipeFolder } from "./contract";
+import { guardFolder } from "./guard-folder";
+import { isRecipeName } from "./names";
+
+const DRAFT = ".draft";
+
+const describe = (file: File): FolderEntry => {
+  const { size = 0, modificationTime = 0 } = file.info();
+  return { name: file.name, size, modifiedAt: modificationTime };
+};
+
+const filesIn = (directory: Directory): File[] =>
+  directory.list().filter((entry) => entry instanceof File);
+
+/**
+ * A folder in the app's own storage. The library's overwriting move deletes and then renames, so a
+ * save goes draft → staged → in place, and a staged file with no original is moved in on recovery.
+ */
+export const createLocalFolder = (directory: Directory): RecipeFolder => {
+  const staging = new Directory(directory, ".saving");
+  const fileAt = (name: string): File => new File(directory, name);
+
+  const recover = async (): Promise<void> => {
+    if (!staging.exists) return;
+    for (const left of filesIn(staging)) {
+      if (left.name.endsWith(DRAFT) || fileAt(left.name).exists) left.delete();
+      else left.moveSync(fileAt(left.name));
+    }
+  };
+
+  return guardFolder(
+    {
+      list: async () =>
+        (directory.exists ? filesIn(directory) : [])
+          .filter((file) => isRecipeName(file.name))
+          .map(describe),
+      stat: async (name) => (fileAt(name).exists ? describe(fileAt(name)) : undefined),
+      read: (name) => fileAt(name).text(),
+      write: async (name, text) => {
+        staging.create({ intermediates: true, idempotent: true });
+        const file = new File(staging, name + DRAFT);
+        await file.write(text);
+        file.rename(name);
+        await file.move(fileAt(name), { overwrite: true });
+        return describe(fileAt(name));
+      },
+      remove: async (name) => {
+        if (fileAt(name).exists) fileAt(name).delete();
+      },
+    },
+    recover,
+  );
+};
