@@ -58,7 +58,8 @@ const thingLast = (words: string[]): string[] => {
   const end = words.findIndex((word, at) => at > 0 && /^(in|with|for|from)$/.test(word));
   const kept = end > 0 && !isTrait(`${words[end - 1]}in`) ? words.slice(0, end) : words;
   const of = kept.indexOf("of");
-  return of > 0 ? [...kept.slice(of + 1), ...kept.slice(0, of)] : kept;
+  if (of < 1) return kept;
+  return [...kept.slice(0, of - 1), ...kept.slice(of + 1), ...kept.slice(of - 1, of)];
 };
 
 /** Names run to a dozen words; more is prose, and would only cost time. */

@@ -23,9 +23,9 @@ export const kinKeys = ({ foodKey, food }: Description): Map<string, Kinship> =>
 /** Whether the words around two kindred foods still let one serve for the other. */
 export const traitsAllow = (need: Description, have: Description): boolean => {
   const isMet = (trait: string): boolean =>
-    have.traits.includes(trait) || /mild|homemade/.test(bearingOf(trait, need.food?.shelf));
+    have.traits.includes(trait) || /mild|homemade/.test(bearingOf(trait, need.food));
   const isHarmless = (trait: string): boolean =>
-    need.traits.includes(trait) || /mild|narrowing/.test(bearingOf(trait, have.food?.shelf));
+    need.traits.includes(trait) || /mild|narrowing/.test(bearingOf(trait, have.food));
   return (
     need.traits.every(isMet) &&
     have.traits.every(isHarmless) &&

@@ -13,7 +13,8 @@ const TWO_WORD_ADJECTIVES =
 /** The few names in which one of those words does name another product. */
 const SET_PHRASE = new RegExp(
   [
-    "^fresh (yeast|pasta|cheese|chorizo|ham)$",
+    "^fresh (yeast|pasta|cheese|chorizo|ham|tuna|anchovy|sardine|turmeric)$",
+    "^fresh (white )?bread ?crumb$",
     "^(chopped|diced|peeled) (plum )?tomato$",
     "^toasted (sesame (seed )?oil|rice)",
     "^medium (grain|dry|sherry|curry|oatmeal)",

@@ -1,6 +1,6 @@
 import { ADJECTIVES } from "./norm-name";
 import type { Shelf } from "./tables";
-import { foodNamed } from "./vocabulary";
+import { type Food, foodNamed } from "./vocabulary";
 import { wordSet } from "./word-set";
 
 /**
@@ -22,7 +22,7 @@ const MILD = wordSet(`
   unsmoked unsweetened unbleached unflavored unrefined lowfat reducedfat fullfat nonfat fatfree
   lowsodium reducedsodium lowsalt reducedsalt nosalt freerange grassfed homemade storebought
   shopbought readymade readyrolled prepared leftover stale dayold overripe roomtemperature mild
-  mature sharp smooth creamy crunchy chunky runny clear crusty sized size heavy nonstick ovenproof
+  mature aged live rindless crustless crisp crispy strong local sharp smooth creamy crunchy chunky runny clear crusty sized size heavy nonstick ovenproof
   heatproof deep shallow wide heavybased heavybottomed
 `);
 const HOMEMADE = wordSet(`
@@ -33,7 +33,7 @@ const CHANGING = wordSet(`
   dried sundried freezedried dehydrated smoked cured pickled preserved fermented candied glace
   crystallized canned jarred ground powdered instant condensed evaporated sweet sweetened sour hot
   spiced flavored stuffed marinated breaded battered creamed puffed malted vegan vegetarian mock
-  imitation sea water wild bitter
+  imitation sea water wild bitter dairyfree
 `);
 const COLOURS = wordSet("red green yellow orange white black brown purple pink golden dark light");
 
@@ -50,13 +50,15 @@ const USUAL_STATES: Partial<Record<Shelf, Set<string>>> = {
 const CUTS = "piece chunk slice strip cube half wedge round ring shaving";
 /** Last words that name a piece of the food, not another food. Lime leaves are not limes. */
 const PIECES: Partial<Record<Shelf, Set<string>>> = {
-  herb: wordSet("leaf sprig stalk stem frond tip bunch"),
+  herb: wordSet("leaf sprig stalk stem frond tip bunch root"),
   spice: wordSet("seed pod stick quill thread strand berry blade powder"),
   leaf: wordSet(`${CUTS} leaf head heart stalk bunch greens`),
-  vegetable: wordSet(`${CUTS} floret spear stalk stick rib baton bulb head root cap flesh ribbon`),
-  fruit: wordSet(`${CUTS} segment flesh pulp fruit`),
+  vegetable: wordSet(
+    `${CUTS} floret spear stalk stick rib baton bulb head root cap flesh ribbon matchstick tip top white greens`,
+  ),
+  fruit: wordSet(`${CUTS} segment flesh pulp fruit cheek wheel quarter`),
   meat: wordSet(`${CUTS} fillet meat rasher link joint portion`),
-  seafood: wordSet(`${CUTS} fillet steak loin meat tail portion tube`),
+  seafood: wordSet(`${CUTS} fillet steak loin meat tail portion tube side tentacle claw`),
   nut: wordSet("half piece kernel nut"),
   dairy: wordSet(`${CUTS} ball block stick crumble`),
   grain: wordSet("slice cube sheet loaf"),
@@ -67,9 +69,9 @@ const PIECES_OF_UNLISTED = wordSet(`${CUTS} leaf sprig stalk fillet floret`);
 
 /** Words of different groups on one line rule each other out. */
 const OPPOSITES = [
-  "fresh | dried | frozen | canned jarred",
+  "dried ground powdered powder | frozen | canned jarred | fresh sprig leaf",
   "ground powdered powder | whole seed pod stick quill berry blade",
-  "whole | fillet steak loin portion piece chunk slice floret tail meat",
+  "whole | fillet steak loin portion piece chunk slice ring wedge segment floret tail claw meat",
   "salted | unsalted nosalt",
   "fullfat | lowfat reducedfat nonfat fatfree",
   "raw uncooked | cooked",
@@ -84,15 +86,21 @@ export const isPiece = (word: string): boolean => ANY_PIECE.has(word);
 export const isTrait = (word: string): boolean =>
   MILD.has(word) || HOMEMADE.has(word) || CHANGING.has(word) || COLOURS.has(word);
 
-export const bearingOf = (trait: string, shelf: Shelf | undefined): Bearing => {
-  if (shelf === "tool")
-    return MILD.has(trait) || /^(\d|cm|inch)/.test(trait) ? "mild" : "narrowing";
+/** An unknown word before one of these is likelier another plant than a brand: romero pepper. */
+const OFTEN_BORROWED = wordSet("pepper flour milk cream sugar");
+const TOOL_SIZE = /^(\d|(cm|inch|quart|litre|liter|hole)$)/;
+
+export const bearingOf = (trait: string, food: Food | undefined): Bearing => {
+  const shelf = food?.shelf;
   if (MILD.has(trait) || isPieceOf(trait, shelf)) return "mild";
+  if (shelf === "tool") return TOOL_SIZE.test(trait) ? "mild" : "narrowing";
   if (shelf && USUAL_STATES[shelf]?.has(trait)) return "mild";
-  if (HOMEMADE.has(trait)) return "homemade";
+  if (HOMEMADE.has(trait)) return shelf === "meat" && trait === "minced" ? "changing" : "homemade";
   if (COLOURS.has(trait)) return "narrowing";
   // Any other word is taken for a variety or a brand, unless it is itself a food.
-  return CHANGING.has(trait) || foodNamed([trait]) ? "changing" : "narrowing";
+  return CHANGING.has(trait) || foodNamed([trait]) || OFTEN_BORROWED.has(food?.id ?? "")
+    ? "changing"
+    : "narrowing";
 };
 
 export const areOpposed = (some: string[], others: string[]): boolean =>

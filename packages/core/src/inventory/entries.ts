@@ -19,15 +19,21 @@ const LIST_COMMA = /,(?!\d+(?:\D|$)(?<=\d,\d+\D?))(?![^()]{0,80}\))/;
 const ASIDE =
   /\b(?:(?:un)?open(?:ed)?|use|best before|exp\w*|bought|left|fridge|freezer|pantry|cupboard|shelf|running|nearly|almost|half|for|from|in the|until|by|organic|about)\b|^low$|\d[/.-]\d/i;
 
+const USED_UP = /^(?:none(?: left)?|(?:run |ran |all )?out|empty|finished|(?:all )?gone|used up)$/i;
+
 const isAmount = (remark: string): boolean =>
   !remark.includes("%") && measureAtStart(remark.replace(/^x ?/i, "")) !== undefined;
 
 /** Says how much, when or where, and not what. */
 const isAside = (remark: string): boolean =>
-  ASIDE.test(remark) || isAmount(remark) || findUnit(remark)?.kind === "pack";
+  ASIDE.test(remark) ||
+  USED_UP.test(remark) ||
+  isAmount(remark) ||
+  findUnit(remark)?.kind === "pack";
 
 const saysNoThing = (piece: string): boolean =>
   isOnlyTraits(piece) ||
+  USED_UP.test(piece) ||
   measureAtStart(piece)?.text === piece ||
   (ASIDE.test(piece) && findFoods(piece).length === 0);
 
@@ -61,6 +67,8 @@ const toEntry = (fields: IngredientFields, text: string): Entry => {
   // The size of a tool is part of its name, and no amount.
   const isSized = findMeasures(text).some(({ unit }) => findUnit(unit)?.kind === "length");
   if (kind === "tool" && isSized) return { name: text, kind };
+
+  if (after.some((remark) => USED_UP.test(remark))) return { name, kind, quantity: 0 };
 
   const { quantity, unit } = fields;
   const note = [...before, ...after].filter(isAside).join(", ");

@@ -5,7 +5,6 @@ export { type Entry, readEntries } from "./entries";
 export { formOf, type ItemEdit, type ItemForm, itemFormSchema } from "./item-form";
 export {
   answerKey,
-  boughtAs,
   EMPTY_KITCHEN,
   isRunOut,
   KITCHEN_VERSION,

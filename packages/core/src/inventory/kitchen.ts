@@ -9,22 +9,15 @@ import {
   type NewId,
   nameSchema,
 } from "../schemas";
-import type { Amount } from "../units";
-import { purchaseName } from "./purchase-name";
+import { type Named, purchaseName } from "./purchase-name";
 
 export const KITCHEN_VERSION = 1;
 
 type Keys = { normName: string; foodKey: string };
 
-type Named = Amount & { name: string };
-
-/** An item's note is only an aside, so it has no say in what the item is. */
-export const boughtAs = ({ name, quantity, unit }: Named): string =>
-  purchaseName({ name, quantity, unit });
-
 /** What an item is found by: `normName` for the same thing, `foodKey` for its kin. */
 export const keysOf = (item: Named): Keys => {
-  const name = boughtAs(item);
+  const name = purchaseName(item);
   return { normName: normName(name), foodKey: describeName(name).foodKey };
 };
 

@@ -2,7 +2,7 @@ import { describeName, isOnlyTraits, listedFood } from "../foods";
 import type { IngredientFields } from "../schemas";
 import { findUnit } from "../units";
 
-type Named = Pick<IngredientFields, "name" | "quantity" | "unit" | "note">;
+export type Named = Pick<IngredientFields, "name" | "quantity" | "unit" | "note">;
 
 const PEPPER = /^(?:(?:large|medium|small|fresh) )?pepper(s?)$/i;
 const TOMATOES = /^(?:(?:whole|plum) )*tomato(?:es)?$/i;

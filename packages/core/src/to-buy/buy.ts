@@ -1,9 +1,9 @@
 import {
   type Added,
   addEntries,
-  boughtAs,
   type Entry,
   type Kitchen,
+  purchaseName,
   quantityIn,
   type Stamp,
 } from "../inventory";
@@ -22,7 +22,7 @@ const entryFor = (row: Row): Entry => {
   const joining = held && amounts.find((amount) => quantityIn(amount, held.unit) !== undefined);
   const amount = joining || amounts[0];
   return {
-    name: held ? boughtAs(held) : (row.choices[0]?.name ?? row.name),
+    name: held ? purchaseName(held) : (row.choices[0]?.name ?? row.name),
     kind: held ? held.kind : row.kind,
     ...(amount && upperEnd(amount)),
   };

@@ -19,8 +19,11 @@ export const partsOf = (line: IngredientFields): IngredientFields[] => {
 
 /** The "pecans" of "(or pecans)". "Or more to taste" and "or grated" offer no other food. */
 const offerIn = (note: string): string | undefined => {
-  const offer = OFFER.exec(note)?.[1]?.replace(CONDITION, "").trim();
-  return offer && !OFFERED_AMOUNT.test(offer) && describeName(offer).foodKey ? offer : undefined;
+  const [found = "", written = ""] = OFFER.exec(note) ?? [];
+  const offer = written.replace(CONDITION, "").trim();
+  if (!offer || OFFERED_AMOUNT.test(offer)) return undefined;
+  const { food, foodKey } = describeName(offer);
+  return food || (foodKey && found.startsWith("(")) ? offer : undefined;
 };
 
 /** Everything that the line accepts. */

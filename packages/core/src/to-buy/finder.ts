@@ -1,13 +1,14 @@
 import { describeName, kinKeys, traitsAllow } from "../foods";
 import {
   answerKey,
-  boughtAs,
   isRunOut,
   type Kitchen,
   type KitchenItem,
+  purchaseName,
   type Question,
 } from "../inventory";
 import type { Choice } from "./choices";
+import { describeAmountOf } from "./implied";
 import type { Need } from "./needs";
 
 /** Something in the kitchen that might do for a need, and the question that settles it. */
@@ -38,13 +39,13 @@ export const createFinder = ({ items, answers }: Kitchen): ((need: Need) => Foun
   const byFood = groupBy(items, "foodKey");
   const said = new Map(answers.map((answer) => [answer.key, answer.use]));
 
-  const addKin = (found: Found, { kind }: Need, choice: Choice): void => {
-    const needed = describeName(choice.name);
+  const addKin = (found: Found, { kind, amounts }: Need, choice: Choice): void => {
+    const needed = describeAmountOf(choice.name, amounts[0]);
     for (const foodKey of kinKeys(needed).keys()) {
       for (const item of byFood.get(foodKey) ?? []) {
         const use = said.get(answerKey(kind, choice.normName, item.normName));
         if (use === undefined && (found.offer || isRunOut(item))) continue;
-        const kin = { item, question: { kind, need: choice.name, have: boughtAs(item) } };
+        const kin = { item, question: { kind, need: choice.name, have: purchaseName(item) } };
         if (use !== undefined) found[use ? "accepted" : "declined"].push(kin);
         else if (traitsAllow(needed, describeName(kin.question.have))) found.offer = kin;
       }

@@ -14,8 +14,9 @@ cream > *heavy _/double _/whipping _/heavy whipping _/thickened _, *single _/lig
 heavy cream => whipped cream/chantilly cream
 sour cream/soured cream, creme fraiche, clotted cream, half and half, crema/mexican crema, smetana
 butter > *unsalted _, *salted _, cultured _
-butter => brown _/browned _/beurre noisette, clarified _/ghee
-margarine/marg, vegan butter/plant butter/dairy free butter/dairy free spread, garlic butter
+butter => brown _/browned _/beurre noisette, clarified _
+clarified butter > *ghee
+margarine/marg/baking spread, vegan butter/plant butter/dairy free butter/dairy free spread, garlic butter
 yogurt/dahi > *plain _/natural _, greek _/greek style _/strained _
 cheese > hard _, soft _, blue _, goat _/chevre, mozzarella, feta, monterey jack/jack cheese,
   pepper jack, colby, provolone, fontina, havarti, muenster, raclette, american _, halloumi,

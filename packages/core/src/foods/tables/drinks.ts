@@ -17,7 +17,7 @@ coffee liqueur > kahlua, tia maria
 vodka, gin, sloe gin, tequila, mezcal, cachaca, pisco, soju, grappa, kirsch, calvados/apple brandy,
   amaretto/almond liqueur, frangelico/hazelnut liqueur, irish cream/baileys, limoncello, campari, aperol,
   pastis/pernod, ouzo, sambuca, absinthe, schnapps, creme de cassis/cassis, creme de menthe, pimms,
-  elderflower liqueur/st germain, grenadine, orgeat
+  coconut liqueur/malibu/coconut rum, elderflower liqueur/st germain, grenadine, orgeat
 bitters > *angostura/aromatic bitters, orange _
 sparkling water/soda water/club soda/seltzer/seltzer water/carbonated water/fizzy water/sparkling mineral water,
   tonic water/tonic, mineral water, coconut water, ginger ale, ginger beer, root beer, lemonade,

@@ -44,14 +44,14 @@ flour: self raising _, wholemeal _/whole wheat _/wholegrain _/atta, cake _, past
   buckwheat _, rice _, glutinous rice _/sweet rice _/sticky rice _/mochiko, coconut _, oat _, soy _,
   chickpea _/gram _/besan/garbanzo _, gluten free _, semolina _/durum _, chestnut _, teff _, cassava _,
   tapioca _/tapioca starch, potato starch/potato _, masa harina/masa, cornstarch/corn _/maize starch,
-  arrowroot/arrowroot powder, vital wheat gluten, matzo meal
+  arrowroot/arrowroot powder/arrowroot starch, vital wheat gluten, matzo meal
 bread/loaf > *white _, *sandwich _, wholemeal _/whole wheat _/brown _/wholegrain _/granary _,
   sourdough, rye _, multigrain _, baguette/french bread/french stick, ciabatta, country _/farmhouse _
-bread => toast, crouton, breadcrumb
-breadcrumb > panko/panko crumb/japanese breadcrumb, *dried _/dry _, *white _
+bread => toast, fresh breadcrumb/soft breadcrumb/fresh white breadcrumb
+breadcrumb > panko/panko crumb/japanese breadcrumb, *dried _/dry _, *white _, *fresh _
 flatbread > pita/pita bread/pita pocket, naan/naan bread/nan bread, roti/chapati, paratha, lavash
 tortilla > flour _/wheat _/_ wrap, corn _
-bread roll/dinner roll/bap, burger bun/hamburger bun, hot dog bun/hot dog roll, brioche bun, bao/bao bun,
+crouton, bread roll/dinner roll/bap/white roll/crusty roll, burger bun/hamburger bun, hot dog bun/hot dog roll, brioche bun, bao/bao bun,
   brioche, challah, focaccia, pumpernickel, soda bread, cornbread, garlic bread, banana bread, bagel,
   english muffin, crumpet, croissant, panettone, injera, arepa, taco shell, tostada, poppadom, matzo,
   breadstick/grissini, pizza base/pizza crust, pizza dough, sourdough starter/levain

@@ -1,14 +1,14 @@
 export const MEAT = `
 meat > beef, pork, lamb, chicken, turkey, veal, mutton, goat, venison, duck, rabbit
-chicken > whole chicken/roasting chicken, _ breast/_ fillet, _ thigh, _ leg/_ maryland/_ leg quarter,
+chicken > *whole chicken/roasting chicken, _ breast/_ fillet, _ thigh, _ leg/_ maryland/_ leg quarter,
   _ drumstick/drumstick, _ tender/_ tenderloin
 whole chicken => chicken breast, chicken thigh, chicken leg, chicken drumstick
 chicken breast => chicken cutlet/chicken escalope
 chicken: _ wing, _ liver, _ heart, _ gizzard, _ feet, _ bone/_ carcass, _ skin, _ nugget, _ sausage
 cooked chicken/roast chicken/rotisserie chicken/roasted chicken/barbecue chicken
 chicken => cooked chicken
-turkey > whole turkey, _ breast, _ thigh, _ leg, _ crown
-duck > whole duck, _ breast, _ leg
+turkey > *whole turkey, _ breast, _ thigh, _ leg, _ crown
+duck > *whole duck, _ breast, _ leg
 goose, quail, pheasant, partridge, pigeon/squab, guinea fowl, poussin/cornish hen/cornish game hen,
   grouse, hare, boar, bison, kangaroo
 beef > steak/_ steak, stewing _/stewing steak/braising steak/chuck/chuck steak/chuck roast/_ chuck/stew meat/_ stew meat/gravy _,
@@ -40,6 +40,9 @@ chorizo/chorizo sausage, lap cheong/chinese sausage, frankfurter/hot dog/wiener,
   mortadella, nduja, soppressata, coppa/capicola, bresaola, pastrami, corned beef/salt beef, gammon,
   pancetta, guanciale, salt pork, black pudding/blood sausage/morcilla, haggis, meatball,
   spam/luncheon meat, jerky/beef jerky, biltong, turkey bacon, burger patty/beef burger/beef patty
+bone: pork _, lamb _, veal _, ham _
+tri tip, lamb saddle, lamb kidney, duck liver, giblet, char siu, pulled pork, scrapple, sucuk/sujuk,
+  linguica, cotechino, boudin, liverwurst/liver sausage, bologna/devon, pork crackling/chicharron
 `;
 
 export const SEAFOOD = `
@@ -55,11 +58,13 @@ tuna > ahi, yellowfin, albacore
 shellfish > prawn/shrimp, crab, lobster, crayfish/crawfish/yabby, langoustine/scampi, mussel, clam,
   cockle, oyster, scallop
 prawn/shrimp > *king _/jumbo _, tiger _
-clam > littleneck, manila _, razor _, vongole
+clam > littleneck, quahog, cherrystone, pipi, manila _, razor _, vongole
 scallop > *sea _/king _, bay _/queen _
 crab => _ meat/white _ meat/lump _ meat
-anchovy, whitebait, kipper, smoked salmon/lox, gravlax/gravadlax, salt cod/bacalao/bacalhau/saltfish,
+anchovy/anchovy fillet, whitebait, kipper, smoked salmon/lox, gravlax/gravadlax, salt cod/bacalao/bacalhau/saltfish,
   crab stick/surimi/imitation crab, fish finger/fish stick, fish cake, fish ball, caviar, bottarga,
   roe/fish roe, salmon roe/ikura, tobiko, sea urchin/uni, abalone, whelk, snail/escargot, squid ink,
   bonito flake/katsuobushi, dried shrimp/dried prawn, black cod/sablefish, fish bone
+grey mullet, pomfret, gurnard, rockfish, walleye, bluefish, smelt, milkfish, hilsa, marlin, conch,
+  winkle/periwinkle, moreton bay bug, brown shrimp, fish head
 `;

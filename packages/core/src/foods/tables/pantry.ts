@@ -29,9 +29,9 @@ syrup: maple _, golden _/light treacle, agave _/agave/agave nectar, corn _/light
 chocolate > dark _/plain _/bittersweet _/semisweet _, milk _, cooking _/baking _
 white chocolate, unsweetened chocolate, cocoa/cocoa powder/cacao powder/cacao, cacao nib/cocoa nib,
   drinking chocolate/hot chocolate, carob, nutella/chocolate hazelnut spread/chocolate spread
-chocolate chip > dark _/semisweet _/bittersweet _, milk _
-white chocolate chip, marzipan/almond paste, fondant/sugarpaste, marshmallow, sprinkles/hundreds and thousands,
-  caramel/caramel sauce, dulce de leche, toffee, butterscotch, praline, halva, turkish delight, licorice,
+chocolate chip/chocolate drop/chocolate morsel > dark _/semisweet _/bittersweet _, milk _
+white chocolate chip, marzipan/almond paste, fondant/sugarpaste/ready to roll icing/fondant icing, marshmallow, sprinkles/hundreds and thousands/jimmies/nonpareils,
+  caramel/caramel sauce/toffee sauce, dulce de leche, toffee, butterscotch, praline, halva, turkish delight, licorice,
   food coloring, mixed peel/candied peel, glace cherry/candied cherry, maraschino cherry/cocktail cherry,
   crystallized ginger/candied ginger, stem ginger, mincemeat/fruit mince, custard powder, meringue nest
 baking powder, baking soda/bicarbonate of soda/bicarb/bicarb soda/sodium bicarbonate/bicarbonate soda/bicarb of soda,
@@ -53,7 +53,7 @@ vegetable stock cube => vegetable stock
 beef stock cube => beef stock
 fish stock cube => fish stock
 soy sauce/soya sauce/soy/shoyu > *light _, dark _, tamari
-hot sauce/hot pepper sauce/chilli sauce > tabasco/tabasco sauce, sriracha/sriracha sauce, peri peri sauce/piri piri sauce
+hot sauce/hot pepper sauce/hot red pepper sauce/chilli sauce > tabasco/tabasco sauce, sriracha/sriracha sauce, peri peri sauce/piri piri sauce
 sauce: fish _/nam pla/nuoc mam, oyster _, hoisin/hoisin _, plum _, black bean _, sweet chilli _, teriyaki _,
   worcestershire/worcestershire _/worcester _, barbecue _, brown _/hp _, tartar _/tartare _, mint _,
   cranberry _, apple _, horseradish _/creamed horseradish/prepared horseradish, satay _/peanut _, xo _,
@@ -63,7 +63,7 @@ ketchup/tomato ketchup, mayonnaise, aioli, salad cream, ranch dressing, caesar d
   coconut aminos, chilli crisp/chilli crunch, salsa, salsa verde, guacamole, hummus, tzatziki, tapenade,
   tahini/tahini paste/sesame paste, chimichurri, ajvar, zhoug/zhug, gravy granule, relish, piccalilli
 mustard > dijon, *yellow _/american _, english _, wholegrain _/grainy _/seeded _/stone ground _, brown _
-pesto > *basil _/green _, red _
+pesto/pesto sauce > *basil _/green _, red _
 miso/miso paste > *white _/shiro _, red _/aka _, yellow _, brown _
 curry paste > red _/thai red _/red thai _, green _/thai green _/green thai _, yellow _/thai yellow _,
   massaman _, panang _, tikka masala _/tikka masala paste/tikka paste, korma _/korma paste, madras _
@@ -74,7 +74,7 @@ paste: harissa/harissa _, gochujang/gochujang _, doenjang, doubanjiang/chilli be
 canned tomato > chopped tomato/diced tomato/canned chopped tomato/canned diced tomato/chopped canned tomato,
   crushed tomato/canned crushed tomato, peeled tomato/canned plum tomato/peeled plum tomato/canned whole tomato/san marzano tomato
 passata/tomato passata/strained tomato/sieved tomato, sundried tomato, pumpkin puree/canned pumpkin,
-  roasted red pepper/roasted pepper, baked bean, refried bean, fermented black bean/douchi, mushy pea,
+  roasted red pepper/roasted pepper, baked bean, refried bean/frijoles refritos, fermented black bean/douchi, mushy pea,
   creamed corn, coconut milk, coconut cream, creamed coconut, cream of coconut, chestnut puree,
   cream of mushroom soup, cream of chicken soup, tomato soup, crispy onion/fried onion/fried shallot/crispy shallot
 olive > black _, green _
@@ -93,4 +93,10 @@ biscuit/cookie > digestive, graham cracker, shortbread, gingersnap/ginger nut, a
 ladyfinger/sponge finger/savoiardi/boudoir biscuit, vanilla wafer, cracker, saltine/saltine cracker,
   oatcake, pretzel, potato chip/potato crisp, tortilla chip/corn chip/nacho, french fry/oven chip,
   prawn cracker/shrimp chip, hash brown, stuffing mix, cake mix, pancake mix
+candy floss/cotton candy/fairy floss, ice lolly/popsicle/icy pole, icing/frosting, buttercream,
+  candy cane, jelly bean, gummy bear, nougat, rose syrup, vanilla powder, malted milk powder,
+  edible glitter, gold leaf, tapioca boba/boba, sofrito/sofritto/soffritto, mole paste, baba ganoush,
+  pico de gallo, romesco/romesco sauce, amba, tamarind sauce, steak sauce/a1 sauce, maggi seasoning,
+  gentlemans relish, branston pickle, pickled jalapeno, pickled beetroot/pickled beet, takuan,
+  preserved radish, zha cai/sichuan preserved vegetable, fermented tofu/fermented bean curd, koji
 `;

@@ -28,7 +28,7 @@ white pepper/white peppercorn, pink peppercorn/pink pepper, green peppercorn, lo
   cayenne/cayenne pepper, aleppo pepper/pul biber, urfa biber/urfa pepper, gochugaru,
   espelette pepper/piment despelette, kashmiri chilli powder, chipotle powder, ancho powder,
   chilli powder/red chilli powder/ground chilli
-chilli flake/red pepper flake/crushed red pepper/red chilli flake/crushed chilli/crushed red pepper flake/hot pepper flake
+chilli flake/chilli pepper flake/red pepper flake/crushed red pepper/red chilli flake/crushed chilli/crushed red pepper flake/hot pepper flake
 paprika > *sweet _/mild _, hungarian _, hot _
 smoked paprika/pimenton/smoked spanish paprika > sweet _/smoked sweet paprika, hot _
 cumin/jeera, caraway, cinnamon, cassia/cassia bark, nutmeg, mace, clove, star anise, saffron,
@@ -44,7 +44,7 @@ cardamom/elaichi > *green _
 cinnamon > ceylon _
 mustard seed > black _/brown _, yellow _/white _
 curry powder > madras _, medium _, hot _
-garam masala, chaat masala, tandoori masala, sambar powder, panch phoron, ras el hanout, baharat,
+garam masala, chaat masala, tandoori masala, sambar powder, panch phoron/panch phoran, ras el hanout, baharat,
   zaatar/zatar, dukkah/dukka/duqqa, berbere, advieh, furikake, old bay/old bay seasoning, tajin,
   five spice/chinese five spice/5 spice/chinese 5 spice, shichimi/togarashi/shichimi togarashi,
   mixed spice, pumpkin spice/pumpkin pie spice, pickling spice, sazon, quatre epices, gomasio

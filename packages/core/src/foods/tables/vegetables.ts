@@ -22,13 +22,13 @@ spring onion/scallion/green onion/salad onion/green shallot, pearl onion/picklin
   cipollini/cipollini onion, leek, garlic scape, black garlic, negi
 shallot/eschalot/french shallot > banana shallot/echalion, asian shallot/thai shallot
 garlic/garlic clove/clove garlic, ginger/ginger root/root ginger, galangal, horseradish, wasabi
-potato/spud > floury _/starchy _, waxy _, *white _, red _/red skinned _, purple _
+potato/spud/aloo/tattie > floury _/starchy _, waxy _, *white _, red _/red skinned _, purple _
 floury potato > russet/russet potato/idaho potato, maris piper/maris piper potato, sebago potato,
   king edward/king edward potato, baking potato/jacket potato
 waxy potato > new potato/baby potato/salad potato/chat potato, charlotte potato, jersey royal,
   fingerling/fingerling potato/kipfler potato, yukon gold/yukon gold potato, desiree potato
-sweet potato/kumara, yam, cassava/yuca/manioc, taro/dasheen/eddoe, ube/purple yam, jicama/yam bean,
-  jerusalem artichoke/sunchoke, celeriac/celery root, swede/rutabaga/neep, turnip, parsnip, salsify,
+sweet potato/kumara/camote/batata, yam, cassava/yuca/manioc, taro/dasheen/eddoe, ube/purple yam, jicama/yam bean,
+  jerusalem artichoke/sunchoke, celeriac/celery root, swede/rutabaga/neep/yellow turnip, turnip, parsnip, salsify,
   kohlrabi, daikon/mooli/daikon radish/white radish, lotus root, burdock/gobo, parsley root,
   carrot, radish, beetroot/beet, water chestnut, bamboo shoot, heart of palm/palm heart
 tomato > cherry _, grape _, plum _/roma _, *vine _/vine ripened _/truss _, beef _/beefsteak _,
@@ -73,4 +73,6 @@ wood ear/wood ear mushroom/black fungus/cloud ear
 seaweed > nori/laver, kombu/kelp, wakame, dulse, hijiki, arame
 root vegetable > carrot, parsnip, swede, turnip, celeriac, beetroot, sweet potato
 vegetable > root vegetable, mixed vegetable, broccoli, cauliflower, courgette, green bean, pea, bell pepper
+moringa/drumstick pod, ivy gourd/tindora, ridge gourd/turai, snake gourd, cluster bean/guar bean,
+  winged bean, celtuce/stem lettuce, oca, malanga/yautia, huitlacoche, fingerroot/krachai, myoga
 `;
