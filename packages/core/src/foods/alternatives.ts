@@ -6,6 +6,7 @@ import { isPlural, wordsOf } from "./words";
 
 const BETWEEN_CHOICES = /,? (?:and\/or|or) |, | ?\/ ?(?=\D)/i;
 const HAS_CHOICE = /\bor\b|[a-z] ?\/ ?[a-z]/i;
+const ANY_OTHER = /^(?:any |some )?(?:an)?other /i;
 const MOST_CHOICES = 8;
 
 const RAW_SHELVES = new Set<Shelf | undefined>([
@@ -22,6 +23,7 @@ const RAW_SHELVES = new Set<Shelf | undefined>([
 const PRODUCTS = wordSet(`
   oil jam jelly preserve marmalade curd chutney stock broth milk juice zest flour sauce syrup vinegar
   extract essence paste butter puree powder liqueur brandy cordial tea soup yogurt yoghurt fat seed
+  spice seasoning salt wine meal
 `);
 const SHARED_STATE = /^(dried|ground|minced|smoked|pickled|candied|canned|tinned) /i;
 
@@ -42,10 +44,10 @@ const withSharedEnd = (choice: string, last: string): string => {
   if (listed) return listed;
 
   const { food } = describeName(choice);
-  if (food && !isRaw(choice)) return choice;
   const lastSource = listedFood(words.slice(0, -1).join(" "));
   const isParallel = food && lastSource?.shelf === food.shelf && !listedFood(last);
-  return isParallel || PRODUCTS.has(lastWords.at(-1) ?? "") ? (completed.at(-1) ?? choice) : choice;
+  const isProduct = (!food || isRaw(choice)) && PRODUCTS.has(lastWords.at(-1) ?? "");
+  return isParallel || isProduct ? (completed.at(-1) ?? choice) : choice;
 };
 
 /** "Thighs" after "chicken breasts" is chicken thighs, and "figs" after "dried apricots" are dried. */
@@ -61,7 +63,7 @@ const spellOut = (name: string): string[] => {
   const choices = name
     .replace(/ \((or [^()]*)\)/i, " $1")
     .split(BETWEEN_CHOICES, MOST_CHOICES)
-    .map((choice) => choice.trim())
+    .map((choice) => choice.trim().replace(ANY_OTHER, ""))
     .filter((choice) => wordsOf(choice).length > 0);
   const [first, last] = [choices[0], choices.at(-1)];
   if (!first || !last) return [name];

@@ -1,4 +1,5 @@
 import type { ItemKind } from "../schemas";
+import { TOOL_ENDINGS } from "./tables/tools";
 import { isPiece, isPieceOf, isTrait } from "./traits";
 import { type Food, foodNamed, LONGEST_NAME_WORDS, respell } from "./vocabulary";
 import { nameWords } from "./words";
@@ -19,7 +20,8 @@ const traitsOf = (words: string[]): string[] => {
   for (const word of words) {
     const pair = `${traits.at(-1)}${word}`;
     if (isTrait(pair)) traits[traits.length - 1] = pair;
-    else if (word !== "and") traits.push(isTrait(word) ? word : (foodNamed([word])?.id ?? word));
+    else if (!/^(and|but)$/.test(word))
+      traits.push(isTrait(word) ? word : (foodNamed([word])?.id ?? word));
   }
   return traits;
 };
@@ -71,8 +73,11 @@ export const describeName = (name: string): Description =>
 /** The food that the vocabulary lists under just this name. */
 export const listedFood = (name: string): Food | undefined => foodNamed(spelledWords(name));
 
-export const guessKind = (name: string): ItemKind =>
-  describeName(name).food?.shelf === "tool" ? "tool" : "ingredient";
+export const guessKind = (name: string): ItemKind => {
+  const { food } = describeName(name);
+  const isTool = food ? food.shelf === "tool" : TOOL_ENDINGS.has(nameWords(name).at(-1) ?? "");
+  return isTool ? "tool" : "ingredient";
+};
 
 /** Whether a text only says what a food is like, as "low-fat" and "red, dried" do. */
 export const isOnlyTraits = (text: string): boolean => traitsOf(spelledWords(text)).every(isTrait);

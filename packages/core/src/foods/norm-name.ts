@@ -4,11 +4,11 @@ import { foldText, nameWords } from "./words";
 
 /** Words that never change what one buys. Not sweet, smoked, dried or ground. */
 export const ADJECTIVES = wordSet(`
-  fresh freshly ripe very organic unwaxed large medium small big cold chilled warm softened melted
+  fresh freshly ripe juicy plump very organic unwaxed large medium small big cold chilled warm softened melted
   beaten chopped diced sliced grated peeled pitted toasted finely roughly thinly lightly
 `);
-const TWO_WORD_ADJECTIVES =
-  /\b((good|best|high|top) quality|extra large|(medium|large|small|good) sized?|free range|room temperature|day old) /g;
+const ADJECTIVE_PHRASES =
+  /\b((good|best|high|top) quality|extra large|(medium|large|small|good) sized?|free range|room temperature|day old|firm (but )?ripe|ripe but firm|soft(?= (unsalted |salted )?butter$)) /g;
 
 /** The few names in which one of those words does name another product. */
 const SET_PHRASE = new RegExp(
@@ -35,6 +35,6 @@ export const normName = (name: string): string => {
   const words = nameWords(name);
   // A name of emoji alone must not equal every other such name.
   if (words.length === 0) return foldText(name).replace(/\s/g, "");
-  const kept = withoutAdjectives(words.join(" ").replace(TWO_WORD_ADJECTIVES, "").split(" "));
+  const kept = withoutAdjectives(words.join(" ").replace(ADJECTIVE_PHRASES, "").split(" "));
   return singular((kept.length > 0 ? kept : words).join(""));
 };

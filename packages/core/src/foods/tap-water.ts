@@ -6,7 +6,8 @@ const PLAIN_WORDS = wordSet(`
   water ice iced icy cube crushed cracked shaved chip block bath tap plain fresh freshly clean
   filtered drinking running kettle cold cool cooled chilled warm warmed lukewarm luke tepid hot hand
   boiling boiled simmering just very room temperature temp salted lightly well reserved starchy
-  pasta noodle potato extra more additional enough some little splash of the a and or
+  pasta noodle potato extra more additional enough some little splash dash drop ladle ladleful bowl
+  glass jug pan pot large small big of the a and or
 `);
 const LEFT_FROM_COOKING = /\b(cooking|soaking|poaching|blanching|steaming) (water|liquid|liquor)$/;
 const PURPOSE = / (for|from|to|as|at|if) .*/;

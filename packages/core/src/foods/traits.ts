@@ -33,7 +33,7 @@ const CHANGING = wordSet(`
   dried sundried freezedried dehydrated smoked cured pickled preserved fermented candied glace
   crystallized canned jarred ground powdered instant condensed evaporated sweet sweetened sour hot
   spiced flavored stuffed marinated breaded battered creamed puffed malted vegan vegetarian mock
-  imitation sea water wild bitter dairyfree
+  imitation sea water wild bitter dairyfree iced frosted glazed coated filled infused seasoned sprouted
 `);
 const COLOURS = wordSet("red green yellow orange white black brown purple pink golden dark light");
 
@@ -88,6 +88,8 @@ export const isTrait = (word: string): boolean =>
 
 /** An unknown word before one of these is likelier another plant than a brand: romero pepper. */
 const OFTEN_BORROWED = wordSet("pepper flour milk cream sugar");
+/** These stay what they are whatever they are made from: damson jam is jam. */
+const ANY_FLAVOUR = wordSet("jam marmalade chutney honey stock vinegar sausage mushroom pesto");
 const TOOL_SIZE = /^(\d|(cm|inch|quart|litre|liter|hole)$)/;
 
 export const bearingOf = (trait: string, food: Food | undefined): Bearing => {
@@ -97,10 +99,10 @@ export const bearingOf = (trait: string, food: Food | undefined): Bearing => {
   if (shelf && USUAL_STATES[shelf]?.has(trait)) return "mild";
   if (HOMEMADE.has(trait)) return shelf === "meat" && trait === "minced" ? "changing" : "homemade";
   if (COLOURS.has(trait)) return "narrowing";
-  // Any other word is taken for a variety or a brand, unless it is itself a food.
-  return CHANGING.has(trait) || foodNamed([trait]) || OFTEN_BORROWED.has(food?.id ?? "")
-    ? "changing"
-    : "narrowing";
+  if (CHANGING.has(trait) || OFTEN_BORROWED.has(food?.id ?? "")) return "changing";
+  if (foodNamed([trait])) return ANY_FLAVOUR.has(food?.id ?? "") ? "narrowing" : "changing";
+  // Any other word is something done to the food, or else a variety or a brand.
+  return /^.{4,}(ed|ly)$/.test(trait) ? "mild" : "narrowing";
 };
 
 export const areOpposed = (some: string[], others: string[]): boolean =>

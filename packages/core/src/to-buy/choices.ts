@@ -1,5 +1,6 @@
-import { alternativesOf, describeName, listedFood, normName } from "../foods";
+import { alternativesOf, describeName, isOnlyTraits, listedFood, normName } from "../foods";
 import { purchaseName } from "../inventory";
+import { readIngredientLine } from "../lines";
 import { type IngredientFields, LIMITS } from "../schemas";
 
 export type Choice = { name: string; normName: string };
@@ -7,28 +8,35 @@ export type Choice = { name: string; normName: string };
 const AND = /,? (?:and|&) |, /i;
 const OFFER =
   /(?:^|[,;(] ?)(?:or (?:you can |you could )?(?:use |try |substitute |sub )?|(?:can )?(?:substitute|sub) )(?:with )?([^,;()]+)/i;
-const OFFERED_AMOUNT = /^(?:about )?[\d¼-¾]|^(?:an?|more|less|to|as|any) /i;
-const CONDITION = / (?:if|for|instead|as|to|works?|will)\b.*/i;
+const CONDITION =
+  /(?:^| )(?:if|for|instead|as|to|works?|will|more|less|half|both|none|similar)\b.*/i;
+const OTHER_STATE = /^(?:dried|frozen|canned|tinned|ground)$/i;
+
+const isPlainWord = (name: string): boolean => !name.includes(" ") && !isOnlyTraits(name);
 
 /** A file from elsewhere may hold "salt and pepper" as one line. Each needs its own row. */
 export const partsOf = (line: IngredientFields): IngredientFields[] => {
   if (!/ (?:and|&) /i.test(line.name) || listedFood(line.name)) return [line];
   const names = line.name.split(AND);
-  return names.every(listedFood) ? names.map((name) => ({ ...line, name })) : [line];
+  const areFoods =
+    names.some(listedFood) && names.every((name) => listedFood(name) || isPlainWord(name));
+  return areFoods ? names.map((name) => ({ ...line, name })) : [line];
 };
 
-/** The "pecans" of "(or pecans)". "Or more to taste" and "or grated" offer no other food. */
-const offerIn = (note: string): string | undefined => {
+/** The "pecans" of "(or 50 g pecans)". "Or more to taste" and "or grated" offer no other food. */
+const offerIn = (name: string, note: string): string | undefined => {
   const [found = "", written = ""] = OFFER.exec(note) ?? [];
-  const offer = written.replace(CONDITION, "").trim();
-  if (!offer || OFFERED_AMOUNT.test(offer)) return undefined;
+  const offer = readIngredientLine(written.replace(CONDITION, ""))[0]?.name;
+  if (!offer) return undefined;
+  if (OTHER_STATE.test(offer)) return `${offer} ${name.replace(/^fresh /i, "")}`;
   const { food, foodKey } = describeName(offer);
-  return food || (foodKey && found.startsWith("(")) ? offer : undefined;
+  const isUnlistedFood = found.startsWith("(") && foodKey !== "" && !/\d/.test(written);
+  return food || isUnlistedFood ? offer : undefined;
 };
 
 /** Everything that the line accepts. */
 export const choicesOf = (line: Omit<IngredientFields, "scalable">): Choice[] => {
-  const offer = line.note && offerIn(line.note);
+  const offer = line.note && OFFER.test(line.note) ? offerIn(line.name, line.note) : undefined;
   return alternativesOf(line.name, offer).map((written) => {
     const name = purchaseName({ ...line, name: written }).slice(0, LIMITS.nameChars);
     return { name, normName: normName(name) };

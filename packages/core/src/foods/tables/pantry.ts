@@ -69,7 +69,7 @@ curry paste > red _/thai red _/red thai _, green _/thai green _/green thai _, ye
   massaman _, panang _, tikka masala _/tikka masala paste/tikka paste, korma _/korma paste, madras _
 paste: harissa/harissa _, gochujang/gochujang _, doenjang, doubanjiang/chilli bean _/toban djan, chilli _,
   sambal/sambal oelek, shrimp _/belacan/prawn _, tamarind _/tamarind concentrate, anchovy _, chipotle _,
-  garlic _/garlic puree, ginger _/ginger puree, ginger garlic _, red bean _/anko, laksa _, achiote _,
+  garlic _/garlic puree, ginger _/ginger puree, ginger garlic _/ginger and garlic _/garlic and ginger _, red bean _/anko, laksa _, achiote _,
   tomato _/tomato puree/tomato concentrate, wasabi _, lemongrass _, lotus seed _, quince _/membrillo
 canned tomato > chopped tomato/diced tomato/canned chopped tomato/canned diced tomato/chopped canned tomato,
   crushed tomato/canned crushed tomato, peeled tomato/canned plum tomato/peeled plum tomato/canned whole tomato/san marzano tomato
@@ -86,7 +86,7 @@ caper, caperberry, sauerkraut, kimchi, pickled onion, pickled ginger/gari/sushi 
 chutney > mango _, tomato _, onion _, tamarind _
 jam/preserve/conserve > strawberry _, raspberry _, apricot _, blackcurrant _, cherry _, fig _, plum _,
   blueberry _, blackberry _, peach _
-marmalade/orange marmalade, lemon curd, redcurrant jelly, chilli jam, apple butter, jelly/jello
+marmalade/orange marmalade, lemon curd, redcurrant jelly, chilli jam, apple butter, jelly/jello/jelly crystal
 nut butter > peanut butter/pb, almond butter, cashew butter, hazelnut butter
 biscuit/cookie > digestive, graham cracker, shortbread, gingersnap/ginger nut, amaretti, oreo,
   speculoos/biscoff, chocolate chip _
@@ -99,4 +99,6 @@ candy floss/cotton candy/fairy floss, ice lolly/popsicle/icy pole, icing/frostin
   pico de gallo, romesco/romesco sauce, amba, tamarind sauce, steak sauce/a1 sauce, maggi seasoning,
   gentlemans relish, branston pickle, pickled jalapeno, pickled beetroot/pickled beet, takuan,
   preserved radish, zha cai/sichuan preserved vegetable, fermented tofu/fermented bean curd, koji
+macaroni and cheese/mac and cheese/mac n cheese/macaroni cheese, pork and beans, rice and peas,
+  raita, coleslaw, falafel
 `;

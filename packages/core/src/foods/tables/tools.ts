@@ -1,9 +1,18 @@
+import { wordSet } from "../word-set";
+
+/** Too vague to list, but a name that ends in one is a tool: egg slicer, gravy boat. */
+export const TOOL_ENDINGS = wordSet(`
+  slicer cutter chopper shredder crusher stoner pitter corer opener squeezer beater grinder mill press
+  maker machine cooker fryer roller scraper tester server stand rack tray dish plate platter board
+  basket boat jug mug mold lid mat cloth brush scoop spoon fork pick set stone iron timer torch
+`);
+
 export const TOOLS = `
 pan > frying _/skillet/fry _, sauce _, saute _
 frying pan/skillet > cast iron _/cast iron pan, nonstick pan, omelet pan, crepe pan
 pot > saucepan, stockpot/soup pot/pasta pot, dutch oven/casserole pot/cocotte/flameproof casserole
 saucepan > milk pan
-wok/kadai/karahi, griddle/griddle pan/grill pan, paella pan, tawa/comal, tagine pot, double boiler/bain marie
+wok/kadai/karahi, griddle/griddle pan/grill pan, paella pan, tawa/comal, tagine/tagine pot, double boiler/bain marie
 baking tray/baking sheet/sheet pan/cookie sheet/oven tray/rimmed baking sheet/sheet tray
 baking dish/ovenproof dish/casserole dish/oven dish/gratin dish, pie dish/pie plate/pie tin/pie pan, ramekin
 tin/pan: roasting _/roasting tray/roasting dish, loaf _/bread _, muffin _/cupcake _/muffin tray, baking _,

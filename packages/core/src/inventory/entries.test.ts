@@ -1,0 +1,35 @@
+import { LIMITS } from "../schemas";
+import { readEntries } from "./entries";
+
+const namesIn = (text: string) => readEntries(text).map(({ name }) => name);
+
+test.each([
+  ["6 Eggs", { name: "Eggs", quantity: 6, kind: "ingredient" }],
+  ["Red lentils 500g", { name: "Red lentils", quantity: 500, unit: "g" }],
+  ["0,75 l stock", { name: "stock", quantity: 0.75, unit: "l" }],
+  ["onions, 3", { name: "onions", quantity: 3 }],
+  ["mascarpone (opened Tues)", { name: "mascarpone", note: "opened Tues" }],
+  ["Milk (oat)", { name: "Milk (oat)" }],
+  ["mustard, Dijon", { name: "mustard (Dijon)" }],
+  ["chopped tomatoes", { name: "chopped tomatoes" }],
+  ["eggs (none left)", { name: "eggs", quantity: 0 }],
+  ["2 baking trays", { name: "baking trays", quantity: 2, kind: "tool" }],
+  ["20cm cake tin", { name: "20cm cake tin", kind: "tool" }],
+])("%s is one item", (text, entry) => {
+  expect(readEntries(text)).toMatchObject([entry]);
+});
+
+test("a pasted list loses its headings, bullets and blank lines", () => {
+  const list =
+    "Fridge:\r\n- [ ] 6 eggs\r\n\r\n2. milk\n• peas, frozen\nflour, sugar,1,5 kg rice; wok";
+  expect(namesIn(list)).toEqual(["eggs", "milk", "peas (frozen)", "flour", "sugar", "rice", "wok"]);
+});
+
+test("text that names nothing adds nothing", () => {
+  expect(readEntries(" \n, - \n12")).toEqual([]);
+});
+
+test("what is too long is refused, and says what to do", () => {
+  expect(() => readEntries("a".repeat(LIMITS.nameChars + 1))).toThrow("one item on each line");
+  expect(() => readEntries("egg\n".repeat(LIMITS.textChars))).toThrow("Add it in parts");
+});
