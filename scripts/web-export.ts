@@ -55,7 +55,7 @@ export const exportWebIfStale = async (
   // Metro caches modules in the temporary folder with EXPO_PUBLIC_ values already inlined.
   const cache = join(ROOT, "node_modules/.cache/web-export", variant.slice(0, 8));
   fs.mkdirSync(cache, { recursive: true });
-  const staging = join(EXPO_DIR, ".expo/web-export");
+  const staging = join(EXPO_DIR, `.expo/web-export-${process.pid}`);
   const { status } = spawnSync(
     process.execPath,
     [EXPO_CLI, "export", "--platform", "web", "--output-dir", staging],

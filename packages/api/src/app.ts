@@ -6,6 +6,7 @@ import { secureHeaders } from "hono/secure-headers";
 import { replyToError } from "./http/errors";
 import { onlyKnownHosts, onlyOwnPages } from "./http/guards";
 import { MAX_BODY_BYTES } from "./http/input";
+import { turnstile } from "./http/turnstile";
 import { createWebApp } from "./http/web-app";
 import { healthRoute } from "./routes/health";
 import { iconRoute } from "./routes/icon";
@@ -23,6 +24,7 @@ const noStore: MiddlewareHandler = (c, next) => {
 const guarded = every(
   noStore,
   onlyOwnPages,
+  turnstile(),
   bodyLimit({
     maxSize: MAX_BODY_BYTES,
     onError: () => {

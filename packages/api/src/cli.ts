@@ -1,4 +1,5 @@
 import { resolve } from "node:path";
+import { setTimeout as sleep } from "node:timers/promises";
 import { parseArgs } from "node:util";
 import { startServer } from "./server";
 import { readSettings, type ServerSettings } from "./settings";
@@ -18,6 +19,9 @@ Serves the Recipe Writer browser app and its API. Settings are environment varia
   ALLOWED_HOSTS      Host names to answer to, besides localhost and bare addresses
   TRUST_PROXY        false. True takes callers' addresses from X-Forwarded-For
   COOKS_PER_ADDRESS  100. How many cooks' daily limits one address may use`;
+
+/** A model that is still loading cannot always be stopped, and is not waited for. */
+const SHUTDOWN_MS = 5_000;
 
 const HINTS: Record<string, string> = {
   "listen EADDRINUSE": "Another program has that port. Stop it, or set PORT.",
@@ -44,9 +48,11 @@ export const runCli = async (fixed: Partial<ServerSettings> = {}): Promise<void>
     const settings = { ...readSettings(process.env), ...fixed, log: console.log };
     const webDir = flags["api-only"] ? undefined : settings.webDir;
     const server = await startServer({ ...settings, webDir });
-    for (const signal of ["SIGINT", "SIGTERM"]) {
-      process.on(signal, () => server.close().then(() => process.exit()));
-    }
+    const stop = async (): Promise<void> => {
+      await Promise.race([server.close(), sleep(SHUTDOWN_MS)]);
+      process.exit();
+    };
+    process.on("SIGINT", stop).on("SIGTERM", stop);
     console.log(`Data is kept in ${resolve(settings.dataDir)}`);
     console.log(`Recipe Writer${webDir ? "" : "'s API"} is at ${server.url}`);
   } catch (error) {

@@ -4,7 +4,7 @@ import { brotliCompressSync } from "node:zlib";
 import { startBackend, tempFolder } from "../testing/backend";
 
 const PAGE = "<!doctype html><title>Recipe Writer</title>";
-const SCRIPT = "/_expo/static/entry-0a1b.js";
+const SCRIPT = "/_expo/static/[id]-0a1b.js";
 
 const serve = async () => {
   const parent = tempFolder();
@@ -30,7 +30,7 @@ test.each([
   ["br", "br"],
   ["identity", null],
 ])("a hashed file is cached for good, and sent as %s when asked", async (accepted, encoding) => {
-  const response = await (await serve())(SCRIPT, { "Accept-Encoding": accepted });
+  const response = await (await serve())(encodeURI(SCRIPT), { "Accept-Encoding": accepted });
   expect(await response.text()).toBe("start()");
   expect(response.headers.get("Content-Encoding")).toBe(encoding);
   expect(response.headers.get("Cache-Control")).toMatch(/immutable/);

@@ -4,7 +4,7 @@ import type { ChatModel } from "@recipe-writer/writer";
 import type { Caller } from "../http/caller";
 import { describeError, type Log } from "../log";
 import type { ModelSource } from "../model";
-import type { Quotas } from "../quota/quotas";
+import type { Quotas, Use } from "../quota/quotas";
 import { createEventLog, type EventLog } from "./event-log";
 import type { Place, Queue } from "./queue";
 
@@ -20,7 +20,7 @@ export type Order = {
     emit: (event: StreamEvent) => void,
   ): Promise<StreamEvent>;
   /** Runs before the closing event is sent, so what a reader saw end can be read again. */
-  store?(events: StreamEvent[]): Promise<void>;
+  store?(events: StreamEvent[]): Promise<boolean>;
 };
 
 export type Calls = {
@@ -29,6 +29,8 @@ export type Calls = {
   /** Ends every call with an error, and gives back its use. */
   close(): Promise<void>;
 };
+
+type Admitted = { use: Use; place: Place; events: EventLog; signal: AbortSignal };
 
 type Parts = { model: ModelSource; quotas: Quotas; queue: Queue; log: Log };
 
@@ -42,12 +44,7 @@ export const createCalls = ({ model, quotas, queue, log }: Parts): Calls => {
   const running = new Map<AbortController, EventLog>();
   let closing = false;
 
-  const run = async (
-    order: Order,
-    place: Place,
-    signal: AbortSignal,
-    events: EventLog,
-  ): Promise<StreamEvent> => {
+  const run = async (order: Order, { place, events, signal }: Admitted): Promise<StreamEvent> => {
     signal.addEventListener("abort", place.leave);
     try {
       signal.throwIfAborted();
@@ -61,6 +58,20 @@ export const createCalls = ({ model, quotas, queue, log }: Parts): Calls => {
     } finally {
       place.leave();
     }
+  };
+
+  const runAndSettle = async (order: Order, call: Admitted): Promise<StreamEvent> => {
+    const startedAt = performance.now();
+    const last = await run(order, call);
+    const earlier = call.events.events;
+    const outcome = last.type === "error" ? last.error.code : "done";
+    const gotLines = earlier.some(({ type }) => type === "line");
+    const served = outcome === "done" || (outcome === "cancelled" && gotLines);
+    // A job that could not be stored may never reach a cook whose phone is locked.
+    const stored = (await order.store?.([...earlier, last])) ?? true;
+    await (served && stored ? call.use.keep() : call.use.giveBack());
+    log(`${order.feature}: ${outcome} in ${((performance.now() - startedAt) / 1000).toFixed(1)} s`);
+    return last;
   };
 
   const start: Calls["start"] = async (order) => {
@@ -81,20 +92,9 @@ export const createCalls = ({ model, quotas, queue, log }: Parts): Calls => {
     if (order.signal.aborted) cancel();
     order.signal.addEventListener("abort", cancel);
     running.set(stop, events);
-    const startedAt = performance.now();
-
-    void run(order, place, stop.signal, events).then(async (last) => {
-      const outcome = last.type === "error" ? last.error.code : "done";
-      const sentLines = events.events.some(({ type }) => type === "line");
-      await order.store?.([...events.events, last]);
-      await (outcome === "done" || (outcome === "cancelled" && sentLines)
-        ? use.keep()
-        : use.giveBack());
+    void runAndSettle(order, { use, place, events, signal: stop.signal }).then((last) => {
       running.delete(stop);
       events.push(last);
-      log(
-        `${order.feature}: ${outcome} in ${((performance.now() - startedAt) / 1000).toFixed(1)} s`,
-      );
     });
     return events;
   };

@@ -12,27 +12,29 @@ const REPLAY_MS = DAY_MS;
 export type JobStore = {
   /** The events of a job that is no longer running. */
   read(key: string): Promise<StreamEvent[] | undefined>;
-  /** These two never reject: a full disk must not cost the cook the recipe being written. */
-  begin(key: string): Promise<void>;
-  end(key: string, events: StreamEvent[]): Promise<void>;
+  /** These two resolve false on failure: a full disk must not stop a recipe being written. */
+  begin(key: string): Promise<boolean>;
+  end(key: string, events: StreamEvent[]): Promise<boolean>;
   sweep(): Promise<void>;
 };
 
 export const createJobStore = (db: Database, now: () => Date, log: Log): JobStore => {
   const expiry = (): number => now().getTime() - REPLAY_MS;
 
-  const save = async (key: string, events: StreamEvent[] | null): Promise<void> => {
+  const save = async (key: string, events: StreamEvent[] | null): Promise<boolean> => {
     const row = { savedAt: now().getTime(), events };
-    await db
-      .insert(jobs)
-      .values({ key, ...row })
-      .onConflictDoUpdate({
-        target: jobs.key,
-        set: row,
-        // A job that failed at once may have ended before its beginning is saved.
-        setWhere: events ? undefined : lte(jobs.savedAt, expiry()),
-      })
-      .catch((error) => log(`Couldn't store a job: ${describeError(error)}`));
+    // A job that fails at once ends before its beginning is saved, and must not be overwritten.
+    const setWhere = events ? undefined : lte(jobs.savedAt, expiry());
+    try {
+      await db
+        .insert(jobs)
+        .values({ key, ...row })
+        .onConflictDoUpdate({ target: jobs.key, set: row, setWhere });
+      return true;
+    } catch (error) {
+      log(`Couldn't store a job: ${describeError(error)}`);
+      return false;
+    }
   };
 
   return {

@@ -134,10 +134,11 @@ test("a shutdown tells the reader, and gives the use back", async () => {
   expect(await cook.usesLeft()).toBe(10);
 });
 
-test("a job that cannot be stored still reaches the cook, and its text is not logged", async () => {
+test("a job that cannot be stored reaches the cook for free, and its text is not logged", async () => {
   const { cook, dataDir, logged } = await startBackend();
   await breakTable(dataDir, "jobs");
   expect((await (await cook.job()).take()).at(-1).type).toBe("end");
   expect(logged.join("\n")).toMatch(/Couldn't store a job[\s\S]*SQLITE_/);
   expect(logged.join("\n")).not.toMatch(/spinach/i);
+  expect(await cook.usesLeft()).toBe(10);
 });
