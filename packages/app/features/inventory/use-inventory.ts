@@ -1,5 +1,4 @@
-import { isRunOut, sortItems } from "@recipe-writer/core/inventory";
-import type { InventoryItem } from "@recipe-writer/core/schemas";
+import { isRunOut, type KitchenItem, sortItems } from "@recipe-writer/core/inventory";
 import { atom, useAtomValue } from "jotai";
 import { kitchenAtom } from "./kitchen-atom";
 
@@ -8,4 +7,4 @@ const atHandAtom = atom((get) =>
 );
 
 /** What there is to cook with, alphabetically. Whatever has run out is left out. */
-export const useInventory = (): InventoryItem[] => useAtomValue(atHandAtom);
+export const useInventory = (): KitchenItem[] => useAtomValue(atHandAtom);

@@ -2,8 +2,10 @@ import type { UnitSystem } from "@recipe-writer/core/schemas";
 import {
   amountText,
   isOpen,
+  nameText,
   type PlacedRow,
   type Row,
+  rowText,
   shortText,
 } from "@recipe-writer/core/to-buy";
 import { Badge, CheckRow, classes, Icon, Text } from "@recipe-writer/ui";
@@ -23,7 +25,7 @@ const RowLabel = ({ row, units, done }: RowLabelProps): ReactElement => {
       <View className="flex-row flex-wrap items-center gap-x-2">
         <Text tone={tone} className={classes("shrink", done && "line-through")}>
           {amount ? <Text variant="label" tone={tone}>{`${amount} `}</Text> : null}
-          {row.name}
+          {nameText(row)}
         </Text>
         {row.optional && <Badge label="Optional" className="self-center" />}
       </View>
@@ -38,7 +40,7 @@ const RowLabel = ({ row, units, done }: RowLabelProps): ReactElement => {
 
 const spokenLabel = (row: Row, units: UnitSystem): string =>
   [
-    `${amountText(row, units)} ${row.name}`.trim(),
+    rowText(row, units),
     row.optional && "optional",
     row.status === "short" && `running short: ${shortText(row, units)}`,
   ]

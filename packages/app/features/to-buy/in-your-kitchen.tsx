@@ -1,6 +1,6 @@
 import { itemText, markNeeded } from "@recipe-writer/core/inventory";
 import type { UnitSystem } from "@recipe-writer/core/schemas";
-import { amountText, type Row } from "@recipe-writer/core/to-buy";
+import { type Row, rowText } from "@recipe-writer/core/to-buy";
 import { Button, Icon, Text } from "@recipe-writer/ui";
 import { ChevronDown, ChevronUp } from "@recipe-writer/ui/icons";
 import { type ReactElement, useState } from "react";
@@ -15,7 +15,7 @@ const HadRow = ({ row, units }: { row: Row; units: UnitSystem }): ReactElement =
     <View>
       <View className="min-h-12 flex-row flex-wrap items-center justify-end gap-x-2 py-1">
         <View className="grow basis-28">
-          <Text>{`${amountText(row, units)} ${row.name}`.trim()}</Text>
+          <Text>{rowText(row, units)}</Text>
           <Text variant="small" tone="muted">
             {items.length > 0
               ? `You have ${items.map((item) => itemText(item, units)).join(" and ")}`

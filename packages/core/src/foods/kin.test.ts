@@ -1,5 +1,5 @@
 import { kinship, listedFood } from "./index";
-import { FOOD_NAMES } from "./testing/names";
+import { FOOD_NAMES } from "./testing";
 import type { Food } from "./vocabulary";
 
 test.each([

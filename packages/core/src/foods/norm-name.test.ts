@@ -1,6 +1,6 @@
 import fc from "fast-check";
 import { normName } from "./norm-name";
-import { FOOD_NAMES } from "./testing/names";
+import { FOOD_NAMES } from "./testing";
 
 test.each([
   ["chillies", "chilli"],

@@ -1,7 +1,7 @@
 export type { Kin } from "./finder";
 export { isOpen, type Match, type Row, toBuyRows } from "./rows";
 export { OPEN_SECTIONS } from "./sections";
-export { amountText, listAsText, questionText, shortText } from "./text";
+export { amountText, listAsText, nameText, questionText, rowText, shortText } from "./text";
 export {
   holdRows,
   NEW_VISIT,

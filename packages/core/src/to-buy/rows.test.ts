@@ -1,11 +1,10 @@
 import { forgetAnswer, type Kitchen, markNeeded, rememberAnswer } from "../inventory";
-import { amountText, type Kin, listAsText, questionText, type Row, toBuyRows } from "./index";
+import { type Kin, listAsText, questionText, type Row, rowText, toBuyRows } from "./index";
 import { kitchenOf, recipeOf } from "./testing";
 
 const rowsFor = (lines: string[], kitchen: Kitchen = kitchenOf([]), tools: string[] = []) =>
   toBuyRows(recipeOf(lines, tools), kitchen);
-const read = (rows: Row[]) =>
-  rows.map((row) => `${row.status}: ${amountText(row)} ${row.name}`.replace("  ", " "));
+const read = (rows: Row[]) => rows.map((row) => `${row.status}: ${rowText(row)}`);
 const offerOf = ([row]: Row[]) => (row?.status === "missing" ? row.offer : undefined);
 
 describe("one row per food", () => {

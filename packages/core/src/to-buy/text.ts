@@ -1,4 +1,5 @@
 import { describeName, isPlural } from "../foods";
+import { nameForCount } from "../lines";
 import type { UnitSystem } from "../schemas";
 import { formatAmount } from "../units";
 import { amountsToBuy } from "./buy";
@@ -14,6 +15,16 @@ export const amountText = (row: Row, system?: UnitSystem): string => {
   return text && row.packSize ? `${text} (${formatAmount(row.packSize, system)})` : text;
 };
 
+/** The name as it reads after that amount: short of 3 eggs by one, it is "egg". */
+export const nameText = (row: Row): string =>
+  row.status === "short" && !row.shortfall.unit
+    ? nameForCount(row.name, row.shortfall.quantity ?? 0)
+    : row.name;
+
+/** "200 g flour" */
+export const rowText = (row: Row, system?: UnitSystem): string =>
+  `${amountText(row, system)} ${nameText(row)}`.trim();
+
 /** "have 2, need 6" */
 export const shortText = (row: Row & { status: "short" }, system?: UnitSystem): string =>
   `have ${formatAmount(row.have, system)}, need ${formatAmount(row.need, system)}`;
@@ -28,7 +39,7 @@ export const questionText = ({ item, question }: Kin): string => {
 const lineFor = (row: Row, system?: UnitSystem): string => {
   const remarks = [row.status === "short" && shortText(row, system), row.optional && "optional"];
   const aside = remarks.filter(Boolean).join("; ");
-  return ["-", amountText(row, system), row.name, aside && `(${aside})`].filter(Boolean).join(" ");
+  return `- ${rowText(row, system)}${aside && ` (${aside})`}`;
 };
 
 /** What is still to buy, as plain text for a message. */
