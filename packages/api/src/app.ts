@@ -8,6 +8,7 @@ import { onlyKnownHosts, onlyOwnPages } from "./http/guards";
 import { MAX_BODY_BYTES } from "./http/input";
 import { turnstile } from "./http/turnstile";
 import { createWebApp } from "./http/web-app";
+import { changeRoute } from "./routes/change";
 import { healthRoute } from "./routes/health";
 import { iconRoute } from "./routes/icon";
 import { createImportRoute } from "./routes/import";
@@ -42,6 +43,7 @@ export const createApp = (services: Services, settings: FullSettings): Hono => {
     .post("/suggest", guarded, suggestRoute(services))
     .post("/write", guarded, writeRoute(services))
     .delete("/write/:jobId", guarded, cancelRoute(services))
+    .post("/change", guarded, changeRoute(services))
     .post("/icon", guarded, iconRoute(services))
     .use("/import", guarded)
     .route("/", createImportRoute({ addressOf: services.callers.addressOf, now: services.now }));

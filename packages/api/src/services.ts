@@ -43,6 +43,8 @@ export const openServices = async (settings: FullSettings): Promise<Services> =>
 
   const { modelName: name, modelUrl: url, modelKey: key } = settings;
   const model = openModel({ name, url, key }, log);
+  // A model server answers in moments, while the built-in model may need downloading.
+  if (url) await model.settled;
   const queue = createQueue(() => settings.modelConcurrency ?? model.concurrency);
   const calls = createCalls({ model, quotas, queue, log });
 
