@@ -1,10 +1,9 @@
 import type { ChatMessage } from "./chat/model";
-import { OPENINGS } from "./prompt";
 import { suggestPrompt } from "./suggest/prompt";
-import { recipePrompt } from "./write/prompt";
+import { writePrompt } from "./write/prompt";
 
 /** The fixed start of the two prompts that a cook waits on, for a model to read in advance. */
 export const warmUpPrompts = (): ChatMessage[][] => [
-  recipePrompt(OPENINGS.write, "").messages,
+  writePrompt({ title: "Toast", inventory: [] }).messages,
   suggestPrompt({ query: "", kitchen: [], avoid: [] }).messages,
 ];

@@ -17,9 +17,11 @@ import {
   LlamaLogLevel,
   resolveChatWrapper,
 } from "node-llama-cpp";
+import { watchSpareCores } from "./spare-cores";
 
 /** Room for a long recipe and its changed copy. */
 const CONTEXT_TOKENS = 4096;
+const TURN_MARKER_TOKENS = 32;
 /** Guesses that the reply goes on as the question did, which is most of a changed recipe. */
 const LOOKUP = { patternLength: { min: 3 }, predictionLength: { max: 7 } };
 
@@ -27,20 +29,15 @@ const LOOKUP = { patternLength: { min: 3 }, predictionLength: { max: 7 } };
 export const startLlama = (): Promise<Llama> =>
   getLlama({ build: "never", logLevel: LlamaLogLevel.error });
 
-/** llama.cpp's threads wait for each other at every token, so one core is left for all else. */
-const threadsFor = ({ cpuMathCores }: Llama): number => {
-  const cores = availableParallelism();
-  return Math.min(cpuMathCores, cores > 2 ? cores - 1 : cores);
-};
-
 const toHistory = (messages: ChatMessage[]): ChatHistoryItem[] =>
   messages.map(({ role, content }) =>
     role === "assistant" ? { type: "model", response: [content] } : { type: role, text: content },
   );
 
-/** In place of quietly forgetting the start of the question. */
-const refuseOverflow = (): never => {
-  throw new Failure("too_large", { message: "That is too long for this model to work on" });
+/** The tokens left for a reply. Past them, llama.cpp would quietly forget part of the question. */
+const roomAfter = (chat: LlamaChat, chatHistory: ChatHistoryItem[]): number => {
+  const { contextText } = chat.chatWrapper.generateContextState({ chatHistory });
+  return CONTEXT_TOKENS - TURN_MARKER_TOKENS - contextText.tokenize(chat.model.tokenizer).length;
 };
 
 async function* generate(
@@ -48,20 +45,25 @@ async function* generate(
   chat: LlamaChat,
   request: ChatRequest,
 ): AsyncGenerator<string> {
+  const history = toHistory(request.messages);
+  const room = roomAfter(chat, history);
+  // `maxTokens` is generous, so half of it is worth a try.
+  if (room < request.maxTokens / 2) {
+    throw new Failure("too_large", { message: "That is too long for this model to work on" });
+  }
   const stop = new AbortController();
   const pieces = new EventEmitter();
   const grammar = request.grammar
     ? await llama.createGrammar({ grammar: request.grammar })
     : undefined;
   const arrivals = on(pieces, "piece", { close: ["end"] });
-  const reply = chat.generateResponse(toHistory(request.messages), {
+  const reply = chat.generateResponse(history, {
     grammar,
-    maxTokens: request.maxTokens,
+    maxTokens: Math.min(request.maxTokens, room),
     temperature: request.temperature,
     minP: 0.1,
     // Recipes repeat themselves on purpose: every ingredient comes back in a step.
     repeatPenalty: false,
-    contextShift: { strategy: refuseOverflow },
     signal: AbortSignal.any([request.signal, stop.signal]),
     onTextChunk: (text) => pieces.emit("piece", text),
   });
@@ -88,9 +90,12 @@ export const loadEmbeddedModel = async (
   const context = await model.createContext({
     contextSize: CONTEXT_TOKENS,
     sequences: prompts.length,
-    threads: threadsFor(llama),
+    threads: Math.min(llama.cpuMathCores, availableParallelism()),
     createSignal: signal,
   });
+  watchSpareCores((cores) => {
+    llama.maxThreads = cores;
+  }, signal);
   const chatWrapper = resolveChatWrapper(model, {
     customWrapperSettings: { qwen: { thoughts: "discourage" } },
   });

@@ -36,10 +36,8 @@ export const openLocalModel = (
   const load = async ({ name, memoryGb = 0 }: Candidate): Promise<ChatModel> => {
     if (availableGb() < memoryGb) throw new Error(`it needs ${memoryGb} GB of memory`);
     // Imported here, so that the server is listening before llama.cpp's modules are read.
-    const [{ obtainModel }, { loadEmbeddedModel, startLlama }] = await Promise.all([
-      import("./obtain-model"),
-      import("./embedded-model"),
-    ]);
+    const { obtainModel } = await import("./obtain-model");
+    const { loadEmbeddedModel, startLlama } = await import("./embedded-model");
     llama ??= await startLlama();
     const onProgress = (doing: string, percent?: number): void => report(name, doing, percent);
     const modelPath = await obtainModel(name, { cacheDir, signal, onProgress });

@@ -7,7 +7,7 @@ import { conversation, type Prompt, question } from "../prompt";
 const SYSTEM = `You are an experienced cook who writes classic, dependable recipes for home cooks. Reply as in the example, with nothing before or after. Give each ingredient once, with its amount. Steps are short and complete, give times and heat, and use every listed ingredient and nothing else. From the cook's kitchen take only what suits the dish. If the dish is not food or drink, reply only: ${NOT_FOOD}`;
 
 /** What a model is told about the dish. The title comes last, where it weighs most. */
-export const dishFields = (request: WriteRequest): Record<string, string | undefined> => {
+const dishFields = (request: WriteRequest): Record<string, string | undefined> => {
   const {
     title,
     description = "",
@@ -70,9 +70,19 @@ const RECIPE_RULES = {
 };
 
 /** Every recipe question follows the same opening turns, which a model reads only once. */
-export const recipePrompt = (asked: string, wish: string): Prompt => ({
+const recipePrompt = (asked: string, wish: string): Prompt => ({
   messages: conversation(SYSTEM, ...EXAMPLES, asked),
   maxTokens: 1_000,
   temperature: 0.4,
   grammar: grammarOf({ root: orRefusal("recipe", wish), ...RECIPE_RULES }),
 });
+
+/** A dish that came with a card's description is known to be food, and cannot be refused. */
+export const writePrompt = (request: WriteRequest): Prompt =>
+  recipePrompt(question("write", dishFields(request)), request.description ? "" : request.title);
+
+export const rewritePrompt = (request: WriteRequest, faults: string): Prompt =>
+  recipePrompt(
+    question("repair", { "Write it afresh, without these faults": faults, ...dishFields(request) }),
+    "",
+  );

@@ -10,10 +10,9 @@ import { buildBody } from "@recipe-writer/core/sorting";
 import { type ChatModel, Overrun } from "../chat/model";
 import { readLines } from "../chat/read-lines";
 import { isRefusal, refuseHouseholdProduct } from "../not-food";
-import { question } from "../prompt";
 import { problemOf } from "../repair/problem";
 import { type Draft, repairDraft } from "../repair/repair";
-import { dishFields, recipePrompt } from "./prompt";
+import { rewritePrompt, writePrompt } from "./prompt";
 import { sortReply, writtenText } from "./written-body";
 
 /** Only text leaves a write, so its ids need be distinct and no more. */
@@ -24,17 +23,11 @@ const countedIds = (): NewId => {
 
 const startDraft = (request: WriteRequest): Omit<Draft, "text" | "overran"> => {
   const { title } = request;
-  const fields = dishFields(request);
   const newId = countedIds();
   return {
     newId,
-    // A dish from a card is food already.
-    prompt: recipePrompt(question("write", fields), request.description ? "" : title),
-    askAgain: (problems) =>
-      recipePrompt(
-        question("repair", { "Write it afresh, without these faults": problems, ...fields }),
-        "",
-      ),
+    prompt: writePrompt(request),
+    askAgain: (faults) => rewritePrompt(request, faults),
     read: (text) => buildBody(sortReply(text), { title }, newId),
     judge: (drafted) => {
       const body = mendBody(drafted, newId);
