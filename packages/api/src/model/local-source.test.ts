@@ -18,7 +18,7 @@ const hub = createServer(({ url }, response) => {
 });
 const logged = [];
 let cacheDir: string;
-let source;
+let source: ReturnType<typeof openLocalModel>;
 
 beforeAll(async () => {
   await once(hub.listen(0, "127.0.0.1"), "listening");
@@ -43,15 +43,13 @@ afterAll(async () => {
 });
 
 const ask = (grammar, more = {}) =>
-  source
-    .get()
-    .stream({
-      messages: [{ role: "user", content: "Hi" }],
-      maxTokens: 20,
-      grammar,
-      signal,
-      ...more,
-    });
+  source.get().stream({
+    messages: [{ role: "user", content: "Hi" }],
+    maxTokens: 20,
+    grammar,
+    signal,
+    ...more,
+  });
 
 test("the first model that fits and downloads is converted, loaded and named", async () => {
   expect(source.status()).toEqual({ state: "ready", name: "us/tiny", message: "It is tiny." });

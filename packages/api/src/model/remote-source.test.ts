@@ -13,14 +13,12 @@ const start = async (options, settings = {}) => {
 };
 const ask = (source) =>
   collect(
-    source
-      .get()
-      .stream({
-        messages: [{ role: "user", content: "Hi" }],
-        maxTokens: 5,
-        grammar: "root",
-        signal,
-      }),
+    source.get().stream({
+      messages: [{ role: "user", content: "Hi" }],
+      maxTokens: 5,
+      grammar: "root",
+      signal,
+    }),
   );
 
 test("the server's first model is used unless one is named", async () => {

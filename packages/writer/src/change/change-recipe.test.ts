@@ -113,3 +113,12 @@ test("a fault that the recipe already had does not fail a change, and is left al
   expect(lines(await change("brighter", faulty))).toEqual([...lines(faulty), "1 lemon"]);
   expect(kinds()).toEqual(["change"]);
 });
+
+test("a food that the model dropped from the list leaves its step too, and is not listed again", async () => {
+  const careless = bodyToText(recipe)
+    .replace(/- 250 g.*\n/, "")
+    .replace("the pork", "250 g pork");
+  scripted.server.queue("change", careless);
+  scripted.server.queue("repair", "- 250 g pork\n2. Fry the cabbage for 8 minutes.");
+  expect(bodyToText(await change("make it vegetarian"))).not.toMatch(/pork/i);
+});

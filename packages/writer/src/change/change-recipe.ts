@@ -11,7 +11,7 @@ import { type Draft, repairDraft } from "../repair/repair";
 import { sortReply } from "../write/written-body";
 import { keepUnchanged } from "./keep-unchanged";
 import { changePrompt } from "./prompt";
-import { enforceRemoval, removalProblems, takeRemoval } from "./removal";
+import { enforceRemoval, takeRemoval } from "./removal";
 import { rewordSteps } from "./reword";
 import { takeServings } from "./servings";
 
@@ -38,14 +38,12 @@ const startDraft = (
     askAgain: (problems) => changePrompt(removal.body, `${asked} Avoid these faults: ${problems}`),
     read: (text) => keepUnchanged(original, buildBody(sortReply(text), original, newId)),
     judge: (drafted) => {
+      const { body: trimmed, problems } = enforceRemoval(original, drafted, removal);
+      // These come first and alone: to the other checks they are foods to be put back on the list.
+      if (problems.length > 0) return { body: trimmed, problems };
       // Lines that the change left alone are the cook's, and are not mended for no reason.
-      const mended = introduced(drafted).length > 0 ? mendBody(drafted, newId) : drafted;
-      const body = enforceRemoval(mended, removal);
-      const faults = introduced(body).filter(
-        ({ kind, subject = "" }) =>
-          kind !== "unlisted_food" || removal.leftIn(subject).length === 0,
-      );
-      return { body, problems: [...removalProblems(body, removal), ...faults.map(problemOf)] };
+      const body = introduced(trimmed).length > 0 ? mendBody(trimmed, newId) : trimmed;
+      return { body, problems: introduced(body).map(problemOf) };
     },
   };
 };

@@ -1,7 +1,7 @@
 import { findFoods, type Mention } from "@recipe-writer/core/foods";
 import type { RecipeBody } from "@recipe-writer/core/schemas";
 import { createLinker, relink } from "@recipe-writer/core/sorting";
-import type { Problem } from "../repair/problem";
+import type { Problem, Verdict } from "../repair/problem";
 
 const LEAD = "^(?:(?:and|but|also|then|please|can you|could you|i have|i've got) )*";
 const TAKEN_OUT = [
@@ -49,6 +49,7 @@ export const takeRemoval = (request: string, body: RecipeBody): Removal => {
 };
 
 const withoutFoods = (title: string, foods: Mention[]): string => {
+  if (foods.length === 0) return title;
   const left = foods
     .reduceRight((text, { start, end }) => `${text.slice(0, start)}\n${text.slice(end)}`, title)
     .replace(/\n(?:,| and| &) |(?:,| and| &| with) \n|\n/g, "")
@@ -57,24 +58,35 @@ const withoutFoods = (title: string, foods: Mention[]): string => {
   return left ? left.charAt(0).toUpperCase() + left.slice(1) : title;
 };
 
-/** Takes out what a model put back or left standing, wherever no wording is needed for that. */
-export const enforceRemoval = (body: RecipeBody, { leftIn }: Removal): RecipeBody =>
-  relink({
-    ...body,
-    title: withoutFoods(body.title, leftIn(body.title)),
-    summary: leftIn(body.summary).length > 0 ? "" : body.summary,
-    ingredients: body.ingredients.filter(({ name }) => leftIn(name).length === 0),
-  });
-
-/** The steps that still use a removed food. "The milk" may now mean the oat milk that replaced it. */
-export const removalProblems = (
-  { ingredients, steps }: RecipeBody,
+/**
+ * Takes a food that the request or the model dropped out of the list, the title and the summary.
+ * Steps that still use it need wording, so they come back as problems. "The milk" is not such a
+ * use if it can now mean the oat milk that replaced it.
+ */
+export const enforceRemoval = (
+  original: RecipeBody,
+  changed: RecipeBody,
   { leftIn }: Removal,
-): Problem[] => {
-  const linker = createLinker(ingredients);
-  return steps.flatMap(({ text }, at) => {
-    const food = leftIn(text).find((mention) => linker.meaning(mention).length === 0);
-    const message = `Step ${at + 1} must not mention ${food?.name}, which is gone.`;
-    return food ? { message, blocking: true, remedy: "step" as const, subject: text } : [];
-  });
+): Verdict => {
+  const ingredients = changed.ingredients.filter(({ name }) => leftIn(name).length === 0);
+  const [before, after] = [createLinker(original.ingredients), createLinker(ingredients)];
+  const goneIn = (text: string): Mention[] =>
+    findFoods(text).filter(
+      (food) =>
+        after.meaning(food).length === 0 &&
+        (before.meaning(food).length > 0 || leftIn(food.name).length > 0),
+    );
+  const problems = changed.steps.flatMap(({ text }, at): Problem[] =>
+    goneIn(text)
+      .slice(0, 1)
+      .map(({ name }) => ({
+        message: `Step ${at + 1} must not mention ${name}, which is gone.`,
+        blocking: true,
+        remedy: "step",
+        subject: text,
+      })),
+  );
+  const title = withoutFoods(changed.title, goneIn(changed.title));
+  const summary = goneIn(changed.summary).length > 0 ? "" : changed.summary;
+  return { body: relink({ ...changed, title, summary, ingredients }), problems };
 };

@@ -24,6 +24,7 @@ const withStep = (body: RecipeBody, number: number, text: string): RecipeBody =>
   ),
 });
 
+export const LISTED = /^[-*•] /;
 export const NUMBERED_STEP = /^(?:step )?(\d{1,3})[.):] +(\S.*)$/i;
 
 const edit = (body: RecipeBody, line: string, newId: NewId): RecipeBody => {
@@ -31,7 +32,7 @@ const edit = (body: RecipeBody, line: string, newId: NewId): RecipeBody => {
   if (text) return withStep(body, Number(number), text);
   const tool = /^tools?: +(\S.*)$/i.exec(line)?.[1];
   if (tool) return { ...body, tools: [...body.tools, tool] };
-  return /^[-*•] /.test(line) ? withIngredient(body, line.slice(2), newId) : body;
+  return LISTED.test(line) ? withIngredient(body, line.slice(2), newId) : body;
 };
 
 /** The recipe with one line of a repair: "- 1 tbsp oil", "Tool: wok" or "3. Fry the onion." */

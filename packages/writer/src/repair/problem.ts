@@ -1,10 +1,14 @@
 import type { Fault, FaultKind } from "@recipe-writer/core/checks";
+import type { RecipeBody } from "@recipe-writer/core/schemas";
 
 /** What a model is asked to send back: one kind of line, or the whole recipe again. */
 export type Remedy = "amount" | "step" | "use" | "tool" | "rewrite";
 
 /** A fault with the smallest remedy for it. `subject` is a food's name, or a step's text. */
 export type Problem = Omit<Fault, "kind"> & { remedy: Remedy };
+
+/** A recipe after code has mended what it can, and what is still wrong with it. */
+export type Verdict = { body: RecipeBody; problems: Problem[] };
 
 const REMEDIES: Record<FaultKind, (fault: Fault) => Remedy> = {
   unlisted_food: () => "amount",

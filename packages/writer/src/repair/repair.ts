@@ -2,12 +2,9 @@ import type { NewId, RecipeBody } from "@recipe-writer/core/schemas";
 import { type ChatModel, Overrun } from "../chat/model";
 import { readReply } from "../chat/read-lines";
 import type { Prompt } from "../prompt";
-import { applyLine } from "./patch";
-import { badness, OVERRAN, type Problem } from "./problem";
+import { applyLine, LISTED } from "./patch";
+import { badness, OVERRAN, type Verdict } from "./problem";
 import { patchPrompt } from "./prompt";
-
-/** A recipe after code has mended what it can, and what is still wrong with it. */
-export type Verdict = { body: RecipeBody; problems: Problem[] };
 
 export type Draft = {
   prompt: Prompt;
@@ -23,11 +20,12 @@ export type Draft = {
 
 const IS_WHOLE_RECIPE = /^\W{0,5}ingredients\W*$/im;
 
-/** Takes each line of the reply only if it leaves the recipe better than it was. */
+/** Takes each line of the reply only if it is of a kind asked for and leaves the recipe better. */
 const patch = (draft: Draft, start: RecipeBody, reply: string): Verdict => {
   let body = start;
   let best = draft.judge(body);
-  for (const line of reply.split("\n")) {
+  const mayList = best.problems.some(({ remedy }) => remedy === "amount");
+  for (const line of reply.split("\n").filter((each) => mayList || !LISTED.test(each))) {
     const edited = applyLine(body, line, draft.newId);
     const verdict = draft.judge(edited);
     if (badness(verdict.problems) < badness(best.problems)) [body, best] = [edited, verdict];
