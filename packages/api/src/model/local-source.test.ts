@@ -3,8 +3,21 @@ import { mkdtemp, readdir, rm } from "node:fs/promises";
 import { createServer } from "node:http";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
-import { changeRecipe, Overrun, suggestDishes, writeRecipe } from "@recipe-writer/writer";
-import { bodyOf, collect, newId, signal, useScriptedModel } from "@recipe-writer/writer/testing";
+import {
+  changeRecipe,
+  createChatClient,
+  Overrun,
+  suggestDishes,
+  writeRecipe,
+} from "@recipe-writer/writer";
+import {
+  bodyOf,
+  collect,
+  newId,
+  type ScriptedModel,
+  signal,
+  startScriptedModel,
+} from "@recipe-writer/writer/testing";
 import { candidatesFor } from "./candidates";
 import { openLocalModel } from "./local-source";
 import { tinyLlamaFiles } from "./testing/tiny-llama";
@@ -81,7 +94,11 @@ test(
 );
 
 describe("the writer's grammars", () => {
-  const scripted = useScriptedModel();
+  let server: ScriptedModel;
+  beforeAll(async () => {
+    server = await startScriptedModel();
+  });
+  afterAll(() => server.close());
 
   test(
     "llama.cpp accepts every one, whatever a food is called",
@@ -89,12 +106,12 @@ describe("the writer's grammars", () => {
       const grammars = [];
       const stream = (request) => {
         grammars.push(request.grammar);
-        return scripted.model.stream(request);
+        return createChatClient({ baseUrl: server.url, model: "scripted", fetch }).stream(request);
       };
       const model = { name: "recorded", stream };
       const faulty =
         'Serves 2\nIngredients:\n- 900 kg "crème" \\ fraîche\n- 2 eggs\nSteps:\n1. Beat 2 eggs.\n2. Mix with the';
-      scripted.server.queue("write", faulty);
+      server.queue("write", faulty);
       await suggestDishes(model, { query: "a kite", inventory: [] }, signal);
       await collect(writeRecipe(model, { title: "Supper", inventory: [] }, signal)).catch(() => []);
       await changeRecipe(
@@ -102,7 +119,7 @@ describe("the writer's grammars", () => {
         { request: "for 4, and brighter", recipe: bodyOf(faulty) },
         { signal, newId },
       ).catch(() => []);
-      const kinds = scripted.server.requests.map(({ kind }) => kind);
+      const kinds = server.requests.map(({ kind }) => kind);
       expect(kinds.slice(0, 5)).toEqual(["suggest", "write", "repair", "reword", "change"]);
       for (const grammar of grammars) {
         await expect(collect(ask(grammar, { maxTokens: 2 }))).rejects.toBeInstanceOf(Overrun);

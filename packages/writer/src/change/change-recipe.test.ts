@@ -1,7 +1,8 @@
 import { formatIngredient } from "@recipe-writer/core/lines";
 import { scaleBody } from "@recipe-writer/core/scaling";
 import { bodyToText } from "@recipe-writer/core/sorting";
-import { bodyOf, newId, signal, useScriptedModel } from "../testing/harness";
+import { bodyOf, newId, signal } from "../testing/harness";
+import { useScriptedModel } from "../testing/use-scripted-model";
 import { changeRecipe } from "./change-recipe";
 import { rewordRequest } from "./servings";
 

@@ -1,6 +1,7 @@
 import { inspect } from "node:util";
-import { collect, signal, useScriptedModel } from "../testing/harness";
+import { collect, signal } from "../testing/harness";
 import { startScriptedModel } from "../testing/scripted-model";
+import { useScriptedModel } from "../testing/use-scripted-model";
 import { createChatClient } from "./client";
 import { PROVIDERS } from "./providers";
 import { testKey } from "./test-key";

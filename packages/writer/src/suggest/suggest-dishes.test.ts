@@ -1,5 +1,6 @@
 import { suggestionListSchema } from "@recipe-writer/core/schemas";
-import { signal, useScriptedModel } from "../testing/harness";
+import { signal } from "../testing/harness";
+import { useScriptedModel } from "../testing/use-scripted-model";
 import { readSuggestion } from "./read-suggestion";
 import { suggestDishes } from "./suggest-dishes";
 

@@ -1,4 +1,4 @@
 export { NOT_FOOD } from "../not-food";
 export { scriptedRecipe } from "./default-replies";
-export { bodyOf, collect, newId, signal, useScriptedModel } from "./harness";
+export { bodyOf, collect, newId, signal } from "./harness";
 export * from "./scripted-model";

@@ -1,6 +1,7 @@
 import { findFaults } from "@recipe-writer/core/checks";
 import { formatIngredient } from "@recipe-writer/core/lines";
-import { collect, newId, signal, textAfter, useScriptedModel } from "../testing/harness";
+import { collect, newId, signal, textAfter } from "../testing/harness";
+import { useScriptedModel } from "../testing/use-scripted-model";
 import { writeRecipe } from "./write-recipe";
 import { bodyFromWritten } from "./written-body";
 
