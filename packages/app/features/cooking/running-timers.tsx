@@ -1,8 +1,6 @@
 import { Button, Dialog, showError } from "@recipe-writer/ui";
-import { router } from "expo-router";
 import { useAtomValue } from "jotai";
 import { type ReactElement, useEffect } from "react";
-import { alarms } from "../../device/alarms";
 import { haptics } from "../../device/haptics";
 import { restoreAlarms, stopTimer } from "./timer-actions";
 import { type CookTimer, describeTimer, endOf, timersAtom } from "./timer-store";
@@ -38,8 +36,6 @@ export const RunningTimers = (): ReactElement | null => {
   const [next] = [...useAtomValue(timersAtom)].sort((a, b) => endOf(a) - endOf(b));
 
   useEffect(() => void restoreAlarms().catch(showError), []);
-
-  useEffect(() => alarms.onOpen((href) => href.startsWith("/cook/") && router.navigate(href)), []);
 
   return next ? <TimesUp key={next.id} timer={next} /> : null;
 };

@@ -1,5 +1,6 @@
 import { stepsToReword } from "@recipe-writer/core/scaling";
 import type { Recipe } from "@recipe-writer/core/schemas";
+import { rewordRequest } from "@recipe-writer/writer";
 import { useMutation } from "@tanstack/react-query";
 import { useRef } from "react";
 import { useAiClient, useAiGate } from "../../ai";
@@ -24,7 +25,7 @@ export const useRewording = (): Rewording => {
     mutationFn: async ({ scaled, signal }: { scaled: Recipe; signal: AbortSignal }) => {
       const { id, servings } = scaled;
       const reply = await client.change(
-        { request: `Make it for ${servings}`, recipe: scaled },
+        { request: rewordRequest(servings), recipe: scaled },
         signal,
       );
       const textByStepId = Object.fromEntries(reply.steps.map((step) => [step.id, step.text]));

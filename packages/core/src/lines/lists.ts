@@ -7,6 +7,8 @@ const SEPARATOR = /(,? (?:and|&) |, )/i;
 const SEASONING = /\b(?:salt(?: flakes)?|pepper)$/i;
 const ONLY_DESCRIBES = atStart(`(?:(?:${ADJECTIVE}|${PART}) ?){1,4}$`);
 const REMARK = atStart(`(?:${REMARK_START}|or|not|from|with|in)${END}`);
+/** In "ground cumin and coriander" both are ground. */
+const SHARED_STATE = /^(?:ground|dried|smoked|frozen) (?!.*\b(?:pepper|salt)$)/i;
 const ONE_DISH = /^mac(?:aroni)? (?:and|&) cheese/i;
 export const MOST_IN_A_LINE = 8;
 
@@ -46,11 +48,14 @@ export const readList = (line: Draft, readItem: (text: string) => Draft): Draft[
 
   const remainder = pieces.slice(listed.length).join("");
   const remark = `${items.at(-1)?.after.join(", ")}${remainder}`.replace(/^[, ]+/, "");
+  const state = SHARED_STATE.exec(items[0]?.rest ?? "")?.[0];
   return items.map((item, at) => {
     const source =
       (isShared || at === 0) && item.quantity === undefined && !item.unit ? line : item;
     const before = source === line ? [...line.before, ...item.before] : item.before;
-    return { ...source, rest: item.rest, before, after: remark ? [remark] : [] };
+    const takesState = state && !item.rest.includes(" ") && !SEASONING.test(item.rest);
+    const rest = takesState ? state + item.rest : item.rest;
+    return { ...source, rest, before, after: remark ? [remark] : [] };
   });
 };
 

@@ -31,6 +31,7 @@ const CASES = {
   ],
   "numbers and units that belong to the name": [
     ["00 flour", none, none, "00 flour"],
+    ["2:1 sugar syrup", none, none, "2:1 sugar syrup"],
     ["2% milk", none, none, "2% milk"],
     ["five-spice powder", none, none, "five-spice powder"],
     ["half and half", none, none, "half and half"],
@@ -52,6 +53,7 @@ const CASES = {
     ["2x400g tins of chopped tomatoes", 2, "tin", "chopped tomatoes", "2 tins (400 g each) chopped tomatoes"],
     ["1 (15-ounce) can hominy, drained", 1, "can", "hominy", "1 can (15 ounce) hominy, drained"],
     ["400 g tin borlotti beans", 400, "g", "borlotti beans"],
+    ["1, 8-inch flan case", 1, none, "flan case", "1 flan case (8 inch)"],
     ["Two 6oz trout fillets", 2, none, "trout fillets", "2 trout fillets (6 oz each)"],
   ],
   "words around the name": [
@@ -62,6 +64,7 @@ const CASES = {
     ["a few sprigs of savory", none, "sprigs", "savory"],
     ["a pinch of sumac", none, "pinch", "sumac", "pinch of sumac"],
     ["Juice of 2 large limes", 2, none, "limes"],
+    ["as needed nigella seeds", none, none, "nigella seeds", "nigella seeds, as needed"],
     ["Garnish: borage", none, none, "borage", "borage, garnish"],
     ["▢\t2 duck eggs. ", 2, none, "duck eggs", "2 duck eggs"],
   ],
@@ -107,6 +110,8 @@ describe("a line of several foods", () => {
     ["sea salt & freshly ground black pepper", ["sea salt", "freshly ground black pepper"]],
     ["olive oil, salt and pepper", ["olive oil", "salt", "pepper"]],
     ["¼ tsp each allspice, mace and cumin", ["¼ tsp allspice", "¼ tsp mace", "¼ tsp cumin"]],
+    ["1 tsp each ground cumin and coriander", ["1 tsp ground cumin", "1 tsp ground coriander"]],
+    ["dried thyme, oregano and salt", ["dried thyme", "dried oregano", "salt"]],
     ["½ tsp salt and ¼ tsp pepper", ["½ tsp salt", "¼ tsp pepper"]],
     ["rice and naan (optional)", ["rice, optional", "naan, optional"]],
   ])("%s is taken apart", (line, shown) => {

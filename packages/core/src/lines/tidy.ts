@@ -1,6 +1,7 @@
 const BULLET = /^(?:[-–—*+•·◦▪▫●○■□▢☐✓✔] ?)+/;
-/** "Garnish: parsley" is parsley, with a remark. */
-const LABELLED = /^(optional|garnish|(?:to|for) (?:serve|serving|garnish)): (.+)/i;
+/** "Garnish: parsley" and "to taste salt" are foods with a remark. */
+const LABELLED =
+  /^((?:optional|garnish|(?:to|for) (?:serve|serving|garnish))(?=:)|to (?:your )?taste|as (?:needed|required|desired|you like))[:,]? (.+)/i;
 
 /** Evens out what differs between keyboards and web pages, and drops list marks. */
 export const tidy = (text: string): string =>
