@@ -28,7 +28,7 @@ test("a failed icon leaves the letter, and a retry draws it for one use", async 
 test("offline, the letter says why it cannot be drawn", async ({ page, context }) => {
   await openRecipe(page, soup());
   await context.setOffline(true);
-  await expect(page.getByRole("button", { name: "Draw icon: You're offline" })).toBeDisabled();
+  await expect(page.getByRole("button", { name: "Draw icon You're offline" })).toBeDisabled();
 });
 
 test("the eleventh icon of the day meets the limit", async ({ page }) => {

@@ -35,7 +35,7 @@ const changedSinceTested = (recipe: Recipe): Recipe => ({ ...tested(recipe), too
 
 const share = async (page: Page, format: string) => {
   await page.getByRole("button", { name: "Share" }).click();
-  await page.getByRole("button", { name: format, exact: true }).click();
+  await page.getByRole("dialog").getByRole("button", { name: format }).click();
 };
 
 const shareDownload = async (page: Page, format: string) => {

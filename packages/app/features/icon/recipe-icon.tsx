@@ -15,21 +15,25 @@ const DrawIconButton = ({ recipe }: RecipeIconProps): ReactElement => {
   const draw = useDrawIcon(showError);
   const isDrawing = useIsDrawingIcon(recipe.id);
   const { blocked } = useAiGate("icon");
-  const status = isDrawing ? "Drawing…" : blocked;
+  const disabled = isDrawing || blocked !== undefined;
 
   return (
     <Pressable
       role="button"
-      aria-label={status ? `Draw icon: ${status}` : "Draw icon"}
-      disabled={status !== undefined}
+      disabled={disabled}
       onPress={() => draw(recipe)}
       className="gap-1 active:opacity-70"
       style={{ width: SIZE }}
     >
       <DishIcon title={recipe.title} size={SIZE} />
-      <Text tone={status ? "muted" : "accent"} className="text-center font-semibold text-xs">
-        {status ?? "Draw icon"}
+      <Text tone={disabled ? "muted" : "accent"} className="text-center font-semibold text-xs">
+        {isDrawing ? "Drawing…" : "Draw icon"}
       </Text>
+      {blocked && !isDrawing ? (
+        <Text tone="muted" className="text-center text-xs">
+          {blocked}
+        </Text>
+      ) : null}
     </Pressable>
   );
 };

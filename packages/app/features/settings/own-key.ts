@@ -10,7 +10,7 @@ type OwnKeyParts = {
   newId: NewId;
 };
 
-export type OwnKey = {
+type OwnKey = {
   /** Saves nothing unless the provider answers with this key. */
   testAndSave(entry: OwnKeyEntry): Promise<void>;
   remove(): Promise<void>;

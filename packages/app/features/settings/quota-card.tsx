@@ -15,7 +15,7 @@ export const QuotaCard = (): ReactElement => {
   const { quotas, resetsAt } = useQuotas();
   const { source } = useAiClient();
   const reset = resetsAt.toLocaleString(undefined, {
-    weekday: "long",
+    weekday: "short",
     hour: "numeric",
     minute: "2-digit",
   });
@@ -38,7 +38,7 @@ export const QuotaCard = (): ReactElement => {
         );
       })}
       <Text variant="small" tone="muted">
-        Next reset at midnight: {reset}.
+        Next reset at midnight ({reset}).
         {source === "ownKey" && " These limits don't apply while you use your own key."}
       </Text>
     </Card>

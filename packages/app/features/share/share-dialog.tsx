@@ -45,9 +45,7 @@ const ShareChoices = ({ recipe, onClose }: ShareProps): ReactElement => {
         )
         .with(
           "Image",
-          () =>
-            picture.current &&
-            sharing.image({ name: `${slug}.png`, view: picture.current as never }),
+          () => picture.current && sharing.image({ name: `${slug}.png`, view: picture.current }),
         )
         .with("PDF", () => sharing.pdf({ name: `${slug}.pdf`, html: handoutHtml(handout) }))
         .exhaustive(),
@@ -61,14 +59,13 @@ const ShareChoices = ({ recipe, onClose }: ShareProps): ReactElement => {
     <>
       <Dialog
         title="Share as"
-        detail={`It goes marked “${handout.mark}”. Your notes and history stay with you.`}
+        detail={`It will say “${handout.mark}”. Your notes and history stay with you.`}
         open
         onClose={onClose}
       >
         {FORMATS.map(({ name, use, icon }) => (
           <PressableCard
             key={name}
-            aria-label={name}
             disabled={share.isPending}
             onPress={() => share.mutate(name)}
             className="flex-row items-center py-3"
