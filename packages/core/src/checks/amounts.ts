@@ -14,7 +14,14 @@ const BY_NAME: [RegExp, Portion][] = [
   [/\b(?:sugar|honey|syrup)$/, { size: 150 }],
   [/\b(?:stock|broth|milk)$/, { size: 900 }],
   [/\b(?:egg|yolk|egg white)$/, { size: 300, count: 4 }],
-  [/\b(?:onion|lemon|lime|avocado|banana|apple|breast|steak|fillet)$/, { size: 600, count: 4 }],
+  [
+    /\b(?:(?<!(?:spring|green|pearl|baby) )onion|lemon|lime|avocado|banana|apple)$/,
+    { size: 600, count: 4 },
+  ],
+  [
+    /\b(?:breast|thigh|steak|(?<!anchovy )fillet|chop|mince|beef|pork|lamb)$/,
+    { size: 750, count: 4, least: 10 },
+  ],
   [/\bgarlic$/, { size: 50, count: 10 }],
   [/^(?:whole )?(?:chicken|duck|turkey)$/, { size: 1000, count: 1, least: 10 }],
   [/\b(?:rice|pasta|spaghetti|noodle|lentil|couscous|quinoa)$/, { size: 400, least: 5 }],
@@ -23,8 +30,8 @@ const BY_NAME: [RegExp, Portion][] = [
 const BY_SHELF: Partial<Record<Shelf, Portion>> = {
   spice: { size: 25 },
   herb: { size: 150 },
-  meat: { size: 750, count: 12, least: 5 },
-  seafood: { size: 750, least: 2 },
+  meat: { size: 750, count: 12 },
+  seafood: { size: 750 },
   grain: { size: 500 },
 };
 

@@ -1,6 +1,6 @@
 import { findFoods, type Mention, type Shelf, wordsOf } from "../foods";
 import type { RecipeBody } from "../schemas";
-import { createLinker, findFoodUses } from "../sorting";
+import { createLinker } from "../sorting";
 import type { Fault } from "./fault";
 
 /** What a dish cannot be made without, where its name does not say. Any one of the foods will do. */
@@ -28,6 +28,18 @@ const ESSENTIALS: [RegExp, string][] = [
   ],
 ];
 
+/** Forms of a food that go by another name. */
+const OTHER_FORMS = new Map([
+  ["tomato", "passata, marinara, pasta sauce"],
+  ["pork", "sausage, bacon, ham, gammon, chorizo, ground pork"],
+  ["beef", "mince, oxtail, meatball"],
+  ["chicken", "ground chicken, poussin"],
+  ["apple", "applesauce, cider"],
+  ["corn", "cornmeal, polenta, masa harina"],
+  ["chickpea", "gram flour"],
+  ["ginger", "ginger beer, mixed spice"],
+]);
+
 /** The shelves of what a dish is made from. Bread, jam or stock in a title may be what it makes. */
 const RAW_SHELVES: Shelf[] = [
   "meat",
@@ -39,24 +51,41 @@ const RAW_SHELVES: Shelf[] = [
   "nut",
   "herb",
 ];
-const STAPLE_GRAIN = /^(?:rice|pasta|spaghetti|noodle|penne|couscous|quinoa|egg|tofu|feta|miso)$/;
+const NEVER_MADE = /^(?:rice|pasta|spaghetti|noodle|penne|couscous|quinoa|egg|tofu|feta|miso)$/;
 /** Names of dishes that hold a food's name and need not hold the food. */
 const FIGURES_OF_SPEECH =
-  /\bchill?[ie]\b|\bchicken.fried\b(?= steak)|\b(?:cauliflower|tofu|mushroom|cabbage) (?:steak|rice|wing)s?\b|\bwelsh rabbit\b|\bcrab ?apple|\b\w+.(?:free|less|style)\b|\b(?:with|over|on|for) .*/gi;
+  /\bchill?[ie]\b|\bchicken.fried\b(?= steak)|\b(?:cauliflower|tofu|mushroom|cabbage) (?:steak|rice|wing)s?\b|\bwelsh rabbit\b|\bcrab ?apple|\b\w+.(?:free|less|style)\b|\b(?:no|without)[ -]\w+|\(.*/gi;
 const IMITATION = /\b(?:vegan|vegetarian|veggie|mock|meatless|plant.based|faux)\b/i;
 
-type Need = Pick<Mention, "name" | "shelf">[];
+/** Any one of the foods meets the need. */
+type Need = { any: Mention[]; isSide: boolean };
+
+const isRaw = ({ shelf, normName }: Mention): boolean =>
+  RAW_SHELVES.includes(shelf) || NEVER_MADE.test(normName);
+
+/** "Tomato soup" is a food itself, and is made from the one in its name. */
+const needsNamed = (words: string): Mention[][] =>
+  findFoods(words).flatMap((food) => {
+    const madeFrom = isRaw(food) ? [food] : findFoods(food.name.split(" ").slice(0, -1).join(" "));
+    return madeFrom
+      .filter(isRaw)
+      .map((raw) => [raw, food, ...findFoods(OTHER_FORMS.get(raw.normName) ?? "")]);
+  });
 
 const needsOf = (title: string): Need[] => {
-  const words = wordsOf(title).join(" ");
-  const essential = ESSENTIALS.filter(([dish]) => dish.test(words)).map(([, any]) =>
+  const [dish = "", ...sides] = title
+    .replace(FIGURES_OF_SPEECH, ",")
+    .split(/ (?:with|over|on|for) /i);
+  const words = wordsOf(dish).join(" ");
+  const essential = ESSENTIALS.filter(([name]) => name.test(words)).map(([, any]) =>
     findFoods(any),
   );
-  const named = findFoodUses(title.replace(FIGURES_OF_SPEECH, ","))
-    .filter(({ shelf, normName }) => RAW_SHELVES.includes(shelf) || STAPLE_GRAIN.test(normName))
-    .map((food) => [food]);
-  const isImitated = ([food]: Need): boolean => /meat|seafood|dairy/.test(food?.shelf ?? "");
-  return [...named, ...essential].filter((need) => !(IMITATION.test(title) && isImitated(need)));
+  const isImitated = ({ any: [food] }: Need): boolean =>
+    IMITATION.test(title) && /meat|seafood|dairy/.test(food?.shelf ?? "");
+  return [
+    ...[...needsNamed(dish), ...essential].map((any) => ({ any, isSide: false })),
+    ...needsNamed(sides.join(", ")).map((any) => ({ any, isSide: true })),
+  ].filter((need) => !isImitated(need));
 };
 
 const sharesAWord = (ours: string, theirs: string): boolean => {
@@ -80,11 +109,13 @@ export const wrongDish = (body: RecipeBody, title: string | undefined): Fault[] 
 
   const linker = createLinker(body.ingredients);
   const needs = needsOf(title);
-  const missing = needs.filter((any) => any.every((food) => linker.meaning(food).length === 0));
+  const missing = needs.filter(({ any }) => any.every((food) => linker.meaning(food).length === 0));
+  const countMain = (among: Need[]): number => among.filter(({ isSide }) => !isSide).length;
   // One minor food short is still the dish. With its meat or most of its foods gone, it is another.
-  return missing.flatMap((any) =>
+  const isMostlyGone = countMain(missing) * 2 > countMain(needs);
+  return missing.flatMap(({ any, isSide }) =>
     any.slice(0, 1).map(({ name, shelf }) => {
-      const isMain = shelf === "meat" || shelf === "seafood" || missing.length * 2 > needs.length;
+      const isMain = shelf === "meat" || shelf === "seafood" || (isMostlyGone && !isSide);
       const food = name.toLowerCase();
       return fault(`${title} needs ${food}, and the recipe has none.`, food, isMain);
     }),

@@ -24,8 +24,8 @@ export const isHouseholdProduct = (name: string): boolean => HOUSEHOLD.test(fold
 /** The product that a step cooks with. Washing one's hands with soap is good advice. */
 export const productIn = (step: string): string | undefined =>
   foldText(step)
-    .split(/[.!?;] /)
-    .map((sentence) => (WASHING_UP.test(sentence) ? undefined : HOUSEHOLD.exec(sentence)?.[0]))
+    .split(/[.!?;] |,? then /)
+    .map((clause) => (WASHING_UP.test(clause) ? undefined : HOUSEHOLD.exec(clause)?.[0]))
     .find(Boolean);
 
 export const householdProducts = ({ ingredients, steps }: RecipeBody): Fault[] => {

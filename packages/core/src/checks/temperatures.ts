@@ -28,7 +28,8 @@ const MEATS: Meat[] = [
 
 const NOT_RAW = /\b(?:stock|broth|bouillon|cube|fat|egg|seasoning|soup|bun)\b/;
 const DONENESS =
-  /\b(?:internal(?:ly)?|thermometer|probe|thickest|registers?|reads?|reach(?:es|ed)?|inside|cent(?:re|er)|core|until|cook\w* .{0,30}to)\b/i;
+  /\b(?:internal(?:ly)?|thermometer|probe|thickest|registers?|reads?|reach(?:es|ed)?|inside|cent(?:re|er)|core|until|(?:cook|grill|roast|bake|smoke)\w* .{0,30}to)\b/i;
+const INSIDE = /\b(?:internal|inside|thickest|cent(?:re|er) (?:re|is))/i;
 const HEATS = /\b(?:cook|roast|bake|grill|fry|poach|smoke|sous)/i;
 /** The temperature of something else, or of meat that is not done yet or is being kept. */
 const ABOUT_ANOTHER =
@@ -86,9 +87,9 @@ export const createHeatCheck = ({ ingredients }: RecipeBody): ((step: string) =>
       const after = step.slice(index, index + 80).split(/[.!?;] /)[0] ?? "";
       const { meat, isNamed } = meatIn(before + after, meats);
       if (!meat || lowest >= meat[system] || lowest < BODY_HEAT[system]) return [];
-      const isInternal = DONENESS.test(before) || /\b(?:internal|inside|thickest)/i.test(after);
+      const isInternal = DONENESS.test(before) || INSIDE.test(after);
       const cooksMeat = isInternal || (isNamed && HEATS.test(before));
-      if (!cooksMeat || (ABOUT_ANOTHER.test(before) && !/internal/i.test(before))) return [];
+      if (!cooksMeat || (ABOUT_ANOTHER.test(before) && !INSIDE.test(before))) return [];
       const safe = `${meat[system]}°${system === "metric" ? "C" : "F"}`;
       return [{ text, index, safe, meat, isInternal }];
     });

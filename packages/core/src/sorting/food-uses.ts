@@ -15,7 +15,7 @@ const CONTEXT_CHARS = 160;
 const SENTENCE_BREAK = /[.!?;] |\n/;
 
 const ONLY_SPOKEN_OF =
-  /\b(?:like|resembles?|resembling|(?:size|consistency|texture|colou?r|thickness|shape) of|such as|e\.g|instead of|than|without|no|not|or|into|forms?|makes?|making)(?: [\p{L}-]+){0,3},? $/iu;
+  /\b(?:like|resembles?|resembling|(?:size|consistency|texture|colou?r|thickness|shape) of|such as|e\.g|instead of|than|without|no|not|or|into(?! the)|forms?|makes?|making)(?: (?!(?:and|then|add|with|in) )[\p{L}-]+){0,3},? $/iu;
 const DESCRIBES_ANOTHER =
   /^(?:-(?:size|like|free|style|colou?r|shape|lined)| (?:sized?|colou?r(?:ed)?|shaped?|mixture|mix|pan|tin|tray|dish|bowl|knife|spoon|cutter|board|bags?|sheet|container|setting|flavou?r|is|are|was|has|will|can|works?)\b)/i;
 /** A sentence in which the writer talks about the recipe and gives no step of it. */

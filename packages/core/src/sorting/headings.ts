@@ -49,8 +49,10 @@ const COUNT_WORDS = "one two three four five six seven eight nine ten eleven twe
 const COUNT = `(\\d{1,3}|${COUNT_WORDS.join("|")})\\b`;
 const ROUGH_COUNT = `(?:about |around |up to )?${COUNT}`;
 const HEAD_COUNT = `${COUNT}(?: ?(?:[–-]|to) ?\\d{1,3})? (?:servings?|portions?|people|persons)\\b(?! (?:of )?\\p{L})`;
+/** "Makes 2 cups" says nothing of how many it feeds. */
+const BULK = "(?:cups?|ml|l|lit(?:re|er)s?|k?g|oz|lbs?|pints?|quarts?|dozen)\\b";
 const SERVINGS = [
-  `\\b(?:serves|servings?|portions|feeds|yields?|makes):? ?${ROUGH_COUNT}`,
+  `\\b(?:serves|servings?|portions|feeds|yields?|makes):? ?${ROUGH_COUNT}(?![.,/]\\d| ?${BULK})`,
   `\\b${HEAD_COUNT}`,
   `^ingredients \\(?for ${COUNT}`,
 ].map((pattern) => new RegExp(pattern, "iu"));

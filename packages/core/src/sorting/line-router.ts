@@ -23,8 +23,8 @@ export const createLineRouter = (draft: Draft, outline: Outline): ((raw: string)
 
   const addItems = (texts: string[]): void => {
     for (const text of texts) {
-      const plain = { text, marker: "bullet", prominent: false, namesStep: false } as const;
-      outline.add(describeLine(plain, false));
+      const line = describeLine(stripMarkup(`- ${text.replace(/\.$/, "")}`), false);
+      outline.add({ ...line, shape: line.shape === "measured" ? "measured" : "phrase" });
     }
   };
 

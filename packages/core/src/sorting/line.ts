@@ -1,4 +1,4 @@
-import { findFoods } from "../foods";
+import { findFoods, findTools } from "../foods";
 import {
   COMPONENT_WORDS,
   OBJECT_WORDS,
@@ -90,7 +90,7 @@ const opensWithVerb = (text: string): boolean => {
 const givesInstruction = (text: string): boolean => {
   const afterLeadIn =
     /^(?:[^:,]{1,40}:|(?:the|a|an|about|up) [^:,]{1,40},) (.+)/i.exec(text)?.[1] ?? "";
-  return opensWithVerb(text) || (countWords(afterLeadIn) >= 4 && opensWithVerb(afterLeadIn));
+  return opensWithVerb(text) || (countWords(afterLeadIn) >= 3 && opensWithVerb(afterLeadIn));
 };
 
 const isLabel = ({ text, marker, prominent }: PlainLine): boolean => {
@@ -128,6 +128,10 @@ const shapeOf = (line: PlainLine): Shape => {
 export const soundsLikeAction = (text: string): boolean => {
   const words = wordsOf(text);
   const [first = "", second = ""] = words;
+  // "Whisk" and "grill pan" are things.
+  const things = [...findTools(text), ...findFoods(text)];
+  if (things.some(({ start, end }) => start === 0 && !/^ \p{L}/u.test(text.slice(end))))
+    return false;
   return isVerbAt(words, 0) || second === "the" || (words.length === 1 && first.endsWith("ing"));
 };
 

@@ -1,4 +1,12 @@
-import { describeName, findFoods, kinKeys, type Mention, type Shelf, wordsOf } from "../foods";
+import {
+  describeName,
+  findFoods,
+  findTools,
+  kinKeys,
+  type Mention,
+  type Shelf,
+  wordsOf,
+} from "../foods";
 import type { IngredientFields } from "../schemas";
 import { PLAIN_WORDS, STEP_VERBS } from "./cooking-words";
 import type { SortedStep } from "./sorted-recipe";
@@ -119,7 +127,9 @@ export const createLinker = <Item extends Listed>(items: Item[]): Linker<Item> =
       const mentions = findFoods(text);
       const used = new Set(mentions.flatMap((mention) => nearest(meaning(mention), group)));
       // A food that the vocabulary lacks is found by the words of its name.
-      const claimed = new Set(mentions.flatMap(({ name }) => wordsOf(name)));
+      const claimed = new Set(
+        [...mentions, ...findTools(text)].flatMap(({ name }) => wordsOf(name)),
+      );
       const isTelling = (word: string): boolean =>
         word.length > 2 && !claimed.has(word) && !PLAIN_WORDS.has(word) && !STEP_VERBS.has(word);
       const said = wordsOf(text);

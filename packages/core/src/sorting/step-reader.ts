@@ -1,3 +1,4 @@
+import { LIMITS } from "../schemas";
 import {
   countWords,
   endsSentence,
@@ -31,6 +32,7 @@ const continues = (open: Line, line: Line): boolean =>
   !line.marker &&
   !line.afterBlank &&
   line.shape !== "label" &&
+  open.text.length < LIMITS.stepChars &&
   (open.marker !== undefined || open.text.length >= SHORTEST_WRAPPED_CHARS) &&
   /^\P{Ll}/u.test(open.text) &&
   /^[\p{Ll}\d(]/u.test(line.text);
