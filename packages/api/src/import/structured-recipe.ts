@@ -67,7 +67,10 @@ const INGREDIENT_ARRAY =
 const everyIngredient = (script: string | undefined): ListedLine[] | undefined => {
   const array = INGREDIENT_ARRAY.exec(script ?? "")?.[1];
   const values: string[] | undefined = array && JSON.parse(array);
-  return values?.flatMap(textsOf).map((text) => ({ text }));
+  // Line breaks part the items of a list in one value. Among many values they are only spacing.
+  const texts =
+    values?.length === 1 ? textsOf(values[0]) : values?.flatMap((value) => oneLine(value) ?? []);
+  return texts?.map((text) => ({ text }));
 };
 
 /** What the page tells search engines about its recipe. Any part of it may be missing. */

@@ -34,6 +34,7 @@ export const readList = (lines: SeenLine[], from: number, rules: ListRules): Vis
     const line = lines[index] as SeenLine;
     const started = list.lines.length > 0;
     if (started && (rules.ends(line) || index - list.end > GAP)) break;
+    if (line.heading === "clutter") break;
     if (line.heading && !started) continue;
     if (isSubheading(line)) group = line.text.replace(/:$/, "");
     else if (line.path.startsWith(anchor.path)) {

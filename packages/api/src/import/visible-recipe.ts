@@ -53,13 +53,13 @@ export const ingredientLists = (lines: SeenLine[]): VisibleList[] => {
     .map((list) => ({ ...list, lines: withoutSecondUnits(list.lines) }));
 };
 
-/** The method is the first one after the ingredients, or else the nearest above them. */
+/** The method is the first one after the ingredients, or the nearest above, or has no heading. */
 const findSteps = (lines: SeenLine[], after: number): ListedLine[] => {
   const headed = indexesWhere(lines, ({ heading }) => heading === "steps").map((at) => at + 1);
   const starts = [
     ...headed.filter((at) => at >= after),
-    after,
     ...headed.filter((at) => at < after).reverse(),
+    after,
   ];
   const lists = starts.map((start) => readList(lines, start, STEPS).lines);
   const steps = lists.find((list) => list.length > 0) ?? [];

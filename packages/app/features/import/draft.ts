@@ -11,9 +11,15 @@ export type Draft = {
 
 export type Reading = { draft: Draft; problem?: never } | { draft?: never; problem: string };
 
+/** Room for every list at its longest, and as many lines again around them. */
+const MOST_LINES = 2 * (LIMITS.ingredients + LIMITS.tools + LIMITS.steps);
+
+const isTooLong = (text: string): boolean =>
+  text.length > LIMITS.textChars || (text.match(/\S.*/g)?.length ?? 0) > MOST_LINES;
+
 /** Sorts a page's text or pasted text by the rules, which every device has. */
 export const readDraft = (text: string, newId: NewId): Reading => {
-  if (text.length > LIMITS.textChars) return { problem: "That is too long for one recipe" };
+  if (isTooLong(text)) return { problem: "That is too long for one recipe" };
   const sorted = sortText(text);
   const missing = (["ingredients", "steps"] as const).filter((part) => sorted[part].length === 0);
   if (missing.length > 0) {
