@@ -14,7 +14,7 @@ const shown = (page: Page, text: string | RegExp) =>
 
 const editLine = async (page: Page, from: string, to: string) => {
   await shown(page, from).click({ delay: 700 });
-  await page.getByRole("dialog").getByRole("textbox").fill(to);
+  await page.getByRole("textbox").fill(to);
   await button(page, "Save").click();
 };
 
@@ -26,7 +26,7 @@ test("mark, restart, edit, see what changed, go back, unmark", async ({ page }) 
   await button(page, "Add a note").click();
   await page.getByLabel("Private note").fill("Needed 5 more minutes");
   await button(page, "Save").click();
-  await expect(page.getByRole("dialog")).toBeHidden();
+  await expect(page.getByRole("textbox")).toBeHidden();
 
   await page.reload();
   await expect(shown(page, "Tested 3 May, for 4")).toBeVisible();
@@ -74,7 +74,7 @@ test("a failed save shows no badge, and an edit that fails keeps its text", asyn
   await expect(shown(page, "Not tested, written by AI")).toBeVisible();
 
   await editLine(page, "1 onion", "2 onions");
-  await expect(page.getByRole("dialog").getByText("Couldn't save the recipe")).toBeVisible();
+  await expect(page.getByRole("alert").getByText("Couldn't save the recipe")).toBeVisible();
   await setDiskFull(page, false);
   await button(page, "Save").click();
   await expect(shown(page, "2 onions")).toBeVisible();
@@ -105,18 +105,20 @@ test("a recipe is written by hand, with no long press", async ({ page }) => {
   await page.getByLabel("Title").fill("Boiled eggs");
   await button(page, "Start").click();
 
-  const field = page.getByRole("dialog").getByRole("textbox");
+  const field = page.getByRole("textbox");
   await button(page, "Add ingredient").click();
   await field.fill("2 eggs\n1 tsp vinegar");
   await button(page, "Save").click();
+  await expect(field).toBeHidden();
   await button(page, "Add step").click();
   await field.fill("Boil the eggs for 7 minutes.");
-  await page.keyboard.press("Escape");
+  await button(page, "Go back").click();
   await button(page, "Keep editing").click();
   await button(page, "Save").click();
 
+  await button(page, "Edit").click();
   await button(page, /^1 tsp vinegar/).click();
-  await page.getByRole("dialog").getByRole("button", { name: "Delete" }).click();
+  await button(page, "Delete line").click();
   await expect(page.getByText("1 tsp vinegar")).toBeHidden();
   await button(page, "Undo").click();
   await expect(shown(page, "1 tsp vinegar")).toBeVisible();

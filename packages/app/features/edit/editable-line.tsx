@@ -1,35 +1,42 @@
 import type { LineRef } from "@recipe-writer/core/recipe";
 import { classes, Icon } from "@recipe-writer/ui";
 import { Pencil } from "@recipe-writer/ui/icons";
-import type { ReactElement, ReactNode } from "react";
+import { type ReactElement, type ReactNode, useState } from "react";
 import { Pressable, View } from "react-native";
+import { LineForm } from "./line-form";
 
-/** While `editing`, a plain tap opens a line. A long press always does. */
-export type Editor = { editing: boolean; onEdit: (line: LineRef) => void };
-
-type EditableLineProps = { line: LineRef; editor: Editor; className?: string; children: ReactNode };
+type EditableLineProps = {
+  line: LineRef;
+  /** While true, a plain tap opens the line. A long press always does. */
+  editing: boolean;
+  className?: string;
+  children: ReactNode;
+};
 
 export const EditableLine = ({
   line,
-  editor,
+  editing,
   className,
   children,
 }: EditableLineProps): ReactElement => {
-  const edit = (): void => editor.onEdit(line);
+  const [isOpen, setOpen] = useState(false);
+  if (isOpen) return <LineForm line={line} onClose={() => setOpen(false)} />;
+
+  const open = (): void => setOpen(true);
   return (
     <Pressable
-      role={editor.editing ? "button" : undefined}
-      tabIndex={editor.editing ? 0 : -1}
-      onPress={editor.editing ? edit : undefined}
-      onLongPress={edit}
+      role={editing ? "button" : undefined}
+      tabIndex={editing ? 0 : -1}
+      onPress={editing ? open : undefined}
+      onLongPress={open}
       className={classes(
         "flex-row items-start gap-3 active:opacity-70",
-        editor.editing ? "min-h-11" : "web:cursor-default",
+        editing ? "min-h-11" : "web:cursor-default",
         className,
       )}
     >
       {children}
-      {editor.editing && (
+      {editing && (
         <View className="pt-1">
           <Icon as={Pencil} tone="accent" size={16} />
         </View>

@@ -1,4 +1,4 @@
-import { Button, EmptyState, Field, Text, ToggleChip } from "@recipe-writer/ui";
+import { Button, EmptyState, Field, Text, ToggleChip, WIDE_SCREEN } from "@recipe-writer/ui";
 import { BadgeCheck, BookOpen, Search } from "@recipe-writer/ui/icons";
 import { FlashList } from "@shopify/flash-list";
 import { router } from "expo-router";
@@ -6,21 +6,20 @@ import { type ReactElement, useDeferredValue, useMemo, useState } from "react";
 import { useWindowDimensions, View } from "react-native";
 import type { Listing } from "../../library/listing";
 import { searchRecipes } from "../../library/search";
-import { RecipeTile } from "./recipe-tile";
+import { RecipeTile, TILE_FRAME } from "./recipe-tile";
 
 const TILE_WIDTH = 144;
 const MOST_COLUMNS = 5;
-
-const renderTile = ({ item }: { item: Listing }): ReactElement => <RecipeTile listing={item} />;
+const GRID_PADDING = 10;
 
 export const RecipeBrowser = ({ recipes }: { recipes: Listing[] }): ReactElement => {
   const [query, setQuery] = useState("");
   const [testedOnly, setTestedOnly] = useState(false);
   const { width, fontScale } = useWindowDimensions();
-  const columns = Math.max(
-    1,
-    Math.min(MOST_COLUMNS, Math.floor((width - 20) / (TILE_WIDTH * fontScale))),
-  );
+  const gridWidth = Math.min(width, WIDE_SCREEN) - 2 * GRID_PADDING;
+  const fitting = Math.floor(gridWidth / (TILE_WIDTH * fontScale));
+  const columns = Math.max(1, Math.min(MOST_COLUMNS, fitting));
+  const iconSize = Math.floor(gridWidth / columns) - TILE_FRAME;
 
   const settledQuery = useDeferredValue(query);
   const shown = useMemo(
@@ -56,11 +55,11 @@ export const RecipeBrowser = ({ recipes }: { recipes: Listing[] }): ReactElement
         data={shown}
         numColumns={columns}
         keyExtractor={({ id }) => id}
-        renderItem={renderTile}
+        renderItem={({ item }) => <RecipeTile listing={item} iconSize={iconSize} />}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={{ paddingHorizontal: 10, paddingBottom: 10 }}
+        contentContainerStyle={{ paddingHorizontal: GRID_PADDING, paddingBottom: GRID_PADDING }}
         ListHeaderComponent={
           <View className="flex-row flex-wrap items-center justify-between pl-1.5">
             <Text role="status" variant="small" tone="muted">

@@ -8,33 +8,34 @@ import type { Listing } from "../../library/listing";
 import { DishIcon } from "../icon/dish-icon";
 import { TestedBadge } from "../tested/tested-badge";
 
-const ICON_SIZE = 104;
+/** What a tile takes around its icon: margin, border and padding on both sides. */
+export const TILE_FRAME = 30;
+
+type TileProps = { listing: Listing; iconSize: number };
 
 // Only tiles on screen read their file. That also makes the tap that opens one instant.
-const TileIcon = ({ listing }: { listing: Listing }): ReactElement => {
+const TileIcon = ({ listing, iconSize }: TileProps): ReactElement => {
   const { data, isPending } = useRecipe(listing.id);
   return isPending && listing.hasIcon ? (
-    <View className="rounded-lg bg-muted" style={{ width: ICON_SIZE, height: ICON_SIZE }} />
+    <View className="rounded-lg bg-muted" style={{ width: iconSize, height: iconSize }} />
   ) : (
-    <DishIcon title={listing.title} iconPng={data?.iconPng} size={ICON_SIZE} />
+    <DishIcon title={listing.title} iconPng={data?.iconPng} size={iconSize} />
   );
 };
 
-export const RecipeTile = memo(({ listing }: { listing: Listing }): ReactElement => {
+export const RecipeTile = memo(({ listing, iconSize }: TileProps): ReactElement => {
   const { id, title, servings, tested } = listing;
   return (
     <PressableCard
       aria-label={`${title}. Serves ${servings}. ${describeState(tested)}`}
-      className="m-1.5 flex-1 gap-1 p-3"
+      className="m-1.5 flex-1 gap-1 p-2"
       onPress={() => router.push(`/recipe/${id}`)}
     >
-      <View className="items-center pb-2">
-        <TileIcon listing={listing} />
-      </View>
-      <Text variant="label" numberOfLines={3} className="leading-5">
+      <TileIcon listing={listing} iconSize={iconSize} />
+      <Text variant="label" numberOfLines={3} className="px-1 pt-1 leading-5">
         {title}
       </Text>
-      <View className="mt-auto flex-row flex-wrap items-center justify-between gap-1">
+      <View className="mt-auto flex-row flex-wrap items-center justify-between gap-1 px-1">
         <Text variant="small" tone="muted" className="leading-6">
           Serves {servings}
         </Text>

@@ -2,24 +2,24 @@ import type { Recipe } from "@recipe-writer/core/schemas";
 import { Text } from "@recipe-writer/ui";
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { EditableLine, type Editor } from "../edit/editable-line";
+import { EditableLine } from "../edit/editable-line";
 import { RecipeIcon } from "../icon/recipe-icon";
 import { ServingsStepper } from "../scaling/servings-stepper";
 
-type RecipeHeaderProps = { recipe: Recipe; editor: Editor };
+type RecipeHeaderProps = { recipe: Recipe; editing: boolean };
 
-export const RecipeHeader = ({ recipe, editor }: RecipeHeaderProps): ReactElement => (
+export const RecipeHeader = ({ recipe, editing }: RecipeHeaderProps): ReactElement => (
   <View className="gap-3">
     <View className="flex-row items-start gap-4">
       <RecipeIcon recipe={recipe} />
       <View className="flex-1 gap-1">
-        <EditableLine line={{ section: "title" }} editor={editor}>
+        <EditableLine line={{ section: "title" }} editing={editing}>
           <Text variant="title" className="flex-1 leading-7">
             {recipe.title}
           </Text>
         </EditableLine>
-        {(recipe.summary !== "" || editor.editing) && (
-          <EditableLine line={{ section: "summary" }} editor={editor}>
+        {(recipe.summary !== "" || editing) && (
+          <EditableLine line={{ section: "summary" }} editing={editing}>
             <Text variant="small" tone="muted" className="flex-1">
               {recipe.summary || "Add a summary"}
             </Text>

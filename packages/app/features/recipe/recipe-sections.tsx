@@ -2,25 +2,23 @@ import { formatIngredient } from "@recipe-writer/core/lines";
 import type { ListSection } from "@recipe-writer/core/recipe";
 import type { Recipe } from "@recipe-writer/core/schemas";
 import { showTemperatures } from "@recipe-writer/core/units";
-import { Badge, Button, Card, Text } from "@recipe-writer/ui";
-import { Plus } from "@recipe-writer/ui/icons";
+import { Badge, Card, Text } from "@recipe-writer/ui";
 import { useAtomValue } from "jotai";
 import { Fragment, type ReactElement, type ReactNode } from "react";
 import { View } from "react-native";
 import { settingsAtom } from "../../atoms/settings";
-import { EditableLine, type Editor } from "../edit/editable-line";
-import { LINE_KINDS } from "../edit/line-dialog";
+import { AddLine } from "../edit/add-line";
+import { EditableLine } from "../edit/editable-line";
 import { StepAmounts } from "../scaling/step-amounts";
 
 type SectionProps = {
   heading: string;
   section: ListSection;
-  editor: Editor;
+  editing: boolean;
   lines: { key: string; group?: string; content: ReactNode }[];
 };
 
-const Section = ({ heading, section, editor, lines }: SectionProps): ReactElement | null => {
-  if (lines.length === 0 && !editor.editing) return null;
+const Section = ({ heading, section, editing, lines }: SectionProps): ReactElement => {
   return (
     <Card className="gap-0 pb-2">
       <Text variant="heading" className="pb-1">
@@ -35,30 +33,21 @@ const Section = ({ heading, section, editor, lines }: SectionProps): ReactElemen
           ) : null}
           <EditableLine
             line={{ section, key }}
-            editor={editor}
+            editing={editing}
             className={place < lines.length - 1 ? "border-border border-b py-2.5" : "py-2.5"}
           >
             {content}
           </EditableLine>
         </Fragment>
       ))}
-      {editor.editing && (
-        <Button
-          label={`Add ${LINE_KINDS[section].noun}`}
-          icon={Plus}
-          size="small"
-          variant="soft"
-          className="my-2"
-          onPress={() => editor.onEdit({ section })}
-        />
-      )}
+      <AddLine section={section} offered={editing || lines.length === 0} />
     </Card>
   );
 };
 
-type RecipeSectionsProps = { recipe: Recipe; missing: ReadonlySet<string>; editor: Editor };
+type RecipeSectionsProps = { recipe: Recipe; missing: ReadonlySet<string>; editing: boolean };
 
-export const RecipeSections = ({ recipe, missing, editor }: RecipeSectionsProps): ReactElement => {
+export const RecipeSections = ({ recipe, missing, editing }: RecipeSectionsProps): ReactElement => {
   const { units } = useAtomValue(settingsAtom);
 
   const ingredients = recipe.ingredients.map((ingredient) => ({
@@ -95,9 +84,9 @@ export const RecipeSections = ({ recipe, missing, editor }: RecipeSectionsProps)
 
   return (
     <View className="gap-4">
-      <Section heading="Ingredients" section="ingredients" editor={editor} lines={ingredients} />
-      <Section heading="Tools" section="tools" editor={editor} lines={tools} />
-      <Section heading="Steps" section="steps" editor={editor} lines={steps} />
+      <Section heading="Ingredients" section="ingredients" editing={editing} lines={ingredients} />
+      <Section heading="Tools" section="tools" editing={editing} lines={tools} />
+      <Section heading="Steps" section="steps" editing={editing} lines={steps} />
     </View>
   );
 };

@@ -2,7 +2,7 @@ import type { Recipe } from "@recipe-writer/core/schemas";
 import { changeSinceTested, describeState, markOf, testedState } from "@recipe-writer/core/tested";
 import { Button, Card, Notice, showError, showToast, Text } from "@recipe-writer/ui";
 import { RotateCcw } from "@recipe-writer/ui/icons";
-import { type ReactElement, useState } from "react";
+import type { ReactElement } from "react";
 import { updateRecipe } from "../../library";
 import { BodyDiff } from "../diff/body-diff";
 import { offerUndo } from "../edit/offer-undo";
@@ -10,7 +10,7 @@ import { Page } from "../page";
 import { RecipeRoute } from "../recipe/recipe-route";
 import { HistoryList } from "./history-list";
 import { lookOf } from "./looks";
-import { NoteDialog } from "./note-dialog";
+import { NoteButton } from "./note-button";
 
 const restore = async (recipe: Recipe): Promise<void> =>
   offerUndo(
@@ -29,26 +29,18 @@ const unmark = async (recipe: Recipe): Promise<void> => {
 };
 
 const RecipeHistory = ({ recipe }: { recipe: Recipe }): ReactElement => {
-  const [noting, setNoting] = useState(false);
   const state = testedState(recipe);
   const change = changeSinceTested(recipe);
-  const latest = recipe.cookings?.at(-1);
 
   return (
     <Page title="History">
       <Notice title={describeState(state)} detail={recipe.title} {...lookOf(state)}>
         {recipe.tested && (
           <>
-            {latest && (
-              <Button
-                label={latest.note ? "Edit note" : "Add a note"}
-                size="small"
-                variant="outline"
-                onPress={() => setNoting(true)}
-              />
-            )}
+            <NoteButton recipe={recipe} />
             <Button
               label="Remove mark"
+              className="grow"
               size="small"
               variant="outline"
               onPress={() => unmark(recipe).catch(showError)}
@@ -73,7 +65,6 @@ const RecipeHistory = ({ recipe }: { recipe: Recipe }): ReactElement => {
         </Card>
       )}
       <HistoryList recipe={recipe} />
-      {noting && <NoteDialog recipe={recipe} onClose={() => setNoting(false)} />}
     </Page>
   );
 };

@@ -1,16 +1,15 @@
 import type { Recipe } from "@recipe-writer/core/schemas";
 import { describeTested } from "@recipe-writer/core/tested";
 import { Button, Text } from "@recipe-writer/ui";
-import { type ReactElement, useState } from "react";
+import type { ReactElement } from "react";
 import { View } from "react-native";
-import { NoteDialog } from "./note-dialog";
+import { NoteButton } from "./note-button";
 import { Stamp } from "./stamp";
 import type { Marking } from "./use-marking";
 
 type JustMarkedProps = { recipe: Recipe; marking: Marking };
 
 export const JustMarked = ({ recipe, marking }: JustMarkedProps): ReactElement => {
-  const [noting, setNoting] = useState(false);
   const note = recipe.cookings?.at(-1)?.note;
 
   return (
@@ -27,13 +26,7 @@ export const JustMarked = ({ recipe, marking }: JustMarkedProps): ReactElement =
         </View>
       </View>
       <View className="flex-row flex-wrap gap-2">
-        <Button
-          label={note ? "Edit note" : "Add a note"}
-          size="small"
-          variant="outline"
-          className="grow"
-          onPress={() => setNoting(true)}
-        />
+        <NoteButton recipe={recipe} />
         <Button
           label="Undo"
           size="small"
@@ -42,7 +35,6 @@ export const JustMarked = ({ recipe, marking }: JustMarkedProps): ReactElement =
           onPress={marking.undo}
         />
       </View>
-      {noting && <NoteDialog recipe={recipe} onClose={() => setNoting(false)} />}
     </View>
   );
 };

@@ -7,7 +7,7 @@ export class RecipeFileError extends Error {}
 const isContainer = (value: unknown): value is object =>
   typeof value === "object" && value !== null;
 
-const nestsTooDeep = (json: unknown): boolean => {
+export const nestsTooDeep = (json: unknown): boolean => {
   let level = [json].filter(isContainer);
   for (let depth = 0; depth < LIMITS.fileNesting && level.length > 0; depth++) {
     level = level.flatMap(Object.values).filter(isContainer);

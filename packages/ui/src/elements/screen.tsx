@@ -6,6 +6,9 @@ import { classes } from "../theme/classes";
 import { IconButton } from "./button";
 import { Text } from "./text";
 
+/** The width of a wide screen's column, as `max-w-5xl` sets it. */
+export const WIDE_SCREEN = 1024;
+
 export type ScreenProps = {
   title: string;
   onBack?: () => void;

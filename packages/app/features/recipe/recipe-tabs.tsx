@@ -1,0 +1,47 @@
+import type { Recipe } from "@recipe-writer/core/schemas";
+import { Segments } from "@recipe-writer/ui";
+import { type ReactElement, useState } from "react";
+import { useWindowDimensions, View } from "react-native";
+import { ToBuyCard } from "../to-buy/to-buy-card";
+import { useToBuy } from "../to-buy/use-to-buy";
+import { RecipeSections } from "./recipe-sections";
+
+const SIDE_BY_SIDE_WIDTH = 768;
+
+type RecipeTabsProps = { recipe: Recipe; editing: boolean };
+
+/** The recipe and its to-buy list: two tabs on a phone, side by side where there is room. */
+export const RecipeTabs = ({ recipe, editing }: RecipeTabsProps): ReactElement => {
+  const [tab, setTab] = useState<"recipe" | "to-buy">("recipe");
+  const { count, missingIngredientIds } = useToBuy(recipe);
+  const sideBySide = useWindowDimensions().width >= SIDE_BY_SIDE_WIDTH;
+  const showsList = tab === "to-buy" && !editing && !sideBySide;
+
+  return (
+    <>
+      {!sideBySide && !editing && (
+        <Segments
+          kind="tabs"
+          label="Recipe or shopping list"
+          value={tab}
+          onChange={setTab}
+          options={[
+            { value: "recipe", label: "Recipe" },
+            { value: "to-buy", label: `To buy (${count})` },
+          ]}
+        />
+      )}
+      <View className="flex-row items-start gap-4">
+        {/* Hidden, not removed: a line may be open with typed text in it. */}
+        <View className={showsList ? "hidden" : "flex-[3]"}>
+          <RecipeSections recipe={recipe} missing={missingIngredientIds} editing={editing} />
+        </View>
+        {(showsList || sideBySide) && (
+          <View className="flex-[2]">
+            <ToBuyCard recipe={recipe} />
+          </View>
+        )}
+      </View>
+    </>
+  );
+};
