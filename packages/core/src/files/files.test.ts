@@ -2,7 +2,7 @@ import { readFileSync } from "node:fs";
 import fc from "fast-check";
 import { friedRice, THIRD_OF_MAY } from "../recipe/testing/recipes";
 import { describeTested } from "../tested";
-import { readRecipeFile, recipeFileName, writeRecipeFile } from ".";
+import { readRecipeFile, recipeFileName, recipeJsonSchema, writeRecipeFile } from ".";
 
 const id = "7b0c1c0e-5a0f-4a39-9a55-0d0d2f6f7a11";
 
@@ -59,4 +59,9 @@ test("a recipe that could not be read back is not written", () => {
   expect(() => writeRecipeFile({ ...friedRice(), extra: "豆".repeat(2_000_000) })).toThrow(
     "over 5 MB",
   );
+});
+
+test("the published JSON Schema is current (npm run build:schema)", () => {
+  const published = new URL("../../../../docs/recipe.schema.json", import.meta.url);
+  expect(JSON.parse(readFileSync(published, "utf8"))).toEqual(recipeJsonSchema());
 });

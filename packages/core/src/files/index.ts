@@ -1,2 +1,3 @@
 export * from "./file-name";
+export * from "./json-schema";
 export * from "./recipe-file";
