@@ -50,6 +50,8 @@ export const createCalls = ({ model, quotas, queue, log }: Parts): Calls => {
       signal.throwIfAborted();
       await place.turn;
       signal.throwIfAborted();
+      // From here the place is held until the model has really stopped.
+      signal.removeEventListener("abort", place.leave);
       return await order.work(model.get(), signal, events.push);
     } catch (cause) {
       const failure = toFailure(signal.aborted ? signal.reason : cause);

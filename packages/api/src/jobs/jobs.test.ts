@@ -1,6 +1,8 @@
 import { randomUUID } from "node:crypto";
+import { once } from "node:events";
+import { request } from "node:http";
 import { scriptedRecipe } from "@recipe-writer/writer/testing";
-import { DISH, until } from "../testing";
+import { createClient, DISH, until } from "../testing";
 import { breakTable, startBackend } from "../testing/backend";
 
 const HOUR_MS = 3_600_000;
@@ -51,6 +53,20 @@ test("a double tap starts one job", async () => {
   expect(taps).toEqual([taps[0], taps[0], taps[0]]);
   expect(model.requests).toHaveLength(1);
   expect(await cook.usesLeft()).toBe(9);
+});
+
+test("a request that lost its signal half sent does not hold up its retry", async () => {
+  const { url } = await startBackend();
+  const headers = {
+    ...STREAM,
+    "X-Job-Id": "stalled",
+    "Content-Length": "100",
+    Expect: "100-continue",
+  };
+  const stalled = request(`${url()}/write`, { method: "POST", headers }).on("error", () => {});
+  await once(stalled, "continue");
+  expect((await (await createClient(url).job("stalled")).take()).at(-1).type).toBe("end");
+  stalled.destroy();
 });
 
 test("a job replays across a restart and at the daily limit, for 24 hours", async () => {

@@ -1,4 +1,4 @@
-import { Failure, HEARTBEAT_MS } from "@recipe-writer/core/protocol";
+import { HEARTBEAT_MS } from "@recipe-writer/core/protocol";
 import type { Context } from "hono";
 import type { EventLog } from "../jobs/event-log";
 
@@ -39,12 +39,4 @@ export const streamReply = (c: Context, events: EventLog, after = 0): Response =
     "Transfer-Encoding": "chunked",
     "X-Accel-Buffering": "no",
   });
-};
-
-/** Streams the events if the client asked for that, and otherwise sends their result as JSON. */
-export const resultReply = async (c: Context, events: EventLog): Promise<Response> => {
-  if (wantsStream(c)) return streamReply(c, events);
-  const last = await events.last;
-  if (last.type === "error") throw new Failure(last.error.code, last.error);
-  return c.json(last.type === "result" ? last.value : {});
 };

@@ -2,7 +2,7 @@ import { jest } from "@jest/globals";
 import { HEARTBEAT_MS } from "@recipe-writer/core/protocol";
 import { Hono } from "hono";
 import { createEventLog } from "../jobs/event-log";
-import { streamReply } from "./replies";
+import { streamReply } from "./event-stream";
 
 beforeEach(() => jest.useFakeTimers({ doNotFake: ["nextTick", "queueMicrotask"] }));
 afterEach(() => jest.useRealTimers());
