@@ -63,7 +63,8 @@ const android: ExpoConfig["android"] = {
 };
 
 const plugins: ExpoConfig["plugins"] = [
-  "expo-router",
+  // One bundle, so that a screen not yet visited still opens offline in a browser.
+  ["expo-router", { asyncRoutes: false }],
   [
     "expo-splash-screen",
     {
