@@ -41,6 +41,14 @@ test.each([
   expect(await cook.usesLeft("/suggest", { query: "rice" })).toBe(20);
 });
 
+test("stopping npm alone stops the backend that it started", async () => {
+  const settings = { DATA_DIR: tempFolder(), MODEL_URL: (await startModel()).url };
+  const backend = await spawnBackend(["npm", "run", "api", "--ignore-scripts"], settings);
+  process.kill(backend.pid);
+  await backend.closed;
+  await expect(fetch(`${backend.url}/health`)).rejects.toThrow();
+});
+
 describe("a backend that cannot start says what to do", () => {
   const failWith = (settings) => {
     const env = {

@@ -1,4 +1,4 @@
-import { resolve } from "node:path";
+import { basename, resolve } from "node:path";
 import { setTimeout as sleep } from "node:timers/promises";
 import { parseArgs } from "node:util";
 import { startServer } from "./server";
@@ -37,6 +37,13 @@ const explain = (error: unknown): string => {
   return hint ? `${message}\n${hint}` : message;
 };
 
+/** npm runs us through a shell that dies of a SIGTERM without passing it on. */
+const whenNpmIsStopped = (stop: () => void): void => {
+  const { ppid, env, argv } = process;
+  if (!env.npm_lifecycle_script?.includes(basename(String(argv[1])))) return;
+  setInterval(() => process.ppid !== ppid && stop(), 250).unref();
+};
+
 /** Runs the backend in a terminal until it is told to stop. `fixed` wins over the environment. */
 export const runCli = async (fixed: Partial<ServerSettings> = {}): Promise<void> => {
   try {
@@ -53,6 +60,7 @@ export const runCli = async (fixed: Partial<ServerSettings> = {}): Promise<void>
       process.exit();
     };
     process.on("SIGINT", stop).on("SIGTERM", stop);
+    whenNpmIsStopped(stop);
     console.log(`Data is kept in ${resolve(settings.dataDir)}`);
     console.log(`Recipe Writer${webDir ? "" : "'s API"} is at ${server.url}`);
   } catch (error) {

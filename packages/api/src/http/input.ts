@@ -1,5 +1,5 @@
+import { nestsTooDeep } from "@recipe-writer/core/files";
 import { Failure } from "@recipe-writer/core/protocol";
-import { LIMITS } from "@recipe-writer/core/schemas";
 import type { Context } from "hono";
 import { z } from "zod";
 
@@ -16,16 +16,11 @@ export const readHeader = <T>(c: Context, name: string, schema: z.ZodType<T>): T
   return data;
 };
 
-const nestsDeeper = (value: unknown, levels: number): boolean =>
-  typeof value === "object" &&
-  value !== null &&
-  (levels === 0 || Object.values(value).some((child) => nestsDeeper(child, levels - 1)));
-
 export const readBody = async <T>(c: Context, schema: z.ZodType<T>): Promise<T> => {
   const json: unknown = await c.req.json().catch((cause) => {
     throw new Failure("bad_request", { message: "The request's body must be JSON", cause });
   });
-  if (nestsDeeper(json, LIMITS.fileNesting)) {
+  if (nestsTooDeep(json)) {
     throw new Failure("too_large", { message: "The request is nested too deeply" });
   }
   const { data, error } = schema.safeParse(json);

@@ -33,6 +33,8 @@ export const spawnBackend = async (
   return {
     url,
     pid,
+    /** Resolves once every process that shares its output has gone. */
+    closed,
     /** Resolves with the exit code. */
     stop: async (signal: NodeJS.Signals = "SIGTERM"): Promise<number | null> => {
       process.off("exit", stopWithParent);
