@@ -75,6 +75,9 @@ export const Sheet = ({
       <FooterContent value={footerBar}>
         <BottomSheet
           enablePanDownToClose
+          // Slack below the sheet would let a browser scroll it out of place when it takes focus.
+          overDragResistanceFactor={0}
+          enableOverDrag={false}
           accessible={false}
           accessibilityRole={null}
           accessibilityLabel={null}
