@@ -1,4 +1,4 @@
-import { Failure, toFailure } from "@recipe-writer/core/protocol";
+import { type Failure, toFailure } from "@recipe-writer/core/protocol";
 import { type NewId, recipeBodySchema } from "@recipe-writer/core/schemas";
 import { type ChatModel, changeRecipe, suggestDishes, writeRecipe } from "@recipe-writer/writer";
 import type { AiClient, WriteUpdate } from "./contract";
@@ -10,6 +10,10 @@ type OwnKeyParts = {
   icon: AiClient["icon"];
 };
 
+/** What a model does wrong has no cause beneath it; a reply that the network cut off has. */
+const isConnectionFault = ({ code, cause }: Failure): boolean =>
+  code === "unreachable" || (code === "model_failed" && cause !== undefined);
+
 /** Runs the backend's writer on the device, against the cook's provider. No backend is called. */
 export const createOwnKeyClient = ({ openModel, newId, icon }: OwnKeyParts): AiClient => ({
   source: "ownKey",
@@ -20,8 +24,9 @@ export const createOwnKeyClient = ({ openModel, newId, icon }: OwnKeyParts): AiC
     try {
       yield* writeRecipe(await openModel(), request, signal);
     } catch (cause) {
-      if (cause instanceof Failure && cause.code === "unreachable") throw cause;
-      yield { type: "error", error: toFailure(cause).toJSON() };
+      const failure = toFailure(cause);
+      if (isConnectionFault(failure)) throw failure;
+      yield { type: "error", error: failure.toJSON() };
     }
   },
 

@@ -1,5 +1,4 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import type { KitchenItem } from "@recipe-writer/core/inventory";
 import { suggestRequestSchema } from "@recipe-writer/core/protocol";
 import { LIMITS } from "@recipe-writer/core/schemas";
 import { Button, Field, SwitchRow } from "@recipe-writer/ui";
@@ -26,7 +25,7 @@ export const NewRecipeScreen = (): ReactElement => {
   const [lastBrief, setBrief] = useAtom(briefAtom);
   const [usesKitchen, setUsesKitchen] = useState(false);
   const inventory = useInventory();
-  const checklist = useChecklist(inventory as KitchenItem[]);
+  const checklist = useChecklist(inventory);
   const list = useRef<FlashListRef<KitchenRow>>(null);
   const kitchen = (usesKitchen ? checklist.ticked : inventory).map(({ name }) => name);
 

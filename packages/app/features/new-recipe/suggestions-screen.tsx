@@ -1,5 +1,5 @@
 import { Button, Notice, Text } from "@recipe-writer/ui";
-import { Dices, RotateCcw, Sparkles } from "@recipe-writer/ui/icons";
+import { Dices, Sparkles } from "@recipe-writer/ui/icons";
 import { Redirect } from "expo-router";
 import { useAtomValue } from "jotai";
 import { type ReactElement, useRef } from "react";
@@ -54,9 +54,8 @@ const Suggestions = ({ brief }: { brief: Brief }): ReactElement => {
       <View className="flex-row flex-wrap gap-2">
         <Button
           label="Regenerate"
-          icon={RotateCcw}
           variant="outline"
-          className="grow"
+          className="grow px-3"
           disabled={isAsking || Boolean(cannotSuggest)}
           onPress={regenerate}
         />
@@ -64,7 +63,7 @@ const Suggestions = ({ brief }: { brief: Brief }): ReactElement => {
           label="Decide for me"
           icon={Dices}
           variant={pick ? "outline" : "primary"}
-          className="grow"
+          className="grow px-3"
           disabled={!cards}
           onPress={decide}
         />

@@ -4,6 +4,7 @@ import { router, usePathname } from "expo-router";
 import { useAtomValue } from "jotai";
 import { useEffect, useEffectEvent } from "react";
 import { AppState } from "react-native";
+import { appStore } from "../../atoms/store";
 import { alarms } from "../../device/alarms";
 import { useOnline } from "../../device/connection";
 import { haptics } from "../../device/haptics";
@@ -16,10 +17,6 @@ import { isStuck, type WriteJob } from "./flow/job";
 const notifyIfAway = (title: string, body: string, href: string): void => {
   if (AppState.currentState !== "active")
     alarms.notify({ title, body, href }).catch(() => undefined);
-};
-
-const openNotification = (href: string): void => {
-  if (href === "/writing" || href.startsWith("/recipe/")) router.navigate(href);
 };
 
 const useResuming = (): void => {
@@ -40,7 +37,6 @@ const useResuming = (): void => {
 /** Carries a write on whichever screen is open, and tells the cook how it ended. */
 export const WritingJobs = (): null => {
   useResuming();
-  useEffect(() => alarms.onOpen(openNotification), []);
   const job = useAtomValue(currentJobAtom);
   const isWatched = usePathname() === "/writing";
   const drawIcon = useDrawIcon();
@@ -74,7 +70,8 @@ export const WritingJobs = (): null => {
     else if (isStuck(changed)) callForHelp(changed);
   });
   useEffect(() => {
-    if (job) onJob(job);
+    // At launch, the stored job has moved on by the time this runs.
+    if (job && job === appStore.get(currentJobAtom)) onJob(job);
   }, [job]);
 
   return null;

@@ -3,7 +3,7 @@ import { readFileSync } from "node:fs";
 import { jest } from "@jest/globals";
 import { Failure } from "@recipe-writer/core/protocol";
 import { createChatClient } from "@recipe-writer/writer";
-import { startScriptedModel } from "@recipe-writer/writer/testing";
+import { type ScriptedModel, startScriptedModel } from "@recipe-writer/writer/testing";
 import { createOwnKeyClient } from "../../../ai/own-key-client";
 import { LINES, ordered } from "./testing/jobs";
 import { createPhone } from "./testing/phone";
@@ -131,18 +131,38 @@ test("a full disk keeps the recipe, through a restart too, and never asks the mo
   await expectOneWholeRecipe();
 });
 
-test("an own-key write that is killed starts over, for one file", async () => {
-  const model = await startScriptedModel();
-  const openModel = async () => createChatClient({ baseUrl: model.url, model: "any", fetch });
-  phone = createPhone(createOwnKeyClient({ openModel, newId: randomUUID }));
-  phone.launch((job) => job?.progress.stage === "steps")(ordered("ownKey"));
-  await phone.reaches("killed");
-  phone.launch();
-  await phone.reaches("saved");
-  await model.close();
+describe("an own-key write", () => {
+  let model: ScriptedModel;
+  beforeEach(async () => {
+    model = await startScriptedModel();
+    const openModel = async () => createChatClient({ baseUrl: model.url, model: "any", fetch });
+    phone = createPhone(createOwnKeyClient({ openModel, newId: randomUUID }));
+  });
+  afterEach(() => model.close());
 
-  expect(model.requests.map(({ kind }) => kind)).toEqual(["write", "write"]);
-  await expectOneWholeRecipe();
+  test("that is killed starts over, for one file", async () => {
+    phone.launch((job) => job?.progress.stage === "steps")(ordered("ownKey"));
+    await phone.reaches("killed");
+    phone.launch();
+    await phone.reaches("saved");
+    expect(model.requests).toHaveLength(2);
+    await expectOneWholeRecipe();
+  });
+
+  test("that the network cuts off starts over, for one file", async () => {
+    model.queue("write", { cutAfterLines: 12, lineDelayMs: 5 });
+    phone.launch()(ordered("ownKey"));
+    await phone.reaches("saved");
+    expect(model.requests).toHaveLength(2);
+    await expectOneWholeRecipe();
+  });
+
+  test("that the provider refuses is not tried again", async () => {
+    model.queue("write", { status: 401 });
+    phone.launch()(ordered("ownKey"));
+    await phone.reaches("failed");
+    expect(phone.history.at(-1).status.failure.message).toBe("Key rejected");
+  });
 });
 
 test("a job stored by version 1 resumes", async () => {
