@@ -91,6 +91,18 @@ describe("unlisted foods", () => {
     expect(faultsOf("unlisted_food", recipe("50 g butter", step))).toEqual([]);
   });
 
+  test.each([
+    ["500 g flour; 7 g yeast", "Let the bread cool."],
+    ["2 avocados", "Spread the guacamole."],
+    ["1 head garlic", "Squeeze out the cloves."],
+    ["100 g sugar", "Boil until it turns orange and is as thick as cream."],
+    ["1 cup rice", "Strain through a coffee filter."],
+    ["2 eggs", "Children love it with ketchup."],
+    ["100 g Zorbleshire", "Sprinkle the cheese over."],
+  ])("with %s, %j is not refused", (list, step) => {
+    expect(findFaults(recipe(list, step)).filter(({ blocking }) => blocking)).toEqual([]);
+  });
+
   test("an option prompts a repair, and is not listed on a guess", () => {
     const body = mend(recipe("2 eggs", "Fry the eggs. Add bacon if you like."));
     expect(findFaults(body)).toMatchObject([{ subject: "bacon", blocking: false }]);
@@ -285,7 +297,9 @@ describe("the dish on the card", () => {
     ["Vegan chicken curry", "200 g tofu"],
     ["Egg-free banana bread", "2 bananas; 200 g flour"],
     ["Cauliflower steak", "1 cauliflower"],
-    ["Fish pie", "300 g haddock"],
+    ["Steak seasoning", "1 tbsp paprika"],
+    ["Pulled pork", "1 kg pork shoulder"],
+["Fish pie", "300 g haddock"],
     ["Toad in the hole", "4 sausages; 100 g flour"],
   ])("%s can be made of %s", (title, list) => {
     expect(faultsOf("wrong_dish", recipe(list), title)).toEqual([]);

@@ -37,6 +37,7 @@ const OTHER_FORMS = new Map([
   ["apple", "applesauce, cider"],
   ["corn", "cornmeal, polenta, masa harina"],
   ["chickpea", "gram flour"],
+  ["sweetpotato", "yam"],
   ["ginger", "ginger beer, mixed spice"],
 ]);
 
@@ -54,7 +55,10 @@ const RAW_SHELVES: Shelf[] = [
 const NEVER_MADE = /^(?:rice|pasta|spaghetti|noodle|penne|couscous|quinoa|egg|tofu|feta|miso)$/;
 /** Names of dishes that hold a food's name and need not hold the food. */
 const FIGURES_OF_SPEECH =
-  /\bchill?[ie]\b|\bchicken.fried\b(?= steak)|\b(?:cauliflower|tofu|mushroom|cabbage) (?:steak|rice|wing)s?\b|\bwelsh rabbit\b|\bcrab ?apple|\b\w+.(?:free|less|style)\b|\b(?:no|without)[ -]\w+|\(.*/gi;
+  /\bchill?[ie]\b|\bchicken.fried\b(?= steak)|\b(?:cauliflower|tofu|mushroom|cabbage) (?:steak|rice|wing)s?\b|\bwelsh rabbit\b|\begg (?:roll|cream)s?\b|\bcrab ?apple|\b\w+.(?:free|less|style)\b|\b(?:no|without)[ -]\w+|\(.*/gi;
+/** Steak seasoning and pasta sauce are for their food, not made of it. */
+const ACCOMPANIMENT =
+  /\b(?:seasoning|sauce|brine|syrup|rub|marinade|dressing|spice|spice \w+|fry)$/;
 const IMITATION = /\b(?:vegan|vegetarian|veggie|mock|meatless|plant.based|faux)\b/i;
 
 /** Any one of the foods meets the need. */
@@ -77,6 +81,7 @@ const needsOf = (title: string): Need[] => {
     .replace(FIGURES_OF_SPEECH, ",")
     .split(/ (?:with|over|on|for) /i);
   const words = wordsOf(dish).join(" ");
+  if (ACCOMPANIMENT.test(words) && !/ (?:in|stir) /.test(words)) return [];
   const essential = ESSENTIALS.filter(([name]) => name.test(words)).map(([, any]) =>
     findFoods(any),
   );

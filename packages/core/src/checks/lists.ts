@@ -1,17 +1,13 @@
-import { isTapWater, normName, wordsOf } from "../foods";
+import { findFoods, isTapWater, listedFood, normName, wordsOf } from "../foods";
 import { formatIngredient } from "../lines";
 import type { Ingredient, RecipeBody } from "../schemas";
 import { createLinker, type FoodUse, findFoodUses } from "../sorting";
 import type { Fault } from "./fault";
+import { createMadeTest } from "./made-from";
 
 /** So many good recipes leave these off the list that it is no reason to refuse one. */
 const STAPLE =
   /^(?:(?:sea|kosher|table|flaky) )?salt$|^(?:black )?pepper$|^(?:cooking )?oil$|spray$/;
-
-const ALWAYS_BOUGHT =
-  /\b(?:rice|pasta|spaghetti|penne|noodle|oat|flour|sugar|honey|oil|vinegar|miso|chocolate|peanut butter)$/;
-const MADE_FRESH =
-  /^(?:chill?i|dal|hummus|lemonade|coffee|tea|(?:ice |whipped )cream|sausage|yogurt)$/;
 
 export const isStaple = ({ name }: FoodUse): boolean => STAPLE.test(wordsOf(name).join(" "));
 
@@ -25,20 +21,21 @@ export const emptySections = (body: RecipeBody): Fault[] =>
       subject: section,
     }));
 
-export const unusedIngredients = ({ ingredients, steps }: RecipeBody): Fault[] => {
-  if (steps.length === 0) return [];
-  const linker = createLinker(ingredients);
-  const used = new Set(steps.flatMap(linker.usedBy));
-  return ingredients
-    .filter((item) => !used.has(item) && !isTapWater(item.name))
-    .map(({ name }) => ({
-      kind: "unused_ingredient",
-      message: `No step uses the ${name}.`,
-      // Good recipes say "the dry ingredients" too.
-      blocking: false,
-      subject: name,
-    }));
+const findUnused = ({ ingredients, steps }: RecipeBody): Ingredient[] => {
+  const used = new Set(steps.flatMap(createLinker(ingredients).usedBy));
+  return steps.length === 0
+    ? []
+    : ingredients.filter((item) => !used.has(item) && !isTapWater(item.name));
 };
+
+export const unusedIngredients = (body: RecipeBody): Fault[] =>
+  findUnused(body).map(({ name }) => ({
+    kind: "unused_ingredient",
+    message: `No step uses the ${name}.`,
+    // Good recipes say "the dry ingredients" too.
+    blocking: false,
+    subject: name,
+  }));
 
 export const lineKey = (item: Ingredient): string =>
   `${item.group}/${formatIngredient(item).toLowerCase()}`;
@@ -55,21 +52,6 @@ export const repeatedIngredients = ({ ingredients }: RecipeBody): Fault[] => {
     }));
 };
 
-/** Whether a food in a step is the dish, a part of it, or what a listed food gives off. */
-const createMadeTest = ({ title, ingredients, steps }: RecipeBody): ((use: FoodUse) => boolean) => {
-  const groups = [...ingredients, ...steps].map(({ group = "" }) => group);
-  const named = new Set([title, ...groups].flatMap(wordsOf));
-  return ({ name, shelf }) => {
-    const words = wordsOf(name);
-    if (/^(?:grease|fat|dripping)$/.test(words.at(-1) ?? "")) return true;
-    // Hummus makes its hummus, but pork dumplings do not make their pork.
-    const canBeMade = shelf === "grain" || shelf === "pantry" || MADE_FRESH.test(words.join(" "));
-    return (
-      canBeMade && !ALWAYS_BOUGHT.test(words.join(" ")) && words.every((word) => named.has(word))
-    );
-  };
-};
-
 /** Every use of a food that is not on the list, by food. */
 export const findUnlisted = (body: RecipeBody): FoodUse[][] => {
   const linker = createLinker(body.ingredients);
@@ -84,12 +66,19 @@ export const findUnlisted = (body: RecipeBody): FoodUse[][] => {
   return [...byFood.values()];
 };
 
-export const unlistedFoods = (body: RecipeBody): Fault[] =>
-  findUnlisted(body).flatMap((uses) =>
-    uses.slice(0, 1).map((first) => ({
+export const unlistedFoods = (body: RecipeBody): Fault[] => {
+  const unlisted = findUnlisted(body);
+  if (unlisted.length === 0) return [];
+  // "The cheese" may be a line whose name we do not know, and which no step seems to use.
+  const hasUnknown = findUnused(body).some(({ name }) => findFoods(name).length === 0);
+  const isNeeded = (use: FoodUse): boolean =>
+    use.role === "cooked" && !isStaple(use) && !(hasUnknown && listedFood(use.name)?.kinds.length);
+  return unlisted.flatMap((uses) =>
+    uses.slice(0, 1).map(({ name }) => ({
       kind: "unlisted_food",
-      message: `A step uses ${first.name}, which is not among the ingredients.`,
-      blocking: !isStaple(first) && uses.some(({ role }) => role === "cooked"),
-      subject: first.name,
+      message: `A step uses ${name}, which is not among the ingredients.`,
+      blocking: uses.some(isNeeded),
+      subject: name,
     })),
   );
+};

@@ -6,7 +6,7 @@ export const STEP_VERBS = wordSet(`add adjust allow arrange assemble bake baste 
   combine continue cook cool cover crack crimp crumble crush cut debone decorate deep-fry deglaze
   defrost dice discard dissolve divide drain dredge drop dump dunk eat empty enjoy fill finish flatten
   flip fluff fold form freeze fry gather get give grab grate grease grill grind halve heat hold insert
-  invert keep knead ladle lay layer leave let lift line lower make marinate mash massage measure melt
+  invert keep knead ladle lay layer leave let lift line lower make marinate mash massage measure incorporate introduce wilt melt
   microwave mix moisten move nestle open pan-fry parboil pat peel pick pierce pipe place poach pop
   position pour pre-heat preheat prep prepare press prick process proof pull pulse push put reduce
   refrigerate reheat remove repeat reserve rest return rinse roll run saute sauté scatter scoop score
@@ -45,9 +45,11 @@ export const VAGUE_FOODS = wordSet(`chip core crumb flake fruit green heart herb
   paste peel powder seasoning seed shell skin spice sprinkle veg vegetable veggie zest`);
 
 /** Words of a name that say how a food comes, and so cannot stand for it in a step. */
-export const PLAIN_WORDS = wordSet(`a about all an and any at baby big black boiling boneless brown
-  chopped coarse cold cooked cooking crushed cup cut dark diced dried dry extra fine flat for free
-  fresh freshly from frozen full golden good grated green ground half heavy hot in large leaf light
-  long low medium mild minced mix mixed more neutral of on one or other piece plain purpose
-  raw ready red reduced ripe roasted room serve serving sharp shredded slice sliced small smooth soft
-  stick style sweet taste the thick thin to toasted top warm water white whole with yellow your`);
+export const PLAIN_WORDS = wordSet(`a about all an and any at baby baked big black boiled boiling
+  boneless brown browned caramelised caramelized charred chopped coarse cold cooked cooking crushed
+  cup cut dark diced dried dry extra fine flat for free fresh freshly fried from frozen full golden
+  good grated green grilled ground half heavy hot in large leaf light long low mashed medium melted
+  mild minced mix mixed more neutral of on one or other piece plain poached pulled purpose raw ready
+  red reduced ripe roast roasted room scrambled serve serving sharp shredded slice sliced small smooth
+  soft steamed stick style sweet taste the thick thin to toasted top warm water whipped white whole
+  with yellow your`);

@@ -15,14 +15,14 @@ const CONTEXT_CHARS = 160;
 const SENTENCE_BREAK = /[.!?;] |\n/;
 
 const ONLY_SPOKEN_OF =
-  /\b(?:like|resembles?|resembling|(?:size|consistency|texture|colou?r|thickness|shape) of|such as|e\.g|instead of|than|without|no|not|or|into(?! the)|forms?|makes?|making)(?: (?!(?:and|then|add|with|in) )[\p{L}-]+){0,3},? $/iu;
+  /\b(?:like|resembles?|resembling|as \w+ as|turns|becomes|(?:smells?|tastes?|size|consistency|texture|colou?r|thickness|shape) of|such as|e\.g|instead of|than|without|no|not|or|into(?! the)|forms?|makes?|making)(?: (?!(?:and|then|add|with|in) )[\p{L}-]+){0,3},? $/iu;
 const DESCRIBES_ANOTHER =
-  /^(?:-(?:size|like|free|style|colou?r|shape|lined)| (?:sized?|colou?r(?:ed)?|shaped?|mixture|mix|pan|tin|tray|dish|bowl|knife|spoon|cutter|board|bags?|sheet|container|setting|flavou?r|is|are|was|has|will|can|works?)\b)/i;
+  /^(?:-(?:size|like|free|style|colou?r|shape|lined)| (?:sized?|colou?r(?:ed)?|shaped?|mixture|mix|pan|tin|tray|dish|bowl|knife|spoon|cutter|board|bags?|sheet|container|setting|filter|cloth|bottle|beater|roaster|rack|maker|press|scoop|brown|layer|side|flavou?r|is|are|was|has|will|can|works?)\b)/i;
 /** A sentence in which the writer talks about the recipe and gives no step of it. */
 const ASIDE =
   /\b(?:I|my|we|our|traditionally|think|substitute|swap|leftovers?|store|notes?|tips?)\b/i;
 const OPTIONAL =
-  /\b(?:optional(?:ly)?|if (?:you|desired|using|needed|necessary|too|it|the)|as (?:desired|needed)|favou?rite|of (?:your )?choice|you (?:can|could|may|might)|feel free|etc)\b/i;
+  /\b(?:optional(?:ly)?|if (?:you|desired|using|needed|necessary|too|it|the)|as (?:desired|needed)|favou?rite|of (?:your )?choice|you (?:can|could|may|might)|feel free|etc|version|alternatively|instead)\b/i;
 const SERVED =
   /\b(?:serv(?:e|ed|ing)|garnish\w*|enjoy|eat|top(?:ped)? with|decorate|pairs?|goes well)\b/i;
 const ON_THE_SIDE = /\b(?:on the side|alongside|(?:to|for|before) (?:serv|garnish))/i;
@@ -49,9 +49,13 @@ const isVerb = (name: string, before: string, after: string): boolean => {
   return canBeVerb && opensClause && !mayBeListed;
 };
 
-const roleOf = (before: string, after: string): FoodUse["role"] => {
+const roleOf = (name: string, before: string, after: string): FoodUse["role"] => {
   if (OPTIONAL.test(`${before} ${after}`) || /\([^)]*$/.test(before)) return "optional";
-  return SERVED.test(before) || ON_THE_SIDE.test(after) ? "served" : "cooked";
+  if (SERVED.test(before) || ON_THE_SIDE.test(after)) return "served";
+  // "Children love it with ketchup" tells no one to add any.
+  const words = `${before} ${name} ${after}`.toLowerCase().split(/[^\p{L}-]+/u);
+  const instructs = words.some((word) => STEP_VERBS.has(word) || VERBS_THAT_NAME_FOOD.has(word));
+  return instructs ? "cooked" : "optional";
 };
 
 const amountBefore = (before: string): string | undefined => {
@@ -85,5 +89,5 @@ export const findFoodUses = (text: string): FoodUse[] =>
     const isNothingNew = isTapWater(name) || isMade || VAGUE_FOODS.has(mention.normName);
     if (isNothingNew || onlyNamed || isVerb(name, before, after)) return [];
     const measured = amount === undefined ? undefined : amount + name;
-    return [{ ...mention, role: roleOf(before, after), measured }];
+    return [{ ...mention, role: roleOf(name, before, after), measured }];
   });

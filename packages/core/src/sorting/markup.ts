@@ -12,6 +12,7 @@ export type PlainLine = {
 };
 
 const INVISIBLE = /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]/g;
+const TERMINAL_COLOUR = /\p{Cc}\[[\d;]{0,20}m/gu;
 const SPACING = /[\s\p{Cc}]+/gu;
 const QUOTED = /^(?:> ?)+/;
 const HEADING = /^#{1,6}(?: |(?=\p{L}))/u;
@@ -48,7 +49,12 @@ const countsAStep = (text: string): boolean => {
 };
 
 export const tidySpacing = (text: string): string =>
-  text.replace(INVISIBLE, "").replace(SPACING, " ").trim().normalize("NFC");
+  text
+    .replace(TERMINAL_COLOUR, "")
+    .replace(INVISIBLE, "")
+    .replace(SPACING, " ")
+    .trim()
+    .normalize("NFC");
 
 /** Takes off Markdown, list markers and invisible characters. */
 export const stripMarkup = (raw: string): PlainLine => {

@@ -44,6 +44,7 @@ describe("the same recipe reads alike", () => {
       "with Unicode line breaks": CLEAN.replaceAll("\n", "\u2028"),
       "double-spaced": CLEAN.replaceAll("\n", " \n\n\t"),
       "with no-break and zero-width spaces": CLEAN.replaceAll(" ", "\u00a0\u200b"),
+      "with terminal colours": CLEAN.replace(/.+/g, "\u001b[32m$&\u001b[0m"),
       "quoted in an email": CLEAN.replace(/^/gm, "> "),
       "in a code fence": `\`\`\`text\n${CLEAN}\n\`\`\``,
       "with no headings": CLEAN.replace(/.*:\n/g, ""),

@@ -1,0 +1,71 @@
+import { type Mention, wordsOf } from "../foods";
+import type { RecipeBody } from "../schemas";
+
+/** On the left, what a step may speak of once the list holds one of the words on the right. */
+const TABLE = `
+bread, bagel, pretzel, focaccia, naan, pita, flatbread, baguette, brioche, challah, cornbread: yeast, starter, cornmeal, soda, bun, roll, bread, brioche, ciabatta, baguette
+tortilla, tostada, taco, wrapper, cracker, scone, crepe, waffle, donut, roti, chapati, puff pastry: flour, masa
+noodle, pasta, gnocchi, ravioli, tortellini, pierogi: semolina, 00, spaghetti, linguine, macaroni, lasagna, lasagne, fettuccine, pasta, noodle, shell, ziti, penne
+gnocchi, hash brown, fry, mash, crisp: potato
+crouton, breadcrumb, crostini: bread, baguette, ciabatta, sourdough
+pesto, chimichurri: basil, parsley, cilantro, coriander
+salsa, marinara, tomato sauce, chutney, relish: tomato, tomatillo, mango, passata
+aioli: mayonnaise, mayo, yolk
+mayonnaise, mayo: yolk
+guacamole: avocado
+hummus: chickpea, tahini
+coleslaw, slaw, kimchi, sauerkraut: cabbage
+tzatziki, raita: yogurt
+broth, stock: water, bone, bouillon, dashi
+jam, jelly, compote, marmalade: pectin, strawberry, raspberry, blueberry, blackberry, apricot, plum, orange, fig, rhubarb
+toffee, fudge, candy, praline: sugar
+truffle, ice cream, mousse, pudding, whipped cream: cream, milk, chocolate
+granola, oatmeal, porridge: oat
+polenta: cornmeal
+buttermilk: vinegar, lemon
+cream, milk: half, buttermilk, creamer
+butter: margarine, ghee
+chocolate: cocoa, cacao, morsel
+coffee: espresso
+bacon: pancetta, guanciale, lardon
+bean, pea: chickpea, edamame, lentil
+onion, green: scallion, shallot, leek
+clove: garlic
+chili, chilli: mince, beef, turkey, bean
+red pepper: chili, chilli, cayenne
+sweetener: syrup, honey, stevia, sugar
+rice: cauliflower
+`;
+
+const readTable = (): [string[], string[]][] =>
+  TABLE.trim()
+    .split("\n")
+    .map((row) => {
+      const [made = "", from = ""] = row.split(": ");
+      return [made.split(", "), from.split(", ")];
+    });
+
+const ALWAYS_BOUGHT =
+  /\b(?:rice|pasta|spaghetti|penne|noodle|oat|flour|sugar|honey|oil|vinegar|miso|chocolate|peanut butter)$/;
+const MADE_FRESH = /^(?:chill?i|dal|lemonade|coffee|tea|yogurt)$/;
+const GIVEN_OFF = /\b(?:grease|fat|dripping)$/;
+
+/** Whether a food that a step names can be the dish, a part of it, or a listed food in another form. */
+export const createMadeTest = (body: RecipeBody): ((food: Mention) => boolean) => {
+  const { title, ingredients, steps } = body;
+  const groups = [...ingredients, ...steps].map(({ group = "" }) => group);
+  const inHeadings = new Set([title, ...groups].flatMap(wordsOf));
+  const listed = new Set(ingredients.flatMap(({ name }) => wordsOf(name)));
+  const makeable = new Set(
+    readTable().flatMap(([made, from]) => (from.some((word) => listed.has(word)) ? made : [])),
+  );
+
+  return ({ name, shelf }) => {
+    const words = wordsOf(name);
+    const food = words.join(" ");
+    if (makeable.has(food) || GIVEN_OFF.test(food)) return true;
+    // Flapjacks make their flapjacks, but pork dumplings do not make their pork.
+    const canBeMade = shelf === "grain" || shelf === "pantry" || MADE_FRESH.test(food);
+    return canBeMade && !ALWAYS_BOUGHT.test(food) && words.every((word) => inHeadings.has(word));
+  };
+};
