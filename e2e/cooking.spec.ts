@@ -160,8 +160,12 @@ test("paging to the last step and leaving marks nothing, and lets the screen sle
   expect(await storedRecipes(page)).toMatchObject([{ tested: false }]);
 });
 
-test("the last step marks the recipe as tested when asked", async ({ page }) => {
+test("the last step marks the recipe as tested when asked, offline too", async ({
+  page,
+  context,
+}) => {
   await cook(page);
+  await context.setOffline(true);
   await button(page, "Next").click();
   await button(page, "Next").click();
   await button(page, "Mark as tested").click();

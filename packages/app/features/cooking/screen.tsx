@@ -1,6 +1,6 @@
 import type { Recipe } from "@recipe-writer/core/schemas";
 import { showTemperatures } from "@recipe-writer/core/units";
-import { Button, classes, EmptyState, ProgressBar, Text } from "@recipe-writer/ui";
+import { Button, EmptyState, ProgressBar, Text } from "@recipe-writer/ui";
 import { ChefHat } from "@recipe-writer/ui/icons";
 import { useKeepAwake } from "expo-keep-awake";
 import { router, useLocalSearchParams } from "expo-router";
@@ -10,14 +10,10 @@ import { AccessibilityInfo, View } from "react-native";
 import { settingsAtom } from "../../atoms/settings";
 import { goBack, Page } from "../page";
 import { RecipeRoute } from "../recipe/recipe-route";
-import { StepAmounts } from "../scaling/step-amounts";
 import { MarkTestedButton } from "../tested/mark-tested-button";
+import { StepPage } from "./step-page";
 import { SwipeArea } from "./swipe-area";
-import { TimerChips } from "./timer-chips";
 import { TimerTray } from "./timer-tray";
-
-/** Up to here a step fits a small phone in the largest type. */
-const SHORT_STEP_CHARS = 160;
 
 const Steps = ({ recipe }: { recipe: Recipe }): ReactElement => {
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
@@ -81,16 +77,7 @@ const Steps = ({ recipe }: { recipe: Recipe }): ReactElement => {
         </Text>
       </View>
       <SwipeArea key={step.id} onTurn={turn}>
-        <Text
-          className={classes(
-            "font-medium",
-            step.text.length <= SHORT_STEP_CHARS ? "text-3xl leading-10" : "text-2xl leading-9",
-          )}
-        >
-          {showTemperatures(step.text, units)}
-        </Text>
-        <TimerChips recipe={recipe} step={step} stepNumber={number} />
-        <StepAmounts large recipe={recipe} step={step} />
+        <StepPage recipe={recipe} step={step} stepNumber={number} />
         {isLast && (
           <View className="mt-auto">
             <MarkTestedButton recipe={recipe} />

@@ -21,7 +21,7 @@ export const SwipeArea = ({ onTurn, children }: SwipeAreaProps): ReactElement =>
   return (
     <ScrollView tabIndex={0} contentContainerClassName="grow">
       <GestureDetector gesture={swipe} touchAction="pan-y">
-        <View className="grow gap-5 px-4 pt-4 pb-6">{children}</View>
+        <View className="grow gap-4 px-4 pt-4 pb-6">{children}</View>
       </GestureDetector>
     </ScrollView>
   );

@@ -6,6 +6,7 @@ import {
   type CookTimer,
   describeTimer,
   endOf,
+  showsNoAlarmsAtom,
   stepHref,
   timersAtom,
   warnedOfNoAlarmsAtom,
@@ -41,7 +42,7 @@ const setAlarm = async (timer: CookTimer): Promise<void> => {
 
 const warnOnce = (): void => {
   if (appStore.get(warnedOfNoAlarmsAtom)) return;
-  showWarning("Notifications are off, so timers only ring while the app is open");
+  appStore.set(showsNoAlarmsAtom, true);
   appStore.set(warnedOfNoAlarmsAtom, true);
 };
 

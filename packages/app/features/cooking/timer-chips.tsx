@@ -1,6 +1,6 @@
 import type { Recipe, Step } from "@recipe-writer/core/schemas";
 import { Button, showError } from "@recipe-writer/ui";
-import { Timer } from "@recipe-writer/ui/icons";
+import { Check, Timer } from "@recipe-writer/ui/icons";
 import { useAtomValue } from "jotai";
 import type { ReactElement } from "react";
 import { View } from "react-native";
@@ -28,9 +28,9 @@ export const TimerChips = ({ recipe, step, stepNumber }: TimerChipsProps): React
         return (
           <Button
             key={chip.place}
-            label={isRunning ? `${label}, running` : label}
+            label={label}
             aria-label={isRunning ? `Timer running: ${label}` : `Start timer: ${label}`}
-            icon={Timer}
+            icon={isRunning ? Check : Timer}
             variant="soft"
             disabled={isRunning}
             className="max-w-full rounded-full px-5"

@@ -1,4 +1,5 @@
 import { runningTimerSchema } from "@recipe-writer/core/schemas";
+import { atom } from "jotai";
 import { z } from "zod";
 import { storedAtom } from "../../atoms/stored-atom";
 
@@ -27,6 +28,8 @@ export const warnedOfNoAlarmsAtom = storedAtom({
   schema: z.boolean(),
   initial: false,
 });
+
+export const showsNoAlarmsAtom = atom(false);
 
 export const endOf = ({ endsAt }: CookTimer): number => Date.parse(endsAt);
 

@@ -1,0 +1,48 @@
+import type { Recipe, Step } from "@recipe-writer/core/schemas";
+import { showTemperatures } from "@recipe-writer/core/units";
+import { Card, Text } from "@recipe-writer/ui";
+import { useAtomValue } from "jotai";
+import type { ReactElement } from "react";
+import { useWindowDimensions } from "react-native";
+import { settingsAtom } from "../../atoms/settings";
+import { OtherServingsHint } from "../scaling/other-servings-hint";
+import { servingsInWords } from "../scaling/servings-in-words";
+import { useStepLines } from "../scaling/use-step-lines";
+import { NoAlarmsNotice } from "./no-alarms-notice";
+import { TimerChips } from "./timer-chips";
+
+/** The largest type is for short steps on tall screens, where the timers still fit under it. */
+const SHORT_STEP_CHARS = 160;
+const TALL_SCREEN = 700;
+
+type StepPageProps = { recipe: Recipe; step: Step; stepNumber: number };
+
+export const StepPage = ({ recipe, step, stepNumber }: StepPageProps): ReactElement => {
+  const { units } = useAtomValue(settingsAtom);
+  const lines = useStepLines(recipe, step);
+  const hasRoom =
+    useWindowDimensions().height >= TALL_SCREEN && step.text.length <= SHORT_STEP_CHARS;
+
+  return (
+    <>
+      <Text className={hasRoom ? "text-3xl leading-10" : "text-2xl leading-8"}>
+        {showTemperatures(step.text, units)}
+      </Text>
+      <OtherServingsHint large step={step} servings={recipe.servings} />
+      <TimerChips recipe={recipe} step={step} stepNumber={stepNumber} />
+      <NoAlarmsNotice />
+      {lines.length > 0 && (
+        <Card className="gap-2">
+          <Text variant="small" tone="muted">
+            {`In the whole recipe, for ${servingsInWords(recipe.servings)}`}
+          </Text>
+          {lines.map(({ id, text }) => (
+            <Text key={id} className="text-lg">
+              {text}
+            </Text>
+          ))}
+        </Card>
+      )}
+    </>
+  );
+};
