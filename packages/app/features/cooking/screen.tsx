@@ -11,6 +11,7 @@ import { settingsAtom } from "../../atoms/settings";
 import { goBack, Page } from "../page";
 import { RecipeRoute } from "../recipe/recipe-route";
 import { MarkTestedButton } from "../tested/mark-tested-button";
+import { NoAlarmsNotice } from "./no-alarms-notice";
 import { StepPage } from "./step-page";
 import { SwipeArea } from "./swipe-area";
 import { TimerTray } from "./timer-tray";
@@ -50,6 +51,7 @@ const Steps = ({ recipe }: { recipe: Recipe }): ReactElement => {
 
   const footer = (
     <>
+      <NoAlarmsNotice key={step.id} />
       <TimerTray recipeId={recipe.id} />
       <View className="flex-row gap-2">
         <Button

@@ -8,7 +8,6 @@ import { settingsAtom } from "../../atoms/settings";
 import { OtherServingsHint } from "../scaling/other-servings-hint";
 import { servingsInWords } from "../scaling/servings-in-words";
 import { useStepLines } from "../scaling/use-step-lines";
-import { NoAlarmsNotice } from "./no-alarms-notice";
 import { TimerChips } from "./timer-chips";
 
 /** The largest type is for short steps on tall screens, where the timers still fit under it. */
@@ -30,7 +29,6 @@ export const StepPage = ({ recipe, step, stepNumber }: StepPageProps): ReactElem
       </Text>
       <OtherServingsHint large step={step} servings={recipe.servings} />
       <TimerChips recipe={recipe} step={step} stepNumber={stepNumber} />
-      <NoAlarmsNotice />
       {lines.length > 0 && (
         <Card className="gap-2">
           <Text variant="small" tone="muted">
