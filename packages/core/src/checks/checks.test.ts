@@ -299,7 +299,7 @@ describe("the dish on the card", () => {
     ["Cauliflower steak", "1 cauliflower"],
     ["Steak seasoning", "1 tbsp paprika"],
     ["Pulled pork", "1 kg pork shoulder"],
-["Fish pie", "300 g haddock"],
+    ["Fish pie", "300 g haddock"],
     ["Toad in the hole", "4 sausages; 100 g flour"],
   ])("%s can be made of %s", (title, list) => {
     expect(faultsOf("wrong_dish", recipe(list), title)).toEqual([]);

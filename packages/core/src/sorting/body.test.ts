@@ -19,7 +19,7 @@ describe("a step is linked to the ingredients it uses", () => {
     ["1 tbsp olive oil; 1 tsp sesame oil", "Add the sesame oil.", "sesame oil"],
     ["3 eggs; 1 lemon; 1 leek", "Beat the yolks with the lemon zest.", "eggs; lemon"],
     ["4 spring onions; 1 leek", "Add the scallions.", "spring onions"],
-    ["1 tsp cumin; 1 tsp paprika; 1 leek", "Fry the spices.", "cumin; paprika"],
+    ["1 tsp cumin; 1 tsp oregano; basil", "Fry the spices.", "cumin; oregano"],
     ["salt; black pepper; 1 leek", "Season to taste.", "salt; black pepper"],
     ["100 g zorbleroot; 1 leek", "Grate the zorbleroot.", "zorbleroot"],
     ["1 banana; 200 ml milk", "Blend all the ingredients.", "banana; milk"],

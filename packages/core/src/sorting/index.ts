@@ -6,4 +6,4 @@ export { bodyToText, type ListedLine, layOutRecipe, type RecipeLines } from "./l
 export { createLinker } from "./links";
 export { toolsInProse } from "./prose";
 export type { Section, SortedRecipe } from "./sorted-recipe";
-export { createSorter, type Sorter, sortText } from "./sorter";
+export { createSorter, sortText } from "./sorter";

@@ -2,7 +2,7 @@ import { measureAtStart } from "../units";
 import type { Draft } from "./draft";
 import { type Heading, isFact, readField, readHeading, readServings } from "./headings";
 import { splitIngredients } from "./inline-list";
-import { describeLine, endsSentence, type Line } from "./line";
+import { describeLine, endsSentence, isMeasured, type Line, namesFood } from "./line";
 import { type PlainLine, stripMarkup, tidySpacing } from "./markup";
 import type { Outline } from "./outline";
 
@@ -11,7 +11,9 @@ const PART_OF_DISH = /^(for the [^:,.]{1,40}): ?(.+)$/i;
 const BRACKETED = /^\[(.{2,200})\]$/;
 const HOW_TO = /^how to /i;
 
-const isOnlyAmount = (text: string): boolean => measureAtStart(text)?.text === text;
+/** "100 g", but not "4 cloves", which may be the spice. */
+const isOnlyAmount = ({ text, marker }: PlainLine): boolean =>
+  !marker && measureAtStart(text)?.text === text && !namesFood(text);
 
 /** Returns a function that takes raw lines, acts on headings and facts, and passes on the rest. */
 export const createLineRouter = (draft: Draft, outline: Outline): ((raw: string) => void) => {
@@ -52,6 +54,8 @@ export const createLineRouter = (draft: Draft, outline: Outline): ((raw: string)
 
   const takeFact = (line: Line): boolean => {
     const open = outline.part();
+    // "4 portions (150 g each) salmon" is an ingredient.
+    if (line.shape === "measured" && namesFood(line.text)) return false;
     const fact = isFact(line.text);
     if (fact || open === undefined) draft.servings ??= readServings(line.text);
     const isStep =
@@ -92,10 +96,13 @@ export const createLineRouter = (draft: Draft, outline: Outline): ((raw: string)
       return;
     }
     const plain = stripMarkup(raw);
-    if (outline.part() === "ingredients" && isOnlyAmount(plain.text)) amount = `${plain.text} `;
+    if (outline.part() === "ingredients" && isOnlyAmount(plain)) amount = `${plain.text} `;
     else if (/\p{L}/u.test(plain.text)) {
       const carried = numbering && { marker: "number" as const, namesStep: numbering.namesStep };
-      route(describeLine({ ...plain, ...carried, text: amount + plain.text }, afterBlank));
+      const standsAlone = isMeasured(plain.text) || readHeading(plain.text);
+      const text = standsAlone ? plain.text : amount + plain.text;
+      if (amount && standsAlone) addItems([amount]);
+      route(describeLine({ ...plain, ...carried, text }, afterBlank));
       amount = "";
       afterBlank = false;
       numbering = undefined;

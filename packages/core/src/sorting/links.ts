@@ -38,7 +38,12 @@ const COLLECTIVES: [RegExp, (listed: Known) => boolean][] = [
     / (?:season to taste|season (?:well|generously|lightly)|seasoning) | season $/,
     ({ words }) => SALT_OR_PEPPER.test(words.join(" ")),
   ],
-  [/ (?:the|all|and|add|with|ground) (?:spice|seasoning) /, ({ shelf }) => shelf === "spice"],
+  [
+    / (?:the|all|and|add|with|ground) (?:spice|seasoning) /,
+    ({ shelf, words }) =>
+      shelf === "spice" ||
+      (shelf === "herb" && words.some((word) => /^(?:dried|ground|oregano|bay)$/.test(word))),
+  ],
   [
     / (?:the|all|and|add|chopped) (?:vegetable|veg|veggie) (?!oil|stock|broth)/,
     ({ shelf }) => shelf === "vegetable",

@@ -155,6 +155,9 @@ describe("lines that look like something else", () => {
     "Freshly ground black pepper.",
     "Squeeze of lime",
     "Oil for frying",
+    "4 cloves",
+    "2 sticks",
+    "4 portions (150 g each) salmon",
     "(2) 400 g cans tomatoes",
     "2 Tablespoons butter, melted and left to cool a little.",
   ])("%s is an ingredient", (line) => {
