@@ -1,4 +1,3 @@
-import { describeState } from "@recipe-writer/core/tested";
 import { PressableCard, Text } from "@recipe-writer/ui";
 import { router } from "expo-router";
 import { memo, type ReactElement } from "react";
@@ -6,7 +5,7 @@ import { View } from "react-native";
 import { useRecipe } from "../../library";
 import type { Listing } from "../../library/listing";
 import { DishIcon } from "../icon/dish-icon";
-import { TestedBadge } from "../tested/tested-badge";
+import { briefly, TestedBadge } from "../tested/tested-badge";
 
 /** What a tile takes around its icon: margin, border and padding on both sides. */
 export const TILE_FRAME = 30;
@@ -27,7 +26,7 @@ export const RecipeTile = memo(({ listing, iconSize }: TileProps): ReactElement 
   const { id, title, servings, tested } = listing;
   return (
     <PressableCard
-      aria-label={`${title}. Serves ${servings}. ${describeState(tested)}`}
+      aria-label={`${title}. Serves ${servings}. ${briefly(tested)}`}
       className="m-1.5 flex-1 gap-1 p-2"
       onPress={() => router.push(`/recipe/${id}`)}
     >

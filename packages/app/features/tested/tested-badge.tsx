@@ -3,11 +3,11 @@ import { Badge } from "@recipe-writer/ui";
 import type { ReactElement } from "react";
 import { lookOf } from "./looks";
 
-/** The mark in few words, for the Library. */
-export const TestedBadge = ({ state }: { state: TestedState }): ReactElement | null =>
-  state.kind === "untested" ? null : (
-    <Badge
-      label={describeState({ ...state, at: undefined, servings: undefined })}
-      {...lookOf(state)}
-    />
+/** The mark without its day and servings, for the Library. */
+export const briefly = (state: TestedState): string =>
+  describeState(
+    state.kind === "untested" ? state : { ...state, at: undefined, servings: undefined },
   );
+
+export const TestedBadge = ({ state }: { state: TestedState }): ReactElement | null =>
+  state.kind === "untested" ? null : <Badge label={briefly(state)} {...lookOf(state)} />;

@@ -41,7 +41,7 @@ export const Field = ({
           placeholderTextColor={usePalette()["muted-foreground"]}
           textAlignVertical={props.multiline ? "top" : "center"}
           className={classes(
-            "min-h-12 rounded-lg border border-input bg-card px-3 py-2.5 text-[16px] text-foreground",
+            "min-h-12 rounded-lg border border-input bg-card px-3 py-3 web:py-3.5 text-[16px] text-foreground",
             icon && "pl-10",
             error && "border-danger-foreground",
           )}

@@ -5,6 +5,7 @@ import { ChevronLeft } from "../icons";
 import { classes } from "../theme/classes";
 import { IconButton } from "./button";
 import { Text } from "./text";
+import { useFooterLayout } from "./toast/clearance";
 
 /** The width of a wide screen's column, as `max-w-5xl` sets it. */
 export const WIDE_SCREEN = 1024;
@@ -32,6 +33,7 @@ export const Screen = ({
   children,
 }: ScreenProps): ReactElement => {
   const insets = useSafeAreaInsets();
+  const onFooterLayout = useFooterLayout();
   const column = classes("w-full self-center", wide ? "max-w-5xl" : "max-w-2xl");
 
   return (
@@ -75,7 +77,7 @@ export const Screen = ({
           <View className={classes(column, "flex-1")}>{children}</View>
         )}
         {footer ? (
-          <View className="border-border border-t">
+          <View onLayout={onFooterLayout} className="border-border border-t">
             <View className={classes(column, "gap-2 px-4 py-3")}>{footer}</View>
           </View>
         ) : null}

@@ -4,7 +4,8 @@ import { Text as NativeText, type TextProps as NativeTextProps } from "react-nat
 import { classes } from "../theme/classes";
 import { TONES, type Tone } from "../theme/tones";
 
-const typeScale = cva("", {
+// Without a minimum of 0, a browser lets one long word push a row off the screen.
+const typeScale = cva("web:min-w-0", {
   variants: {
     variant: {
       title: "font-bold text-2xl tracking-tight",

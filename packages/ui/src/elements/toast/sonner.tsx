@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Toaster } from "sonner-native";
-import { FOOTER_CLEARANCE } from "./clearance";
+import { useToastClearance } from "./clearance";
 
 export { toast } from "sonner-native";
 
@@ -9,7 +9,7 @@ export const Toasts = (): ReactElement => (
   <Toaster
     theme="system"
     position="bottom-center"
-    offset={useSafeAreaInsets().bottom + FOOTER_CLEARANCE}
+    offset={useSafeAreaInsets().bottom + useToastClearance()}
     toastOptions={{ actionButtonStyle: { minHeight: 44, justifyContent: "center" } }}
   />
 );

@@ -1,23 +1,25 @@
 import type { ReactElement } from "react";
 import { Toaster } from "sonner";
 import { usePalette } from "../../theme/use-palette";
-import { FOOTER_CLEARANCE } from "./clearance";
+import { useToastClearance } from "./clearance";
 
 export { toast } from "sonner";
 
 export const Toasts = (): ReactElement => {
   const palette = usePalette();
+  const bottom = useToastClearance();
   return (
     <Toaster
       theme="system"
       position="bottom-center"
-      offset={{ bottom: FOOTER_CLEARANCE }}
-      mobileOffset={{ bottom: FOOTER_CLEARANCE }}
+      offset={{ bottom }}
+      mobileOffset={{ bottom }}
       toastOptions={{
         style: {
           background: palette.foreground,
           color: palette.background,
           border: 0,
+          fontFamily: "-apple-system, BlinkMacSystemFont, Segoe UI, Roboto, Arial, sans-serif",
           fontSize: 15,
           minHeight: 52,
           paddingBlock: 6,

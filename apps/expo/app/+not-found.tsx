@@ -1,0 +1,1 @@
+export { NotFoundScreen as default } from "@recipe-writer/app/features/not-found/screen";
