@@ -73,7 +73,7 @@ const Suggestions = ({ brief }: { brief: Brief }): ReactElement => {
 
   return (
     <Page title="Suggestions" scroll={false} footer={footer}>
-      <ScrollView ref={scroller} contentContainerClassName="gap-3 px-4 pt-1 pb-6">
+      <ScrollView ref={scroller} tabIndex={0} contentContainerClassName="gap-3 px-4 pt-1 pb-6">
         <WritingBanner />
         <AiNotice feature={cannotWrite ? "write" : "suggest"} />
         {error && !cannotSuggest && (

@@ -3,7 +3,7 @@ import { ChefHat } from "@recipe-writer/ui/icons";
 import { router } from "expo-router";
 import { useAtomValue } from "jotai";
 import { type ReactElement, useState } from "react";
-import { View } from "react-native";
+import { ScrollView, useWindowDimensions, View } from "react-native";
 import { CannedNotice } from "../../ai/notice";
 import { Page } from "../page";
 import { currentJobAtom } from "./current-job";
@@ -12,6 +12,7 @@ import { JobActions } from "./job-actions";
 import { StatusPanel } from "./status-panel";
 
 export const WritingScreen = (): ReactElement => {
+  const { height } = useWindowDimensions();
   // The last job stays up while the screen slides away, after a save or a cancel.
   const current = useAtomValue(currentJobAtom);
   const [job, setJob] = useState(current);
@@ -36,7 +37,14 @@ export const WritingScreen = (): ReactElement => {
       title="Writing"
       footer={
         <>
-          <StatusPanel job={job} />
+          {/* Capped, so that at the largest text a long notice cannot push the buttons away. */}
+          <ScrollView
+            style={{ maxHeight: height / 3 }}
+            alwaysBounceVertical={false}
+            contentContainerClassName="gap-2"
+          >
+            <StatusPanel job={job} />
+          </ScrollView>
           <JobActions job={job} />
         </>
       }
