@@ -1,8 +1,8 @@
 import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from "expo-network";
-import { atom, getDefaultStore, useAtomValue } from "jotai";
+import { atom, createStore, useAtomValue } from "jotai";
 import type { UseOnline } from "./contract";
 
-const store = getDefaultStore();
+const store = createStore();
 const onlineAtom = atom(true);
 
 // Not `isInternetReachable`: a backend on the home network needs no internet.

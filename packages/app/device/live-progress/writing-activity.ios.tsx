@@ -1,20 +1,16 @@
-import { HStack, Image, ProgressView, Spacer, Text, VStack } from "@expo/ui/swift-ui";
-import {
-  font,
-  foregroundStyle,
-  lineLimit,
-  monospacedDigit,
-  padding,
-  progressViewStyle,
-  tint,
-} from "@expo/ui/swift-ui/modifiers";
+import type * as SwiftUI from "@expo/ui/swift-ui";
+import type * as Modifiers from "@expo/ui/swift-ui/modifiers";
 import { createLiveActivity, type LiveActivityComponent } from "expo-widgets";
 import type { Progress } from "./contract";
 
 export type WritingProps = Progress & { title: string };
 
-// The directive turns this into a string that runs in the widget's own process, so it can use
-// nothing from this file but the @expo/ui imports.
+// The widget's process has these as globals. Importing them would only weigh down the app.
+declare const { HStack, Image, ProgressView, Spacer, Text, VStack }: typeof SwiftUI;
+declare const { font, foregroundStyle, lineLimit, monospacedDigit }: typeof Modifiers;
+declare const { padding, progressViewStyle, tint }: typeof Modifiers;
+
+// The directive turns this into a string that runs in that process, with nothing else of this file.
 const WritingLayout: LiveActivityComponent<WritingProps> = (props, environment) => {
   "widget";
   const teal = environment.colorScheme === "dark" ? "#4fc3e0" : "#1a7b93";

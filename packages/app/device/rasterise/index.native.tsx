@@ -1,4 +1,4 @@
-import { atom, getDefaultStore, useAtomValue } from "jotai";
+import { atom, createStore, useAtomValue } from "jotai";
 import pLimit from "p-limit";
 import { useRef } from "react";
 import { PixelRatio, View, type ViewInstance } from "react-native";
@@ -8,7 +8,7 @@ import type { RasteriseHostComponent, SvgToPng } from "./contract";
 
 type Drawing = { id: number; ast: JsxAST; finish(png: Promise<string>): void };
 
-const store = getDefaultStore();
+const store = createStore();
 const drawingAtom = atom<Drawing | undefined>(undefined);
 const oneAtATime = pLimit(1);
 let drawn = 0;
