@@ -5,7 +5,7 @@ import type { AiSource } from "./contract";
 
 export const NO_KEY_MESSAGE = "Your AI key isn't set";
 
-export type Conditions = {
+type Conditions = {
   source: AiSource;
   online: boolean;
   onDeviceAi: Availability;

@@ -1,4 +1,3 @@
-export type { AiClient } from "./contract";
 export { fetchPageText } from "./fetch-page-text";
 export { AiNotice } from "./notice";
 export { useAiClient } from "./use-ai-client";

@@ -9,7 +9,7 @@ import { useCallSignal } from "../../ai/use-call-signal";
 import { updateRecipe } from "../../library";
 
 /** A change that awaits the cook's word. `base` is the recipe that the model was shown. */
-export type Proposal = { request: string; base: RecipeBody; body: RecipeBody };
+type Proposal = { request: string; base: RecipeBody; body: RecipeBody };
 
 // By recipe id, and outside the sheet: a change that was paid for survives closing it.
 const proposalsAtom = atom<Record<string, Proposal | undefined>>({});

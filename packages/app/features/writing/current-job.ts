@@ -40,7 +40,8 @@ const mirrorOnLockScreen = createLockScreenMirror(liveProgress);
 export const dispatch = createRunner(appStore.get(storedJobAtom), {
   clientFor: (source) => aiClients[source],
   sort: sorter.finish,
-  save: (body, id) => addRecipe(body, { id, source: "ai" }),
+  save: (body, { id, source }) =>
+    addRecipe(body, { id, source: source === "canned" ? "sample" : "ai" }),
   onChange: (job) => {
     remember(job);
     appStore.set(liveJobAtom, job);

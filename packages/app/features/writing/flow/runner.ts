@@ -5,12 +5,12 @@ import type { AiClient, AiSource, WriteUpdate } from "../../../ai/contract";
 import { isBeingWritten, reconnectDelayMs, type WriteJob } from "./job";
 import { type JobEvent, reduceJob } from "./reduce-job";
 
-export type RunnerPorts = {
+type RunnerPorts = {
   clientFor(source: AiSource): AiClient;
   /** Turns the finished lines into a recipe. */
   sort(job: WriteJob): Promise<RecipeBody>;
-  /** The same id twice must give one file. */
-  save(body: RecipeBody, id: string): Promise<Recipe>;
+  /** The same job twice must give one file. */
+  save(body: RecipeBody, job: WriteJob): Promise<Recipe>;
   /** Hears every new state, before any work that follows from it. */
   onChange(job: WriteJob | null): void;
 };
@@ -51,7 +51,7 @@ const work = (job: WriteJob, ports: RunnerPorts, signal: AbortSignal, tell: Tell
       ),
     )
     .with({ kind: "saving" }, ({ body }) =>
-      ports.save(body, job.id).then(
+      ports.save(body, job).then(
         (recipe) => tell({ type: "saved", recipe }),
         ({ message }: Error) => tell({ type: "saveFailed", message }),
       ),

@@ -30,7 +30,8 @@ export const createPhone = (client: AiClient, storedJob: unknown = null) => {
     const dispatch = createRunner(writeJobSchema.nullable().parse(JSON.parse(stored)), {
       clientFor: () => (dead ? { write: () => [] } : countUses(client, counters)),
       sort: createDeviceSorter(async () => undefined, randomUUID).finish,
-      save: (body, id) => (dead ? NEVER_SETTLES : library.addRecipe(body, { id, source: "ai" })),
+      save: (body, { id }) =>
+        dead ? NEVER_SETTLES : library.addRecipe(body, { id, source: "ai" }),
       onChange: (job) => {
         if (dead) return;
         dead = dies(job);
