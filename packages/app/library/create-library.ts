@@ -89,8 +89,10 @@ export const createLibrary = (parts: LibraryParts): Library => {
   };
 
   let scanning: Promise<void> = Promise.resolve();
+  let firstScan: Promise<void> | undefined;
   const rescan = (withCloud = storage.get() === "cloud"): Promise<void> => {
     scanning = scanning.then(() => scanPlaces(withCloud));
+    firstScan ??= scanning;
     return scanning;
   };
 
@@ -135,7 +137,7 @@ export const createLibrary = (parts: LibraryParts): Library => {
   };
 
   const existing = async (id: string): Promise<Recipe | undefined> => {
-    await (scan.scanned ? scanning : rescan());
+    await (firstScan ?? rescan());
     return state().filesById.has(id) ? load(id) : undefined;
   };
 

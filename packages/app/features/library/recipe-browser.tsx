@@ -2,7 +2,7 @@ import { Button, EmptyState, Field, Text, ToggleChip, WIDE_SCREEN } from "@recip
 import { BadgeCheck, BookOpen, Search } from "@recipe-writer/ui/icons";
 import { FlashList } from "@shopify/flash-list";
 import { router } from "expo-router";
-import { type ReactElement, useDeferredValue, useMemo, useState } from "react";
+import { memo, type ReactElement, useDeferredValue, useMemo, useState } from "react";
 import { useWindowDimensions, View } from "react-native";
 import type { Listing } from "../../library/listing";
 import { searchRecipes } from "../../library/search";
@@ -12,7 +12,7 @@ const TILE_WIDTH = 144;
 const MOST_COLUMNS = 5;
 const GRID_PADDING = 10;
 
-export const RecipeBrowser = ({ recipes }: { recipes: Listing[] }): ReactElement => {
+export const RecipeBrowser = memo(({ recipes }: { recipes: Listing[] }): ReactElement => {
   const [query, setQuery] = useState("");
   const [testedOnly, setTestedOnly] = useState(false);
   const { width, fontScale } = useWindowDimensions();
@@ -92,4 +92,4 @@ export const RecipeBrowser = ({ recipes }: { recipes: Listing[] }): ReactElement
       />
     </>
   );
-};
+});

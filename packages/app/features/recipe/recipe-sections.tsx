@@ -1,56 +1,21 @@
 import { formatIngredient } from "@recipe-writer/core/lines";
-import type { ListSection } from "@recipe-writer/core/recipe";
-import type { Recipe } from "@recipe-writer/core/schemas";
+import type { Ingredient, RecipeBody } from "@recipe-writer/core/schemas";
 import { showTemperatures } from "@recipe-writer/core/units";
-import { Badge, Card, Text } from "@recipe-writer/ui";
+import { Badge, Text } from "@recipe-writer/ui";
 import { useAtomValue } from "jotai";
-import { Fragment, type ReactElement, type ReactNode } from "react";
+import { memo, type ReactElement, useDeferredValue } from "react";
 import { View } from "react-native";
 import { settingsAtom } from "../../atoms/settings";
-import { AddLine } from "../edit/add-line";
-import { EditableLine } from "../edit/editable-line";
 import { StepAmounts } from "../scaling/step-amounts";
+import { Section } from "./section";
 
-type SectionProps = {
-  heading: string;
-  section: ListSection;
-  editing: boolean;
-  lines: { key: string; group?: string; content: ReactNode }[];
-};
+type Missing = { missing: ReadonlySet<string> };
+type SectionsProps = { recipe: RecipeBody; editing: boolean };
+type IngredientsProps = Missing & { ingredients: Ingredient[]; editing: boolean };
 
-const Section = ({ heading, section, editing, lines }: SectionProps): ReactElement => {
-  return (
-    <Card className="gap-0 pb-2">
-      <Text variant="heading" className="pb-1">
-        {heading}
-      </Text>
-      {lines.map(({ key, group, content }, place) => (
-        <Fragment key={key}>
-          {group && group !== lines[place - 1]?.group ? (
-            <Text variant="small" tone="accent" className="pt-3 font-semibold">
-              {group}
-            </Text>
-          ) : null}
-          <EditableLine
-            line={{ section, key }}
-            editing={editing}
-            className={place < lines.length - 1 ? "border-border border-b py-2.5" : "py-2.5"}
-          >
-            {content}
-          </EditableLine>
-        </Fragment>
-      ))}
-      <AddLine section={section} offered={editing || lines.length === 0} />
-    </Card>
-  );
-};
-
-type RecipeSectionsProps = { recipe: Recipe; missing: ReadonlySet<string>; editing: boolean };
-
-export const RecipeSections = ({ recipe, missing, editing }: RecipeSectionsProps): ReactElement => {
+const Ingredients = memo(({ ingredients, missing, editing }: IngredientsProps): ReactElement => {
   const { units } = useAtomValue(settingsAtom);
-
-  const ingredients = recipe.ingredients.map((ingredient) => ({
+  const lines = ingredients.map((ingredient) => ({
     key: ingredient.id,
     group: ingredient.group,
     content: (
@@ -60,12 +25,15 @@ export const RecipeSections = ({ recipe, missing, editing }: RecipeSectionsProps
       </>
     ),
   }));
+  return <Section heading="Ingredients" section="ingredients" editing={editing} lines={lines} />;
+});
 
+const ToolsAndSteps = memo(({ recipe, editing }: SectionsProps): ReactElement => {
+  const { units } = useAtomValue(settingsAtom);
   const tools = [...new Set(recipe.tools)].map((tool) => ({
     key: tool,
     content: <Text className="flex-1">{tool}</Text>,
   }));
-
   const steps = recipe.steps.map((step, place) => ({
     key: step.id,
     group: step.group,
@@ -81,12 +49,25 @@ export const RecipeSections = ({ recipe, missing, editing }: RecipeSectionsProps
       </>
     ),
   }));
-
   return (
-    <View className="gap-4">
-      <Section heading="Ingredients" section="ingredients" editing={editing} lines={ingredients} />
+    <>
       <Section heading="Tools" section="tools" editing={editing} lines={tools} />
       <Section heading="Steps" section="steps" editing={editing} lines={steps} />
+    </>
+  );
+});
+
+export const RecipeSections = ({
+  recipe,
+  missing,
+  editing,
+}: SectionsProps & Missing): ReactElement => {
+  // Tools and steps lie below the fold, so they follow a frame after the rest.
+  const settled = useDeferredValue<RecipeBody | null>(recipe, null);
+  return (
+    <View className="gap-4">
+      <Ingredients ingredients={recipe.ingredients} missing={missing} editing={editing} />
+      {settled && <ToolsAndSteps recipe={settled} editing={editing} />}
     </View>
   );
 };

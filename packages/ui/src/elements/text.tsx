@@ -5,7 +5,7 @@ import { classes } from "../theme/classes";
 import { TONES, type Tone } from "../theme/tones";
 
 // Without a minimum of 0, a browser lets one long word push a row off the screen.
-const typeScale = cva("web:min-w-0", {
+const typeScale = cva("min-w-0", {
   variants: {
     variant: {
       title: "font-bold text-2xl tracking-tight",
