@@ -1,11 +1,12 @@
 import { addEntries, additionsText, readEntries, takeBack } from "@recipe-writer/core/inventory";
 import { Button, Field, showToast } from "@recipe-writer/ui";
-import { type ReactElement, useState } from "react";
+import { memo, type ReactElement, useState } from "react";
+import { LeaveGuard } from "../edit/leave-guard";
 import { changeKitchen, storeChange } from "./kitchen-atom";
 
 const MOST_LINES_SHOWN = 4;
 
-export const AddField = ({ onAdded }: { onAdded: () => void }): ReactElement => {
+export const AddField = memo(({ onAdded }: { onAdded: () => void }): ReactElement => {
   const [text, setText] = useState("");
   const [error, setError] = useState<string>();
 
@@ -38,17 +39,20 @@ export const AddField = ({ onAdded }: { onAdded: () => void }): ReactElement => 
   };
 
   return (
-    <Field
-      label="Add to your kitchen"
-      hideLabel
-      placeholder="6 eggs, or paste a list"
-      multiline
-      numberOfLines={Math.min(text.split("\n").length, MOST_LINES_SHOWN)}
-      autoCapitalize="none"
-      value={text}
-      error={error}
-      onChangeText={onChangeText}
-      trailing={<Button label="Add" onPress={add} />}
-    />
+    <>
+      <Field
+        label="Add to your kitchen"
+        hideLabel
+        placeholder="6 eggs, or paste a list"
+        multiline
+        numberOfLines={Math.min(text.split("\n").length, MOST_LINES_SHOWN)}
+        autoCapitalize="none"
+        value={text}
+        error={error}
+        onChangeText={onChangeText}
+        trailing={<Button label="Add" onPress={add} />}
+      />
+      <LeaveGuard active={text.trim() !== ""} />
+    </>
   );
-};
+});

@@ -9,6 +9,8 @@ import { ItemRow } from "./item-row";
 type Heading = { id: string; title: string };
 type Line = Heading | KitchenItem;
 
+const DRAW_AHEAD_POINTS = 120;
+
 const GROUPS = [
   { kind: "ingredient", title: "Ingredients" },
   { kind: "tool", title: "Tools" },
@@ -46,6 +48,7 @@ export const ItemList = memo(({ items, onEdit }: ItemListProps): ReactElement =>
       renderItem={renderLine}
       keyExtractor={idOf}
       getItemType={typeOf}
+      drawDistance={DRAW_AHEAD_POINTS}
       keyboardShouldPersistTaps="handled"
     />
   );

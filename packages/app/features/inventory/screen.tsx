@@ -2,7 +2,7 @@ import { type KitchenItem, searchItems } from "@recipe-writer/core/inventory";
 import { Button, EmptyState, Field } from "@recipe-writer/ui";
 import { Refrigerator, Search } from "@recipe-writer/ui/icons";
 import { useAtomValue } from "jotai";
-import { type ReactElement, useDeferredValue, useMemo, useState } from "react";
+import { type ReactElement, useCallback, useDeferredValue, useMemo, useState } from "react";
 import { ScrollView } from "react-native";
 import { Page } from "../page";
 import { AddField } from "./add-field";
@@ -16,7 +16,7 @@ export const InventoryScreen = (): ReactElement => {
   const [edited, setEdited] = useState<KitchenItem>();
   const searched = useDeferredValue(query);
   const found = useMemo(() => searchItems(items, searched), [items, searched]);
-  const clearSearch = (): void => setQuery("");
+  const clearSearch = useCallback(() => setQuery(""), []);
 
   return (
     <>

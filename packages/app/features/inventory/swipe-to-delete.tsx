@@ -1,35 +1,51 @@
 import { Text } from "@recipe-writer/ui";
-import { type ReactElement, type ReactNode, useRef } from "react";
+import { type ReactElement, type ReactNode, useState } from "react";
 import { View } from "react-native";
-import Swipeable, { type SwipeableMethods } from "react-native-gesture-handler/ReanimatedSwipeable";
+import { GestureDetector, usePanGesture } from "react-native-gesture-handler";
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 
-const DELETE_AFTER_POINTS = 96;
-
-// Screen readers have the row's own Delete button.
-const renderGround = (): ReactElement => (
-  <View aria-hidden className="flex-1 items-end justify-center bg-danger px-4">
-    <Text variant="label" tone="danger">
-      Delete
-    </Text>
-  </View>
-);
+const STARTS_AT = 16;
+const DELETES_AT = 110;
+const RETURN_MS = 150;
 
 type SwipeToDeleteProps = { onDelete: () => void; children: ReactNode };
 
+/** The gesture library's Swipeable takes several times as long to mount, which a long list feels. */
 export const SwipeToDelete = ({ onDelete, children }: SwipeToDeleteProps): ReactElement => {
-  const swipeable = useRef<SwipeableMethods>(null);
+  const [isDragged, setDragged] = useState(false);
+  const offset = useSharedValue(0);
+  const follow = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
+
+  const swipe = usePanGesture({
+    runOnJS: true,
+    activeOffsetX: -STARTS_AT,
+    failOffsetY: [-STARTS_AT, STARTS_AT],
+    onActivate: () => setDragged(true),
+    onUpdate: ({ translationX }) => offset.set(Math.min(0, translationX)),
+    onDeactivate: ({ translationX, canceled }) => {
+      const deletes = !canceled && translationX <= -DELETES_AT;
+      if (deletes) onDelete();
+      // The list hands a deleted row's view to another item, which must not slide in.
+      offset.set(deletes ? 0 : withTiming(0, { duration: RETURN_MS }));
+      setTimeout(() => setDragged(false), RETURN_MS);
+    },
+  });
+
   return (
-    <Swipeable
-      ref={swipeable}
-      rightThreshold={DELETE_AFTER_POINTS}
-      renderRightActions={renderGround}
-      onSwipeableOpen={() => {
-        onDelete();
-        // The list hands this view to another item.
-        swipeable.current?.reset();
-      }}
-    >
-      {children}
-    </Swipeable>
+    <GestureDetector gesture={swipe} touchAction="pan-y">
+      <View collapsable={false} className="overflow-hidden">
+        {isDragged && (
+          <View aria-hidden className="absolute inset-0 items-end justify-center bg-danger px-4">
+            <Text variant="label" tone="danger">
+              Delete
+            </Text>
+          </View>
+        )}
+        <Animated.View style={follow}>
+          {/* In a browser, letting go would otherwise also press the row. */}
+          <View style={{ pointerEvents: isDragged ? "none" : "auto" }}>{children}</View>
+        </Animated.View>
+      </View>
+    </GestureDetector>
   );
 };

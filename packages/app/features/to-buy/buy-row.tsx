@@ -3,17 +3,17 @@ import {
   amountText,
   isOpen,
   nameText,
-  type PlacedRow,
   type Row,
   rowText,
   shortText,
+  type Tick,
 } from "@recipe-writer/core/to-buy";
 import { Badge, CheckRow, classes, Icon, Text } from "@recipe-writer/ui";
 import { Check } from "@recipe-writer/ui/icons";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { View } from "react-native";
 import { RowAside } from "./row-aside";
-import type { VisitActions } from "./use-visit";
+import type { VisitActions } from "./visit-actions";
 
 type RowLabelProps = { row: Row; units: UnitSystem; done: boolean };
 
@@ -47,11 +47,12 @@ const spokenLabel = (row: Row, units: UnitSystem): string =>
     .filter(Boolean)
     .join(", ");
 
-type BuyRowProps = { placed: PlacedRow; units: UnitSystem; actions: VisitActions };
+type BuyRowProps = { current: Row; tick?: Tick; units: UnitSystem; actions: VisitActions };
 
-export const BuyRow = ({ placed, units, actions }: BuyRowProps): ReactElement => {
-  const ticked = placed.tick !== undefined;
-  const row = placed.tick?.row ?? placed.row;
+/** A ticked row goes on reading as it did when it was ticked. */
+export const BuyRow = memo(({ current, tick, units, actions }: BuyRowProps): ReactElement => {
+  const ticked = tick !== undefined;
+  const row = tick?.row ?? current;
 
   return (
     <View>
@@ -59,7 +60,7 @@ export const BuyRow = ({ placed, units, actions }: BuyRowProps): ReactElement =>
         <CheckRow
           label={spokenLabel(row, units)}
           checked={ticked}
-          onChange={() => actions.toggle(placed)}
+          onChange={() => actions.toggle(row.key, tick)}
         >
           <RowLabel row={row} units={units} done={ticked} />
         </CheckRow>
@@ -75,4 +76,4 @@ export const BuyRow = ({ placed, units, actions }: BuyRowProps): ReactElement =>
       <RowAside row={row} spent={ticked} onReply={actions.hold} />
     </View>
   );
-};
+});

@@ -73,7 +73,7 @@ export const RowAside = ({ row, spent = false, onReply }: RowAsideProps): ReactE
         asks ? "bg-accent" : "bg-muted",
       )}
     >
-      <Text variant="small" tone={asks ? "accent" : "muted"} className="grow basis-28 py-1">
+      <Text variant="small" tone={asks ? "accent" : "muted"} className="grow basis-20 py-1">
         {aside.text}
       </Text>
       <View className="flex-row">

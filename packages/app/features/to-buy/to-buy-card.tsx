@@ -1,5 +1,5 @@
 import type { Recipe } from "@recipe-writer/core/schemas";
-import { listAsText, OPEN_SECTIONS } from "@recipe-writer/core/to-buy";
+import { listAsText, OPEN_SECTIONS, placeRows } from "@recipe-writer/core/to-buy";
 import { Button, Card, IconButton, showError, showToast, Text } from "@recipe-writer/ui";
 import { CheckCheck, Refrigerator, Share2 } from "@recipe-writer/ui/icons";
 import { router } from "expo-router";
@@ -27,7 +27,8 @@ const summary = ({ ingredients, tools }: Recipe, count: number): string => {
 export const ToBuyCard = ({ recipe }: { recipe: Recipe }): ReactElement => {
   const { units } = useAtomValue(settingsAtom);
   const { rows, count } = useToBuy(recipe);
-  const { placed, actions } = useVisit(recipe, rows, units);
+  const { visit, actions } = useVisit(recipe, units);
+  const placed = placeRows(rows, visit);
   const inKitchen = placed.filter(({ section }) => section === "kitchen").map(({ row }) => row);
 
   return (
@@ -67,8 +68,8 @@ export const ToBuyCard = ({ recipe }: { recipe: Recipe }): ReactElement => {
                 {heading}
               </Text>
             )}
-            {here.map((one) => (
-              <BuyRow key={one.row.key} placed={one} units={units} actions={actions} />
+            {here.map(({ row, tick }) => (
+              <BuyRow key={row.key} current={row} tick={tick} units={units} actions={actions} />
             ))}
           </View>
         );

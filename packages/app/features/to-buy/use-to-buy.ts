@@ -1,7 +1,8 @@
 import type { Recipe } from "@recipe-writer/core/schemas";
 import { isOpen, type Row, toBuyRows } from "@recipe-writer/core/to-buy";
-import { useAtomValue } from "jotai";
-import { useMemo } from "react";
+import { replaceEqualDeep } from "@tanstack/react-query";
+import { type Atom, useAtomValue } from "jotai";
+import { selectAtom } from "jotai/utils";
 import { kitchenAtom } from "../inventory/kitchen-atom";
 
 type ToBuy = {
@@ -11,13 +12,22 @@ type ToBuy = {
   missingIngredientIds: Set<string>;
 };
 
-/** Derived from the recipe and the kitchen on every change of either. Nothing of it is stored. */
-export const useToBuy = ({ ingredients, tools }: Recipe): ToBuy => {
-  const kitchen = useAtomValue(kitchenAtom);
-  return useMemo(() => {
-    const rows = toBuyRows({ ingredients, tools }, kitchen);
-    const open = rows.filter(isOpen);
-    const missingIngredientIds = new Set(open.flatMap((row) => row.ingredientIds));
-    return { rows, count: open.length, missingIngredientIds };
-  }, [ingredients, tools, kitchen]);
+const atoms = new WeakMap<Recipe, Atom<ToBuy>>();
+
+/** One per recipe, shared by the tab, the lines and the card. */
+export const toBuyAtom = (recipe: Recipe): Atom<ToBuy> => {
+  const derived =
+    atoms.get(recipe) ??
+    selectAtom(kitchenAtom, (kitchen, previous?: ToBuy): ToBuy => {
+      // Rows that did not change stay the same objects, so that a tick redraws only its own.
+      const rows = replaceEqualDeep(previous?.rows, toBuyRows(recipe, kitchen));
+      const open = rows.filter(isOpen);
+      const missingIngredientIds = new Set(open.flatMap((row) => row.ingredientIds));
+      return { rows, count: open.length, missingIngredientIds };
+    });
+  atoms.set(recipe, derived);
+  return derived;
 };
+
+/** Derived from the recipe and the kitchen on every change of either. Nothing of it is stored. */
+export const useToBuy = (recipe: Recipe): ToBuy => useAtomValue(toBuyAtom(recipe));

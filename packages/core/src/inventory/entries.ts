@@ -82,16 +82,17 @@ const readEntry = (text: string): Entry[] => {
   throw new Failure("too_large", { message });
 };
 
+const tooLong = (): Failure =>
+  new Failure("too_large", { message: "That list is too long. Add it in parts." });
+
 /** Reads what a cook types or pastes: "6 eggs", "Red lentils 500g", or a whole list of such. */
 export const readEntries = (text: string): Entry[] => {
-  if (text.length > LIMITS.textChars) {
-    throw new Failure("too_large", { message: "That list is too long. Add it in parts." });
-  }
-  return text
+  if (text.length > LIMITS.textChars) throw tooLong();
+  const items = text
     .split(/[\n\r;]+/)
     .map((line) => line.replace(LIST_MARK, "").trim())
     .filter((line) => !line.endsWith(":"))
-    .flatMap(splitAtCommas)
-    .filter((item) => wordsOf(item).some((word) => /\D/.test(word)))
-    .flatMap(readEntry);
+    .flatMap(splitAtCommas);
+  if (items.length > LIMITS.kitchenItems) throw tooLong();
+  return items.filter((item) => wordsOf(item).some((word) => /\D/.test(word))).flatMap(readEntry);
 };

@@ -5,10 +5,10 @@ export { amountText, listAsText, nameText, questionText, rowText, shortText } fr
 export {
   holdRows,
   NEW_VISIT,
-  type PlacedRow,
   placeRows,
   type Shopping,
   type Tick,
   tickRows,
   untickRows,
+  type Visit,
 } from "./visit";

@@ -12,7 +12,7 @@ export type Visit = { places: Record<string, Section>; ticks: Record<string, Tic
 
 export const NEW_VISIT: Visit = { places: {}, ticks: {} };
 
-export type PlacedRow = { row: Row; section: Section; tick?: Tick };
+type PlacedRow = { row: Row; section: Section; tick?: Tick };
 
 /** A row that was settled during the visit stays where it was. One that is open again is unticked. */
 export const placeRows = (rows: Row[], { places, ticks }: Visit): PlacedRow[] =>

@@ -1,0 +1,96 @@
+import type { Page } from "@playwright/test";
+import { fillStorage, seedKitchen, storedKitchen } from "./support/kitchen";
+import { expect, test } from "./support/test";
+
+const button = (page: Page, name: string | RegExp) =>
+  page.getByRole("button", { name, exact: true });
+const field = (page: Page) => page.getByLabel("Add to your kitchen");
+const heading = (page: Page, name: string) => page.getByRole("heading", { name });
+
+const openKitchen = async (page: Page, names: string[]) => {
+  await seedKitchen(page, names);
+  await page.goto("/kitchen");
+};
+
+test("typed items and a pasted list are read, grouped, merged and kept", async ({ page }) => {
+  await page.goto("/kitchen");
+  await expect(page.getByText("Your kitchen is empty. Add what you have.")).toBeVisible();
+  await field(page).pressSequentially("2 peach\n");
+  await expect(field(page)).toHaveValue("");
+  await expect(field(page)).toBeFocused();
+  await field(page).fill("- 3 peaches\n- Red lentils 500g\n- frying pan");
+  await button(page, "Add").click();
+
+  await page.reload();
+  await expect(heading(page, "Ingredients (2)")).toBeVisible();
+  await expect(heading(page, "Tools (1)")).toBeVisible();
+  await expect(button(page, "Edit peach (5)")).toBeVisible();
+  await expect(button(page, "Edit Red lentils (500 g)")).toBeVisible();
+});
+
+test("quantity, unit and kind can be corrected", async ({ page }) => {
+  await openKitchen(page, ["spider"]);
+  await button(page, "Edit spider").click();
+  await page.getByLabel("Quantity").fill("lots");
+  await button(page, "Save").click();
+  await expect(page.getByText("Use a number")).toBeVisible();
+
+  await page.getByLabel("Quantity").fill("2");
+  await page.getByLabel("Unit").fill("sets");
+  await page.getByRole("radio", { name: "Tool" }).click();
+  await button(page, "Save").click();
+  await expect(heading(page, "Tools (1)")).toBeVisible();
+  expect(await storedKitchen(page)).toEqual(["spider (2 sets)"]);
+});
+
+test("a swipe or the button deletes, and Undo brings the item back", async ({ page }) => {
+  await openKitchen(page, ["6 eggs", "milk", "rice"]);
+  await button(page, "Delete eggs").click();
+  await expect(heading(page, "Ingredients (2)")).toBeVisible();
+  await button(page, "Undo").click();
+  await expect(button(page, "Edit eggs (6)")).toBeVisible();
+
+  const swipe = async (name: string, distance: number) => {
+    const { y = 0 } = (await button(page, `Edit ${name}`).boundingBox()) ?? {};
+    await page.mouse.move(300, y + 20);
+    await page.mouse.down();
+    await page.mouse.move(300 - distance, y + 20, { steps: 12 });
+    // A row that is let go while still moving is flung.
+    await page.waitForTimeout(200);
+    await page.mouse.up();
+  };
+  await swipe("rice", 40);
+  await swipe("milk", 220);
+  await expect(page.getByText("Deleted milk")).toBeVisible();
+  await expect(page.getByRole("dialog")).toBeHidden();
+  expect(await storedKitchen(page)).toEqual(["rice", "eggs (6)"]);
+  await expect(button(page, "Edit rice")).toBeInViewport({ ratio: 1 });
+});
+
+test("search finds an item by another of its names", async ({ page }) => {
+  await openKitchen(page, ["spring onions", "milk"]);
+  await page.getByLabel("Search your kitchen").fill("scallion");
+  await expect(button(page, /^Edit/).filter({ visible: true })).toHaveText(["spring onions"]);
+  await page.getByLabel("Search your kitchen").fill("tofu");
+  await button(page, "Clear search").click();
+  await expect(heading(page, "Ingredients (2)")).toBeVisible();
+});
+
+test("what cannot be stored stays in the field", async ({ page }) => {
+  await page.goto("/kitchen");
+  await field(page).fill("6 eggs");
+  await fillStorage(page);
+  await button(page, "Add").click();
+  await expect(page.getByText("Couldn't save.")).toBeVisible();
+  await expect(field(page)).toHaveValue("6 eggs");
+});
+
+test("two tabs do not lose each other's items", async ({ page, context }) => {
+  await page.goto("/kitchen");
+  await field(page).waitFor();
+  const other = await context.newPage();
+  await other.goto("/kitchen");
+  await field(other).pressSequentially("milk\n");
+  await field(page).pressSequentially("rice\n");
+  expect(await storedKitchen(page)).toEqual(["milk", "rice"]);
+});
