@@ -8,7 +8,11 @@ const STARTS_AT = 16;
 const DELETES_AT = 110;
 const RETURN_MS = 150;
 
-type SwipeToDeleteProps = { onDelete: () => void; children: ReactNode };
+type SwipeToDeleteProps = {
+  onDelete: () => void;
+  /** In a browser, letting go also presses what was dragged, unless that is disabled meanwhile. */
+  children: (isDragged: boolean) => ReactNode;
+};
 
 /** The gesture library's Swipeable takes several times as long to mount, which a long list feels. */
 export const SwipeToDelete = ({ onDelete, children }: SwipeToDeleteProps): ReactElement => {
@@ -41,10 +45,7 @@ export const SwipeToDelete = ({ onDelete, children }: SwipeToDeleteProps): React
             </Text>
           </View>
         )}
-        <Animated.View style={follow}>
-          {/* In a browser, letting go would otherwise also press the row. */}
-          <View style={{ pointerEvents: isDragged ? "none" : "auto" }}>{children}</View>
-        </Animated.View>
+        <Animated.View style={follow}>{children(isDragged)}</Animated.View>
       </View>
     </GestureDetector>
   );

@@ -27,6 +27,7 @@ export const foldText = (text: string): string => {
     .normalize("NFKD")
     .toLowerCase()
     .replace(ACCENTS, "")
+    .replace(APOSTROPHES, "")
     .replace(SPECIAL_LETTERS, (letter) => PLAIN_LETTERS[letter] ?? letter);
 };
 
