@@ -1,6 +1,6 @@
 export { alternativesOf } from "./alternatives";
 export { type Description, describeName, guessKind, isOnlyTraits, listedFood } from "./describe";
-export { type Kinship, kinKeys, kinship, traitsAllow } from "./kin";
+export { kinKeys, traitsAllow } from "./kin";
 export { findFoods, findTools, type Mention } from "./mentions";
 export { normName } from "./norm-name";
 export { singular } from "./singular";

@@ -1,40 +1,31 @@
-import { type Description, describeName } from "./describe";
+import type { Description } from "./describe";
 import { areOpposed, bearingOf } from "./traits";
 import type { Food } from "./vocabulary";
 
-/** How something in the kitchen stands to what is needed: another name, one kind, or its whole. */
-export type Kinship = "same" | "kind" | "whole";
+const withKinds = (food: Food): string[] => [food.id, ...food.kinds.flatMap(withKinds)];
 
-const addKinds = (kin: Map<string, Kinship>, food: Food, kinship: Kinship): void => {
-  if (!kin.has(food.id)) kin.set(food.id, kinship);
-  for (const kind of food.kinds) addKinds(kin, kind, kinship === "whole" ? "whole" : "kind");
-};
-
-/** The `foodKey` of everything that might serve for a need, nearest first. */
-export const kinKeys = ({ foodKey, food }: Description): Map<string, Kinship> => {
-  const kin = new Map<string, Kinship>(foodKey ? [[foodKey, "same"]] : []);
-  if (!food) return kin;
-  for (const general of food.usualFor) kin.set(general.id, "same");
-  addKinds(kin, food, "same");
-  for (const whole of food.wholes) addKinds(kin, whole, "whole");
-  return kin;
+/**
+ * The `foodKey` of everything that might serve for a need, nearest first: itself, its general name,
+ * its kinds, then what it can be had from. Direction matters: eggs give yolks, and not the reverse.
+ */
+export const kinKeys = ({ foodKey, food }: Description): Set<string> => {
+  if (!food) return new Set(foodKey ? [foodKey] : []);
+  return new Set([
+    food.id,
+    ...food.usualFor.map(({ id }) => id),
+    ...[...food.kinds, ...food.wholes].flatMap(withKinds),
+  ]);
 };
 
 /** Whether the words around two kindred foods still let one serve for the other. */
 export const traitsAllow = (need: Description, have: Description): boolean => {
   const isMet = (trait: string): boolean =>
-    have.traits.includes(trait) || /mild|homemade/.test(bearingOf(trait, need.food));
+    have.traits.includes(trait) || ["mild", "homemade"].includes(bearingOf(trait, need.food));
   const isHarmless = (trait: string): boolean =>
-    need.traits.includes(trait) || /mild|narrowing/.test(bearingOf(trait, have.food));
+    need.traits.includes(trait) || ["mild", "narrowing"].includes(bearingOf(trait, have.food));
   return (
     need.traits.every(isMet) &&
     have.traits.every(isHarmless) &&
     !areOpposed(need.traits, have.traits)
   );
-};
-
-/** Whether `have` might serve for `need`. Direction matters: eggs give yolks, not the reverse. */
-export const kinship = (need: string, have: string): Kinship | undefined => {
-  const [needed, had] = [describeName(need), describeName(have)];
-  return traitsAllow(needed, had) ? kinKeys(needed).get(had.foodKey) : undefined;
 };

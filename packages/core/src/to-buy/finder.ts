@@ -41,7 +41,7 @@ export const createFinder = ({ items, answers }: Kitchen): ((need: Need) => Foun
 
   const addKin = (found: Found, { kind, amounts }: Need, choice: Choice): void => {
     const needed = describeAmountOf(choice.name, amounts[0]);
-    for (const foodKey of kinKeys(needed).keys()) {
+    for (const foodKey of kinKeys(needed)) {
       for (const item of byFood.get(foodKey) ?? []) {
         const use = said.get(answerKey(kind, choice.normName, item.normName));
         if (use === undefined && (found.offer || isRunOut(item))) continue;

@@ -1,4 +1,3 @@
-export type { Kin } from "./finder";
 export { isOpen, type Match, type Row, toBuyRows } from "./rows";
 export { OPEN_SECTIONS } from "./sections";
 export { amountText, listAsText, nameText, questionText, rowText, shortText } from "./text";

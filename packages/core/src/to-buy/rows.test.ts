@@ -1,5 +1,6 @@
 import { forgetAnswer, type Kitchen, markNeeded, rememberAnswer } from "../inventory";
-import { type Kin, listAsText, questionText, type Row, rowText, toBuyRows } from "./index";
+import type { Kin } from "./finder";
+import { listAsText, questionText, type Row, rowText, toBuyRows } from "./index";
 import { kitchenOf, recipeOf } from "./testing";
 
 const rowsFor = (lines: string[], kitchen: Kitchen = kitchenOf([]), tools: string[] = []) =>
