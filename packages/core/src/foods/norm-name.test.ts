@@ -22,6 +22,8 @@ test.each([
   ["mustard, Dijon", "Dijon mustard"],
   ["Milk (oat)", "oat milk"],
   ["very ripe large bananas", "banana"],
+  ["hot chicken stock", "chicken stock"],
+  ["firm but ripe pears", "pear"],
   ["good-quality free-range eggs", "egg"],
 ])("%s is %s", (one, other) => {
   expect(normName(one)).toBe(normName(other));
@@ -36,6 +38,8 @@ test.each([
   ["fresh yeast", "yeast"],
   ["chopped tomatoes", "tomatoes"],
   ["toasted sesame oil", "sesame oil"],
+  ["firm tofu", "tofu"],
+  ["hot sauce", "sauce"],
   ["soft cheese", "cheese"],
   ["bitters", "bitter"],
   ["🥕", "🍋"],

@@ -4,11 +4,22 @@ import { foldText, nameWords } from "./words";
 
 /** Words that never change what one buys. Not sweet, smoked, dried or ground. */
 export const ADJECTIVES = wordSet(`
-  fresh freshly ripe juicy plump very organic unwaxed large medium small big cold chilled warm softened melted
-  beaten chopped diced sliced grated peeled pitted toasted finely roughly thinly lightly
+  fresh freshly ripe firm juicy plump stale nice best very organic unwaxed large medium small big
+  cold chilled warm lukewarm boiling softened melted beaten chopped diced sliced grated peeled pitted
+  toasted finely roughly thinly lightly
 `);
-const ADJECTIVE_PHRASES =
-  /\b((good|best|high|top) quality|extra large|(medium|large|small|good) sized?|free range|room temperature|day old|firm (but )?ripe|ripe but firm|soft(?= (unsalted |salted )?butter$)) /g;
+
+const ADJECTIVE_PHRASES = new RegExp(
+  `\\b(${[
+    "(good|best|high|top) quality",
+    "(medium|large|small|good) sized?",
+    "extra large|free range|room temperature|day old|ice cold",
+    "but( not \\w+)?",
+    "soft(?= (unsalted |salted )?butter$)",
+    "hot(?= (\\w+ )?(stock|broth|milk)$)",
+  ].join("|")}) `,
+  "g",
+);
 
 /** The few names in which one of those words does name another product. */
 const SET_PHRASE = new RegExp(
@@ -18,6 +29,8 @@ const SET_PHRASE = new RegExp(
     "^(chopped|diced|peeled) (plum )?tomato$",
     "^toasted (sesame (seed )?oil|rice)",
     "^medium (grain|dry|sherry|curry|oatmeal)",
+    "^firm (\\w+ )?tofu",
+    "^boiling (chicken|fowl|onion|potato|bacon)$",
     "^cold (brew|cut|pressed)",
   ].join("|"),
 );

@@ -14,14 +14,14 @@ export type Bearing = "mild" | "homemade" | "narrowing" | "changing";
 
 const MILD = wordSet(`
   ${[...ADJECTIVES].join(" ")} whole raw uncooked frozen thawed defrosted dry plain natural pure
-  regular ordinary standard normal basic good best quality goodquality highquality fine coarse
-  coarsely thick thin thickcut thincut extra very jumbo baby mini little young tender firm soft lean
+  regular ordinary standard normal basic good quality goodquality highquality fine coarse
+  coarsely thick thin thickcut thincut extra very jumbo baby mini little young tender soft lean
   extralean boneless skinless bonein skinon boned skinned shelled unshelled deveined tailon pitted
   stoned seedless seeded deseeded unpeeled unwaxed washed trimmed cleaned scrubbed drained rinsed
   halved quartered cubed shredded shaved crumbled torn sifted packed cracked hulled salted unsalted
   unsmoked unsweetened unbleached unflavored unrefined lowfat reducedfat fullfat nonfat fatfree
   lowsodium reducedsodium lowsalt reducedsalt nosalt freerange grassfed homemade storebought
-  shopbought readymade readyrolled prepared leftover stale dayold overripe roomtemperature mild
+  shopbought readymade readyrolled prepared leftover dayold overripe roomtemperature mild
   mature aged live rindless crustless crisp crispy strong local sharp smooth creamy crunchy chunky runny clear crusty sized size heavy nonstick ovenproof
   heatproof deep shallow wide heavybased heavybottomed
 `);
@@ -87,7 +87,7 @@ export const isTrait = (word: string): boolean =>
   MILD.has(word) || HOMEMADE.has(word) || CHANGING.has(word) || COLOURS.has(word);
 
 /** An unknown word before one of these is likelier another plant than a brand: romero pepper. */
-const OFTEN_BORROWED = wordSet("pepper flour milk cream sugar");
+const OFTEN_BORROWED = wordSet("pepper flour milk cream sugar egg chestnut");
 /** These stay what they are whatever they are made from: damson jam is jam. */
 const ANY_FLAVOUR = wordSet("jam marmalade chutney honey stock vinegar sausage mushroom pesto");
 const TOOL_SIZE = /^(\d|(cm|inch|quart|litre|liter|hole)$)/;

@@ -6,6 +6,8 @@ export type Named = Pick<IngredientFields, "name" | "quantity" | "unit" | "note"
 
 const PEPPER = /^(?:(?:large|medium|small|fresh) )?pepper(s?)$/i;
 const TOMATOES = /^(?:(?:whole|plum) )*tomato(?:es)?$/i;
+/** "Extra parmesan" is parmesan, though extra dark chocolate is not dark chocolate. */
+const MORE_OF = /^(?:extra|additional|more) ((\S+).*)/i;
 const IN_A_TIN = /\b(?:tin|can)s?\b/i;
 const SOLD_STATE = /^(?:dried|smoked|pickled|ground)$/i;
 
@@ -30,6 +32,8 @@ export const purchaseName = (fields: Named): string => {
   if (TOMATOES.test(name) && IN_A_TIN.test(`${findUnit(unit)?.name} ${note}`)) {
     return `tinned ${name}`;
   }
+  const [, food, firstWord = ""] = MORE_OF.exec(name) ?? [];
+  if (food && listedFood(food) && !listedFood(name) && !isOnlyTraits(firstWord)) return food;
   const kind = kindInNote(fields);
   return kind ? `${kind} ${name}` : name;
 };

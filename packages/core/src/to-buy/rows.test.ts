@@ -14,6 +14,7 @@ describe("one row per food", () => {
     [["2 tbsp honey", "60 g honey"], "2 tbsp + 60 g honey"],
     [["80 g feta, plus 1 tbsp to finish"], "80 g + 1 tbsp feta"],
     [["1 kg flour", "250 g Flour"], "1.25 kg flour"],
+    [["50 g parmesan", "extra parmesan, to serve"], "50 g parmesan"],
     [["2-3 limes", "1 lime"], "3–4 limes"],
     [["1 tsp salt", "salt, to taste"], "1 tsp salt"],
     [["2 x 400 g tins chickpeas"], "2 tins (400 g) chickpeas"],
