@@ -13,6 +13,8 @@ export type PromptKind = keyof typeof OPENINGS;
 
 export type Prompt = Omit<ChatRequest, "signal">;
 
+export const NUMBERED_STEP = /^(?:step )?(\d{1,3})[.):] +(\S.*)$/i;
+
 export const oneLine = (text: string): string => text.replace(/\s+/g, " ").trim();
 
 /** A question: its opening, then a line for each field that has a value. */

@@ -6,7 +6,7 @@ import { buildBody } from "@recipe-writer/core/sorting";
 import { type ChatModel, Overrun } from "../chat/model";
 import { readReply } from "../chat/read-lines";
 import { isRefusal } from "../not-food";
-import { problemOf } from "../repair/problem";
+import { verdictOn } from "../repair/problem";
 import { type Draft, repairDraft } from "../repair/repair";
 import { sortReply } from "../write/written-body";
 import { keepUnchanged } from "./keep-unchanged";
@@ -43,7 +43,7 @@ const startDraft = (
       if (problems.length > 0) return { body: trimmed, problems };
       // Lines that the change left alone are the cook's, and are not mended for no reason.
       const body = introduced(trimmed).length > 0 ? mendBody(trimmed, newId) : trimmed;
-      return { body, problems: introduced(body).map(problemOf) };
+      return verdictOn(body, introduced(body));
     },
   };
 };

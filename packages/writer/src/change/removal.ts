@@ -12,6 +12,10 @@ const TAKEN_OUT = [
   ),
   new RegExp(`${LEAD}(?:replace|swap) (.+?) (?:with|for) `, "i"),
 ];
+const PUT_IN = [
+  new RegExp(`${LEAD}(?:use |with |make it with )?(.+?) (?:instead|in place of)\\b`, "i"),
+  new RegExp(`${LEAD}(?:replace|swap) .+? (?:with|for) (.+)$`, "i"),
+];
 const AROUND_FOODS = /\b(?:the|any|all|and|or|please)\b|\s/gi;
 
 /** The foods of a phrase that is nothing but foods. "The seeds from the tomatoes" is more. */
@@ -22,28 +26,37 @@ const onlyFoods = (phrase: string): Mention[] => {
 };
 
 export type Removal = {
-  /** The recipe without the lines of those foods. */
+  /** What the model starts from: without those foods' lines, unless others are to take their place. */
   body: RecipeBody;
   names: string[];
+  substitutes: Mention[];
   /** The removed foods that a text still speaks of. */
   leftIn(text: string): Mention[];
 };
 
-/** What a request plainly takes out of a recipe: "without the pork", "swap the feta for tofu". */
-export const takeRemoval = (request: string, body: RecipeBody): Removal => {
-  const linker = createLinker(body.ingredients);
-  const foods = request
+const foodsCaughtBy = (patterns: RegExp[], request: string): Mention[] =>
+  request
     .split(/[,;.!?]| but /i)
     .flatMap((clause) =>
-      TAKEN_OUT.flatMap((pattern) => onlyFoods(pattern.exec(clause.trim())?.[1] ?? "")),
+      patterns.flatMap((pattern) => onlyFoods(pattern.exec(clause.trim())?.[1] ?? "")),
     );
-  const lines = foods.flatMap(linker.meaning);
+
+/** What a request plainly takes out of a recipe: "without the pork", "swap the feta for tofu". */
+export const takeRemoval = (request: string, body: RecipeBody): Removal => {
+  const foods = foodsCaughtBy(TAKEN_OUT, request);
+  const substitutes = foodsCaughtBy(PUT_IN, request);
+  const lines = foods.flatMap(createLinker(body.ingredients).meaning);
   const keys = new Set(
     [...foods, ...lines.flatMap(({ name }) => findFoods(name))].map(({ normName }) => normName),
   );
+  for (const { normName } of substitutes) keys.delete(normName);
+  const namesOthers = findFoods(request).length > foods.length;
   return {
-    body: { ...body, ingredients: body.ingredients.filter((line) => !lines.includes(line)) },
+    body: namesOthers
+      ? body
+      : { ...body, ingredients: body.ingredients.filter((line) => !lines.includes(line)) },
     names: [...new Set(foods.map(({ name }) => name))],
+    substitutes,
     leftIn: (text) => findFoods(text).filter(({ normName }) => keys.has(normName)),
   };
 };
@@ -66,7 +79,7 @@ const withoutFoods = (title: string, foods: Mention[]): string => {
 export const enforceRemoval = (
   original: RecipeBody,
   changed: RecipeBody,
-  { leftIn }: Removal,
+  { leftIn, substitutes }: Removal,
 ): Verdict => {
   const ingredients = changed.ingredients.filter(({ name }) => leftIn(name).length === 0);
   const [before, after] = [createLinker(original.ingredients), createLinker(ingredients)];
@@ -86,6 +99,15 @@ export const enforceRemoval = (
         subject: text,
       })),
   );
+  const lacking = substitutes.filter((food) => after.meaning(food).length === 0);
+  // "Tofu or tempeh" asks for either.
+  if (lacking.length > 0 && lacking.length === substitutes.length) {
+    problems.push({
+      message: `The recipe must use ${lacking[0]?.name}.`,
+      blocking: true,
+      remedy: "rewrite",
+    });
+  }
   const title = withoutFoods(changed.title, goneIn(changed.title));
   const summary = goneIn(changed.summary).length > 0 ? "" : changed.summary;
   return { body: relink({ ...changed, title, summary, ingredients }), problems };

@@ -57,7 +57,7 @@ test.each([
   ["no more than one onion", []],
   ["without an oven", []],
 ])("%j takes out %j", (request, names) => {
-  const { body } = takeRemoval(request, recipe);
-  const gone = recipe.ingredients.filter((line) => !body.ingredients.includes(line));
+  const { leftIn } = takeRemoval(request, recipe);
+  const gone = recipe.ingredients.filter(({ name }) => leftIn(name).length > 0);
   expect(gone.map(({ name }) => name)).toEqual(names);
 });

@@ -10,8 +10,7 @@ import {
 import type { ChatModel } from "../chat/model";
 import { readLines } from "../chat/read-lines";
 import { grammarOf, literal } from "../gbnf";
-import { conversation, OPENINGS, oneLine } from "../prompt";
-import { NUMBERED_STEP } from "../repair/patch";
+import { conversation, NUMBERED_STEP, OPENINGS, oneLine } from "../prompt";
 
 const SYSTEM = `A recipe's servings have changed. Copy each numbered step word for word, but with the new amounts listed under it. Keep an old number that is a time, a heat, a size or an amount per piece.`;
 

@@ -1,42 +1,52 @@
-import { normName } from "@recipe-writer/core/foods";
-import { readIngredientLine } from "@recipe-writer/core/lines";
-import { type NewId, type RecipeBody, recipeBodySchema } from "@recipe-writer/core/schemas";
+import { type RecipeBody, recipeBodySchema } from "@recipe-writer/core/schemas";
+import type { ChatMessage } from "../chat/model";
+import { grammarOf } from "../gbnf";
+import { OPENINGS, type Prompt } from "../prompt";
+import type { Blank } from "./blanks";
+import { badness, type Problem, type Verdict } from "./problem";
 
-/** Adds the ingredient, or takes the place of every line of that name. */
-const withIngredient = (body: RecipeBody, line: string, newId: NewId): RecipeBody => {
-  const [fields] = readIngredientLine(line);
-  if (!fields) return body;
-  const same = body.ingredients.filter(({ name }) => normName(name) === normName(fields.name));
-  const [first] = same;
-  const { id = newId(), note, group } = first ?? { group: body.ingredients.at(-1)?.group };
-  const placed = { id, note, ...fields, group };
-  const others = body.ingredients.filter((item) => item === first || !same.includes(item));
-  const ingredients = first
-    ? others.map((item) => (item === first ? placed : item))
-    : [...others, placed];
-  return { ...body, ingredients };
+const TOKENS_A_BLANK = 200;
+const STILL_BLANK = /<[a-z][^>]*>/;
+
+/**
+ * Asks for the faulty lines alone. It carries on the conversation that ended in the recipe, so a
+ * model that still holds that has only the question to read.
+ */
+export const patchPrompt = (
+  history: ChatMessage[],
+  problems: Problem[],
+  blanks: Blank[],
+): Prompt => {
+  const content = [
+    OPENINGS.repair,
+    ...problems.map(({ message }) => message),
+    "Reply with only these lines, filled in:",
+    ...blanks.map(({ shown }) => shown),
+  ].join("\n");
+  return {
+    messages: [...history, { role: "user", content }],
+    maxTokens: TOKENS_A_BLANK * (blanks.length + 1),
+    temperature: 0,
+    grammar: grammarOf({ root: blanks.map(({ rule }) => rule).join(String.raw` "\n" `) }),
+  };
 };
 
-const withStep = (body: RecipeBody, number: number, text: string): RecipeBody => ({
-  ...body,
-  steps: body.steps.map((step, at) =>
-    at + 1 === number ? { ...step, text, asWritten: undefined } : step,
-  ),
-});
-
-export const LISTED = /^[-*•] /;
-export const NUMBERED_STEP = /^(?:step )?(\d{1,3})[.):] +(\S.*)$/i;
-
-const edit = (body: RecipeBody, line: string, newId: NewId): RecipeBody => {
-  const [, number, text] = NUMBERED_STEP.exec(line) ?? [];
-  if (text) return withStep(body, Number(number), text);
-  const tool = /^tools?: +(\S.*)$/i.exec(line)?.[1];
-  if (tool) return { ...body, tools: [...body.tools, tool] };
-  return LISTED.test(line) ? withIngredient(body, line.slice(2), newId) : body;
-};
-
-/** The recipe with one line of a repair: "- 1 tbsp oil", "Tool: wok" or "3. Fry the onion." */
-export const applyLine = (body: RecipeBody, line: string, newId: NewId): RecipeBody => {
-  const edited = /<[a-z ]+>/.test(line) ? body : edit(body, line, newId);
-  return recipeBodySchema.safeParse(edited).success ? edited : body;
+/** Takes a line of the reply only if it answers a blank and leaves the recipe better. */
+export const applyPatch = (
+  start: RecipeBody,
+  reply: string,
+  blanks: Blank[],
+  judge: (body: RecipeBody) => Verdict,
+): Verdict => {
+  let body = start;
+  let best = judge(body);
+  for (const line of reply.split("\n").filter((each) => !STILL_BLANK.test(each))) {
+    for (const blank of blanks) {
+      const filled = blank.fill(body, line);
+      if (!filled || !recipeBodySchema.safeParse(filled).success) continue;
+      const verdict = judge(filled);
+      if (badness(verdict.problems) < badness(best.problems)) [body, best] = [filled, verdict];
+    }
+  }
+  return best;
 };

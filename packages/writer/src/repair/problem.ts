@@ -23,9 +23,20 @@ const REMEDIES: Record<FaultKind, (fault: Fault) => Remedy> = {
   wrong_dish: () => "rewrite",
 };
 
-export const problemOf = (fault: Fault): Problem => ({
-  ...fault,
-  remedy: REMEDIES[fault.kind](fault),
+/** Cheese listed once for the sauce and once for the top is right, and a repair would lose half. */
+const isUsedTwice = ({ kind, subject }: Fault, { ingredients, steps }: RecipeBody): boolean => {
+  const id = ingredients.find(({ name }) => name === subject)?.id ?? "";
+  return (
+    kind === "repeated_ingredient" &&
+    steps.filter(({ ingredientIds }) => ingredientIds.includes(id)).length > 1
+  );
+};
+
+export const verdictOn = (body: RecipeBody, faults: Fault[]): Verdict => ({
+  body,
+  problems: faults
+    .filter((fault) => !isUsedTwice(fault, body))
+    .map((fault) => ({ ...fault, remedy: REMEDIES[fault.kind](fault) })),
 });
 
 export const OVERRAN: Problem = {

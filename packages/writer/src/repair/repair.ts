@@ -2,9 +2,9 @@ import type { NewId, RecipeBody } from "@recipe-writer/core/schemas";
 import { type ChatModel, Overrun } from "../chat/model";
 import { readReply } from "../chat/read-lines";
 import type { Prompt } from "../prompt";
-import { applyLine, LISTED } from "./patch";
+import { blanksFor } from "./blanks";
+import { applyPatch, patchPrompt } from "./patch";
 import { badness, OVERRAN, type Verdict } from "./problem";
-import { patchPrompt } from "./prompt";
 
 export type Draft = {
   prompt: Prompt;
@@ -19,19 +19,6 @@ export type Draft = {
 };
 
 const IS_WHOLE_RECIPE = /^\W{0,5}ingredients\W*$/im;
-
-/** Takes each line of the reply only if it is of a kind asked for and leaves the recipe better. */
-const patch = (draft: Draft, start: RecipeBody, reply: string): Verdict => {
-  let body = start;
-  let best = draft.judge(body);
-  const mayList = best.problems.some(({ remedy }) => remedy === "amount");
-  for (const line of reply.split("\n").filter((each) => mayList || !LISTED.test(each))) {
-    const edited = applyLine(body, line, draft.newId);
-    const verdict = draft.judge(edited);
-    if (badness(verdict.problems) < badness(best.problems)) [body, best] = [edited, verdict];
-  }
-  return best;
-};
 
 /**
  * The best that comes of a draft: mended in code, and then by one question to the model if anything
@@ -49,19 +36,20 @@ export const repairDraft = async (
   if (problems.length === 0) return first;
 
   const afresh = problems.some(({ remedy }) => remedy === "rewrite");
+  const blanks = blanksFor(problems, body, draft.newId);
   const prompt = afresh
     ? draft.askAgain(problems.map(({ message }) => message).join(" "))
     : patchPrompt(
         [...draft.prompt.messages, { role: "assistant", content: draft.text }],
-        body,
         problems,
+        blanks,
       );
   try {
     const reply = await readReply(model, { ...prompt, signal });
     const second =
       afresh || IS_WHOLE_RECIPE.test(reply)
         ? draft.judge(draft.read(reply))
-        : patch(draft, body, reply);
+        : applyPatch(body, reply, blanks, draft.judge);
     return badness(second.problems) < badness(problems) ? second : first;
   } catch (error) {
     const isUsable = !problems.some(({ blocking }) => blocking);

@@ -98,7 +98,7 @@ const repaired = (question: string) => {
   const dish = field(question, "Dish");
   if (dish) return scriptedRecipe(dish);
   return Array.from(
-    question.matchAll(/^- <amount> (.*)$/gm),
+    question.matchAll(/^- <amount.*> (.*)$/gm),
     ([, name]) => `- 1 tbsp ${name}`,
   ).join("\n");
 };

@@ -6,6 +6,8 @@ import { conversation, type Prompt, question } from "../prompt";
 
 const SYSTEM = `You are an experienced cook who writes classic, dependable recipes for home cooks. Reply as in the example, with nothing before or after. Give each ingredient once, with its amount. Steps are short and complete, give times and heat, and use every listed ingredient and nothing else. From the cook's kitchen take only what suits the dish. If the dish is not food or drink, reply only: ${NOT_FOOD}`;
 
+const METRIC = "grams, ml and °C";
+
 /** What a model is told about the dish. The title comes last, where it weighs most. */
 const dishFields = (request: WriteRequest): Record<string, string | undefined> => {
   const {
@@ -19,7 +21,7 @@ const dishFields = (request: WriteRequest): Record<string, string | undefined> =
   const kitchen = pickKitchen(inventory, `${title}. ${description} ${query}`).join(", ");
   return {
     [useInventory ? "Cook mainly from" : "Already in my kitchen"]: kitchen,
-    Units: units === "metric" ? "metric" : "US cups, ounces and °F",
+    Units: units === "metric" ? METRIC : "US cups, ounces and °F",
     "Asked for": title.toLowerCase().includes(query.toLowerCase()) ? "" : query,
     About: description,
     Dish: title,
@@ -47,11 +49,11 @@ Steps:
 5. Bake for 20 minutes, until golden.`;
 
 const EXAMPLES = [
-  question("write", { Units: "metric", Dish: "A bicycle" }),
+  question("write", { Units: METRIC, Dish: "A bicycle" }),
   NOT_FOOD,
   question("write", {
     "Already in my kitchen": "leeks, jam",
-    Units: "metric",
+    Units: METRIC,
     Dish: "Leek macaroni bake",
   }),
   EXAMPLE_RECIPE,

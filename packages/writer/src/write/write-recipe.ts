@@ -10,7 +10,7 @@ import { buildBody } from "@recipe-writer/core/sorting";
 import { type ChatModel, Overrun } from "../chat/model";
 import { readLines } from "../chat/read-lines";
 import { isRefusal, refuseHouseholdProduct } from "../not-food";
-import { problemOf } from "../repair/problem";
+import { verdictOn } from "../repair/problem";
 import { type Draft, repairDraft } from "../repair/repair";
 import { rewritePrompt, writePrompt } from "./prompt";
 import { sortReply, writtenText } from "./written-body";
@@ -31,7 +31,7 @@ const startDraft = (request: WriteRequest): Omit<Draft, "text" | "overran"> => {
     read: (text) => buildBody(sortReply(text), { title }, newId),
     judge: (drafted) => {
       const body = mendBody(drafted, newId);
-      return { body, problems: findFaults(body, { title }).map(problemOf) };
+      return verdictOn(body, findFaults(body, { title }));
     },
   };
 };

@@ -1,0 +1,114 @@
+import { normName } from "@recipe-writer/core/foods";
+import { readIngredientLine } from "@recipe-writer/core/lines";
+import type { NewId, RecipeBody } from "@recipe-writer/core/schemas";
+import { literal } from "../gbnf";
+import { NUMBERED_STEP, oneLine } from "../prompt";
+import { STEP_RULE } from "../write/prompt";
+import type { Problem, Remedy } from "./problem";
+
+/** One line that a repair asks for. */
+export type Blank = {
+  /** As the model is shown it. */
+  shown: string;
+  /** As a grammar rule. */
+  rule: string;
+  /** The recipe with a line of the reply in place, if that line answers this blank. */
+  fill(body: RecipeBody, line: string): RecipeBody | undefined;
+};
+
+const QUANTITY_RULE = '[1-9] [0-9]{0,3} ("/" [2-8])?';
+const UNITS = ["g", "ml", "tsp", "tbsp", "cup", "cups", "oz", "lb", "cloves", "slices", "sprigs"];
+
+const anyOf = (texts: string[]): string => `(${texts.map(literal).join(" | ")})`;
+
+const withStepText = (
+  body: RecipeBody,
+  number: number,
+  write: (old: string) => string,
+): RecipeBody => ({
+  ...body,
+  steps: body.steps.map((step, at) =>
+    at + 1 === number ? { ...step, text: write(step.text), asWritten: undefined } : step,
+  ),
+});
+
+/** The answer joins the list, or takes the place of every line of that name. */
+const amountBlank = (name: string, { ingredients }: RecipeBody, newId: NewId): Blank => {
+  const same = ingredients.filter((item) => normName(item.name) === normName(name));
+  const [first] = same;
+  // What was weighed may not come back as a bare count.
+  const unitRule = first?.unit ? `" " ${anyOf([first.unit, ...UNITS])}` : `(" " ${anyOf(UNITS)})?`;
+  return {
+    shown: `- <amount, such as 1 tbsp> ${name}`,
+    rule: `"- " ${QUANTITY_RULE} ${unitRule} ${literal(` ${name}`)}`,
+    fill: (body, line) => {
+      const [fields] = /^[-*•] /.test(line) ? readIngredientLine(line.slice(2)) : [];
+      if (!fields || !normName(fields.name).includes(normName(name))) return undefined;
+      const { id = newId(), note, group } = first ?? { group: ingredients.at(-1)?.group };
+      const placed = { id, note, ...fields, group };
+      const others = body.ingredients.filter((item) => !same.slice(1).includes(item));
+      return {
+        ...body,
+        ingredients: first
+          ? others.map((item) => (item === first ? placed : item))
+          : [...others, placed],
+      };
+    },
+  };
+};
+
+const TOOL_BLANK: Blank = {
+  shown: "Tool: <the main tool>",
+  rule: String.raw`"Tool: " [^\n]{3,30}`,
+  fill: (body, line) => {
+    const tool = /^tools?: +(\S.*)$/i.exec(line)?.[1];
+    return tool ? { ...body, tools: [tool] } : undefined;
+  },
+};
+
+const stepBlank = (number: number): Blank => ({
+  shown: `${number}. <this step, corrected>`,
+  rule: `${literal(`${number}. `)} ${STEP_RULE}`,
+  fill: (body, line) => {
+    const [, answered, text = ""] = NUMBERED_STEP.exec(line) ?? [];
+    return Number(answered) === number ? withStepText(body, number, () => text) : undefined;
+  },
+});
+
+const USE_VERBS = ["Add", "Stir in", "Mix in", "Sprinkle with", "Serve with"];
+
+/** A sentence is added and none rewritten: asked to rewrite a step, small models lose half of it. */
+const useBlank = (names: string[], { steps }: RecipeBody): Blank => {
+  const foods = `the ${[names.slice(0, -1).join(", "), ...names.slice(-1)].filter(Boolean).join(" and ")}`;
+  const lead = `The best time for ${foods} is just before step `;
+  const numbers = anyOf(
+    steps.map((_, at) => `${at + 2}: `).slice(0, Math.max(1, steps.length - 1)),
+  );
+  return {
+    shown: `${lead}<number>: <one short instruction that uses ${foods}>`,
+    rule: String.raw`${literal(lead)} ${numbers} ${anyOf(USE_VERBS)} ${literal(` ${foods}`)} ([, ] [^\n.]{3,80})? "."`,
+    fill: (body, line) => {
+      const [, number, sentence] = /before step (\d{1,3})[:.,] +(\S.*)$/i.exec(line) ?? [];
+      return sentence
+        ? withStepText(body, Math.max(1, Number(number) - 1), (old) => `${old} ${sentence}`)
+        : undefined;
+    },
+  };
+};
+
+export const blanksFor = (problems: Problem[], body: RecipeBody, newId: NewId): Blank[] => {
+  const subjects = (wanted: Remedy): string[] => [
+    ...new Set(
+      problems.flatMap(({ remedy, subject = "" }) => (remedy === wanted ? oneLine(subject) : [])),
+    ),
+  ];
+  const [faulty, unused] = [subjects("step"), subjects("use")];
+  return [
+    ...subjects("amount").map((name) => amountBlank(name, body, newId)),
+    ...subjects("tool").map(() => TOOL_BLANK),
+    ...body.steps.flatMap(({ text }, at) =>
+      faulty.includes(oneLine(text)) ? stepBlank(at + 1) : [],
+    ),
+    ...(unused.length > 0 ? [useBlank(unused, body)] : []),
+  ];
+};
