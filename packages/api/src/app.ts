@@ -6,8 +6,8 @@ import { secureHeaders } from "hono/secure-headers";
 import { replyToError } from "./http/errors";
 import { onlyKnownHosts, onlyOwnPages } from "./http/guards";
 import { MAX_BODY_BYTES } from "./http/input";
-import { turnstile } from "./http/turnstile";
 import { createWebApp } from "./http/web-app";
+import { admitInTurn } from "./jobs/turnstile";
 import { changeRoute } from "./routes/change";
 import { healthRoute } from "./routes/health";
 import { iconRoute } from "./routes/icon";
@@ -25,7 +25,7 @@ const noStore: MiddlewareHandler = (c, next) => {
 const guarded = every(
   noStore,
   onlyOwnPages,
-  turnstile(),
+  admitInTurn,
   bodyLimit({
     maxSize: MAX_BODY_BYTES,
     onError: () => {

@@ -7,6 +7,7 @@ import type { ModelSource } from "../model";
 import type { Quotas, Use } from "../quota/quotas";
 import { createEventLog, type EventLog } from "./event-log";
 import type { Place, Queue } from "./queue";
+import { endingInTurn } from "./turnstile";
 
 export type Order = {
   caller: Caller;
@@ -52,7 +53,7 @@ export const createCalls = ({ model, quotas, queue, log }: Parts): Calls => {
       signal.throwIfAborted();
       // From here the place is held until the model has really stopped.
       signal.removeEventListener("abort", place.leave);
-      return await order.work(model.get(), signal, events.push);
+      return await order.work(endingInTurn(model.get()), signal, events.push);
     } catch (cause) {
       const failure = toFailure(signal.aborted ? signal.reason : cause);
       if (failure.code === "internal") log(`A call failed: ${describeError(failure.cause)}`);
