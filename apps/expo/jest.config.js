@@ -39,7 +39,12 @@ const projectFor = (platform) => {
       `/node_modules/(?!${untranspiled.join("|")})`,
       ...preset.transformIgnorePatterns.slice(1),
     ],
-    moduleNameMapper: { ...preset.moduleNameMapper, "\\.css$": `${__dirname}/testing/empty.js` },
+    moduleNameMapper: {
+      ...preset.moduleNameMapper,
+      // Metro takes its source. Worklets in the CommonJS build capture all of React Native.
+      "^@gorhom/bottom-sheet$": "<rootDir>/node_modules/@gorhom/bottom-sheet/src/index.ts",
+      "\\.css$": `${__dirname}/testing/empty.js`,
+    },
     setupFiles: [`${__dirname}/testing/keep-node-fetch.ts`, ...preset.setupFiles],
     setupFilesAfterEnv: [`${__dirname}/testing/set-up.ts`],
   };

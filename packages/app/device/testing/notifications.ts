@@ -44,6 +44,7 @@ export const notificationModules = {
       return { granted: true, canAskAgain: true };
     },
   },
+  ExpoNotificationChannelGroupManager: {},
   ExpoNotificationChannelManager: {
     setNotificationChannelAsync: async (id: string) => void phone.channels.add(id),
   },

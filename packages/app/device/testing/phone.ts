@@ -65,9 +65,26 @@ export const emitterFor = (module: string) => ({
   emit: (event: string, payload: unknown) => nativeEvents.emit(`${module}.${event}`, payload),
 });
 
+/** Aborts when the app's process ends, and its connections with it. */
+export let processEnd = new AbortController();
+
+/** A Live Activity outlives the app. Its listeners, connections and service do not. */
+export const endProcess = () => {
+  nativeEvents.removeAllListeners();
+  processEnd.abort();
+  processEnd = new AbortController();
+  phone.backgroundTask = false;
+  if (!isIos) for (const item of phone.lockScreen) item.ended = true;
+};
+
 export const setOnline = (online: boolean) => {
   phone.online = online;
   nativeEvents.emit("ExpoNetwork.onNetworkStateChanged", { isConnected: online });
+};
+
+export const setInForeground = (inForeground: boolean) => {
+  phone.inForeground = inForeground;
+  nativeEvents.emit("AppState.change", inForeground ? "active" : "background");
 };
 
 /** The system opens the running app with a link, or keeps the link for its launch. */
