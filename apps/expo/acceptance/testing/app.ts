@@ -98,6 +98,7 @@ export type App = Awaited<ReturnType<typeof launch>>;
 // With a cold cache Babel takes minutes over the app, which no one test should pay for.
 beforeAll(async () => {
   disk.format();
+  phone.online = false;
   await launch();
   await kill();
 }, 900_000);
