@@ -1,21 +1,15 @@
 import type { Recipe } from "@recipe-writer/core/schemas";
-import { listAsText, OPEN_SECTIONS, placeRows } from "@recipe-writer/core/to-buy";
-import { Button, Card, IconButton, showError, showToast, Text } from "@recipe-writer/ui";
-import { CheckCheck, Refrigerator, Share2 } from "@recipe-writer/ui/icons";
-import { router } from "expo-router";
+import { OPEN_SECTIONS, placeRows } from "@recipe-writer/core/to-buy";
+import { Card, Text } from "@recipe-writer/ui";
 import { useAtomValue } from "jotai";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { settingsAtom } from "../../atoms/settings";
-import { sharing } from "../../device/sharing";
 import { BuyRow } from "./buy-row";
 import { InYourKitchen } from "./in-your-kitchen";
+import { BuyAllButton, HeaderButtons } from "./list-buttons";
 import { useToBuy } from "./use-to-buy";
 import { useVisit } from "./use-visit";
-
-const share = async (text: string): Promise<void> => {
-  if ((await sharing.text(text)) === "copied") showToast("Copied the list");
-};
 
 const summary = ({ ingredients, tools }: Recipe, count: number): string => {
   if (ingredients.length + tools.length === 0) return "No ingredients yet.";
@@ -40,18 +34,7 @@ export const ToBuyCard = ({ recipe }: { recipe: Recipe }): ReactElement => {
             {summary(recipe, count)}
           </Text>
         </View>
-        <IconButton
-          label="Open your kitchen"
-          icon={Refrigerator}
-          onPress={() => router.push("/kitchen")}
-        />
-        <IconButton
-          label="Share the list"
-          icon={Share2}
-          className="-mr-2"
-          disabled={count === 0}
-          onPress={() => share(listAsText(recipe.title, rows, units)).catch(showError)}
-        />
+        <HeaderButtons recipe={recipe} units={units} isDone={count === 0} />
       </View>
       {OPEN_SECTIONS.map(({ section, heading }) => {
         const here = placed.filter((one) => one.section === section);
@@ -75,13 +58,7 @@ export const ToBuyCard = ({ recipe }: { recipe: Recipe }): ReactElement => {
         );
       })}
       {placed.length > inKitchen.length && (
-        <Button
-          label="Bought everything"
-          icon={CheckCheck}
-          variant="soft"
-          disabled={count === 0}
-          onPress={actions.buyAll}
-        />
+        <BuyAllButton isDone={count === 0} onPress={actions.buyAll} />
       )}
       {inKitchen.length > 0 && <InYourKitchen rows={inKitchen} units={units} />}
     </Card>

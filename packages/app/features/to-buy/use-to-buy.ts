@@ -3,6 +3,7 @@ import { isOpen, type Row, toBuyRows } from "@recipe-writer/core/to-buy";
 import { replaceEqualDeep } from "@tanstack/react-query";
 import { type Atom, useAtomValue } from "jotai";
 import { selectAtom } from "jotai/utils";
+import { useDeferredValue } from "react";
 import { kitchenAtom } from "../inventory/kitchen-atom";
 
 type ToBuy = {
@@ -30,4 +31,8 @@ export const toBuyAtom = (recipe: Recipe): Atom<ToBuy> => {
 };
 
 /** Derived from the recipe and the kitchen on every change of either. Nothing of it is stored. */
-export const useToBuy = (recipe: Recipe): ToBuy => useAtomValue(toBuyAtom(recipe));
+export const useToBuy = (recipe: Recipe): ToBuy => {
+  const toBuy = useAtomValue(toBuyAtom(recipe));
+  // The tick paints first, and the marks on the recipe's lines follow.
+  return { ...toBuy, missingIngredientIds: useDeferredValue(toBuy.missingIngredientIds) };
+};

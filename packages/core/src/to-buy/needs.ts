@@ -74,12 +74,21 @@ const toolNeed = (tool: string): Need => {
   };
 };
 
-/** What a recipe calls for, once each and in its order. Tap water and ice are left out. */
-export const needsOf = ({ ingredients, tools }: NeedSource): Need[] => {
+const readNeeds = ({ ingredients, tools }: NeedSource): Need[] => {
   const needs = new Map<string, Need>();
   for (const need of [...ingredients.flatMap(ingredientNeeds), ...tools.map(toolNeed)]) {
     const earlier = needs.get(need.key);
     needs.set(need.key, earlier ? inNumber(join(earlier, need)) : need);
   }
   return [...needs.values()];
+};
+
+// The kitchen changes at every tick, while the recipe stays the same object.
+const known = new WeakMap<NeedSource, Need[]>();
+
+/** What a recipe calls for, once each and in its order. Tap water and ice are left out. */
+export const needsOf = (recipe: NeedSource): Need[] => {
+  const needs = known.get(recipe) ?? readNeeds(recipe);
+  known.set(recipe, needs);
+  return needs;
 };
