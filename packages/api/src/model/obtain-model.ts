@@ -15,14 +15,14 @@ export type Obtaining = {
 const REPOSITORY = /^(?:hf:)?(\w[\w.-]*\/[\w.-]+)$/;
 const ADDRESS = /^(?:hf:|https?:)/;
 
-/** Skips what is already there, and resumes what was begun. */
-const download = (
+/** Skips what is already there, and keeps what was begun for hosts that can resume it. */
+const download = async (
   uri: string,
   directory: string,
   obtaining: Obtaining,
   fileName?: string,
-): Promise<string> =>
-  resolveModelFile(uri, {
+): Promise<string> => {
+  const path = await resolveModelFile(uri, {
     directory,
     fileName,
     signal: obtaining.signal,
@@ -31,6 +31,10 @@ const download = (
     onProgress: ({ downloadedSize, totalSize }) =>
       obtaining.onProgress("Downloading", Math.floor((100 * downloadedSize) / (totalSize || 1))),
   });
+  // A download that is stopped returns as if it had finished.
+  obtaining.signal.throwIfAborted();
+  return path;
+};
 
 const convertOnce = async (
   key: string,

@@ -19,11 +19,7 @@ type Context = { signal: AbortSignal; newId: NewId };
 
 const faultKey = ({ kind, subject = "" }: Fault): string => `${kind} ${subject.toLowerCase()}`;
 
-const startDraft = (
-  original: RecipeBody,
-  request: string,
-  newId: NewId,
-): Omit<Draft, "text" | "overran"> => {
+const startDraft = (original: RecipeBody, request: string, newId: NewId): Draft => {
   const removal = takeRemoval(request, original);
   const inherited = new Set(findFaults(original).map(faultKey));
   const introduced = (body: RecipeBody): Fault[] =>
@@ -57,7 +53,12 @@ const askForChange = async (
   const draft = startDraft(original, request, newId);
   const text = await readReply(model, { ...draft.prompt, signal });
   if (isRefusal(text)) throw new Failure("change_failed");
-  const { body, problems } = await repairDraft(model, { ...draft, text, overran: false }, signal);
+  const { body, problems } = await repairDraft(
+    model,
+    draft,
+    { text, body: draft.read(text) },
+    signal,
+  );
   const refusal = problems.find(({ blocking }) => blocking);
   if (refusal) throw new Failure("change_failed", { cause: new Error(refusal.message) });
   return body;

@@ -6,17 +6,18 @@ import { blanksFor } from "./blanks";
 import { applyPatch, patchPrompt } from "./patch";
 import { badness, OVERRAN, type Verdict } from "./problem";
 
+/** How one recipe is asked for, read and judged. */
 export type Draft = {
   prompt: Prompt;
-  /** The model's reply to `prompt`, and whether it had to be stopped. */
-  text: string;
-  overran: boolean;
   read(text: string): RecipeBody;
   judge(body: RecipeBody): Verdict;
   /** Asks for the whole recipe afresh, given what was wrong with it. */
   askAgain(problems: string): Prompt;
   newId: NewId;
 };
+
+/** The model's reply to a draft's prompt, as text and as read, and whether it had to be stopped. */
+type Attempt = { text: string; body: RecipeBody; overran?: boolean };
 
 const IS_WHOLE_RECIPE = /^\W{0,5}ingredients\W*$/im;
 
@@ -27,11 +28,11 @@ const IS_WHOLE_RECIPE = /^\W{0,5}ingredients\W*$/im;
 export const repairDraft = async (
   model: ChatModel,
   draft: Draft,
+  { text, body, overran }: Attempt,
   signal: AbortSignal,
 ): Promise<Verdict> => {
-  const body = draft.read(draft.text);
   const judged = draft.judge(body);
-  const first = draft.overran ? { ...judged, problems: [OVERRAN] } : judged;
+  const first = overran ? { ...judged, problems: [OVERRAN] } : judged;
   const { problems } = first;
   if (problems.length === 0) return first;
 
@@ -40,7 +41,7 @@ export const repairDraft = async (
   const prompt = afresh
     ? draft.askAgain(problems.map(({ message }) => message).join(" "))
     : patchPrompt(
-        [...draft.prompt.messages, { role: "assistant", content: draft.text }],
+        [...draft.prompt.messages, { role: "assistant", content: text }],
         problems,
         blanks,
       );

@@ -21,7 +21,7 @@ const countedIds = (): NewId => {
   return () => `00000000-0000-4000-8000-${String(count++).padStart(12, "0")}`;
 };
 
-const startDraft = (request: WriteRequest): Omit<Draft, "text" | "overran"> => {
+const startDraft = (request: WriteRequest): Draft => {
   const { title } = request;
   const newId = countedIds();
   return {
@@ -61,7 +61,13 @@ export async function* writeRecipe(
   }
 
   const text = lines.join("\n");
-  const { body, problems } = await repairDraft(model, { ...draft, text, overran }, signal);
+  const written = draft.read(text);
+  const { body, problems } = await repairDraft(
+    model,
+    draft,
+    { text, body: written, overran },
+    signal,
+  );
   const refusal = problems.find(({ blocking }) => blocking);
   if (refusal) {
     throw new Failure("unsound_recipe", {
@@ -69,6 +75,6 @@ export async function* writeRecipe(
     });
   }
   const mended = writtenText(body);
-  if (mended !== writtenText(draft.read(text))) yield { type: "replace", text: mended };
+  if (mended !== writtenText(written)) yield { type: "replace", text: mended };
   yield { type: "end" };
 }
