@@ -23,7 +23,7 @@ import { watchSpareCores } from "./spare-cores";
 const CONTEXT_TOKENS = 4096;
 const TURN_MARKER_TOKENS = 32;
 /** Guesses that the reply goes on as the question did, which is most of a changed recipe. */
-const LOOKUP = { patternLength: { min: 3 }, predictionLength: { max: 7 } };
+const LOOKUP = { patternLength: { min: 3, max: 32 }, predictionLength: { max: 4 } };
 
 /** Prebuilt binaries only: a first start must never turn into a C++ build. */
 export const startLlama = (): Promise<Llama> =>

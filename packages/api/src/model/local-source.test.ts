@@ -116,7 +116,7 @@ describe("the writer's grammars", () => {
       await collect(writeRecipe(model, { title: "Supper", inventory: [] }, signal)).catch(() => []);
       await changeRecipe(
         model,
-        { request: "for 4, and brighter", recipe: bodyOf(faulty) },
+        { request: "for 4, without the eggs", recipe: bodyOf(faulty) },
         { signal, newId },
       ).catch(() => []);
       const kinds = server.requests.map(({ kind }) => kind);

@@ -30,8 +30,8 @@ const startDraft = (original: RecipeBody, request: string, newId: NewId): Draft 
       : request;
   return {
     newId,
-    prompt: changePrompt(removal.body, asked),
-    askAgain: (problems) => changePrompt(removal.body, `${asked} Avoid these faults: ${problems}`),
+    prompt: changePrompt(removal, asked),
+    askAgain: (problems) => changePrompt(removal, `${asked} Avoid these faults: ${problems}`),
     read: (text) => keepUnchanged(original, buildBody(sortReply(text), original, newId)),
     judge: (drafted) => {
       const { body: trimmed, problems } = enforceRemoval(original, drafted, removal);

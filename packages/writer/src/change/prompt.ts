@@ -1,8 +1,8 @@
-import type { RecipeBody } from "@recipe-writer/core/schemas";
 import { bodyToText } from "@recipe-writer/core/sorting";
-import { grammarOf } from "../gbnf";
+import { grammarOf, literal } from "../gbnf";
 import { NOT_FOOD } from "../not-food";
-import { conversation, OPENINGS, oneLine, type Prompt } from "../prompt";
+import { conversation, NUMBERED_STEP, OPENINGS, oneLine, type Prompt } from "../prompt";
+import type { Removal } from "./removal";
 
 const SYSTEM = `You change recipes for home cooks. Reply with the whole changed recipe in the same layout, with nothing before or after. Update the title, the ingredients and every step that the change touches, and copy all other lines exactly. If the request has nothing to do with cooking, reply only: ${NOT_FOOD}`;
 
@@ -39,22 +39,35 @@ Steps:
 ];
 
 /** Looser than a new recipe's: a cook's own has sub-headings, and may have any number of lines. */
-const GRAMMAR = grammarOf({
+const RULES = {
   root: String.raw`"Title: " text "\nServes " [1-9] [0-9]? "\nIngredients:" item+ ("\nTools:" item+)? "\nSteps:" step+`,
   item: String.raw`part? "\n- " text`,
-  step: String.raw`part? "\n" [1-9] [0-9]{0,2} ". " text`,
+  step: "part? number text",
+  number: String.raw`"\n" [1-9] [0-9]{0,2} ". "`,
   part: String.raw`"\n## " text | "\n---"`,
   text: String.raw`[^\n]+`,
-});
+};
+
+/** Going without a food can alter only the title and the steps that name it. The rest is pinned. */
+const pinnedRoot = (recipe: string, { leftIn }: Removal): string =>
+  recipe
+    .split("\n")
+    .map((line, at) => {
+      if (at === 0) return '"Title: " text';
+      const step = NUMBERED_STEP.exec(line)?.[2];
+      if (step === undefined) return literal(`\n${line}`);
+      return leftIn(step).length > 0 ? "(number text)?" : `number ${literal(step)}`;
+    })
+    .join(" ");
 
 const ROOM_TO_GROW_TOKENS = 400;
 
-export const changePrompt = (body: RecipeBody, request: string): Prompt => {
-  const recipe = bodyToText({ ...body, summary: "" });
+export const changePrompt = (removal: Removal, request: string): Prompt => {
+  const recipe = bodyToText({ ...removal.body, summary: "" });
   return {
     messages: conversation(SYSTEM, ...EXAMPLE, ask(recipe, request)),
     maxTokens: Math.ceil(recipe.length / 2) + ROOM_TO_GROW_TOKENS,
     temperature: 0.2,
-    grammar: GRAMMAR,
+    grammar: grammarOf(removal.isAll ? { ...RULES, root: pinnedRoot(recipe, removal) } : RULES),
   };
 };

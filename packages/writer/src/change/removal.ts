@@ -16,6 +16,8 @@ const PUT_IN = [
   new RegExp(`${LEAD}(?:use |with |make it with )?(.+?) (?:instead|in place of)\\b`, "i"),
   new RegExp(`${LEAD}(?:replace|swap) .+? (?:with|for) (.+)$`, "i"),
 ];
+const GOING_WITHOUT =
+  /\b(?:make it|without|no|remove|omit|skip|drop|hold|leave out|take out)\b|[,.!]/gi;
 const AROUND_FOODS = /\b(?:the|any|all|and|or|please)\b|\s/gi;
 
 /** The foods of a phrase that is nothing but foods. "The seeds from the tomatoes" is more. */
@@ -30,6 +32,8 @@ export type Removal = {
   body: RecipeBody;
   names: string[];
   substitutes: Mention[];
+  /** The request asks for nothing but to go without them. */
+  isAll: boolean;
   /** The removed foods that a text still speaks of. */
   leftIn(text: string): Mention[];
 };
@@ -57,6 +61,8 @@ export const takeRemoval = (request: string, body: RecipeBody): Removal => {
       : { ...body, ingredients: body.ingredients.filter((line) => !lines.includes(line)) },
     names: [...new Set(foods.map(({ name }) => name))],
     substitutes,
+    isAll:
+      lines.length > 0 && !namesOthers && onlyFoods(request.replace(GOING_WITHOUT, "")).length > 0,
     leftIn: (text) => findFoods(text).filter(({ normName }) => keys.has(normName)),
   };
 };

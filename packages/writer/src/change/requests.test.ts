@@ -61,3 +61,13 @@ test.each([
   const gone = recipe.ingredients.filter(({ name }) => leftIn(name).length > 0);
   expect(gone.map(({ name }) => name)).toEqual(names);
 });
+
+test.each([
+  ["without the pork", true],
+  ["Please leave out the onion and tomatoes.", true],
+  ["no pork, and spicier", false],
+  ["use tofu instead of pork", false],
+  ["no garlic", false],
+])("%j asks only to go without: %s", (request, isAll) => {
+  expect(takeRemoval(request, recipe).isAll).toBe(isAll);
+});
