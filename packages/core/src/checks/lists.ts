@@ -43,7 +43,7 @@ export const lineKey = (item: Ingredient): string =>
 export const repeatedIngredients = ({ ingredients }: RecipeBody): Fault[] => {
   const keys = ingredients.map(lineKey);
   return ingredients
-    .filter((item, at) => keys.indexOf(lineKey(item)) < at)
+    .filter((_, at) => keys.indexOf(keys[at] ?? "") < at)
     .map(({ name }) => ({
       kind: "repeated_ingredient",
       message: `The ${name} is listed twice.`,

@@ -37,13 +37,12 @@ sweetener: syrup, honey, stevia, sugar
 rice: cauliflower
 `;
 
-const readTable = (): [string[], string[]][] =>
-  TABLE.trim()
-    .split("\n")
-    .map((row) => {
-      const [made = "", from = ""] = row.split(": ");
-      return [made.split(", "), from.split(", ")];
-    });
+const MADE_FROM: [string[], string[]][] = TABLE.trim()
+  .split("\n")
+  .map((row) => {
+    const [made = "", from = ""] = row.split(": ");
+    return [made.split(", "), from.split(", ")];
+  });
 
 const ALWAYS_BOUGHT =
   /\b(?:rice|pasta|spaghetti|penne|noodle|oat|flour|sugar|honey|oil|vinegar|miso|chocolate|peanut butter)$/;
@@ -57,7 +56,7 @@ export const createMadeTest = (body: RecipeBody): ((food: Mention) => boolean) =
   const inHeadings = new Set([title, ...groups].flatMap(wordsOf));
   const listed = new Set(ingredients.flatMap(({ name }) => wordsOf(name)));
   const makeable = new Set(
-    readTable().flatMap(([made, from]) => (from.some((word) => listed.has(word)) ? made : [])),
+    MADE_FROM.flatMap(([made, from]) => (from.some((word) => listed.has(word)) ? made : [])),
   );
 
   return ({ name, shelf }) => {

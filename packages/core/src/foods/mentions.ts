@@ -1,3 +1,4 @@
+import { RECENT_LINES, remember } from "../remember";
 import { normName } from "./norm-name";
 import type { Shelf } from "./tables";
 import { foodNamed, LONGEST_NAME_WORDS, respell } from "./vocabulary";
@@ -14,11 +15,15 @@ const JOINS_WORDS = /^[ \u00a0\u2010\u2011-]/;
 /** Spacing does not count within a name, but "be an" is no bean and "so up" no soup. */
 const SMALL_WORDS = wordSet("a an and at be in it me of on or so the to up");
 
+const RECENT_WORDS = 2_048;
+
+const spell = remember(RECENT_WORDS, (written): string => respell(wordsOf(written).join("")));
+const normOf = remember(RECENT_WORDS, normName);
+
 const tokensOf = (text: string): Token[] =>
   Array.from(text.matchAll(TOKEN), ({ 0: written, index: start }) => {
     const end = start + written.length;
-    const word = respell(wordsOf(written).join(""));
-    return { word, start, end, endsPhrase: !JOINS_WORDS.test(text.charAt(end)) };
+    return { word: spell(written), start, end, endsPhrase: !JOINS_WORDS.test(text.charAt(end)) };
   });
 
 const longestAt = (tokens: Token[], from: number): { shelf: Shelf; to: number } | undefined => {
@@ -36,7 +41,7 @@ const longestAt = (tokens: Token[], from: number): { shelf: Shelf; to: number } 
 };
 
 // One pass finds both, so that a rice cooker is not also rice.
-const findMentions = (text: string): Mention[] => {
+const findMentions = remember(RECENT_LINES, (text): Mention[] => {
   const tokens = tokensOf(text);
   const mentions: Mention[] = [];
   let taken = -1;
@@ -46,10 +51,10 @@ const findMentions = (text: string): Mention[] => {
     taken = match.to;
     const end = tokens[taken]?.end ?? start;
     const name = text.slice(start, end);
-    mentions.push({ name, normName: normName(name), shelf: match.shelf, start, end });
+    mentions.push({ name, normName: normOf(name), shelf: match.shelf, start, end });
   });
   return mentions;
-};
+});
 
 /** The foods that a text mentions, in order. The longest name wins: peanut butter is not butter. */
 export const findFoods = (text: string): Mention[] =>

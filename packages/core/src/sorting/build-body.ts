@@ -1,4 +1,5 @@
 import { Failure } from "../protocol";
+import { RECENT_LINES, remember } from "../remember";
 import { LIMITS, type NewId, type RecipeBody, recipeBodySchema } from "../schemas";
 import { findTimers } from "../timers";
 import { createLinker } from "./links";
@@ -8,6 +9,8 @@ type Defaults = { title: string; summary?: string; servings?: number };
 
 const USUAL_SERVINGS = 4;
 
+const timersIn = remember(RECENT_LINES, findTimers);
+
 /** Derives every step's ingredients and timers from its text again, and keeps all else. */
 export const relink = <Body extends Pick<RecipeBody, "ingredients" | "steps">>(
   body: Body,
@@ -16,7 +19,7 @@ export const relink = <Body extends Pick<RecipeBody, "ingredients" | "steps">>(
   const steps = body.steps.map((step) => ({
     ...step,
     ingredientIds: linker.usedBy(step).map(({ id }) => id),
-    timers: findTimers(step.text),
+    timers: timersIn(step.text),
   }));
   return { ...body, steps };
 };

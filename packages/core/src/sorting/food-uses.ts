@@ -1,4 +1,5 @@
 import { findFoods, isTapWater, type Mention, normName } from "../foods";
+import { RECENT_LINES, remember } from "../remember";
 import { findMeasures } from "../units";
 import { MADE_THINGS, STEP_VERBS, VAGUE_FOODS, VERBS_THAT_NAME_FOOD } from "./cooking-words";
 
@@ -73,7 +74,7 @@ const amountBefore = (before: string): string | undefined => {
 };
 
 /** The foods that a step calls for, as against those it makes, compares with or uses as verbs. */
-export const findFoodUses = (text: string): FoodUse[] =>
+export const findFoodUses = remember(RECENT_LINES, (text): FoodUse[] =>
   findFoods(text).flatMap((mention) => {
     const { name } = mention;
     const [before, after] = sentenceAround(text, mention);
@@ -90,4 +91,5 @@ export const findFoodUses = (text: string): FoodUse[] =>
     if (isNothingNew || onlyNamed || isVerb(name, before, after)) return [];
     const measured = amount === undefined ? undefined : amount + name;
     return [{ ...mention, role: roleOf(name, before, after), measured }];
-  });
+  }),
+);

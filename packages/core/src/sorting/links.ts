@@ -7,6 +7,7 @@ import {
   type Shelf,
   wordsOf,
 } from "../foods";
+import { RECENT_LINES, remember } from "../remember";
 import type { IngredientFields } from "../schemas";
 import { PLAIN_WORDS, STEP_VERBS } from "./cooking-words";
 import type { SortedStep } from "./sorted-recipe";
@@ -60,7 +61,26 @@ const know = (names: string[]): Known => {
   };
 };
 
-const foodsIn = (text: string): string[] => findFoods(text).map(({ name }) => name);
+const knowFood = remember(RECENT_LINES, (name) => know([name]));
+const knowChoices = remember(RECENT_LINES, (name) => know(name.split(/ (?:or|and|&) |\//i)));
+const knowFoodsIn = remember(RECENT_LINES, (text) => know(findFoods(text).map(({ name }) => name)));
+
+/** Whether a step means a listed thing that the vocabulary lacks, or means it among others. */
+const namingTest = remember(RECENT_LINES, (text): ((listed: Known) => boolean) => {
+  const claimed = new Set(
+    [...findFoods(text), ...findTools(text)].flatMap(({ name }) => wordsOf(name)),
+  );
+  const isTelling = (word: string): boolean =>
+    word.length > 2 && !claimed.has(word) && !PLAIN_WORDS.has(word) && !STEP_VERBS.has(word);
+  const said = wordsOf(text);
+  const spare = new Set(said.filter(isTelling));
+  const phrase = ` ${said.join(" ")} `;
+  const together = COLLECTIVES.filter(([word]) => word.test(phrase));
+  return (listed) =>
+    listed.words.some((word) => spare.has(word)) ||
+    (listed.words.length > 1 && phrase.includes(` ${listed.words.join(" ")} `)) ||
+    together.some(([, takesIn]) => takesIn(listed));
+});
 
 const isShortFor = (said: Known, shelf: Shelf, listed: Known): boolean => {
   const isAnimal = shelf === "meat" || shelf === "seafood";
@@ -87,7 +107,8 @@ const isMisspelling = (ours: string, theirs: string): boolean =>
 
 /** Sugar in the cake and sugar in the icing: a step under "Icing" means the second. */
 const nearest = <Item extends Listed>(items: Item[], group: string | undefined): Item[] => {
-  const part = wordsOf(group ?? "").filter((word) => !PLAIN_WORDS.has(word));
+  if (!group) return items;
+  const part = wordsOf(group).filter((word) => !PLAIN_WORDS.has(word));
   const near = items.filter((item) =>
     wordsOf(item.group ?? "").some((word) => part.includes(word)),
   );
@@ -98,14 +119,14 @@ export const createLinker = <Item extends Listed>(items: Item[]): Linker<Item> =
   const entries = items.map(
     (item): Entry<Item> => ({
       item,
-      ...know(item.name.split(/ (?:or|and|&) |\//i)),
-      asides: know(foodsIn(`${item.name}, ${item.note ?? ""}`)),
+      ...knowChoices(item.name),
+      asides: knowFoodsIn(`${item.name}, ${item.note ?? ""}`),
     }),
   );
   const meanings = new Map<string, Item[]>();
 
   const findMeaning: Linker<Item>["meaning"] = ({ name, shelf }) => {
-    const said = know([name]);
+    const said = knowFood(name);
     const closestFirst: ((entry: Entry<Item>) => boolean)[] = [
       (entry) => isSame(said, entry),
       (entry) => isKin(said, entry) && isShortFor(said, shelf, entry),
@@ -131,20 +152,7 @@ export const createLinker = <Item extends Listed>(items: Item[]): Linker<Item> =
       if (EVERYTHING.test(text)) return nearest(items, group);
       const mentions = findFoods(text);
       const used = new Set(mentions.flatMap((mention) => nearest(meaning(mention), group)));
-      // A food that the vocabulary lacks is found by the words of its name.
-      const claimed = new Set(
-        [...mentions, ...findTools(text)].flatMap(({ name }) => wordsOf(name)),
-      );
-      const isTelling = (word: string): boolean =>
-        word.length > 2 && !claimed.has(word) && !PLAIN_WORDS.has(word) && !STEP_VERBS.has(word);
-      const said = wordsOf(text);
-      const spare = new Set(said.filter(isTelling));
-      const phrase = ` ${said.join(" ")} `;
-      const together = COLLECTIVES.filter(([word]) => word.test(phrase));
-      const isNamed = (entry: Entry<Item>): boolean =>
-        entry.words.some((word) => spare.has(word)) ||
-        (entry.words.length > 1 && phrase.includes(` ${entry.words.join(" ")} `)) ||
-        together.some(([, takesIn]) => takesIn(entry));
+      const isNamed = namingTest(text);
       return entries
         .filter((entry) => used.has(entry.item) || isNamed(entry))
         .map(({ item }) => item);

@@ -1,3 +1,4 @@
+import { remember } from "../remember";
 import { emptyDraft, snapshot } from "./draft";
 import { createLineRouter } from "./line-router";
 import { createOutline } from "./outline";
@@ -68,8 +69,9 @@ export const createSorter = (): Sorter => {
   };
 };
 
-export const sortText = (text: string): SortedRecipe => {
+/** A finished text is sorted to be checked, to be compared with its mended form and to be saved. */
+export const sortText = remember(1, (text): SortedRecipe => {
   const sorter = createSorter();
   sorter.push(text);
   return sorter.end();
-};
+});

@@ -1,0 +1,21 @@
+/**
+ * Keeps a pure reading of at most `size` recent texts, since sorting, linking and checking one recipe all
+ * read the same lines. Results are shared, so callers must not change them.
+ */
+export const remember = <Result extends object | string>(
+  size: number,
+  read: (text: string) => Result,
+): ((text: string) => Result) => {
+  let results = new Map<string, Result>();
+  return (text) => {
+    const known = results.get(text);
+    if (known !== undefined) return known;
+    const result = read(text);
+    if (results.size >= size) results = new Map();
+    results.set(text, result);
+    return result;
+  };
+};
+
+/** Room for the lines of a few recipes. */
+export const RECENT_LINES = 256;
