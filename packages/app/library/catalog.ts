@@ -50,3 +50,10 @@ export const catalogOf = (files: Iterable<IndexedFile>): Catalog => {
   }
   return { recipes: recipes.sort((a, b) => b.createdAt - a.createdAt), filesById, skipped };
 };
+
+/** One recipe's files, without sorting the whole library. A rival's id keeps the shared ending. */
+export const filesOfRecipe = (files: IndexedFile[], id: string): RecipeFile[] => {
+  const ending = id.slice(8);
+  const related = files.filter((file) => "listing" in file && file.listing.id.endsWith(ending));
+  return catalogOf(related).filesById.get(id) ?? [];
+};

@@ -12,7 +12,7 @@ import {
 import type { NewId, Recipe, RecipeBody } from "@recipe-writer/core/schemas";
 import type { Cache } from "../device/cache/contract";
 import type { RecipeFolders } from "../device/recipe-folder/contract";
-import { type Catalog, catalogOf } from "./catalog";
+import { type Catalog, catalogOf, filesOfRecipe, type RecipeFile } from "./catalog";
 import { createFileIndex, type Place } from "./file-index";
 import { moveRecipes } from "./move-recipes";
 import { saveRecipe } from "./save-recipe";
@@ -72,6 +72,8 @@ export const createLibrary = (parts: LibraryParts): Library => {
     return current;
   };
 
+  const filesOf = (id: string): RecipeFile[] => filesOfRecipe(index.files(), id);
+
   const scanPlaces = async (withCloud: boolean): Promise<void> => {
     await restored;
     const unreachable: Place[] = [];
@@ -105,7 +107,7 @@ export const createLibrary = (parts: LibraryParts): Library => {
   };
 
   const readIndexed = async (id: string): Promise<Recipe | undefined> => {
-    const [file] = state().filesById.get(id) ?? [];
+    const [file] = filesOf(id);
     const recipe = file && (await shelf.read(file));
     return recipe && recipe.id === file.listing.id ? { ...recipe, id } : undefined;
   };
@@ -125,12 +127,7 @@ export const createLibrary = (parts: LibraryParts): Library => {
   };
 
   const save = async (recipe: Recipe): Promise<Recipe> => {
-    const { fellBack } = await saveRecipe(
-      shelf,
-      storage.get(),
-      recipe,
-      state().filesById.get(recipe.id),
-    );
+    const { fellBack } = await saveRecipe(shelf, storage.get(), recipe, filesOf(recipe.id));
     parts.onSaved(recipe);
     if (fellBack) onNotice("Your cloud drive isn't available, so this was saved on the device");
     return recipe;
@@ -138,7 +135,7 @@ export const createLibrary = (parts: LibraryParts): Library => {
 
   const existing = async (id: string): Promise<Recipe | undefined> => {
     await (firstScan ?? rescan());
-    return state().filesById.has(id) ? load(id) : undefined;
+    return filesOf(id).length > 0 ? load(id) : undefined;
   };
 
   return {
@@ -175,7 +172,7 @@ export const createLibrary = (parts: LibraryParts): Library => {
       }),
     deleteRecipe: (id) =>
       inTurn(async () => {
-        for (const file of state().filesById.get(id) ?? []) await shelf.remove(file);
+        for (const file of filesOf(id)) await shelf.remove(file);
       }),
     receiveRecipeFile: (text) =>
       inTurn(async () => {

@@ -2,7 +2,8 @@ import type { Recipe } from "@recipe-writer/core/schemas";
 import { showWarning } from "@recipe-writer/ui";
 import { type UseQueryResult, useQuery } from "@tanstack/react-query";
 import { randomUUID } from "expo-crypto";
-import { useSyncExternalStore } from "react";
+import { useFocusEffect } from "expo-router";
+import { useCallback, useState } from "react";
 import { settingsAtom } from "../atoms/settings";
 import { appStore } from "../atoms/store";
 import { cache } from "../device/cache";
@@ -42,8 +43,18 @@ export const refreshLibrary = async (): Promise<void> => {
   ]);
 };
 
-export const useLibrary = (): LibraryState =>
-  useSyncExternalStore(library.subscribe, library.state);
+/** Follows the library only while its screen is in front, so a save elsewhere costs it nothing. */
+export const useLibrary = (): LibraryState => {
+  const [state, setState] = useState(library.state);
+  useFocusEffect(
+    useCallback(() => {
+      const update = (): void => setState(library.state());
+      update();
+      return library.subscribe(update);
+    }, []),
+  );
+  return state;
+};
 
 export const useRecipe = (id: string): UseQueryResult<Recipe> =>
   useQuery({

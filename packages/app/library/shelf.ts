@@ -72,9 +72,14 @@ export const createShelf = (folders: RecipeFolders, index: FileIndex): Shelf => 
   };
 
   return {
-    read: async (file) => {
-      const exists = await at(file.place, (folder) => folder.stat(file.name));
-      return exists && readRecipeFile(await readText(file));
+    read: async ({ place, name }) => {
+      const text = await at(place, (folder) =>
+        folder.read(name).catch(async (error: unknown) => {
+          if (await folder.stat(name)) throw error;
+          return undefined;
+        }),
+      );
+      return text === undefined ? undefined : readRecipeFile(text);
     },
     write: async (place, recipe, name) => writeText(place, recipe, writeRecipeFile(recipe), name),
     copy: async (file, to) => {

@@ -6,11 +6,13 @@ import { WritingJobs } from "../features/writing/writing-jobs";
 import { LibraryWatcher } from "../library/watcher";
 import { DamagedStorageWarning } from "./damaged-storage-warning";
 import { NotificationTaps } from "./notification-taps";
+import { WarmUp } from "./warm-up";
 
 /** Work that goes on whichever screen is open. */
 export const Background = (): ReactElement => (
   <>
     <LibraryWatcher />
+    <WarmUp />
     <RunningTimers />
     <WritingJobs />
     <DamagedStorageWarning />

@@ -17,7 +17,9 @@ const describe = async (handle: FileSystemFileHandle): Promise<FolderEntry> => {
 
 /** The browser writes to a swap file, which replaces the real one only on `close`. */
 const replaceText = async (handle: FileSystemFileHandle, text: string): Promise<void> => {
-  await new Blob([text]).stream().pipeTo(await handle.createWritable());
+  const swap = await handle.createWritable();
+  await swap.write(text);
+  await swap.close();
 };
 
 /** A new file is empty until its first write ends, so it gets its real name last. */
@@ -58,7 +60,7 @@ export const createHandleFolder = (
     const directory = await open();
     const existing = await directory.getFileHandle(name).catch(ignoreMissing);
     await (existing ? replaceText(existing, text) : createWhole(directory, name, text));
-    return describe(await directory.getFileHandle(name));
+    return describe(existing ?? (await directory.getFileHandle(name)));
   },
   remove: async (name) => (await open()).removeEntry(name).catch(ignoreMissing),
 });

@@ -27,11 +27,21 @@ const isReachable = async (directory: PickedDirectory): Promise<boolean> => {
     );
 };
 
+const siteFolder = createHandleFolder(async () =>
+  (await navigator.storage.getDirectory()).getDirectoryHandle("recipes", { create: true }),
+);
+let persistence: Promise<boolean> | undefined;
+
 /** The device folder is private to the site. The cloud folder is any that a drive keeps in sync. */
 export const recipeFolders = {
-  device: createHandleFolder(async () =>
-    (await navigator.storage.getDirectory()).getDirectoryHandle("recipes", { create: true }),
-  ),
+  device: {
+    ...siteFolder,
+    write: (name, text) => {
+      // Otherwise a browser that is short of space may clear the site's files unasked.
+      persistence ??= navigator.storage.persist();
+      return siteFolder.write(name, text);
+    },
+  },
   openCloud: async () => {
     const directory = await get<PickedDirectory>(CLOUD_KEY);
     if (!directory || !(await isReachable(directory))) return undefined;

@@ -1,7 +1,7 @@
 import { Button, IconButton, Screen } from "@recipe-writer/ui";
 import { Plus, Refrigerator, Settings } from "@recipe-writer/ui/icons";
 import { router } from "expo-router";
-import { type ReactElement, useDeferredValue } from "react";
+import type { ReactElement } from "react";
 import { View } from "react-native";
 import { useLibrary } from "../../library";
 import { WritingBanner } from "../writing/writing-banner";
@@ -12,8 +12,6 @@ import { RecipeBrowser } from "./recipe-browser";
 export const LibraryScreen = (): ReactElement => {
   const library = useLibrary();
   const hasRecipes = library.recipes.length > 0;
-  // A save made on another screen shows there first.
-  const settled = useDeferredValue(library.recipes);
 
   return (
     <Screen
@@ -48,7 +46,7 @@ export const LibraryScreen = (): ReactElement => {
         <FolderNotices library={library} />
       </View>
       {hasRecipes ? (
-        <RecipeBrowser recipes={settled.length > 0 ? settled : library.recipes} />
+        <RecipeBrowser recipes={library.recipes} />
       ) : (
         library.scanned && <EmptyLibrary />
       )}

@@ -23,6 +23,9 @@ const remove = async ({ id, title }: Recipe): Promise<void> => {
 const RecipeDetail = ({ recipe }: { recipe: Recipe }): ReactElement => {
   const [overlay, setOverlay] = useState<"change" | "share" | "delete">();
   const [editing, setEditing] = useState(false);
+  // Once opened, the sheet stays mounted: it holds typed words and a change under way.
+  const [hasAskedForChange, setAskedForChange] = useState(false);
+  if (overlay === "change" && !hasAskedForChange) setAskedForChange(true);
   const close = (): void => setOverlay(undefined);
 
   return (
@@ -65,7 +68,9 @@ const RecipeDetail = ({ recipe }: { recipe: Recipe }): ReactElement => {
         <TestedMark recipe={recipe} />
         <RecipeTabs recipe={recipe} editing={editing} />
       </Page>
-      <ChangeSheet recipe={recipe} open={overlay === "change"} onClose={close} />
+      {hasAskedForChange && (
+        <ChangeSheet recipe={recipe} open={overlay === "change"} onClose={close} />
+      )}
       <ShareDialog recipe={recipe} open={overlay === "share"} onClose={close} />
       <ConfirmDialog
         title="Delete this recipe?"

@@ -1,6 +1,6 @@
 import type { Recipe } from "../schemas";
 
-export const RECIPE_EXTENSION = ".recipe";
+const RECIPE_EXTENSION = ".recipe";
 
 // At four bytes a letter this stays well under the 255 bytes that file systems allow.
 const SLUG_LETTERS = 48;

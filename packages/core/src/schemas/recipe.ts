@@ -69,13 +69,13 @@ const bodyFields = {
 /** What a cook reads, and all that a model or a web page may supply. Parsing drops the rest. */
 export const recipeBodySchema = z.object(bodyFields);
 
-export const revisionSchema = tolerant({
+const revisionSchema = tolerant({
   at: momentSchema,
   request: z.string(),
   summary: z.string(),
 });
 
-export const cookingSchema = tolerant({
+const cookingSchema = tolerant({
   at: momentSchema,
   servings: servingsSchema,
   /** How many revisions came before it. This orders the history, since clocks jump. */

@@ -1,6 +1,6 @@
 import { readsTheSame } from "../diff";
 import { scaleBody, withWrittenSteps } from "../scaling";
-import { LIMITS, type Recipe, type RecipeBody, type RecipeSource } from "../schemas";
+import { bodyOf, LIMITS, type Recipe, type RecipeBody, type RecipeSource } from "../schemas";
 
 export type TestedState =
   | { kind: "untested"; source: RecipeSource }
@@ -12,6 +12,7 @@ type Comparison = { before: RecipeBody; after: RecipeBody };
 export const changeSinceTested = (recipe: Recipe): Comparison | undefined => {
   const cooked = recipe.testedCopy;
   if (!recipe.tested || !cooked) return undefined;
+  if (JSON.stringify(bodyOf(cooked)) === JSON.stringify(bodyOf(recipe))) return undefined;
   // Rounding can hide an edit at few servings, so the most servings get a look too.
   for (const servings of [cooked.servings, LIMITS.maxServings]) {
     const before = withWrittenSteps(scaleBody(cooked, servings));

@@ -12,7 +12,6 @@ export { default as ChevronUp } from "lucide-react-native/icons/chevron-up";
 export { default as CircleAlert } from "lucide-react-native/icons/circle-alert";
 export { default as CircleDashed } from "lucide-react-native/icons/circle-dashed";
 export { default as Dices } from "lucide-react-native/icons/dices";
-export { default as Ellipsis } from "lucide-react-native/icons/ellipsis";
 export { default as FileBraces } from "lucide-react-native/icons/file-braces";
 export { default as FileText } from "lucide-react-native/icons/file-text";
 export { default as FolderOpen } from "lucide-react-native/icons/folder-open";
