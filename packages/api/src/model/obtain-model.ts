@@ -6,7 +6,7 @@ import { convertToGguf } from "./convert/convert-to-gguf";
 import { DESCRIPTION_FILES, readLlamaMetadata } from "./convert/llama-metadata";
 import { WEIGHTS_FILE } from "./convert/safetensors";
 
-export type Obtaining = {
+type Obtaining = {
   cacheDir: string;
   signal: AbortSignal;
   onProgress(doing: "Downloading" | "Converting", percent?: number): void;

@@ -36,7 +36,7 @@ const FILLER =
 const CLAUSE_START = /[^,;.!?]*$/;
 const isFiller = (text: string): boolean => text.replace(FILLER, "") === "";
 
-export type ServingsRequest = { servings: number /** What else was asked for. */; rest: string };
+type ServingsRequest = { servings: number /** What else was asked for. */; rest: string };
 
 /** Takes "make it for four" or "double it" out of a request, since code can do that exactly. */
 export const takeServings = (request: string, current: number): ServingsRequest => {
