@@ -1,5 +1,5 @@
+import { isRecipeFileName } from "@recipe-writer/core/files";
 import type { FolderEntry, RecipeFolder } from "./contract";
-import { isRecipeName } from "./names";
 
 type MovableFile = FileSystemFileHandle & {
   move(directory: FileSystemDirectoryHandle, name: string): Promise<void>;
@@ -45,7 +45,7 @@ export const createHandleFolder = (
   list: async () => {
     const entries: Promise<FolderEntry | undefined>[] = [];
     for await (const handle of (await open()).values()) {
-      if (handle.kind === "file" && isRecipeName(handle.name)) {
+      if (handle.kind === "file" && isRecipeFileName(handle.name)) {
         entries.push(describe(handle).catch(ignoreMissing));
       }
     }

@@ -1,6 +1,6 @@
+import { isRecipeFileName } from "@recipe-writer/core/files";
 import { CloudStorage, CloudStorageProvider, CloudStorageScope } from "react-native-cloud-storage";
 import type { FolderEntry, RecipeFolder } from "./contract";
-import { isRecipeName } from "./names";
 
 const POLL_MS = 250;
 const POLLS = 20;
@@ -38,7 +38,7 @@ const describe = async (name: string): Promise<FolderEntry> => {
 const folder: RecipeFolder = {
   list: async () => {
     const listed = new Set(await icloud.readdir("/"));
-    const names = new Set([...listed].map(withoutPlaceholder).filter(isRecipeName));
+    const names = new Set([...listed].map(withoutPlaceholder).filter(isRecipeFileName));
     const entries = await Promise.all(
       [...names].map(async (name) =>
         listed.has(name) || (await download(name)) ? describe(name) : undefined,

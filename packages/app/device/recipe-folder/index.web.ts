@@ -30,7 +30,7 @@ const isReachable = async (directory: PickedDirectory): Promise<boolean> => {
 const siteFolder = createHandleFolder(async () =>
   (await navigator.storage.getDirectory()).getDirectoryHandle("recipes", { create: true }),
 );
-let persistence: Promise<boolean> | undefined;
+let hasAskedToPersist = false;
 
 /** The device folder is private to the site. The cloud folder is any that a drive keeps in sync. */
 export const recipeFolders = {
@@ -38,7 +38,8 @@ export const recipeFolders = {
     ...siteFolder,
     write: (name, text) => {
       // Otherwise a browser that is short of space may clear the site's files unasked.
-      persistence ??= navigator.storage.persist();
+      if (!hasAskedToPersist) navigator.storage.persist();
+      hasAskedToPersist = true;
       return siteFolder.write(name, text);
     },
   },

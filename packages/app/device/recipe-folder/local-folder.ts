@@ -1,7 +1,7 @@
+import { isRecipeFileName } from "@recipe-writer/core/files";
 import { Directory, File } from "expo-file-system";
 import type { FolderEntry, RecipeFolder } from "./contract";
 import { guardFolder } from "./guard-folder";
-import { isRecipeName } from "./names";
 
 const DRAFT = ".draft";
 
@@ -33,7 +33,7 @@ export const createLocalFolder = (directory: Directory): RecipeFolder => {
     {
       list: async () =>
         (directory.exists ? filesIn(directory) : [])
-          .filter((file) => isRecipeName(file.name))
+          .filter((file) => isRecipeFileName(file.name))
           .map(describe),
       stat: async (name) => (fileAt(name).exists ? describe(fileAt(name)) : undefined),
       read: (name) => fileAt(name).text(),

@@ -1,7 +1,7 @@
+import { isRecipeFileName } from "@recipe-writer/core/files";
 import { requireNativeModule } from "expo";
 import { Directory, File, FileMode } from "expo-file-system";
 import type { FolderEntry, RecipeFolder } from "./contract";
-import { isRecipeName } from "./names";
 
 type Document = FolderEntry & { uri: string };
 
@@ -42,7 +42,9 @@ export const createPickedFolder = (treeUri: string): RecipeFolder => {
 
   return {
     list: async () =>
-      [...(await listDocuments()).values()].filter(({ name }) => isRecipeName(name)).map(toEntry),
+      [...(await listDocuments()).values()]
+        .filter(({ name }) => isRecipeFileName(name))
+        .map(toEntry),
     stat: async (name) => {
       const document = await find(name);
       return document && toEntry(document);

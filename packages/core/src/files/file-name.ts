@@ -22,5 +22,6 @@ export const slugOf = (title: string): string => {
 export const recipeFileName = ({ title, id }: Pick<Recipe, "title" | "id">, copy = 1): string =>
   `${slugOf(title)}-${id.slice(0, 8)}${copy > 1 ? `-${copy}` : ""}${RECIPE_EXTENSION}`;
 
+/** macOS leaves hidden "._name.recipe" files beside real ones on shared drives. */
 export const isRecipeFileName = (name: string): boolean =>
   !name.startsWith(".") && name.toLowerCase().endsWith(RECIPE_EXTENSION);
