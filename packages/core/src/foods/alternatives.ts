@@ -1,12 +1,12 @@
 import { describeName, listedFood } from "./describe";
 import type { Shelf } from "./tables";
-import { isTrait } from "./traits";
+import { isPiece, isTrait } from "./traits";
 import { wordSet } from "./word-set";
 import { isPlural, wordsOf } from "./words";
 
 const BETWEEN_CHOICES = /,? (?:and\/or|or) |, | ?\/ ?(?=\D)/i;
 const HAS_CHOICE = /\bor\b|[a-z] ?\/ ?[a-z]/i;
-const ANY_OTHER = /^(?:any |some )?(?:an)?other /i;
+const ANY_OTHER = /^(?:(?:any |some )?(?:an)?other|either) /i;
 const MOST_CHOICES = 8;
 
 const RAW_SHELVES = new Set<Shelf | undefined>([
@@ -23,11 +23,22 @@ const RAW_SHELVES = new Set<Shelf | undefined>([
 const PRODUCTS = wordSet(`
   oil jam jelly preserve marmalade curd chutney stock broth milk juice zest flour sauce syrup vinegar
   extract essence paste butter puree powder liqueur brandy cordial tea soup yogurt yoghurt fat seed
-  spice seasoning salt wine meal
+  spice seasoning salt wine meal sausage burger meatball mince chop
 `);
+/** Not raw, but as often a flavour as a food. */
+const FLAVOURS = wordSet("chocolate coffee vanilla caramel toffee cheese rice wheat");
 const SHARED_STATE = /^(dried|ground|minced|smoked|pickled|candied|canned|tinned) /i;
 
-const isRaw = (name: string): boolean => RAW_SHELVES.has(describeName(name).food?.shelf);
+/** A food as it grows, and not a product made from one. */
+export const isRaw = (name: string): boolean => RAW_SHELVES.has(describeName(name).food?.shelf);
+
+/** Whether a name is something made with a food and called after it: "plantain chips". */
+const isFlavoured = (name: string): boolean => {
+  const words = wordsOf(name);
+  const flavour = listedFood(words[0] ?? "");
+  const isItself = flavour === describeName(name).food || isPiece(words.at(-1) ?? "");
+  return flavour !== undefined && !isItself && !isRaw(name);
+};
 
 /** "Walnut" beside "hazelnut oil" is walnut oil, but "butter" beside "olive oil" is butter. */
 const withSharedEnd = (choice: string, last: string): string => {
@@ -42,6 +53,10 @@ const withSharedEnd = (choice: string, last: string): string => {
   if (lastWords.includes(own.at(-1) ?? "")) return choice;
   const listed = completed.find(listedFood);
   if (listed) return listed;
+
+  if ((isRaw(choice) || FLAVOURS.has(own.join(""))) && isFlavoured(last)) {
+    return completed[0] ?? choice;
+  }
 
   const { food } = describeName(choice);
   const lastSource = listedFood(words.slice(0, -1).join(" "));

@@ -1,4 +1,4 @@
-export { alternativesOf } from "./alternatives";
+export { alternativesOf, isRaw } from "./alternatives";
 export { type Description, describeName, guessKind, isOnlyTraits, listedFood } from "./describe";
 export { kinKeys, traitsAllow } from "./kin";
 export { findFoods, findTools, type Mention } from "./mentions";

@@ -4,16 +4,17 @@ import { foldText, nameWords } from "./words";
 
 /** Words that never change what one buys. Not sweet, smoked, dried or ground. */
 export const ADJECTIVES = wordSet(`
-  fresh freshly ripe firm juicy plump stale nice best very organic unwaxed large medium small big
+  fresh freshly ripe underripe firm juicy plump stale nice best very organic unwaxed large medium small big
   cold chilled warm lukewarm boiling softened melted beaten chopped diced sliced grated peeled pitted
-  toasted finely roughly thinly lightly
+  toasted boneless skinless runny finely roughly thinly lightly
+  slightly thickly coarsely neatly evenly perfectly decent lovely trimmed washed
 `);
 
 const ADJECTIVE_PHRASES = new RegExp(
   `\\b(${[
     "(good|best|high|top) quality",
     "(medium|large|small|good) sized?",
-    "extra large|free range|room temperature|day old|ice cold",
+    "extra large|free range|room temperature|day old|(ice|fridge) cold",
     "but( not \\w+)?",
     "soft(?= (unsalted |salted )?butter$)",
     "hot(?= (\\w+ )?(stock|broth|milk)$)",

@@ -2,7 +2,7 @@ import { wordSet } from "./word-set";
 
 /** Singular already, or another food without the "s". */
 const ENDS_IN_S =
-  /(molasses|asparagus|hummus|houmous|couscous|citrus|cactus|octopus|hibiscus|lotus|fungus|verjus|cassis|pastis|haggis|calvados|schnapps|brebis|frais|anis|greens|bitters)$/;
+  /(molasses|asparagus|hummus|houmous|couscous|citrus|cactus|octopus|hibiscus|lotus|fungus|verjus|cassis|pastis|haggis|calvados|schnapps|brebis|frais|anis|greens|bitters|mints)$/;
 
 const IRREGULAR = new Map([
   ["geese", "goose"],

@@ -7,7 +7,7 @@ const PLAIN_WORDS = wordSet(`
   filtered drinking running kettle cold cool cooled chilled warm warmed lukewarm luke tepid hot hand
   boiling boiled simmering just very room temperature temp salted lightly well reserved starchy
   pasta noodle potato extra more additional enough some little splash dash drop ladle ladleful bowl
-  glass jug pan pot large small big of the a and or
+  glass tray jug pan pot large small big of the a and or
 `);
 const LEFT_FROM_COOKING = /\b(cooking|soaking|poaching|blanching|steaming) (water|liquid|liquor)$/;
 const PURPOSE = / (for|from|to|as|at|if) .*/;

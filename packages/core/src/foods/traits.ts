@@ -15,14 +15,15 @@ export type Bearing = "mild" | "homemade" | "narrowing" | "changing";
 const MILD = wordSet(`
   ${[...ADJECTIVES].join(" ")} whole raw uncooked frozen thawed defrosted dry plain natural pure
   regular ordinary standard normal basic good quality goodquality highquality fine coarse
-  coarsely thick thin thickcut thincut extra very jumbo baby mini little young tender soft lean
-  extralean boneless skinless bonein skinon boned skinned shelled unshelled deveined tailon pitted
-  stoned seedless seeded deseeded unpeeled unwaxed washed trimmed cleaned scrubbed drained rinsed
+  thick thin thickcut thincut extra very jumbo baby mini little young tender soft lean
+  extralean bonein skinon boned skinned shelled unshelled deveined tailon pitted
+  stoned seedless seeded deseeded unpeeled unwaxed cleaned scrubbed drained rinsed
   halved quartered cubed shredded shaved crumbled torn sifted packed cracked hulled salted unsalted
   unsmoked unsweetened unbleached unflavored unrefined lowfat reducedfat fullfat nonfat fatfree
   lowsodium reducedsodium lowsalt reducedsalt nosalt freerange grassfed homemade storebought
   shopbought readymade readyrolled prepared leftover dayold overripe roomtemperature mild
-  mature aged live rindless crustless crisp crispy strong local sharp smooth creamy crunchy chunky runny clear crusty sized size heavy nonstick ovenproof
+  mature aged live rindless crustless crisp crispy strong local sharp smooth creamy crunchy chunky
+  clear crusty sized size heavy nonstick ovenproof
   heatproof deep shallow wide heavybased heavybottomed
 `);
 const HOMEMADE = wordSet(`

@@ -1,5 +1,5 @@
 import { LIMITS } from "../schemas";
-import { readEntries } from "./entries";
+import { entriesApart, readEntries } from "./entries";
 
 const namesIn = (text: string) => readEntries(text).map(({ name }) => name);
 
@@ -11,6 +11,9 @@ test.each([
   ["mascarpone (opened Tues)", { name: "mascarpone", note: "opened Tues" }],
   ["Milk (oat)", { name: "Milk (oat)" }],
   ["mustard, Dijon", { name: "mustard (Dijon)" }],
+  ["Tea, peach", { name: "Tea (peach)" }],
+  ["tin of pears", { name: "pears", quantity: 1, unit: "tin" }],
+  ["spinach use by Fri", { name: "spinach", note: "use by Fri" }],
   ["chopped tomatoes", { name: "chopped tomatoes" }],
   ["eggs (none left)", { name: "eggs", quantity: 0 }],
   ["2 baking trays", { name: "baking trays", quantity: 2, kind: "tool" }],
@@ -23,6 +26,11 @@ test("a pasted list loses its headings, bullets and blank lines", () => {
   const list =
     "Fridge:\r\n- [ ] 6 eggs\r\n\r\n2. milk\n• peas, frozen\nflour, sugar,1,5 kg rice; wok";
   expect(namesIn(list)).toEqual(["eggs", "milk", "peas (frozen)", "flour", "sugar", "rice", "wok"]);
+});
+
+test("only a pair that reads both ways has another reading", () => {
+  expect(entriesApart("Flour, rice")).toMatchObject([{ name: "Flour" }, { name: "rice" }]);
+  expect(["eggs, milk", "peas, frozen", "rice flour"].filter(entriesApart)).toEqual([]);
 });
 
 test("text that names nothing adds nothing", () => {

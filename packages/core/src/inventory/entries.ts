@@ -1,4 +1,4 @@
-import { findFoods, guessKind, isOnlyTraits, listedFood, wordsOf } from "../foods";
+import { findFoods, guessKind, isOnlyTraits, isPlural, isRaw, listedFood, wordsOf } from "../foods";
 import { readIngredientLine, splitNote } from "../lines";
 import { Failure } from "../protocol";
 import { type IngredientFields, type ItemKind, LIMITS } from "../schemas";
@@ -19,6 +19,9 @@ const LIST_COMMA = /,(?!\d+(?:\D|$)(?<=\d,\d+\D?))(?![^()]{0,80}\))/;
 const ASIDE =
   /\b(?:(?:un)?open(?:ed)?|use|best before|exp\w*|bought|left|fridge|freezer|pantry|cupboard|shelf|running|nearly|almost|half|for|from|in the|until|by|organic|about)\b|^low$|\d[/.-]\d/i;
 
+/** Such an aside with nothing to set it off: "spinach use by Friday". */
+const BARE_DATE = /(?<=[^,(]) (?=(?:use by|best before|exp(?:ires|iry)?|opened|bought)\b)/i;
+
 const USED_UP = /^(?:none(?: left)?|(?:run |ran |all )?out|empty|finished|(?:all )?gone|used up)$/i;
 
 const isAmount = (remark: string): boolean =>
@@ -37,10 +40,27 @@ const saysNoThing = (piece: string): boolean =>
   measureAtStart(piece)?.text === piece ||
   (ASIDE.test(piece) && findFoods(piece).length === 0);
 
+const FLAVOURED =
+  /^(?:tea|soup|jam|jelly|yogh?urt|juice|syrup|cordial|sauce|stock|oil|vinegar|crisps|ice cream)s?$/i;
+
+/** The "almond" of "almond 1 l". An amount that stands first begins another item. */
+const withoutAmount = (piece: string): string => piece.replace(/ [(x×]?\d.*/i, "");
+
+/** "Flour, rice" and "tea, peach" may name one thing with its kind last, as an index would. */
+const isKindLast = (pieces: string[]): boolean => {
+  if (pieces.length !== 2) return false;
+  const [thing = "", kind = ""] = [pieces[0], withoutAmount(pieces[1] ?? "")];
+  const isFlavour = FLAVOURED.test(thing) && !isAmount(kind) && isRaw(kind) && !isPlural(kind);
+  return isFlavour || listedFood(`${thing}, ${kind}`) !== undefined;
+};
+
+const piecesOf = (line: string): string[] =>
+  line.split(LIST_COMMA).map((piece) => piece.trim().replace(/^and /i, ""));
+
 /** "Eggs, milk, 2 lemons" is three items, but "mustard, Dijon" and "peas, frozen" are one. */
 const splitAtCommas = (line: string): string[] => {
-  const pieces = line.split(LIST_COMMA).map((piece) => piece.trim().replace(/^and /i, ""));
-  if (pieces.length === 2 && listedFood(line)) return [line];
+  const pieces = piecesOf(line);
+  if (isKindLast(pieces)) return [line];
   const items: string[] = [];
   for (const piece of pieces.filter(Boolean)) {
     const belongsBefore = items.length > 0 && saysNoThing(piece) && !listedFood(piece);
@@ -70,13 +90,16 @@ const toEntry = (fields: IngredientFields, text: string): Entry => {
 
   if (after.some((remark) => USED_UP.test(remark))) return { name, kind, quantity: 0 };
 
-  const { quantity, unit } = fields;
+  // "Tin of peaches" is one tin.
+  const { unit, quantity = findUnit(unit)?.kind === "pack" ? 1 : undefined } = fields;
   const note = [...before, ...after].filter(isAside).join(", ");
   return { name, kind, ...(quantity !== undefined && { quantity, unit }), ...(note && { note }) };
 };
 
 const readEntry = (text: string): Entry[] => {
-  const entries = readIngredientLine(text).map((fields) => toEntry(fields, text));
+  const entries = readIngredientLine(text.replace(BARE_DATE, ", ")).map((fields) =>
+    toEntry(fields, text),
+  );
   if (entries.every(({ name }) => name.length <= LIMITS.nameChars)) return entries;
   const message = `“${text.slice(0, 30)}…” is too long for a name. Put one item on each line.`;
   throw new Failure("too_large", { message });
@@ -95,4 +118,11 @@ export const readEntries = (text: string): Entry[] => {
     .flatMap(splitAtCommas);
   if (items.length > LIMITS.kitchenItems) throw tooLong();
   return items.filter((item) => wordsOf(item).some((word) => /\D/.test(word))).flatMap(readEntry);
+};
+
+/** "Flour, rice" is read as one item. This is the other reading, where both are foods. */
+export const entriesApart = (text: string): Entry[] | undefined => {
+  const pieces = piecesOf(text);
+  const isInDoubt = isKindLast(pieces) && pieces.map(withoutAmount).every(listedFood);
+  return isInDoubt ? pieces.flatMap(readEntry) : undefined;
 };

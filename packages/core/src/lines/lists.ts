@@ -1,4 +1,4 @@
-import { describeName, listedFood } from "../foods";
+import { alternativesOf, describeName, isPlural, listedFood } from "../foods";
 import { findUnit, measureAtStart } from "../units";
 import { atStart, type Draft, type Stage } from "./draft";
 import { ADJECTIVE, COMES_IN_KINDS, END, PART, REMARK_START } from "./words";
@@ -17,6 +17,15 @@ const standsAlone = (name: string): boolean => {
   if (ONLY_DESCRIBES.test(name) || REMARK.test(name)) return false;
   const { food, traits } = describeName(name);
   return SEASONING.test(name) || (food !== undefined && !traits.some(listedFood));
+};
+
+/** "Onion" before "garlic powder" is onion powder, but "garlic" before "sesame oil" is garlic. */
+const withEndOfLast = (name: string, last: string, isEach: boolean): string => {
+  const cut = last.lastIndexOf(" ");
+  if (cut < 0 || isPlural(name)) return name;
+  const source = listedFood(last.slice(0, cut));
+  const isParallel = source && (isEach || source.shelf === listedFood(name)?.shelf);
+  return isParallel && listedFood(name + last.slice(cut)) ? name + last.slice(cut) : name;
 };
 
 /**
@@ -49,12 +58,13 @@ export const readList = (line: Draft, readItem: (text: string) => Draft): Draft[
   const remainder = pieces.slice(listed.length).join("");
   const remark = `${items.at(-1)?.after.join(", ")}${remainder}`.replace(/^[, ]+/, "");
   const state = SHARED_STATE.exec(items[0]?.rest ?? "")?.[0];
+  const last = items.at(-1)?.rest ?? "";
   return items.map((item, at) => {
     const source =
       (isShared || at === 0) && item.quantity === undefined && !item.unit ? line : item;
     const before = source === line ? [...line.before, ...item.before] : item.before;
     const takesState = state && !item.rest.includes(" ") && !SEASONING.test(item.rest);
-    const rest = takesState ? state + item.rest : item.rest;
+    const rest = takesState ? state + item.rest : withEndOfLast(item.rest, last, isEach);
     return { ...source, rest, before, after: remark ? [remark] : [] };
   });
 };
@@ -63,16 +73,22 @@ const HAS_KINDS = new RegExp(`${COMES_IN_KINDS}s?$`, "i");
 const CHOICES =
   /^((?:[^,;()]{1,40}, ){0,4}[^,;()]{1,40}?),? or ([^,;()]{1,40}?)(?:[,;] | (?=\()|$)/;
 
-/** "Haddock, pollock or hake" is one name, which any of the three satisfies. */
+const mayBeFlavour = (name: string): boolean =>
+  standsAlone(name) || /^[a-z]+(?<![^e]ed)$/i.test(name);
+
+const areAlike = (names: string[]): boolean =>
+  names.every(standsAlone) && new Set(names.map((name) => describeName(name).food?.shelf)).size < 2;
+
+/** "Haddock, pollock or hake" is one name, and so is "chicken, beef or vegetable stock". */
 export const readChoices: Stage = (draft) => {
   const [remark = "", ...others] = draft.after;
   const [whole = "", middle = "", last = ""] = CHOICES.exec(remark) ?? [];
-  const names = [draft.rest, ...middle.split(", "), last];
-  if (!whole || /\d/.test(whole) || !names.every(standsAlone)) return draft;
-  const shelves = new Set(names.map((name) => describeName(name).food?.shelf));
-  if (shelves.size > 1 || HAS_KINDS.test(draft.rest)) return draft;
-  const after = [remark.slice(whole.length), ...others].filter(Boolean);
-  return { ...draft, rest: `${draft.rest}, ${middle} or ${last}`, after };
+  if (!whole || /\d/.test(whole) || HAS_KINDS.test(draft.rest)) return draft;
+  const rest = `${draft.rest}, ${middle} or ${last}`;
+  const middles = middle.split(", ");
+  const sharesEnd = middles.every(mayBeFlavour) && alternativesOf(rest)[0] !== draft.rest;
+  if (!sharesEnd && !areAlike([draft.rest, ...middles, last])) return draft;
+  return { ...draft, rest, after: [remark.slice(whole.length), ...others].filter(Boolean) };
 };
 
 /** The second half of "½ tsp salt and ¼ tsp pepper", which is a line of its own. */

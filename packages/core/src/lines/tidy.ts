@@ -20,4 +20,5 @@ export const tidy = (text: string): string =>
     .replace(/^([1-9])\.(\d{3}) ?(?=(?:g|ml) )/, "$1$2 ")
     .replace(/^(\d+), (?=\d+[ -])/, "$1 ")
     .replace(/^~ ?/, "about ")
+    .replace(/ ~ ?(?=\d)/, ", about ")
     .replace(LABELLED, (_, label: string, line: string) => `${line}, ${label.toLowerCase()}`);

@@ -30,6 +30,7 @@ export const PREPARATION =
   skinned, scaled, gutted, scrubbed, cleaned, washed, rinsed, drained, strained, sifted, sieved,
   packed, melted, softened, beaten, whisked, mashed, smashed, bruised, cracked, pur[ée]ed, squeezed,
   juiced, zested, picked, toasted, steamed, warmed, cooled, chilled, thawed, defrosted, soaked,
+  de-?bearded, de-?stemmed, de-?stoned, de-?scaled, spirali[sz]ed, muddled, scored, butterflied,
   topped, tailed, uncooked, lukewarm, (?:hard|soft)[ -](?:boiled|cooked), room[ -]temperature`);
 
 /** Part of a product's name when it stands first ("ground cumin"), but a task after an adverb. */

@@ -15,7 +15,7 @@ const LOOSE_COUNTS: [pattern: string, count: number][] = [
 const EXACT = `${NUMBER}|${NUMBER_WORD}`;
 const LOOSE = `(?:${LOOSE_COUNTS.map(([pattern]) => pattern).join("|")})\\b`;
 const AND_A_BIT = "[ -]and[ -]a[ -](half|quarter)";
-const FILLER = "(?: (?:of )?an?| (?:more|further|additional|extra|full|whole|good))?";
+const FILLER = String.raw`(?:\+|-?ish| or (?:so|more)| (?:of )?an?| (?:more|further|additional|extra|full|whole|good))?`;
 // A lone "m" or "s" has to touch a short number: "2 m" is a length, and "1970s" a decade.
 const UNIT = String.raw`h(?:ou)?rs?|min(?:ute)?s?|sec(?:ond)?s?|(?<=\d ?)h|(?<=\b\d{1,3})[ms]`;
 /** The "30" of "1 h 30", if nothing follows that it could be counting. */
@@ -30,7 +30,7 @@ const DURATION = new RegExp(
 
 /** "A second egg" and "2 minute steaks" are things, not times. */
 const A_THING =
-  /^(?:a|another) sec|minute (?:rice|steaks?|oats|noodles|amount)|second (?:batch|layer)/i;
+  /^(?:a|another) sec|minute (?:rice|steaks?|oats|noodles|amount)|second[ -](?:batch|layer|sheet|best)/i;
 
 const readCount = (text: string): number =>
   LOOSE_COUNTS.find(([pattern]) => new RegExp(`^(?:${pattern})$`, "i").test(text))?.[1] ??
@@ -41,7 +41,7 @@ const secondsIn = (unit: string): number => ({ h: 3600, m: 60 })[unit.charAt(0).
 const toDuration = (match: RegExpExecArray): Duration[] => {
   const [whole, low = "", bit, high, unitText = "", bitAfter, remainder = "0"] = match;
   const end = match.index + whole.length;
-  if (A_THING.test(whole + /^ \w+|/.exec(match.input.slice(end, end + 12))?.[0])) return [];
+  if (A_THING.test(whole + /^[ -]\w+|/.exec(match.input.slice(end, end + 12))?.[0])) return [];
 
   const unit = secondsIn(unitText);
   // In "at 350 - 20 minutes" the dash joins no range.

@@ -21,6 +21,7 @@ test.each([
   ["Bake between 20 and 25 minutes.", [1200]],
   ["Bake at 350 - 20 minutes.", [1200]],
   ["Fry 2 min, turn, and fry 2 min.", [120, 120]],
+  ["Simmer 10+ minutes, rest 20ish minutes, then chill 5 or so minutes.", [600, 1200, 300]],
   ["Cure for 48 hours.", []],
   ["Add a second egg at the last minute.", []],
   ["Fry 2 minute steaks with 2 minced shallots and 10 mint leaves.", []],

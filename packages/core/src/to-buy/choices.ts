@@ -1,33 +1,24 @@
-import { alternativesOf, describeName, isOnlyTraits, listedFood, normName } from "../foods";
+import { alternativesOf, describeName, normName } from "../foods";
 import { purchaseName } from "../inventory";
 import { readIngredientLine } from "../lines";
 import { type IngredientFields, LIMITS } from "../schemas";
+import { partsOf } from "./parts";
 
 export type Choice = { name: string; normName: string };
 
-const AND = /,? (?:and|&) |, /i;
 const OFFER =
   /(?:^|[,;(] ?)(?:or (?:you can |you could )?(?:use |try |substitute |sub )?|(?:can )?(?:substitute|sub) )(?:with )?([^,;()]+)/i;
 const CONDITION =
   /(?:^| )(?:if|for|instead|as|to|works?|will|more|less|half|both|none|similar)\b.*/i;
 const OTHER_STATE = /^(?:dried|frozen|canned|tinned|ground)$/i;
 
-const isPlainWord = (name: string): boolean => !name.includes(" ") && !isOnlyTraits(name);
-
-/** A file from elsewhere may hold "salt and pepper" as one line. Each needs its own row. */
-export const partsOf = (line: IngredientFields): IngredientFields[] => {
-  if (!/ (?:and|&) /i.test(line.name) || listedFood(line.name)) return [line];
-  const names = line.name.split(AND);
-  const areFoods =
-    names.some(listedFood) && names.every((name) => listedFood(name) || isPlainWord(name));
-  return areFoods ? names.map((name) => ({ ...line, name })) : [line];
-};
-
 /** The "pecans" of "(or 50 g pecans)". "Or more to taste" and "or grated" offer no other food. */
 const offerIn = (name: string, note: string): string | undefined => {
   const [found = "", written = ""] = OFFER.exec(note) ?? [];
-  const offer = readIngredientLine(written.replace(CONDITION, ""))[0]?.name;
-  if (!offer) return undefined;
+  const [only, ...others] = readIngredientLine(written.replace(CONDITION, "")).flatMap(partsOf);
+  // Milk alone is not "milk plus 1 tbsp vinegar".
+  if (!only || others.length > 0) return undefined;
+  const offer = only.name;
   if (OTHER_STATE.test(offer)) return `${offer} ${name.replace(/^fresh /i, "")}`;
   const { food, foodKey } = describeName(offer);
   const isUnlistedFood = found.startsWith("(") && foodKey !== "" && !/\d/.test(written);

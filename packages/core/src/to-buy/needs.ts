@@ -3,7 +3,9 @@ import { isOptional, nameForCount } from "../lines";
 import type { Ingredient, ItemKind, RecipeBody } from "../schemas";
 import type { Amount } from "../units";
 import { addAmount, amountsOf, packSizeOf } from "./amounts";
-import { type Choice, choicesOf, labelOf, partsOf } from "./choices";
+import { type Choice, choicesOf, labelOf } from "./choices";
+import { partsOf } from "./parts";
+import { withFruitShared } from "./shared-fruit";
 
 /** One food or tool that a recipe calls for, however many lines name it. */
 export type Need = {
@@ -76,7 +78,8 @@ const toolNeed = (tool: string): Need => {
 
 const readNeeds = ({ ingredients, tools }: NeedSource): Need[] => {
   const needs = new Map<string, Need>();
-  for (const need of [...ingredients.flatMap(ingredientNeeds), ...tools.map(toolNeed)]) {
+  const lines = withFruitShared(ingredients);
+  for (const need of [...lines.flatMap(ingredientNeeds), ...tools.map(toolNeed)]) {
     const earlier = needs.get(need.key);
     needs.set(need.key, earlier ? inNumber(join(earlier, need)) : need);
   }

@@ -18,6 +18,11 @@ describe("one row per food", () => {
     [["2-3 limes", "1 lime"], "3–4 limes"],
     [["1 tsp salt", "salt, to taste"], "1 tsp salt"],
     [["2 x 400 g tins chickpeas"], "2 tins (400 g) chickpeas"],
+    [["zest of 1 lemon", "juice of 1 lemon"], "1 lemon"],
+    [["3 limes, zested", "juice of 2 limes", "1 lime, sliced"], "4 limes"],
+    [["juice of 1 lemon", "zest and juice of 1 lemon"], "2 lemons"],
+    [["2 eggs plus 1 yolk"], "3 eggs"],
+    [["4 potatoes, peeled, and cut into chips"], "4 potatoes"],
     [["50 g walnuts (or pecans)"], "50 g walnuts or pecans"],
   ])("%j", (lines, shown) => {
     expect(read(rowsFor(lines))).toEqual([`missing: ${shown}`]);
@@ -32,6 +37,13 @@ describe("one row per food", () => {
     const line = { id: "1", name: "salt and pepper", scalable: false };
     const rows = toBuyRows({ ingredients: [line], tools: [] }, kitchenOf(["salt"]));
     expect(read(rows)).toEqual(["have: salt", "missing: pepper"]);
+  });
+
+  test("a second food in a note has its own row and its own amount", () => {
+    expect(read(rowsFor(["2 tbsp butter, plus 1 tbsp oil"]))).toEqual([
+      "missing: 2 tbsp butter",
+      "missing: 1 tbsp oil",
+    ]);
   });
 
   test("tap water and ice have none", () => {
