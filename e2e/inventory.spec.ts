@@ -43,6 +43,33 @@ test("quantity, unit and kind can be corrected", async ({ page }) => {
   expect(await storedKitchen(page)).toEqual(["spider (2 sets)"]);
 });
 
+test("closing an edited item asks first, and an untouched one just closes", async ({ page }) => {
+  await openKitchen(page, ["rice"]);
+  await button(page, "Edit rice").click();
+  await button(page, "Close").click();
+  await expect(page.getByLabel("Quantity")).toBeHidden();
+
+  await button(page, "Edit rice").click();
+  await page.getByLabel("Quantity").fill("2");
+  await page.keyboard.press("Escape");
+  await button(page, "Keep editing").click();
+  await expect(button(page, "Discard")).toBeHidden();
+  await expect(page.getByLabel("Quantity")).toHaveValue("2");
+
+  await button(page, "Close").click();
+  await button(page, "Discard").click();
+  await button(page, "Edit rice").click();
+  await expect(page.getByLabel("Quantity")).toHaveValue("");
+});
+
+test("two foods that also name one can be taken apart", async ({ page }) => {
+  await page.goto("/kitchen");
+  await field(page).pressSequentially("flour, rice\n");
+  await expect(button(page, "Edit flour (rice)")).toBeVisible();
+  await button(page, "Add as two").click();
+  expect(await storedKitchen(page)).toEqual(["flour", "rice"]);
+});
+
 test("a swipe or the button deletes, and Undo brings the item back", async ({ page }) => {
   await openKitchen(page, ["6 eggs", "milk", "rice"]);
   await button(page, "Delete eggs").click();

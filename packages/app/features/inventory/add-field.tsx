@@ -1,10 +1,39 @@
-import { addEntries, additionsText, readEntries, takeBack } from "@recipe-writer/core/inventory";
-import { Button, Field, showToast } from "@recipe-writer/ui";
+import {
+  type Addition,
+  addEntries,
+  additionsText,
+  type Entry,
+  entriesApart,
+  readEntries,
+  takeBack,
+} from "@recipe-writer/core/inventory";
+import { Button, Field, showError, showToast } from "@recipe-writer/ui";
 import { memo, type ReactElement, useState } from "react";
 import { LeaveGuard } from "../edit/leave-guard";
 import { changeKitchen, storeChange } from "./kitchen-atom";
 
 const MOST_LINES_SHOWN = 4;
+
+const addInstead = (additions: Addition[], entries: Entry[]): void => {
+  try {
+    const added = storeChange((kitchen, stamp) =>
+      addEntries(takeBack(kitchen, additions), entries, "typed", stamp),
+    );
+    announce(added.additions);
+  } catch (error) {
+    showError(error);
+  }
+};
+
+/** `apart` is the other reading of "flour, rice", which only the cook can choose. */
+const announce = (additions: Addition[], apart?: Entry[]): void => {
+  showToast(
+    additionsText(additions),
+    apart
+      ? { label: "Add as two", onPress: () => addInstead(additions, apart) }
+      : { label: "Undo", onPress: () => changeKitchen((kitchen) => takeBack(kitchen, additions)) },
+  );
+};
 
 export const AddField = memo(({ onAdded }: { onAdded: () => void }): ReactElement => {
   const [text, setText] = useState("");
@@ -22,10 +51,7 @@ export const AddField = memo(({ onAdded }: { onAdded: () => void }): ReactElemen
       );
       setText("");
       onAdded();
-      showToast(additionsText(additions), {
-        label: "Undo",
-        onPress: () => changeKitchen((kitchen) => takeBack(kitchen, additions)),
-      });
+      announce(additions, entriesApart(text));
     } catch (failure) {
       setError((failure as Error).message);
     }

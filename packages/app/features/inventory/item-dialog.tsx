@@ -9,6 +9,7 @@ import {
 } from "@recipe-writer/core/inventory";
 import {
   Button,
+  ConfirmDialog,
   Dialog,
   Field,
   type FieldProps,
@@ -16,7 +17,7 @@ import {
   Segments,
   SwitchRow,
 } from "@recipe-writer/ui";
-import type { ReactElement } from "react";
+import { type ReactElement, useEffect, useState } from "react";
 import { Controller, useForm } from "react-hook-form";
 import { View } from "react-native";
 import { storeChange } from "./kitchen-atom";
@@ -28,11 +29,14 @@ const KINDS = [
 
 type ItemDialogProps = { item: KitchenItem; onClose: () => void };
 
-const ItemFields = ({ item, onClose }: ItemDialogProps): ReactElement => {
+type ItemFieldsProps = ItemDialogProps & { onEdited: (isEdited: boolean) => void };
+
+const ItemFields = ({ item, onClose, onEdited }: ItemFieldsProps): ReactElement => {
   const { control, handleSubmit, setError, formState } = useForm<ItemForm, unknown, ItemEdit>({
     resolver: zodResolver(itemFormSchema),
     defaultValues: formOf(item),
   });
+  useEffect(() => onEdited(formState.isDirty), [onEdited, formState.isDirty]);
 
   const save = handleSubmit((edit) => {
     try {
@@ -103,8 +107,23 @@ const ItemFields = ({ item, onClose }: ItemDialogProps): ReactElement => {
   );
 };
 
-export const ItemDialog = (props: ItemDialogProps): ReactElement => (
-  <Dialog title="Edit item" open onClose={props.onClose}>
-    <ItemFields {...props} />
-  </Dialog>
-);
+export const ItemDialog = ({ item, onClose }: ItemDialogProps): ReactElement => {
+  const [isEdited, setIsEdited] = useState(false);
+  const [isAsking, setIsAsking] = useState(false);
+  return (
+    <>
+      <Dialog title="Edit item" open onClose={isEdited ? () => setIsAsking(true) : onClose}>
+        <ItemFields item={item} onClose={onClose} onEdited={setIsEdited} />
+      </Dialog>
+      <ConfirmDialog
+        title="Close without saving?"
+        detail="What you changed will be lost."
+        confirmLabel="Discard"
+        cancelLabel="Keep editing"
+        open={isAsking}
+        onConfirm={onClose}
+        onClose={() => setIsAsking(false)}
+      />
+    </>
+  );
+};
