@@ -17,7 +17,7 @@ import {
   Segments,
   SwitchRow,
 } from "@recipe-writer/ui";
-import { type ReactElement, useEffect, useState } from "react";
+import { type ReactElement, type Ref, useImperativeHandle, useRef, useState } from "react";
 import { Controller, useForm } from "react-hook-form";
 import { View } from "react-native";
 import { storeChange } from "./kitchen-atom";
@@ -29,14 +29,22 @@ const KINDS = [
 
 type ItemDialogProps = { item: KitchenItem; onClose: () => void };
 
-type ItemFieldsProps = ItemDialogProps & { onEdited: (isEdited: boolean) => void };
+type Edits = { areUnsaved: () => boolean };
+type ItemFieldsProps = ItemDialogProps & { ref: Ref<Edits> };
 
-const ItemFields = ({ item, onClose, onEdited }: ItemFieldsProps): ReactElement => {
-  const { control, handleSubmit, setError, formState } = useForm<ItemForm, unknown, ItemEdit>({
+const ItemFields = ({ item, onClose, ref }: ItemFieldsProps): ReactElement => {
+  const { control, handleSubmit, setError, getValues, formState } = useForm<
+    ItemForm,
+    unknown,
+    ItemEdit
+  >({
     resolver: zodResolver(itemFormSchema),
     defaultValues: formOf(item),
   });
-  useEffect(() => onEdited(formState.isDirty), [onEdited, formState.isDirty]);
+  // The form's own `isDirty` arrives a moment after the key press, too late for a quick close.
+  useImperativeHandle(ref, () => ({
+    areUnsaved: () => JSON.stringify(getValues()) !== JSON.stringify(formOf(item)),
+  }));
 
   const save = handleSubmit((edit) => {
     try {
@@ -108,12 +116,13 @@ const ItemFields = ({ item, onClose, onEdited }: ItemFieldsProps): ReactElement 
 };
 
 export const ItemDialog = ({ item, onClose }: ItemDialogProps): ReactElement => {
-  const [isEdited, setIsEdited] = useState(false);
+  const edits = useRef<Edits>(null);
   const [isAsking, setIsAsking] = useState(false);
+  const close = (): void => (edits.current?.areUnsaved() ? setIsAsking(true) : onClose());
   return (
     <>
-      <Dialog title="Edit item" open onClose={isEdited ? () => setIsAsking(true) : onClose}>
-        <ItemFields item={item} onClose={onClose} onEdited={setIsEdited} />
+      <Dialog title="Edit item" open onClose={close}>
+        <ItemFields item={item} onClose={onClose} ref={edits} />
       </Dialog>
       <ConfirmDialog
         title="Close without saving?"

@@ -44,13 +44,16 @@ const isOtherFood = (line: IngredientFields, other: IngredientFields): boolean =
 };
 
 /** The milk of "1 egg, beaten with 1 tbsp milk" leaves the note and becomes a line. */
-const splitAtJoin = (line: IngredientFields): IngredientFields[] => {
+const splitAtJoin = (line: IngredientFields, room: number): IngredientFields[] => {
   const { note = "" } = line;
   const own = note.split(NOT_NEEDED, 1)[0] ?? "";
-  for (const { 0: join, index } of [...own.matchAll(JOIN)].slice(0, MOST_JOINS)) {
+  for (const { 0: join, index } of [...own.matchAll(JOIN)].slice(0, room)) {
     const others = readIngredientLine(note.slice(index + join.length).replace(/^([^(]*)\)/, "$1"));
     if (others[0] && isOtherFood(line, others[0])) {
-      return [{ ...line, note: note.slice(0, index) }, ...others.flatMap(splitAtJoin)];
+      return [
+        { ...line, note: note.slice(0, index) },
+        ...others.flatMap((other) => splitAtJoin(other, room - 1)),
+      ];
     }
   }
   return [line];
@@ -58,4 +61,4 @@ const splitAtJoin = (line: IngredientFields): IngredientFields[] => {
 
 /** Each food that a line needs, since each must have its own row. */
 export const partsOf = (line: IngredientFields): IngredientFields[] =>
-  splitAtJoin(line).flatMap(splitName);
+  splitAtJoin(line, MOST_JOINS).flatMap(splitName);
