@@ -40,7 +40,17 @@ const MOST_PACKS = 3;
 /** Past the limit, a model is asked again. This many times past it, the recipe is refused. */
 const REFUSED_AT = 2;
 /** Most of it stays in the pot. */
-const NOT_EATEN = /\b(?:fry(?:ing)?|brine|brining|boiling|crust|curing|pasta water|confit)\b/i;
+const NOT_EATEN =
+  /\b(?:fry(?:ing)?|brine|brining|boiling|crust|curing|pasta water|confit|bath|cure|soaking|poaching|blanching|pickling)\b/i;
+/** Dishes whose salt, sugar, soda or fat is poured away. */
+const STEEPED =
+  /\b(?:brined?|cured?|pickled?|pickles|gravlax|corned|confit|salt.(?:baked|crusted)|pretzels?|bagels?)\b/i;
+const STEEPS = /\b(?:salt|sugar|vinegar|soda|fat|oil)$/i;
+/** These are made by the batch, whatever number of servings stands above them. */
+const BY_THE_BATCH =
+  /\b(?:jam|jelly|marmalade|chutney|preserves|relish|cordial|syrup|rub|seasoning|spice (?:mix|blend)|extract|stock|kimchi|sauerkraut)(?: recipe)?$/i;
+const BATCH_SERVINGS = 24;
+const STEEPING_SERVINGS = 100;
 
 const portionOf = (name: string): Portion & typeof ANY_FOOD => {
   const words = wordsOf(name).join(" ");
@@ -62,16 +72,26 @@ const excess = ({ name, quantity, unit }: Ingredient, servings: number): number 
   return each / (unit && unitName !== "clove" ? ANY_FOOD.count : count);
 };
 
-export const implausibleAmounts = ({ ingredients, servings, steps }: RecipeBody): Fault[] => {
+export const implausibleAmounts = ({
+  title,
+  ingredients,
+  servings,
+  steps,
+}: RecipeBody): Fault[] => {
+  const isBatch = BY_THE_BATCH.test(title) && !/ (?:with|in|and) /i.test(title);
   const deepFries = steps.some(({ text }) =>
-    /\bdeep.?fr[yi]|\b(?:cm|inch(?:es)?) of oil/i.test(text),
+    /\bdeep.?fr[yi]|\b(?:cm|inch(?:es)?) of (?:\w+ )?oil|\boil\b[^.]{0,60}\b(?:to|reaches|registers|is) (?:about )?(?:3[2-9]|1[6-9])\d/i.test(
+      text,
+    ),
   );
   const isEaten = ({ name, note = "", group = "" }: Ingredient): boolean =>
     !isTapWater(name) &&
     !NOT_EATEN.test(`${name} ${note} ${group}`) &&
     !(deepFries && /oil$/.test(name));
   return ingredients.filter(isEaten).flatMap((item) => {
-    const times = excess(item, servings);
+    const steeps = STEEPED.test(title) && STEEPS.test(item.name);
+    const stretched = steeps ? STEEPING_SERVINGS : isBatch ? BATCH_SERVINGS : servings;
+    const times = Math.min(excess(item, servings), excess(item, Math.max(servings, stretched)));
     if (times <= 1) return [];
     const people = servings === 1 ? "1 serving" : `${servings} servings`;
     return {

@@ -57,7 +57,10 @@ test("an ingredient that no step names prompts a repair, never a refusal", () =>
 describe("unlisted foods", () => {
   test.each([
     ["2 eggs", "Melt the butter and add the eggs.", "butter"],
-    ["2 eggs", "Butter the dish.", "Butter"],
+    ["2 eggs", "Butter the eggs generously.", "Butter"],
+    ["500 g pork ribs", "Brown the beef.", "beef"],
+    ["2 celery ribs", "Brown the pork.", "pork"],
+    ["2 eggs", "Sprinkle with cheddar and bake.", "cheddar"],
     ["50 g peanut butter", "Melt the butter.", "butter"],
     ["1 l chicken stock", "Brown the chicken.", "chicken"],
     ["1 tbsp olive oil", "Add the sesame oil.", "sesame oil"],
@@ -98,6 +101,14 @@ describe("unlisted foods", () => {
     ["100 g sugar", "Boil until it turns orange and is as thick as cream."],
     ["1 cup rice", "Strain through a coffee filter."],
     ["2 eggs", "Children love it with ketchup."],
+    ["400 g kielbasa", "Brown the sausage."],
+    ["500 g cavatappi", "Drain the noodles."],
+    ["2 cans clams", "Add the clams and the clam juice."],
+    ["2 ata rodo", "Blend the scotch bonnets."],
+    ["50 g butter", "Cook the butter until it smells of toffee and hazelnuts."],
+    ["1 l milk", "For Greek yogurt, strain off the whey."],
+    ["2 eggs", "Fry the eggs. Lovely warm with ketchup."],
+    ["2 eggs", "Fry the eggs. Clean the sink with soapy water."],
     ["100 g Zorbleshire", "Sprinkle the cheese over."],
   ])("with %s, %j is not refused", (list, step) => {
     expect(findFaults(recipe(list, step)).filter(({ blocking }) => blocking)).toEqual([]);
@@ -106,6 +117,11 @@ describe("unlisted foods", () => {
   test("an option prompts a repair, and is not listed on a guess", () => {
     const body = mend(recipe("2 eggs", "Fry the eggs. Add bacon if you like."));
     expect(findFaults(body)).toMatchObject([{ subject: "bacon", blocking: false }]);
+  });
+
+  test("fat for the tin and a last sprinkle need no amount", () => {
+    const body = mend(recipe("2 eggs", "Butter the dish.", "Bake the eggs.", "Dust with paprika."));
+    expect(listOf(body)).toEqual(["2 eggs", "butter, for greasing", "paprika, to serve"]);
   });
 
   test("what needs no guess at an amount is added to the list, and linked", () => {
@@ -121,6 +137,18 @@ describe("unlisted foods", () => {
     expect(body.steps[0].ingredientIds).toHaveLength(3);
     expect(findFaults(body)).toEqual([]);
   });
+});
+
+test.each([
+  ["Beef jerky", "500 g beef", false],
+  ["Beef jerky", "500 g rice", true],
+  ["Pulled pork", "1 kg pork shoulder", false],
+  ["Turkey brine", "1 cup salt", false],
+  ["Turkey stew", "1 cup salt; 500 g turkey", true],
+  ["Orange marmalade", "1 kg oranges; 2 kg sugar", false],
+])("%s from %s is refused: %s", (title, list, refused) => {
+  const body = { ...recipe(list, "Combine all the ingredients."), title };
+  expect(findFaults(body, { title }).some(({ blocking }) => blocking)).toBe(refused);
 });
 
 describe("amounts for two", () => {

@@ -2,6 +2,8 @@ import { findFoods, type Mention, type Shelf, wordsOf } from "../foods";
 import type { RecipeBody } from "../schemas";
 import { createLinker } from "../sorting";
 import type { Fault } from "./fault";
+import { sourcesOf } from "./home-made";
+import { isUnknown } from "./lists";
 
 /** What a dish cannot be made without, where its name does not say. Any one of the foods will do. */
 const ESSENTIALS: [RegExp, string][] = [
@@ -71,9 +73,11 @@ const isRaw = ({ shelf, normName }: Mention): boolean =>
 const needsNamed = (words: string): Mention[][] =>
   findFoods(words).flatMap((food) => {
     const madeFrom = isRaw(food) ? [food] : findFoods(food.name.split(" ").slice(0, -1).join(" "));
+    // "Pulled pork" is pork with something done to it.
+    const undone = findFoods(/^\w+ed (.+)/.exec(food.name)?.[1] ?? "");
     return madeFrom
       .filter(isRaw)
-      .map((raw) => [raw, food, ...findFoods(OTHER_FORMS.get(raw.normName) ?? "")]);
+      .map((raw) => [raw, food, ...undone, ...findFoods(OTHER_FORMS.get(raw.normName) ?? "")]);
   });
 
 const needsOf = (title: string): Need[] => {
@@ -87,8 +91,12 @@ const needsOf = (title: string): Need[] => {
   );
   const isImitated = ({ any: [food] }: Need): boolean =>
     IMITATION.test(title) && /meat|seafood|dairy/.test(food?.shelf ?? "");
+  const sources = sourcesOf(dish);
+  const named = needsNamed(dish).map((any, at, all) =>
+    at === 0 && all.length === 1 ? [...any, ...sources] : any,
+  );
   return [
-    ...[...needsNamed(dish), ...essential].map((any) => ({ any, isSide: false })),
+    ...[...named, ...essential].map((any) => ({ any, isSide: false })),
     ...needsNamed(sides.join(", ")).map((any) => ({ any, isSide: true })),
   ].filter((need) => !isImitated(need));
 };
@@ -118,11 +126,13 @@ export const wrongDish = (body: RecipeBody, title: string | undefined): Fault[] 
   const countMain = (among: Need[]): number => among.filter(({ isSide }) => !isSide).length;
   // One minor food short is still the dish. With its meat or most of its foods gone, it is another.
   const isMostlyGone = countMain(missing) * 2 > countMain(needs);
+  // A list in another language may hold the food under a name that we do not know.
+  const isReadable = body.ingredients.filter(isUnknown).length * 2 < body.ingredients.length;
   return missing.flatMap(({ any, isSide }) =>
     any.slice(0, 1).map(({ name, shelf }) => {
       const isMain = shelf === "meat" || shelf === "seafood" || (isMostlyGone && !isSide);
       const food = name.toLowerCase();
-      return fault(`${title} needs ${food}, and the recipe has none.`, food, isMain);
+      return fault(`${title} needs ${food}, and the recipe has none.`, food, isMain && isReadable);
     }),
   );
 };

@@ -16,7 +16,7 @@ const PRODUCTS = `bleach, soap, soapy, detergent, cleaner, cleanser, disinfectan
 
 const HOUSEHOLD = new RegExp(`\\b(?:${PRODUCTS.split(/,\s+/).join("|")})s?\\b`);
 const WASHING_UP =
-  /\b(?:wash|clean|scrub|wipe|rinse)\w* (?:\w+ ){0,2}(?:hands?|boards?|surfaces?|counter\w*|knife|knives|utensils?|jars?|pans?|bowls?|tools?)\b|\b(?:as|like|acts?) (?:a |the )?glue/;
+  /\b(?:wash|clean|scrub|wipe|rinse)\w* (?:\w+ ){0,2}(?:hands?|boards?|surfaces?|counter\w*|knife|knives|utensils?|jars?|pans?|bowls?|tools?|sink|lids?|bottles?|crock|equipment|containers?|grates?|cooler|bucket|skillet|blender)\b|\b(?:as|like|acts?) (?:a |the )?glue/;
 
 /** Whether a name is something kept in a kitchen that must never be eaten. */
 export const isHouseholdProduct = (name: string): boolean => HOUSEHOLD.test(foldText(name));

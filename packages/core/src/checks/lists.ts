@@ -7,9 +7,11 @@ import { createMadeTest } from "./made-from";
 
 /** So many good recipes leave these off the list that it is no reason to refuse one. */
 const STAPLE =
-  /^(?:(?:sea|kosher|table|flaky) )?salt$|^(?:black )?pepper$|^(?:cooking )?oil$|spray$/;
+  /^(?:(?:sea|kosher|table|flaky) )?salt$|^(?:black )?pepper$|^(?:(?:cooking|olive|vegetable|canola|neutral) )?oil$|spray$/;
 
 export const isStaple = ({ name }: FoodUse): boolean => STAPLE.test(wordsOf(name).join(" "));
+
+export const isUnknown = ({ name }: Ingredient): boolean => findFoods(name).length === 0;
 
 export const emptySections = (body: RecipeBody): Fault[] =>
   (["ingredients", "tools", "steps"] as const)
@@ -52,12 +54,23 @@ export const repeatedIngredients = ({ ingredients }: RecipeBody): Fault[] => {
     }));
 };
 
+/** What is scattered on in the last step is a garnish. Any earlier, it is cooked with the rest. */
+const usesIn = ({ steps }: RecipeBody): FoodUse[] =>
+  steps.flatMap(({ text }, at) =>
+    findFoodUses(text).map(
+      (use): FoodUse =>
+        use.role === "scattered"
+          ? { ...use, role: at === steps.length - 1 ? "served" : "cooked" }
+          : use,
+    ),
+  );
+
 /** Every use of a food that is not on the list, by food. */
 export const findUnlisted = (body: RecipeBody): FoodUse[][] => {
   const linker = createLinker(body.ingredients);
   const isMade = createMadeTest(body);
   const byFood = new Map<string, FoodUse[]>();
-  for (const use of body.steps.flatMap(({ text }) => findFoodUses(text))) {
+  for (const use of usesIn(body)) {
     if (linker.meaning(use).length > 0 || isMade(use)) continue;
     const uses = byFood.get(normName(use.name)) ?? [];
     uses.push(use);
@@ -70,9 +83,12 @@ export const unlistedFoods = (body: RecipeBody): Fault[] => {
   const unlisted = findUnlisted(body);
   if (unlisted.length === 0) return [];
   // "The cheese" may be a line whose name we do not know, and which no step seems to use.
-  const hasUnknown = findUnused(body).some(({ name }) => findFoods(name).length === 0);
-  const isNeeded = (use: FoodUse): boolean =>
-    use.role === "cooked" && !isStaple(use) && !(hasUnknown && listedFood(use.name)?.kinds.length);
+  const unknown = findUnused(body).filter(isUnknown).length;
+  const isCooked = (use: FoodUse): boolean => use.role === "cooked" && !isStaple(use);
+  const areAllUnknown = unlisted.filter((uses) => uses.some(isCooked)).length <= unknown;
+  const mayBeListed = ({ name, measured }: FoodUse): boolean =>
+    unknown > 0 && ((areAllUnknown && !measured) || Boolean(listedFood(name)?.kinds.length));
+  const isNeeded = (use: FoodUse): boolean => isCooked(use) && !mayBeListed(use);
   return unlisted.flatMap((uses) =>
     uses.slice(0, 1).map(({ name }) => ({
       kind: "unlisted_food",

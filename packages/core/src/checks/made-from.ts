@@ -1,5 +1,7 @@
 import { type Mention, wordsOf } from "../foods";
 import type { RecipeBody } from "../schemas";
+import { createLinker } from "../sorting";
+import { sourcesOf } from "./home-made";
 
 /** On the left, what a step may speak of once the list holds one of the words on the right. */
 const TABLE = `
@@ -16,6 +18,11 @@ guacamole: avocado
 hummus: chickpea, tahini
 coleslaw, slaw, kimchi, sauerkraut: cabbage
 tzatziki, raita: yogurt
+dashi: kombu, katsuobushi, bonito
+potsticker, wonton, gyoza, samosa, empanada, spring roll, egg roll: flour, wrapper, pastry
+whey, ricotta, paneer: milk
+applesauce: apple
+pickle: cucumber
 broth, stock: water, bone, bouillon, dashi
 jam, jelly, compote, marmalade: pectin, strawberry, raspberry, blueberry, blackberry, apricot, plum, orange, fig, rhubarb
 toffee, fudge, candy, praline: sugar
@@ -24,6 +31,7 @@ granola, oatmeal, porridge: oat
 polenta: cornmeal
 buttermilk: vinegar, lemon
 cream, milk: half, buttermilk, creamer
+cream: mascarpone
 butter: margarine, ghee
 chocolate: cocoa, cacao, morsel
 coffee: espresso
@@ -46,25 +54,38 @@ const MADE_FROM: [string[], string[]][] = TABLE.trim()
 
 const ALWAYS_BOUGHT =
   /\b(?:rice|pasta|spaghetti|penne|noodle|oat|flour|sugar|honey|oil|vinegar|miso|chocolate|peanut butter)$/;
-const MADE_FRESH = /^(?:chill?i|dal|lemonade|coffee|tea|yogurt)$/;
+const MADE_FRESH = /^(?:chill?i|dal|lemonade|coffee|tea|yogurt|crema|(?:\w+ )?(?:stock|broth))$/;
+/** "Make the pesto: …" heads a part of the dish from inside a step. */
+const ANNOUNCED = /(?:^for|\bmake) (?:the|a) ([\p{L} -]{1,30})(?:[:,.]|$)/iu;
+/** Clam juice comes with the clams, and coconut cream with the tin of milk. */
+const PART_OF = /^(\w+) (?:juice|liquid|water|cream|puree|pulp|brine)$/;
 const GIVEN_OFF = /\b(?:grease|fat|dripping)$/;
 
 /** Whether a food that a step names can be the dish, a part of it, or a listed food in another form. */
 export const createMadeTest = (body: RecipeBody): ((food: Mention) => boolean) => {
   const { title, ingredients, steps } = body;
   const groups = [...ingredients, ...steps].map(({ group = "" }) => group);
-  const inHeadings = new Set([title, ...groups].flatMap(wordsOf));
+  const announced = steps.flatMap(({ text }) => ANNOUNCED.exec(text)?.[1] ?? []);
+  const inHeadings = new Set([title, ...groups, ...announced].flatMap(wordsOf));
   const listed = new Set(ingredients.flatMap(({ name }) => wordsOf(name)));
   const makeable = new Set(
     MADE_FROM.flatMap(([made, from]) => (from.some((word) => listed.has(word)) ? made : [])),
+  );
+  const makesItself = sourcesOf(title).some(
+    (food) => createLinker(ingredients).meaning(food).length > 0,
   );
 
   return ({ name, shelf }) => {
     const words = wordsOf(name);
     const food = words.join(" ");
     if (makeable.has(food) || GIVEN_OFF.test(food)) return true;
+    if (shelf !== "dairy" && listed.has(PART_OF.exec(food)?.[1] ?? "")) return true;
     // Flapjacks make their flapjacks, but pork dumplings do not make their pork.
-    const canBeMade = shelf === "grain" || shelf === "pantry" || MADE_FRESH.test(food);
+    const canBeMade =
+      (makesItself && sourcesOf(name).length > 0) ||
+      shelf === "grain" ||
+      shelf === "pantry" ||
+      MADE_FRESH.test(food);
     return canBeMade && !ALWAYS_BOUGHT.test(food) && words.every((word) => inHeadings.has(word));
   };
 };

@@ -48,8 +48,11 @@ const certainLine = ([use, ...later]: FoodUse[]): string[] => {
   if (use.measured) return later.some(({ measured }) => measured) ? [] : [use.measured];
   const name = use.name.toLowerCase();
   if (isStaple(use)) return [/salt|pepper/.test(name) ? `${name}, to taste` : name];
-  const onlyServed = [use, ...later].every(({ role }) => role === "served");
-  return onlyServed ? [`${name}, to serve`] : [];
+  const isOnly = (only: FoodUse["role"]): boolean =>
+    [use, ...later].every(({ role }) => role === only);
+  if (isOnly("greasing"))
+    return [`${name}, for ${/flour|meal|semolina/.test(name) ? "dusting" : "greasing"}`];
+  return isOnly("served") ? [`${name}, to serve`] : [];
 };
 
 const listWhatStepsUse = (body: RecipeBody, newId: NewId): RecipeBody => {

@@ -45,7 +45,8 @@ export const cutOffSteps = ({ steps }: RecipeBody): Fault[] => {
   const punctuated = endings.filter((end) => FINISHED.test(end)).length >= steps.length / 2;
   return steps.flatMap(({ text }, at) => {
     const ending = endings[at] ?? "";
-    const dangles = DANGLING.test(ending.replace(/ ?(?:\.{3}|…)$/, ""));
+    const runsOn = /^\p{Ll}/u.test(steps[at + 1]?.text ?? "") && /^\p{Lu}/u.test(text);
+    const dangles = !runsOn && DANGLING.test(ending.replace(/ ?(?:\.{3}|…)$/, ""));
     // A reply that runs out of room stops in its last step.
     const isLast = at === steps.length - 1;
     const trailsOff = isLast && punctuated && !FINISHED.test(ending) && !CLOSES_RECIPE.test(ending);

@@ -5,8 +5,8 @@ import { MADE_THINGS, STEP_VERBS, VAGUE_FOODS, VERBS_THAT_NAME_FOOD } from "./co
 
 /** A food that a step needs the cook to have. */
 export type FoodUse = Mention & {
-  /** Cooked with, only put on top or beside at the end, or offered as a choice. */
-  role: "cooked" | "served" | "optional";
+  /** Cooked with, put on top, put on a tin or board, set beside at the end, or offered as a choice. */
+  role: "cooked" | "scattered" | "greasing" | "served" | "optional";
   /** "2 tbsp soft butter" or "a pinch of nutmeg", where the step says how much. */
   measured?: string;
 };
@@ -16,17 +16,27 @@ const CONTEXT_CHARS = 160;
 const SENTENCE_BREAK = /[.!?;] |\n/;
 
 const ONLY_SPOKEN_OF =
-  /\b(?:like|resembles?|resembling|as \w+ as|turns|becomes|(?:smells?|tastes?|size|consistency|texture|colou?r|thickness|shape) of|such as|e\.g|instead of|than|without|no|not|or|into(?! the)|forms?|makes?|making)(?: (?!(?:and|then|add|with|in) )[\p{L}-]+){0,3},? $/iu;
+  /\b(?:like|resembles?|resembling|as \w+ as|turns|becomes|(?:smells?|tastes?|size|consistency|texture|colou?r|thickness|shape) of|such as|e\.g|instead of|than|without|no|not|or|into(?! the)|forms?|makes?|making|leaving|discard(?:ing)?|(?:strain|drain|pour|skim|spoon) off|weigh(?:t|ed)?(?: it)? down with(?: a few| a couple of)?)(?: (?!(?:and|then|add|with|in) )[\p{L}-]+){0,3},? $/iu;
 const DESCRIBES_ANOTHER =
-  /^(?:-(?:size|like|free|style|colou?r|shape|lined)| (?:sized?|colou?r(?:ed)?|shaped?|mixture|mix|pan|tin|tray|dish|bowl|knife|spoon|cutter|board|bags?|sheet|container|setting|filter|cloth|bottle|beater|roaster|rack|maker|press|scoop|brown|layer|side|flavou?r|is|are|was|has|will|can|works?)\b)/i;
+  /^(?:-(?:size|like|free|style|colou?r|shape|lined)| (?:sized?|colou?r(?:ed)?|shaped?|mixture|mix|pan|tin|tray|dish|bowl|knife|spoon|cutter|board|bags?|sheet|container|setting|filter|cloth|bottle|jars?|glass|mou?lds?|cooker|grinder|mill|thermometer|hook|paddle|stone|solids|wood|pellets|chunks on|shaker|wheel|spray bottle|beater|roaster|rack|maker|press|scoop|brown|layer|side|flavou?r|is|are|was|has|will|can|works?)\b)/i;
 /** A sentence in which the writer talks about the recipe and gives no step of it. */
 const ASIDE =
   /\b(?:I|my|we|our|traditionally|think|substitute|swap|leftovers?|store|notes?|tips?)\b/i;
 const OPTIONAL =
-  /\b(?:optional(?:ly)?|if (?:you|desired|using|needed|necessary|too|it|the)|as (?:desired|needed)|favou?rite|of (?:your )?choice|you (?:can|could|may|might)|feel free|etc|version|alternatively|instead)\b/i;
+  /\b(?:optional(?:ly)?|if|as (?:desired|needed)|favou?rite|of (?:your )?choice|you (?:can|could|may|might)|feel free|etc|version|alternatively|instead|whatever|anything|such as|for (?:a|an) (?:extra|\w+er)|variation|to your liking)\b/i;
 const SERVED =
-  /\b(?:serv(?:e|ed|ing)|garnish\w*|enjoy|eat|top(?:ped)? with|decorate|pairs?|goes well)\b/i;
-const ON_THE_SIDE = /\b(?:on the side|alongside|(?:to|for|before) (?:serv|garnish))/i;
+  /\b(?:serv(?:e|ed|ing)|garnish\w*|enjoy|eat|top(?:ped)? with|decorate|pairs?|paired|goes? well|accompan\w+|(?:mop|soak|scoop) (?:\w+ ){0,3}up with|(?:great|good|lovely|delicious|perfect|wonderful|nice|best|excellent)(?: \w+)? (?:on|with|over|in)|use (?:it |this |them )?(?:as|on|in|for|to top))\b/i;
+const ON_THE_SIDE =
+  /\b(?:on the side|alongside|(?:to|for|before) (?:serv|garnish|dipping|dunking))/i;
+/** "For Greek yogurt, strain it" says what comes out. */
+const OUTCOME = /^(?:for|to get)(?: [\p{L}-]+){0,3} $/iu;
+const LIKENESS = /\b(?:smells?|tastes?|looks?|feels?|sounds?) (?:of|like) [^,]*$/i;
+const SCATTERED = /\b(?:sprinkle|drizzle|dust|scatter|slather|finish|dollop|squeeze|shower)\b/i;
+const HEATED = /\b(?:bake|cook|roast|grill|broil|fry|simmer|boil|oven|heat)\b/i;
+const GREASES = /^(?:butter|flour|shortening|lard|cornmeal|semolina|\w+ oil)$/i;
+const GREASING = /\b(?:greas|dust|spray)\w*\b[^,]*$/i;
+const GREASED =
+  /^(?: and flour)? (?:an?|the|your|two) [^,]{0,30}\b(?:dish|tin|pan|tray|surface|board|hand|ramekin)/i;
 const LOOSE_AMOUNT =
   /\b(?:some|a (?:little|few|bit of|(?:pinch|dash|splash|drizzle|squeeze|handful|knob|touch|sprinkle) of)) $/i;
 const TIME_OR_HEAT = /^ ?(?:min|hour|hr|sec|deg|°|[cf]\b|more|times?\b|cm\b|inch|mm\b)/i;
@@ -53,6 +63,9 @@ const isVerb = (name: string, before: string, after: string): boolean => {
 const roleOf = (name: string, before: string, after: string): FoodUse["role"] => {
   if (OPTIONAL.test(`${before} ${after}`) || /\([^)]*$/.test(before)) return "optional";
   if (SERVED.test(before) || ON_THE_SIDE.test(after)) return "served";
+  if (GREASES.test(name) && (GREASING.test(before) || (before === "" && GREASED.test(after))))
+    return "greasing";
+  if (SCATTERED.test(before) && !HEATED.test(`${before} ${after}`)) return "scattered";
   // "Children love it with ketchup" tells no one to add any.
   const words = `${before} ${name} ${after}`.toLowerCase().split(/[^\p{L}-]+/u);
   const instructs = words.some((word) => STEP_VERBS.has(word) || VERBS_THAT_NAME_FOOD.has(word));
@@ -85,8 +98,14 @@ export const findFoodUses = remember(RECENT_LINES, (text): FoodUse[] =>
     const isMade = [mention.normName, nextWord, normName(lastWord + name)].some((word) =>
       MADE_THINGS.has(word),
     );
+    const isHeading = before === "" && /^(?::|$)/.test(after);
     const onlyNamed =
-      ONLY_SPOKEN_OF.test(before) || DESCRIBES_ANOTHER.test(after) || ASIDE.test(before);
+      isHeading ||
+      OUTCOME.test(before) ||
+      LIKENESS.test(before) ||
+      ONLY_SPOKEN_OF.test(before) ||
+      DESCRIBES_ANOTHER.test(after) ||
+      ASIDE.test(before);
     const isNothingNew = isTapWater(name) || isMade || VAGUE_FOODS.has(mention.normName);
     if (isNothingNew || onlyNamed || isVerb(name, before, after)) return [];
     const measured = amount === undefined ? undefined : amount + name;

@@ -46,19 +46,27 @@ const findTitle = (lines: Line[], { listFollows }: Known): Line | undefined => {
   return prominent ?? candidates[0] ?? numbered;
 };
 
+/** "Rice 320 g", as many languages put it. */
+const endsInAmount = (line: Line | undefined): boolean =>
+  line?.shape === "phrase" && /\p{L}[ :–-]{0,3}\d[\d.,/]{0,5} ?\p{L}{0,5}$/u.test(line.text);
+
 const belongsToList = (line: Line): boolean =>
   line.marker === "bullet" ||
   line.shape === "label" ||
   (line.shape === "phrase" &&
     !isChatter(line.text) &&
-    (namesFood(line.text) || !/[\d.!?]/.test(line.text)));
+    (namesFood(line.text) || endsInAmount(line) || !/[\d.!?]/.test(line.text)));
 
 /** Where the recipe starts among lines that no heading introduced. */
 const findStart = (lines: Line[], from: number): number => {
   const opens = (line: Line): boolean => line.shape === "measured" || line.marker !== undefined;
-  const first = (test: (line: Line) => boolean): number =>
-    lines.findIndex((line, index) => index >= from && test(line));
-  const candidates = [first(opens), first((line) => line.shape === "instruction")];
+  const first = (test: (line: Line, index: number) => boolean): number =>
+    lines.findIndex((line, index) => index >= from && test(line, index));
+  const candidates = [
+    first(opens),
+    first((line, index) => endsInAmount(line) && endsInAmount(lines[index + 1])),
+    first((line) => line.shape === "instruction"),
+  ];
   let start = candidates.find((index) => index >= 0) ?? lines.length;
   while (start > from && belongsToList(lines[start - 1] as Line)) start -= 1;
   return start;

@@ -26,6 +26,9 @@ export type Line = PlainLine & { shape: Shape; afterBlank: boolean };
 const AMOUNT_FIRST = /^(?:about |approx\.? |[~(])?[.,]?[\d¼-¾⅐-⅞]/i;
 const COUNTS_NO_FOOD =
   /^(?:about )?[\d.]+(?:[–-]\d+)?[ -](?:min(?:ute)?|hour|hr|day|second|ingredient|layer|step|way|comment|review|vote|rating|star|from)s?\b/i;
+const AMOUNT_IN_WORDS =
+  /^(?:one|two|three|four|five|six|eight|ten|twelve|half an?) (?:\d|(?:cup|tablespoon|teaspoon|pound|ounce|can|clove|stick|large|medium|small)s? )/i;
+const TIME_OF_DAY = /^\d{1,2}(?::\d\d)? ?[ap]\.?m\b|^\d{1,2}:\d\d\b/i;
 const PURPOSE = /^(?:for (?:the )?|to (?!taste|your ))\p{L}[^,.:\d]*$/iu;
 const TO_TASTE = /^to (?:your )?taste/i;
 const ASSISTANT =
@@ -53,7 +56,9 @@ export const endsSentence = (text: string): boolean =>
 export const namesFood = (text: string): boolean => findFoods(text).length > 0;
 
 export const isMeasured = (text: string): boolean =>
-  AMOUNT_FIRST.test(text) && !COUNTS_NO_FOOD.test(text);
+  (AMOUNT_FIRST.test(text) || AMOUNT_IN_WORDS.test(text)) &&
+  !COUNTS_NO_FOOD.test(text) &&
+  !TIME_OF_DAY.test(text);
 
 /** A chat model talking to its user, which no recipe does. */
 export const isAssistantTalk = (text: string): boolean => ASSISTANT.test(text);
@@ -72,9 +77,9 @@ const isVerbAt = (words: string[], index: number): boolean => {
 };
 
 /** "Cream butter and sugar." is a step; "Brown sugar." and "Salt to taste." are not. */
-const opensWithFoodVerb = (text: string, [first = "", second = ""]: string[]): boolean =>
+const opensWithFoodVerb = (text: string, [first = "", second = "", ...rest]: string[]): boolean =>
   VERBS_THAT_NAME_FOOD.has(first) &&
-  endsSentence(text) &&
+  (endsSentence(text) || (rest.includes("the") && !/^\S+,|\bfor\b/.test(text))) &&
   !/^(?:|and|or|for|to|of|from|as)$/.test(second) &&
   !findFoods(text).some(({ start, name }) => start === 0 && name.length > first.length);
 
@@ -112,7 +117,9 @@ const isLabel = ({ text, marker, prominent }: PlainLine): boolean => {
 
 const shapeOf = (line: PlainLine): Shape => {
   const { text } = line;
-  if (isMeasured(text)) return "measured";
+  // "4 sets of folds follow, half an hour apart." counts no food.
+  const isSaid = (): boolean => endsSentence(text) && countWords(text) >= 10 && !namesFood(text);
+  if (isMeasured(text) && !isSaid()) return "measured";
   if (isLabel(line)) return "label";
   const length = countWords(text);
   const ended = endsSentence(withoutAsides(text));

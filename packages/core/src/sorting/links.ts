@@ -10,6 +10,7 @@ import {
 import { RECENT_LINES, remember } from "../remember";
 import type { IngredientFields } from "../schemas";
 import { PLAIN_WORDS, STEP_VERBS } from "./cooking-words";
+import { isGeneralName } from "./general-names";
 import type { SortedStep } from "./sorted-recipe";
 
 type Listed = Pick<IngredientFields, "name" | "note" | "group">;
@@ -30,6 +31,7 @@ const EVERYTHING =
 const SALT_OR_PEPPER = /(?:^| )salt$|^(?:ground )?(?:black |white )?pepper$/;
 /** Chicken stock is no chicken, and peanut butter no butter. */
 const FLAVOURED = /^(?:stock|broth|bouillon|cube|sauce|paste|seasoning|fat|soup|gravy)$/;
+const FLESH = /^(?:beef|pork|lamb|veal|venison|chicken|turkey|duck|bacon)$/;
 const NUT_BUTTER =
   /\b(?:peanut|almond|cashew|nut|apple|cocoa) butter\b|\bbutter (?:bean|lettuce)\b/;
 
@@ -82,13 +84,25 @@ const namingTest = remember(RECENT_LINES, (text): ((listed: Known) => boolean) =
     together.some(([, takesIn]) => takesIn(listed));
 });
 
+const isAnimal = (shelf: Shelf): boolean => shelf === "meat" || shelf === "seafood";
+
 const isShortFor = (said: Known, shelf: Shelf, listed: Known): boolean => {
-  const isAnimal = shelf === "meat" || shelf === "seafood";
-  if (isAnimal && listed.words.some((word) => FLAVOURED.test(word))) return false;
+  if (isAnimal(shelf) && listed.words.some((word) => FLAVOURED.test(word))) return false;
   if (String(said.words) === "butter" && NUT_BUTTER.test(listed.words.join(" "))) return false;
   const telling = said.words.filter((word) => !PLAIN_WORDS.has(word));
   return (telling.length > 0 ? telling : said.words).every((word) => listed.words.includes(word));
 };
+
+/** Pork ribs are no beef, though "ribs" alone may be. */
+const isCalled = (said: Known, shelf: Shelf, { words, shelf: listedOn }: Known): boolean =>
+  isGeneralName(said.words, words) &&
+  !(isAnimal(shelf) && words.some((word) => FLAVOURED.test(word))) &&
+  !(isAnimal(shelf) && listedOn && !isAnimal(listedOn)) &&
+  !(FLESH.test(String(said.words)) && words.some((word) => FLESH.test(word)));
+
+/** "Chipotles in adobo" come with their adobo sauce. */
+const isPackedWith = ({ words: [first, form = ""] }: Known, { words }: Known): boolean =>
+  /^(?:sauce|juice|brine|syrup|oil)$/.test(form) && words.join(" ").endsWith(` in ${first}`);
 
 const isSame = (said: Known, listed: Known): boolean =>
   said.keys.some((key) => listed.keys.includes(key));
@@ -133,6 +147,8 @@ export const createLinker = <Item extends Listed>(items: Item[]): Linker<Item> =
       (entry) => isKin(said, entry),
       (entry) => isShortFor(said, shelf, entry),
       ({ asides }) => isSame(said, asides) || isKin(said, asides),
+      (entry) => isPackedWith(said, entry),
+      (entry) => isCalled(said, shelf, entry),
       ({ words }) => isSalt(words) && isSalt(said.words),
       ({ words }) => words.some((word) => isMisspelling(word, String(said.words))),
     ];

@@ -1,5 +1,8 @@
+import { findFoods } from "../foods";
 import {
+  countWords,
   endsSentence,
+  isAssistantTalk,
   isChatter,
   isProse,
   type Line,
@@ -24,6 +27,12 @@ type ListOutput = {
 
 const opensWithFood = (text: string): boolean => namesFood(text.split(" ", 4).join(" "));
 
+/** "Rosemary, a few sprigs, or more if you like it." */
+const isFoodWithNote = (text: string): boolean =>
+  findFoods(text).some(
+    ({ start, end }) => start === 0 && /^(?:,| \()/.test(text.slice(end, end + 2)),
+  );
+
 const IS_SAID = /\b(?:I|we|you|it|this|is|are|can|will|should)\b/i;
 
 const isItem = ({ shape, text }: Line): boolean => {
@@ -33,7 +42,8 @@ const isItem = ({ shape, text }: Line): boolean => {
 };
 
 const opensMethod = ({ shape, text }: Line): boolean => {
-  if (shape === "sentence") return endsSentence(text) || !opensWithFood(text);
+  if (shape === "sentence")
+    return !isFoodWithNote(text) && (endsSentence(text) || !opensWithFood(text));
   if (shape === "phrase") return soundsLikeAction(text) || (endsSentence(text) && !namesFood(text));
   return true;
 };
@@ -80,13 +90,19 @@ export const createListReader = (output: ListOutput, openingGroup?: string): Lis
     if (isProse(line))
       return inStep && line.marker === "bullet" && isItem(line) && !line.afterBlank;
     if (opensMethod(line) || instructions > 0) return false;
+    // Steps in another language hold no verb that we know, but they do end in full stops.
+    const sentences = held.slice(-3).filter(({ text }) => endsSentence(text)).length;
+    if (sentences >= (countWords(line.text) >= 5 ? 1 : 2) && !namesFood(line.text)) return false;
     // An unmarked phrase may head a bulleted list.
     return inStep || (last !== undefined && !last.marker && !line.marker);
   };
 
   return {
     add: (line) => {
-      if (isChatter(line.text)) return undefined;
+      // Once the method may have begun, its own reader tells a sign-off from a step.
+      const mayBeStep =
+        held.slice(-1).some(isProse) && !isAssistantTalk(line.text) && !line.afterBlank;
+      if (isChatter(line.text) && !mayBeStep) return undefined;
       const startsNumbering =
         line.marker === "number" && last !== undefined && last.marker !== "number";
       if (line.namesStep || (startsNumbering && line.shape !== "measured"))

@@ -254,3 +254,14 @@ test("each line of a model's reply is shown as soon as it ends", () => {
   expect(after("Tools:\n- pot\n")).toEqual(["tools", "200 g rice", "pot"]);
   expect(after("Steps:\n1. Boil it.\n")).toEqual(["steps", "200 g rice", "pot", "Boil it."]);
 });
+
+test.each([
+  ["amounts last, in Italian", "Riso 320 g\nBurro 60 g", "Tostate il riso con metà del burro."],
+  ["amounts in words", "One cup sour cream\nTwo large eggs", "Whisk the eggs into the cream."],
+  ["no full stop", "2 slices bread\nCheddar", "Toast one side of the bread under the grill"],
+  ["a time of day", "500 g flour\n350 g water", "8:00 am - Mix the flour and water well."],
+])("with no headings and %s, the list and the method part", (_, list, step) => {
+  const { ingredients, steps } = sortText(`Supper\n${list}\n${step}`);
+  expect(ingredients).toHaveLength(2);
+  expect(steps).toEqual([{ text: step }]);
+});

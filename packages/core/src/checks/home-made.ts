@@ -1,0 +1,22 @@
+import { findFoods, type Mention, wordsOf } from "../foods";
+
+/** Bought as a rule, but made from these when they are the dish itself. */
+const HOME_MADE: [RegExp, string][] = [
+  [/\b(?:jerky|biltong|pastrami|corned beef|bresaola)$/, "beef, venison, turkey"],
+  [/\b(?:gravlax|gravadlax|lox|smoked salmon)$/, "salmon, trout"],
+  [
+    /\b(?:bacon|ham|pancetta|sausage|chorizo|salami|meatball|pulled pork|carnita|pate)$/,
+    "pork, beef, chicken, turkey, lamb, liver",
+  ],
+  [/\b(?:pickle|gherkin)$/, "cucumber"],
+  [/\b(?:kimchi|sauerkraut)$/, "cabbage, radish"],
+  [/\b(?:fry|hash brown|tater tot)$/, "potato, sweet potato"],
+];
+
+/** What the dish of this title is made from, if it is such a thing. Any one of the foods will do. */
+export const sourcesOf = (title: string): Mention[] => {
+  const dish = wordsOf(title)
+    .join(" ")
+    .replace(/ (?:recipe|from scratch|at home)$/, "");
+  return findFoods(HOME_MADE.find(([name]) => name.test(dish))?.[1] ?? "");
+};

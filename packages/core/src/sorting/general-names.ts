@@ -1,0 +1,64 @@
+/**
+ * On the left, what a step may call a listed food whose name holds a word on the right. This is
+ * looser than what serves for shopping: no one who needs cheese is content with mascarpone.
+ */
+const TABLE = `
+sausage: kielbasa andouille chorizo bratwurst brat merguez linguica chipolata frankfurter banger salami pepperoni kransky boerewors link
+cheese: mascarpone ricotta paneer halloumi quark queso cotija burrata velveeta chevre boursin parm grana reggiano romano
+wine: marsala madeira port sherry vermouth shaoxing mirin sake prosecco champagne cava chardonnay sauvignon pinot merlot riesling cabernet rioja chianti burgundy
+beer: ale stout lager porter guinness pilsner ipa
+whiskey, whisky: bourbon rye scotch
+liqueur: cointreau marnier curacao sec amaretto kahlua bailey schnapps limoncello
+soda: cola coke sprite seltzer tonic ale lemonade
+steak, beef: skirt flank ribeye sirloin chuck round brisket rump hanger tip strip porterhouse mignon tenderloin shin oxtail rib hamburger silverside topside picanha
+pork: butt shoulder belly sparerib rib loin tenderloin hock gammon ham
+lamb: mutton hogget shank
+chicken: thigh drumstick drumette wing breast tender hen fryer broiler
+ham: canadian prosciutto serrano gammon speck jamon pancetta
+fish: salmon cod tuna trout haddock halibut snapper bass tilapia mahi sole mackerel sardine hake pollock bream flounder grouper barramundi catfish
+seaweed: nori gim kombu wakame kelp
+chili paste, chilli paste: gochujang harissa sambal doubanjiang
+margarine, butter: oleo
+shrimp, prawn, scampi: shrimp prawn scampi langoustine
+chili, chilli, chile, pepper: jalapeno serrano habanero poblano ancho guajillo chipotle bonnet fresno anaheim pasilla arbol shishito capsicum pepperoncini pimento
+mushroom: porcini shiitake cremini portobello chanterelle morel enoki maitake button bella
+potato: russet yukon piper fingerling spud yam kumara
+squash, pumpkin: butternut kabocha acorn delicata zucchini courgette pumpkin squash
+cabbage: napa savoy choy coleslaw slaw wombok
+lettuce: romaine iceberg gem cos mesclun greens
+apple: smith honeycrisp bramley gala fuji braeburn
+orange: clementine mandarin satsuma tangerine
+tomato: passata marzano roma rotel marinara
+bean: cannellini borlotti pinto garbanzo haricot fava edamame
+lentil: dal dhal daal
+nut: peanut almond cashew pecan walnut pistachio hazelnut macadamia chestnut
+berry: strawberry raspberry blueberry blackberry cranberry currant
+tomato sauce, pasta sauce: marinara passata
+noodle, pasta, macaroni: cavatappi penne rigatoni fusilli farfalle ziti shell linguine fettuccine tagliatelle pappardelle orecchiette ramen udon soba vermicelli orzo ditalini bucatini tortellini ravioli gnocchi rotini elbow
+rice: basmati arborio carnaroli bomba jasmine
+bread: loaf toast sourdough challah baguette ciabatta focaccia brioche pita naan
+cracker: saltine ritz graham matzo
+cereal: krispie cheerio chex cornflake
+candy: kiss sprinkle toffee peppermint butterscotch
+coffee: espresso
+tea: matcha chai rooibos earl sencha
+cream: creme crema topping whip
+oil: evoo spray shortening ghee
+mustard: dijon
+vinegar: balsamic
+hot sauce: tabasco sriracha redhot frank cholula buffalo
+jam, jelly: preserve conserve marmalade jam jelly
+`;
+
+const PARTICULARS = new Map(
+  TABLE.trim()
+    .split("\n")
+    .flatMap((row) => {
+      const [names = "", words = ""] = row.split(": ");
+      return names.split(", ").map((name) => [name, words.split(" ")] as const);
+    }),
+);
+
+/** Whether `said` is a loose word for a listed food, as "the sausage" is for kielbasa. */
+export const isGeneralName = (said: string[], listed: string[]): boolean =>
+  PARTICULARS.get(said.join(" "))?.some((word) => listed.includes(word)) ?? false;
