@@ -83,10 +83,14 @@ export const readHeading = (text: string): Heading | undefined => {
   return undefined;
 };
 
+/** How many a line says that the recipe serves or makes, or 0. */
+export const readYield = (text: string): number => {
+  const count = SERVINGS.map((pattern) => pattern.exec(text)?.[1]).find(Boolean) ?? "";
+  return Number(count) || COUNT_WORDS.indexOf(count.toLowerCase()) + 1;
+};
+
 export const readServings = (text: string): number | undefined => {
-  const count = SERVINGS.map((pattern) => pattern.exec(text)?.[1]).find(Boolean);
-  if (!count) return undefined;
-  const servings = Number(count) || COUNT_WORDS.indexOf(count.toLowerCase()) + 1;
+  const servings = readYield(text);
   return servings >= LIMITS.minServings && servings <= LIMITS.maxServings ? servings : undefined;
 };
 

@@ -1,6 +1,7 @@
+import { LIMITS } from "../schemas";
 import { measureAtStart } from "../units";
 import type { Draft } from "./draft";
-import { type Heading, isFact, readField, readHeading, readServings } from "./headings";
+import { type Heading, isFact, readField, readHeading, readServings, readYield } from "./headings";
 import { splitIngredients } from "./inline-list";
 import { describeLine, endsSentence, isMeasured, type Line, namesFood } from "./line";
 import { type PlainLine, stripMarkup, tidySpacing } from "./markup";
@@ -60,6 +61,8 @@ export const createLineRouter = (draft: Draft, outline: Outline): ((raw: string)
     if (fact || open === undefined) draft.servings ??= readServings(line.text);
     const isStep =
       open === "steps" && !outline.standsApart(line) && (line.marker || endsSentence(line.text));
+    // Too many to be the servings, so the cook reads it in the summary.
+    if (fact && !isStep && readYield(line.text) > LIMITS.maxServings) draft.remarks.push(line.text);
     return fact && !isStep;
   };
 

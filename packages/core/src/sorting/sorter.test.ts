@@ -265,3 +265,13 @@ test.each([
   expect(ingredients).toHaveLength(2);
   expect(steps).toEqual([{ text: step }]);
 });
+
+test.each(["Serves 100", "Makes 60 cookies"])(
+  "“%s” is too many for servings, and is kept",
+  (fact) => {
+    const { servings, summary } = sortText(
+      `Batch\n${fact}\n2 kg flour\nBake the flour for 10 minutes.`,
+    );
+    expect([servings, summary]).toEqual([undefined, fact]);
+  },
+);
