@@ -1,4 +1,5 @@
 import type { Fault, FaultKind } from "@recipe-writer/core/checks";
+import { findFoods } from "@recipe-writer/core/foods";
 import type { RecipeBody } from "@recipe-writer/core/schemas";
 
 /** What a model is asked to send back: one kind of line, or the whole recipe again. */
@@ -10,11 +11,15 @@ export type Problem = Omit<Fault, "kind"> & { remedy: Remedy };
 /** A recipe after code has mended what it can, and what is still wrong with it. */
 export type Verdict = { body: RecipeBody; problems: Problem[] };
 
+const isMeat = (name: string): boolean =>
+  findFoods(name).some(({ shelf }) => shelf === "meat") && !/\b(?:stock|broth)\b/i.test(name);
+
 const REMEDIES: Record<FaultKind, (fault: Fault) => Remedy> = {
   unlisted_food: () => "amount",
   implausible_amount: () => "amount",
   repeated_ingredient: () => "amount",
-  unused_ingredient: () => "use",
+  // Slipped into one step, raw meat can land after the cooking is done.
+  unused_ingredient: ({ subject = "" }) => (isMeat(subject) ? "rewrite" : "use"),
   repeated_step: () => "step",
   cut_off_step: () => "step",
   unsafe_temperature: () => "step",

@@ -108,6 +108,16 @@ describe("repair", () => {
     ]);
   });
 
+  test("unused meat is never slipped into a step, where it could stay raw", async () => {
+    scripted.server.queue("write", SOUND.replace("Tools:", "- 200 g ground pork\nTools:"));
+    scripted.server.queue(
+      "repair",
+      "The best time for the ground pork is just after step 2: Add the ground pork.",
+    );
+    expect((await write()).steps.map(({ text }) => text).join()).not.toMatch(/pork/);
+    expect(scripted.server.requests[1].question).toMatch(/afresh.*No step uses the ground pork/);
+  });
+
   test("an ingredient listed for each of its two uses is left alone", async () => {
     const twice = SOUND.replace("- 4 eggs", "- 1 tbsp olive oil\n- 4 eggs");
     scripted.server.queue("write", `${twice} Drizzle with olive oil.`);
