@@ -27,9 +27,13 @@ const isReachable = async (directory: PickedDirectory): Promise<boolean> => {
     );
 };
 
-const siteFolder = createHandleFolder(async () =>
-  (await navigator.storage.getDirectory()).getDirectoryHandle("recipes", { create: true }),
-);
+let siteDirectory: FileSystemDirectoryHandle | undefined;
+const siteFolder = createHandleFolder(async () => {
+  siteDirectory ??= await (await navigator.storage.getDirectory()).getDirectoryHandle("recipes", {
+    create: true,
+  });
+  return siteDirectory;
+});
 let hasAskedToPersist = false;
 
 /** The device folder is private to the site. The cloud folder is any that a drive keeps in sync. */

@@ -18,6 +18,8 @@ import { OtherWays } from "./other-ways";
 import { useChecklist } from "./use-checklist";
 import { briefAtom } from "./use-suggestions";
 
+const DRAW_AHEAD_POINTS = 120;
+
 const resolveRequest = zodResolver(suggestRequestSchema);
 
 export const NewRecipeScreen = (): ReactElement => {
@@ -114,6 +116,7 @@ export const NewRecipeScreen = (): ReactElement => {
             onTick={checklist.tick}
           />
         )}
+        drawDistance={DRAW_AHEAD_POINTS}
         ListHeaderComponent={form}
         ListFooterComponent={OtherWays}
         keyboardShouldPersistTaps="handled"
