@@ -1,10 +1,10 @@
-import { execFileSync } from "node:child_process";
 import { readFile } from "node:fs/promises";
 import type { Page } from "@playwright/test";
 import { readRecipeFile, writeRecipeFile } from "@recipe-writer/core/files";
 import { bodyOf } from "@recipe-writer/core/recipe";
 import { scaleBody } from "@recipe-writer/core/scaling";
 import type { Recipe } from "@recipe-writer/core/schemas";
+import { extractText } from "unpdf";
 import { openRecipe, recipeFrom, seedRecipes, storedRecipes } from "./support/recipes";
 import { expect, test } from "./support/test";
 
@@ -48,8 +48,8 @@ const sharePdf = async (page: Page) => {
   await share(page, "PDF");
   const paper = await page.context().newPage();
   await paper.setContent((await page.locator("#print-frame").getAttribute("srcdoc")) ?? "");
-  const text = execFileSync("pdftotext", ["-raw", "-", "-"], { input: await paper.pdf() });
-  return { paper, text: text.toString().replace(/\s+/g, " ") };
+  const { text } = await extractText(new Uint8Array(await paper.pdf()), { mergePages: true });
+  return { paper, text: text.replace(/\s+/g, " ") };
 };
 
 const openFile = async (page: Page, text: string) => {
