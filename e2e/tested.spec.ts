@@ -83,7 +83,7 @@ test("a failed save shows no badge, and an edit that fails keeps its text", asyn
 test("a file with only the basic fields opens as tested", async ({ page }) => {
   await seedRecipes(page, pilaf({ tested: true }));
   await page.goto("/");
-  await button(page, "Pilaf. Serves 4. Tested").click();
+  await button(page, "Pilaf Serves 4 Tested").click();
   await expect(button(page, "Cooked it again")).toBeVisible();
 });
 

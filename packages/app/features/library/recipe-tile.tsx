@@ -5,7 +5,7 @@ import { View } from "react-native";
 import { useRecipe } from "../../library";
 import type { Listing } from "../../library/listing";
 import { DishIcon } from "../icon/dish-icon";
-import { briefly, TestedBadge } from "../tested/tested-badge";
+import { TestedBadge } from "../tested/tested-badge";
 
 /** What a tile takes around its icon: margin, border and padding on both sides. */
 export const TILE_FRAME = 30;
@@ -25,11 +25,7 @@ const TileIcon = ({ listing, iconSize }: TileProps): ReactElement => {
 export const RecipeTile = memo(({ listing, iconSize }: TileProps): ReactElement => {
   const { id, title, servings, tested } = listing;
   return (
-    <PressableCard
-      aria-label={`${title}. Serves ${servings}. ${briefly(tested)}`}
-      className="m-1.5 flex-1 gap-1 p-2"
-      onPress={() => router.push(`/recipe/${id}`)}
-    >
+    <PressableCard className="m-1.5 flex-1 gap-1 p-2" onPress={() => router.push(`/recipe/${id}`)}>
       <TileIcon listing={listing} iconSize={iconSize} />
       <Text variant="label" numberOfLines={3} className="px-1 pt-1 leading-5">
         {title}

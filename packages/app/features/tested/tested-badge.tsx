@@ -1,13 +1,15 @@
 import { describeState, type TestedState } from "@recipe-writer/core/tested";
-import { Badge } from "@recipe-writer/ui";
+import { Badge, Text } from "@recipe-writer/ui";
 import type { ReactElement } from "react";
 import { lookOf } from "./looks";
 
-/** The mark without its day and servings, for the Library. */
-export const briefly = (state: TestedState): string =>
-  describeState(
-    state.kind === "untested" ? state : { ...state, at: undefined, servings: undefined },
+/** The mark without its day and servings. That there is none is only read out. */
+export const TestedBadge = ({ state }: { state: TestedState }): ReactElement =>
+  state.kind === "untested" ? (
+    <Text className="absolute h-px w-px overflow-hidden">{describeState(state)}</Text>
+  ) : (
+    <Badge
+      label={describeState({ ...state, at: undefined, servings: undefined })}
+      {...lookOf(state)}
+    />
   );
-
-export const TestedBadge = ({ state }: { state: TestedState }): ReactElement | null =>
-  state.kind === "untested" ? null : <Badge label={briefly(state)} {...lookOf(state)} />;
