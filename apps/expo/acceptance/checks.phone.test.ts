@@ -103,7 +103,7 @@ test("check 6: only flour is to buy, and ticking it puts it in the kitchen", asy
   putRecipe(PANCAKES);
   const app = await launch();
   await stockKitchen(app, "milk");
-  await app.tap(/^Pancakes/);
+  await app.tap(/Pancakes.*Serves/);
   await app.tap("To buy (1)", "tab");
   expect(await app.screen.findAllByRole("checkbox")).toHaveLength(1);
 
@@ -143,7 +143,7 @@ test("check 8: offline, Suggest is disabled and recipes still open", async () =>
   await app.isDisabled("Suggest");
 
   await app.tap("Go back");
-  await app.tap(/^Pork rice/);
+  await app.tap(/Pork rice.*Serves/);
   await app.see("200 g rice");
 });
 
@@ -201,7 +201,7 @@ test("check 12: without on-device AI, Suggest is disabled and hand editing works
   await app.isDisabled("Suggest");
 
   await app.tap("Go back");
-  await app.tap(/^Pork rice/);
+  await app.tap(/Pork rice.*Serves/);
   await app.user.longPress(await app.see("200 g rice"));
   await app.type("Edit ingredient", "250 g rice");
   await app.tap("Save");

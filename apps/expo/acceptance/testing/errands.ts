@@ -16,7 +16,7 @@ Steps:
 export const openRice = async () => {
   putRecipe(RICE);
   const app = await launch();
-  await app.tap(/^Pork rice/);
+  await app.tap(/Pork rice.*Serves/);
   await app.see("200 g rice");
   return app;
 };
