@@ -7,7 +7,7 @@ import {
   kinKeys,
   normName,
 } from "@recipe-writer/core/foods";
-import { oneLine } from "./prompt";
+import { oneLine } from "@recipe-writer/core/recipe";
 
 /** Each item costs a model about three tokens of reading before it can start. */
 export const KITCHEN_IN_PROMPT = 24;

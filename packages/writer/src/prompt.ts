@@ -1,3 +1,4 @@
+import { oneLine } from "@recipe-writer/core/recipe";
 import type { ChatMessage, ChatRequest } from "./chat/model";
 
 /** The line that opens each kind of question. */
@@ -14,8 +15,6 @@ export type PromptKind = keyof typeof OPENINGS;
 export type Prompt = Omit<ChatRequest, "signal">;
 
 export const NUMBERED_STEP = /^(?:step )?(\d{1,3})[.):] +(\S.*)$/i;
-
-export const oneLine = (text: string): string => text.replace(/\s+/g, " ").trim();
 
 /** A question: its opening, then a line for each field that has a value. */
 export const question = (kind: PromptKind, fields: Record<string, string | undefined>): string =>

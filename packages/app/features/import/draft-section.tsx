@@ -1,3 +1,4 @@
+import { headOfGroup } from "@recipe-writer/core/recipe";
 import type { ListedLine } from "@recipe-writer/core/sorting";
 import { Card, Text } from "@recipe-writer/ui";
 import type { ReactElement } from "react";
@@ -15,7 +16,7 @@ export const DraftSection = ({ title, lines, numbered }: DraftSectionProps): Rea
     {lines.length === 0 && <Text tone="muted">None named. You can add some after saving.</Text>}
     {lines.map(({ id, text, group }, at) => (
       <View key={id} className="gap-2">
-        {group && group !== lines[at - 1]?.group ? (
+        {headOfGroup(lines, at) ? (
           <Text variant="label" tone="accent" role="heading" aria-level={3}>
             {group}
           </Text>

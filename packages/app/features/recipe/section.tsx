@@ -1,4 +1,4 @@
-import type { ListSection } from "@recipe-writer/core/recipe";
+import { headOfGroup, type ListSection } from "@recipe-writer/core/recipe";
 import { Card, Text } from "@recipe-writer/ui";
 import { Fragment, type ReactElement, type ReactNode } from "react";
 import { AddLine } from "../edit/add-line";
@@ -18,7 +18,7 @@ export const Section = ({ heading, section, editing, lines }: SectionProps): Rea
     </Text>
     {lines.map(({ key, group, content }, place) => (
       <Fragment key={key}>
-        {group && group !== lines[place - 1]?.group ? (
+        {headOfGroup(lines, place) ? (
           <Text variant="small" tone="accent" className="pt-3 font-semibold">
             {group}
           </Text>

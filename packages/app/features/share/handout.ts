@@ -1,4 +1,5 @@
 import { formatIngredient } from "@recipe-writer/core/lines";
+import { headOfGroup } from "@recipe-writer/core/recipe";
 import { otherServingsOf } from "@recipe-writer/core/scaling";
 import type { Recipe, UnitSystem } from "@recipe-writer/core/schemas";
 import { describeState, testedState } from "@recipe-writer/core/tested";
@@ -37,9 +38,6 @@ const MARK_TONES = { untested: "muted", tested: "success", changed: "warning" } 
 
 /** Paper outlives the year, so dates are worded as if from another one. */
 const LONG_AGO = new Date(0);
-
-const headOfGroup = (lines: { group?: string }[], place: number): string | undefined =>
-  lines[place]?.group === lines[place - 1]?.group ? undefined : lines[place]?.group;
 
 const sectionsOf = (recipe: Recipe, units: UnitSystem): HandoutSection[] => [
   {

@@ -1,5 +1,7 @@
 export { bodyOf } from "../schemas";
 export * from "./apply-action";
 export * from "./create-recipe";
+export * from "./head-of-group";
 export * from "./line-edit";
+export * from "./one-line";
 export * from "./sharing";

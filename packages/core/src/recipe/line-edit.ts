@@ -1,6 +1,7 @@
 import { formatIngredient, readIngredientLine } from "../lines";
 import type { Ingredient, NewId, RecipeBody, Step } from "../schemas";
 import { relink } from "../sorting";
+import { oneLine } from "./one-line";
 
 export type ListSection = "ingredients" | "tools" | "steps";
 
@@ -27,8 +28,6 @@ export const lineText = (body: RecipeBody, { section, key }: LineRef): string | 
     }
   }
 };
-
-const oneLine = (text: string): string => text.replace(/\s+/g, " ").trim();
 
 // A pasted list brings its bullets and step numbers along.
 const entriesOf = (text: string): string[] =>

@@ -1,9 +1,9 @@
 import { normName } from "@recipe-writer/core/foods";
 import { formatIngredient } from "@recipe-writer/core/lines";
+import { oneLine } from "@recipe-writer/core/recipe";
 import { scaleBody } from "@recipe-writer/core/scaling";
 import type { Ingredient, RecipeBody } from "@recipe-writer/core/schemas";
 import { relink } from "@recipe-writer/core/sorting";
-import { oneLine } from "../prompt";
 
 /** For each new line, the place of the old one with the same key. Each old line is matched once. */
 const matcher = <Line>(

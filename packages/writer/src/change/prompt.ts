@@ -1,7 +1,8 @@
+import { oneLine } from "@recipe-writer/core/recipe";
 import { bodyToText } from "@recipe-writer/core/sorting";
 import { grammarOf, literal } from "../gbnf";
 import { NOT_FOOD } from "../not-food";
-import { conversation, NUMBERED_STEP, OPENINGS, oneLine, type Prompt } from "../prompt";
+import { conversation, NUMBERED_STEP, OPENINGS, type Prompt } from "../prompt";
 import type { Removal } from "./removal";
 
 const SYSTEM = `You change recipes for home cooks. Reply with the whole changed recipe in the same layout, with nothing before or after. Update the title, the ingredients and every step that the change touches, and copy all other lines exactly. If the request has nothing to do with cooking, reply only: ${NOT_FOOD}`;

@@ -1,3 +1,4 @@
+import { oneLine } from "@recipe-writer/core/recipe";
 import { applyRewording, otherServingsOf, stepsToReword } from "@recipe-writer/core/scaling";
 import type { RecipeBody, Step } from "@recipe-writer/core/schemas";
 import {
@@ -10,7 +11,7 @@ import {
 import type { ChatModel } from "../chat/model";
 import { readLines } from "../chat/read-lines";
 import { grammarOf, literal } from "../gbnf";
-import { conversation, NUMBERED_STEP, OPENINGS, oneLine } from "../prompt";
+import { conversation, NUMBERED_STEP, OPENINGS } from "../prompt";
 
 const SYSTEM = `A recipe's servings have changed. Copy each numbered step word for word, but with the new amounts listed under it. Keep an old number that is a time, a heat, a size or an amount per piece.`;
 

@@ -1,8 +1,9 @@
 import { normName } from "@recipe-writer/core/foods";
 import { readIngredientLine } from "@recipe-writer/core/lines";
+import { oneLine } from "@recipe-writer/core/recipe";
 import type { NewId, RecipeBody } from "@recipe-writer/core/schemas";
 import { literal } from "../gbnf";
-import { NUMBERED_STEP, oneLine } from "../prompt";
+import { NUMBERED_STEP } from "../prompt";
 import { STEP_RULE } from "../write/prompt";
 import type { Problem, Remedy } from "./problem";
 
