@@ -5,6 +5,7 @@ export type FaultKind =
   | "unused_ingredient"
   | "repeated_ingredient"
   | "implausible_amount"
+  | "undercooked_meat"
   /** Subject: the ingredient's name, or the product as a step names it. */
   | "household_product"
   /** Subject: the food as the step names it. */

@@ -1,6 +1,7 @@
 import type { RecipeBody } from "../schemas";
 import { implausibleAmounts } from "./amounts";
 import { wrongDish } from "./dish";
+import { undercookedMeat } from "./doneness";
 import type { Fault } from "./fault";
 import { householdProducts } from "./household";
 import { emptySections, repeatedIngredients, unlistedFoods, unusedIngredients } from "./lists";
@@ -11,6 +12,7 @@ import { unsafeTemperatures } from "./temperatures";
 export const findFaults = (body: RecipeBody, { title }: { title?: string } = {}): Fault[] => [
   ...householdProducts(body),
   ...unsafeTemperatures(body),
+  ...undercookedMeat(body),
   ...emptySections(body),
   ...wrongDish(body, title),
   ...cutOffSteps(body),

@@ -2,6 +2,7 @@ import { findFoods, isTapWater, type Mention, normName } from "../foods";
 import { RECENT_LINES, remember } from "../remember";
 import { findMeasures } from "../units";
 import { MADE_THINGS, STEP_VERBS, VAGUE_FOODS, VERBS_THAT_NAME_FOOD } from "./cooking-words";
+import { sentenceAround } from "./sentence";
 
 /** A food that a step needs the cook to have. */
 export type FoodUse = Mention & {
@@ -10,10 +11,6 @@ export type FoodUse = Mention & {
   /** "2 tbsp soft butter" or "a pinch of nutmeg", where the step says how much. */
   measured?: string;
 };
-
-/** How far around a food its sentence is read. This keeps a step's cost linear. */
-const CONTEXT_CHARS = 160;
-const SENTENCE_BREAK = /[.!?;] |\n/;
 
 const ONLY_SPOKEN_OF =
   /\b(?:like|resembles?|resembling|as \w+ as|turns|becomes|(?:smells?|tastes?|size|consistency|texture|colou?r|thickness|shape) of|such as|e\.g|instead of|than|without|no|not|or|into(?! the)|forms?|makes?|making|leaving|discard(?:ing)?|(?:strain|drain|pour|skim|spoon) off|weigh(?:t|ed)?(?: it)? down with(?: a few| a couple of)?)(?: (?!(?:and|then|add|with|in) )[\p{L}-]+){0,3},? $/iu;
@@ -40,14 +37,6 @@ const GREASED =
 const LOOSE_AMOUNT =
   /\b(?:some|a (?:little|few|bit of|(?:pinch|dash|splash|drizzle|squeeze|handful|knob|touch|sprinkle) of)) $/i;
 const TIME_OR_HEAT = /^ ?(?:min|hour|hr|sec|deg|°|[cf]\b|more|times?\b|cm\b|inch|mm\b)/i;
-
-const sentenceAround = (text: string, { start, end }: Mention): [string, string] => [
-  text
-    .slice(Math.max(0, start - CONTEXT_CHARS), start)
-    .split(SENTENCE_BREAK)
-    .at(-1) ?? "",
-  text.slice(end, end + CONTEXT_CHARS).split(SENTENCE_BREAK)[0] ?? "",
-];
 
 /** "Cream the butter" needs no cream, though "butter the tin" does need butter. */
 const isVerb = (name: string, before: string, after: string): boolean => {
@@ -90,7 +79,7 @@ const amountBefore = (before: string): string | undefined => {
 export const findFoodUses = remember(RECENT_LINES, (text): FoodUse[] =>
   findFoods(text).flatMap((mention) => {
     const { name } = mention;
-    const [before, after] = sentenceAround(text, mention);
+    const [before, after] = sentenceAround(text, mention.start, mention.end);
     const amount = amountBefore(before);
     const nextWord = normName(/^ (\p{L}+)/u.exec(after)?.[1] ?? "");
     const lastWord = before.trimEnd().split(" ").at(-1) ?? "";

@@ -5,5 +5,6 @@ export { type FoodUse, findFoodUses } from "./food-uses";
 export { bodyToText, type ListedLine, layOutRecipe, type RecipeLines } from "./lay-out";
 export { createLinker } from "./links";
 export { toolsInProse } from "./prose";
+export { sentenceAround } from "./sentence";
 export type { Section, SortedRecipe } from "./sorted-recipe";
 export { createSorter, sortText } from "./sorter";

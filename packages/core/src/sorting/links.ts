@@ -51,6 +51,11 @@ const COLLECTIVES: [RegExp, (listed: Known) => boolean][] = [
     / (?:the|all|and|add|chopped) (?:vegetable|veg|veggie) (?!oil|stock|broth)/,
     ({ shelf }) => shelf === "vegetable",
   ],
+  [/ meat /, ({ shelf }) => shelf === "meat"],
+  [/ the fruit /, ({ shelf }) => shelf === "fruit"],
+  [/ the herb /, ({ shelf }) => shelf === "herb"],
+  [/ bird /, ({ words }) => /chicken|turkey|duck|goose/.test(words.at(-1) ?? "")],
+  [/ the (?:stiff |beaten )?white (?!wine|sauce)/, ({ words }) => words.join(" ") === "egg white"],
 ];
 
 const know = (names: string[]): Known => {
@@ -72,9 +77,13 @@ const namingTest = remember(RECENT_LINES, (text): ((listed: Known) => boolean) =
   const claimed = new Set(
     [...findFoods(text), ...findTools(text)].flatMap(({ name }) => wordsOf(name)),
   );
-  const isTelling = (word: string): boolean =>
-    word.length > 2 && !claimed.has(word) && !PLAIN_WORDS.has(word) && !STEP_VERBS.has(word);
   const said = wordsOf(text);
+  // "Chop" is a verb, but "the chops" are not.
+  const isTelling = (word: string, at: number): boolean =>
+    word.length > 2 &&
+    !claimed.has(word) &&
+    !PLAIN_WORDS.has(word) &&
+    (!STEP_VERBS.has(word) || said[at - 1] === "the");
   const spare = new Set(said.filter(isTelling));
   const phrase = ` ${said.join(" ")} `;
   const together = COLLECTIVES.filter(([word]) => word.test(phrase));

@@ -1,4 +1,4 @@
-import type { Fault, FaultKind } from "@recipe-writer/core/checks";
+import { addDonenessCues, type Fault, type FaultKind } from "@recipe-writer/core/checks";
 import { findFoods } from "@recipe-writer/core/foods";
 import type { RecipeBody } from "@recipe-writer/core/schemas";
 
@@ -14,7 +14,8 @@ export type Verdict = { body: RecipeBody; problems: Problem[] };
 const isMeat = (name: string): boolean =>
   findFoods(name).some(({ shelf }) => shelf === "meat") && !/\b(?:stock|broth)\b/i.test(name);
 
-const REMEDIES: Record<FaultKind, (fault: Fault) => Remedy> = {
+/** No remedy means that the model need not be asked. */
+const REMEDIES: Record<FaultKind, (fault: Fault) => Remedy | undefined> = {
   unlisted_food: () => "amount",
   implausible_amount: () => "amount",
   repeated_ingredient: () => "amount",
@@ -23,6 +24,7 @@ const REMEDIES: Record<FaultKind, (fault: Fault) => Remedy> = {
   repeated_step: () => "step",
   cut_off_step: () => "step",
   unsafe_temperature: () => "step",
+  undercooked_meat: () => undefined,
   household_product: () => "rewrite",
   empty_section: ({ subject }) => (subject === "tools" ? "tool" : "rewrite"),
   wrong_dish: () => "rewrite",
@@ -38,10 +40,11 @@ const isUsedTwice = ({ kind, subject }: Fault, { ingredients, steps }: RecipeBod
 };
 
 export const verdictOn = (body: RecipeBody, faults: Fault[]): Verdict => ({
-  body,
-  problems: faults
-    .filter((fault) => !isUsedTwice(fault, body))
-    .map((fault) => ({ ...fault, remedy: REMEDIES[fault.kind](fault) })),
+  body: addDonenessCues(body, faults),
+  problems: faults.flatMap((fault) => {
+    const remedy = REMEDIES[fault.kind](fault);
+    return remedy && !isUsedTwice(fault, body) ? { ...fault, remedy } : [];
+  }),
 });
 
 export const OVERRAN: Problem = {

@@ -1,0 +1,154 @@
+import { findFoods, findTools, wordsOf } from "../foods";
+import type { Ingredient, RecipeBody } from "../schemas";
+import { createLinker, relink } from "../sorting";
+import { findTimers } from "../timers";
+import type { Fault } from "./fault";
+import { type Meat, rawMeatOf, rawMeatsIn } from "./meats";
+import { givesSafeReading } from "./temperatures";
+
+type Sentence = { text: string; step: number; uses: Ingredient[] };
+
+/** Meat that nothing shows to be done. `last` cooks it last; without one, nothing cooks it. */
+type Doubt = { item: Ingredient; meat: Meat; noun: string; first: Sentence; last?: Sentence };
+
+const BETWEEN_SENTENCES = /(?<=[.!?]) (?=[A-Z])/;
+const HEATS =
+  /\b(?:cook|bake|roast|grill|broil|fry|sear|brown|saut[eé]|simmer|boil|braise|stew|poach|steam|smoke|barbecue|griddle|microwave|(?<!the )heat|(?:continue|keep) \w+ing|(?:done|ready) when)(?![a-z])(?: (?:the |some |an? )?)?/gi;
+const OVER_HEAT = /\b(?:oven|wok|skillet|pan|pot|fryer|cooker|coals|hot oil)\b/i;
+const IN_LIQUID = /\b(?:simmer|boil|braise|stew|poach|pressure)/i;
+const ELSEWHERE = /^meanwhile|\b(?:separate|another|second) (?:\w+ )?(?:pan|saucepan|pot|skillet)/i;
+const TAKEN_OUT =
+  /\b(?:aside|(?:lift|take|scoop) (?:\w+ ){0,2}out|remove(?! the (?:lid|foil|cover))|(?:on|to|onto) a plate)\b/i;
+const DONE =
+  /(?<!\b(?:not|almost|nearly|t) (?:be |quite |yet )?)\b(?:cooked (?:right |all the way )?through|(?:fully|thoroughly|completely) cooked|no (?:longer|trace of) pink|no pink|juices? runs? clear|fall(?:s|ing)? (?:apart|off the bone)|shreds easily|fork.tender)/i;
+const A_SIDE = /\b(?:a|per|each|both) sides?\b/i;
+const WHOLE_BIRD = /^(?:\w+ )?(?:whole \w+|turkey(?: crown)?|goose)$/;
+const CUT_SMALL = /\b(?:slice|dice|cube|strip|piece|chunk|bite|chop|thin|pound|cutlet)/i;
+const LUMPED = /\b(?:everything|it all|ingredients|mixture|filling)\b/i;
+const EATEN_RAW = /\b(?:tartare?|nayy?eh?|kitfo|mett|carpaccio)\b/i;
+
+const MINUTES = { anyHeat: 180, wholeBraised: 60, leastWhole: 45, leastPortion: 8, leastSmall: 3 };
+
+const minutesIn = (sentences: Sentence[]): number =>
+  sentences
+    .flatMap(({ text }) =>
+      findTimers(text).map(({ seconds }) => seconds * (A_SIDE.test(text) ? 2 : 1)),
+    )
+    .reduce((sum, seconds) => sum + seconds / 60, 0);
+
+/** For each verb of heat, whether its object is something else: "boil the rice", "heat the oven". */
+const heatsAnother = (text: string): boolean[] => {
+  const things = [...findFoods(text), ...findTools(text)];
+  return Array.from(text.matchAll(HEATS), ({ 0: verb, index }) =>
+    things.some(({ start }) => start === index + verb.length),
+  );
+};
+
+/** Follows the meat in and out of the pan. Where in doubt, a sentence does not cook it. */
+const cookingOf = (sentences: Sentence[], names: (sentence: Sentence) => boolean): Sentence[] => {
+  let isIn = false;
+  return sentences.filter((sentence) => {
+    const { text } = sentence;
+    const others = heatsAnother(text);
+    const isNamed = names(sentence);
+    isIn = isNamed || (isIn && !ELSEWHERE.test(text) && !others.includes(true));
+    const cooks = isIn && (others.length > 0 || (isNamed && OVER_HEAT.test(text)));
+    if (TAKEN_OUT.test(text)) isIn = false;
+    return cooks;
+  });
+};
+
+const isShownDone = (
+  item: Ingredient,
+  meat: Meat,
+  named: Sentence[],
+  cooking: Sentence[],
+): boolean => {
+  const about = [...named, ...cooking];
+  if (about.some(({ text }) => givesSafeReading(text, meat))) return true;
+  const name = wordsOf(item.name).join(" ");
+  const isWhole =
+    WHOLE_BIRD.test(name) || (name === meat.noun && item.quantity === 1 && !item.unit);
+  const minutes = minutesIn(cooking);
+  const simmered = minutesIn(cooking.filter(({ text }) => IN_LIQUID.test(text)));
+  if (simmered >= (isWhole ? MINUTES.wholeBraised : meat.braised)) return true;
+  if (minutes >= MINUTES.anyHeat && !isWhole) return true;
+
+  const said = [name, item.note, ...named.map(({ text }) => text)].join();
+  const isSmall = meat.what !== "Poultry" || CUT_SMALL.test(said);
+  const least = isWhole ? MINUTES.leastWhole : isSmall ? MINUTES.leastSmall : MINUTES.leastPortion;
+  // "Two minutes, until cooked through" leaves the cook to trust the clock.
+  return about.some(({ text }) => DONE.test(text)) && (minutes === 0 || minutes >= least);
+};
+
+const findDoubts = ({ title, ingredients, steps }: RecipeBody): Doubt[] => {
+  const meats = rawMeatsIn(ingredients);
+  if (meats.length === 0) return [];
+  const linker = createLinker(ingredients);
+  const sentences = steps.flatMap(({ text: whole }, step) =>
+    whole.split(BETWEEN_SENTENCES).map((text) => ({ text, step, uses: linker.usedBy({ text }) })),
+  );
+  return meats.flatMap((meat) => {
+    const items = ingredients.filter((line) => rawMeatOf(line) === meat);
+    const names = ({ text, uses }: Sentence): boolean =>
+      items.some((line) => uses.includes(line)) ||
+      (meats.length === 1 &&
+        findFoods(text).length === 0 &&
+        meat.named.test(wordsOf(text).join(" ")));
+    // Meat that no step uses in any words is an unused ingredient, and a cue would hide that.
+    const means = sentences.some(names) ? names : ({ text }: Sentence) => LUMPED.test(text);
+    const named = sentences.filter(means);
+    const cooking = cookingOf(sentences, means);
+    const [item, first] = [items[0], named[0]];
+    const isMeantRaw = cooking.length === 0 && meat.what !== "Poultry" && EATEN_RAW.test(title);
+    if (!item || !first || isMeantRaw || isShownDone(item, meat, named, cooking)) return [];
+    const noun = meat.named.exec(wordsOf(item.name).join(" "))?.[0] ?? meat.noun;
+    // Beside minced pork, a reading for "the pork" must be safe for that too.
+    const strictest = meats.find((other) => other.named.test(noun)) ?? meat;
+    return { item, meat: strictest, noun, first, last: cooking.at(-1) };
+  });
+};
+
+const safeHeat = ({ metric, imperial }: Meat): string => `${metric}°C (${imperial}°F) inside`;
+
+export const undercookedMeat = (body: RecipeBody): Fault[] =>
+  findDoubts(body).map(({ item, meat, noun }) => ({
+    kind: "undercooked_meat",
+    message: `No step makes sure that the ${noun} reaches ${safeHeat(meat)}.`,
+    blocking: false,
+    subject: item.name,
+  }));
+
+const withCue = (text: string, { meat, noun, last }: Doubt): string => {
+  const rest = meat.what === "Pork" ? " It needs a rest of 3 minutes." : "";
+  if (!last) return `Cook the ${noun} through first, to ${safeHeat(meat)}.${rest} ${text}`;
+  const check = /\bserve\b/i.test(text) ? "Before serving, check" : "Check";
+  const ended = /[.!?]\W?$/.test(text) ? text : `${text}.`;
+  return `${ended} ${check} that the ${noun} is cooked through, ${safeHeat(meat)}, and cook it longer if not.${rest}`;
+};
+
+/**
+ * Adds the safe temperature for each `undercooked_meat` among these faults. It stands apart from
+ * `mendBody` so that a change can leave the cook's own steps, with the faults they had, alone.
+ */
+export const addDonenessCues = (body: RecipeBody, faults: Fault[]): RecipeBody => {
+  const subjects = faults.flatMap(({ kind, subject }) =>
+    kind === "undercooked_meat" ? subject : [],
+  );
+  if (subjects.length === 0) return body;
+  const doubts = findDoubts(body).filter(({ item }) => subjects.includes(item.name));
+  const steps = body.steps.map((step, at) => {
+    const text = doubts.reduce((whole, doubt) => {
+      const sentence = doubt.last ?? doubt.first;
+      const end = sentence.step === at ? whole.lastIndexOf(sentence.text) : -1;
+      if (end < 0) return whole;
+      return (
+        whole.slice(0, end) +
+        withCue(sentence.text, doubt) +
+        whole.slice(end + sentence.text.length)
+      );
+    }, step.text);
+    return text === step.text ? step : { ...step, text, asWritten: undefined };
+  });
+  return relink({ ...body, steps });
+};
