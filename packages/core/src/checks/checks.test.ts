@@ -47,6 +47,7 @@ describe("unlisted foods", () => {
     ["1 l chicken stock", "Brown the chicken.", "chicken"],
     ["1 tbsp olive oil", "Add the sesame oil.", "sesame oil"],
     ["1 tsp baking soda", "Sift in the baking powder.", "baking powder"],
+    ["2 eggs", "Beat the eggs, then stir in cold milk.", "milk"],
     ["2 eggs", "Add the eggs, cream and stir.", "cream"],
     ["2 eggs", "Fry the garlic, then serve with the eggs.", "garlic"],
     ["2 eggs", "Cook until soft, then stir in the spinach.", "spinach"],
@@ -94,6 +95,34 @@ describe("unlisted foods", () => {
     ["100 g Zorbleshire", "Sprinkle the cheese over."],
   ])("with %s, %j is not refused", (list, step) => {
     expect(findFaults(recipe(list, step)).filter(({ blocking }) => blocking)).toEqual([]);
+  });
+
+  test.each([
+    ["100 g flour; 50 g butter", "Rub the butter into the flour until you have breadcrumbs."],
+    ["4 tomatoes", "Simmer the tomatoes to a thick jam."],
+    ["2 eggs", "Beat the eggs. You do not need any cream."],
+    ["2 eggs", "Boil the eggs. Fish out with a spoon."],
+    ["1 tsp pimentón", "Stir in the paprika."],
+    ["100 g mixed nuts", "Chop the almonds."],
+    ["2 pork chops", "Roast the chops until they read 63°C."],
+    ["300 g ground beef; 1 onion", "Simmer the meat and onion for an hour."],
+    ["500 ml milk", "Warm the milk. Pour the béchamel over."],
+    ["1 kg Zorbles", "Boil the potatoes."],
+  ])("with %s, %j needs no repair", (list, step) => {
+    expect(findFaults(recipe(list, step))).toEqual([]);
+  });
+
+  test.each([
+    ["what may have been made", "4 tomatoes", "Simmer the tomatoes. Stir in the ketchup."],
+    ["what may be an unused line", "100 g comté", "Melt the gouda."],
+    ["what no verb acts on", "2 eggs", "Pipe the eggs neatly in sausages."],
+  ])("%s prompts a repair, never a refusal", (_, list, step) => {
+    expect(faultsOf("unlisted_food", recipe(list, step))).toMatchObject([{ blocking: false }]);
+  });
+
+  test("a dish is not refused for a food that an unknown name may be", () => {
+    const body = recipe("1 Crown Prince; 1 leek; 1 l stock", "Simmer the squash, leek and stock.");
+    expect(faultsOf("wrong_dish", body, "Pumpkin soup")).toMatchObject([{ blocking: false }]);
   });
 
   test("an option prompts a repair, and is not listed on a guess", () => {

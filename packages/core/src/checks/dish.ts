@@ -3,7 +3,7 @@ import type { RecipeBody } from "../schemas";
 import { createLinker } from "../sorting";
 import type { Fault } from "./fault";
 import { sourcesOf } from "./home-made";
-import { isUnknown } from "./lists";
+import { findUnused, isUnknown } from "./lists";
 
 /** What a dish cannot be made without, where its name does not say. Any one of the foods will do. */
 const ESSENTIALS: [RegExp, string][] = [
@@ -57,7 +57,7 @@ const RAW_SHELVES: Shelf[] = [
 const NEVER_MADE = /^(?:rice|pasta|spaghetti|noodle|penne|couscous|quinoa|egg|tofu|feta|miso)$/;
 /** Names of dishes that hold a food's name and need not hold the food. */
 const FIGURES_OF_SPEECH =
-  /\bchill?[ie]\b|\bchicken.fried\b(?= steak)|\b(?:cauliflower|tofu|mushroom|cabbage) (?:steak|rice|wing)s?\b|\bwelsh rabbit\b|\begg (?:roll|cream)s?\b|\bcrab ?apple|\b\w+.(?:free|less|style)\b|\b(?:no|without)[ -]\w+|\(.*/gi;
+  /\bchill?[ie]\b|\bchicken.fried\b(?= steak)|\b(?:cauliflower|tofu|mushroom|cabbage) (?:steak|rice|wing)s?\b|\bwelsh rabbit\b|\bbombay duck\b|\bwiener(?= \w)|\bchocolate salami\b|\begg (?:roll|cream)s?\b|\bcrab ?apple|\b\w+.(?:free|less|style)\b|\b(?:no|without)[ -]\w+|\(.*/gi;
 /** Steak seasoning and pasta sauce are for their food, not made of it. */
 const ACCOMPANIMENT =
   /\b(?:seasoning|sauce|brine|syrup|rub|marinade|dressing|spice|spice \w+|fry)$/;
@@ -126,8 +126,11 @@ export const wrongDish = (body: RecipeBody, title: string | undefined): Fault[] 
   const countMain = (among: Need[]): number => among.filter(({ isSide }) => !isSide).length;
   // One minor food short is still the dish. With its meat or most of its foods gone, it is another.
   const isMostlyGone = countMain(missing) * 2 > countMain(needs);
-  // A list in another language may hold the food under a name that we do not know.
-  const isReadable = body.ingredients.filter(isUnknown).length * 2 < body.ingredients.length;
+  // The list may hold the food under a name that we do not know, or in another language.
+  const isReadable =
+    missing.length > 0 &&
+    !findUnused(body).some(isUnknown) &&
+    body.ingredients.filter(isUnknown).length * 2 < body.ingredients.length;
   return missing.flatMap(({ any, isSide }) =>
     any.slice(0, 1).map(({ name, shelf }) => {
       const isMain = shelf === "meat" || shelf === "seafood" || (isMostlyGone && !isSide);

@@ -37,6 +37,12 @@ test.each([
   ["4 drumsticks", "Roast the drumsticks at 200°C for 15 minutes.", "74°C"],
   ["1 whole chicken", "Roast the bird for 30 minutes, until the juices run clear.", "74°C"],
   ["4 chicken thighs", "Put everything in a pot. Boil for 5 minutes.", "74°C"],
+  [
+    "2 duck legs; 2 chicken thighs",
+    "Braise the duck 2 hours. Fry the chicken 2 minutes.",
+    "the chicken is.*74°C",
+  ],
+  ["200 g ground beef; 200 g ground pork", "Fry the beef and pork.", "^[^°]*71°C[^C]*$"],
   ["1 whole turkey", "Roast the turkey for 3 hours.", "74°C"],
   ["300 g ground turkey", "Shape the turkey into patties. Grill 3 minutes a side.", "74°C"],
   ["300 g chicken or tofu", "Stir-fry the chicken for 2 minutes.", "74°C"],

@@ -8,6 +8,8 @@ import { givesSafeReading } from "./temperatures";
 
 type Sentence = { text: string; step: number; uses: Ingredient[] };
 
+type Group = { meat: Meat; noun: string; items: Ingredient[] };
+
 /** Meat that nothing shows to be done. `last` cooks it last; without one, nothing cooks it. */
 type Doubt = { item: Ingredient; meat: Meat; noun: string; first: Sentence; last?: Sentence };
 
@@ -81,6 +83,19 @@ const isShownDone = (
   return about.some(({ text }) => DONE.test(text)) && (minutes === 0 || minutes >= least);
 };
 
+/** The raw meats by what a step calls them, since "the chicken" is its thighs and its wings. */
+const groupsOf = (ingredients: Ingredient[]): Group[] => {
+  const groups = new Map<string, Group>();
+  for (const item of ingredients) {
+    const meat = rawMeatOf(item);
+    if (!meat) continue;
+    const noun = meat.named.exec(wordsOf(item.name).join(" "))?.[0] ?? meat.noun;
+    const key = meat.what + noun;
+    groups.set(key, { meat, noun, items: [...(groups.get(key)?.items ?? []), item] });
+  }
+  return [...groups.values()];
+};
+
 const findDoubts = ({ title, ingredients, steps }: RecipeBody): Doubt[] => {
   const meats = rawMeatsIn(ingredients);
   if (meats.length === 0) return [];
@@ -88,8 +103,7 @@ const findDoubts = ({ title, ingredients, steps }: RecipeBody): Doubt[] => {
   const sentences = steps.flatMap(({ text: whole }, step) =>
     whole.split(BETWEEN_SENTENCES).map((text) => ({ text, step, uses: linker.usedBy({ text }) })),
   );
-  return meats.flatMap((meat) => {
-    const items = ingredients.filter((line) => rawMeatOf(line) === meat);
+  const doubts = groupsOf(ingredients).flatMap(({ meat, noun, items }): Doubt[] => {
     const names = ({ text, uses }: Sentence): boolean =>
       items.some((line) => uses.includes(line)) ||
       (meats.length === 1 &&
@@ -102,11 +116,15 @@ const findDoubts = ({ title, ingredients, steps }: RecipeBody): Doubt[] => {
     const [item, first] = [items[0], named[0]];
     const isMeantRaw = cooking.length === 0 && meat.what !== "Poultry" && EATEN_RAW.test(title);
     if (!item || !first || isMeantRaw || isShownDone(item, meat, named, cooking)) return [];
-    const noun = meat.named.exec(wordsOf(item.name).join(" "))?.[0] ?? meat.noun;
     // Beside minced pork, a reading for "the pork" must be safe for that too.
     const strictest = meats.find((other) => other.named.test(noun)) ?? meat;
-    return { item, meat: strictest, noun, first, last: cooking.at(-1) };
+    return [{ item, meat: strictest, noun, first, last: cooking.at(-1) }];
   });
+  // Beef and pork that are cooked together need one cue.
+  return doubts.filter(
+    ({ meat, last }, at) =>
+      !last || at === doubts.findIndex((other) => other.meat === meat && other.last === last),
+  );
 };
 
 const safeHeat = ({ metric, imperial }: Meat): string => `${metric}°C (${imperial}°F) inside`;

@@ -4,9 +4,10 @@ import { wrongDish } from "./dish";
 import { undercookedMeat } from "./doneness";
 import type { Fault } from "./fault";
 import { householdProducts } from "./household";
-import { emptySections, repeatedIngredients, unlistedFoods, unusedIngredients } from "./lists";
+import { emptySections, repeatedIngredients } from "./lists";
 import { cutOffSteps, repeatedSteps } from "./steps";
 import { unsafeTemperatures } from "./temperatures";
+import { unmatchedFoods } from "./unmatched";
 
 /** All that is wrong with a recipe, gravest first. `title` is the dish that was asked for. */
 export const findFaults = (body: RecipeBody, { title }: { title?: string } = {}): Fault[] => [
@@ -17,8 +18,7 @@ export const findFaults = (body: RecipeBody, { title }: { title?: string } = {})
   ...wrongDish(body, title),
   ...cutOffSteps(body),
   ...repeatedSteps(body),
-  ...unlistedFoods(body),
+  ...unmatchedFoods(body),
   ...implausibleAmounts(body),
   ...repeatedIngredients(body),
-  ...unusedIngredients(body),
 ];

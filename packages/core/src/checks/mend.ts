@@ -2,9 +2,10 @@ import { readIngredientLine } from "../lines";
 import { LIMITS, type NewId, type RecipeBody } from "../schemas";
 import { type FoodUse, relink, toolsInProse } from "../sorting";
 import { isHouseholdProduct, productIn } from "./household";
-import { findUnlisted, isStaple, lineKey } from "./lists";
+import { lineKey } from "./lists";
 import { findRepeats } from "./steps";
 import { createHeatCheck } from "./temperatures";
+import { findUnlisted, isStaple } from "./unmatched";
 
 /** A product that no step touches was only copied from the kitchen list. */
 const dropIdleProducts = (body: RecipeBody): RecipeBody => {

@@ -6,4 +6,5 @@ export { normName } from "./norm-name";
 export { singular } from "./singular";
 export type { Shelf } from "./tables";
 export { isTapWater } from "./tap-water";
+export { wordSet, wordTable } from "./word-set";
 export { foldText, isPlural, wordsOf } from "./words";

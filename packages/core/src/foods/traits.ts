@@ -39,7 +39,7 @@ const CHANGING = wordSet(`
 const COLOURS = wordSet("red green yellow orange white black brown purple pink golden dark light");
 
 /** Where a shelf's foods are usually sold so, the word is mild: dried oregano is oregano. */
-const USUAL_STATES: Partial<Record<Shelf, Set<string>>> = {
+const USUAL_STATES: Partial<Record<Shelf, ReadonlySet<string>>> = {
   herb: wordSet("dried"),
   spice: wordSet("dried ground powdered"),
   pulse: wordSet("dried canned jarred cooked"),
@@ -50,7 +50,7 @@ const USUAL_STATES: Partial<Record<Shelf, Set<string>>> = {
 
 const CUTS = "piece chunk slice strip cube half wedge round ring shaving";
 /** Last words that name a piece of the food, not another food. Lime leaves are not limes. */
-const PIECES: Partial<Record<Shelf, Set<string>>> = {
+const PIECES: Partial<Record<Shelf, ReadonlySet<string>>> = {
   herb: wordSet("leaf sprig stalk stem frond tip bunch root"),
   spice: wordSet("seed pod stick quill thread strand berry blade powder"),
   leaf: wordSet(`${CUTS} leaf head heart stalk bunch greens`),
@@ -108,7 +108,7 @@ export const bearingOf = (trait: string, food: Food | undefined): Bearing => {
 
 export const areOpposed = (some: string[], others: string[]): boolean =>
   OPPOSITES.some((groups) => {
-    const groupOf = (traits: string[]): Set<string> | undefined =>
+    const groupOf = (traits: string[]): ReadonlySet<string> | undefined =>
       groups.find((group) => traits.some((trait) => group.has(trait)));
     const [one, other] = [groupOf(some), groupOf(others)];
     return one !== undefined && other !== undefined && one !== other;

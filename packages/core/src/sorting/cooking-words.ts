@@ -1,4 +1,4 @@
-const wordSet = (words: string): ReadonlySet<string> => new Set(words.split(/\s+/));
+import { wordSet } from "../foods";
 
 /** Verbs that open a step and hardly ever an ingredient. */
 export const STEP_VERBS = wordSet(`add adjust allow arrange assemble bake baste beat begin blanch

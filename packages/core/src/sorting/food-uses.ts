@@ -1,19 +1,25 @@
-import { findFoods, isTapWater, type Mention, normName } from "../foods";
+import { findFoods, isTapWater, type Mention, normName, wordsOf } from "../foods";
 import { RECENT_LINES, remember } from "../remember";
-import { findMeasures } from "../units";
-import { MADE_THINGS, STEP_VERBS, VAGUE_FOODS, VERBS_THAT_NAME_FOOD } from "./cooking-words";
+import { findMeasures, findUnit } from "../units";
+import {
+  MADE_THINGS,
+  PLAIN_WORDS,
+  STEP_VERBS,
+  VAGUE_FOODS,
+  VERBS_THAT_NAME_FOOD,
+} from "./cooking-words";
 import { sentenceAround } from "./sentence";
 
 /** A food that a step needs the cook to have. */
 export type FoodUse = Mention & {
-  /** Cooked with, put on top, put on a tin or board, set beside at the end, or offered as a choice. */
+  /** Cooked with, put on top, put on a tin or board, set beside at the end, or not plainly asked for. */
   role: "cooked" | "scattered" | "greasing" | "served" | "optional";
   /** "2 tbsp soft butter" or "a pinch of nutmeg", where the step says how much. */
   measured?: string;
 };
 
 const ONLY_SPOKEN_OF =
-  /\b(?:like|resembles?|resembling|as \w+ as|turns|becomes|(?:smells?|tastes?|size|consistency|texture|colou?r|thickness|shape) of|such as|e\.g|instead of|than|without|no|not|or|into(?! the)|forms?|makes?|making|leaving|discard(?:ing)?|(?:strain|drain|pour|skim|spoon) off|weigh(?:t|ed)?(?: it)? down with(?: a few| a couple of)?)(?: (?!(?:and|then|add|with|in) )[\p{L}-]+){0,3},? $/iu;
+  /\b(?:like|resembles?|resembling|as \w+ as|(?:as|wherever) you would(?: use)?|turns|becomes|(?:smells?|tastes?|size|consistency|texture|colou?r|thickness|shape) of|such as|e\.g|instead of|than|without|no|not|or|into(?! the)|forms?|makes?|making|leaving|discard(?:ing)?|(?:strain|drain|pour|skim|spoon) off|weigh(?:t|ed)?(?: it)? down with(?: a few| a couple of)?)(?: (?!(?:and|then|add|with|in) )[\p{L}-]+){0,3},? $/iu;
 const DESCRIBES_ANOTHER =
   /^(?:-(?:size|like|free|style|colou?r|shape|lined)| (?:sized?|colou?r(?:ed)?|shaped?|mixture|mix|pan|tin|tray|dish|bowl|knife|spoon|cutter|board|bags?|sheet|container|setting|filter|cloth|bottle|jars?|glass|mou?lds?|cooker|grinder|mill|thermometer|hook|paddle|stone|solids|wood|pellets|chunks on|shaker|wheel|spray bottle|beater|roaster|rack|maker|press|scoop|brown|layer|side|flavou?r|is|are|was|has|will|can|works?)\b)/i;
 /** A sentence in which the writer talks about the recipe and gives no step of it. */
@@ -24,10 +30,16 @@ const OPTIONAL =
 const SERVED =
   /\b(?:serv(?:e|ed|ing)|garnish\w*|enjoy|eat|top(?:ped)? with|decorate|pairs?|paired|goes? well|accompan\w+|(?:mop|soak|scoop) (?:\w+ ){0,3}up with|(?:great|good|lovely|delicious|perfect|wonderful|nice|best|excellent)(?: \w+)? (?:on|with|over|in)|use (?:it |this |them )?(?:as|on|in|for|to top))\b/i;
 const ON_THE_SIDE =
-  /\b(?:on the side|alongside|(?:to|for|before) (?:serv|garnish|dipping|dunking))/i;
+  /\b(?:on the side|alongside|(?:to|for|before) (?:serv|garnish|dipping|dunking|go with|go on top|accompany))/i;
 /** "For Greek yogurt, strain it" says what comes out. */
 const OUTCOME = /^(?:for|to get)(?: [\p{L}-]+){0,3} $/iu;
 const LIKENESS = /\b(?:smells?|tastes?|looks?|feels?|sounds?) (?:of|like) [^,]*$/i;
+/** What the cooking comes to: "to a thick jam", "until you have crumbs". Not "until the butter melts". */
+const RESULT =
+  /(?:\b(?:until|till|so)\b(?:(?! (?:then|and|add|with)\b)[^,])*|\bto an?(?: [\p{L}-]+){0,3}|\b(?:not|n['’]t|never) (?:[\p{L}-]+ ){0,2}[\p{L}-]+) $/iu;
+const DEFINITE = /\b(?:the|remaining|reserved)(?: [\p{L}-]+,?){0,2} $/iu;
+const SERVED_OVER =
+  /\b(?:(?:ladle|spoon|pile|heap)(?: \w+){0,3} (?:over|onto|on)|the table)(?: (?!the )\w+){0,3} $/i;
 const SCATTERED = /\b(?:sprinkle|drizzle|dust|scatter|slather|finish|dollop|squeeze|shower)\b/i;
 const HEATED = /\b(?:bake|cook|roast|grill|broil|fry|simmer|boil|oven|heat)\b/i;
 const GREASES = /^(?:butter|flour|shortening|lard|cornmeal|semolina|\w+ oil)$/i;
@@ -38,15 +50,29 @@ const LOOSE_AMOUNT =
   /\b(?:some|a (?:little|few|bit of|(?:pinch|dash|splash|drizzle|squeeze|handful|knob|touch|sprinkle) of)) $/i;
 const TIME_OR_HEAT = /^ ?(?:min|hour|hr|sec|deg|°|[cf]\b|more|times?\b|cm\b|inch|mm\b)/i;
 
+const isStepVerb = (word: string): boolean =>
+  STEP_VERBS.has(word) || VERBS_THAT_NAME_FOOD.has(word);
+
 /** "Cream the butter" needs no cream, though "butter the tin" does need butter. */
 const isVerb = (name: string, before: string, after: string): boolean => {
   const word = name.toLowerCase();
   if (/^(?:butter|flour|oil|salt|pepper)$/.test(word)) return false;
   const opensClause = /(?:^|[,:] |\b(?:and|then|to|\w+ly) )$/i.test(before);
-  if (opensClause && /^ (?:the|them|it|your|each)\b/.test(after)) return true;
-  const canBeVerb = STEP_VERBS.has(word) || VERBS_THAT_NAME_FOOD.has(word);
+  if (opensClause && /^ (?:the|them|it|your|each|out)\b/.test(after)) return true;
   const mayBeListed = /(?:,|\band) $/i.test(before) && !after.startsWith(" together");
-  return canBeVerb && opensClause && !mayBeListed;
+  return isStepVerb(word) && opensClause && !mayBeListed;
+};
+
+/** Whether a verb acts on the food: nothing but other foods, amounts and small words part the two. */
+const isActedOn = (name: string, before: string): boolean => {
+  const foods = findFoods(before).flatMap((food) => wordsOf(food.name));
+  const isSmall = (word: string): boolean =>
+    /^(?:\d|together$|then$|little$|some$)/.test(word) ||
+    PLAIN_WORDS.has(word) ||
+    foods.includes(word) ||
+    findUnit(word) !== undefined;
+  const nearest = wordsOf(before).findLast((word) => isStepVerb(word) || !isSmall(word));
+  return isStepVerb(nearest ?? name.toLowerCase());
 };
 
 const roleOf = (name: string, before: string, after: string): FoodUse["role"] => {
@@ -54,11 +80,11 @@ const roleOf = (name: string, before: string, after: string): FoodUse["role"] =>
   if (SERVED.test(before) || ON_THE_SIDE.test(after)) return "served";
   if (GREASES.test(name) && (GREASING.test(before) || (before === "" && GREASED.test(after))))
     return "greasing";
-  if (SCATTERED.test(before) && !HEATED.test(`${before} ${after}`)) return "scattered";
+  const isOnTop = SCATTERED.test(before) || SERVED_OVER.test(before);
+  if (isOnTop && !HEATED.test(`${before} ${after}`)) return "scattered";
   // "Children love it with ketchup" tells no one to add any.
-  const words = `${before} ${name} ${after}`.toLowerCase().split(/[^\p{L}-]+/u);
-  const instructs = words.some((word) => STEP_VERBS.has(word) || VERBS_THAT_NAME_FOOD.has(word));
-  return instructs ? "cooked" : "optional";
+  const isTheFood = DEFINITE.test(before) && wordsOf(before).some(isStepVerb);
+  return isTheFood || isActedOn(name, before) ? "cooked" : "optional";
 };
 
 const amountBefore = (before: string): string | undefined => {
@@ -92,6 +118,7 @@ export const findFoodUses = remember(RECENT_LINES, (text): FoodUse[] =>
       isHeading ||
       OUTCOME.test(before) ||
       LIKENESS.test(before) ||
+      (RESULT.test(before) && !DEFINITE.test(before)) ||
       ONLY_SPOKEN_OF.test(before) ||
       DESCRIBES_ANOTHER.test(after) ||
       ASIDE.test(before);

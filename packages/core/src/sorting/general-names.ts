@@ -1,8 +1,10 @@
+import { wordTable } from "../foods";
+
 /**
  * On the left, what a step may call a listed food whose name holds a word on the right. This is
  * looser than what serves for shopping: no one who needs cheese is content with mascarpone.
  */
-const TABLE = `
+const PARTICULARS = wordTable(`
 sausage: kielbasa andouille chorizo bratwurst brat merguez linguica chipolata frankfurter banger salami pepperoni kransky boerewors link
 cheese: mascarpone ricotta paneer halloumi quark queso cotija burrata velveeta chevre boursin parm grana reggiano romano
 wine: marsala madeira port sherry vermouth shaoxing mirin sake prosecco champagne cava chardonnay sauvignon pinot merlot riesling cabernet rioja chianti burgundy
@@ -11,7 +13,7 @@ whiskey, whisky: bourbon rye scotch
 liqueur: cointreau marnier curacao sec amaretto kahlua bailey schnapps limoncello
 soda: cola coke sprite seltzer tonic ale lemonade
 steak, beef: skirt flank ribeye sirloin chuck round brisket rump hanger tip strip porterhouse mignon tenderloin shin oxtail rib hamburger silverside topside picanha
-pork: butt shoulder belly sparerib rib loin tenderloin hock gammon ham
+pork: guanciale pancetta lardon sausage butt shoulder belly sparerib rib loin tenderloin hock gammon ham
 lamb: mutton hogget shank
 chicken: thigh drumstick drumette wing breast tender hen fryer broiler
 ham: canadian prosciutto serrano gammon speck jamon pancetta
@@ -48,16 +50,14 @@ mustard: dijon
 vinegar: balsamic
 hot sauce: tabasco sriracha redhot frank cholula buffalo
 jam, jelly: preserve conserve marmalade jam jelly
-`;
-
-const PARTICULARS = new Map(
-  TABLE.trim()
-    .split("\n")
-    .flatMap((row) => {
-      const [names = "", words = ""] = row.split(": ");
-      return names.split(", ").map((name) => [name, words.split(" ")] as const);
-    }),
-);
+stock, broth: consomme bouillon oxo dashi
+yogurt, yoghurt: skyr labneh kefir curd
+sour cream: crema fraiche smetana
+salsa: pico
+toffee: dulce caramel
+parmesan: grana pecorino
+bean: vanilla
+`);
 
 /** Whether `said` is a loose word for a listed food, as "the sausage" is for kielbasa. */
 export const isGeneralName = (said: string[], listed: string[]): boolean =>

@@ -32,6 +32,8 @@ const SALT_OR_PEPPER = /(?:^| )salt$|^(?:ground )?(?:black |white )?pepper$/;
 /** Chicken stock is no chicken, and peanut butter no butter. */
 const FLAVOURED = /^(?:stock|broth|bouillon|cube|sauce|paste|seasoning|fat|soup|gravy)$/;
 const FLESH = /^(?:beef|pork|lamb|veal|venison|chicken|turkey|duck|bacon)$/;
+/** Any nut may be among mixed nuts. */
+const MIXTURE = /\b(?:mixed|assorted|bouquet garni|herbe)\b/;
 const NUT_BUTTER =
   /\b(?:peanut|almond|cashew|nut|apple|cocoa) butter\b|\bbutter (?:bean|lettuce)\b/;
 
@@ -119,6 +121,10 @@ const isSame = (said: Known, listed: Known): boolean =>
 const isKin = (said: Known, listed: Known): boolean =>
   listed.keys.some((key) => said.kin.has(key)) || said.keys.some((key) => listed.kin.has(key));
 
+/** Pimentón is smoked paprika, and so "the paprika". */
+const isShortForOtherName = (said: Known, { keys: [key = ""], words, shelf }: Known): boolean =>
+  shelf === said.shelf && key !== words.join("") && said.keys.some((own) => key.endsWith(own));
+
 const isSalt = (words: string[]): boolean => words.at(-1) === "salt";
 
 /** Long names are often spelled two ways in one recipe, but start alike. */
@@ -158,6 +164,8 @@ export const createLinker = <Item extends Listed>(items: Item[]): Linker<Item> =
       ({ asides }) => isSame(said, asides) || isKin(said, asides),
       (entry) => isPackedWith(said, entry),
       (entry) => isCalled(said, shelf, entry),
+      (entry) => isShortForOtherName(said, entry),
+      (entry) => entry.shelf === shelf && MIXTURE.test(entry.words.join(" ")),
       ({ words }) => isSalt(words) && isSalt(said.words),
       ({ words }) => words.some((word) => isMisspelling(word, String(said.words))),
     ];
