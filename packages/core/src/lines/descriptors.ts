@@ -14,6 +14,8 @@ const TASK = atStart(
 );
 const BARE_PROCESS = atStart(PROCESS + END);
 const CONJUNCTION = /^,? (?:and|or|&) |^, /i;
+/** Also as French, Spanish and Italian put it. A capital may open a brand, as in "De Cecco". */
+const OF = /^(?:[Oo]f |OF |d[ei] |d['’])(?=\S)/;
 const GAP = /^,? ?(?=[^ ,;:.)])/;
 const PRODUCT = atStart(SOLD_PREPARED);
 const TINNED_TOMATOES = atStart(`${PREPARATION} (?:[a-zà-ž]+ ){0,2}tomatoes`);
@@ -62,7 +64,7 @@ const descriptorAtStart = (text: string): string | undefined => {
 export const readDescriptors: Stage = (start) => {
   let draft = start;
   for (let count = 0; count < MOST_DESCRIPTORS; count += 1) {
-    if (draft.unit) draft = { ...draft, rest: draft.rest.replace(/^of (?=\S)/i, "") };
+    if (draft.unit) draft = { ...draft, rest: draft.rest.replace(OF, "") };
     if (PRODUCT.test(draft.rest) || (isTinned(draft) && TINNED_TOMATOES.test(draft.rest))) break;
     const words = containerAtStart(draft) ?? descriptorAtStart(draft.rest);
     const next = words ? moveBefore(draft, words) : draft;

@@ -16,6 +16,12 @@ const CASES = {
     ["0,75 l stock", 0.75, "l", "stock", "0.75 l stock"],
     ["80 g feta, plus 1 tbsp to finish", 80, "g", "feta"],
   ],
+  "another language's link after the unit": [
+    ["200 g de lardons", 200, "g", "lardons", "200 g lardons"],
+    ["20 cl d'huile", 20, "cl", "huile", "20 cl huile"],
+    ["100 g di pecorino", 100, "g", "pecorino", "100 g pecorino"],
+    ["500 g De Cecco penne", 500, "g", "De Cecco penne"],
+  ],
   numbers: [
     ["1-1/2 cups kefir", 1.5, "cup", "kefir", "1½ cups kefir"],
     ["2 ⅓ T tahini", 2.3333, "tbsp", "tahini", "2⅓ tbsp tahini"],
