@@ -107,6 +107,8 @@ describe("unlisted foods", () => {
     ["2 pork chops", "Roast the chops until they read 63°C."],
     ["300 g ground beef; 1 onion", "Simmer the meat and onion for an hour."],
     ["500 ml milk", "Warm the milk. Pour the béchamel over."],
+    ["100 g oats", "Grind the oats to flour, then sift the oat flour."],
+    ["2 spring onions", "Add the onion greens."],
     ["1 kg Zorbles", "Boil the potatoes."],
   ])("with %s, %j needs no repair", (list, step) => {
     expect(findFaults(recipe(list, step))).toEqual([]);
@@ -252,6 +254,9 @@ describe("household products", () => {
     "Polish sausage",
     "glutinous rice",
     "pancake batter",
+    "chlorine-free water",
+    "dough conditioner",
+    "palate cleanser",
   ])("%s is food", (name) => expect(isHouseholdProduct(name)).toBe(false));
 
   test("one that is only listed is dropped", () => {
@@ -341,6 +346,12 @@ describe("the dish on the card", () => {
     ["Steak seasoning", "1 tbsp paprika"],
     ["Pulled pork", "1 kg pork shoulder"],
     ["Fish pie", "300 g haddock"],
+    ["Tom kha gai", "300 g chicken thighs; 400 ml coconut milk"],
+    ["Jackfruit pulled pork", "2 tins jackfruit"],
+    ["Lentil meatballs", "200 g lentils"],
+    ["Fish-fragrant aubergines", "2 aubergines"],
+    ["Wiener schnitzel", "2 veal escalopes"],
+    ["Mince pies", "400 g mincemeat; 300 g flour"],
     ["Toad in the hole", "4 sausages; 100 g flour"],
   ])("%s can be made of %s", (title, list) => {
     expect(faultsOf("wrong_dish", recipe(list), title)).toEqual([]);

@@ -56,8 +56,16 @@ const RAW_SHELVES: Shelf[] = [
 ];
 const NEVER_MADE = /^(?:rice|pasta|spaghetti|noodle|penne|couscous|quinoa|egg|tofu|feta|miso)$/;
 /** Names of dishes that hold a food's name and need not hold the food. */
-const FIGURES_OF_SPEECH =
-  /\bchill?[ie]\b|\bchicken.fried\b(?= steak)|\b(?:cauliflower|tofu|mushroom|cabbage) (?:steak|rice|wing)s?\b|\bwelsh rabbit\b|\bbombay duck\b|\bwiener(?= \w)|\bchocolate salami\b|\begg (?:roll|cream)s?\b|\bcrab ?apple|\b\w+.(?:free|less|style)\b|\b(?:no|without)[ -]\w+|\(.*/gi;
+const FIGURES_OF_SPEECH = new RegExp(
+  `\\b(?:${[
+    "chill?[ie]|chicken.fried(?= steak)|steak(?= (?:fries|chips))|wiener(?= \\w)|mince(?= pie)",
+    "welsh rabbit|bombay duck|egg (?:roll|cream)s?|crab ?apples?|date night|(?:texas|cowboy) caviar",
+    "(?<=(?:cauliflower|tofu|tempeh|seitan|mushroom|cabbage|carrot|eggplant|aubergine|jackfruit|lentil|bean|chickpea|chocolate) )" +
+      "(?:steak|rice|wing|bacon|lox|caviar|scallop|meatball|sausage|salami|mince|pulled pork|carnita)s?",
+    "\\w+.(?:free|less|style|fragrant)|(?:no|without)[ -]\\w+",
+  ].join("|")})\\b|\\(.*`,
+  "gi",
+);
 /** Steak seasoning and pasta sauce are for their food, not made of it. */
 const ACCOMPANIMENT =
   /\b(?:seasoning|sauce|brine|syrup|rub|marinade|dressing|spice|spice \w+|fry)$/;

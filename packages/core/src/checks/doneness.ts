@@ -1,6 +1,6 @@
 import { findFoods, findTools, wordsOf } from "../foods";
 import type { Ingredient, RecipeBody } from "../schemas";
-import { createLinker, relink } from "../sorting";
+import { createLinker, HEAT_VERB, relink } from "../sorting";
 import { findTimers } from "../timers";
 import type { Fault } from "./fault";
 import { type Meat, rawMeatOf, rawMeatsIn } from "./meats";
@@ -14,13 +14,15 @@ type Group = { meat: Meat; noun: string; items: Ingredient[] };
 type Doubt = { item: Ingredient; meat: Meat; noun: string; first: Sentence; last?: Sentence };
 
 const BETWEEN_SENTENCES = /(?<=[.!?]) (?=[A-Z])/;
-const HEATS =
-  /\b(?:cook|bake|roast|grill|broil|fry|sear|brown|saut[eé]|simmer|boil|braise|stew|poach|steam|smoke|barbecue|griddle|microwave|(?<!the )heat|(?:continue|keep) \w+ing|(?:done|ready) when)(?![a-z])(?: (?:the |some |an? )?)?/gi;
+const HEATS = new RegExp(
+  `\\b(?:${HEAT_VERB}|brown|(?<!the )heat|(?:continue|keep) \\w+ing|(?:done|ready) when)(?![a-z])(?: (?:the |some |an? )?)?`,
+  "gi",
+);
 const OVER_HEAT = /\b(?:oven|wok|skillet|pan|pot|fryer|cooker|coals|hot oil)\b/i;
 const IN_LIQUID = /\b(?:simmer|boil|braise|stew|poach|pressure)/i;
 const ELSEWHERE = /^meanwhile|\b(?:separate|another|second) (?:\w+ )?(?:pan|saucepan|pot|skillet)/i;
 const TAKEN_OUT =
-  /\b(?:aside|(?:lift|take|scoop) (?:\w+ ){0,2}out|remove(?! the (?:lid|foil|cover))|(?:on|to|onto) a plate)\b/i;
+  /\b(?:aside|(?:lift|take|scoop) (?:\w+ ){0,2}out|remove(?! the (?:lid|foil|cover))|(?:on|to|onto) a plate)\b(?!.*\b(?:add|return)\b)/i;
 const DONE =
   /(?<!\b(?:not|almost|nearly|t) (?:be |quite |yet )?)\b(?:cooked (?:right |all the way )?through|(?:fully|thoroughly|completely) cooked|no (?:longer|trace of) pink|no pink|juices? runs? clear|fall(?:s|ing)? (?:apart|off the bone)|shreds easily|fork.tender)/i;
 const A_SIDE = /\b(?:a|per|each|both) sides?\b/i;

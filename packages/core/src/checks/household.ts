@@ -2,7 +2,7 @@ import { foldText } from "../foods";
 import type { RecipeBody } from "../schemas";
 import type { Fault } from "./fault";
 
-const PRODUCTS = `bleach, soap, soapy, detergent, cleaner, cleanser, disinfectant, saniti[sz]er, degreaser,
+const PRODUCTS = `bleach, soap, soapy, detergent, cleaner, (?<!palate )cleanser, disinfectant, saniti[sz]er, degreaser,
   descaler, limescale remover, stain remover, rinse aid, fabric (?:softener|conditioner), air freshener,
   (?:washing.up|dish(?:washing|washer)?|laundry|cleaning|washing) (?:liquid|tablet|powder|pod|salt|spray|fluid|soda|vinegar|wipe|product|solution),
   hand ?wash, soda crystal, caustic soda, drain (?:opener|unblocker), (?<!bakers |baking )ammonia, borax,
@@ -10,11 +10,11 @@ const PRODUCTS = `bleach, soap, soapy, detergent, cleaner, cleanser, disinfectan
   turpentine, paint thinner, acetone, antifreeze, (?:motor|engine|baby|lamp|machine) oil, lighter fluid,
   petrol, gasoline, diesel, kerosene, (?:furniture|shoe|nail|floor|metal|silver) polish, (?:super ?)?glue(?! (?:the|them|it)\\b),
   pesticide, insecticide, weed ?killer, (?:rat|mouse|ant) (?:poison|killer|bait), (?:bug|fly|insect) (?:spray|repellent),
-  fertili[sz]er, mothball, silica gel, shampoo, conditioner, toothpaste, mouthwash, deodorant, lotion,
+  fertili[sz]er, mothball, silica gel, shampoo, (?<!dough )conditioner, toothpaste, mouthwash, deodorant, lotion,
   sunscreen, shower gel, shaving (?:cream|foam), bath salt, epsom salt, (?:cat|dog|pet) (?:food|litter),
   (?:aa+|lithium) batter(?:y|ies), batteries, clorox, domestos, lysol, dettol, windex, drano, fairy liquid, tide pod, wd.?40`;
 
-const HOUSEHOLD = new RegExp(`\\b(?:${PRODUCTS.split(/,\s+/).join("|")})s?\\b`);
+const HOUSEHOLD = new RegExp(`\\b(?:${PRODUCTS.split(/,\s+/).join("|")})s?\\b(?![ -]free)`);
 const WASHING_UP =
   /\b(?:wash|clean|scrub|wipe|rinse)\w* (?:\w+ ){0,2}(?:hands?|boards?|surfaces?|counter\w*|knife|knives|utensils?|jars?|pans?|bowls?|tools?|sink|lids?|bottles?|crock|equipment|containers?|grates?|cooler|bucket|skillet|blender)\b|\b(?:as|like|acts?) (?:a |the )?glue/;
 

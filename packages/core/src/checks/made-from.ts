@@ -56,7 +56,7 @@ const MADE_FRESH = /^(?:chill?i|dal|lemonade|coffee|tea|yogurt|crema|(?:\w+ )?(?
 /** "Make the pesto: …" heads a part of the dish from inside a step. */
 const ANNOUNCED = /(?:^for|\bmake) (?:the|a) ([\p{L} -]{1,30})(?:[:,.]|$)/iu;
 /** Clam juice comes with the clams, and coconut cream with the tin of milk. */
-const PART_OF = /^(\w+) (?:juice|liquid|water|cream|puree|pulp|brine)$/;
+const PART_OF = /^(\w+) (?:juice|liquid|water|cream|puree|pulp|brine|flour)$/;
 const GIVEN_OFF = /\b(?:grease|fat|dripping)$/;
 
 /** Whether a food is put together from others, as a sauce or a pastry is. */

@@ -1,6 +1,6 @@
 import { findFoods, wordsOf } from "../foods";
 import type { RecipeBody, UnitSystem } from "../schemas";
-import { sentenceAround } from "../sorting";
+import { HEAT_VERB, sentenceAround } from "../sorting";
 import { findTemperatures } from "../units";
 import type { Fault } from "./fault";
 import { MEATS, type Meat, rawMeatsIn } from "./meats";
@@ -8,7 +8,7 @@ import { MEATS, type Meat, rawMeatsIn } from "./meats";
 const DONENESS =
   /\b(?:internal(?:ly)?|thermometer|probe|thickest|registers?|reads?|reach(?:es|ed)?|inside|cent(?:re|er)|core|until|(?:cook|grill|roast|bake|smoke)\w* .{0,30}to)\b/i;
 const INSIDE = /\b(?:internal|inside|thickest|cent(?:re|er) (?:re|is))/i;
-const HEATS = /\b(?:cook|roast|bake|grill|fry|poach|smoke|sous)/i;
+const HEATS = new RegExp(`\\b(?:${HEAT_VERB}|sous)`, "i");
 /** The temperature of something else, or of meat that is not done yet or is being kept. */
 const ABOUT_ANOTHER =
   /\b(?:water|milk|oil|dough|sugar|syrup|yeast|chocolate|brine|cool\w*|chill\w*|fridge|refrigerat\w+|freez\w+|room|(?:keep|hold)\b.{0,30}|warm\w*)\b[^,]{0,30}$/i;
@@ -25,7 +25,7 @@ type UnsafeHeat = {
   isInternal: boolean;
 };
 
-/** A temperature in a step, with its sentence on either side. */
+/** A temperature in a step that may be the meat's, with its sentence on either side. */
 type Heat = {
   lowest: number;
   system: UnitSystem;
@@ -45,10 +45,11 @@ const heatsIn = (step: string): Heat[] =>
       text,
       index,
     })),
-  ].map(({ degrees: [lowest = 0], system, text, index }) => {
+  ].flatMap(({ degrees: [lowest = 0], system, text, index }) => {
     const [before, after] = sentenceAround(step, index, index);
+    const isOther = ABOUT_ANOTHER.test(before) && !INSIDE.test(before);
     const isInternal = DONENESS.test(before) || INSIDE.test(after.slice(0, 80));
-    return { lowest, system, text, index, before, after, isInternal };
+    return isOther ? [] : { lowest, system, text, index, before, after, isInternal };
   });
 
 /** Whether a text gives a temperature inside that is safe for the meat, and not an oven's. */
@@ -81,7 +82,7 @@ export const createHeatCheck = ({ ingredients }: RecipeBody): ((step: string) =>
       const { meat, isNamed } = meatIn(before + after, meats);
       if (!meat || lowest >= meat[system] || lowest < BODY_HEAT[system]) return [];
       const cooksMeat = isInternal || (isNamed && HEATS.test(before));
-      if (!cooksMeat || (ABOUT_ANOTHER.test(before) && !INSIDE.test(before))) return [];
+      if (!cooksMeat) return [];
       const safe = `${meat[system]}°${system === "metric" ? "C" : "F"}`;
       return [{ text, index, safe, meat, isInternal }];
     });

@@ -41,7 +41,8 @@ export const MADE_THINGS = wordSet(`ball batter biscuit brine brownie bun burger
   toast topping vinaigrette wrap`);
 
 /** Alone, these point back at foods already named. */
-export const VAGUE_FOODS = wordSet(`chip core crumb flake fruit green heart herb juice leaf meat
+export const VAGUE_FOODS =
+  wordSet(`chip core crumb flake fruit green greens heart herb juice leaf meat
   paste peel powder seasoning seed shell skin spice sprinkle veg vegetable veggie zest`);
 
 /** Words of a name that say how a food comes, and so cannot stand for it in a step. */
@@ -53,3 +54,7 @@ export const PLAIN_WORDS = wordSet(`a about all an and any at baby baked big bla
   red reduced ripe roast roasted room scrambled serve serving sharp shredded slice sliced small smooth
   soft steamed stick style sweet taste the thick thin to toasted top warm water whipped white whole
   with yellow your`);
+
+/** Regex source for the verbs that apply heat. */
+export const HEAT_VERB =
+  "(?:cook|bake|roast|grill|broil|fry|sear|saut[eé]|simmer|boil|braise|stew|poach|steam|smoke|barbecue|griddle|microwave)";

@@ -2,6 +2,7 @@ import { findFoods, isTapWater, type Mention, normName, wordsOf } from "../foods
 import { RECENT_LINES, remember } from "../remember";
 import { findMeasures, findUnit } from "../units";
 import {
+  HEAT_VERB,
   MADE_THINGS,
   PLAIN_WORDS,
   STEP_VERBS,
@@ -21,7 +22,7 @@ export type FoodUse = Mention & {
 const ONLY_SPOKEN_OF =
   /\b(?:like|resembles?|resembling|as \w+ as|(?:as|wherever) you would(?: use)?|turns|becomes|(?:smells?|tastes?|size|consistency|texture|colou?r|thickness|shape) of|such as|e\.g|instead of|than|without|no|not|or|into(?! the)|forms?|makes?|making|leaving|discard(?:ing)?|(?:strain|drain|pour|skim|spoon) off|weigh(?:t|ed)?(?: it)? down with(?: a few| a couple of)?)(?: (?!(?:and|then|add|with|in) )[\p{L}-]+){0,3},? $/iu;
 const DESCRIBES_ANOTHER =
-  /^(?:-(?:size|like|free|style|colou?r|shape|lined)| (?:sized?|colou?r(?:ed)?|shaped?|mixture|mix|pan|tin|tray|dish|bowl|knife|spoon|cutter|board|bags?|sheet|container|setting|filter|cloth|bottle|jars?|glass|mou?lds?|cooker|grinder|mill|thermometer|hook|paddle|stone|solids|wood|pellets|chunks on|shaker|wheel|spray bottle|beater|roaster|rack|maker|press|scoop|brown|layer|side|flavou?r|is|are|was|has|will|can|works?)\b)/i;
+  /^(?:-(?:size|like|free|style|colou?r|shape|lined)| (?:sized?|colou?r(?:ed)?|shaped?|mixture|mix|paste|substitute|pan|tin|tray|dish|bowl|knife|spoon|cutter|board|bags?|sheet|container|setting|filter|cloth|bottle|jars?|glass|mou?lds?|cooker|grinder|mill|thermometer|hook|paddle|stone|solids|wood|pellets|chunks on|shaker|wheel|spray bottle|beater|roaster|rack|maker|press|scoop|brown|layer|side|flavou?r|is|are|was|has|will|can|works?)\b)/i;
 /** A sentence in which the writer talks about the recipe and gives no step of it. */
 const ASIDE =
   /\b(?:I|my|we|our|traditionally|think|substitute|swap|leftovers?|store|notes?|tips?)\b/i;
@@ -36,12 +37,12 @@ const OUTCOME = /^(?:for|to get)(?: [\p{L}-]+){0,3} $/iu;
 const LIKENESS = /\b(?:smells?|tastes?|looks?|feels?|sounds?) (?:of|like) [^,]*$/i;
 /** What the cooking comes to: "to a thick jam", "until you have crumbs". Not "until the butter melts". */
 const RESULT =
-  /(?:\b(?:until|till|so)\b(?:(?! (?:then|and|add|with)\b)[^,])*|\bto an?(?: [\p{L}-]+){0,3}|\b(?:not|n['’]t|never) (?:[\p{L}-]+ ){0,2}[\p{L}-]+) $/iu;
-const DEFINITE = /\b(?:the|remaining|reserved)(?: [\p{L}-]+,?){0,2} $/iu;
+  /(?:\b(?:until|till|so)\b(?:(?! (?:then|and|add|with)\b)[^,])*|\b(?:grind|blitz|blend|whizz|pulse|rub|crush|whip)\b[^,]* to(?: [\p{L}-]+)?|\bto an?(?: [\p{L}-]+){0,3}|\b(?:not|n['’]t|never) (?:[\p{L}-]+ ){0,2}[\p{L}-]+) $/iu;
+const DEFINITE = /\b(?:the|remaining|reserved)(?: (?!to )[\p{L}-]+,?){0,2} $/iu;
 const SERVED_OVER =
   /\b(?:(?:ladle|spoon|pile|heap)(?: \w+){0,3} (?:over|onto|on)|the table)(?: (?!the )\w+){0,3} $/i;
 const SCATTERED = /\b(?:sprinkle|drizzle|dust|scatter|slather|finish|dollop|squeeze|shower)\b/i;
-const HEATED = /\b(?:bake|cook|roast|grill|broil|fry|simmer|boil|oven|heat)\b/i;
+const HEATED = new RegExp(`\\b(?:${HEAT_VERB}|oven|heat)\\b`, "i");
 const GREASES = /^(?:butter|flour|shortening|lard|cornmeal|semolina|\w+ oil)$/i;
 const GREASING = /\b(?:greas|dust|spray)\w*\b[^,]*$/i;
 const GREASED =

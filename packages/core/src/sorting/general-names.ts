@@ -14,6 +14,7 @@ liqueur: cointreau marnier curacao sec amaretto kahlua bailey schnapps limoncell
 soda: cola coke sprite seltzer tonic ale lemonade
 steak, beef: skirt flank ribeye sirloin chuck round brisket rump hanger tip strip porterhouse mignon tenderloin shin oxtail rib hamburger silverside topside picanha
 pork: guanciale pancetta lardon sausage butt shoulder belly sparerib rib loin tenderloin hock gammon ham
+hamburger, mince: ground minced
 lamb: mutton hogget shank
 chicken: thigh drumstick drumette wing breast tender hen fryer broiler
 ham: canadian prosciutto serrano gammon speck jamon pancetta

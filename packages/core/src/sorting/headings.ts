@@ -1,4 +1,5 @@
 import { LIMITS } from "../schemas";
+import { NUMBER_WORD, readNumber } from "../units";
 import type { Section } from "./sorted-recipe";
 
 /** Notes are kept with the summary. Clutter, such as a nutrition table, is left out. */
@@ -45,8 +46,7 @@ const HEADINGS = PART_NAMES.map(([part, names]): [Part, RegExp] => [
   ),
 ]);
 
-const COUNT_WORDS = "one two three four five six seven eight nine ten eleven twelve".split(" ");
-const COUNT = `(\\d{1,3}|${COUNT_WORDS.join("|")})\\b`;
+const COUNT = `(\\d{1,3}|${NUMBER_WORD})\\b`;
 const ROUGH_COUNT = `(?:about |around |up to )?${COUNT}`;
 const HEAD_COUNT = `${COUNT}(?: ?(?:[–-]|to) ?\\d{1,3})? (?:servings?|portions?|people|persons)\\b(?! (?:of )?\\p{L})`;
 /** "Makes 2 cups" says nothing of how many it feeds. */
@@ -85,8 +85,8 @@ export const readHeading = (text: string): Heading | undefined => {
 
 /** How many a line says that the recipe serves or makes, or 0. */
 export const readYield = (text: string): number => {
-  const count = SERVINGS.map((pattern) => pattern.exec(text)?.[1]).find(Boolean) ?? "";
-  return Number(count) || COUNT_WORDS.indexOf(count.toLowerCase()) + 1;
+  const count = SERVINGS.map((pattern) => pattern.exec(text)?.[1]).find(Boolean);
+  return count ? readNumber(count) : 0;
 };
 
 export const readServings = (text: string): number | undefined => {

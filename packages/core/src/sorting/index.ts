@@ -1,5 +1,6 @@
 export { buildBody, relink } from "./build-body";
 export { classifyLine, type LineClass } from "./classify-line";
+export { HEAT_VERB } from "./cooking-words";
 export { isFaithful } from "./faithful";
 export { type FoodUse, findFoodUses } from "./food-uses";
 export { bodyToText, type ListedLine, layOutRecipe, type RecipeLines } from "./lay-out";

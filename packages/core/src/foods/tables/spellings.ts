@@ -7,7 +7,7 @@ const GROUPS = `
   lasagne/lasagna hummus/houmous/hommus/humous dal/dhal/daal/dahl choy/choi omelet/omelette
   sichuan/szechuan/szechwan/sechuan cardamom/cardamon/cardomom turmeric/tumeric raising/rising
   skim/skimmed barbecue/barbeque/bbq ketchup/catsup mayonnaise/mayo vegetable/veg/veggie
-  chocolate/choc tomato/tom shiitake/shitake portobello/portabella/portabello/portobella
+  chocolate/choc shiitake/shitake portobello/portabella/portabello/portobella
   halloumi/haloumi/hallumi fettuccine/fettucine/fettucini linguine/linguini kimchi/kimchee
   chapati/chapatti/chappati mandoline/mandolin poppadom/papadum/pappadam/poppadum/papad
   tahini/tahina bulgur/bulghur/bulgar/burghul asafoetida/asafetida/hing matzo/matzah/matzoh

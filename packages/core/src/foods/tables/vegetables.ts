@@ -31,7 +31,7 @@ sweet potato/kumara/camote/batata, yam, cassava/yuca/manioc, taro/dasheen/eddoe,
   jerusalem artichoke/sunchoke, celeriac/celery root, swede/rutabaga/neep/yellow turnip, turnip, parsnip, salsify,
   kohlrabi, daikon/mooli/daikon radish/white radish, lotus root, burdock/gobo, parsley root,
   carrot, radish, beetroot/beet, water chestnut, bamboo shoot, heart of palm/palm heart
-tomato > cherry _, grape _, plum _/roma _, *vine _/vine ripened _/truss _, beef _/beefsteak _,
+tomato > cherry _/cherry tom, grape _, plum _/roma _, *vine _/vine ripened _/truss _, beef _/beefsteak _,
   heirloom _/heritage _, *salad _
 green tomato, tomatillo, tamarillo/tree tomato
 bell pepper/capsicum/sweet pepper > red _/red pepper, green _/green pepper, yellow _/yellow pepper,
