@@ -23,7 +23,8 @@ const RAW_SHELVES = new Set<Shelf | undefined>([
 const PRODUCTS = wordSet(`
   oil jam jelly preserve marmalade curd chutney stock broth milk juice zest flour sauce syrup vinegar
   extract essence paste butter puree powder liqueur brandy cordial tea soup yogurt yoghurt fat seed
-  spice seasoning salt wine meal sausage burger meatball mince chop
+  spice seasoning salt wine meal sausage burger meatball mince chop biscuit cookie cracker cake
+  muffin bread bun roll pie
 `);
 /** Not raw, but as often a flavour as a food. */
 const FLAVOURS = wordSet("chocolate coffee vanilla caramel toffee cheese rice wheat");
@@ -37,7 +38,8 @@ const isFlavoured = (name: string): boolean => {
   const words = wordsOf(name);
   const flavour = listedFood(words[0] ?? "");
   const isItself = flavour === describeName(name).food || isPiece(words.at(-1) ?? "");
-  return flavour !== undefined && !isItself && !isRaw(name);
+  const leads = flavour ? !isItself : FLAVOURS.has(words[0] ?? "");
+  return leads && !isRaw(name);
 };
 
 /** "Walnut" beside "hazelnut oil" is walnut oil, but "butter" beside "olive oil" is butter. */

@@ -1,3 +1,4 @@
+import { RECENT_LINES, remember } from "../remember";
 import type { ItemKind } from "../schemas";
 import { TOOL_ENDINGS } from "./tables/tools";
 import { isPiece, isPieceOf, isTrait } from "./traits";
@@ -67,8 +68,10 @@ const thingLast = (words: string[]): string[] => {
 /** Names run to a dozen words; more is prose, and would only cost time. */
 const MOST_WORDS = 16;
 
-export const describeName = (name: string): Description =>
-  describeWords(thingLast(spelledWords(name).slice(0, MOST_WORDS)));
+export const describeName = remember(
+  RECENT_LINES,
+  (name): Description => describeWords(thingLast(spelledWords(name).slice(0, MOST_WORDS))),
+);
 
 /** The food that the vocabulary lists under just this name. */
 export const listedFood = (name: string): Food | undefined => foodNamed(spelledWords(name));

@@ -25,11 +25,13 @@ const ADJECTIVE_PHRASES = new RegExp(
 /** The few names in which one of those words does name another product. */
 const SET_PHRASE = new RegExp(
   [
-    "^fresh (yeast|pasta|cheese|chorizo|ham|tuna|anchovy|sardine|turmeric)$",
+    "^fresh pasta",
+    "^fresh (yeast|cheese|chorizo|ham|tuna|anchovy|sardine|turmeric)$",
     "^fresh (white )?bread ?crumb$",
     "^(chopped|diced|peeled) (plum )?tomato$",
     "^toasted (sesame (seed )?oil|rice)",
     "^medium (grain|dry|sherry|curry|oatmeal)",
+    "^sliced (chicken|turkey|beef|pork)",
     "^firm (\\w+ )?tofu",
     "^boiling (chicken|fowl|onion|potato|bacon)$",
     "^cold (brew|cut|pressed)",

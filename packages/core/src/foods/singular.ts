@@ -33,7 +33,7 @@ const ENDINGS: [RegExp, string][] = [
     /(o|ch|sh|x|ss|tz|asparagus|hummus|couscous|citrus|cactus|octopus|hibiscus|lotus|haggis)es$/,
     "$1",
   ],
-  [/([^s])s$/, "$1"],
+  [/s$/, ""],
 ];
 
 /** The singular of one lower-case word. General libraries give "chilly", "cooky" and "molass". */
@@ -41,6 +41,8 @@ export const singular = (word: string): string => {
   const irregular = IRREGULAR.get(word);
   if (irregular) return irregular;
   if (word.length < 3 || !word.endsWith("s") || ENDS_IN_S.test(word)) return word;
+  // Most plurals end here, and are spared the rules below.
+  if (!word.endsWith("es")) return word.endsWith("ss") ? word : singular(word.slice(0, -1));
   if (WHOLE_WORDS_IN_E.has(word)) return word.slice(0, -1);
   const rule = ENDINGS.find(([ending]) => ending.test(word));
   return rule ? singular(word.replace(...rule)) : word;

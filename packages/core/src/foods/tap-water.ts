@@ -14,6 +14,7 @@ const PURPOSE = / (for|from|to|as|at|if) .*/;
 
 /** Water and ice that no one buys. Soda water, rose water and ice cream are not. */
 export const isTapWater = (name: string): boolean => {
+  if (!/water|ice|liqu/i.test(name)) return false;
   const text = wordsOf(name.replace(/[,(].*/, ""))
     .join(" ")
     .replace(PURPOSE, "");

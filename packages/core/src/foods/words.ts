@@ -1,3 +1,4 @@
+import { RECENT_LINES, remember } from "../remember";
 import { singular } from "./singular";
 
 const NOT_ASCII = /[^ -~]/;
@@ -36,10 +37,10 @@ export const wordsOf = (text: string): string[] =>
   (foldText(text).replaceAll("&", " and ").match(WORD) ?? []).map(singular);
 
 /** The same for a name, in spoken order: "mustard, Dijon" and "Milk (oat)" put the kind last. */
-export const nameWords = (name: string): string[] => {
+export const nameWords = remember(RECENT_LINES, (name): readonly string[] => {
   const cut = name.search(name.trimEnd().endsWith(")") ? /[,(]/ : /,/);
   return wordsOf(cut < 0 ? name : `${name.slice(cut)} ${name.slice(0, cut)}`);
-};
+});
 
 export const isPlural = (name: string): boolean => {
   const last = foldText(name).match(WORD)?.at(-1) ?? "";

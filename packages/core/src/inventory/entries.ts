@@ -22,14 +22,19 @@ const ASIDE =
 /** Such an aside with nothing to set it off: "spinach use by Friday". */
 const BARE_DATE = /(?<=[^,(]) (?=(?:use by|best before|exp(?:ires|iry)?|opened|bought)\b)/i;
 
-const USED_UP = /^(?:none(?: left)?|(?:run |ran |all )?out|empty|finished|(?:all )?gone|used up)$/i;
+const USED_UP =
+  /^(?:none(?: left)?|(?:run |ran |all )?out|empty|finished|(?:all )?gone|used up|expired|(?:gone )?off|mou?ldy)$/i;
 
 const isAmount = (remark: string): boolean =>
   !remark.includes("%") && measureAtStart(remark.replace(/^x ?/i, "")) !== undefined;
 
+/** "From oats" and "half and half" only sound like asides. */
+const saysWhatOf = (remark: string): boolean =>
+  listedFood(remark.replace(/^(?:made )?from /i, "")) !== undefined;
+
 /** Says how much, when or where, and not what. */
 const isAside = (remark: string): boolean =>
-  ASIDE.test(remark) ||
+  (ASIDE.test(remark) && !saysWhatOf(remark)) ||
   USED_UP.test(remark) ||
   isAmount(remark) ||
   findUnit(remark)?.kind === "pack";
@@ -48,7 +53,7 @@ const withoutAmount = (piece: string): string => piece.replace(/ [(x×]?\d.*/i, 
 
 /** "Flour, rice" and "tea, peach" may name one thing with its kind last, as an index would. */
 const isKindLast = (pieces: string[]): boolean => {
-  if (pieces.length !== 2) return false;
+  if (pieces.length < 2 || !pieces.slice(2).every(saysNoThing)) return false;
   const [thing = "", kind = ""] = [pieces[0], withoutAmount(pieces[1] ?? "")];
   const isFlavour = FLAVOURED.test(thing) && !isAmount(kind) && isRaw(kind) && !isPlural(kind);
   return isFlavour || listedFood(`${thing}, ${kind}`) !== undefined;

@@ -1,13 +1,14 @@
-import { describeName, isOnlyTraits, isRaw, listedFood } from "../foods";
+import { describeName, isOnlyTraits, isRaw, listedFood, type Shelf } from "../foods";
 import { splitNote } from "../lines";
 import type { IngredientFields } from "../schemas";
 import { findUnit } from "../units";
 
 type Line = Pick<IngredientFields, "name" | "unit" | "note" | "noteLeads">;
 
-/** Besides fruit, the foods that are fresh unless a tin is named. Beans and tuna are not. */
-const FRESH_UNLESS_TINNED =
-  /^(?:(?:whole|plum|cherry|new) )*(?:tomato|potato|carrot|mushroom|spinach|asparagus|salmon)(?:e?s)?$/i;
+/** Other produce and fish is fresh unless a tin or jar is named. */
+const USUALLY_PACKED =
+  /corn$|pea$|bambooshoot|waterchestnut|palm|artichokeheart|chipotle|piquillo|horseradish|wasabi|tamarind|ackee|tuna|albacore|anchovy|sardine|roe$|caviar/;
+const PACKED_SHELVES: (Shelf | undefined)[] = ["fruit", "vegetable", "leaf", "seafood"];
 const IN_A_TIN = /\b(?:tin|can)(?:s|ned)?\b/i;
 const IN_A_JAR = /\b(?:jarred|(?:from|in) an? jar)\b/i;
 const SOLD_STATE =
@@ -15,7 +16,8 @@ const SOLD_STATE =
 /** From here on a note gives a choice, a wish, a use or a task ("washed and dried"), not a demand. */
 const DIGRESSION =
   /\b(?:or|for|if|you|I|not|preferably|ideally|such as|like|e\.g|is (?:fine|ok)|works?|plus|with|washed|rinsed|patted|well|thoroughly)\b/i;
-const PROSE = /(?:\S+ ){5}/;
+const SOLD_WET = /(?:bean|chickpea)s?$/i;
+const PROSE = /^(?:\S+ +){5}/;
 const MOST_REMARKS = 8;
 
 const demandsIn = (text: string): string[] => {
@@ -26,10 +28,13 @@ const demandsIn = (text: string): string[] => {
 
 const packingOf = ({ name, unit }: Line, remarks: string[]): string | undefined => {
   if (IN_A_JAR.test(remarks.join()) && isRaw(name)) return "jarred";
-  if (!IN_A_TIN.test([findUnit(unit)?.name, ...remarks].join())) return undefined;
-  const food = listedFood(name);
-  const isFruit = food?.shelf === "fruit" && food.wholes.length === 0;
-  return isFruit || FRESH_UNLESS_TINNED.test(name) ? "tinned" : undefined;
+  const pack = findUnit(unit)?.name;
+  const isTinned = IN_A_TIN.test([pack, ...remarks].join());
+  const food = isTinned || pack === "jar" ? listedFood(name.replace(/^whole /i, "")) : undefined;
+  if (!food || USUALLY_PACKED.test(food.id)) return undefined;
+  if (food.shelf === "herb") return "dried";
+  if (!PACKED_SHELVES.includes(food.shelf) || food.wholes.length > 0) return undefined;
+  return isTinned ? "tinned" : "jarred";
 };
 
 const kindIn = (remark: string, name: string): string | undefined => {
@@ -39,7 +44,11 @@ const kindIn = (remark: string, name: string): string | undefined => {
     return /seeds?$|corns?$/i.test(name) ? undefined : (state ?? remark);
   }
   if (/^minced$/i.test(remark) && food?.shelf === "meat") return remark;
-  if (/ed$/i.test(remark) && isOnlyTraits(remark)) return undefined;
+  if (/^soaked/i.test(remark) && listedFood(name)?.shelf === "pulse" && SOLD_WET.test(name))
+    return "dried";
+  if (/^(?:sashimi|sushi)[ -]grade$/i.test(remark) && /^tuna$/i.test(name)) return "fresh";
+  // Nuts are toasted at home, and sesame oil is not.
+  if (/ed$/i.test(remark) && isOnlyTraits(remark) && !/ oil$/i.test(name)) return undefined;
 
   const words = remark.replace(/^(?:must be|use) /i, "");
   const kind = words.toLowerCase().endsWith(` ${name.toLowerCase()}`)
@@ -53,8 +62,10 @@ const kindIn = (remark: string, name: string): string | undefined => {
 
 /** What a line says of its food outside the name: "mustard, Dijon", "figs (dried)", "1 tin pears". */
 export const impliedKind = (line: Line): string | undefined => {
-  if (!line.note && !line.unit) return undefined;
+  if (!line.note) return line.unit ? packingOf(line, []) : undefined;
   const { lead, tail } = splitNote(line);
+  const isWeighed = findUnit(line.unit)?.kind === "mass";
+  if (isWeighed && /^(?:chopped|diced) tomatoes$/i.test(`${lead} ${line.name}`)) return lead;
   const remarks = [...demandsIn(tail), lead].filter(Boolean);
   // Coarsely ground pork is bought so, while freshly ground pepper is ground at home.
   const state = /\b(?:ground|minced|smoked|pickled)$/i.exec(lead)?.[0];

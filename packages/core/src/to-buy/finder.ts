@@ -7,7 +7,6 @@ import {
   purchaseName,
   type Question,
 } from "../inventory";
-import type { Choice } from "./choices";
 import { describeAmountOf } from "./implied";
 import type { Need } from "./needs";
 
@@ -15,6 +14,7 @@ import type { Need } from "./needs";
 export type Kin = { item: KitchenItem; question: Question };
 
 export type Found = {
+  need: Need;
   /** Items with the same `normName` and kind. */
   same: KitchenItem[];
   accepted: Kin[];
@@ -23,26 +23,41 @@ export type Found = {
   offer?: Kin;
 };
 
-const groupBy = (items: KitchenItem[], key: "normName" | "foodKey"): Map<string, KitchenItem[]> => {
-  const groups = new Map<string, KitchenItem[]>();
-  for (const item of items) {
-    const group = groups.get(item[key]);
-    if (group) group.push(item);
-    else groups.set(item[key], [item]);
-  }
+/** The items under each of these keys. One pass, with no work for the many that no one wants. */
+const itemsBy = (
+  items: KitchenItem[],
+  field: "normName" | "foodKey",
+  keys: string[],
+): Map<string, KitchenItem[]> => {
+  const groups = new Map<string, KitchenItem[]>(keys.map((key) => [key, []]));
+  for (const item of items) groups.get(item[field])?.push(item);
   return groups;
 };
 
-/** Indexes a kitchen once, so that each need costs a few look-ups however much there is in it. */
-export const createFinder = ({ items, answers }: Kitchen): ((need: Need) => Found) => {
-  const byName = groupBy(items, "normName");
-  const byFood = groupBy(items, "foodKey");
+/** What a kitchen holds for each need, in the same order. */
+export const findAll = ({ items, answers }: Kitchen, needs: Need[]): Found[] => {
+  const names = needs.flatMap(({ choices }) => choices.map(({ normName }) => normName));
+  const byName = itemsBy(items, "normName", names);
+  const searches = needs.map((need) => {
+    const { kind, choices, amounts } = need;
+    const same = choices
+      .flatMap((choice) => byName.get(choice.normName) ?? [])
+      .filter((item) => item.kind === kind);
+    const lacking = (same.every(isRunOut) ? choices : []).map((choice) => {
+      const needed = describeAmountOf(choice.name, amounts[0]);
+      return { choice, needed, kin: [...kinKeys(needed)] };
+    });
+    return { need, same, lacking };
+  });
+  const kinWanted = searches.flatMap(({ lacking }) => lacking.flatMap(({ kin }) => kin));
+  const byFood = itemsBy(items, "foodKey", kinWanted);
   const said = new Map(answers.map((answer) => [answer.key, answer.use]));
 
-  const addKin = (found: Found, { kind, amounts }: Need, choice: Choice): void => {
-    const needed = describeAmountOf(choice.name, amounts[0]);
-    for (const foodKey of kinKeys(needed)) {
-      for (const item of byFood.get(foodKey) ?? []) {
+  return searches.map(({ need, same, lacking }) => {
+    const { kind } = need;
+    const found: Found = { need, same, accepted: [], declined: [] };
+    for (const { choice, needed, kin: keys } of lacking) {
+      for (const item of keys.flatMap((key) => byFood.get(key) ?? [])) {
         const use = said.get(answerKey(kind, choice.normName, item.normName));
         if (use === undefined && (found.offer || isRunOut(item))) continue;
         const kin = { item, question: { kind, need: choice.name, have: purchaseName(item) } };
@@ -50,14 +65,6 @@ export const createFinder = ({ items, answers }: Kitchen): ((need: Need) => Foun
         else if (traitsAllow(needed, describeName(kin.question.have))) found.offer = kin;
       }
     }
-  };
-
-  return (need) => {
-    const same = need.choices
-      .flatMap((choice) => byName.get(choice.normName) ?? [])
-      .filter((item) => item.kind === need.kind);
-    const found: Found = { same, accepted: [], declined: [] };
-    if (same.every(isRunOut)) for (const choice of need.choices) addKin(found, need, choice);
     return found;
-  };
+  });
 };

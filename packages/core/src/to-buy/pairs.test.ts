@@ -30,3 +30,47 @@ describe.each(["pairs.jsonl", "more-pairs.jsonl"])("%s", (file) => {
     expect(wrong.slice(Math.floor(pairs.length / 100))).toEqual([]);
   });
 });
+
+test.each([
+  ["200 g fresh pasta sheets", "pasta sheets"],
+  ["2 chicken breasts", "sliced chicken breast"],
+  ["1 tsp red pepper", "2 red peppers"],
+  ["1 bunch thyme", "jar of thyme"],
+  ["1 tsp fennel", "2 fennel bulbs"],
+  ["2 cm ginger", "1 jar ginger"],
+  ["200 g flour, sifted with baking powder", "flour"],
+  ["1 tbsp cornflour, slaked with sherry", "cornflour"],
+  ["100 g raisins, plumped in rum", "raisins"],
+  ["2 chicken breasts, marinated in yogurt", "chicken breasts"],
+  ["4 slices bread, spread with butter", "bread"],
+  ["6 ginger or digestive biscuits", "ginger"],
+  ["1 cup milk", "milk (expired)"],
+  ["1 cup milk", "milk (from oats)"],
+  ["300 ml cream", "cream (half and half)"],
+  ["300 g tuna, sashimi grade", "3 tins tuna"],
+  ["500 g fresh crab", "1 tin crab"],
+  ["200 g chickpeas, soaked overnight", "2 tins chickpeas"],
+  ["2 beetroot", "1 jar beetroot"],
+  ["1 pumpkin", "1 can pumpkin"],
+  ["1 orange", "1 carton orange"],
+  ["2 apples", "1 l apple"],
+  ["2 tbsp sesame oil, toasted", "sesame oil"],
+  ["4 potato or wheat rolls", "potatoes"],
+  ["200 g prunes, soaked overnight in brandy", "prunes"],
+  ["1 tbsp gelatine, sprinkled over apple juice", "gelatine"],
+  ["100 g chocolate, melted together with butter", "chocolate"],
+  ["100 ml milk", "Milk, almond, 1 l"],
+])("%j is not hidden by %j", (need, have) => {
+  expect(verdictOn(need, [have])).not.toBe("have");
+});
+
+test.each([
+  ["400 g chopped tomatoes", "chopped tomatoes"],
+  ["1 tin sweetcorn", "sweetcorn"],
+  ["1 tsp oregano", "1 jar oregano"],
+  ["200 g tuna, packed in olive oil", "tuna"],
+  ["4 slices bread, processed into breadcrumbs", "bread"],
+  ["1 head garlic, separated into cloves", "garlic"],
+])("%j is met by %j", (need, have) => {
+  expect(verdictOn(need, [have])).not.toBe("buy");
+});

@@ -1,7 +1,7 @@
 import { isTapWater } from "../foods";
 import { isRunOut, type Kitchen, type KitchenItem, type Question, quantityIn } from "../inventory";
 import { type Amount, withoutDust } from "../units";
-import { createFinder, type Found, type Kin } from "./finder";
+import { type Found, findAll, type Kin } from "./finder";
 import { type Need, type NeedSource, needsOf } from "./needs";
 
 export type Match = {
@@ -61,11 +61,7 @@ const drawOn = (matches: Match[], first: Match, need: Need, left: Left): Standin
   };
 };
 
-const standingOf = (
-  need: Need,
-  { same, accepted, declined, offer }: Found,
-  left: Left,
-): Standing => {
+const standingOf = ({ need, same, accepted, declined, offer }: Found, left: Left): Standing => {
   if (need.choices.length > 1 && need.choices.some(({ name }) => isTapWater(name))) {
     return { status: "have", matches: [] };
   }
@@ -81,15 +77,13 @@ const standingOf = (
 
 /** Each thing that a recipe calls for, in its order, and how the kitchen stands for it. */
 export const toBuyRows = (recipe: NeedSource, kitchen: Kitchen): Row[] => {
-  const find = createFinder(kitchen);
   const left: Left = new Map();
   const rows: Row[] = [];
   // "Butter" draws on the butter first, since "butter or margarine" has somewhere else to go.
-  const inTurn = [...needsOf(recipe).entries()].sort(
-    ([, a], [, b]) => a.choices.length - b.choices.length,
+  const inTurn = [...findAll(kitchen, needsOf(recipe)).entries()].sort(
+    ([, a], [, b]) => a.need.choices.length - b.need.choices.length,
   );
-  for (const [place, need] of inTurn)
-    rows[place] = { ...need, ...standingOf(need, find(need), left) };
+  for (const [place, found] of inTurn) rows[place] = { ...found.need, ...standingOf(found, left) };
   return rows;
 };
 

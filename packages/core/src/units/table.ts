@@ -82,7 +82,10 @@ export const unitSpelled = (words: string): Unit | undefined => {
 
 /** The unit that a stored text ends in, so that "heaped tbsp" is still a tablespoon. */
 export const findUnit = (text: string | undefined): Unit | undefined => {
-  const words = (text ?? "").trim().split(/\s+/);
+  if (!text) return undefined;
+  const exact = index?.get(text);
+  if (exact) return exact;
+  const words = text.trim().split(/\s+/);
   return unitSpelled(words.slice(-2).join(" ")) ?? unitSpelled(words.at(-1) ?? "");
 };
 
