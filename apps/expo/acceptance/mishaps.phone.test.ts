@@ -16,12 +16,13 @@ const servers = withServers();
 
 const onLockScreen = () => phone.lockScreen.filter(({ ended }) => !ended);
 
-/** Taps a card, and comes back once the first lines have reached the lock screen. */
+/** Taps a card, and comes back once the model has stopped, since only then can it be released. */
 const startWriting = async () => {
   const app = await launch();
   await suggest(app, "egg rice");
   await servers.holdNextWrite();
   await app.tap(/Quick egg rice/);
+  await app.see(/olive oil/);
   await app.waitFor(() => expect(onLockScreen()[0].history.at(-1)?.text).toMatch(/ingredients/));
   return app;
 };

@@ -22,6 +22,9 @@ for (const name of ["setTimeout", "setInterval"] as const) {
   });
 }
 
+// Real servers answer when they like, so the app may update while no `act` is open.
+Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+
 let library: typeof TestingLibrary | undefined;
 
 /** Ends the app with no chance to tidy up but React's. Only the phone and its disk remain. */

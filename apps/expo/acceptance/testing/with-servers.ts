@@ -29,7 +29,7 @@ export const withServers = () => {
     await once(servers, "message");
   };
   return Object.assign(urls, {
-    /** The model stops after the first ingredients of its next recipe, until `release`. */
+    /** The model stops after the olive oil of its next recipe, until `release`. */
     holdNextWrite: () => order("hold"),
     release: () => order("release"),
   });
