@@ -33,7 +33,7 @@ const projectFor = (platform) => {
     rootDir: root,
     roots: ["<rootDir>/packages", "<rootDir>/apps/expo"],
     testMatch: ["**/*.phone.test.ts?(x)"],
-    resolver: "react-native-reanimated/jest/resolver",
+    resolver: `${__dirname}/testing/resolver.js`,
     transform: { ...assets, "\\.m?[jt]sx?$": [scripts[0], babel] },
     transformIgnorePatterns: [
       `/node_modules/(?!${untranspiled.join("|")})`,

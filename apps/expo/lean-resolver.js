@@ -1,17 +1,13 @@
-// Metro bundles whatever a library imports, used or not.
-const NEVER_USED = [
-  // Error messages in some fifty languages.
-  /\/zod\/v4\/locales\/index\.c?js$/,
-  // A Google Drive client, where only iCloud is used.
-  /\/react-native-cloud-storage\/src\/storages\/google-drive\//,
-];
+const isNeverUsed = require("./is-never-used");
+
+// It runs only under `__DEV__`, and brings all of semver.
+const VERSION_CHECK = "react-native-reanimated/scripts/validate-worklets-version";
 
 /** @type {import("@expo/metro/metro-resolver").CustomResolver} */
 module.exports = (context, name, platform) => {
+  if (name === VERSION_CHECK && !context.dev) return { type: "empty" };
   // Its resolvers package requires it while the app imports it, which would bundle it twice.
   const asked = name === "react-hook-form" ? { ...context, isESMImport: true } : context;
   const found = context.resolveRequest(asked, name, platform);
-  const isUnused =
-    found.type === "sourceFile" && NEVER_USED.some((path) => path.test(found.filePath));
-  return isUnused ? { type: "empty" } : found;
+  return found.type === "sourceFile" && isNeverUsed(found.filePath) ? { type: "empty" } : found;
 };

@@ -1,1 +1,1 @@
-// Stands in for style sheets, which Metro compiles and Jest cannot.
+// Stands in for style sheets, which Jest cannot compile, and for what the bundles leave out.
