@@ -54,7 +54,7 @@ const ALWAYS_BOUGHT =
   /\b(?:rice|pasta|spaghetti|penne|noodle|oat|quinoa|couscous|\w*flour|\w*starch|sugar|honey|oil|vinegar|miso|chocolate|cocoa|peanut butter|coconut milk|(?:soy|fish|oyster|worcestershire) sauce|mustard|powder|soda|yeast|vanilla|extract|olive|caper)$/;
 const MADE_FRESH = /^(?:chill?i|dal|lemonade|coffee|tea|yogurt|crema|(?:\w+ )?(?:stock|broth))$/;
 /** "Make the pesto: …" heads a part of the dish from inside a step. */
-const ANNOUNCED = /(?:^for|\bmake) (?:the|a) ([\p{L} -]{1,30})(?:[:,.]|$)/iu;
+const ANNOUNCED = /(?:^for|\bmake) (?:the|a) ([a-zà-ž -]{1,30})(?:[:,.]|$)/i;
 /** Clam juice comes with the clams, and coconut cream with the tin of milk. */
 const PART_OF = /^(\w+) (?:juice|liquid|water|cream|puree|pulp|brine|flour)$/;
 const GIVEN_OFF = /\b(?:grease|fat|dripping)$/;

@@ -18,7 +18,7 @@ export const MEATS: Meat[] = [
   {
     what: "Poultry",
     noun: "chicken",
-    listed: new RegExp(`\\b(?:${BIRDS})\\b`),
+    listed: new RegExp(`\\b(?:${BIRDS}|thigh|(?<!(?:cauliflower|skate|tofu) )wing)\\b`),
     named: new RegExp(`\\b(?:${BIRDS}|bird|thigh|breast|wing)\\b`),
     braised: 30,
     metric: 74,
@@ -55,12 +55,19 @@ const isFlesh = (name: string): boolean =>
   (describeName(name).food?.shelf ?? "meat") === "meat" && !PRODUCT.test(wordsOf(name).join(" "));
 
 /** The kind of meat that a line is, if it is raw and not safe to eat rare. */
-export const rawMeatOf = ({ name, note = "", unit = "" }: Ingredient): Meat | undefined => {
+export const rawMeatOf = ({
+  name,
+  note = "",
+  noteLeads,
+  unit = "",
+}: Ingredient): Meat | undefined => {
   // "Or leftover turkey" and "to be cooked in batches" say nothing of how it comes.
   const [state = ""] = note.split(/\b(?:or|for|to|if|when|once|until)\b/i, 1);
   const words = wordsOf(`${state} ${name}`).join(" ");
   const meat = MEATS.find(({ listed }) => listed.test(words));
-  const isReady = READY_TO_EAT.test(words) || /\b(?:tin|can)$/.test(unit);
+  const isColdCut =
+    /^turkey/i.test(name) && (unit === "slice" || (noteLeads && /sliced/i.test(state)));
+  const isReady = READY_TO_EAT.test(words) || isColdCut || /\b(?:tin|can)$/.test(unit);
   return meat && !isReady && alternativesOf(name).some(isFlesh) ? meat : undefined;
 };
 

@@ -20,7 +20,7 @@ export type FoodUse = Mention & {
 };
 
 const ONLY_SPOKEN_OF =
-  /\b(?:like|resembles?|resembling|as \w+ as|(?:as|wherever) you would(?: use)?|turns|becomes|(?:smells?|tastes?|size|consistency|texture|colou?r|thickness|shape) of|such as|e\.g|instead of|than|without|no|not|or|into(?! the)|forms?|makes?|making|leaving|discard(?:ing)?|(?:strain|drain|pour|skim|spoon) off|weigh(?:t|ed)?(?: it)? down with(?: a few| a couple of)?)(?: (?!(?:and|then|add|with|in) )[\p{L}-]+){0,3},? $/iu;
+  /\b(?:like|resembles?|resembling|as \w+ as|(?:as|wherever) you would(?: use)?|turns|becomes|(?:smells?|tastes?|size|consistency|texture|colou?r|thickness|shape) of|such as|e\.g|instead of|than|without|no|not|or|into(?! the)|forms?|makes?|making|leaving|discard(?:ing)?|(?:strain|drain|pour|skim|spoon) off|weigh(?:t|ed)?(?: it)? down with(?: a few| a couple of)?)(?: (?!(?:and|then|add|with|in) )[a-zà-ž-]+){0,3},? $/i;
 const DESCRIBES_ANOTHER =
   /^(?:-(?:size|like|free|style|colou?r|shape|lined)| (?:sized?|colou?r(?:ed)?|shaped?|mixture|mix|paste|substitute|pan|tin|tray|dish|bowl|knife|spoon|cutter|board|bags?|sheet|container|setting|filter|cloth|bottle|jars?|glass|mou?lds?|cooker|grinder|mill|thermometer|hook|paddle|stone|solids|wood|pellets|chunks on|shaker|wheel|spray bottle|beater|roaster|rack|maker|press|scoop|brown|layer|side|flavou?r|is|are|was|has|will|can|works?)\b)/i;
 /** A sentence in which the writer talks about the recipe and gives no step of it. */
@@ -33,12 +33,12 @@ const SERVED =
 const ON_THE_SIDE =
   /\b(?:on the side|alongside|(?:to|for|before) (?:serv|garnish|dipping|dunking|go with|go on top|accompany))/i;
 /** "For Greek yogurt, strain it" says what comes out. */
-const OUTCOME = /^(?:for|to get)(?: [\p{L}-]+){0,3} $/iu;
+const OUTCOME = /^(?:for|to get)(?: [a-zà-ž-]+){0,3} $/i;
 const LIKENESS = /\b(?:smells?|tastes?|looks?|feels?|sounds?) (?:of|like) [^,]*$/i;
 /** What the cooking comes to: "to a thick jam", "until you have crumbs". Not "until the butter melts". */
 const RESULT =
-  /(?:\b(?:until|till|so)\b(?:(?! (?:then|and|add|with)\b)[^,])*|\b(?:grind|blitz|blend|whizz|pulse|rub|crush|whip)\b[^,]* to(?: [\p{L}-]+)?|\bto an?(?: [\p{L}-]+){0,3}|\b(?:not|n['’]t|never) (?:[\p{L}-]+ ){0,2}[\p{L}-]+) $/iu;
-const DEFINITE = /\b(?:the|remaining|reserved)(?: (?!to )[\p{L}-]+,?){0,2} $/iu;
+  /(?:\b(?:until|till|so)\b(?:(?! (?:then|and|add|with)\b)[^,])*|\b(?:grind|blitz|blend|whizz|pulse|rub|crush|whip)\b[^,]* to(?: [a-zà-ž-]+)?|\bto an?(?: [a-zà-ž-]+){0,3}|\b(?:not|n['’]t|never) (?:[a-zà-ž-]+ ){0,2}[a-zà-ž-]+) $/i;
+const DEFINITE = /\b(?:the|remaining|reserved)(?: (?!to )[a-zà-ž-]+,?){0,2} $/i;
 const SERVED_OVER =
   /\b(?:(?:ladle|spoon|pile|heap)(?: \w+){0,3} (?:over|onto|on)|the table)(?: (?!the )\w+){0,3} $/i;
 const SCATTERED = /\b(?:sprinkle|drizzle|dust|scatter|slather|finish|dollop|squeeze|shower)\b/i;
@@ -94,7 +94,7 @@ const amountBefore = (before: string): string | undefined => {
   const measure = findMeasures(before).at(-1);
   if (!measure) return undefined;
   const between = before.slice(measure.index + measure.text.length);
-  const isOwn = /^\)?(?: of)?(?: (?!(?:and|with|in|to|on|the|until) )[\p{L}-]+){0,2} $/u.test(
+  const isOwn = /^\)?(?: of)?(?: (?!(?:and|with|in|to|on|the|until) )[a-zà-ž-]+){0,2} $/i.test(
     between,
   );
   return isOwn && !TIME_OR_HEAT.test(between)
@@ -108,7 +108,7 @@ export const findFoodUses = remember(RECENT_LINES, (text): FoodUse[] =>
     const { name } = mention;
     const [before, after] = sentenceAround(text, mention.start, mention.end);
     const amount = amountBefore(before);
-    const nextWord = normName(/^ (\p{L}+)/u.exec(after)?.[1] ?? "");
+    const nextWord = normName(/^ ([a-zà-ž]+)/i.exec(after)?.[1] ?? "");
     const lastWord = before.trimEnd().split(" ").at(-1) ?? "";
     // "Butter cream" and "lemon glaze" are made as well.
     const isMade = [mention.normName, nextWord, normName(lastWord + name)].some((word) =>
