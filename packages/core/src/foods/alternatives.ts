@@ -63,7 +63,10 @@ const withSharedEnd = (choice: string, last: string): string => {
   const { food } = describeName(choice);
   const lastSource = listedFood(words.slice(0, -1).join(" "));
   const isParallel = food && lastSource?.shelf === food.shelf && !listedFood(last);
-  const isProduct = (!food || isRaw(choice)) && PRODUCTS.has(lastWords.at(-1) ?? "");
+  const isMade = /^(?:pantry|grain)$/.test(describeName(last).food?.shelf ?? "");
+  const isProduct = PRODUCTS.has(lastWords.at(-1) ?? "")
+    ? !food || isRaw(choice)
+    : isMade && isRaw(choice);
   return isParallel || isProduct ? (completed.at(-1) ?? choice) : choice;
 };
 

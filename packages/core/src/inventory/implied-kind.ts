@@ -10,7 +10,7 @@ const USUALLY_PACKED =
   /corn$|pea$|bambooshoot|waterchestnut|palm|artichokeheart|chipotle|piquillo|horseradish|wasabi|tamarind|ackee|tuna|albacore|anchovy|sardine|roe$|caviar/;
 const PACKED_SHELVES: (Shelf | undefined)[] = ["fruit", "vegetable", "leaf", "seafood"];
 const IN_A_TIN = /\b(?:tin|can)(?:s|ned)?\b/i;
-const IN_A_JAR = /\b(?:jarred|(?:from|in) an? jar)\b/i;
+const IN_A_JAR = /\bjar(?:s|red)?\b/i;
 const SOLD_STATE =
   /\b(?:(?:sun[ -]?|freeze[ -]?)?dried|smoked|pickled|preserved|candied|glac[eé]|crystalli[sz]ed|condensed|evaporated|powdered|desiccated|fermented|cured|instant|vegan|(?:gluten|dairy|lactose|sugar|alcohol)[ -]free)(?![a-z])/i;
 /** From here on a note gives a choice, a wish, a use or a task ("washed and dried"), not a demand. */
@@ -27,10 +27,11 @@ const demandsIn = (text: string): string[] => {
 };
 
 const packingOf = ({ name, unit }: Line, remarks: string[]): string | undefined => {
-  if (IN_A_JAR.test(remarks.join()) && isRaw(name)) return "jarred";
-  const pack = findUnit(unit)?.name;
-  const isTinned = IN_A_TIN.test([pack, ...remarks].join());
-  const food = isTinned || pack === "jar" ? listedFood(name.replace(/^whole /i, "")) : undefined;
+  if (/\b(?:jarred|an? jar)\b/i.test(remarks.join()) && isRaw(name)) return "jarred";
+  const said = [findUnit(unit)?.name, ...remarks].join();
+  const isTinned = IN_A_TIN.test(said);
+  const food =
+    isTinned || IN_A_JAR.test(said) ? listedFood(name.replace(/^whole /i, "")) : undefined;
   if (!food || USUALLY_PACKED.test(food.id)) return undefined;
   if (food.shelf === "herb") return "dried";
   if (!PACKED_SHELVES.includes(food.shelf) || food.wholes.length > 0) return undefined;

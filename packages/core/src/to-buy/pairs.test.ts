@@ -32,6 +32,9 @@ describe.each(["pairs.jsonl", "more-pairs.jsonl"])("%s", (file) => {
 });
 
 test.each([
+  ["1 red cabbage", "red cabbage (jar)"],
+  ["1 tbsp lavender or acacia honey", "lavender"],
+  ["3 cloves garlic, crushed to a paste with salt", "garlic"],
   ["200 g fresh pasta sheets", "pasta sheets"],
   ["2 chicken breasts", "sliced chicken breast"],
   ["1 tsp red pepper", "2 red peppers"],

@@ -6,12 +6,12 @@ const AND = /,? (?:and|&) |, /i;
 const AMOUNT = String.raw`(?=about |an? |half |[\d¼-¾⅐-⅞])`;
 /** Tuna "packed in oil" comes with its oil, where raisins "plumped in rum" need the rum. */
 const AS_SOLD =
-  "(?:packed|canned|tinned|jarred|bottled|preserved|pickled|cured|smoked|stored|flavou?red|sweetened|infused|stuffed|filled|used|served|replaced|substituted)";
+  "(?:packed|canned|tinned|jarred|bottled|preserved|pickled|cured|smoked|stored|flavou?red|infused|stuffed|filled|used|served|replaced|substituted)";
 /** What may bring in a further food. It does only if a food's name follows. */
 const JOIN = new RegExp(
   [
     String.raw`\b(?:and|with) ${AMOUNT}`,
-    String.raw`\b(?!${AS_SOLD} )(?:[a-z]{2,20}ed|beaten|spread) (?:(?:overnight|together|well|[a-z]{2,20}ly) )?(?:with|in|over) `,
+    String.raw`\b(?!${AS_SOLD} )(?:[a-z]{2,20}ed|beaten|spread|left) (?:[a-z]{1,20} ){0,4}?(?:with|in|over) `,
     String.raw`\b(?:mixed|stirred|whisked|folded) into `,
     String.raw`\bin (?=\S{1,7} ?(?:t[a-z]*sp[a-z]*|ml|cups?) )`,
     String.raw`\bplus |\+ |(?:^|[,;] )(?:and|&) |\band (?=[a-z ]{1,30} (?:for|to) )`,
