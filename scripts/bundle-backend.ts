@@ -8,14 +8,17 @@ import { ROOT } from "./paths";
 export const bundleBackend = async (folder: string): Promise<string> => {
   await build({
     absWorkingDir: ROOT,
-    entryPoints: { "recipe-writer": "scripts/bin.ts" },
+    entryPoints: {
+      "recipe-writer": "scripts/bin.ts",
+      "reading-thread": "packages/api/src/import/read-page.ts",
+    },
     outdir: folder,
     bundle: true,
     splitting: true,
     format: "esm",
     platform: "node",
     target: "node20",
-    // The package's own dependencies are the ones with native code, which cannot be bundled.
+    // The package's own dependencies load native code or files of theirs, so cannot be bundled.
     external: Object.keys(manifest.dependencies),
     // Bundled CommonJS libraries still `require` Node's modules.
     banner: {

@@ -8,7 +8,9 @@ import { pathToFileURL } from "node:url";
 import { createClient, DISH, spawnBackend } from "@recipe-writer/api/testing";
 import { recipeSchema } from "@recipe-writer/core/schemas";
 import { startScriptedModel } from "@recipe-writer/writer/testing";
+import { Piscina } from "piscina";
 import manifest from "../package.json" with { type: "json" };
+import { TART_PAGE } from "../packages/api/src/import/testing/site";
 import { ROOT } from "./paths";
 
 const work = mkdtempSync(join(tmpdir(), "recipe-writer-package-"));
@@ -46,9 +48,17 @@ const checkApi = async (url: string): Promise<void> => {
   assert(recipe.ingredients.length > 0 && recipe.steps.length > 0, "the recipe is whole");
   assert.equal((await (await cook.job()).take()).at(-1)?.type, "end");
   assert.match((await (await cook.post("/icon", DISH)).json()).iconPng, /^iVBORw0KGgo/);
-  // Our own page is refused as private, but only after the page readers have been loaded.
+  // Our own page is refused as private, but only after the downloader and the pool have loaded.
   const ownPage = encodeURIComponent(url.replace("127.0.0.1", "localhost"));
   assert.equal((await fetch(`${url}/import?url=${ownPage}`)).status, 422);
+};
+
+/** The backend imports no page from this machine, so its reading thread is handed one. */
+const checkReadingThread = async (folder: string): Promise<void> => {
+  const filename = join(folder, "node_modules", manifest.name, "dist/reading-thread.js");
+  const pool = new Piscina({ filename, maxThreads: 1 });
+  const page = { url: "https://recipes.example/tart", bytes: Buffer.from(TART_PAGE) };
+  assert.match(await pool.run(page).finally(() => pool.destroy()), /- 200 g flour/);
 };
 
 const checkInstall = async (name: string, source: string, modelUrl: string): Promise<void> => {
@@ -56,6 +66,7 @@ const checkInstall = async (name: string, source: string, modelUrl: string): Pro
   mkdirSync(folder);
   writeFileSync(join(folder, "package.json"), "{}");
   npm(folder, "install", "--loglevel=error", source);
+  await checkReadingThread(folder);
   const settings = { MODEL_URL: modelUrl, DATA_DIR: "" };
   const backend = await spawnBackend(["npx", "--no", "recipe-writer"], settings, folder);
   try {

@@ -1,6 +1,5 @@
 import { Failure, toFailure } from "@recipe-writer/core/protocol";
 import axios from "axios";
-import { decodeBuffer } from "encoding-sniffer";
 import { RequestFilteringHttpAgent, RequestFilteringHttpsAgent } from "request-filtering-agent";
 import { isPublicAddress, readPageUrl } from "./address";
 import { IMPORT_LIMITS } from "./limits";
@@ -11,6 +10,8 @@ export type DownloadOptions = {
   timeoutMs?: number;
 };
 
+export type Page = { url: string; bytes: Uint8Array; charset?: string };
+
 const READABLE_TYPE = /^(?:text\/(?:html|plain)|application\/xhtml\+xml|$)/i;
 
 /** Downloads a public web page. Every failure reads alike, so replies map no private network. */
@@ -18,12 +19,13 @@ export const downloadPage = async (
   url: URL,
   signal: AbortSignal,
   { allowsAddress = isPublicAddress, timeoutMs = IMPORT_LIMITS.downloadMs }: DownloadOptions = {},
-): Promise<string> => {
+): Promise<Page> => {
   // The agents' own range checks are off so that `allowsAddress` alone decides.
   const guard = {
     allowPrivateIPAddress: true,
     filter: (_: string, { raw }: { raw: string }) => allowsAddress(raw),
   };
+  // Node 20 can collect an `AbortSignal.timeout` that only `AbortSignal.any` holds, unfired.
   const deadline = new AbortController();
   const timer = setTimeout(() => deadline.abort(), timeoutMs);
   try {
@@ -45,10 +47,7 @@ export const downloadPage = async (
     });
     const type = String(headers["content-type"] ?? "");
     if (!READABLE_TYPE.test(type)) throw new Failure("unreadable_page");
-    return decodeBuffer(data, {
-      transportLayerEncodingLabel: /charset="?([\w-]+)/i.exec(type)?.[1],
-      defaultEncoding: "utf-8",
-    });
+    return { url: url.href, bytes: data, charset: /charset="?([\w-]+)/i.exec(type)?.[1] };
   } catch (error) {
     throw toFailure(error, "unreadable_page");
   } finally {

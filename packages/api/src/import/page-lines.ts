@@ -1,3 +1,4 @@
+import { Failure } from "@recipe-writer/core/protocol";
 import { Parser } from "htmlparser2";
 import { IMPORT_LIMITS } from "./limits";
 
@@ -24,7 +25,7 @@ const UNSEEN_CLASS = /(?:^| )(?:sr-only|screen-reader-text|visually-hidden|comme
 
 type Open = { path: string; unseen: boolean; prominent: boolean; keepsBreaks: boolean };
 
-/** The visible lines of a page, or of a piece of one. Throws on a page nested too deeply. */
+/** The visible lines of a page, or of a piece of one. Throws on one that is too deep or too long. */
 export const readPageLines = (html: string): PageLine[] => {
   const lines: PageLine[] = [];
   // Text with no markup at all has only its own line breaks.
@@ -33,9 +34,11 @@ export const readPageLines = (html: string): PageLine[] => {
   const here = (): Open => open.at(-1) ?? root;
   let line: PageLine | undefined;
   let listItemOpened = false;
+  let elements = 0;
 
   const endLine = (): void => {
     if (line) lines.push({ ...line, text: line.text.replace(/\s+/g, " ").trim() });
+    if (lines.length > IMPORT_LIMITS.parts) throw new Failure("unreadable_page");
     line = undefined;
   };
 
@@ -59,7 +62,10 @@ export const readPageLines = (html: string): PageLine[] => {
 
   const parser = new Parser({
     onopentag: (name, attributes) => {
-      if (open.length >= IMPORT_LIMITS.nesting) throw new Error("The page is nested too deeply");
+      elements += 1;
+      if (open.length >= IMPORT_LIMITS.nesting || elements > IMPORT_LIMITS.parts) {
+        throw new Failure("unreadable_page");
+      }
       breakAt(name);
       if (name === "li") listItemOpened = true;
       const outer = here();

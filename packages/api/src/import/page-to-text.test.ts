@@ -126,6 +126,13 @@ test("a page nested too deeply is refused", () => {
   expect(() => read(TART_PAGE + "<div>".repeat(100_000))).toThrow(UNREADABLE);
 });
 
+test.each([
+  ["elements", "<i></i>".repeat(IMPORT_LIMITS.parts)],
+  ["lines", `<pre>${"a\n".repeat(IMPORT_LIMITS.parts)}</pre>`],
+])("a page with too many %s is refused", (_, filler) => {
+  expect(() => read(TART_PAGE + filler)).toThrow(UNREADABLE);
+});
+
 test("reading that would never end is stopped", () => {
   const spin = () => {
     for (;;);

@@ -1,10 +1,8 @@
 import { Failure } from "@recipe-writer/core/protocol";
 import { LIMITS } from "@recipe-writer/core/schemas";
 import { type ListedLine, layOutRecipe, type RecipeLines } from "@recipe-writer/core/sorting";
-import { IMPORT_LIMITS } from "./limits";
 import { readPageLines, readTabTitle } from "./page-lines";
 import { readStructuredRecipe } from "./structured-recipe";
-import { withinTime } from "./time-limit";
 import { seeLines, type VisibleList } from "./visible-lists";
 import { ingredientLists, readVisibleRecipe } from "./visible-recipe";
 
@@ -18,7 +16,7 @@ const withGroups = (listed: ListedLine[], lists: VisibleList[]): ListedLine[] =>
 };
 
 const readRecipe = (html: string, url: string): RecipeLines => {
-  // This comes first because it refuses a page that is nested too deeply.
+  // This comes first because it refuses a page that is too deep or too long.
   const lines = seeLines(readPageLines(html));
   const lists = ingredientLists(lines);
   const visible = readVisibleRecipe(lines, lists[0]);
@@ -38,13 +36,9 @@ const readRecipe = (html: string, url: string): RecipeLines => {
 
 /** The recipe on a page as plain lines, for the device to sort. */
 export const pageToText = (html: string, url: string): string => {
-  try {
-    const recipe = withinTime(IMPORT_LIMITS.readingMs, () => readRecipe(html, url));
-    const text = layOutRecipe(recipe);
-    const whole = recipe.ingredients.length > 0 && recipe.steps.length > 0;
-    if (whole && text.length <= LIMITS.textChars) return text;
-  } catch (cause) {
-    throw new Failure("unreadable_page", { cause });
-  }
-  throw new Failure("unreadable_page");
+  const recipe = readRecipe(html, url);
+  const text = layOutRecipe(recipe);
+  const whole = recipe.ingredients.length > 0 && recipe.steps.length > 0;
+  if (!whole || text.length > LIMITS.textChars) throw new Failure("unreadable_page");
+  return text;
 };

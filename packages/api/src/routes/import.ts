@@ -20,8 +20,9 @@ export const createImportRoute = ({
     const text = await throttle(addressOf(c), async () => {
       // Loaded on first use, so that the backend starts small.
       const { downloadPage } = await import("../import/download");
-      const { pageToText } = await import("../import/page-to-text");
-      return pageToText(await downloadPage(url, c.req.raw.signal, download), url.href);
+      const { readInThread } = await import("../import/reading-pool");
+      const { signal } = c.req.raw;
+      return readInThread(await downloadPage(url, signal, download), signal);
     });
     return c.json({ text });
   });
