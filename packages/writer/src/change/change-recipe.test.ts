@@ -134,3 +134,18 @@ test("a swap must bring the new food in, not only take the old one out", async (
   expect(lines(await change("use tofu instead of pork"))).toContain("250 g tofu");
   expect(scripted.server.requests[0].question).toContain("- 250 g ground pork");
 });
+
+test("a recipe that says one thing many times can be changed", async () => {
+  const folds = Array.from({ length: 5 }, (_, at) => `${at + 4}. Fold, and rest for 5 minutes.`);
+  const repetitive = bodyOf([bodyToText(recipe), ...folds].join("\n"));
+  const changed = await change("brighter", repetitive);
+  expect(changed.steps.slice(0, 8)).toEqual(repetitive.steps);
+});
+
+test("a recipe far longer than any cook's is refused before it is worked on", async () => {
+  const steps = recipe.steps.map((step) => ({ ...step, text: "Stir the rice. ".repeat(500) }));
+  await expect(change("brighter", { ...recipe, steps })).rejects.toMatchObject({
+    code: "too_large",
+  });
+  expect(kinds()).toEqual([]);
+});

@@ -2,7 +2,7 @@ import { type Fault, findFaults, mendBody } from "@recipe-writer/core/checks";
 import { type ChangeRequest, Failure } from "@recipe-writer/core/protocol";
 import { scaleBody } from "@recipe-writer/core/scaling";
 import type { NewId, RecipeBody } from "@recipe-writer/core/schemas";
-import { buildBody } from "@recipe-writer/core/sorting";
+import { bodyToText, buildBody } from "@recipe-writer/core/sorting";
 import { type ChatModel, Overrun } from "../chat/model";
 import { readReply } from "../chat/read-lines";
 import { isRefusal } from "../not-food";
@@ -16,6 +16,9 @@ import { rewordSteps } from "./reword";
 import { takeServings } from "./servings";
 
 type Context = { signal: AbortSignal; newId: NewId };
+
+/** Three times a very long recipe. Checking one at the limits of a file takes many seconds. */
+const RECIPE_CHARS = 20_000;
 
 const faultKey = ({ kind, subject = "" }: Fault): string => `${kind} ${subject.toLowerCase()}`;
 
@@ -73,6 +76,9 @@ export const changeRecipe = async (
   { request, recipe }: ChangeRequest,
   context: Context,
 ): Promise<RecipeBody> => {
+  if (bodyToText(recipe).length > RECIPE_CHARS) {
+    throw new Failure("too_large", { message: "This recipe is too long for AI to change" });
+  }
   const { servings, rest } = takeServings(request, recipe.servings);
   try {
     const scaled = await rewordSteps(model, scaleBody(recipe, servings), context.signal);

@@ -24,6 +24,13 @@ test("lines are the same however the reply is cut, and hold no thoughts", async 
   );
 });
 
+test("thoughts that are never closed are not spoken", async () => {
+  const lines = await read(async function* () {
+    yield "<think>\nServes 2\n- 2 eggs";
+  });
+  expect(lines).toEqual([]);
+});
+
 test.each([
   ["one endless line", () => "and stir "],
   ["blank lines", () => "\n"],

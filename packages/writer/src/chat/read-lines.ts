@@ -6,7 +6,7 @@ export const MODEL_CAPS = {
   stallMs: 90_000,
   /** The longest that one reply may take. */
   replyMs: 600_000,
-  /** How often one line may appear in a reply. */
+  /** How often one line may appear in a reply, beyond the times that it stands in the question. */
   repeats: 3,
 } as const;
 
@@ -47,10 +47,11 @@ async function* spokenLines(model: ChatModel, request: ChatRequest): AsyncGenera
   let allowance = request.maxTokens * CHARS_PER_TOKEN;
   let pending = "";
   let thought = false;
+  const isThinking = (): boolean => !thought && pending.trimStart().startsWith("<think>");
   for await (const piece of watched(model, request)) {
     pending += piece;
     allowance -= piece.length;
-    const thinking = !thought && pending.trimStart().startsWith("<think>");
+    const thinking = isThinking();
     if (allowance + (thinking ? THOUGHT_CHARS : 0) < 0) throw new Overrun();
     if (thinking) {
       const [thoughts = "", spoken] = pending.split("</think>");
@@ -61,19 +62,26 @@ async function* spokenLines(model: ChatModel, request: ChatRequest): AsyncGenera
     pending = lines.pop() ?? "";
     yield* lines;
   }
-  yield pending;
+  if (!isThinking()) yield pending;
 }
+
+/** Counts a line, whatever its number, and returns its total. */
+const tally = (counts: Map<string, number>, line: string, by: number): number => {
+  const key = line.replace(/^\d+[.)] /, "");
+  const count = (counts.get(key) ?? 0) + by;
+  counts.set(key, count);
+  return count;
+};
 
 /** Each non-blank line of the reply as it ends. Throws `Overrun` at a model that loops. */
 export async function* readLines(model: ChatModel, request: ChatRequest): AsyncGenerator<string> {
   const seen = new Map<string, number>();
+  // A recipe that is being copied may well fold its pastry five times in the same words.
+  for (const line of request.messages.at(-1)?.content.split("\n") ?? []) tally(seen, line, -1);
   for await (const spoken of spokenLines(model, request)) {
     const line = spoken.trim();
     if (line === "") continue;
-    const unnumbered = line.replace(/^\d+[.)] /, "");
-    const count = (seen.get(unnumbered) ?? 0) + 1;
-    if (count > MODEL_CAPS.repeats) throw new Overrun();
-    seen.set(unnumbered, count);
+    if (tally(seen, line, 1) > MODEL_CAPS.repeats) throw new Overrun();
     yield line;
   }
 }
