@@ -1,6 +1,6 @@
 export { changeRecipe } from "./change/change-recipe";
 export { rewordRequest } from "./change/servings";
-export { type ChatClientOptions, createChatClient } from "./chat/client";
+export { type ChatClientOptions, createChatClient, type Fetch } from "./chat/client";
 export { type ChatMessage, type ChatModel, type ChatRequest, Overrun } from "./chat/model";
 export { PROVIDERS, type Provider } from "./chat/providers";
 export { testKey } from "./chat/test-key";

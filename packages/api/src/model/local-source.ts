@@ -2,8 +2,9 @@ import { totalmem } from "node:os";
 import { Failure } from "@recipe-writer/core/protocol";
 import type { ChatModel } from "@recipe-writer/writer";
 import type { Llama } from "node-llama-cpp";
+import type { Log } from "../log";
 import type { Candidate } from "./candidates";
-import { type Log, type ModelSource, type ModelStatus, WAYS_ON } from "./source";
+import { type ModelSource, type ModelStatus, WAYS_ON } from "./source";
 
 /** A container's limit, where there is one, and otherwise the machine's memory. */
 const availableGb = (): number =>

@@ -1,8 +1,9 @@
 import envPaths from "env-paths";
+import type { Log } from "../log";
 import { candidatesFor } from "./candidates";
 import { openLocalModel } from "./local-source";
 import { openRemoteModel } from "./remote-source";
-import type { Log, ModelSettings, ModelSource } from "./source";
+import type { ModelSettings, ModelSource } from "./source";
 
 /** Returns at once. The model is reached, or downloaded and loaded, in the background. */
 export const openModel = ({ name, url, key }: ModelSettings, log: Log): ModelSource =>

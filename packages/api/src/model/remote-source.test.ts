@@ -1,4 +1,7 @@
+import { setFlagsFromString } from "node:v8";
+import { runInNewContext } from "node:vm";
 import { collect, signal, startScriptedModel } from "@recipe-writer/writer/testing";
+import { startSite } from "../import/testing/site";
 import { openModel } from "./open-model";
 
 const open = [];
@@ -59,4 +62,31 @@ test("a server that goes away is reported, and used again as soon as it is back"
   open.push(await startScriptedModel({ port: Number(new URL(server.url).port) }));
   expect(await ask(source)).toEqual(["OK"]);
   expect(source.status().state).toBe("ready");
+});
+
+test("one dropped connection does not let the whole queue at llama.cpp's few slots", async () => {
+  const { source } = await start({ owner: "llamacpp" });
+  await open.pop().close();
+  await expect(ask(source)).rejects.toMatchObject({ code: "no_model" });
+  expect(source.concurrency).toBe(4);
+});
+
+test("a server that never answers is given up on, whenever memory is collected", async () => {
+  setFlagsFromString("--expose-gc");
+  const silent = await startSite(() => runInNewContext("gc()"));
+  const source = openModel({ url: silent.url }, () => {});
+  open.push(source, silent);
+  await source.settled;
+  expect(source.status().state).toBe("unavailable");
+});
+
+test("a server that has moved is followed, without the key", async () => {
+  const server = await startScriptedModel();
+  const old = await startSite(({ url }, response) =>
+    response.writeHead(308, { location: server.url + url }).end(),
+  );
+  const source = openModel({ url: old.url, key: "k" }, () => {});
+  open.push(source, server, old);
+  expect(await ask(source)).toEqual(["OK"]);
+  expect(server.requests[0].headers.authorization).toBeUndefined();
 });

@@ -1,13 +1,9 @@
 import { Failure } from "@recipe-writer/core/protocol";
 import { type ChatModel, type ChatRequest, createChatClient } from "@recipe-writer/writer";
 import { z } from "zod";
-import {
-  type Log,
-  type ModelSettings,
-  type ModelSource,
-  type ModelStatus,
-  WAYS_ON,
-} from "./source";
+import type { Log } from "../log";
+import { leanFetch } from "./lean-fetch";
+import { type ModelSettings, type ModelSource, type ModelStatus, WAYS_ON } from "./source";
 
 const PROBE_TIMEOUT_MS = 5_000;
 const PROBE_AGAIN_MS = 2_000;
@@ -25,37 +21,39 @@ type Connection = ChatModel & { llamaCpp: boolean };
 type RemoteSettings = ModelSettings & { url: string };
 
 /** Asks the server what it runs. One that answers but lists no models is taken on trust. */
-const connect = async (
-  { name, url, key }: RemoteSettings,
-  signal: AbortSignal,
-): Promise<Connection> => {
+const connect = async ({ name, url, key }: RemoteSettings): Promise<Connection> => {
   const reply = await fetch(`${url.replace(/\/$/, "")}/models`, {
     headers: key ? { Authorization: `Bearer ${key}` } : {},
-    signal: AbortSignal.any([signal, AbortSignal.timeout(PROBE_TIMEOUT_MS)]),
+    signal: AbortSignal.timeout(PROBE_TIMEOUT_MS),
   }).catch(() => undefined);
   if (!reply || reply.status >= 500) throw new Failure("no_model", { message: UNREACHABLE });
   const first = listSchema.safeParse(await reply.json().catch(() => undefined)).data?.data[0];
   if (reply.status === 401) throw new Failure("no_model", { message: KEY_REFUSED });
   const model = name ?? first?.id ?? "default";
   const llamaCpp = first?.owned_by === "llamacpp";
-  return { ...createChatClient({ baseUrl: url, model, key, fetch, llamaCpp }), llamaCpp };
+  return {
+    ...createChatClient({ baseUrl: url, model, key, fetch: leanFetch, llamaCpp }),
+    llamaCpp,
+  };
 };
 
 /** An OpenAI-compatible server, which may start after this one and may go away. */
 export const openRemoteModel = (settings: RemoteSettings, log: Log): ModelSource => {
-  const stop = new AbortController();
+  let closed = false;
   let status: ModelStatus = {
     state: "loading",
     name: settings.name,
     message: "Calling the model server",
   };
   let client: Connection | undefined;
+  // Outlasts a lost connection, so that the queue is not let loose on a server as it returns.
+  let concurrency: number = CONCURRENCY.other;
   let timer: NodeJS.Timeout | undefined;
 
   const lose = (message: string): Failure => {
     client = undefined;
     clearTimeout(timer);
-    if (!stop.signal.aborted) {
+    if (!closed) {
       if (message !== status.message) log(message);
       timer = setTimeout(probe, PROBE_AGAIN_MS).unref();
     }
@@ -64,9 +62,10 @@ export const openRemoteModel = (settings: RemoteSettings, log: Log): ModelSource
   };
 
   const reach = async (): Promise<ChatModel> => {
-    client ??= await connect(settings, stop.signal).catch(({ message }: Failure) => {
+    client ??= await connect(settings).catch(({ message }: Failure) => {
       throw lose(message);
     });
+    concurrency = client.llamaCpp ? CONCURRENCY.llamaCpp : CONCURRENCY.other;
     if (status.state !== "ready") log(`Writing with ${client.name}, through MODEL_URL.`);
     status = { state: "ready", name: client.name };
     return client;
@@ -92,10 +91,10 @@ export const openRemoteModel = (settings: RemoteSettings, log: Log): ModelSource
     get: () => ({ name: status.name ?? "default", stream }),
     settled: probe(),
     get concurrency(): number {
-      return client?.llamaCpp ? CONCURRENCY.llamaCpp : CONCURRENCY.other;
+      return concurrency;
     },
     close: async () => {
-      stop.abort();
+      closed = true;
       clearTimeout(timer);
     },
   };

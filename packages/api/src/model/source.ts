@@ -22,7 +22,5 @@ export type ModelSource = {
   close(): Promise<void>;
 };
 
-export type Log = (message: string) => void;
-
 export const WAYS_ON =
   "Start it with MODEL_NAME set to a GGUF file or a model on Hugging Face, or with MODEL_URL set to an OpenAI-compatible server. Or use your own key, in Settings.";

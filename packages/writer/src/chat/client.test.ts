@@ -84,6 +84,18 @@ test.each([
   await expect(collect(reply)).rejects.toMatchObject({ code: "model_failed" });
 });
 
+test("an event that never ends is not read to its end", async () => {
+  let sent = 0;
+  function* endless() {
+    yield Buffer.from("data: ");
+    for (; sent < 1_000; sent++) yield Buffer.alloc(100_000, "a");
+  }
+  const fetch = async () => new Response(ReadableStream.from(endless()));
+  const reply = createChatClient(options({ fetch })).stream(request);
+  await expect(collect(reply)).rejects.toMatchObject({ code: "model_failed" });
+  expect(sent).toBeLessThan(20);
+});
+
 describe("testing a key", () => {
   test("a good one passes", async () => {
     await expect(testKey(options())).resolves.toBeUndefined();

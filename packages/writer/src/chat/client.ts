@@ -5,7 +5,12 @@ import { type ChatModel, type ChatRequest, Overrun } from "./model";
 import { headersFor } from "./providers";
 import { failureOfRefusal } from "./refusal";
 
-type Reply = Pick<Response, "ok" | "status" | "body" | "text">;
+type BodyReader = {
+  read(): Promise<{ done?: boolean; value?: Uint8Array }>;
+  cancel(): Promise<unknown>;
+};
+
+type Reply = Pick<Response, "status" | "text"> & { body: { getReader(): BodyReader } | null };
 
 /** The part of `fetch` that Node, browsers and expo/fetch share. */
 export type Fetch = (
@@ -34,6 +39,9 @@ const chunkSchema = z.object({
     .nullish(),
 });
 
+/** An event holds a few words, or at most a whole reply. */
+const EVENT_CHARS = 1_000_000;
+
 const brokeOff = (cause?: unknown): Failure =>
   new Failure("model_failed", { message: "The model's reply broke off", cause });
 
@@ -52,7 +60,7 @@ const bodyOf = ({ model, llamaCpp }: ChatClientOptions, request: ChatRequest): s
     }),
   });
 
-const post = async (options: ChatClientOptions, request: ChatRequest): Promise<Reply> => {
+const post = async (options: ChatClientOptions, request: ChatRequest): Promise<BodyReader> => {
   const { fetch, key } = options;
   const baseUrl = options.baseUrl.trim().replace(/\/$/, "");
   const reply = await fetch(`${baseUrl}/chat/completions`, {
@@ -64,48 +72,44 @@ const post = async (options: ChatClientOptions, request: ChatRequest): Promise<R
     // No cause: an error about a malformed header quotes the key.
     throw new Failure("unreachable", { message: "Couldn't reach the AI provider" });
   });
-  if (!reply.ok) throw failureOfRefusal(reply.status, await reply.text().catch(() => ""));
-  return reply;
+  if (reply.status === 200 && reply.body) return reply.body.getReader();
+  throw failureOfRefusal(reply.status, await reply.text().catch(() => ""));
 };
 
-async function* eventsOf({ body }: Reply): AsyncGenerator<string> {
-  if (!body) return;
-  const reader = body.getReader();
+// One generator for the whole job, since every word of every open stream passes through each.
+async function* textOf(options: ChatClientOptions, request: ChatRequest): AsyncGenerator<string> {
   const decoder = new TextDecoder();
   const events: string[] = [];
-  const parser = createParser({ onEvent: ({ data }) => events.push(data) });
+  const parser = createParser({
+    onEvent: ({ data }) => events.push(data),
+    maxBufferSize: EVENT_CHARS,
+  });
+  let reader: BodyReader | undefined;
   try {
+    reader = await post(options, request);
     for (let read = await reader.read(); !read.done; read = await reader.read()) {
       parser.feed(decoder.decode(read.value, { stream: true }));
-      yield* events.splice(0);
+      for (const data of events.splice(0)) {
+        if (data === "[DONE]") return;
+        const { choices, error } = chunkSchema.parse(JSON.parse(data));
+        const { delta, finish_reason: reason } = choices?.[0] ?? {};
+        if (delta?.content) yield delta.content;
+        if (reason === "length") throw new Overrun();
+        if (error || reason === "error" || reason === "content_filter") throw brokeOff();
+        if (reason) return;
+      }
     }
+    throw brokeOff();
+  } catch (error) {
+    if (request.signal.aborted) throw new Failure("cancelled");
+    throw error instanceof Failure ? error : brokeOff(error);
   } finally {
-    reader.cancel().catch(() => undefined);
+    reader?.cancel().catch(() => undefined);
   }
-}
-
-async function* textOf(reply: Reply): AsyncGenerator<string> {
-  for await (const data of eventsOf(reply)) {
-    if (data === "[DONE]") return;
-    const { choices, error } = chunkSchema.parse(JSON.parse(data));
-    const { delta, finish_reason: reason } = choices?.[0] ?? {};
-    if (delta?.content) yield delta.content;
-    if (reason === "length") throw new Overrun();
-    if (error || reason === "error" || reason === "content_filter") break;
-    if (reason) return;
-  }
-  throw brokeOff();
 }
 
 /** A model behind an OpenAI-compatible address. The key is sent there and nowhere else. */
 export const createChatClient = (options: ChatClientOptions): ChatModel => ({
   name: options.model,
-  async *stream(request): AsyncGenerator<string> {
-    try {
-      yield* textOf(await post(options, request));
-    } catch (error) {
-      if (request.signal.aborted) throw new Failure("cancelled");
-      throw error instanceof Failure ? error : brokeOff(error);
-    }
-  },
+  stream: (request) => textOf(options, request),
 });
