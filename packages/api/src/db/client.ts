@@ -11,8 +11,11 @@ const connect = async (file: string): Promise<Database> => {
   const db = drizzle({
     connection: { url: pathToFileURL(file).href, concurrency: 1, timeout: 2_000 },
   });
-  // Commits survive a killed process without each waiting for the disk.
-  await db.$client.executeMultiple("PRAGMA journal_mode = WAL; PRAGMA synchronous = NORMAL;");
+  // Commits survive a killed process without each waiting for the disk. A checkpoint does wait,
+  // with every open stream behind it, so checkpoints are kept small.
+  await db.$client.executeMultiple(
+    "PRAGMA journal_mode = WAL; PRAGMA synchronous = NORMAL; PRAGMA wal_autocheckpoint = 250;",
+  );
   await migrate(db, { migrationsFolder: fileURLToPath(new URL("migrations", import.meta.url)) });
   return db;
 };

@@ -3,9 +3,10 @@ import { Agent, interceptors, request } from "undici";
 
 const dispatcher = new Agent().compose(interceptors.redirect({ maxRedirections: 5 }));
 
-/** Node's own `fetch` puts each word of a reply through two web streams, at twice the cost. */
+/** Node's own `fetch` puts each word of a reply through web streams, at over twice the cost. */
 export const leanFetch: Fetch = async (url, init) => {
-  const { statusCode: status, body } = await request(url, { ...init, dispatcher });
+  const headers = { ...init.headers, "User-Agent": "RecipeWriter" };
+  const { statusCode: status, body } = await request(url, { ...init, headers, dispatcher });
   const chunks = body[Symbol.asyncIterator]();
   const reader = { read: () => chunks.next(), cancel: async () => body.destroy() };
   return { status, text: () => body.text(), body: { getReader: () => reader } };
