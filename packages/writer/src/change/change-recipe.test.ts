@@ -149,3 +149,11 @@ test("a recipe far longer than any cook's is refused before it is worked on", as
   });
   expect(kinds()).toEqual([]);
 });
+
+test("faults in dozens of steps are not patched one by one", async () => {
+  const fries = Array.from({ length: 30 }, (_, at) => `${at + 4}. Fry the pork for ${at + 1} min.`);
+  const porky = bodyOf([bodyToText(recipe), ...fries].join("\n"));
+  scripted.server.queue("change", bodyToText(porky));
+  expect(bodyToText(await change("no pork", porky))).not.toMatch(/pork/i);
+  expect(kinds()).toEqual(["change", "change"]);
+});

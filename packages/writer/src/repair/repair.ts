@@ -19,6 +19,9 @@ export type Draft = {
 /** The model's reply to a draft's prompt, as text and as read, and whether it had to be stopped. */
 type Attempt = { text: string; body: RecipeBody; overran?: boolean };
 
+/** The whole recipe is judged again for each line of a patch, so a patch must stay short. */
+const MOST_BLANKS = 20;
+
 const IS_WHOLE_RECIPE = /^\W{0,5}ingredients\W*$/im;
 
 /**
@@ -36,8 +39,8 @@ export const repairDraft = async (
   const { problems } = first;
   if (problems.length === 0) return first;
 
-  const afresh = problems.some(({ remedy }) => remedy === "rewrite");
   const blanks = blanksFor(problems, body, draft.newId);
+  const afresh = blanks.length > MOST_BLANKS || problems.some(({ remedy }) => remedy === "rewrite");
   const prompt = afresh
     ? draft.askAgain(problems.map(({ message }) => message).join(" "))
     : patchPrompt(
