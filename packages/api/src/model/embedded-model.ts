@@ -15,6 +15,7 @@ import {
   type Llama,
   LlamaChat,
   LlamaLogLevel,
+  type LlamaModel,
   resolveChatWrapper,
 } from "node-llama-cpp";
 import { watchSpareCores } from "./spare-cores";
@@ -78,15 +79,12 @@ async function* generate(
 }
 
 /**
- * Loads a GGUF file and reads the fixed start of each warm-up prompt. Each keeps a sequence of its
- * own, so that asking for suggestions never evicts the recipe prompt. Other prompts use the last.
+ * Reads the fixed start of each warm-up prompt. Each keeps a sequence of its own, so that asking
+ * for suggestions never evicts the recipe prompt. Other prompts use the last.
  */
-export const loadEmbeddedModel = async (
-  llama: Llama,
-  { name, modelPath, signal }: { name: string; modelPath: string; signal: AbortSignal },
-): Promise<ChatModel> => {
+const warmUp = async (model: LlamaModel, signal: AbortSignal): Promise<ChatModel["stream"]> => {
+  const { llama } = model;
   const prompts = warmUpPrompts();
-  const model = await llama.loadModel({ modelPath, loadSignal: signal });
   const context = await model.createContext({
     contextSize: CONTEXT_TOKENS,
     sequences: prompts.length,
@@ -107,12 +105,23 @@ export const loadEmbeddedModel = async (
     await chat.generateResponse(toHistory(prompts[index] ?? []), { maxTokens: 1, signal });
   }
 
-  return {
-    name,
-    async *stream(request): AsyncGenerator<string> {
-      const system = request.messages[0]?.content;
-      const chat = chats.at(prompts.findIndex(([first]) => first?.content === system));
-      if (chat) yield* generate(llama, chat, request);
-    },
+  return async function* (request): AsyncGenerator<string> {
+    const system = request.messages[0]?.content;
+    const chat = chats.at(prompts.findIndex(([first]) => first?.content === system));
+    if (chat) yield* generate(llama, chat, request);
   };
+};
+
+/** Loads a GGUF file. One that cannot be run is freed, which leaves room to try a smaller. */
+export const loadEmbeddedModel = async (
+  llama: Llama,
+  { name, modelPath, signal }: { name: string; modelPath: string; signal: AbortSignal },
+): Promise<ChatModel> => {
+  const model = await llama.loadModel({ modelPath, loadSignal: signal });
+  try {
+    return { name, stream: await warmUp(model, signal) };
+  } catch (error) {
+    await model.dispose();
+    throw error;
+  }
 };

@@ -1,2 +1,2 @@
 export { openModel } from "./open-model";
-export type { ModelSettings, ModelSource, ModelStatus } from "./source";
+export type { ModelSource } from "./source";

@@ -19,6 +19,7 @@ import {
   startScriptedModel,
 } from "@recipe-writer/writer/testing";
 import { candidatesFor } from "./candidates";
+import { loadEmbeddedModel, startLlama } from "./embedded-model";
 import { openLocalModel } from "./local-source";
 import { tinyLlamaFiles } from "./testing/tiny-llama";
 
@@ -92,6 +93,18 @@ test(
   },
   SLOW_MS,
 );
+
+test("weights that leave no room for a context are freed for the next candidate", async () => {
+  const llama = await startLlama();
+  const modelPath = join(cacheDir, "us_tiny.Q8_0.gguf");
+  const weights = await llama.loadModel({ modelPath });
+  weights.createContext = () => Promise.reject(new Error("Out of memory"));
+  llama.loadModel = async () => weights;
+  const loading = loadEmbeddedModel(llama, { name: "tiny", modelPath, signal });
+  await expect(loading).rejects.toThrow("Out of memory");
+  expect(weights.disposed).toBe(true);
+  await llama.dispose();
+});
 
 describe("the writer's grammars", () => {
   let server: ScriptedModel;
