@@ -1,7 +1,7 @@
 // Installs the package in empty folders, from a tarball and from git, and uses it as a cook would.
 import assert from "node:assert/strict";
 import { execFileSync } from "node:child_process";
-import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from "node:fs";
+import { mkdirSync, mkdtempSync, readdirSync, rmSync, writeFileSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { pathToFileURL } from "node:url";
@@ -61,11 +61,20 @@ const checkReadingThread = async (folder: string): Promise<void> => {
   assert.match(await pool.run(page).finally(() => pool.destroy()), /- 200 g flour/);
 };
 
+const checkLlama = (folder: string): void => {
+  const builds = readdirSync(join(folder, "node_modules/@node-llama-cpp"));
+  assert(!builds.some((name) => name.includes("cuda")), "no CUDA build is installed");
+  const script = 'await (await import("node-llama-cpp")).getLlama({ build: "never" });';
+  writeFileSync(join(folder, "llama.mjs"), script);
+  execFileSync(process.execPath, ["llama.mjs"], { cwd: folder, stdio: "inherit" });
+};
+
 const checkInstall = async (name: string, source: string, modelUrl: string): Promise<void> => {
   const folder = join(work, name);
   mkdirSync(folder);
   writeFileSync(join(folder, "package.json"), "{}");
   npm(folder, "install", "--loglevel=error", source);
+  checkLlama(folder);
   await checkReadingThread(folder);
   const settings = { MODEL_URL: modelUrl, DATA_DIR: "" };
   const backend = await spawnBackend(["npx", "--no", "recipe-writer"], settings, folder);
