@@ -5,6 +5,8 @@ import { expect, test } from "./support/test";
 
 declare const device: { recipeFolders: RecipeFolders };
 
+const KILLS = Number(process.env.KILLS ?? 25);
+
 const [script] = buildSync({
   entryPoints: [`${import.meta.dirname}/../packages/app/device/recipe-folder/index.web.ts`],
   bundle: true,
@@ -30,21 +32,33 @@ const contents = (page: Page) =>
     return found;
   });
 
-test("a page that closes in the middle of saves leaves only whole files", async ({ page }) => {
-  for (let round = 0; round < 25; round++) {
-    await load(page);
-    await page.evaluate(async (round) => {
-      const folder = device.recipeFolders.device;
-      await folder.write("kept.recipe", "a".repeat(20_000));
-      const saveForEver = async () => {
-        for (let save = 0; ; save++) {
-          await folder.write("kept.recipe", save % 2 ? "a".repeat(20_000) : "b".repeat(90_000));
-          await folder.write(`new-${round}-${save}.recipe`, "a".repeat(20_000));
-        }
-      };
-      saveForEver().catch(() => undefined);
-      await new Promise((resolve) => setTimeout(resolve, round));
-    }, round);
+/** Saves until the page ends. Save n rewrites one file and adds another, both of the nth letter. */
+const startSaving = async (round: number) => {
+  const folder = device.recipeFolders.device;
+  for (const { name } of await folder.list()) await folder.remove(name);
+  const save = async (n: number) => {
+    const text = String.fromCharCode(97 + n).repeat(n % 2 ? 90_000 : 20_000);
+    await folder.write(`kept-${round}.recipe`, text);
+    await folder.write(`new-${round}-${n}.recipe`, text);
+    sessionStorage.lastSaved = n;
+  };
+  await save(0);
+  const saveForEver = async () => {
+    for (let n = 1; ; n++) await save(n);
+  };
+  saveForEver().catch(() => undefined);
+  await new Promise((resolve) => setTimeout(resolve, round % 25));
+};
+
+const versionOf = (n: number) => `${String.fromCharCode(97 + n)} ${n % 2 ? 90_000 : 20_000}`;
+
+test(`a page closed in mid-save ${KILLS} times loses no save and tears no file`, async ({
+  page,
+}) => {
+  test.setTimeout(90_000 + KILLS * 2_000);
+  await load(page);
+  for (let round = 0; round < KILLS; round++) {
+    await page.evaluate(startSaving, round);
     await load(page);
 
     // The browser may still be putting the last save in place, and refuses a read meanwhile.
@@ -52,9 +66,43 @@ test("a page that closes in the middle of saves leaves only whole files", async 
     await expect(async () => {
       found = await contents(page);
     }).toPass();
-    expect(Object.keys(found)).toContain("kept.recipe");
-    for (const file of Object.values(found)) expect(["a 20000", "b 90000"]).toContain(file);
+
+    const last = Number(await page.evaluate(() => sessionStorage.lastSaved));
+    const {
+      [`kept-${round}.recipe`]: kept,
+      [`new-${round}-${last + 1}.recipe`]: cutShort,
+      ...saved
+    } = found;
+    expect([versionOf(last), versionOf(last + 1)]).toContain(kept);
+    expect([undefined, versionOf(last + 1)]).toContain(cutShort);
+    const numbers = Array.from({ length: last + 1 }, (_, n) => n);
+    expect(saved).toEqual(
+      Object.fromEntries(numbers.map((n) => [`new-${round}-${n}.recipe`, versionOf(n)])),
+    );
   }
+});
+
+test("a draft that a closed page left is cleared, once no other tab can be writing it", async ({
+  page,
+}) => {
+  const namesAfterListing = () =>
+    page.evaluate(async () => {
+      await device.recipeFolders.device.list();
+      const site = await navigator.storage.getDirectory();
+      return (await Array.fromAsync((await site.getDirectoryHandle("recipes")).keys())).sort();
+    });
+  await load(page);
+  await page.evaluate(async () => {
+    const site = await navigator.storage.getDirectory();
+    const recipes = await site.getDirectoryHandle("recipes", { create: true });
+    for (const name of ["letter.draft", "pie.recipe.draft"]) {
+      await recipes.getFileHandle(name, { create: true });
+    }
+  });
+  expect(await namesAfterListing()).toEqual(["letter.draft", "pie.recipe.draft"]);
+
+  await page.clock.setFixedTime(Date.now() + 2 * 3_600_000);
+  expect(await namesAfterListing()).toEqual(["letter.draft"]);
 });
 
 test("storage that is full keeps the old version and adds no file", async ({ page, backend }) => {

@@ -5,6 +5,9 @@ type MovableFile = FileSystemFileHandle & {
   move(directory: FileSystemDirectoryHandle, name: string): Promise<void>;
 };
 
+const DRAFT = ".draft";
+const ABANDONED_AFTER_MS = 3_600_000;
+
 const ignoreMissing = (error: unknown): undefined => {
   if (error instanceof DOMException && error.name === "NotFoundError") return undefined;
   throw error;
@@ -28,14 +31,26 @@ const createWhole = async (
   name: string,
   text: string,
 ): Promise<void> => {
-  const draft = await directory.getFileHandle(`${name}.draft`, { create: true });
+  const draft = await directory.getFileHandle(name + DRAFT, { create: true });
   try {
     await replaceText(draft, text);
     await (draft as MovableFile).move(directory, name);
   } catch (error) {
-    await directory.removeEntry(`${name}.draft`).catch(ignoreMissing);
+    await directory.removeEntry(name + DRAFT).catch(ignoreMissing);
     throw error;
   }
+};
+
+const isDraft = (name: string): boolean =>
+  name.endsWith(DRAFT) && isRecipeFileName(name.slice(0, -DRAFT.length));
+
+/** A page that closes can leave a draft behind. A recent one may be another tab's, in mid-save. */
+const clearIfAbandoned = async (
+  directory: FileSystemDirectoryHandle,
+  draft: FileSystemFileHandle,
+): Promise<void> => {
+  const { modifiedAt } = await describe(draft);
+  if (Date.now() - modifiedAt > ABANDONED_AFTER_MS) await directory.removeEntry(draft.name);
 };
 
 /** A recipe folder over the browser's file system API. */
@@ -44,10 +59,11 @@ export const createHandleFolder = (
 ): RecipeFolder => ({
   list: async () => {
     const entries: Promise<FolderEntry | undefined>[] = [];
-    for await (const handle of (await open()).values()) {
-      if (handle.kind === "file" && isRecipeFileName(handle.name)) {
-        entries.push(describe(handle).catch(ignoreMissing));
-      }
+    const directory = await open();
+    for await (const handle of directory.values()) {
+      if (handle.kind !== "file") continue;
+      if (isRecipeFileName(handle.name)) entries.push(describe(handle).catch(ignoreMissing));
+      if (isDraft(handle.name)) await clearIfAbandoned(directory, handle).catch(() => undefined);
     }
     return (await Promise.all(entries)).filter((entry) => entry !== undefined);
   },
