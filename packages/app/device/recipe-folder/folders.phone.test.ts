@@ -156,7 +156,7 @@ describe.each([device, cloud])("the $volume folder", ({ volume, at, first, reope
     expect(interrupted).toBe(1_000);
     const onDisk = fs
       .readdirSync(at(), { recursive: true })
-      .map((name) => path.basename(`${name}`));
+      .map((name) => path.basename(`${name}`).normalize());
     expect(onDisk.filter((name) => name !== ".saving").sort()).toEqual(Object.keys(stored).sort());
   }, 600_000);
 
@@ -208,6 +208,15 @@ if (isIos) {
 
     fs.writeFileSync(cloud.at(".stew.recipe.icloud"), "evicted");
     expect(await folder.stat("stew.recipe")).toMatchObject({ size: 7 });
+  });
+
+  test("lists a recipe that cannot be downloaded now, so that it is not missed in silence", async () => {
+    const folder = await chooseCloud();
+    fs.writeFileSync(cloud.at(".pie.recipe.icloud"), "from another phone");
+    phone.online = false;
+    const unread = expect(folder.read("pie.recipe")).rejects.toThrow("still downloading");
+    expect(await folder.list()).toMatchObject([{ name: "pie.recipe" }]);
+    await unread;
   });
 } else {
   test("has no cloud folder until one is picked", async () => {

@@ -37,14 +37,17 @@ const describe = async (name: string): Promise<FolderEntry> => {
 
 const folder: RecipeFolder = {
   list: async () => {
-    const listed = new Set(await icloud.readdir("/"));
+    // iOS lists "й" as two characters, which would pass for a second file beside the one written.
+    const listed = new Set((await icloud.readdir("/")).map((name) => name.normalize()));
     const names = new Set([...listed].map(withoutPlaceholder).filter(isRecipeFileName));
-    const entries = await Promise.all(
+    return Promise.all(
+      // One that has not arrived is listed all the same, and reading it says why it cannot be had.
       [...names].map(async (name) =>
-        listed.has(name) || (await download(name)) ? describe(name) : undefined,
+        listed.has(name) || (await download(name))
+          ? describe(name)
+          : { name, size: 0, modifiedAt: 0 },
       ),
     );
-    return entries.filter((entry) => entry !== undefined);
   },
   stat: async (name) => ((await isThere(name)) ? describe(name) : undefined),
   read: async (name) => {

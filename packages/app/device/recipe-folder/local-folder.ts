@@ -7,7 +7,8 @@ const DRAFT = ".draft";
 
 const describe = (file: File): FolderEntry => {
   const { size = 0, modificationTime = 0 } = file.info();
-  return { name: file.name, size, modifiedAt: modificationTime };
+  // iOS lists "й" as two characters, which would pass for a second file beside the one written.
+  return { name: file.name.normalize(), size, modifiedAt: modificationTime };
 };
 
 const filesIn = (directory: Directory): File[] =>

@@ -2,6 +2,7 @@ import fs from "node:fs";
 import path from "node:path";
 import { disk } from "./disk";
 import { documentUri } from "./file-system";
+import { phone } from "./phone";
 
 const inCloud = (name: string) => {
   const file = disk.path("cloud", name);
@@ -54,6 +55,7 @@ export const CloudStorageCloudKit = {
   },
   /** Here a placeholder holds the text that the download brings. */
   triggerSync: async (name: string, scope: string) => {
+    if (!phone.online) return;
     const [placeholder, file] = [inDocuments(`.${name}.icloud`, scope), inDocuments(name, scope)];
     setImmediate(() => fs.renameSync(placeholder, file));
   },

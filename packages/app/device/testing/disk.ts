@@ -1,8 +1,12 @@
 import fs from "node:fs";
 import os from "node:os";
 import path from "node:path";
+import { isIos } from "./phone";
 
 export type Volume = "device" | "cloud";
+
+/** iOS stores "è" as two characters, lists it so, and finds a file by either spelling. */
+export const asStored = (file: string) => (isIos ? file.normalize("NFD") : file);
 
 /** Real files in a temporary folder, with the faults that a phone has. */
 class Disk {
@@ -29,7 +33,7 @@ class Disk {
   }
 
   path(...parts: string[]) {
-    return path.join(this.root, ...parts);
+    return asStored(path.join(this.root, ...parts));
   }
 
   /** `written` is the share of its bytes that an interrupted write gets out. */

@@ -2,7 +2,7 @@
 import fs from "node:fs";
 import path from "node:path";
 import { fileURLToPath, pathToFileURL } from "node:url";
-import { disk } from "./disk";
+import { asStored, disk } from "./disk";
 import { phone } from "./phone";
 
 /** A cloud drive's folder on Android. Its documents have ids that say nothing of their names. */
@@ -16,7 +16,7 @@ export const uriOf = (file: string) => pathToFileURL(file).href;
 export const pathOf = (uri: string) =>
   uri.startsWith(TREE_URI)
     ? disk.path("cloud", Buffer.from(uri.split("document/")[1] ?? "", "hex").toString())
-    : fileURLToPath(uri);
+    : asStored(fileURLToPath(uri));
 
 const statOf = (file: string) => {
   disk.reach(file);
