@@ -74,6 +74,7 @@ const plugins: ExpoConfig["plugins"] = [
       dark: { backgroundColor: "#282b30" },
     },
   ],
+  "./plugins/with-fresh-intents",
   "./plugins/with-one-app-group",
   "./plugins/with-writing-service",
   // Its backup rules would leave the recipes out. The key is useless off its phone in any case.
@@ -102,6 +103,8 @@ const plugins: ExpoConfig["plugins"] = [
         NSExtensionActivationSupportsWebPageWithMaxCount: 1,
         NSExtensionActivationSupportsText: true,
       },
+      // The extension would send the page's `<base>`, which on many sites is the front page.
+      preprocessorInjectJS: 'return completionFunction({ baseURI: location.href, meta: "{}" });',
       androidIntentFilters: ["text/plain"],
     },
   ],

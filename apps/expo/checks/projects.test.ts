@@ -2,6 +2,7 @@ import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, symlinkSync } fr
 import { createRequire } from "node:module";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
+import { runInNewContext } from "node:vm";
 import { afterAll, beforeAll, describe, expect, test } from "@jest/globals";
 import { APP_DIR, NODE_MODULES, runExpo } from "./testing/expo-cli";
 
@@ -63,6 +64,17 @@ describe("the iOS project", () => {
     expect(readPlist("AddtoRecipeWriter/ShareExtension.entitlements")).toMatchObject(GROUPS);
     expect(read("ios/AddtoRecipeWriter/ShareViewController.swift")).toContain('"recipewriter"');
     expect(info().CFBundleURLTypes[0].CFBundleURLSchemes).toContain("recipewriter");
+  });
+
+  test("takes a Safari page by its own address, whatever its <base> says", () => {
+    const href = "https://example.com/recipes/pie";
+    const document = { baseURI: "https://example.com/", querySelectorAll: () => [] };
+    const script = read("ios/AddtoRecipeWriter/ShareExtensionPreprocessor.js");
+    const results: unknown[] = [];
+    runInNewContext(`${script}; ExtensionPreprocessingJS`, { document, location: { href } }).run({
+      completionFunction: (result: unknown) => results.push(result),
+    });
+    expect(results).toEqual([{ baseURI: href, meta: expect.any(String) }]);
   });
 
   test("opens copies of .recipe files", () => {
@@ -135,6 +147,18 @@ describe("the Android project", () => {
       ]),
     );
     expect(application().activity[0].$["android:launchMode"]).toBe("singleTask");
+  });
+
+  test("forgets an old share when the system restores it, and keeps a new one", () => {
+    const activity = read(
+      `android/app/src/main/java/${APP_ID.replaceAll(".", "/")}/MainActivity.kt`,
+    );
+    expect(activity).toMatch(/fun onCreate.*setDataAndType\(null, null\).*super\.onCreate/s);
+    expect(activity).toMatch(/^ {2}override fun onNewIntent.*^ {2}override fun onCreate/ms);
+    const singleton = /expo\.modules\.[\w.]+Singleton/.exec(activity)?.[0].replaceAll(".", "/");
+    expect(read(`node_modules/expo-share-intent/android/src/main/java/${singleton}.kt`)).toMatch(
+      /var intent.*var isPending/s,
+    );
   });
 
   test("may use plain HTTP in a development build only", () => {

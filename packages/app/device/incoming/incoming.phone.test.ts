@@ -13,7 +13,7 @@ const listen = async () => {
   await renderHook(() => require(".").useIncoming((incoming: Incoming) => heard.push(incoming)));
   const after = async (happening: () => unknown) => {
     await act(async () => happening());
-    await act(settle);
+    for (let turn = 0; turn < 3; turn++) await act(settle);
     return heard;
   };
   return after;
@@ -21,6 +21,12 @@ const listen = async () => {
 
 const route = (path: string, initial: boolean) =>
   require("./system-links").routeSystemLink({ path, initial });
+
+/** On iOS a share comes with a link, which the router passes on. */
+const share = (text: string) => {
+  shareIntoApp(text);
+  if (isIos) route(`${phone.link}`, false);
+};
 
 const sendFile = (text: string) => {
   fs.mkdirSync(disk.path("device/Documents/Inbox"), { recursive: true });
@@ -30,11 +36,11 @@ const sendFile = (text: string) => {
 };
 
 test("hears the share that launched the app, and later ones, once each", async () => {
-  shareIntoApp("https://example.com/pie");
+  share("https://example.com/pie");
   const after = await listen();
   await after(() => undefined);
-  await after(() => shareIntoApp("https://example.com/pie"));
-  expect(await after(() => shareIntoApp("2 eggs"))).toEqual([
+  await after(() => share("https://example.com/pie"));
+  expect(await after(() => share("2 eggs"))).toEqual([
     { kind: "url", url: "https://example.com/pie" },
     { kind: "url", url: "https://example.com/pie" },
     { kind: "text", text: "2 eggs" },

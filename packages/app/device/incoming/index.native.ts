@@ -1,11 +1,11 @@
 import { getDocumentAsync } from "expo-document-picker";
 import { File } from "expo-file-system";
-import { useShareIntent } from "expo-share-intent";
+import { getShareExtensionKey, parseShareIntent, ShareIntentModule } from "expo-share-intent";
 import { useEffect, useEffectEvent } from "react";
 import type { Incoming, PickRecipeFile, UseIncoming } from "./contract";
 import { readFile, receiveFile } from "./read-file";
 import { readSharedText } from "./shared-text";
-import { isFileLink, onFileOpened } from "./system-links";
+import { isFileLink, onDelivery } from "./system-links";
 
 const receiveOpened = async (uri: string): Promise<Incoming> => {
   const file = new File(uri);
@@ -15,23 +15,29 @@ const receiveOpened = async (uri: string): Promise<Incoming> => {
   return incoming;
 };
 
+// The library's own hook asks again whenever the app comes to the front, so it can hear one twice.
 export const useIncoming = ((listener) => {
   const deliver = useEffectEvent(listener);
-  const { hasShareIntent, shareIntent, resetShareIntent } = useShareIntent({
-    resetOnBackground: false,
-  });
-  const forgetShare = useEffectEvent(resetShareIntent);
-
-  useEffect(() => onFileOpened(async (uri) => deliver(await receiveOpened(uri))), []);
-
   useEffect(() => {
-    if (!hasShareIntent) return;
-    const { text, files } = shareIntent;
-    forgetShare();
-    // On Android a text file that is opened also arrives here, as its own address.
-    if (text && !isFileLink(text)) deliver(readSharedText(text));
-    for (const { path } of files ?? []) receiveFile(new File(path)).then((file) => deliver(file));
-  }, [hasShareIntent, shareIntent]);
+    const key = getShareExtensionKey();
+    const shares = ShareIntentModule?.addListener("onChange", async ({ value }) => {
+      ShareIntentModule?.clearShareIntent(key);
+      const { text, files } = parseShareIntent(value, {});
+      // On Android a text file that is opened also arrives here, as its own address.
+      if (text && !isFileLink(text)) deliver(readSharedText(text));
+      for (const { path } of files ?? []) deliver(await receiveFile(new File(path)));
+    });
+    const stopDeliveries = onDelivery(async (link) => {
+      if (isFileLink(link)) deliver(await receiveOpened(link));
+      else ShareIntentModule?.getShareIntent(link);
+    });
+    // Android announces a share by itself, unless it came before the app was ready.
+    if (ShareIntentModule?.hasShareIntent(key)) ShareIntentModule.getShareIntent("");
+    return () => {
+      shares?.remove();
+      stopDeliveries();
+    };
+  }, []);
 }) satisfies UseIncoming;
 
 export const pickRecipeFile = (async () => {

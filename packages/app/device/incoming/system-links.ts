@@ -1,5 +1,5 @@
 const waiting: string[] = [];
-let listener: ((uri: string) => void) | undefined;
+let listener: ((link: string) => void) | undefined;
 
 export const isFileLink = (link: string): boolean => /^(file|content):\/\//.test(link);
 
@@ -9,17 +9,16 @@ const isShareLink = (link: string): boolean => link.includes("://dataUrl=");
 /** Keeps the router from showing "not found" for links that are deliveries rather than routes. */
 export const routeSystemLink = (link: { path: string; initial: boolean }): string | null => {
   const { path, initial } = link;
-  if (isFileLink(path)) {
-    if (listener) listener(path);
-    else waiting.push(path);
-  } else if (!isShareLink(path)) return path;
+  if (!isFileLink(path) && !isShareLink(path)) return path;
+  if (listener) listener(path);
+  else waiting.push(path);
   return initial ? "/" : null;
 };
 
-/** Hears files opened with the app, starting with any that launched it. */
-export const onFileOpened = (next: (uri: string) => void): (() => void) => {
+/** Hears the links of opened files and of shares, starting with any that launched the app. */
+export const onDelivery = (next: (link: string) => void): (() => void) => {
   listener = next;
-  for (const uri of waiting.splice(0)) next(uri);
+  for (const link of waiting.splice(0)) next(link);
   return () => {
     listener = undefined;
   };

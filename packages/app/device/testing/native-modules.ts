@@ -6,7 +6,8 @@ import { disk } from "./disk";
 import { FileSystem, pathOf, uriOf } from "./file-system";
 import { ExpoWidgets, RNBackgroundActions } from "./lock-screen";
 import { notificationModules } from "./notifications";
-import { emitterFor, isIos, nativeEvents, phone } from "./phone";
+import { emitterFor, isIos, nativeEvents, networkState, phone } from "./phone";
+import { settle } from "./settle";
 
 const temporaryFile = (text: string) => {
   const file = disk.path("device/Caches", randomUUID());
@@ -21,10 +22,15 @@ const askModel = (prompt: string) => {
 
 const shareEvents = emitterFor("ExpoShareIntentModule");
 
+let shareQueue: Promise<unknown> = Promise.resolve();
+
+/** Each call reads the share at once, and its answer reaches JavaScript in a turn of its own. */
 const deliverShare = () => {
   if (phone.sentText === undefined) return;
   const value = { text: phone.sentText, type: "text" };
-  shareEvents.emit("onChange", { value: isIos ? JSON.stringify(value) : value });
+  shareQueue = shareQueue
+    .then(settle)
+    .then(() => shareEvents.emit("onChange", { value: isIos ? JSON.stringify(value) : value }));
 };
 
 /** Modules that JavaScript reaches through `requireNativeModule`. */
@@ -49,7 +55,7 @@ export const expoModules: Record<string, object> = {
   },
   ExpoNetwork: {
     ...emitterFor("ExpoNetwork"),
-    getNetworkStateAsync: async () => ({ isConnected: phone.online }),
+    getNetworkStateAsync: async () => networkState(),
   },
   ExpoSecureStore: {
     getValueWithKeyAsync: async (key: string) => phone.keychain.get(key) ?? null,
@@ -68,7 +74,7 @@ export const expoModules: Record<string, object> = {
     shareAsync: async (uri: string, { mimeType }: { mimeType?: string }) => {
       const file = pathOf(uri);
       const text = fs.readFileSync(file, "utf8");
-      phone.shareSheet.push({ name: path.basename(file), text, mimeType });
+      phone.shareSheet.push({ name: path.basename(file).normalize(), text, mimeType });
     },
   },
   ExpoDocumentPicker: {
@@ -84,7 +90,12 @@ export const expoModules: Record<string, object> = {
       const { remove } = shareEvents.addListener(event, listener);
       return { remove: () => remove().off("Activity.newIntent", deliverShare) };
     },
-    getShareIntent: async () => void setImmediate(deliverShare),
+    hasShareIntent: () => !isIos && phone.sentText !== undefined,
+    getShareIntent: async () => {
+      deliverShare();
+      // iOS keeps a share until it is cleared.
+      if (!isIos) phone.sentText = undefined;
+    },
     clearShareIntent: () => {
       phone.sentText = undefined;
     },

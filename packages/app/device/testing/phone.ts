@@ -18,6 +18,7 @@ export type LockScreenItem = {
 
 const freshPhone = () => ({
   online: true,
+  networkType: "WIFI",
   inForeground: true,
   /** What the cook answers when asked, and whether they have been. */
   allowsNotifications: true,
@@ -77,9 +78,15 @@ export const endProcess = () => {
   if (!isIos) for (const item of phone.lockScreen) item.ended = true;
 };
 
+/** Android calls a network of a kind that it has no name for, such as USB, not connected. */
+export const networkState = () => ({
+  type: phone.online ? phone.networkType : "NONE",
+  isConnected: phone.online && (isIos || phone.networkType !== "UNKNOWN"),
+});
+
 export const setOnline = (online: boolean) => {
   phone.online = online;
-  nativeEvents.emit("ExpoNetwork.onNetworkStateChanged", { isConnected: online });
+  nativeEvents.emit("ExpoNetwork.onNetworkStateChanged", networkState());
 };
 
 export const setInForeground = (inForeground: boolean) => {
@@ -99,4 +106,5 @@ export const shareIntoApp = (text: string) => {
   phone.sentText = text;
   if (isIos) openLink(`recipewriter://dataUrl=recipewriterShareKey?nonce=${Math.random()}#text`);
   else nativeEvents.emit("Activity.newIntent");
+  setInForeground(true);
 };
