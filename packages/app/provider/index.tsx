@@ -1,6 +1,5 @@
 import { PortalHost, Toasts, usePalette } from "@recipe-writer/ui";
 import { QueryClientProvider } from "@tanstack/react-query";
-import { Stack } from "expo-router";
 import { StatusBar } from "expo-status-bar";
 import { Provider as JotaiProvider } from "jotai";
 import type { ReactElement } from "react";
@@ -8,6 +7,7 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { appStore } from "../atoms/store";
 import { Background } from "./background";
 import { queryClient } from "./query-client";
+import { ScreenStack } from "./screen-stack";
 
 export const AppRoot = (): ReactElement => {
   const backgroundColor = usePalette().background;
@@ -16,7 +16,7 @@ export const AppRoot = (): ReactElement => {
       <JotaiProvider store={appStore}>
         <QueryClientProvider client={queryClient}>
           <StatusBar style="auto" />
-          <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor } }} />
+          <ScreenStack />
           <PortalHost />
           <Toasts />
           <Background />

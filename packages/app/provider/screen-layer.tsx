@@ -1,0 +1,3 @@
+export { Fragment as ScreenLayer } from "react";
+
+export const screenPresentation = "card";
