@@ -21,20 +21,44 @@ test("check 1: a fresh install shows the empty Library", async ({ page }) => {
 test("search finds titles and ingredients, and the filter finds what is tested", async ({
   page,
 }) => {
-  await seedRecipes(page, dish("Crème brûlée", "cream", { tested: true }), dish("Dal", "lentils"));
+  await seedRecipes(page, dish("Crème brûlée", "cream", { tested: true }));
+  await seedRecipes(page, dish("Dal", "lentils"), dish("Smørrebrød", "rye bread"));
   await page.goto("/");
   const tiles = page.getByRole("button", { name: /Serves 2/ });
   const search = page.getByLabel("Search recipes");
-  await expect(tiles).toHaveCount(2);
+  await expect(tiles).toHaveCount(3);
   await search.fill("creme");
   await expect(tiles).toHaveText([/Crème brûlée/]);
   await search.fill("lentil");
   await expect(tiles).toHaveText([/Dal/]);
+  await search.fill("smorrebrod");
+  await expect(tiles).toHaveText([/Smørrebrød/]);
   await search.fill("zzz");
   await expect(page.getByText("Nothing matches")).toBeVisible();
   await search.fill("");
   await page.getByRole("checkbox", { name: "Tested" }).click();
   await expect(tiles).toHaveText([/Crème brûlée.*Tested/]);
+});
+
+test("a covered Library is out of the keyboard's reach, and keeps its place", async ({ page }) => {
+  await seedRecipes(page, ...Array.from({ length: 120 }, (_, at) => dish(`Dish ${at}`, "rice")));
+  await page.goto("/");
+  await expect(page.getByText("120 recipes")).toBeVisible();
+  await page.getByText("120 recipes").hover();
+  await page.mouse.wheel(0, 3_000);
+  await expect(page.getByText("120 recipes")).not.toBeInViewport();
+  const tileAtCentre = () =>
+    page.evaluate(() => document.elementFromPoint(100, 400)?.closest("button")?.textContent);
+  await expect.poll(tileAtCentre).toMatch(/Dish \d+/);
+  const tile = await tileAtCentre();
+
+  await page.mouse.click(100, 400);
+  await expect(page.getByRole("heading", { name: "Steps" })).toBeVisible();
+  await page.getByRole("button", { name: "Go back" }).focus();
+  await page.keyboard.press("Shift+Tab");
+  expect(await page.evaluate(() => document.activeElement?.closest("[aria-hidden]"))).toBeNull();
+  await page.getByRole("button", { name: "Go back" }).click();
+  await expect.poll(tileAtCentre).toBe(tile);
 });
 
 test("odd files open, broken ones are skipped with the cause, and viewing changes none", async ({

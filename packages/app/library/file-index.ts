@@ -23,7 +23,7 @@ export type FileIndex = {
 };
 
 // Raise the number when a Listing, or how it is worked out, changes.
-const CACHE_KEY = "library-index-1";
+const CACHE_KEY = "library-index-2";
 const CACHE_DELAY_MS = 1_000;
 const FIRST_BATCH = 24;
 const LARGEST_BATCH = 200;

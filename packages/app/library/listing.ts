@@ -1,6 +1,6 @@
+import { foldText } from "@recipe-writer/core/foods";
 import type { Recipe } from "@recipe-writer/core/schemas";
 import { type TestedState, testedState } from "@recipe-writer/core/tested";
-import { foldForSearch } from "./search";
 
 /** What the Library needs to show and find a recipe without opening its file. */
 export type Listing = Pick<Recipe, "id" | "title" | "servings"> & {
@@ -17,7 +17,5 @@ export const listingOf = (recipe: Recipe): Listing => ({
   createdAt: Date.parse(recipe.createdAt),
   tested: testedState(recipe),
   hasIcon: Boolean(recipe.iconPng),
-  searchText: foldForSearch(
-    [recipe.title, ...recipe.ingredients.map(({ name }) => name)].join(" "),
-  ),
+  searchText: foldText([recipe.title, ...recipe.ingredients.map(({ name }) => name)].join(" ")),
 });
