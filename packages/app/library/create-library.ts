@@ -12,17 +12,12 @@ import {
 import type { NewId, Recipe, RecipeBody } from "@recipe-writer/core/schemas";
 import type { Cache } from "../device/cache/contract";
 import type { RecipeFolders } from "../device/recipe-folder/contract";
-import { type Catalog, catalogOf, filesOfRecipe, type RecipeFile } from "./catalog";
-import { createFileIndex, type Place } from "./file-index";
+import { filesOfRecipe, type RecipeFile } from "./catalog";
+import type { Place } from "./file-index";
 import { moveRecipes } from "./move-recipes";
 import { saveRecipe } from "./save-recipe";
 import { CloudUnavailable, createShelf } from "./shelf";
-
-export type LibraryState = Catalog & {
-  /** Until the first scan ends, the recipes are the index's guess. */
-  scanned: boolean;
-  unreachable: Place[];
-};
+import { createSurvey, type LibraryState } from "./survey";
 
 export type Library = {
   state(): LibraryState;
@@ -55,51 +50,14 @@ const explain = (cause: unknown): Error =>
 
 export const createLibrary = (parts: LibraryParts): Library => {
   const { folders, storage, newId, onNotice } = parts;
-  const listeners = new Set<() => void>();
-  let scan = { scanned: false, unreachable: [] as Place[] };
-  let current: LibraryState | undefined;
-
-  const announce = (): void => {
-    current = undefined;
-    for (const listener of listeners) listener();
-  };
-  const index = createFileIndex(parts.cache, announce);
+  const survey = createSurvey(folders, parts.cache, () => storage.get() === "cloud");
+  const { index, state, unreachable, rescan } = survey;
   const shelf = createShelf(folders, index);
-  const restored = index.restore();
-
-  const state = (): LibraryState => {
-    current ??= { ...catalogOf(index.files()), ...scan };
-    return current;
-  };
 
   const filesOf = (id: string): RecipeFile[] => filesOfRecipe(index.files(), id);
 
-  const scanPlaces = async (withCloud: boolean): Promise<void> => {
-    await restored;
-    const unreachable: Place[] = [];
-    await index.scan("device", folders.device).catch(() => unreachable.push("device"));
-    try {
-      const cloud = withCloud ? await folders.openCloud() : undefined;
-      if (withCloud && !cloud) throw new CloudUnavailable();
-      await index.scan("cloud", cloud);
-    } catch {
-      unreachable.push("cloud");
-      await index.scan("cloud", undefined);
-    }
-    scan = { scanned: true, unreachable };
-    announce();
-  };
-
-  let scanning: Promise<void> = Promise.resolve();
-  let firstScan: Promise<void> | undefined;
-  const rescan = (withCloud = storage.get() === "cloud"): Promise<void> => {
-    scanning = scanning.then(() => scanPlaces(withCloud));
-    firstScan ??= scanning;
-    return scanning;
-  };
-
   // Writes take turns, so that each starts from the last one's file.
-  let lastWrite: Promise<unknown> = restored;
+  let lastWrite: Promise<unknown> = survey.restored;
   const inTurn = <Result>(work: () => Promise<Result>): Promise<Result> => {
     const result = lastWrite.then(work).catch((cause: unknown) => Promise.reject(explain(cause)));
     lastWrite = result.catch(() => undefined);
@@ -117,7 +75,7 @@ export const createLibrary = (parts: LibraryParts): Library => {
     try {
       const recipe = (await readIndexed(id)) ?? (await rescan().then(() => readIndexed(id)));
       if (recipe) return recipe;
-      if (scan.unreachable.includes("cloud")) throw new CloudUnavailable();
+      if (unreachable().includes("cloud")) throw new CloudUnavailable();
       throw new Error("This recipe's file is no longer there");
     } catch (error) {
       const seen = error instanceof CloudUnavailable && parts.lastSeen(id);
@@ -134,16 +92,13 @@ export const createLibrary = (parts: LibraryParts): Library => {
   };
 
   const existing = async (id: string): Promise<Recipe | undefined> => {
-    await (firstScan ?? rescan());
+    await survey.scannedOnce();
     return filesOf(id).length > 0 ? load(id) : undefined;
   };
 
   return {
     state,
-    subscribe: (listener) => {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribe: survey.subscribe,
     rescan: () => rescan(),
     readRecipe: (id) =>
       lastWrite.then(() => load(id)).catch((cause: unknown) => Promise.reject(explain(cause))),
@@ -187,10 +142,9 @@ export const createLibrary = (parts: LibraryParts): Library => {
       return inTurn(async () => {
         try {
           await rescan(target === "cloud" || storage.get() === "cloud");
-          if (scan.unreachable.includes(target)) throw new Error("That folder can't be reached");
+          if (unreachable().includes(target)) throw new Error("That folder can't be reached");
           const leftBehind =
-            scan.unreachable.length +
-            state().skipped.filter(({ place }) => place !== target).length;
+            unreachable().length + state().skipped.filter(({ place }) => place !== target).length;
           await moveRecipes(shelf, state(), target, () => storage.set(target));
           if (leftBehind > 0) onNotice("Files that couldn't be read were left where they are");
         } finally {

@@ -4,12 +4,13 @@ import { type UseQueryResult, useQuery } from "@tanstack/react-query";
 import { randomUUID } from "expo-crypto";
 import { useFocusEffect } from "expo-router";
 import { useCallback, useState } from "react";
-import { settingsAtom } from "../atoms/settings";
+import { changeSettings, settingsAtom } from "../atoms/settings";
 import { appStore } from "../atoms/store";
 import { cache } from "../device/cache";
 import { recipeFolders } from "../device/recipe-folder";
 import { queryClient } from "../provider/query-client";
-import { createLibrary, type LibraryState } from "./create-library";
+import { createLibrary } from "./create-library";
+import type { LibraryState } from "./survey";
 
 const RECIPES = "recipe";
 // Long enough to go back to a recipe; short enough that scrolling a big library holds few.
@@ -20,7 +21,7 @@ const library = createLibrary({
   cache,
   storage: {
     get: () => appStore.get(settingsAtom).storage,
-    set: (storage) => appStore.set(settingsAtom, (settings) => ({ ...settings, storage })),
+    set: (storage) => changeSettings({ storage }),
   },
   lastSeen: (id) => queryClient.getQueryData([RECIPES, id]),
   onSaved: (recipe) => {

@@ -3,7 +3,7 @@ import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 import { refreshLibrary } from "../../library";
 import type { SkippedFile } from "../../library/catalog";
-import type { LibraryState } from "../../library/create-library";
+import type { LibraryState } from "../../library/survey";
 
 const UNREACHABLE = {
   cloud: {

@@ -1,9 +1,9 @@
-import { Card, Segments, Text } from "@recipe-writer/ui";
+import type { Settings } from "@recipe-writer/core/schemas";
+import { Card, Segments, showError, Text } from "@recipe-writer/ui";
 import { useAtomValue } from "jotai";
 import type { ReactElement } from "react";
-import { settingsAtom } from "../../atoms/settings";
+import { changeSettings, settingsAtom } from "../../atoms/settings";
 import { Page } from "../page";
-import { chooseSetting } from "./change-settings";
 import { OwnKeyForm } from "./own-key-form";
 import { QuotaCard } from "./quota-card";
 import { StorageCard } from "./storage-card";
@@ -17,6 +17,14 @@ const AI_SOURCES = [
   { value: "server", label: "App server" },
   { value: "ownKey", label: "Own key" },
 ] as const;
+
+const chooseSetting = (fields: Partial<Settings>): void => {
+  try {
+    changeSettings(fields);
+  } catch (error) {
+    showError(error);
+  }
+};
 
 export const SettingsScreen = (): ReactElement => {
   const settings = useAtomValue(settingsAtom);

@@ -2,14 +2,13 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { Failure } from "@recipe-writer/core/protocol";
 import { showError, showToast } from "@recipe-writer/ui";
 import { PROVIDERS } from "@recipe-writer/writer";
-import { useQuery } from "@tanstack/react-query";
 import { randomUUID } from "expo-crypto";
 import { useAtomValue } from "jotai";
 import { type UseFormReturn, useForm } from "react-hook-form";
-import { settingsAtom } from "../../atoms/settings";
+import { hasSavedKeyAtom } from "../../ai/saved-key";
+import { changeSettings, settingsAtom } from "../../atoms/settings";
 import { appStore } from "../../atoms/store";
 import { secrets } from "../../device/secrets";
-import { changeSettings } from "./change-settings";
 import { createOwnKey } from "./own-key";
 import { type OwnKeyEntry, ownKeySchema } from "./own-key-schema";
 
@@ -21,18 +20,15 @@ const ownKey = createOwnKey({
 
 type OwnKeyForm = {
   form: UseFormReturn<OwnKeyEntry>;
-  /** Whose key is in secure storage. Settings can outlive it: a browser forgets, and so do backups. */
+  /** Whose key is in secure storage. */
   saved?: { baseUrl: string; model: string };
   test(): void;
   remove(): void;
 };
 
 export const useOwnKeyForm = (): OwnKeyForm => {
-  const { ownKeyRef, ownKeyProvider } = useAtomValue(settingsAtom);
-  const { data: isSaved } = useQuery({
-    queryKey: ["own-key-saved", ownKeyRef],
-    queryFn: async () => ownKeyRef !== "" && Boolean(await secrets.get(ownKeyRef)),
-  });
+  const { ownKeyProvider } = useAtomValue(settingsAtom);
+  const isSaved = useAtomValue(hasSavedKeyAtom);
   const { baseUrl = "", model = "" } = ownKeyProvider ?? PROVIDERS[0] ?? {};
   const form = useForm({
     resolver: zodResolver(ownKeySchema),
