@@ -1,9 +1,9 @@
 import { readFile } from "node:fs/promises";
 import type { Page } from "@playwright/test";
 import { readRecipeFile, writeRecipeFile } from "@recipe-writer/core/files";
-import { bodyOf } from "@recipe-writer/core/recipe";
 import { scaleBody } from "@recipe-writer/core/scaling";
 import type { Recipe } from "@recipe-writer/core/schemas";
+import { bodyOf } from "@recipe-writer/core/schemas";
 import { extractText } from "unpdf";
 import { openRecipe, recipeFrom, seedRecipes, storedRecipes } from "./support/recipes";
 import { expect, test } from "./support/test";

@@ -130,3 +130,17 @@ test("a recipe is written by hand, with no long press", async ({ page }) => {
     steps: [{ ingredientIds: [stored.ingredients[0].id], timers: [{ seconds: 420 }] }],
   });
 });
+
+test("a line far down keeps what was typed when the lines above it go", async ({ page }) => {
+  const foods = ["rice", "peas", "leeks", "kale", "oats", "beans", "corn"];
+  const lines = foods.map((food) => `100 g ${food}`).join("\n");
+  await openRecipe(page, recipeFrom(`Hotchpotch\nIngredients:\n${lines}\nSteps:\nStir well.`));
+  await page.getByRole("button", { name: "Edit", exact: true }).click();
+  await page.getByRole("button", { name: "100 g corn" }).click();
+  await page.getByLabel("Edit ingredient").fill("250 g corn");
+
+  await page.getByRole("button", { name: "100 g rice" }).click();
+  await page.getByRole("button", { name: "Delete line" }).first().click();
+  await expect(page.getByLabel("Edit ingredient")).toHaveCount(1);
+  await expect(page.getByLabel("Edit ingredient")).toHaveValue("250 g corn");
+});

@@ -123,5 +123,7 @@ export default {
   icon: "./assets/icon.png",
   web: { output: "single", favicon: "./assets/favicon.png" },
   plugins,
+  // Components and hooks are memoised at build time, so none needs `memo` or `useMemo` for speed.
+  experiments: { reactCompiler: true },
   extra: { backendPort: Number(process.env.PORT ?? 8787) },
 } satisfies ExpoConfig;

@@ -1,4 +1,4 @@
-import { nextReset } from "@recipe-writer/core/quota";
+import { endOfDay } from "@recipe-writer/core/quota";
 import { type Quota, quotaFeatureSchema } from "@recipe-writer/core/schemas";
 import { useAtomValue } from "jotai";
 import { appStore } from "../atoms/store";
@@ -32,6 +32,6 @@ export const useQuotas = (): { quotas: Quota[]; resetsAt: Date } => {
   const dayKey = useToday();
   return {
     quotas: quotaFeatureSchema.options.map((feature) => quotaOn(counters, feature, dayKey)),
-    resetsAt: nextReset(new Date(), utcOffsetMinutes()),
+    resetsAt: endOfDay(dayKey, utcOffsetMinutes()),
   };
 };

@@ -4,19 +4,22 @@ import { randomUUID } from "expo-crypto";
 import { useEffect } from "react";
 import { appStore } from "../atoms/store";
 import { kitchenAtom } from "../features/inventory/kitchen-atom";
+import { shownLines } from "../features/recipe/shown-lines";
 
 const AFTER_FIRST_PAINT_MS = 400;
 
-/**
- * The food tables and the kitchen's index are built on first use. Using them once while the cook
- * looks at the first screen keeps that cost off their first tap.
- */
+/** Code is loaded, and the food tables and the kitchen's index are built, on first use. */
+const warmUp = (): void => {
+  require("../features/recipe/screen");
+  const sample = sampleBody(SAMPLES[0] ?? "", randomUUID);
+  shownLines(sample, "metric");
+  toBuyRows(sample, appStore.get(kitchenAtom));
+};
+
+/** Pays for opening a first recipe while the cook still looks at the first screen. */
 export const WarmUp = (): null => {
   useEffect(() => {
-    const timer = setTimeout(
-      () => toBuyRows(sampleBody(SAMPLES[0] ?? "", randomUUID), appStore.get(kitchenAtom)),
-      AFTER_FIRST_PAINT_MS,
-    );
+    const timer = setTimeout(warmUp, AFTER_FIRST_PAINT_MS);
     return () => clearTimeout(timer);
   }, []);
   return null;

@@ -1,11 +1,12 @@
 import { FAILURE_MESSAGES } from "@recipe-writer/core/protocol";
 import { LIMITS } from "@recipe-writer/core/schemas";
-import { Button, Field, IconButton, Notice, SheetInput, Spinner, Text } from "@recipe-writer/ui";
+import { Button, IconButton, Notice, SheetInput, Spinner, Text } from "@recipe-writer/ui";
 import { SendHorizontal } from "@recipe-writer/ui/icons";
 import type { ReactElement } from "react";
-import { Controller, type UseFormReturn } from "react-hook-form";
+import type { UseFormReturn } from "react-hook-form";
 import { Keyboard, View } from "react-native";
 import { AiNotice, useAiGate } from "../../ai";
+import { FormField } from "../form-field";
 import type { Change } from "./use-change";
 
 type RequestFormProps = { form: UseFormReturn<{ request: string }>; change: Change };
@@ -25,33 +26,26 @@ export const RequestForm = ({ form, change }: RequestFormProps): ReactElement =>
   return (
     <>
       <AiNotice feature="change" />
-      <Controller
+      <FormField
         control={form.control}
         name="request"
-        render={({ field, fieldState }) => (
-          <Field
-            input={SheetInput}
-            label="What would you like to change?"
-            placeholder="Make it for four, without pork"
-            enterKeyHint="send"
-            maxLength={LIMITS.requestChars}
-            readOnly={isSending}
-            value={field.value}
-            error={fieldState.error?.message}
-            onChangeText={field.onChange}
-            onSubmitEditing={send}
-            trailing={
-              <IconButton
-                label="Send"
-                icon={SendHorizontal}
-                variant="primary"
-                className="h-12 w-12"
-                disabled={cannotSend}
-                onPress={send}
-              />
-            }
+        input={SheetInput}
+        label="What would you like to change?"
+        placeholder="Make it for four, without pork"
+        enterKeyHint="send"
+        maxLength={LIMITS.requestChars}
+        readOnly={isSending}
+        onSubmitEditing={send}
+        trailing={
+          <IconButton
+            label="Send"
+            icon={SendHorizontal}
+            variant="primary"
+            className="h-12 w-12"
+            disabled={cannotSend}
+            onPress={send}
           />
-        )}
+        }
       />
       {isSending ? (
         <View className="flex-row items-center gap-3">

@@ -1,7 +1,6 @@
 import { readsTheSame } from "@recipe-writer/core/diff";
 import { Failure } from "@recipe-writer/core/protocol";
-import { bodyOf } from "@recipe-writer/core/recipe";
-import type { Recipe, RecipeBody } from "@recipe-writer/core/schemas";
+import { bodyOf, type Recipe, type RecipeBody } from "@recipe-writer/core/schemas";
 import { useMutation } from "@tanstack/react-query";
 import { atom, useAtom } from "jotai";
 import { useAiClient } from "../../ai";

@@ -18,7 +18,7 @@ type StepPageProps = { recipe: Recipe; step: Step; stepNumber: number };
 
 export const StepPage = ({ recipe, step, stepNumber }: StepPageProps): ReactElement => {
   const { units } = useAtomValue(settingsAtom);
-  const lines = useStepLines(recipe, step);
+  const lines = useStepLines(recipe.ingredients, step);
   const hasRoom =
     useWindowDimensions().height >= TALL_SCREEN && step.text.length <= SHORT_STEP_CHARS;
 

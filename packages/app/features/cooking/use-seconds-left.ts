@@ -5,14 +5,14 @@ const secondsUntil = (end: number): number => Math.max(0, Math.ceil((end - Date.
 
 /** Whole seconds to a moment. It reads the clock each time, so sleep and slow frames cost nothing. */
 export const useSecondsLeft = (end: number): number => {
-  const [, setShown] = useState(0);
+  const [secondsLeft, setSecondsLeft] = useState(() => secondsUntil(end));
 
   useEffect(() => {
     let wait: ReturnType<typeof setTimeout> | undefined;
     const tick = (): void => {
       clearTimeout(wait);
       const left = secondsUntil(end);
-      setShown(left);
+      setSecondsLeft(left);
       if (left > 0) wait = setTimeout(tick, (end - Date.now()) % 1000 || 1000);
     };
     tick();
@@ -23,5 +23,5 @@ export const useSecondsLeft = (end: number): number => {
     };
   }, [end]);
 
-  return secondsUntil(end);
+  return secondsLeft;
 };

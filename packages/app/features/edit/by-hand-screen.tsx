@@ -1,11 +1,12 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { LIMITS, servingsSchema } from "@recipe-writer/core/schemas";
-import { Button, Field, showError, Text } from "@recipe-writer/ui";
+import { Button, showError, Text } from "@recipe-writer/ui";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
-import { Controller, useForm } from "react-hook-form";
+import { useForm } from "react-hook-form";
 import { z } from "zod";
 import { addRecipe } from "../../library";
+import { FormField } from "../form-field";
 import { Page } from "../page";
 
 const startSchema = z.object({
@@ -47,19 +48,12 @@ export const ByHandScreen = (): ReactElement => {
       footer={<Button label="Start" busy={form.formState.isSubmitting} onPress={start} />}
     >
       {FIELDS.map(({ name, ...input }) => (
-        <Controller
+        <FormField
           key={name}
           control={form.control}
           name={name}
-          render={({ field, fieldState }) => (
-            <Field
-              {...input}
-              value={field.value}
-              error={fieldState.error?.message}
-              onChangeText={field.onChange}
-              onSubmitEditing={start}
-            />
-          )}
+          {...input}
+          onSubmitEditing={start}
         />
       ))}
       <Text variant="small" tone="muted">

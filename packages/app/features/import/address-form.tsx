@@ -1,10 +1,11 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { Button, Field, Text } from "@recipe-writer/ui";
+import { Button, Text } from "@recipe-writer/ui";
 import { FileText, Globe } from "@recipe-writer/ui/icons";
 import type { ReactElement } from "react";
-import { Controller, useForm } from "react-hook-form";
+import { useForm } from "react-hook-form";
 import { z } from "zod";
 import { useOnline } from "../../device/connection";
+import { FormField } from "../form-field";
 import { addressSchema } from "./address";
 import { ImportPage, OfflineNotice } from "./parts";
 
@@ -20,24 +21,17 @@ export const AddressForm = ({ url, onRead, onPaste }: AddressFormProps): ReactEl
   return (
     <ImportPage footer={<Button label="Read page" disabled={!online} onPress={() => submit()} />}>
       {!online && <OfflineNotice />}
-      <Controller
+      <FormField
         control={form.control}
         name="url"
-        render={({ field, fieldState }) => (
-          <Field
-            label="Web address"
-            icon={Globe}
-            placeholder="example.com/soup"
-            inputMode="url"
-            autoCapitalize="none"
-            autoCorrect={false}
-            returnKeyType="go"
-            value={field.value}
-            error={fieldState.error?.message}
-            onChangeText={field.onChange}
-            onSubmitEditing={() => online && submit()}
-          />
-        )}
+        label="Web address"
+        icon={Globe}
+        placeholder="example.com/soup"
+        inputMode="url"
+        autoCapitalize="none"
+        autoCorrect={false}
+        returnKeyType="go"
+        onSubmitEditing={() => online && submit()}
       />
       <Text variant="small" tone="muted">
         On a phone, you can also share a page from the browser to Recipe Writer. You see the recipe

@@ -1,6 +1,4 @@
-import { formatIngredient } from "@recipe-writer/core/lines";
 import { bodyToText } from "@recipe-writer/core/sorting";
-import { showTemperatures } from "@recipe-writer/core/units";
 import { Button, Notice, Text } from "@recipe-writer/ui";
 import { Pencil } from "@recipe-writer/ui/icons";
 import { useMutation } from "@tanstack/react-query";
@@ -11,8 +9,9 @@ import { View } from "react-native";
 import { settingsAtom } from "../../atoms/settings";
 import { addRecipe } from "../../library";
 import { useDrawIcon } from "../icon/use-draw-icon";
+import { DraftSection } from "../recipe/draft-section";
+import { SECTION_NAMES, shownLines } from "../recipe/shown-lines";
 import type { Draft } from "./draft";
-import { DraftSection } from "./draft-section";
 import { ImportPage } from "./parts";
 
 type DraftReviewProps = {
@@ -29,7 +28,7 @@ export const DraftReview = ({
   onSaved,
 }: DraftReviewProps): ReactElement => {
   const { id, body, statesServings } = draft;
-  const { units } = useAtomValue(settingsAtom);
+  const lines = shownLines(body, useAtomValue(settingsAtom).units);
   const drawIcon = useDrawIcon();
   const save = useMutation({
     mutationFn: () => addRecipe(body, { id, source: sourceUrl ? "web" : "manual", sourceUrl }),
@@ -74,16 +73,13 @@ export const DraftReview = ({
           {statesServings ? "" : " (a guess: the recipe doesn't say)"} · Not saved yet
         </Text>
       </View>
-      <DraftSection
-        title="Ingredients"
-        lines={body.ingredients.map((item) => ({ ...item, text: formatIngredient(item, units) }))}
-      />
-      <DraftSection title="Tools" lines={body.tools.map((text, at) => ({ id: `${at}`, text }))} />
-      <DraftSection
-        title="Steps"
-        lines={body.steps.map((step) => ({ ...step, text: showTemperatures(step.text, units) }))}
-        numbered
-      />
+      {SECTION_NAMES.map((section) => (
+        <DraftSection key={section} section={section} lines={lines[section]}>
+          {lines[section].length === 0 && (
+            <Text tone="muted">None named. You can add some after saving.</Text>
+          )}
+        </DraftSection>
+      ))}
     </ImportPage>
   );
 };

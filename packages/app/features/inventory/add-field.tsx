@@ -8,7 +8,7 @@ import {
   takeBack,
 } from "@recipe-writer/core/inventory";
 import { Button, Field, showError, showToast } from "@recipe-writer/ui";
-import { memo, type ReactElement, useState } from "react";
+import { type ReactElement, useState } from "react";
 import { LeaveGuard } from "../edit/leave-guard";
 import { changeKitchen, storeChange } from "./kitchen-atom";
 
@@ -35,7 +35,7 @@ const announce = (additions: Addition[], apart?: Entry[]): void => {
   );
 };
 
-export const AddField = memo(({ onAdded }: { onAdded: () => void }): ReactElement => {
+export const AddField = ({ onAdded }: { onAdded: () => void }): ReactElement => {
   const [text, setText] = useState("");
   const [error, setError] = useState<string>();
 
@@ -81,4 +81,4 @@ export const AddField = memo(({ onAdded }: { onAdded: () => void }): ReactElemen
       <LeaveGuard active={text.trim() !== ""} />
     </>
   );
-});
+};

@@ -11,7 +11,6 @@ import {
   Button,
   ConfirmDialog,
   Dialog,
-  Field,
   type FieldProps,
   Notice,
   Segments,
@@ -20,6 +19,7 @@ import {
 import { type ReactElement, type Ref, useImperativeHandle, useRef, useState } from "react";
 import { Controller, useForm } from "react-hook-form";
 import { View } from "react-native";
+import { FormField } from "../form-field";
 import { storeChange } from "./kitchen-atom";
 
 const KINDS = [
@@ -59,19 +59,12 @@ const ItemFields = ({ item, onClose, ref }: ItemFieldsProps): ReactElement => {
     name: "name" | "quantity" | "unit" | "note",
     props: FieldProps,
   ): ReactElement => (
-    <Controller
+    <FormField
       control={control}
       name={name}
-      render={({ field, fieldState }) => (
-        <Field
-          autoCapitalize="none"
-          value={field.value}
-          error={fieldState.error?.message}
-          onChangeText={field.onChange}
-          onSubmitEditing={() => save()}
-          {...props}
-        />
-      )}
+      autoCapitalize="none"
+      onSubmitEditing={() => save()}
+      {...props}
     />
   );
 

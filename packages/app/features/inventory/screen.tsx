@@ -1,40 +1,35 @@
-import { type KitchenItem, searchItems } from "@recipe-writer/core/inventory";
-import { Button, EmptyState, Field } from "@recipe-writer/ui";
+import type { KitchenItem } from "@recipe-writer/core/inventory";
+import { Button, EmptyState, SearchField } from "@recipe-writer/ui";
 import { Refrigerator, Search } from "@recipe-writer/ui/icons";
 import { useAtomValue } from "jotai";
-import { memo, type ReactElement, useCallback, useDeferredValue, useMemo, useState } from "react";
+import { type ReactElement, useDeferredValue, useState } from "react";
 import { ScrollView } from "react-native";
 import { Page } from "../page";
 import { AddField } from "./add-field";
 import { ItemDialog } from "./item-dialog";
 import { ItemList } from "./item-list";
-import { kitchenAtom } from "./kitchen-atom";
+import { kitchenRows } from "./kitchen-rows";
+import { sortedItemsAtom } from "./use-inventory";
 
-const KitchenPage = memo(({ onEdit }: { onEdit: (item: KitchenItem) => void }): ReactElement => {
-  const { items } = useAtomValue(kitchenAtom);
+const KitchenPage = ({ onEdit }: { onEdit: (item: KitchenItem) => void }): ReactElement => {
+  const items = useAtomValue(sortedItemsAtom);
   const [query, setQuery] = useState("");
   const searched = useDeferredValue(query);
-  const found = useMemo(() => searchItems(items, searched), [items, searched]);
-  const clearSearch = useCallback(() => setQuery(""), []);
+  const rows = kitchenRows(items, searched);
+  const clearSearch = (): void => setQuery("");
 
   return (
     <Page title="Kitchen" scroll={false} footer={<AddField onAdded={clearSearch} />}>
       {items.length > 0 && (
-        <Field
+        <SearchField
           label="Search your kitchen"
-          hideLabel
-          placeholder="Search"
-          icon={Search}
-          inputMode="search"
-          autoCapitalize="none"
-          autoCorrect={false}
           className="px-4 py-1"
           value={query}
           onChangeText={setQuery}
         />
       )}
-      {found.length > 0 ? (
-        <ItemList items={found} onEdit={onEdit} />
+      {rows.length > 0 ? (
+        <ItemList rows={rows} onEdit={onEdit} />
       ) : (
         <ScrollView contentContainerClassName="grow" keyboardShouldPersistTaps="handled">
           {items.length === 0 ? (
@@ -52,7 +47,7 @@ const KitchenPage = memo(({ onEdit }: { onEdit: (item: KitchenItem) => void }): 
       )}
     </Page>
   );
-});
+};
 
 export const InventoryScreen = (): ReactElement => {
   const [edited, setEdited] = useState<KitchenItem>();

@@ -1,8 +1,8 @@
-import { Button, EmptyState, Field, Text, ToggleChip, WIDE_SCREEN } from "@recipe-writer/ui";
+import { Button, EmptyState, SearchField, Text, ToggleChip, WIDE_SCREEN } from "@recipe-writer/ui";
 import { BadgeCheck, BookOpen, Search } from "@recipe-writer/ui/icons";
 import { FlashList } from "@shopify/flash-list";
 import { router } from "expo-router";
-import { memo, type ReactElement, useDeferredValue, useMemo, useState } from "react";
+import { type ReactElement, useDeferredValue, useState } from "react";
 import { useWindowDimensions, View } from "react-native";
 import type { Listing } from "../../library/listing";
 import { searchRecipes } from "../../library/search";
@@ -12,7 +12,7 @@ const TILE_WIDTH = 144;
 const MOST_COLUMNS = 5;
 const GRID_PADDING = 10;
 
-export const RecipeBrowser = memo(({ recipes }: { recipes: Listing[] }): ReactElement => {
+export const RecipeBrowser = ({ recipes }: { recipes: Listing[] }): ReactElement => {
   const [query, setQuery] = useState("");
   const [testedOnly, setTestedOnly] = useState(false);
   const { width, fontScale } = useWindowDimensions();
@@ -22,23 +22,15 @@ export const RecipeBrowser = memo(({ recipes }: { recipes: Listing[] }): ReactEl
   const iconSize = Math.floor(gridWidth / columns) - TILE_FRAME;
 
   const settledQuery = useDeferredValue(query);
-  const shown = useMemo(
-    () =>
-      searchRecipes(recipes, settledQuery).filter(
-        ({ tested }) => !testedOnly || tested.kind !== "untested",
-      ),
-    [recipes, settledQuery, testedOnly],
+  const shown = searchRecipes(recipes, settledQuery).filter(
+    ({ tested }) => !testedOnly || tested.kind !== "untested",
   );
 
   return (
     <>
-      <Field
+      <SearchField
         label="Search recipes"
-        hideLabel
-        icon={Search}
         placeholder="Dish or ingredient"
-        returnKeyType="search"
-        autoCorrect={false}
         value={query}
         onChangeText={setQuery}
         className="px-4 pb-2"
@@ -92,4 +84,4 @@ export const RecipeBrowser = memo(({ recipes }: { recipes: Listing[] }): ReactEl
       />
     </>
   );
-});
+};

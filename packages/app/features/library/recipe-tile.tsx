@@ -1,6 +1,6 @@
 import { PressableCard, Text } from "@recipe-writer/ui";
 import { router } from "expo-router";
-import { memo, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { View } from "react-native";
 import { useRecipe } from "../../library";
 import type { Listing } from "../../library/listing";
@@ -22,7 +22,7 @@ const TileIcon = ({ listing, iconSize }: TileProps): ReactElement => {
   );
 };
 
-export const RecipeTile = memo(({ listing, iconSize }: TileProps): ReactElement => {
+export const RecipeTile = ({ listing, iconSize }: TileProps): ReactElement => {
   const { id, title, servings, tested } = listing;
   return (
     <PressableCard className="m-1.5 flex-1 gap-1 p-2" onPress={() => router.push(`/recipe/${id}`)}>
@@ -38,4 +38,4 @@ export const RecipeTile = memo(({ listing, iconSize }: TileProps): ReactElement 
       </View>
     </PressableCard>
   );
-});
+};

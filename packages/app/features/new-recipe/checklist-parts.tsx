@@ -1,9 +1,9 @@
-import { Button, CheckRow, Field, Notice, Text } from "@recipe-writer/ui";
-import { Refrigerator, Search } from "@recipe-writer/ui/icons";
+import { Button, CheckRow, Notice, SearchField, Text } from "@recipe-writer/ui";
+import { Refrigerator } from "@recipe-writer/ui/icons";
 import { router } from "expo-router";
-import { memo, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { View } from "react-native";
-import type { KitchenRow } from "./kitchen-rows";
+import { isHeading, type KitchenRow } from "../inventory/kitchen-rows";
 import type { Checklist } from "./use-checklist";
 
 /** More than fit on a screen. */
@@ -39,16 +39,7 @@ export const ChecklistHeader = ({ checklist }: { checklist: Checklist }): ReactE
         />
       </View>
       {(total >= SEARCH_FROM || search !== "") && (
-        <Field
-          hideLabel
-          label="Search my kitchen"
-          placeholder="Search my kitchen"
-          icon={Search}
-          inputMode="search"
-          autoCorrect={false}
-          value={search}
-          onChangeText={setSearch}
-        />
+        <SearchField label="Search my kitchen" value={search} onChangeText={setSearch} />
       )}
       {rows.length === 0 && <Text tone="muted">Nothing in your kitchen matches.</Text>}
     </View>
@@ -57,19 +48,11 @@ export const ChecklistHeader = ({ checklist }: { checklist: Checklist }): ReactE
 
 type RowProps = { row: KitchenRow; checked: boolean; onTick: Checklist["tick"] };
 
-export const ChecklistRow = memo(
-  ({ row, checked, onTick }: RowProps): ReactElement =>
-    typeof row === "string" ? (
-      <Text
-        role="heading"
-        aria-level={2}
-        variant="small"
-        tone="muted"
-        className="pt-3 font-semibold"
-      >
-        {row}
-      </Text>
-    ) : (
-      <CheckRow label={row.name} checked={checked} onChange={(now) => onTick(row.id, now)} />
-    ),
-);
+export const ChecklistRow = ({ row, checked, onTick }: RowProps): ReactElement =>
+  isHeading(row) ? (
+    <Text role="heading" aria-level={2} variant="small" tone="muted" className="pt-3 font-semibold">
+      {row.title}
+    </Text>
+  ) : (
+    <CheckRow label={row.name} checked={checked} onChange={(now) => onTick(row.id, now)} />
+  );

@@ -1,24 +1,23 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { suggestRequestSchema } from "@recipe-writer/core/protocol";
 import { LIMITS } from "@recipe-writer/core/schemas";
-import { Button, Field, SwitchRow } from "@recipe-writer/ui";
+import { Button, SwitchRow } from "@recipe-writer/ui";
 import { History, Sparkles } from "@recipe-writer/ui/icons";
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { router } from "expo-router";
 import { useAtom } from "jotai";
-import { type ReactElement, useRef, useState } from "react";
-import { Controller, useForm } from "react-hook-form";
+import { type ReactElement, useDeferredValue, useRef, useState } from "react";
+import { useForm } from "react-hook-form";
 import { Keyboard, View } from "react-native";
 import { AiNotice, useAiGate } from "../../ai";
+import { FormField } from "../form-field";
+import { KITCHEN_LIST_PROPS, type KitchenRow } from "../inventory/kitchen-rows";
 import { useInventory } from "../inventory/use-inventory";
 import { Page } from "../page";
 import { ChecklistHeader, ChecklistRow } from "./checklist-parts";
-import type { KitchenRow } from "./kitchen-rows";
 import { OtherWays } from "./other-ways";
 import { useChecklist } from "./use-checklist";
 import { briefAtom } from "./use-suggestions";
-
-const DRAW_AHEAD_POINTS = 120;
 
 const resolveRequest = zodResolver(suggestRequestSchema);
 
@@ -26,6 +25,8 @@ export const NewRecipeScreen = (): ReactElement => {
   const { blocked } = useAiGate("suggest");
   const [lastBrief, setBrief] = useAtom(briefAtom);
   const [usesKitchen, setUsesKitchen] = useState(false);
+  // The switch answers first, and its rows follow.
+  const showsRows = useDeferredValue(usesKitchen) && usesKitchen;
   const inventory = useInventory();
   const checklist = useChecklist(inventory);
   const list = useRef<FlashListRef<KitchenRow>>(null);
@@ -40,35 +41,29 @@ export const NewRecipeScreen = (): ReactElement => {
       )) satisfies typeof resolveRequest,
   });
 
-  const suggest = handleSubmit(
-    ({ query }) => {
-      if (blocked) return;
-      Keyboard.dismiss();
-      setBrief({ query, useInventory: usesKitchen, kitchen, seenTitles: [] });
-      router.navigate("/suggestions");
-    },
-    () => list.current?.scrollToTop(),
-  );
+  const suggest = (): Promise<void> =>
+    handleSubmit(
+      ({ query }) => {
+        if (blocked) return;
+        Keyboard.dismiss();
+        setBrief({ query, useInventory: usesKitchen, kitchen, seenTitles: [] });
+        router.navigate("/suggestions");
+      },
+      () => list.current?.scrollToTop(),
+    )();
 
   const form = (
     <View className="gap-3 pt-1">
       {/* Suggestions are of little use once no more recipes can be written, so say so early. */}
       <AiNotice feature={blocked ? "suggest" : "write"} />
-      <Controller
+      <FormField
         control={control}
         name="query"
-        render={({ field, fieldState }) => (
-          <Field
-            label={usesKitchen ? "Dish (optional)" : "Dish"}
-            placeholder="Pad thai, or something with leeks"
-            enterKeyHint="go"
-            maxLength={LIMITS.requestChars}
-            value={field.value}
-            error={fieldState.error?.message}
-            onChangeText={field.onChange}
-            onSubmitEditing={() => suggest()}
-          />
-        )}
+        label={usesKitchen ? "Dish (optional)" : "Dish"}
+        placeholder="Pad thai, or something with leeks"
+        enterKeyHint="go"
+        maxLength={LIMITS.requestChars}
+        onSubmitEditing={suggest}
       />
       <SwitchRow
         label="Use my kitchen"
@@ -96,30 +91,22 @@ export const NewRecipeScreen = (): ReactElement => {
       title="New recipe"
       scroll={false}
       footer={
-        <Button
-          label="Suggest"
-          icon={Sparkles}
-          disabled={Boolean(blocked)}
-          onPress={() => suggest()}
-        />
+        <Button label="Suggest" icon={Sparkles} disabled={Boolean(blocked)} onPress={suggest} />
       }
     >
       <FlashList
         ref={list}
-        data={usesKitchen ? checklist.rows : []}
-        keyExtractor={(row) => (typeof row === "string" ? row : row.id)}
-        getItemType={(row) => typeof row}
+        {...KITCHEN_LIST_PROPS}
+        data={showsRows ? checklist.rows : []}
         renderItem={({ item: row }) => (
           <ChecklistRow
             row={row}
-            checked={typeof row !== "string" && !checklist.unticked.has(row.id)}
+            checked={!checklist.unticked.has(row.id)}
             onTick={checklist.tick}
           />
         )}
-        drawDistance={DRAW_AHEAD_POINTS}
         ListHeaderComponent={form}
-        ListFooterComponent={OtherWays}
-        keyboardShouldPersistTaps="handled"
+        ListFooterComponent={showsRows === usesKitchen ? OtherWays : undefined}
         keyboardDismissMode="on-drag"
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 24 }}

@@ -1,6 +1,6 @@
 import type { KitchenItem } from "@recipe-writer/core/inventory";
-import { useCallback, useMemo, useState } from "react";
-import { type KitchenRow, kitchenRows } from "./kitchen-rows";
+import { useState } from "react";
+import { type KitchenRow, kitchenRows } from "../inventory/kitchen-rows";
 
 export type Checklist = {
   total: number;
@@ -18,20 +18,20 @@ export const useChecklist = (items: KitchenItem[]): Checklist => {
   const [unticked, setUnticked] = useState<ReadonlySet<string>>(new Set());
   const [search, setSearch] = useState("");
 
-  const tick = useCallback((id: string, checked: boolean) => {
+  const tick = (id: string, checked: boolean): void => {
     setUnticked((before) => {
       const after = new Set(before);
       if (checked) after.delete(id);
       else after.add(id);
       return after;
     });
-  }, []);
+  };
 
   return {
     total: items.length,
-    ticked: useMemo(() => items.filter(({ id }) => !unticked.has(id)), [items, unticked]),
+    ticked: items.filter(({ id }) => !unticked.has(id)),
     unticked,
-    rows: useMemo(() => kitchenRows(items, search), [items, search]),
+    rows: kitchenRows(items, search),
     search,
     setSearch,
     tick,

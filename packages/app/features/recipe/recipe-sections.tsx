@@ -1,19 +1,19 @@
 import { formatIngredient } from "@recipe-writer/core/lines";
-import type { Ingredient, RecipeBody } from "@recipe-writer/core/schemas";
+import type { RecipeBody } from "@recipe-writer/core/schemas";
 import { showTemperatures } from "@recipe-writer/core/units";
-import { Badge, Text } from "@recipe-writer/ui";
+import { Deferred, Text } from "@recipe-writer/ui";
 import { useAtomValue } from "jotai";
-import { memo, type ReactElement, useDeferredValue } from "react";
+import type { ReactElement } from "react";
 import { View } from "react-native";
 import { settingsAtom } from "../../atoms/settings";
 import { StepAmounts } from "../scaling/step-amounts";
+import { ToBuyBadge } from "../to-buy/to-buy-badge";
 import { Section } from "./section";
+import { StepNumber } from "./step-number";
 
-type Missing = { missing: ReadonlySet<string> };
-type SectionsProps = { recipe: RecipeBody; editing: boolean };
-type IngredientsProps = Missing & { ingredients: Ingredient[]; editing: boolean };
+type SectionProps<Part extends keyof RecipeBody> = Pick<RecipeBody, Part> & { editing: boolean };
 
-const Ingredients = memo(({ ingredients, missing, editing }: IngredientsProps): ReactElement => {
+const Ingredients = ({ ingredients, editing }: SectionProps<"ingredients">): ReactElement => {
   const { units } = useAtomValue(settingsAtom);
   const lines = ingredients.map((ingredient) => ({
     key: ingredient.id,
@@ -21,53 +21,56 @@ const Ingredients = memo(({ ingredients, missing, editing }: IngredientsProps): 
     content: (
       <>
         <Text className="flex-1">{formatIngredient(ingredient, units)}</Text>
-        {missing.has(ingredient.id) && <Badge label="To buy" tone="accent" />}
+        <ToBuyBadge ingredientId={ingredient.id} />
       </>
     ),
   }));
-  return <Section heading="Ingredients" section="ingredients" editing={editing} lines={lines} />;
-});
+  return <Section section="ingredients" editing={editing} lines={lines} />;
+};
 
-const ToolsAndSteps = memo(({ recipe, editing }: SectionsProps): ReactElement => {
-  const { units } = useAtomValue(settingsAtom);
-  const tools = [...new Set(recipe.tools)].map((tool) => ({
+const Tools = ({ tools, editing }: SectionProps<"tools">): ReactElement => {
+  const lines = [...new Set(tools)].map((tool) => ({
     key: tool,
     content: <Text className="flex-1">{tool}</Text>,
   }));
-  const steps = recipe.steps.map((step, place) => ({
+  return <Section section="tools" editing={editing} lines={lines} />;
+};
+
+const Steps = ({
+  steps,
+  ingredients,
+  servings,
+  editing,
+}: SectionProps<"steps" | "ingredients" | "servings">): ReactElement => {
+  const { units } = useAtomValue(settingsAtom);
+  const lines = steps.map((step, place) => ({
     key: step.id,
     group: step.group,
     content: (
       <>
-        <Text variant="label" tone="accent" className="min-w-5">
-          {place + 1}
-        </Text>
+        <StepNumber place={place} />
         <View className="flex-1 gap-1.5">
           <Text>{showTemperatures(step.text, units)}</Text>
-          <StepAmounts recipe={recipe} step={step} />
+          <StepAmounts step={step} ingredients={ingredients} servings={servings} />
         </View>
       </>
     ),
   }));
-  return (
-    <>
-      <Section heading="Tools" section="tools" editing={editing} lines={tools} />
-      <Section heading="Steps" section="steps" editing={editing} lines={steps} />
-    </>
-  );
-});
+  return <Section section="steps" editing={editing} lines={lines} />;
+};
 
 export const RecipeSections = ({
-  recipe,
-  missing,
+  recipe: { ingredients, tools, steps, servings },
   editing,
-}: SectionsProps & Missing): ReactElement => {
-  // Tools and steps lie below the fold, so they follow a frame after the rest.
-  const settled = useDeferredValue<RecipeBody | null>(recipe, null);
-  return (
-    <View className="gap-4">
-      <Ingredients ingredients={recipe.ingredients} missing={missing} editing={editing} />
-      {settled && <ToolsAndSteps recipe={settled} editing={editing} />}
-    </View>
-  );
-};
+}: {
+  recipe: RecipeBody;
+  editing: boolean;
+}): ReactElement => (
+  <View className="gap-4">
+    <Ingredients ingredients={ingredients} editing={editing} />
+    <Deferred>
+      <Tools tools={tools} editing={editing} />
+      <Steps steps={steps} ingredients={ingredients} servings={servings} editing={editing} />
+    </Deferred>
+  </View>
+);

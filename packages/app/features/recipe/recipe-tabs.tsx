@@ -2,6 +2,7 @@ import type { Recipe } from "@recipe-writer/core/schemas";
 import { Segments } from "@recipe-writer/ui";
 import { type ReactElement, useState } from "react";
 import { useWindowDimensions, View } from "react-native";
+import { MissingIngredients } from "../to-buy/to-buy-badge";
 import { ToBuyCard } from "../to-buy/to-buy-card";
 import { useToBuy } from "../to-buy/use-to-buy";
 import { RecipeSections } from "./recipe-sections";
@@ -34,7 +35,9 @@ export const RecipeTabs = ({ recipe, editing }: RecipeTabsProps): ReactElement =
       <View className="flex-row items-start gap-4">
         {/* Hidden, not removed: a line may be open with typed text in it. */}
         <View className={showsList ? "hidden" : "flex-[3]"}>
-          <RecipeSections recipe={recipe} missing={missingIngredientIds} editing={editing} />
+          <MissingIngredients value={missingIngredientIds}>
+            <RecipeSections recipe={recipe} editing={editing} />
+          </MissingIngredients>
         </View>
         {(showsList || sideBySide) && (
           <View className="flex-[2]">

@@ -1,23 +1,26 @@
 import { headOfGroup, type ListSection } from "@recipe-writer/core/recipe";
-import { Card, Text } from "@recipe-writer/ui";
-import { Fragment, type ReactElement, type ReactNode } from "react";
+import { Card, Deferred, Text } from "@recipe-writer/ui";
+import type { ReactElement, ReactNode } from "react";
 import { AddLine } from "../edit/add-line";
 import { EditableLine } from "../edit/editable-line";
+import { SECTION_HEADINGS } from "./shown-lines";
+
+/** As many as a phone shows under the recipe's header. */
+const LINES_IN_SIGHT = 6;
 
 type SectionProps = {
-  heading: string;
   section: ListSection;
   editing: boolean;
   lines: { key: string; group?: string; content: ReactNode }[];
 };
 
-export const Section = ({ heading, section, editing, lines }: SectionProps): ReactElement => (
+export const Section = ({ section, editing, lines }: SectionProps): ReactElement => (
   <Card className="gap-0 pb-2">
     <Text variant="heading" className="pb-1">
-      {heading}
+      {SECTION_HEADINGS[section]}
     </Text>
     {lines.map(({ key, group, content }, place) => (
-      <Fragment key={key}>
+      <Deferred key={key} when={place >= LINES_IN_SIGHT}>
         {headOfGroup(lines, place) ? (
           <Text variant="small" tone="accent" className="pt-3 font-semibold">
             {group}
@@ -30,7 +33,7 @@ export const Section = ({ heading, section, editing, lines }: SectionProps): Rea
         >
           {content}
         </EditableLine>
-      </Fragment>
+      </Deferred>
     ))}
     <AddLine section={section} offered={editing || lines.length === 0} />
   </Card>

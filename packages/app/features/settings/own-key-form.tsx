@@ -1,13 +1,13 @@
 import { FAILURE_MESSAGES } from "@recipe-writer/core/protocol";
-import { Button, CheckRow, Field, type FieldProps, Notice, Text } from "@recipe-writer/ui";
+import { Button, CheckRow, Notice, Text } from "@recipe-writer/ui";
 import { WifiOff } from "@recipe-writer/ui/icons";
 import { PROVIDERS, type Provider } from "@recipe-writer/writer";
 import { type ReactElement, useState } from "react";
-import { type Control, useController, useFormState, useWatch } from "react-hook-form";
+import { useFormState, useWatch } from "react-hook-form";
 import { View } from "react-native";
 import { useOnline } from "../../device/connection";
 import { secrets } from "../../device/secrets";
-import type { OwnKeyEntry } from "./own-key-schema";
+import { FormField } from "../form-field";
 import { useOwnKeyForm } from "./use-own-key-form";
 
 const OTHER: Provider = { name: "Other", baseUrl: "", model: "" };
@@ -19,23 +19,7 @@ const KEEPING = secrets.survivesRestart
 const providerAt = (address: string): Provider | undefined =>
   PROVIDERS.find(({ baseUrl }) => baseUrl === address);
 
-type EntryFieldProps = FieldProps & { name: keyof OwnKeyEntry; control: Control<OwnKeyEntry> };
-
-const EntryField = ({ name, control, ...props }: EntryFieldProps): ReactElement => {
-  const { field, fieldState } = useController({ name, control });
-  return (
-    <Field
-      ref={field.ref}
-      value={field.value}
-      onChangeText={field.onChange}
-      error={fieldState.error?.message}
-      autoCapitalize="none"
-      autoComplete="off"
-      autoCorrect={false}
-      {...props}
-    />
-  );
-};
+const VERBATIM = { autoCapitalize: "none", autoComplete: "off", autoCorrect: false } as const;
 
 export const OwnKeyForm = (): ReactElement => {
   const { form, saved, test, remove } = useOwnKeyForm();
@@ -79,7 +63,8 @@ export const OwnKeyForm = (): ReactElement => {
         ))}
       </View>
       {provider === OTHER && (
-        <EntryField
+        <FormField
+          {...VERBATIM}
           name="baseUrl"
           control={control}
           label="OpenAI-compatible address"
@@ -87,8 +72,9 @@ export const OwnKeyForm = (): ReactElement => {
           inputMode="url"
         />
       )}
-      <EntryField name="model" control={control} label="Model" />
-      <EntryField
+      <FormField {...VERBATIM} name="model" control={control} label="Model" />
+      <FormField
+        {...VERBATIM}
         name="key"
         control={control}
         label="Key"

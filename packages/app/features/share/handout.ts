@@ -1,19 +1,11 @@
-import { formatIngredient } from "@recipe-writer/core/lines";
-import { headOfGroup } from "@recipe-writer/core/recipe";
 import { otherServingsOf } from "@recipe-writer/core/scaling";
-import type { Recipe, UnitSystem } from "@recipe-writer/core/schemas";
+import type { Recipe, Step, UnitSystem } from "@recipe-writer/core/schemas";
 import { describeState, testedState } from "@recipe-writer/core/tested";
-import { showTemperatures } from "@recipe-writer/core/units";
 import type { PALETTES } from "@recipe-writer/ui";
 import { pngAddress } from "../icon/png-address";
+import { SECTION_HEADINGS, SECTION_NAMES, type ShownLine, shownLines } from "../recipe/shown-lines";
 
-export type HandoutLine = {
-  /** Set on the first line under a sub-heading. */
-  group?: string;
-  number?: string;
-  text: string;
-  caution?: string;
-};
+export type HandoutLine = ShownLine & { number?: string; caution?: string };
 
 export type HandoutSection = { heading: string; lines: HandoutLine[] };
 
@@ -39,31 +31,25 @@ const MARK_TONES = { untested: "muted", tested: "success", changed: "warning" } 
 /** Paper outlives the year, so dates are worded as if from another one. */
 const LONG_AGO = new Date(0);
 
-const sectionsOf = (recipe: Recipe, units: UnitSystem): HandoutSection[] => [
-  {
-    heading: "Ingredients",
-    lines: recipe.ingredients.map((ingredient, place, all) => ({
-      group: headOfGroup(all, place),
-      text: formatIngredient(ingredient, units),
-    })),
-  },
-  { heading: "Tools", lines: recipe.tools.map((text) => ({ text })) },
-  {
-    heading: "Steps",
-    lines: recipe.steps.map((step, place, all) => {
-      const writtenFor = otherServingsOf(step, recipe.servings);
-      return {
-        group: headOfGroup(all, place),
-        number: `${place + 1}.`,
-        text: showTemperatures(step.text, units),
-        caution:
-          writtenFor === undefined
-            ? undefined
-            : `This step's amounts serve ${writtenFor}. For ${recipe.servings}, go by the ingredients.`,
-      };
-    }),
-  },
-];
+const cautionOn = (step: Step | undefined, servings: number): string | undefined => {
+  const writtenFor = step && otherServingsOf(step, servings);
+  return writtenFor === undefined
+    ? undefined
+    : `This step's amounts serve ${writtenFor}. For ${servings}, go by the ingredients.`;
+};
+
+const sectionsOf = (recipe: Recipe, units: UnitSystem): HandoutSection[] => {
+  const shown = shownLines(recipe, units);
+  const steps = shown.steps.map((line, place) => ({
+    ...line,
+    number: `${place + 1}.`,
+    caution: cautionOn(recipe.steps[place], recipe.servings),
+  }));
+  return SECTION_NAMES.map((section) => ({
+    heading: SECTION_HEADINGS[section],
+    lines: { ...shown, steps }[section],
+  })).filter(({ lines }) => lines.length > 0);
+};
 
 export const handoutOf = (
   recipe: Recipe,
@@ -82,7 +68,7 @@ export const handoutOf = (
       state.kind === "untested" ? state : { ...state, bySender: false },
       LONG_AGO,
     ),
-    sections: sectionsOf(recipe, units).filter(({ lines }) => lines.length > 0),
+    sections: sectionsOf(recipe, units),
     source: recipe.sourceUrl && `From ${recipe.sourceUrl}`,
     colours: {
       page: palette.background,

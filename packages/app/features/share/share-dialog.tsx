@@ -2,6 +2,7 @@ import { recipeFileName, slugOf, writeRecipeFile } from "@recipe-writer/core/fil
 import { sharedCopy } from "@recipe-writer/core/recipe";
 import type { Recipe } from "@recipe-writer/core/schemas";
 import {
+  Deferred,
   Dialog,
   Icon,
   Notice,
@@ -84,7 +85,9 @@ const ShareChoices = ({ recipe, onClose }: ShareProps): ReactElement => {
           <Notice tone="danger" title="Couldn't share it" detail={share.error.message} />
         )}
       </Dialog>
-      <HandoutPicture handout={handout} ref={picture} />
+      <Deferred>
+        <HandoutPicture handout={handout} ref={picture} />
+      </Deferred>
     </>
   );
 };

@@ -3,7 +3,7 @@ import { describeState, testedState } from "@recipe-writer/core/tested";
 import { Button, classes, GROUNDS, Icon, Text } from "@recipe-writer/ui";
 import { ChevronRight } from "@recipe-writer/ui/icons";
 import { router } from "expo-router";
-import { type ReactElement, useEffect, useMemo } from "react";
+import { type ReactElement, useEffect } from "react";
 import { Pressable, View } from "react-native";
 import { JustMarked } from "./just-marked";
 import { lookOf } from "./looks";
@@ -12,7 +12,7 @@ import { useMarking } from "./use-marking";
 
 /** The mark in the recipe's header: what is known, the way to its history, and the way to set it. */
 export const TestedMark = ({ recipe }: { recipe: Recipe }): ReactElement => {
-  const state = useMemo(() => testedState(recipe), [recipe]);
+  const state = testedState(recipe);
   const marking = useMarking(recipe);
   const { justMarked, finish } = marking;
   useEffect(() => {

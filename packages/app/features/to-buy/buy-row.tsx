@@ -10,7 +10,7 @@ import {
 } from "@recipe-writer/core/to-buy";
 import { Badge, CheckRow, classes, Icon, Text } from "@recipe-writer/ui";
 import { Check } from "@recipe-writer/ui/icons";
-import { memo, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { View } from "react-native";
 import { RowAside } from "./row-aside";
 import type { VisitActions } from "./visit-actions";
@@ -50,7 +50,7 @@ const spokenLabel = (row: Row, units: UnitSystem): string =>
 type BuyRowProps = { current: Row; tick?: Tick; units: UnitSystem; actions: VisitActions };
 
 /** A ticked row goes on reading as it did when it was ticked. */
-export const BuyRow = memo(({ current, tick, units, actions }: BuyRowProps): ReactElement => {
+export const BuyRow = ({ current, tick, units, actions }: BuyRowProps): ReactElement => {
   const ticked = tick !== undefined;
   const row = tick?.row ?? current;
 
@@ -76,4 +76,4 @@ export const BuyRow = memo(({ current, tick, units, actions }: BuyRowProps): Rea
       <RowAside row={row} spent={ticked} onReply={actions.hold} />
     </View>
   );
-});
+};

@@ -3,12 +3,12 @@ import type { UnitSystem } from "@recipe-writer/core/schemas";
 import { type Row, rowText } from "@recipe-writer/core/to-buy";
 import { Button, Icon, Text } from "@recipe-writer/ui";
 import { ChevronDown, ChevronUp } from "@recipe-writer/ui/icons";
-import { memo, type ReactElement, useState } from "react";
+import { type ReactElement, useState } from "react";
 import { Pressable, View } from "react-native";
 import { changeKitchen } from "../inventory/kitchen-atom";
 import { RowAside } from "./row-aside";
 
-const HadRow = memo(({ row, units }: { row: Row; units: UnitSystem }): ReactElement => {
+const HadRow = ({ row, units }: { row: Row; units: UnitSystem }): ReactElement => {
   const items = row.status === "have" ? row.matches.map(({ item }) => item) : [];
   const ids = items.map(({ id }) => id);
   return (
@@ -35,7 +35,7 @@ const HadRow = memo(({ row, units }: { row: Row; units: UnitSystem }): ReactElem
       <RowAside row={row} />
     </View>
   );
-});
+};
 
 /** The rows that the kitchen covers, folded away, each with what it matched. */
 export const InYourKitchen = ({

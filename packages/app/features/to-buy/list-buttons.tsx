@@ -3,7 +3,7 @@ import { listAsText } from "@recipe-writer/core/to-buy";
 import { Button, IconButton, showError, showToast } from "@recipe-writer/ui";
 import { CheckCheck, Refrigerator, Share2 } from "@recipe-writer/ui/icons";
 import { router } from "expo-router";
-import { memo, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { appStore } from "../../atoms/store";
 import { sharing } from "../../device/sharing";
 import { toBuyAtom } from "./use-to-buy";
@@ -16,33 +16,35 @@ const share = async (recipe: Recipe, units: UnitSystem): Promise<void> => {
 
 type HeaderButtonsProps = { recipe: Recipe; units: UnitSystem; isDone: boolean };
 
-export const HeaderButtons = memo(
-  ({ recipe, units, isDone }: HeaderButtonsProps): ReactElement => (
-    <>
-      <IconButton
-        label="Open your kitchen"
-        icon={Refrigerator}
-        onPress={() => router.push("/kitchen")}
-      />
-      <IconButton
-        label="Share the list"
-        icon={Share2}
-        className="-mr-2"
-        disabled={isDone}
-        onPress={() => share(recipe, units).catch(showError)}
-      />
-    </>
-  ),
+export const HeaderButtons = ({ recipe, units, isDone }: HeaderButtonsProps): ReactElement => (
+  <>
+    <IconButton
+      label="Open your kitchen"
+      icon={Refrigerator}
+      onPress={() => router.push("/kitchen")}
+    />
+    <IconButton
+      label="Share the list"
+      icon={Share2}
+      className="-mr-2"
+      disabled={isDone}
+      onPress={() => share(recipe, units).catch(showError)}
+    />
+  </>
 );
 
-export const BuyAllButton = memo(
-  ({ isDone, onPress }: { isDone: boolean; onPress: () => void }): ReactElement => (
-    <Button
-      label="Bought everything"
-      icon={CheckCheck}
-      variant="soft"
-      disabled={isDone}
-      onPress={onPress}
-    />
-  ),
+export const BuyAllButton = ({
+  isDone,
+  onPress,
+}: {
+  isDone: boolean;
+  onPress: () => void;
+}): ReactElement => (
+  <Button
+    label="Bought everything"
+    icon={CheckCheck}
+    variant="soft"
+    disabled={isDone}
+    onPress={onPress}
+  />
 );

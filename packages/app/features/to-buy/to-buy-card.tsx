@@ -2,7 +2,7 @@ import type { Recipe } from "@recipe-writer/core/schemas";
 import { OPEN_SECTIONS, placeRows } from "@recipe-writer/core/to-buy";
 import { Card, Text } from "@recipe-writer/ui";
 import { useAtomValue } from "jotai";
-import type { ReactElement } from "react";
+import { type ReactElement, useDeferredValue } from "react";
 import { View } from "react-native";
 import { settingsAtom } from "../../atoms/settings";
 import { BuyRow } from "./buy-row";
@@ -10,6 +10,9 @@ import { InYourKitchen } from "./in-your-kitchen";
 import { BuyAllButton, HeaderButtons } from "./list-buttons";
 import { useToBuy } from "./use-to-buy";
 import { useVisit } from "./use-visit";
+
+/** As many as a phone shows under the recipe's header. */
+const ROWS_IN_SIGHT = 5;
 
 const summary = ({ ingredients, tools }: Recipe, count: number): string => {
   if (ingredients.length + tools.length === 0) return "No ingredients yet.";
@@ -24,6 +27,8 @@ export const ToBuyCard = ({ recipe }: { recipe: Recipe }): ReactElement => {
   const { visit, actions } = useVisit(recipe, units);
   const placed = placeRows(rows, visit);
   const inKitchen = placed.filter(({ section }) => section === "kitchen").map(({ row }) => row);
+  // Only on opening: after that, any row may be the one under the thumb.
+  const rowsDrawn = useDeferredValue(Number.POSITIVE_INFINITY, ROWS_IN_SIGHT);
 
   return (
     <Card role="region" aria-label="To buy">
@@ -51,7 +56,7 @@ export const ToBuyCard = ({ recipe }: { recipe: Recipe }): ReactElement => {
                 {heading}
               </Text>
             )}
-            {here.map(({ row, tick }) => (
+            {here.slice(0, rowsDrawn).map(({ row, tick }) => (
               <BuyRow key={row.key} current={row} tick={tick} units={units} actions={actions} />
             ))}
           </View>

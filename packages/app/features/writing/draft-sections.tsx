@@ -1,22 +1,13 @@
-import { formatIngredient } from "@recipe-writer/core/lines";
-import type { UnitSystem } from "@recipe-writer/core/schemas";
-import type { Section, SortedRecipe } from "@recipe-writer/core/sorting";
-import { showTemperatures } from "@recipe-writer/core/units";
-import { Card, Icon, SkeletonLine, Text } from "@recipe-writer/ui";
-import { Check } from "@recipe-writer/ui/icons";
+import type { Section } from "@recipe-writer/core/sorting";
+import { SkeletonLine } from "@recipe-writer/ui";
 import { useAtomValue } from "jotai";
-import { type ReactElement, useMemo } from "react";
-import { View } from "react-native";
+import type { ReactNode } from "react";
 import { settingsAtom } from "../../atoms/settings";
-import { readDraft, SECTION_NAMES } from "./flow/draft";
+import { DraftSection } from "../recipe/draft-section";
+import { SECTION_NAMES, shownLines } from "../recipe/shown-lines";
+import { readDraft } from "./flow/draft";
 import { isBeingWritten, isStuck, type WriteJob } from "./flow/job";
 import { isPast } from "./flow/progress";
-
-const HEADINGS: Record<Section, string> = {
-  ingredients: "Ingredients",
-  tools: "Tools",
-  steps: "Steps",
-};
 
 const SKELETON_WIDTHS: Record<Section, string[]> = {
   ingredients: ["w-1/2", "w-2/3", "w-2/5", "w-3/5"],
@@ -24,64 +15,35 @@ const SKELETON_WIDTHS: Record<Section, string[]> = {
   steps: ["w-full", "w-5/6", "w-11/12"],
 };
 
-const linesOf = (sorted: SortedRecipe, units: UnitSystem): Record<Section, string[]> => ({
-  ingredients: sorted.ingredients.map((fields) => formatIngredient(fields, units)),
-  tools: sorted.tools,
-  steps: sorted.steps.map(({ text }) => showTemperatures(text, units)),
-});
-
-type SectionProps = { name: Section; lines: string[]; isDone: boolean; isAwaited: boolean };
-
-// Skeletons only ever trail the lines, so nothing that the cook is reading moves.
-const DraftSection = ({ name, lines, isDone, isAwaited }: SectionProps): ReactElement | null => {
-  if (lines.length === 0 && !isAwaited) return null;
-  const widths = SKELETON_WIDTHS[name];
-  const skeletons = isAwaited ? widths.slice(Math.min(lines.length, widths.length - 1)) : [];
-
-  return (
-    <Card role="group" aria-label={HEADINGS[name]} aria-busy={isAwaited} className="gap-2">
-      <View className="flex-row items-center justify-between">
-        <Text variant="heading">{HEADINGS[name]}</Text>
-        {isDone && <Icon as={Check} tone="accent" />}
-      </View>
-      {lines.map((line, index) => (
-        <View key={index} className="flex-row gap-2">
-          {name === "steps" && (
-            <Text variant="label" tone="accent" className="min-w-5">
-              {index + 1}
-            </Text>
-          )}
-          <Text className="flex-1">{line}</Text>
-        </View>
-      ))}
-      {skeletons.map((width) => (
-        <SkeletonLine key={width} className={`my-1 ${width}`} />
-      ))}
-    </Card>
-  );
+/** Skeletons only ever trail the lines, so nothing that the cook is reading moves. */
+const skeletonsAfter = (section: Section, lineCount: number): ReactNode => {
+  const widths = SKELETON_WIDTHS[section];
+  return widths
+    .slice(Math.min(lineCount, widths.length - 1))
+    .map((width) => <SkeletonLine key={width} className={`my-1 ${width}`} />);
 };
 
-export const DraftSections = ({ job }: { job: WriteJob }): ReactElement => {
-  const { units } = useAtomValue(settingsAtom);
-  const { sorted, section = "starting" } = useMemo(() => readDraft(job.lines), [job.lines]);
-  const lines = linesOf(sorted, units);
+export const DraftSections = ({ job }: { job: WriteJob }): ReactNode => {
+  const { sorted, section: reached = "starting" } = readDraft(job.lines);
+  const shown = shownLines(sorted, useAtomValue(settingsAtom).units);
   const isWhole = isPast(job.progress.stage, "steps");
   const isMoreComing = isBeingWritten(job) && !isStuck(job);
 
-  return (
-    <>
-      {SECTION_NAMES.map((name) => {
-        const isDone = isWhole || isPast(section, name);
-        return (
-          <DraftSection
-            key={name}
-            name={name}
-            lines={lines[name]}
-            isDone={isDone}
-            isAwaited={isMoreComing && !isDone}
-          />
-        );
-      })}
-    </>
-  );
+  return SECTION_NAMES.map((section) => {
+    const lines = shown[section];
+    const isDone = isWhole || isPast(reached, section);
+    if (isMoreComing && !isDone) {
+      return (
+        <DraftSection key={section} section={section} lines={lines} writing="awaited">
+          {skeletonsAfter(section, lines.length)}
+        </DraftSection>
+      );
+    }
+    const writing = isDone ? "done" : undefined;
+    return (
+      lines.length > 0 && (
+        <DraftSection key={section} section={section} lines={lines} writing={writing} />
+      )
+    );
+  });
 };

@@ -24,9 +24,9 @@ export const WritingScreen = (): ReactElement => {
         <EmptyState
           icon={ChefHat}
           title="Nothing is being written"
-          detail="Finished recipes are in your library."
+          detail="Finished recipes are in your Library."
         >
-          <Button label="Go to the library" onPress={() => router.dismissTo("/")} />
+          <Button label="Go to the Library" onPress={() => router.dismissTo("/")} />
         </EmptyState>
       </Page>
     );

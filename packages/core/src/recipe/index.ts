@@ -1,4 +1,3 @@
-export { bodyOf } from "../schemas";
 export * from "./apply-action";
 export * from "./create-recipe";
 export * from "./head-of-group";

@@ -74,7 +74,7 @@ export const IconButton = ({
   label,
   icon,
   variant = "ghost",
-  tone = variant === "ghost" ? "default" : INKS[variant],
+  tone,
   disabled,
   className,
   ...props
@@ -86,6 +86,6 @@ export const IconButton = ({
     className={classes(surface({ variant, size: "icon" }), disabled && "opacity-50", className)}
     {...props}
   >
-    <Icon as={icon} tone={tone} size={22} />
+    <Icon as={icon} tone={tone ?? (variant === "ghost" ? "default" : INKS[variant])} size={22} />
   </Pressable>
 );

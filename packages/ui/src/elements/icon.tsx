@@ -1,5 +1,5 @@
 import type { LucideIcon } from "lucide-react-native";
-import { memo, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { View } from "react-native";
 import { TONES, type Tone } from "../theme/tones";
 import { usePalette } from "../theme/use-palette";
@@ -9,10 +9,8 @@ export type Glyph = LucideIcon;
 type IconProps = { as: Glyph; tone?: Tone; size?: number };
 
 /** Decoration only: the words beside it, or its button's label, carry the meaning. */
-export const Icon = memo(
-  ({ as: Shape, tone = "default", size = 20 }: IconProps): ReactElement => (
-    <View aria-hidden>
-      <Shape size={size} color={usePalette()[TONES[tone].color]} />
-    </View>
-  ),
+export const Icon = ({ as: Shape, tone = "default", size = 20 }: IconProps): ReactElement => (
+  <View aria-hidden>
+    <Shape size={size} color={usePalette()[TONES[tone].color]} />
+  </View>
 );

@@ -3,7 +3,8 @@ import type { NewId, RecipeBody } from "@recipe-writer/core/schemas";
 import { buildBody, type SortedRecipe } from "@recipe-writer/core/sorting";
 import { bodyFromWritten } from "@recipe-writer/writer";
 import type { OnDeviceAi } from "../../../device/on-device-ai/contract";
-import { type Draft, readDraft, SECTION_NAMES } from "./draft";
+import { SECTION_NAMES } from "../../recipe/shown-lines";
+import { type Draft, readDraft } from "./draft";
 import { isBeingWritten, type WriteJob } from "./job";
 
 /** How long the system model gets after the last line. */

@@ -1,7 +1,5 @@
 import { createSorter, type Section, type SortedRecipe } from "@recipe-writer/core/sorting";
 
-export const SECTION_NAMES = ["ingredients", "tools", "steps"] as const satisfies Section[];
-
 export type Draft = {
   sorted: SortedRecipe;
   /** The section that the last line belongs to. */

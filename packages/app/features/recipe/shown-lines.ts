@@ -1,0 +1,32 @@
+import { formatIngredient } from "@recipe-writer/core/lines";
+import { headOfGroup, type ListSection } from "@recipe-writer/core/recipe";
+import type { UnitSystem } from "@recipe-writer/core/schemas";
+import type { SortedRecipe } from "@recipe-writer/core/sorting";
+import { showTemperatures } from "@recipe-writer/core/units";
+
+export const SECTION_NAMES = ["ingredients", "tools", "steps"] as const satisfies ListSection[];
+
+export const SECTION_HEADINGS: Record<ListSection, string> = {
+  ingredients: "Ingredients",
+  tools: "Tools",
+  steps: "Steps",
+};
+
+/** `group` is set on the first line under a sub-heading. */
+export type ShownLine = { text: string; group?: string };
+
+/** A recipe's lines as they are read, in the cook's units. */
+export const shownLines = (
+  { ingredients, tools, steps }: Pick<SortedRecipe, ListSection>,
+  units: UnitSystem,
+): Record<ListSection, ShownLine[]> => ({
+  ingredients: ingredients.map((fields, place) => ({
+    text: formatIngredient(fields, units),
+    group: headOfGroup(ingredients, place),
+  })),
+  tools: tools.map((text) => ({ text })),
+  steps: steps.map(({ text }, place) => ({
+    text: showTemperatures(text, units),
+    group: headOfGroup(steps, place),
+  })),
+});
