@@ -34,7 +34,15 @@ const projectFor = (platform) => {
     roots: ["<rootDir>/packages", "<rootDir>/apps/expo"],
     testMatch: ["**/*.phone.test.ts?(x)"],
     resolver: `${__dirname}/testing/resolver.js`,
-    transform: { ...assets, "\\.m?[jt]sx?$": [scripts[0], babel] },
+    transform: {
+      ...assets,
+      "/node_modules/.*\\.m?[jt]sx?$": [scripts[0], babel],
+      // As Metro does, only our own code goes through the React Compiler.
+      "\\.m?[jt]sx?$": [
+        scripts[0],
+        { ...babel, caller: { ...babel.caller, supportsReactCompiler: true } },
+      ],
+    },
     transformIgnorePatterns: [
       `/node_modules/(?!${untranspiled.join("|")})`,
       ...preset.transformIgnorePatterns.slice(1),
