@@ -2,11 +2,15 @@ import { singular } from "./singular";
 import { wordSet } from "./word-set";
 import { foldText, nameWords } from "./words";
 
+/** What a cook can do to a food but not undo: beef serves for diced beef, and not the reverse. */
+export const FORMS = wordSet(
+  "underripe stale melted beaten chopped diced sliced grated peeled toasted boneless skinless",
+);
+
 /** Words that never change what one buys. Not sweet, smoked, dried or ground. */
 export const ADJECTIVES = wordSet(`
-  fresh freshly ripe underripe firm juicy plump stale nice best very organic unwaxed large medium small big
-  cold chilled warm lukewarm boiling softened melted beaten chopped diced sliced grated peeled pitted
-  toasted boneless skinless runny finely roughly thinly lightly
+  ${[...FORMS].join(" ")} fresh freshly ripe firm juicy plump nice best very organic unwaxed large medium
+  small big cold chilled warm lukewarm boiling softened pitted runny finely roughly thinly lightly
   slightly thickly coarsely neatly evenly perfectly decent lovely trimmed washed
 `);
 

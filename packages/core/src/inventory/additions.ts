@@ -25,9 +25,10 @@ export const mergeInto = (before: KitchenItem, added: KitchenItem): Addition => 
   return { before, after, amount: { quantity: added.quantity, unit: added.unit }, outcome };
 };
 
-const slotOf = ({ kind, normName }: KitchenItem): string => `${kind} ${normName}`;
+export const slotOf = ({ kind, normName, form }: KitchenItem): string =>
+  `${kind} ${normName} ${form}`;
 
-/** Adds each entry, merging it with an item of the same `normName`. */
+/** Adds each entry, merging it with an item of the same `normName` and form. */
 export const addEntries = (
   kitchen: Kitchen,
   entries: Entry[],

@@ -1,13 +1,11 @@
 import { Failure } from "../protocol";
 import { formatAmount } from "../units";
-import { mergeInto } from "./additions";
+import { mergeInto, slotOf } from "./additions";
 import type { ItemEdit } from "./item-form";
 import { type Kitchen, type KitchenItem, keysOf } from "./kitchen";
 
 const twinOf = (kitchen: Kitchen, item: KitchenItem): KitchenItem | undefined =>
-  kitchen.items.find(
-    ({ id, kind, normName }) => id !== item.id && kind === item.kind && normName === item.normName,
-  );
+  kitchen.items.find((other) => other.id !== item.id && slotOf(other) === slotOf(item));
 
 const replace = (kitchen: Kitchen, item: KitchenItem): Kitchen => ({
   ...kitchen,
@@ -38,7 +36,7 @@ export const editItem = (kitchen: Kitchen, id: string, edit: ItemEdit, now: stri
   const item: KitchenItem = {
     ...before,
     ...edit,
-    ...keysOf(edit),
+    ...keysOf({ ...before, ...edit }),
     ...(isRecounted && { countedAt: quantity === undefined ? undefined : now }),
   };
   const twin = twinOf(kitchen, item);

@@ -3,6 +3,7 @@ import { readIngredientLine, splitNote } from "../lines";
 import { Failure } from "../protocol";
 import { type IngredientFields, type ItemKind, LIMITS } from "../schemas";
 import { findMeasures, findUnit, measureAtStart } from "../units";
+import { isCutUnit } from "./form";
 
 /** One thing to put in the kitchen. */
 export type Entry = {
@@ -91,7 +92,12 @@ const toEntry = (fields: IngredientFields, text: string): Entry => {
   const kind = guessKind(fields.name);
   // The size of a tool is part of its name, and no amount.
   const isSized = findMeasures(text).some(({ unit }) => findUnit(unit)?.kind === "length");
-  if (kind === "tool" && isSized) return { name: text, kind };
+  // Nor are the "cubes" of "cubes of beef".
+  const isCut =
+    fields.quantity === undefined &&
+    isCutUnit(fields.unit) &&
+    findUnit(fields.unit)?.kind === "piece";
+  if ((kind === "tool" && isSized) || isCut) return { name: text, kind };
 
   if (after.some((remark) => USED_UP.test(remark))) return { name, kind, quantity: 0 };
 

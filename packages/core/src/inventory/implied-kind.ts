@@ -16,6 +16,9 @@ const SOLD_STATE =
 /** From here on a note gives a choice, a wish, a use or a task ("washed and dried"), not a demand. */
 const DIGRESSION =
   /\b(?:or|for|if|you|I|not|preferably|ideally|such as|like|e\.g|is (?:fine|ok)|works?|plus|with|washed|rinsed|patted|well|thoroughly)\b/i;
+/** What no cook can put back once the shop has taken it away. */
+const UNCUT =
+  /^(?:whole|raw|live)$|\b(?:bone[ -]in|on the bone|(?:skin|shell|head|rind)s?[ -]on|(?:one|a single) (?:piece|joint))\b/i;
 const SOLD_WET = /(?:bean|chickpea)s?$/i;
 const PROSE = /^(?:\S+ +){5}/;
 const MOST_REMARKS = 8;
@@ -45,6 +48,10 @@ const kindIn = (remark: string, name: string): string | undefined => {
     return /seeds?$|corns?$/i.test(name) ? undefined : (state ?? remark);
   }
   if (/^minced$/i.test(remark) && food?.shelf === "meat") return remark;
+  const isAnimal = food?.shelf === "meat" || food?.shelf === "seafood";
+  const uncut = isAnimal ? UNCUT.exec(remark)?.[0] : undefined;
+  if (uncut)
+    return /piece|joint/i.test(uncut) ? "whole" : uncut.replace(/^on the bone$/i, "bone-in");
   if (/^soaked/i.test(remark) && listedFood(name)?.shelf === "pulse" && SOLD_WET.test(name))
     return "dried";
   if (/^(?:sashimi|sushi)[ -]grade$/i.test(remark) && /^tuna$/i.test(name)) return "fresh";

@@ -9,16 +9,18 @@ import {
   type NewId,
   nameSchema,
 } from "../schemas";
+import { formOf } from "./form";
 import { type Named, purchaseName } from "./purchase-name";
 
 export const KITCHEN_VERSION = 1;
 
-type Keys = { normName: string; foodKey: string };
+type Keys = { normName: string; form: string; foodKey: string };
 
-/** What an item is found by: `normName` for the same thing, `foodKey` for its kin. */
+/** What an item is found by: `normName` and `form` for the same thing, `foodKey` for its kin. */
 export const keysOf = (item: Named): Keys => {
   const name = purchaseName(item);
-  return { normName: normName(name), foodKey: describeName(name).foodKey };
+  const form = formOf({ ...item, name });
+  return { normName: normName(name), form, foodKey: describeName(name).foodKey };
 };
 
 const storedItemSchema = inventoryItemSchema.extend({
@@ -35,17 +37,19 @@ const answerSchema = z.object({
   kind: itemKindSchema,
   need: nameSchema,
   have: nameSchema,
+  /** The item's form, where that is all that tells it from the need. */
+  form: maybe(z.string()),
   use: z.boolean(),
 });
 
 /** "Will `have` do for `need`?" */
 export type Question = Omit<z.infer<typeof answerSchema>, "use">;
 
-export const answerKey = (kind: ItemKind, needNorm: string, haveNorm: string): string =>
-  `${kind} ${needNorm} ${haveNorm}`;
+export const answerKey = (kind: ItemKind, needNorm: string, haveNorm: string, form = ""): string =>
+  `${kind} ${needNorm} ${haveNorm} ${form}`.trim();
 
-export const questionKey = ({ kind, need, have }: Question): string =>
-  answerKey(kind, normName(need), normName(have));
+export const questionKey = ({ kind, need, have, form }: Question): string =>
+  answerKey(kind, normName(need), normName(have), form);
 
 /** Keys are derived again at every load, so a change to the rules needs no migration. */
 export const kitchenSchema = z.object({

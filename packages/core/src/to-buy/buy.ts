@@ -24,6 +24,7 @@ const entryFor = (row: Row): Entry => {
   return {
     name: held ? purchaseName(held) : (row.choices[0]?.name ?? row.name),
     kind: held ? held.kind : row.kind,
+    ...(held && { note: held.note }),
     ...(amount && upperEnd(amount)),
   };
 };

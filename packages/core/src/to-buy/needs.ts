@@ -1,4 +1,5 @@
 import { isTapWater } from "../foods";
+import { formsAsked } from "../inventory";
 import { isOptional, nameForCount } from "../lines";
 import type { Ingredient, ItemKind, RecipeBody } from "../schemas";
 import type { Amount } from "../units";
@@ -14,6 +15,8 @@ export type Need = {
   name: string;
   /** Any one of these will do. */
   choices: Choice[];
+  /** What the notes of all its lines ask for, such as "diced". */
+  forms: string[];
   /** Summed where units compare, so no two of these do. */
   amounts: Amount[];
   /** The size of each tin or packet, where the recipe gives one. */
@@ -33,6 +36,7 @@ const inNumber = (need: Need): Need => {
 
 const join = (first: Need, second: Need): Need => ({
   ...first,
+  forms: first.forms.filter((form) => second.forms.includes(form)),
   amounts: second.amounts.reduce(addAmount, first.amounts),
   // Tins of two sizes have no one size, and a wrong one would mislead in the shop.
   packSize: first.packSize?.quantity === second.packSize?.quantity ? first.packSize : undefined,
@@ -52,6 +56,7 @@ const ingredientNeeds = (line: Ingredient): Need[] =>
       kind: "ingredient",
       name: labelOf(part.name, choices),
       choices,
+      forms: formsAsked("", part.note),
       amounts: amountsOf(part).reduce(addAmount, []),
       packSize: packSizeOf(part),
       optional: isOptional(part),
@@ -70,6 +75,7 @@ const toolNeed = (tool: string): Need => {
     kind: "tool",
     name: choices.length > 1 ? labelOf(name, choices) : tool.replace(/,? \(?optional\)?$/i, ""),
     choices,
+    forms: formsAsked("", note),
     amounts: [],
     optional: isOptional({ note }),
     ingredientIds: [],

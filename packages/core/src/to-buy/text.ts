@@ -33,7 +33,10 @@ export const shortText = (row: Row & { status: "short" }, system?: UnitSystem): 
 export const questionText = ({ item, question }: Kin): string => {
   // "Mint leaves" is plural, but mint is not counted.
   const isCounted = isPlural(question.need) && describeName(question.need).traits.length === 0;
-  return `You have ${item.name}. Use ${isPlural(item.name) || isCounted ? "those" : "that"}?`;
+  // Where the names are the same, the doubt lies in the amount or the note.
+  const asides = question.form ? [item.unit && formatAmount(item), item.note].filter(Boolean) : [];
+  const held = asides.length > 0 ? `${item.name} (${asides.join(", ")})` : item.name;
+  return `You have ${held}. Use ${isPlural(item.name) || isCounted ? "those" : "that"}?`;
 };
 
 const lineFor = (row: Row, system?: UnitSystem): string => {
