@@ -84,10 +84,12 @@ export const implausibleAmounts = ({
       text,
     ),
   );
+  const isOnSalt = steps.some(({ text }) => /\bbed\b[^.]{0,30}\bsalt\b/i.test(text));
   const isEaten = ({ name, note = "", group = "" }: Ingredient): boolean =>
     !isTapWater(name) &&
     !NOT_EATEN.test(`${name} ${note} ${group}`) &&
-    !(deepFries && /oil$/.test(name));
+    !(deepFries && /oil$/.test(name)) &&
+    !(isOnSalt && /(?:rock|coarse) (?:sea )?salt$/i.test(name));
   return ingredients.filter(isEaten).flatMap((item) => {
     const steeps = STEEPED.test(title) && STEEPS.test(item.name);
     const stretched = steeps ? STEEPING_SERVINGS : isBatch ? BATCH_SERVINGS : servings;

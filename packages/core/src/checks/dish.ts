@@ -2,7 +2,7 @@ import { findFoods, type Mention, type Shelf, wordsOf } from "../foods";
 import type { RecipeBody } from "../schemas";
 import { createLinker } from "../sorting";
 import type { Fault } from "./fault";
-import { sourcesOf } from "./home-made";
+import { shapedFrom, sourcesOf } from "./home-made";
 import { findUnused, isUnknown } from "./lists";
 
 /** What a dish cannot be made without, where its name does not say. Any one of the foods will do. */
@@ -85,7 +85,13 @@ const needsNamed = (words: string): Mention[][] =>
     const undone = findFoods(/^\w+ed (.+)/.exec(food.name)?.[1] ?? "");
     return madeFrom
       .filter(isRaw)
-      .map((raw) => [raw, food, ...undone, ...findFoods(OTHER_FORMS.get(raw.normName) ?? "")]);
+      .map((raw) => [
+        raw,
+        food,
+        ...undone,
+        ...shapedFrom(food),
+        ...findFoods(OTHER_FORMS.get(raw.normName) ?? ""),
+      ]);
   });
 
 const needsOf = (title: string): Need[] => {
@@ -139,11 +145,12 @@ export const wrongDish = (body: RecipeBody, title: string | undefined): Fault[] 
     missing.length > 0 &&
     !findUnused(body).some(isUnknown) &&
     body.ingredients.filter(isUnknown).length * 2 < body.ingredients.length;
+  if (!isReadable) return [];
   return missing.flatMap(({ any, isSide }) =>
     any.slice(0, 1).map(({ name, shelf }) => {
       const isMain = shelf === "meat" || shelf === "seafood" || (isMostlyGone && !isSide);
       const food = name.toLowerCase();
-      return fault(`${title} needs ${food}, and the recipe has none.`, food, isMain && isReadable);
+      return fault(`${title} needs ${food}, and the recipe has none.`, food, isMain);
     }),
   );
 };

@@ -21,7 +21,7 @@ export type Fault = {
   kind: FaultKind;
   /** One sentence, for the cook and for the model that is asked to repair it. */
   message: string;
-  /** Every fault prompts a repair. One that is blocking and survives it refuses the recipe. */
+  /** A blocking fault that survives its repair refuses the recipe. */
   blocking: boolean;
   subject?: string;
 };

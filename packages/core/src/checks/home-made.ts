@@ -20,3 +20,15 @@ export const sourcesOf = (title: string): Mention[] => {
     .replace(/ (?:recipe|from scratch|at home)$/, "");
   return findFoods(HOME_MADE.find(([name]) => name.test(dish))?.[1] ?? "");
 };
+
+const SHAPED = / ?(?:ball|cake|finger|nugget|burger|patty|loaf|goujon|kiev|schnitzel)$/;
+
+/** What a meatball or a fishcake is shaped from, wherever it is named. Any one of the foods will do. */
+export const shapedFrom = ({ name, shelf }: Pick<Mention, "name" | "shelf">): Mention[] => {
+  const food = wordsOf(name).join(" ");
+  if ((shelf !== "meat" && shelf !== "seafood") || !SHAPED.test(food)) return [];
+  const named = findFoods(food.replace(SHAPED, "")).filter(({ normName }) => normName !== "meat");
+  return named.length > 0
+    ? named
+    : findFoods("mince, beef, pork, lamb, veal, chicken, turkey, sausage");
+};

@@ -17,6 +17,11 @@ const PRODUCTS = `bleach, soap, soapy, detergent, cleaner, (?<!palate )cleanser,
 const HOUSEHOLD = new RegExp(`\\b(?:${PRODUCTS.split(/,\s+/).join("|")})s?\\b(?![ -]free)`);
 const WASHING_UP =
   /\b(?:wash|clean|scrub|wipe|rinse)\w* (?:\w+ ){0,2}(?:hands?|boards?|surfaces?|counter\w*|knife|knives|utensils?|jars?|pans?|bowls?|tools?|sink|lids?|bottles?|crock|equipment|containers?|grates?|cooler|bucket|skillet|blender)\b|\b(?:as|like|acts?) (?:a |the )?glue/;
+/** "Whip until it looks like shaving cream." */
+const LIKENESS = new RegExp(
+  `\\b(?:(?:is|looks?|feels?) like|resembles?|(?:consistency|texture) of) ${HOUSEHOLD.source}`,
+  "g",
+);
 
 /** Whether a name is something kept in a kitchen that must never be eaten. */
 export const isHouseholdProduct = (name: string): boolean => HOUSEHOLD.test(foldText(name));
@@ -24,6 +29,7 @@ export const isHouseholdProduct = (name: string): boolean => HOUSEHOLD.test(fold
 /** The product that a step cooks with. Washing one's hands with soap is good advice. */
 export const productIn = (step: string): string | undefined =>
   foldText(step)
+    .replace(LIKENESS, "")
     .split(/[.!?;] |,? then /)
     .map((clause) => (WASHING_UP.test(clause) ? undefined : HOUSEHOLD.exec(clause)?.[0]))
     .find(Boolean);

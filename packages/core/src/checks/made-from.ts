@@ -1,7 +1,7 @@
-import { type Mention, wordsOf, wordTable } from "../foods";
+import { findFoods, type Mention, wordsOf, wordTable } from "../foods";
 import type { RecipeBody } from "../schemas";
 import { createLinker } from "../sorting";
-import { sourcesOf } from "./home-made";
+import { shapedFrom, sourcesOf } from "./home-made";
 
 /** On the left, what a step may speak of once the list holds one of the words on the right. */
 const MADE_FROM = wordTable(`
@@ -51,20 +51,22 @@ giblet, carcass: whole
 `);
 
 const ALWAYS_BOUGHT =
-  /\b(?:rice|pasta|spaghetti|penne|noodle|oat|quinoa|couscous|\w*flour|\w*starch|sugar|honey|oil|vinegar|miso|chocolate|cocoa|peanut butter|coconut milk|(?:soy|fish|oyster|worcestershire) sauce|mustard|powder|soda|yeast|vanilla|extract|olive|caper)$/;
+  /\b(?:rice|pasta|spaghetti|penne|noodle|oat|quinoa|couscous|\w*flour|\w*starch|sugar|honey|oil|vinegar|miso|chocolate|cocoa|peanut butter|coconut milk|(?:soy|fish|oyster|worcestershire|hoisin|hot) sauce|mustard|powder|soda|yeast|vanilla|extract|olive|caper)$/;
 const MADE_FRESH = /^(?:chill?i|dal|lemonade|coffee|tea|yogurt|crema|(?:\w+ )?(?:stock|broth))$/;
 /** "Make the pesto: …" heads a part of the dish from inside a step. */
 const ANNOUNCED = /(?:^for|\bmake) (?:the|a) ([a-zà-ž -]{1,30})(?:[:,.]|$)/i;
-/** Clam juice comes with the clams, and coconut cream with the tin of milk. */
-const PART_OF = /^(\w+) (?:juice|liquid|water|cream|puree|pulp|brine|flour)$/;
+/** Clam juice comes with the clams, and egg wash is made from the eggs. */
+const PART_OF = /^(\w+) (?:juice|liquid|water|cream|puree|pulp|brine|flour|sauce|syrup|wash|milk)$/;
 const GIVEN_OFF = /\b(?:grease|fat|dripping)$/;
+
+export const isAlwaysBought = ({ name }: Pick<Mention, "name">): boolean =>
+  ALWAYS_BOUGHT.test(wordsOf(name).join(" "));
 
 /** Whether a food is put together from others, as a sauce or a pastry is. */
 export const canBeMade = ({ name, shelf }: Pick<Mention, "name" | "shelf">): boolean => {
-  const food = wordsOf(name).join(" ");
   return shelf === "grain" || shelf === "pantry"
-    ? !ALWAYS_BOUGHT.test(food)
-    : MADE_FRESH.test(food);
+    ? !isAlwaysBought({ name })
+    : MADE_FRESH.test(wordsOf(name).join(" "));
 };
 
 /** Whether a food that a step names can be the dish, a part of it, or a listed food in another form. */
@@ -74,15 +76,19 @@ export const createMadeTest = (body: RecipeBody): ((food: Mention) => boolean) =
   const announced = steps.flatMap(({ text }) => ANNOUNCED.exec(text)?.[1] ?? []);
   const inHeadings = new Set([title, ...groups, ...announced].flatMap(wordsOf));
   const listed = new Set(ingredients.flatMap(({ name }) => wordsOf(name)));
-  const makesItself = sourcesOf(title).some(
-    (food) => createLinker(ingredients).meaning(food).length > 0,
-  );
+  const linker = createLinker(ingredients);
+  const isListed = (food: Mention): boolean => linker.meaning(food).length > 0;
+  const makesItself = sourcesOf(title).some(isListed);
 
   return ({ name, shelf }) => {
     const words = wordsOf(name);
     const food = words.join(" ");
     if (MADE_FROM.get(food)?.some((word) => listed.has(word)) || GIVEN_OFF.test(food)) return true;
-    if (shelf !== "dairy" && listed.has(PART_OF.exec(food)?.[1] ?? "")) return true;
+    if (shapedFrom({ name, shelf }).some(isListed)) return true;
+    const source = PART_OF.exec(food)?.[1] ?? "";
+    const isBought = /(?:sauce|milk)$/.test(food) && isAlwaysBought({ name });
+    const hasSource = listed.has(source) || findFoods(source).some(isListed);
+    if (hasSource && !isBought && (shelf !== "dairy" || /(?:milk|wash)$/.test(food))) return true;
     // Flapjacks make their flapjacks, but pork dumplings do not make their pork.
     const isMakeable = (makesItself && sourcesOf(name).length > 0) || canBeMade({ name, shelf });
     return isMakeable && words.every((word) => inHeadings.has(word));

@@ -5,7 +5,7 @@ import { isHouseholdProduct, productIn } from "./household";
 import { lineKey } from "./lists";
 import { findRepeats } from "./steps";
 import { createHeatCheck } from "./temperatures";
-import { findUnlisted, isStaple } from "./unmatched";
+import { findUnmatched, isStaple } from "./unmatched";
 
 /** A product that no step touches was only copied from the kitchen list. */
 const dropIdleProducts = (body: RecipeBody): RecipeBody => {
@@ -57,8 +57,8 @@ const certainLine = ([use, ...later]: FoodUse[]): string[] => {
 };
 
 const listWhatStepsUse = (body: RecipeBody, newId: NewId): RecipeBody => {
-  const added = findUnlisted(body)
-    .flatMap(certainLine)
+  const added = findUnmatched(body)
+    .unlisted.flatMap(certainLine)
     .flatMap((line) => readIngredientLine(line))
     .map((fields) => ({ id: newId(), ...fields }));
   return {

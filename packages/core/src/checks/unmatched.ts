@@ -1,9 +1,10 @@
-import { describeName, isOnlyTraits, normName, wordsOf } from "../foods";
+import { wordsOf } from "../foods";
 import type { Ingredient, RecipeBody } from "../schemas";
 import { createLinker, type FoodUse, findFoodUses } from "../sorting";
 import type { Fault } from "./fault";
 import { findUnused, isUnknown } from "./lists";
-import { canBeMade, createMadeTest } from "./made-from";
+import { canBeMade, createMadeTest, isAlwaysBought } from "./made-from";
+import { isOtherName, mayStandFor, withoutCovered, withoutRenamed } from "./other-names";
 
 /** So many good recipes leave these off the list that it is no reason to refuse one. */
 const STAPLE =
@@ -11,52 +12,85 @@ const STAPLE =
 
 export const isStaple = ({ name }: FoodUse): boolean => STAPLE.test(wordsOf(name).join(" "));
 
+type StepUse = FoodUse & { step: number };
+
 /** What is scattered on in the last step is a garnish. Any earlier, it is cooked with the rest. */
-const usesIn = ({ steps }: RecipeBody): FoodUse[] =>
-  steps.flatMap(({ text }, at) =>
-    findFoodUses(text).map(
-      (use): FoodUse =>
-        use.role === "scattered"
-          ? { ...use, role: at === steps.length - 1 ? "served" : "cooked" }
-          : use,
-    ),
+const usesIn = ({ steps }: RecipeBody): StepUse[] =>
+  steps.flatMap(({ text }, step) =>
+    findFoodUses(text).map((use): StepUse => {
+      const scattered = step === steps.length - 1 ? "served" : "cooked";
+      return { ...use, step, role: use.role === "scattered" ? scattered : use.role };
+    }),
   );
 
-/** Every use of a food that is not on the list, by food. */
-export const findUnlisted = (body: RecipeBody): FoodUse[][] => {
+const isCooked = (use: FoodUse): boolean => use.role === "cooked" && !isStaple(use);
+
+const MADE_SAUCE = /(?:sauce|salsa|butterscotch|toffee|chutney|relish)$/i;
+const SIMMERED =
+  /\b(?:poach|simmer)\b[^.]{0,40}\b(?:bones?|bird|chicken|carcass|shells|pork|beef|ham)\b/i;
+
+/** No step can make a carrot, but it can make a cheese. */
+const MADE_SHELVES = /^(?:dairy|grain|pantry|drink)$/;
+
+/** Whether a use says that the cook must have the food. An option does so only with its amount. */
+const isCalledFor = (use: FoodUse): boolean =>
+  use.role !== "optional" || use.measured !== undefined || isStaple(use);
+
+/** A sauce that is not always bought may come of any earlier step, and a stock of a simmer. */
+const followsItsMaking = (use: StepUse, { steps }: RecipeBody): boolean => {
+  if (use.measured || use.role !== "cooked" || use.step === 0 || !canBeMade(use)) return false;
+  if (MADE_SAUCE.test(use.name)) return true;
+  return (
+    /(?:stock|broth)$/i.test(use.name) &&
+    steps.slice(0, use.step).some(({ text }) => SIMMERED.test(text))
+  );
+};
+
+const groupUnlisted = (body: RecipeBody): FoodUse[][] => {
   const linker = createLinker(body.ingredients);
   const isMade = createMadeTest(body);
+  const made: FoodUse[] = [];
   const byFood = new Map<string, FoodUse[]>();
   for (const use of usesIn(body)) {
-    if (linker.meaning(use).length > 0 || isMade(use)) continue;
-    const uses = byFood.get(normName(use.name)) ?? [];
-    uses.push(use);
-    byFood.set(normName(use.name), uses);
+    if (linker.meaning(use).length > 0 || createLinker(made).meaning(use).length > 0) continue;
+    const uses = byFood.get(use.normName) ?? [];
+    const turnsUp =
+      uses.length === 0 && use.isAtHand && !use.measured && MADE_SHELVES.test(use.shelf);
+    if (isMade(use) || followsItsMaking(use, body) || (turnsUp && !isAlwaysBought(use)))
+      made.push(use);
+    else if (isCalledFor(use)) {
+      uses.push(use);
+      byFood.set(use.normName, uses);
+    }
   }
   return [...byFood.values()];
 };
 
-const ANIMAL = /\b(?:beef|pork|lamb|veal|chicken|turkey|duck)\b/i;
-
-/** Whether a line that no step seems to use may be this food, under a name that we do not connect. */
-const mayStandFor = ({ name }: Ingredient, use: FoodUse): boolean => {
-  const { food, traits } = describeName(name);
-  if (!food) return true;
-  // A writer who says "olive oil" here and "sesame oil" there can tell the two apart.
-  const said = wordsOf(use.name);
-  const areRivals =
-    wordsOf(name).some((word) => said.includes(word)) ||
-    [name, use.name].every((text) => ANIMAL.test(text));
-  if (areRivals || food.id === "egg") return false;
-  const isOfUnknownKind = traits.length > 0 && !isOnlyTraits(traits.join(" "));
-  return food.shelf === use.shelf || isOfUnknownKind || canBeMade({ name, shelf: food.shelf });
+/**
+ * Foods that steps use and the list lacks, each with all its uses, and lines that no step uses.
+ * "Roosters" that no step uses are "the potatoes" that no line lists, so each such pair is left out:
+ * a repair would double the food.
+ */
+export const findUnmatched = (
+  body: RecipeBody,
+): { unlisted: FoodUse[][]; unused: Ingredient[] } => {
+  const unused = withoutCovered(findUnused(body), body);
+  const unlisted = groupUnlisted(body).filter((uses) => {
+    if (uses.some((use) => use.measured || isStaple(use))) return true;
+    const at = unused.findIndex((item) =>
+      uses.some((use) => (isCooked(use) || isUnknown(item)) && isOtherName(item, use)),
+    );
+    const other = unused[at];
+    // An unknown line may be several foods at once, as "trinity" is.
+    if (other && !isUnknown(other)) unused.splice(at, 1);
+    return !other;
+  });
+  return { unlisted, unused };
 };
 
-const isCooked = (use: FoodUse): boolean => use.role === "cooked" && !isStaple(use);
-
 /**
- * Each unlisted food prompts a repair, since To buy would miss it. It refuses the recipe only when it
- * is plainly cooked with, and can be neither a line of the list nor something that a step made.
+ * An unlisted food refuses the recipe only when it is plainly cooked with, and can be neither a line
+ * of the list nor something that a step made.
  */
 const unlistedFault = (uses: FoodUse[], unused: Ingredient[]): Fault[] =>
   uses.slice(0, 1).map(({ name }) => ({
@@ -71,24 +105,16 @@ const unlistedFault = (uses: FoodUse[], unused: Ingredient[]): Fault[] =>
 const unusedFault = ({ name }: Ingredient): Fault => ({
   kind: "unused_ingredient",
   message: `No step uses the ${name}.`,
-  // Good recipes say "the dry ingredients" too.
   blocking: false,
   subject: name,
 });
 
-/** Foods that steps use and the list lacks, and lines of the list that no step uses. */
+/** A repair takes seconds and can do harm, so a mismatch that the recipe may explain is no fault. */
 export const unmatchedFoods = (body: RecipeBody): Fault[] => {
-  const [unlisted, unused] = [findUnlisted(body), findUnused(body)];
-  // "Roosters" that no step uses are "the potatoes" that no line lists. A repair would double them.
-  const strangers = unused.filter(isUnknown);
-  const renamed = unlisted.filter(
-    (uses) => uses.some(isCooked) && !uses.some(({ measured }) => measured),
-  );
-  const arePaired = renamed.length > 0 && renamed.length <= strangers.length;
+  const { unlisted, unused } = findUnmatched(body);
+  const unnamed = unlisted.length > 0 ? findUnused(body) : [];
   return [
-    ...unlisted
-      .filter((uses) => !(arePaired && renamed.includes(uses)))
-      .flatMap((uses) => unlistedFault(uses, unused)),
-    ...unused.filter((item) => !(arePaired && strangers.includes(item))).map(unusedFault),
+    ...unlisted.flatMap((uses) => unlistedFault(uses, unnamed)),
+    ...withoutRenamed(unused, body).map(unusedFault),
   ];
 };

@@ -15,12 +15,14 @@ import { sentenceAround } from "./sentence";
 export type FoodUse = Mention & {
   /** Cooked with, put on top, put on a tin or board, set beside at the end, or not plainly asked for. */
   role: "cooked" | "scattered" | "greasing" | "served" | "optional";
+  /** The step treats it as already there ("strain the broth"), and does not bring it in. */
+  isAtHand: boolean;
   /** "2 tbsp soft butter" or "a pinch of nutmeg", where the step says how much. */
   measured?: string;
 };
 
 const ONLY_SPOKEN_OF =
-  /\b(?:like|resembles?|resembling|as \w+ as|(?:as|wherever) you would(?: use)?|turns|becomes|(?:smells?|tastes?|size|consistency|texture|colou?r|thickness|shape) of|such as|e\.g|instead of|than|without|no|not|or|into(?! the)|forms?|makes?|making|leaving|discard(?:ing)?|(?:strain|drain|pour|skim|spoon) off|weigh(?:t|ed)?(?: it)? down with(?: a few| a couple of)?)(?: (?!(?:and|then|add|with|in) )[a-zà-ž-]+){0,3},? $/i;
+  /\b(?:like|resembles?|resembling|as \w+ as|(?:as|wherever) you would(?: use)?|turns|becomes|(?:smells?|tastes?|size|consistency|texture|colou?r|shade|thickness|shape) of|its|their|such as|e\.g|instead of|than|without|no|not|or|into(?! the)|forms?|makes?|making|leaving|discard(?:ing)?|(?:strain|drain|pour|skim|spoon) off|weigh(?:t|ed)?(?: it)? down with(?: a few| a couple of)?)(?: (?!(?:and|then|add|with|in) )[a-zà-ž-]+){0,3},? $/i;
 const DESCRIBES_ANOTHER =
   /^(?:-(?:size|like|free|style|colou?r|shape|lined)| (?:sized?|colou?r(?:ed)?|shaped?|mixture|mix|paste|substitute|pan|tin|tray|dish|bowl|knife|spoon|cutter|board|bags?|sheet|container|setting|filter|cloth|bottle|jars?|glass|mou?lds?|cooker|grinder|mill|thermometer|hook|paddle|stone|solids|wood|pellets|chunks on|shaker|wheel|spray bottle|beater|roaster|rack|maker|press|scoop|brown|layer|side|flavou?r|is|are|was|has|will|can|works?)\b)/i;
 /** A sentence in which the writer talks about the recipe and gives no step of it. */
@@ -39,6 +41,10 @@ const LIKENESS = /\b(?:smells?|tastes?|looks?|feels?|sounds?) (?:of|like) [^,]*$
 const RESULT =
   /(?:\b(?:until|till|so)\b(?:(?! (?:then|and|add|with)\b)[^,])*|\b(?:grind|blitz|blend|whizz|pulse|rub|crush|whip)\b[^,]* to(?: [a-zà-ž-]+)?|\bto an?(?: [a-zà-ž-]+){0,3}|\b(?:not|n['’]t|never) (?:[a-zà-ž-]+ ){0,2}[a-zà-ž-]+) $/i;
 const DEFINITE = /\b(?:the|remaining|reserved)(?: (?!to )[a-zà-ž-]+,?){0,2} $/i;
+const AT_HAND =
+  /(?:\b(?:strain|drain|skim|wrap|flip|turn|invert|roll|shape|press|wash|lift|remove|transfer|cool|chill|freeze|stack|store|keep|reserve|save|use|return|unmou?ld)\b(?:(?! (?:then|and|with)\b)[^,])*|\b(?:until|from) the(?: [a-zà-ž-]+)?) $/i;
+/** "Bind with the mayonnaise" is a step, whatever its verb. */
+const WITH_THE = /^[a-zà-ž]+ (?:[a-zà-ž]+ )?(?:with|in) the (?:[a-zà-ž ]+(?:,| and) )?$/i;
 const SERVED_OVER =
   /\b(?:(?:ladle|spoon|pile|heap)(?: \w+){0,3} (?:over|onto|on)|the table)(?: (?!the )\w+){0,3} $/i;
 const SCATTERED = /\b(?:sprinkle|drizzle|dust|scatter|slather|finish|dollop|squeeze|shower)\b/i;
@@ -84,7 +90,8 @@ const roleOf = (name: string, before: string, after: string): FoodUse["role"] =>
   const isOnTop = SCATTERED.test(before) || SERVED_OVER.test(before);
   if (isOnTop && !HEATED.test(`${before} ${after}`)) return "scattered";
   // "Children love it with ketchup" tells no one to add any.
-  const isTheFood = DEFINITE.test(before) && wordsOf(before).some(isStepVerb);
+  const isTheFood =
+    WITH_THE.test(before) || (DEFINITE.test(before) && wordsOf(before).some(isStepVerb));
   return isTheFood || isActedOn(name, before) ? "cooked" : "optional";
 };
 
@@ -117,6 +124,7 @@ export const findFoodUses = remember(RECENT_LINES, (text): FoodUse[] =>
     const isHeading = before === "" && /^(?::|$)/.test(after);
     const onlyNamed =
       isHeading ||
+      /["“]$/.test(before) ||
       OUTCOME.test(before) ||
       LIKENESS.test(before) ||
       (RESULT.test(before) && !DEFINITE.test(before)) ||
@@ -126,6 +134,8 @@ export const findFoodUses = remember(RECENT_LINES, (text): FoodUse[] =>
     const isNothingNew = isTapWater(name) || isMade || VAGUE_FOODS.has(mention.normName);
     if (isNothingNew || onlyNamed || isVerb(name, before, after)) return [];
     const measured = amount === undefined ? undefined : amount + name;
-    return [{ ...mention, role: roleOf(name, before, after), measured }];
+    return [
+      { ...mention, role: roleOf(name, before, after), isAtHand: AT_HAND.test(before), measured },
+    ];
   }),
 );

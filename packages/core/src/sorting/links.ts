@@ -154,6 +154,10 @@ export const createLinker = <Item extends Listed>(items: Item[]): Linker<Item> =
   );
   const meanings = new Map<string, Item[]>();
 
+  /** "Rice and peas" is a dish to the vocabulary, and two lines to this list. */
+  const meaningApart = (name: string): Item[] =>
+    name.includes(" and ") ? findFoods(name.replace(" and ", ", ")).flatMap(meaning) : [];
+
   const findMeaning: Linker<Item>["meaning"] = ({ name, shelf }) => {
     const said = knowFood(name);
     const closestFirst: ((entry: Entry<Item>) => boolean)[] = [
@@ -165,12 +169,13 @@ export const createLinker = <Item extends Listed>(items: Item[]): Linker<Item> =
       (entry) => isPackedWith(said, entry),
       (entry) => isCalled(said, shelf, entry),
       (entry) => isShortForOtherName(said, entry),
+      (entry) => entry.shelf === "seafood" && String(said.words) === "fish",
       (entry) => entry.shelf === shelf && MIXTURE.test(entry.words.join(" ")),
       ({ words }) => isSalt(words) && isSalt(said.words),
       ({ words }) => words.some((word) => isMisspelling(word, String(said.words))),
     ];
     const test = closestFirst.find((fits) => entries.some(fits));
-    return test ? entries.filter(test).map(({ item }) => item) : [];
+    return test ? entries.filter(test).map(({ item }) => item) : meaningApart(name);
   };
 
   const meaning: Linker<Item>["meaning"] = (mention) => {
