@@ -8,4 +8,6 @@ export default {
     "../../packages/ui/src/**/*.{ts,tsx}",
   ],
   presets: [require("nativewind/preset"), themePreset],
+  // Otherwise every element in a browser carries fifty variables, which slows each change of style.
+  experimental: { optimizeUniversalDefaults: (process.env.NATIVEWIND_OS ?? "web") === "web" },
 } satisfies Config;

@@ -21,6 +21,7 @@ export * from "./elements/switch-row";
 export * from "./elements/text";
 export * from "./elements/toast";
 export * from "./elements/toggle-chip";
+export * from "./elements/use-after-paint";
 export { classes } from "./theme/classes";
 export { PALETTES } from "./theme/palette";
 export { GROUNDS, type GroundTone, type Tone } from "./theme/tones";

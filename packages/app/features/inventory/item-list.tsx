@@ -1,8 +1,8 @@
 import type { KitchenItem } from "@recipe-writer/core/inventory";
-import { Text } from "@recipe-writer/ui";
+import { Text, useAfterPaint } from "@recipe-writer/ui";
 import { FlashList } from "@shopify/flash-list";
 import { useAtomValue } from "jotai";
-import { type ReactElement, useDeferredValue } from "react";
+import type { ReactElement } from "react";
 import { settingsAtom } from "../../atoms/settings";
 import { ItemRow } from "./item-row";
 import { isHeading, KITCHEN_LIST_PROPS, type KitchenRow } from "./kitchen-rows";
@@ -12,7 +12,7 @@ type ItemListProps = { rows: KitchenRow[]; onEdit: (item: KitchenItem) => void }
 export const ItemList = ({ rows, onEdit }: ItemListProps): ReactElement | null => {
   const { units } = useAtomValue(settingsAtom);
   // The screen opens first: a screenful of rows that can be swiped takes longer than all the rest.
-  if (!useDeferredValue(true, false)) return null;
+  if (!useAfterPaint()) return null;
 
   return (
     <FlashList
