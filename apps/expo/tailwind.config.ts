@@ -8,6 +8,17 @@ export default {
     "../../packages/ui/src/**/*.{ts,tsx}",
   ],
   presets: [require("nativewind/preset"), themePreset],
-  // Otherwise every element in a browser carries fifty variables, which slows each change of style.
-  experimental: { optimizeUniversalDefaults: (process.env.NATIVEWIND_OS ?? "web") === "web" },
+  // Used or not, each of these puts variables on every element in a browser, which slows each
+  // change of style. Take one out before using its classes.
+  corePlugins: {
+    backdropFilter: false,
+    borderSpacing: false,
+    contain: false,
+    filter: false,
+    gradientColorStops: false,
+    ringWidth: false,
+    scrollSnapType: false,
+    touchAction: false,
+    transform: false,
+  },
 } satisfies Config;

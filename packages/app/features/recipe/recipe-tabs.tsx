@@ -1,6 +1,6 @@
 import type { Recipe } from "@recipe-writer/core/schemas";
 import { Segments } from "@recipe-writer/ui";
-import { type ReactElement, useState } from "react";
+import { type ReactElement, useDeferredValue, useState } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { MissingIngredients } from "../to-buy/to-buy-badge";
 import { ToBuyCard } from "../to-buy/to-buy-card";
@@ -14,7 +14,8 @@ type RecipeTabsProps = { recipe: Recipe; editing: boolean };
 /** The recipe and its to-buy list: two tabs on a phone, side by side where there is room. */
 export const RecipeTabs = ({ recipe, editing }: RecipeTabsProps): ReactElement => {
   const [tab, setTab] = useState<"recipe" | "to-buy">("recipe");
-  const { count, missingIngredientIds } = useToBuy(recipe);
+  // New amounts show first, and the count and the badges follow.
+  const { count, missingIngredientIds } = useToBuy(useDeferredValue(recipe));
   const sideBySide = useWindowDimensions().width >= SIDE_BY_SIDE_WIDTH;
   const showsList = tab === "to-buy" && !editing && !sideBySide;
 
