@@ -1,20 +1,34 @@
 import type { Recipe } from "@recipe-writer/core/schemas";
-import { Text } from "@recipe-writer/ui";
+import { classes, Text } from "@recipe-writer/ui";
 import type { ReactElement } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { EditableLine } from "../edit/editable-line";
 import { RecipeIcon } from "../icon/recipe-icon";
 import { ServingsStepper } from "../scaling/servings-stepper";
+
+/** With large text the title needs more, and drops below the icon. */
+const TITLE_WIDTH = 160;
+const LONG_TITLE_CHARS = 40;
 
 type RecipeHeaderProps = { recipe: Recipe; editing: boolean };
 
 export const RecipeHeader = ({ recipe, editing }: RecipeHeaderProps): ReactElement => (
   <View className="gap-3">
-    <View className="flex-row items-start gap-4">
+    <View className="flex-row flex-wrap items-start gap-4">
       <RecipeIcon recipe={recipe} />
-      <View className="flex-1 gap-1">
+      <View
+        className="shrink grow gap-1"
+        style={{ flexBasis: TITLE_WIDTH * useWindowDimensions().fontScale }}
+      >
         <EditableLine line={{ section: "title" }} editing={editing}>
-          <Text variant="title" className="flex-1 leading-7">
+          <Text
+            variant="title"
+            className={classes(
+              "flex-1",
+              recipe.title.length > LONG_TITLE_CHARS && "text-xl",
+              "leading-7",
+            )}
+          >
             {recipe.title}
           </Text>
         </EditableLine>
