@@ -121,3 +121,23 @@ test("two tabs do not lose each other's items", async ({ page, context }) => {
   await field(page).pressSequentially("rice\n");
   expect(await storedKitchen(page)).toEqual(["milk", "rice"]);
 });
+
+test("a toast that slides away takes no tap meant for the button under it", async ({ page }) => {
+  await page.goto("/kitchen");
+  await page.getByLabel("Add to your kitchen").fill("eggs");
+  const addButton = page.getByRole("button", { name: "Add", exact: true });
+  await addButton.click();
+  await page.getByRole("button", { name: "Undo" }).hover();
+  await page.mouse.move(0, 0);
+
+  const framesCovered = await addButton.evaluate(async (button) => {
+    const { x, y, width, height } = button.getBoundingClientRect();
+    let covered = 0;
+    while (document.querySelector("[data-sonner-toast]")) {
+      if (!button.contains(document.elementFromPoint(x + width / 2, y + height / 2))) covered++;
+      await new Promise(requestAnimationFrame);
+    }
+    return covered;
+  });
+  expect(framesCovered).toBe(0);
+});

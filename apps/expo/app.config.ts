@@ -115,7 +115,7 @@ const plugins: ExpoConfig["plugins"] = [
 export default {
   name: NAME,
   slug: "recipe-writer",
-  version: "0.1.0",
+  version: "0.1.1",
   scheme: "recipewriter",
   userInterfaceStyle: "automatic",
   ios,

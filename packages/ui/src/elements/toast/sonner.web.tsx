@@ -15,6 +15,8 @@ export const Toasts = (): ReactElement => {
       offset={{ bottom }}
       mobileOffset={{ bottom }}
       toastOptions={{
+        // It leaves by sliding down over the screen's main action.
+        className: "data-[removed=true]:pointer-events-none",
         style: {
           background: palette.foreground,
           color: palette.background,
