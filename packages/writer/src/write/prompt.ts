@@ -65,7 +65,8 @@ export const STEP_RULE = String.raw`[A-Z] [^\n]* [.!)]`;
 /** The counts end the lists of a model that would go on naming spices for ever. */
 const RECIPE_RULES = {
   recipe: String.raw`"Serves " ([1-9] | "1" [026]) "\nIngredients:\n" ingredient{2,16} "Tools:\n" tool{1,6} "Steps:\n" steps`,
-  ingredient: String.raw`"- " ([1-9] [^\n]{3,80} | ("salt" | "black pepper" | "pinch") [^\n]{0,40}) "\n"`,
+  // A line that reaches its bound is broken in two, so the bound lies past any real ingredient.
+  ingredient: String.raw`"- " ([1-9] [^\n]{3,200} | ("salt" | "black pepper" | "pinch") [^\n]{0,40}) "\n"`,
   tool: String.raw`"- " [a-zA-Z0-9] [^\n]{2,40} "\n"`,
   steps: numbered("step", 2, 12),
   step: STEP_RULE,
