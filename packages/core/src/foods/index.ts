@@ -3,7 +3,6 @@ export { type Description, describeName, guessKind, isOnlyTraits, listedFood } f
 export { kinKeys, traitsAllow } from "./kin";
 export { findFoods, findTools, type Mention } from "./mentions";
 export { FORMS, normName } from "./norm-name";
-export { singular } from "./singular";
 export type { Shelf } from "./tables";
 export { isTapWater } from "./tap-water";
 export { wordSet, wordTable } from "./word-set";
