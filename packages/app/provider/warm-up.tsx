@@ -8,7 +8,7 @@ import { shownLines } from "../features/recipe/shown-lines";
 
 const AFTER_FIRST_PAINT_MS = 400;
 
-/** Code is loaded, and the food tables and the kitchen's index are built, on first use. */
+/** Code and the stored kitchen are loaded, and the food tables built, on first use. */
 const warmUp = (): void => {
   require("../features/recipe/screen");
   const sample = sampleBody(SAMPLES[0] ?? "", randomUUID);

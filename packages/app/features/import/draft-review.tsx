@@ -1,4 +1,4 @@
-import { bodyToText } from "@recipe-writer/core/sorting";
+import { bodyToText, SECTION_NAMES } from "@recipe-writer/core/sorting";
 import { Button, Notice, Text } from "@recipe-writer/ui";
 import { Pencil } from "@recipe-writer/ui/icons";
 import { useMutation } from "@tanstack/react-query";
@@ -10,7 +10,7 @@ import { settingsAtom } from "../../atoms/settings";
 import { addRecipe } from "../../library";
 import { useDrawIcon } from "../icon/use-draw-icon";
 import { DraftSection } from "../recipe/draft-section";
-import { SECTION_NAMES, shownLines } from "../recipe/shown-lines";
+import { shownLines } from "../recipe/shown-lines";
 import type { Draft } from "./draft";
 import { ImportPage } from "./parts";
 

@@ -1,14 +1,15 @@
 import type { ListSection } from "@recipe-writer/core/recipe";
+import type { ListedLine } from "@recipe-writer/core/sorting";
 import { Card, Icon, Text } from "@recipe-writer/ui";
 import { Check } from "@recipe-writer/ui/icons";
 import { Fragment, type ReactElement, type ReactNode } from "react";
 import { View } from "react-native";
-import { SECTION_HEADINGS, type ShownLine } from "./shown-lines";
+import { SECTION_HEADINGS } from "./shown-lines";
 import { StepNumber } from "./step-number";
 
 type DraftSectionProps = {
   section: ListSection;
-  lines: ShownLine[];
+  lines: ListedLine[];
   /** Set while a model writes the recipe. */
   writing?: "awaited" | "done";
   /** Follows the lines. */

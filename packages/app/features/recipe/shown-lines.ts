@@ -1,10 +1,8 @@
 import { formatIngredient } from "@recipe-writer/core/lines";
 import { headOfGroup, type ListSection } from "@recipe-writer/core/recipe";
 import type { UnitSystem } from "@recipe-writer/core/schemas";
-import type { SortedRecipe } from "@recipe-writer/core/sorting";
+import type { ListedLine, SortedRecipe } from "@recipe-writer/core/sorting";
 import { showTemperatures } from "@recipe-writer/core/units";
-
-export const SECTION_NAMES = ["ingredients", "tools", "steps"] as const satisfies ListSection[];
 
 export const SECTION_HEADINGS: Record<ListSection, string> = {
   ingredients: "Ingredients",
@@ -12,14 +10,11 @@ export const SECTION_HEADINGS: Record<ListSection, string> = {
   steps: "Steps",
 };
 
-/** `group` is set on the first line under a sub-heading. */
-export type ShownLine = { text: string; group?: string };
-
-/** A recipe's lines as they are read, in the cook's units. */
+/** A recipe's lines as they are read, in the cook's units. Only a group's first line names it. */
 export const shownLines = (
   { ingredients, tools, steps }: Pick<SortedRecipe, ListSection>,
   units: UnitSystem,
-): Record<ListSection, ShownLine[]> => ({
+): Record<ListSection, ListedLine[]> => ({
   ingredients: ingredients.map((fields, place) => ({
     text: formatIngredient(fields, units),
     group: headOfGroup(ingredients, place),

@@ -1,11 +1,12 @@
 import { otherServingsOf } from "@recipe-writer/core/scaling";
 import type { Recipe, Step, UnitSystem } from "@recipe-writer/core/schemas";
+import { type ListedLine, SECTION_NAMES } from "@recipe-writer/core/sorting";
 import { describeState, testedState } from "@recipe-writer/core/tested";
 import type { PALETTES } from "@recipe-writer/ui";
 import { pngAddress } from "../icon/png-address";
-import { SECTION_HEADINGS, SECTION_NAMES, type ShownLine, shownLines } from "../recipe/shown-lines";
+import { SECTION_HEADINGS, shownLines } from "../recipe/shown-lines";
 
-export type HandoutLine = ShownLine & { number?: string; caution?: string };
+export type HandoutLine = ListedLine & { number?: string; caution?: string };
 
 export type HandoutSection = { heading: string; lines: HandoutLine[] };
 

@@ -1,7 +1,7 @@
 import type { Recipe, UnitSystem } from "@recipe-writer/core/schemas";
 import { listAsText } from "@recipe-writer/core/to-buy";
-import { Button, IconButton, showError, showToast } from "@recipe-writer/ui";
-import { CheckCheck, Refrigerator, Share2 } from "@recipe-writer/ui/icons";
+import { IconButton, showError, showToast } from "@recipe-writer/ui";
+import { Refrigerator, Share2 } from "@recipe-writer/ui/icons";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { appStore } from "../../atoms/store";
@@ -31,20 +31,4 @@ export const HeaderButtons = ({ recipe, units, isDone }: HeaderButtonsProps): Re
       onPress={() => share(recipe, units).catch(showError)}
     />
   </>
-);
-
-export const BuyAllButton = ({
-  isDone,
-  onPress,
-}: {
-  isDone: boolean;
-  onPress: () => void;
-}): ReactElement => (
-  <Button
-    label="Bought everything"
-    icon={CheckCheck}
-    variant="soft"
-    disabled={isDone}
-    onPress={onPress}
-  />
 );

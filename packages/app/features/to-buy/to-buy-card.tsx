@@ -1,13 +1,14 @@
 import type { Recipe } from "@recipe-writer/core/schemas";
 import { OPEN_SECTIONS, placeRows } from "@recipe-writer/core/to-buy";
-import { Card, Text } from "@recipe-writer/ui";
+import { Button, Card, Text } from "@recipe-writer/ui";
+import { CheckCheck } from "@recipe-writer/ui/icons";
 import { useAtomValue } from "jotai";
 import { type ReactElement, useDeferredValue } from "react";
 import { View } from "react-native";
 import { settingsAtom } from "../../atoms/settings";
 import { BuyRow } from "./buy-row";
 import { InYourKitchen } from "./in-your-kitchen";
-import { BuyAllButton, HeaderButtons } from "./list-buttons";
+import { HeaderButtons } from "./list-buttons";
 import { useToBuy } from "./use-to-buy";
 import { useVisit } from "./use-visit";
 
@@ -63,7 +64,13 @@ export const ToBuyCard = ({ recipe }: { recipe: Recipe }): ReactElement => {
         );
       })}
       {placed.length > inKitchen.length && (
-        <BuyAllButton isDone={count === 0} onPress={actions.buyAll} />
+        <Button
+          label="Bought everything"
+          icon={CheckCheck}
+          variant="soft"
+          disabled={count === 0}
+          onPress={actions.buyAll}
+        />
       )}
       {inKitchen.length > 0 && <InYourKitchen rows={inKitchen} units={units} />}
     </Card>

@@ -1,10 +1,10 @@
-import type { Section } from "@recipe-writer/core/sorting";
+import { SECTION_NAMES, type Section } from "@recipe-writer/core/sorting";
 import { SkeletonLine } from "@recipe-writer/ui";
 import { useAtomValue } from "jotai";
 import type { ReactNode } from "react";
 import { settingsAtom } from "../../atoms/settings";
 import { DraftSection } from "../recipe/draft-section";
-import { SECTION_NAMES, shownLines } from "../recipe/shown-lines";
+import { shownLines } from "../recipe/shown-lines";
 import { readDraft } from "./flow/draft";
 import { isBeingWritten, isStuck, type WriteJob } from "./flow/job";
 import { isPast } from "./flow/progress";

@@ -1,20 +1,18 @@
 import { findFoods, isTapWater } from "../foods";
 import { formatIngredient } from "../lines";
 import type { Ingredient, RecipeBody } from "../schemas";
-import { createLinker } from "../sorting";
+import { createLinker, SECTION_NAMES } from "../sorting";
 import type { Fault } from "./fault";
 
 export const isUnknown = ({ name }: Ingredient): boolean => findFoods(name).length === 0;
 
 export const emptySections = (body: RecipeBody): Fault[] =>
-  (["ingredients", "tools", "steps"] as const)
-    .filter((section) => body[section].length === 0)
-    .map((section) => ({
-      kind: "empty_section",
-      message: `The recipe has no ${section}.`,
-      blocking: section !== "tools",
-      subject: section,
-    }));
+  SECTION_NAMES.filter((section) => body[section].length === 0).map((section) => ({
+    kind: "empty_section",
+    message: `The recipe has no ${section}.`,
+    blocking: section !== "tools",
+    subject: section,
+  }));
 
 export const findUnused = ({ ingredients, steps }: RecipeBody): Ingredient[] => {
   const used = new Set(steps.flatMap(createLinker(ingredients).usedBy));

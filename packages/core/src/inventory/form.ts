@@ -53,7 +53,7 @@ const unitForm = (name: string, unit: string | undefined): string[] => {
 };
 
 /** All that an item's `normName` leaves out and that could make it unfit: "diced", "dishwasher". */
-export const formOf = ({ name, unit, note = "" }: Named): string => {
+export const formHeld = ({ name, unit, note = "" }: Named): string => {
   const noted = wordsOf(note).filter(
     (word) => !HARMLESS.has(word) && !/\d/.test(word) && !findUnit(word),
   );

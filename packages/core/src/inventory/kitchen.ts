@@ -9,7 +9,7 @@ import {
   type NewId,
   nameSchema,
 } from "../schemas";
-import { formOf } from "./form";
+import { formHeld } from "./form";
 import { type Named, purchaseName } from "./purchase-name";
 
 export const KITCHEN_VERSION = 1;
@@ -19,7 +19,7 @@ type Keys = { normName: string; form: string; foodKey: string };
 /** What an item is found by: `normName` and `form` for the same thing, `foodKey` for its kin. */
 export const keysOf = (item: Named): Keys => {
   const name = purchaseName(item);
-  const form = formOf({ ...item, name });
+  const form = formHeld({ ...item, name });
   return { normName: normName(name), form, foodKey: describeName(name).foodKey };
 };
 

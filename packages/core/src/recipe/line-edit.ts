@@ -1,9 +1,9 @@
 import { formatIngredient, readIngredientLine } from "../lines";
 import type { Ingredient, NewId, RecipeBody, Step } from "../schemas";
-import { relink } from "../sorting";
+import { relink, type Section } from "../sorting";
 import { oneLine } from "./one-line";
 
-export type ListSection = "ingredients" | "tools" | "steps";
+export type ListSection = Section;
 
 /** Names a line: by id, or a tool by its name. In a list, no key means a new line at the end. */
 export type LineRef =

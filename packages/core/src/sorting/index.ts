@@ -7,5 +7,5 @@ export { bodyToText, type ListedLine, layOutRecipe, type RecipeLines } from "./l
 export { createLinker } from "./links";
 export { toolsInProse } from "./prose";
 export { sentenceAround } from "./sentence";
-export type { Section, SortedRecipe } from "./sorted-recipe";
+export { SECTION_NAMES, type Section, type SortedRecipe } from "./sorted-recipe";
 export { createSorter, sortText } from "./sorter";

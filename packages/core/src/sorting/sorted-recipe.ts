@@ -1,6 +1,8 @@
 import type { IngredientFields } from "../schemas";
 
-export type Section = "ingredients" | "tools" | "steps";
+export const SECTION_NAMES = ["ingredients", "tools", "steps"] as const;
+
+export type Section = (typeof SECTION_NAMES)[number];
 
 export type SortedStep = { text: string; group?: string };
 

@@ -1,9 +1,8 @@
 import { findFaults } from "@recipe-writer/core/checks";
 import type { NewId, RecipeBody } from "@recipe-writer/core/schemas";
-import { buildBody, type SortedRecipe } from "@recipe-writer/core/sorting";
+import { buildBody, SECTION_NAMES, type SortedRecipe } from "@recipe-writer/core/sorting";
 import { bodyFromWritten } from "@recipe-writer/writer";
 import type { OnDeviceAi } from "../../../device/on-device-ai/contract";
-import { SECTION_NAMES } from "../../recipe/shown-lines";
 import { type Draft, readDraft } from "./draft";
 import { isBeingWritten, type WriteJob } from "./job";
 
