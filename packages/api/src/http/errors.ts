@@ -20,6 +20,7 @@ const STATUSES: Record<FailureCode, ContentfulStatusCode> = {
   key_rejected: 502,
   too_few_suggestions: 502,
   unsound_recipe: 502,
+  ruled_out: 422,
   busy: 503,
   no_model: 503,
   timeout: 504,

@@ -1,8 +1,12 @@
 export { alternativesOf, isRaw } from "./alternatives";
+export * from "./attributes";
+export * from "./cookery";
 export { type Description, describeName, guessKind, isOnlyTraits, listedFood } from "./describe";
 export { kinKeys, traitsAllow } from "./kin";
 export { findFoods, findTools, type Mention } from "./mentions";
 export { FORMS, normName } from "./norm-name";
+export * from "./pairing";
+export * from "./shopping";
 export type { Shelf } from "./tables";
 export { isTapWater } from "./tap-water";
 export { wordSet, wordTable } from "./word-set";

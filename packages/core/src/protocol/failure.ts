@@ -14,6 +14,7 @@ export const FAILURE_MESSAGES = {
   not_food: "That doesn't sound like food. Try a dish or an ingredient",
   too_few_suggestions: "Couldn't come up with five dishes",
   unsound_recipe: "The recipe didn't hold together, so it wasn't saved",
+  ruled_out: "That has something in it that you don't eat",
   change_failed: "Change couldn't be applied",
   unreadable_page: "Couldn't read a recipe on this page",
   cancelled: "Cancelled",

@@ -3,12 +3,28 @@ import {
   LIMITS,
   nameSchema,
   recipeBodySchema,
+  ruleNamesSchema,
+  servingsSchema,
   suggestionSchema,
   unitSystemSchema,
 } from "../schemas";
 
 const freeTextSchema = z.string().trim().max(LIMITS.requestChars);
 const inventorySchema = z.array(nameSchema).max(LIMITS.kitchenItems).default([]);
+
+const ruleFields = {
+  /** The cook's saved rules. More are read from `query` or `request`. */
+  rules: ruleNamesSchema.optional(),
+  /** Rules that the cook switched off for this request, wherever they came from. */
+  waivedRules: ruleNamesSchema.optional(),
+};
+
+const cookFields = {
+  ...ruleFields,
+  units: unitSystemSchema.optional(),
+  /** How many to cook for, unless `query` says. */
+  servings: servingsSchema.optional(),
+};
 
 export const suggestRequestSchema = z
   .object({
@@ -17,6 +33,9 @@ export const suggestRequestSchema = z
     inventory: inventorySchema,
     /** Titles already seen, so that Regenerate brings new ones. */
     avoid: z.array(suggestionSchema.shape.title).max(50).optional(),
+    /** Those of `inventory` that will not keep much longer. */
+    useSoon: z.array(nameSchema).max(LIMITS.kitchenItems).optional(),
+    ...cookFields,
   })
   .refine(({ query, inventory }) => query !== "" || inventory.length > 0, {
     path: ["query"],
@@ -29,13 +48,16 @@ export const writeRequestSchema = z.object({
   /** True: build the dish around `inventory`. Otherwise only prefer what is there. */
   useInventory: z.boolean().optional(),
   description: freeTextSchema.optional(),
+  /** The card's `uses`. */
+  uses: suggestionSchema.shape.uses,
   query: freeTextSchema.optional(),
-  units: unitSystemSchema.optional(),
+  ...cookFields,
 });
 
 export const changeRequestSchema = z.object({
   request: freeTextSchema.min(1, "Say what to change"),
   recipe: recipeBodySchema,
+  ...ruleFields,
 });
 
 export const iconRequestSchema = z.object({

@@ -3,6 +3,7 @@ export * from "./inventory";
 export * from "./limits";
 export * from "./quota";
 export * from "./recipe";
+export * from "./rules";
 export * from "./running-timer";
 export * from "./settings";
 export * from "./suggestion";

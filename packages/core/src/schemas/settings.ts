@@ -1,4 +1,6 @@
 import { z } from "zod";
+import { servingsSchema } from "./fields";
+import { ruleNamesSchema } from "./rules";
 
 export const unitSystemSchema = z.enum(["metric", "imperial"]);
 
@@ -10,6 +12,10 @@ export const settingsSchema = z.object({
   /** The OpenAI-compatible address and model that the key belongs to. */
   ownKeyProvider: z.object({ baseUrl: z.string(), model: z.string() }).optional(),
   units: unitSystemSchema,
+  /** "We don't eat". */
+  rules: ruleNamesSchema.optional(),
+  /** How many a new recipe serves, unless the wish says. */
+  household: servingsSchema.optional(),
 });
 
 export type UnitSystem = z.infer<typeof unitSystemSchema>;

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { nameSchema } from "./fields";
 import { LIMITS } from "./limits";
 
 export const SUGGESTION_COUNT = 5;
@@ -6,6 +7,12 @@ export const SUGGESTION_COUNT = 5;
 export const suggestionSchema = z.object({
   title: z.string().trim().min(1).max(LIMITS.titleChars),
   description: z.string().max(LIMITS.requestChars),
+  /** The kitchen items that the dish is built around, as the cook named them. */
+  uses: z.array(nameSchema).max(LIMITS.ingredients).optional(),
+  /** The main foods of the dish that the kitchen lacks. */
+  needs: z.array(nameSchema).max(LIMITS.ingredients).optional(),
+  /** Roughly how long such a dish takes. */
+  minutes: z.int().positive().optional(),
 });
 
 export const suggestionListSchema = z

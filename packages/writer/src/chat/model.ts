@@ -16,6 +16,8 @@ export type ChatModel = {
   name: string;
   /** The reply in pieces. It ends normally only if the model finished what it had to say. */
   stream(request: ChatRequest): AsyncIterable<string>;
+  /** Reads, while it has nothing else to do, questions of which one is likely to be asked next. */
+  readAhead?(questions: ChatMessage[][]): void;
 };
 
 /** The model was stopped because it ran past its allowance or went round in circles. */

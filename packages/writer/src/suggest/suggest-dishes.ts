@@ -23,6 +23,7 @@ export const suggestDishes = async (
   model: ChatModel,
   { query, inventory, avoid = [] }: SuggestRequest,
   signal: AbortSignal,
+  onCard?: (card: Suggestion) => void,
 ): Promise<Suggestion[]> => {
   refuseHouseholdProduct(query);
   const kitchen = pickKitchen(inventory, query);
@@ -46,7 +47,9 @@ export const suggestDishes = async (
         if (!dish) continue;
         const key = dishKey(dish.title);
         const pile = avoided.has(key) ? seenBefore : fresh;
-        if (!pile.has(key)) pile.set(key, dish);
+        if (pile.has(key)) continue;
+        pile.set(key, dish);
+        if (pile === fresh) onCard?.(dish);
         if (fresh.size === SUGGESTION_COUNT) return [...fresh.values()];
       }
     } catch (error) {

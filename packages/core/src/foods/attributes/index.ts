@@ -1,0 +1,2 @@
+// What a food contains, and its risk.
+export {};

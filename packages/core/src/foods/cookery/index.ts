@@ -1,0 +1,2 @@
+// What a food needs in cooking, and what dishes are made of.
+export {};

@@ -1,0 +1,2 @@
+// What goes with what.
+export {};

@@ -1,0 +1,2 @@
+// How a food is bought, weighed and kept.
+export {};
