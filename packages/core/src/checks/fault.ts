@@ -24,4 +24,11 @@ export type Fault = {
   /** A blocking fault that survives its repair refuses the recipe. */
   blocking: boolean;
   subject?: string;
+  /** The index of the first step to write again. Without one, the fault lies in the list. */
+  fromStep?: number;
+  /** The ingredient line that puts it right, where there is a sure one. */
+  mend?: string;
 };
+
+/** `title` is the dish that was asked for. */
+export type DishContext = { title: string };
