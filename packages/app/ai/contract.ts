@@ -23,7 +23,7 @@ export type WriteOrder = {
 
 /** The wire's events, after `connected` once the backend answers. Numbered if it can resume. */
 export type StreamUpdate = (StreamEvent | { type: "connected" }) & { eventId?: number };
-export type WriteUpdate = Exclude<StreamUpdate, { type: "result" }>;
+export type WriteUpdate = Exclude<StreamUpdate, { type: "card" | "result" }>;
 
 /** Every call rejects with a `Failure`, whose message is fit to show. */
 export type AiClient = {

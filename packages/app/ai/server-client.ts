@@ -49,7 +49,7 @@ export const createServerClient = (backend: Backend): AiClient => {
         if (isRefusal && lastEventId !== undefined && event.error.code !== "not_found") {
           throw new ConnectionLost(event.error.code, event.error);
         }
-        if (event.type !== "result") yield event;
+        if (event.type !== "card" && event.type !== "result") yield event;
       }
     },
 

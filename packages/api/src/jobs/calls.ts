@@ -68,8 +68,8 @@ export const createCalls = ({ model, quotas, queue, log }: Parts): Calls => {
     const last = await run(order, call);
     const earlier = call.events.events;
     const outcome = last.type === "error" ? last.error.code : "done";
-    const gotLines = earlier.some(({ type }) => type === "line");
-    const served = outcome === "done" || (outcome === "cancelled" && gotLines);
+    const gotSome = earlier.some(({ type }) => type === "line" || type === "card");
+    const served = outcome === "done" || (outcome === "cancelled" && gotSome);
     // A job that could not be stored may never reach a cook whose phone is locked.
     const stored = (await order.store?.([...earlier, last])) ?? true;
     await (served && stored ? call.use.keep() : call.use.giveBack());

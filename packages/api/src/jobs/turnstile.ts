@@ -19,6 +19,7 @@ export const admitInTurn: MiddlewareHandler = async (_, next) => {
 /** The same model, except that each reply waits its turn to end, and so to be checked. */
 export const endingInTurn = (model: ChatModel): ChatModel => ({
   name: model.name,
+  readAhead: (questions) => model.readAhead?.(questions),
   async *stream(request): AsyncGenerator<string> {
     yield* model.stream(request);
     await passTurnstile();

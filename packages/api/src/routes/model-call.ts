@@ -1,4 +1,4 @@
-import { Failure } from "@recipe-writer/core/protocol";
+import { Failure, type StreamEvent } from "@recipe-writer/core/protocol";
 import type { QuotaFeature } from "@recipe-writer/core/schemas";
 import type { ChatModel } from "@recipe-writer/writer";
 import type { Context } from "hono";
@@ -12,7 +12,12 @@ export type Route = (c: Context) => Promise<Response>;
 type ModelCall<Request> = {
   feature: QuotaFeature;
   schema: z.ZodType<Request>;
-  answer(model: ChatModel, request: Request, signal: AbortSignal): Promise<object>;
+  answer(
+    model: ChatModel,
+    request: Request,
+    signal: AbortSignal,
+    emit: (event: StreamEvent) => void,
+  ): Promise<object>;
 };
 
 /** A call with one result, sent as JSON or as a stream. It lasts as long as its connection. */
@@ -20,16 +25,18 @@ export const modelCallRoute =
   <Request>({ callers, calls }: Services, { feature, schema, answer }: ModelCall<Request>): Route =>
   async (c) => {
     const request = await readBody(c, schema);
+    const streams = wantsStream(c);
     const events = await calls.start({
       caller: callers.identify(c),
       feature,
       signal: c.req.raw.signal,
-      work: async (model, signal) => ({
+      work: async (model, signal, emit) => ({
         type: "result",
-        value: await answer(model, request, signal),
+        // A caller who waits for the whole has had nothing yet, so hanging up stays free.
+        value: await answer(model, request, signal, streams ? emit : () => {}),
       }),
     });
-    if (wantsStream(c)) return streamReply(c, events);
+    if (streams) return streamReply(c, events);
     const last = await events.last;
     if (last.type === "result") return c.json(last.value);
     throw last.type === "error"

@@ -7,12 +7,14 @@ const QUERY = { query: "rice" };
 const TOO_FEW = "1. Paella: With saffron.\n2. Risotto: With peas.";
 
 describe("POST /suggest", () => {
-  test("gives five dishes, as JSON or as one event", async () => {
+  test("gives five dishes, as JSON or one by one", async () => {
     const { cook } = await startBackend();
     const { items } = await (await cook.post("/suggest", QUERY)).json();
     expect(suggestionListSchema.parse(items)).toHaveLength(5);
     const events = await (await cook.stream("/suggest", QUERY)).take();
-    expect(events).toEqual([{ type: "result", value: { items }, id: 1 }]);
+    const cards = events.slice(0, -1).map(({ card }) => card);
+    expect(suggestionListSchema.parse(cards)).toHaveLength(5);
+    expect(events.at(-1)).toEqual({ type: "result", value: { items: cards }, id: 6 });
   });
 
   test("retries a short list once, for free", async () => {
@@ -33,14 +35,24 @@ describe("POST /suggest", () => {
     expect(await cook.usesLeft("/suggest", QUERY)).toBe(20);
   });
 
-  test("stops the model and gives the use back when the cook leaves", async () => {
+  test("stops the model and gives the use back when the cook leaves with nothing", async () => {
     const { cook, model } = await startBackend();
-    model.queue("suggest", { holdAfterLines: 1 });
+    model.queue("suggest", { holdAfterLines: 0 });
     const stream = await cook.stream("/suggest", QUERY);
     await until(() => model.requests.length === 1);
     await stream.hangUp();
     await until(() => model.requests[0].abandoned);
     expect(await cook.usesLeft("/suggest", QUERY)).toBe(20);
+  });
+
+  test("sends a card before the next is written, and charges a cook who takes it", async () => {
+    const { cook, model } = await startBackend();
+    model.queue("suggest", { holdAfterLines: 2 });
+    const stream = await cook.stream("/suggest", QUERY);
+    expect(await stream.take(1)).toMatchObject([{ type: "card" }]);
+    await stream.hangUp();
+    await until(() => model.requests[0].abandoned);
+    expect(await cook.usesLeft("/suggest", QUERY)).toBe(19);
   });
 });
 

@@ -7,7 +7,7 @@ export const suggestRoute = (services: Services): Route =>
   modelCallRoute(services, {
     feature: "suggest",
     schema: suggestRequestSchema,
-    answer: async (model, request, signal) => ({
-      items: await suggestDishes(model, request, signal),
+    answer: async (model, request, signal, emit) => ({
+      items: await suggestDishes(model, request, signal, (card) => emit({ type: "card", card })),
     }),
   });

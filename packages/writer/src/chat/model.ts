@@ -6,9 +6,13 @@ export type ChatRequest = {
   messages: ChatMessage[];
   maxTokens: number;
   signal: AbortSignal;
+  /** The start of the reply, from which the model goes on. The stream gives only what follows. */
+  begun?: string;
+  /** Words that the embedded model is kept from writing. Other models ignore them. */
+  banned?: string[];
   /** Hints that only llama.cpp is given. No prompt depends on them. */
   temperature?: number;
-  /** The shape of the reply, in GBNF. */
+  /** The shape of the reply after `begun`, in GBNF. */
   grammar?: string;
 };
 
