@@ -5,7 +5,11 @@ import { SPELLINGS } from "./tables/spellings";
 /** One food or tool, under all of its names. */
 export type Food = {
   id: string;
+  /** As the tables spell them, the usual one first. */
+  names: string[];
   shelf: Shelf;
+  /** What it is a kind of: short pasta for penne. */
+  parents: Food[];
   /** Any of these is one of it: penne for pasta. */
   kinds: Food[];
   /** The general names that mean this one unless they say otherwise: flour for plain flour. */
@@ -18,29 +22,38 @@ type Vocabulary = Map<string, Food>;
 
 export const respell = (word: string): string => SPELLINGS.get(word) ?? word;
 
-const keyOf = (name: string): string =>
+/** The key of a name as the tables spell it. */
+export const keyOf = (name: string): string =>
   name
     .split(" ")
     .map((word) => respell(singular(word)))
     .join("");
 
 /** "chicken _" under "stock/broth" is "chicken stock" and "chicken broth". */
-const keysOf = (entry: string, headKeys: string[]): string[] =>
-  entry.split("/").flatMap((name) => {
-    const key = keyOf(name);
-    return key.includes("_") ? headKeys.map((head) => key.replace("_", head)) : [key];
-  });
+const namesOf = (entry: string, headNames: string[]): string[] =>
+  entry
+    .split("/")
+    .flatMap((name) =>
+      name.includes("_") ? headNames.map((head) => name.replace("_", head)) : [name],
+    );
 
-const enter = (vocabulary: Vocabulary, keys: string[], shelf: Shelf): Food => {
+const enter = (vocabulary: Vocabulary, names: string[], shelf: Shelf): Food => {
+  const keys = names.map(keyOf);
   const known = keys.find((key) => vocabulary.has(key));
   const food = vocabulary.get(known ?? "") ?? {
     id: keys[0] ?? "",
+    names: [],
     shelf,
+    parents: [],
     kinds: [],
     usualFor: [],
     wholes: [],
   };
-  for (const key of keys) if (!vocabulary.has(key)) vocabulary.set(key, food);
+  keys.forEach((key, at) => {
+    if (vocabulary.has(key)) return;
+    vocabulary.set(key, food);
+    food.names.push(names[at] ?? key);
+  });
   return food;
 };
 
@@ -53,20 +66,24 @@ const readTables = (): Vocabulary => {
 
   const readLine = (line: string, shelf: Shelf): void => {
     const [, heading = "", sign, entries = line] = HEADED_LINE.exec(line) ?? [];
-    const headKeys = keysOf(heading, []);
-    const head = sign && sign !== ": " ? enter(vocabulary, headKeys, shelf) : undefined;
+    const headNames = namesOf(heading, []);
+    const headKeys = headNames.map(keyOf);
+    const head = sign && sign !== ": " ? enter(vocabulary, headNames, shelf) : undefined;
     for (const entry of entries.split(", ")) {
-      const keys = keysOf(entry.replace("*", ""), headKeys);
-      const food = enter(vocabulary, keys, shelf);
+      const names = namesOf(entry.replace("*", ""), headNames);
+      const food = enter(vocabulary, names, shelf);
       if (!head) continue;
       if (sign === " => ") {
         food.wholes.push(head);
         continue;
       }
       head.kinds.push(food);
+      food.parents.push(head);
       if (entry.startsWith("*")) food.usualFor.push(head);
       if (entry.includes("_")) continue;
-      for (const key of keys) for (const headKey of headKeys) longNames.set(key + headKey, food);
+      for (const key of names.map(keyOf)) {
+        for (const headKey of headKeys) longNames.set(key + headKey, food);
+      }
     }
   };
 
@@ -84,6 +101,12 @@ let vocabulary: Vocabulary | undefined;
 export const foodNamed = (words: string[]): Food | undefined => {
   vocabulary ??= readTables();
   return vocabulary.get(words.join(""));
+};
+
+/** Every food and tool, once each. */
+export const allFoods = (): Food[] => {
+  vocabulary ??= readTables();
+  return [...new Set(vocabulary.values())];
 };
 
 /** No listed name is longer, which keeps every search linear in the length of the text. */

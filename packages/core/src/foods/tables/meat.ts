@@ -10,7 +10,11 @@ chicken => cooked chicken
 turkey > *whole turkey, _ breast, _ thigh, _ leg, _ crown
 duck > *whole duck, _ breast, _ leg
 goose, quail, pheasant, partridge, pigeon/squab, guinea fowl, poussin/cornish hen/cornish game hen,
-  grouse, hare, boar, bison, kangaroo
+  grouse, hare, boar, bison, kangaroo, capon, woodcock, snipe, mallard, poultry, hogget, elk/moose,
+  reindeer/caribou, ostrich, horse meat, game meat/mixed game, suckling pig, offal, ox heart/beef heart,
+  lamb heart, turkey wing, duck wing, chicken kiev/chicken kyiv, turkey sausage, duck sausage,
+  chicken burger/chicken patty, turkey burger/turkey patty, lamb burger/lamb patty,
+  pork burger/pork patty, chicken meatball, turkey meatball, kofta/kofte/kefta
 beef > steak/_ steak, stewing _/stewing steak/braising steak/chuck/chuck steak/chuck roast/_ chuck/stew meat/_ stew meat/gravy _,
   brisket/_ brisket, _ shin/_ shank, short rib/_ short rib, topside/_ topside/top round,
   silverside/bottom round, prime rib/rib roast/_ rib, _ cheek/ox cheek
@@ -24,7 +28,9 @@ veal > _ escalope/_ cutlet/_ scallopini, _ shank/_ shin/osso buco, _ chop
 mince/ground meat/minced meat > ground beef/minced beef/beef mince/hamburger meat/ground chuck/minced steak/steak mince,
   ground pork/minced pork/pork mince, ground lamb/minced lamb/lamb mince,
   ground chicken/minced chicken/chicken mince, ground turkey/minced turkey/turkey mince,
-  ground veal/minced veal/veal mince
+  ground veal/minced veal/veal mince, ground mutton/minced mutton/mutton mince,
+  ground goat/minced goat/goat mince, ground venison/minced venison/venison mince,
+  ground bison/minced bison/bison mince, ground duck/minced duck/duck mince
 liver > chicken liver, calf _/veal _, lamb _, beef _/ox _, pork _/pig _
 kidney, oxtail, tripe, ox tongue/beef tongue, sweetbread, bone marrow/marrow bone, beef bone,
   pig trotter/trotter/pig feet, ham hock/pork hock/pork knuckle, foie gras, pate, pork rind
@@ -33,7 +39,8 @@ ham > *cooked _/deli _, smoked _, honey _/honey roast _, black forest _, leg _
 cured ham > prosciutto/parma ham/prosciutto crudo/prosciutto di parma, serrano ham/jamon/jamon serrano,
   iberico ham/jamon iberico, speck
 sausage/banger > *pork _, beef _, italian _/sweet italian _/hot italian _, chipolata, cumberland _,
-  toulouse _, breakfast _, bratwurst, merguez, boerewors
+  toulouse _, breakfast _, bratwurst, merguez, boerewors, lamb _, venison _,
+  lincolnshire _, lorne _, salsiccia, longganisa/longaniza, weisswurst, luganega
 sausage => _ meat
 smoked sausage > kielbasa/polish sausage, andouille/andouille sausage
 chorizo/chorizo sausage, lap cheong/chinese sausage, frankfurter/hot dog/wiener, salami, pepperoni,
