@@ -1,7 +1,7 @@
 export { type Added, type Addition, addEntries, takeBack } from "./additions";
 export { forgetAnswer, rememberAnswer } from "./answers";
 export { editItem, markNeeded, removeItem, restoreItem } from "./edits";
-export { type Entry, entriesApart, readEntries } from "./entries";
+export * from "./entries";
 export { formsAsked, isFit } from "./form";
 export { formOf, type ItemEdit, type ItemForm, itemFormSchema } from "./item-form";
 export {
