@@ -1,4 +1,4 @@
-import { PortalHost, Toasts, usePalette } from "@recipe-writer/ui";
+import { PortalHost, TapGuard, Toasts, usePalette } from "@recipe-writer/ui";
 import { QueryClientProvider } from "@tanstack/react-query";
 import { StatusBar } from "expo-status-bar";
 import { Provider as JotaiProvider } from "jotai";
@@ -16,9 +16,11 @@ export const AppRoot = (): ReactElement => {
       <JotaiProvider store={appStore}>
         <QueryClientProvider client={queryClient}>
           <StatusBar style="auto" />
-          <ScreenStack />
-          <PortalHost />
-          <Toasts />
+          <TapGuard>
+            <ScreenStack />
+            <PortalHost />
+            <Toasts />
+          </TapGuard>
           <Background />
         </QueryClientProvider>
       </JotaiProvider>

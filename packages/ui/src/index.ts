@@ -18,6 +18,7 @@ export * from "./elements/sheet";
 export * from "./elements/skeleton-line";
 export * from "./elements/spinner";
 export * from "./elements/switch-row";
+export { TapGuard } from "./elements/tap-guard";
 export * from "./elements/text";
 export * from "./elements/toast";
 export * from "./elements/toggle-chip";

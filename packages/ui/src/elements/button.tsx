@@ -5,6 +5,7 @@ import { classes } from "../theme/classes";
 import type { Tone } from "../theme/tones";
 import { type Glyph, Icon } from "./icon";
 import { Spinner } from "./spinner";
+import { allowSecondTap } from "./tap-guard";
 import { Text } from "./text";
 
 const INKS = {
@@ -31,7 +32,16 @@ const surface = cva("flex-row items-center justify-center gap-2 rounded-lg activ
 type SharedProps = Omit<PressableProps, "children"> & {
   label: string;
   variant?: keyof typeof INKS;
+  /** A quick second tap counts too. Only for a button that stays put and keeps its meaning. */
+  repeats?: boolean;
 };
+
+const repeating =
+  (onPress: PressableProps["onPress"]): PressableProps["onPress"] =>
+  (event) => {
+    allowSecondTap();
+    onPress?.(event);
+  };
 
 type ButtonProps = SharedProps & { icon?: Glyph; size?: "regular" | "small"; busy?: boolean };
 
@@ -43,6 +53,8 @@ export const Button = ({
   busy = false,
   disabled,
   className,
+  repeats,
+  onPress,
   ...props
 }: ButtonProps): ReactElement => (
   <Pressable
@@ -50,6 +62,7 @@ export const Button = ({
     aria-busy={busy}
     disabled={busy || disabled}
     className={classes(surface({ variant, size }), disabled && "opacity-50", className)}
+    onPress={repeats ? repeating(onPress) : onPress}
     {...props}
   >
     {busy && (
@@ -77,6 +90,8 @@ export const IconButton = ({
   tone,
   disabled,
   className,
+  repeats,
+  onPress,
   ...props
 }: IconButtonProps): ReactElement => (
   <Pressable
@@ -84,6 +99,7 @@ export const IconButton = ({
     aria-label={label}
     disabled={disabled}
     className={classes(surface({ variant, size: "icon" }), disabled && "opacity-50", className)}
+    onPress={repeats ? repeating(onPress) : onPress}
     {...props}
   >
     <Icon as={icon} tone={tone ?? (variant === "ghost" ? "default" : INKS[variant])} size={22} />
