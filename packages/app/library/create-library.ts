@@ -13,6 +13,7 @@ import type { NewId, Recipe, RecipeBody } from "@recipe-writer/core/schemas";
 import type { Cache } from "../device/cache/contract";
 import type { RecipeFolders } from "../device/recipe-folder/contract";
 import { filesOfRecipe, type RecipeFile } from "./catalog";
+import { RecipeGone } from "./errors";
 import type { Place } from "./file-index";
 import { moveRecipes } from "./move-recipes";
 import { saveRecipe } from "./save-recipe";
@@ -76,7 +77,7 @@ export const createLibrary = (parts: LibraryParts): Library => {
       const recipe = (await readIndexed(id)) ?? (await rescan().then(() => readIndexed(id)));
       if (recipe) return recipe;
       if (unreachable().includes("cloud")) throw new CloudUnavailable();
-      throw new Error("This recipe's file is no longer there");
+      throw new RecipeGone();
     } catch (error) {
       const seen = error instanceof CloudUnavailable && parts.lastSeen(id);
       if (seen) return seen;

@@ -1,6 +1,6 @@
 import type { Recipe } from "@recipe-writer/core/schemas";
 import { showWarning } from "@recipe-writer/ui";
-import { type UseQueryResult, useQuery } from "@tanstack/react-query";
+import { type UseQueryOptions, type UseQueryResult, useQuery } from "@tanstack/react-query";
 import { randomUUID } from "expo-crypto";
 import { useFocusEffect } from "expo-router";
 import { useCallback, useState } from "react";
@@ -11,6 +11,8 @@ import { recipeFolders } from "../device/recipe-folder";
 import { queryClient } from "../provider/query-client";
 import { createLibrary } from "./create-library";
 import type { LibraryState } from "./survey";
+
+export { RecipeGone } from "./errors";
 
 const RECIPES = "recipe";
 // Long enough to go back to a recipe; short enough that scrolling a big library holds few.
@@ -57,9 +59,11 @@ export const useLibrary = (): LibraryState => {
   return state;
 };
 
-export const useRecipe = (id: string): UseQueryResult<Recipe> =>
-  useQuery({
-    queryKey: [RECIPES, id],
-    queryFn: () => library.readRecipe(id),
-    gcTime: KEEP_UNUSED_MS,
-  });
+/** Fails with `RecipeGone` once the recipe is deleted. Any other failure may pass. */
+export const recipeQuery = (id: string): UseQueryOptions<Recipe> => ({
+  queryKey: [RECIPES, id],
+  queryFn: () => library.readRecipe(id),
+  gcTime: KEEP_UNUSED_MS,
+});
+
+export const useRecipe = (id: string): UseQueryResult<Recipe> => useQuery(recipeQuery(id));

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from "react";
+import { createContext, type ReactElement, type ReactNode, use } from "react";
 import { KeyboardAvoidingView, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { ChevronLeft } from "../icons";
@@ -9,6 +9,9 @@ import { useFooterLayout } from "./toast/clearance";
 
 /** The width of a wide screen's column, as `max-w-5xl` sets it. */
 export const WIDE_SCREEN = 1024;
+
+/** What every screen shows just above its footer. */
+export const ScreenStrip = createContext<ReactNode>(null);
 
 export type ScreenProps = {
   title: string;
@@ -76,11 +79,14 @@ export const Screen = ({
         ) : (
           <View className={classes(column, "flex-1")}>{children}</View>
         )}
-        {footer ? (
-          <View onLayout={onFooterLayout} className="border-border border-t">
-            <View className={classes(column, "gap-2 px-4 py-3")}>{footer}</View>
-          </View>
-        ) : null}
+        <View onLayout={onFooterLayout}>
+          <View className={column}>{use(ScreenStrip)}</View>
+          {footer ? (
+            <View className="border-border border-t">
+              <View className={classes(column, "gap-2 px-4 py-3")}>{footer}</View>
+            </View>
+          ) : null}
+        </View>
       </KeyboardAvoidingView>
     </View>
   );
