@@ -2,37 +2,23 @@ import { Failure } from "@recipe-writer/core/protocol";
 import { createParser } from "eventsource-parser";
 import { z } from "zod";
 import { type ChatModel, type ChatRequest, Overrun } from "./model";
-import { headersFor } from "./providers";
-import { failureOfRefusal } from "./refusal";
+import { type BodyReader, type ChatClientOptions, post } from "./post";
 
-type BodyReader = {
-  read(): Promise<{ done?: boolean; value?: Uint8Array }>;
-  cancel(): Promise<unknown>;
-};
-
-type Reply = Pick<Response, "status" | "text"> & { body: { getReader(): BodyReader } | null };
-
-/** The part of `fetch` that Node, browsers and expo/fetch share. */
-export type Fetch = (
-  url: string,
-  init: { method: string; headers: Record<string, string>; body: string; signal: AbortSignal },
-) => Promise<Reply>;
-
-export type ChatClientOptions = {
-  baseUrl: string;
-  model: string;
-  key?: string;
-  fetch: Fetch;
-  /** The server is llama.cpp's, which takes a grammar. Others refuse fields they don't know. */
-  llamaCpp?: boolean;
-};
+export type { ChatClientOptions, Fetch } from "./post";
 
 const chunkSchema = z.object({
   error: z.unknown().optional(),
   choices: z
     .array(
       z.object({
-        delta: z.object({ content: z.string().nullish() }).nullish(),
+        delta: z
+          .object({
+            content: z.string().nullish(),
+            /** Thoughts, as Ollama and OpenRouter name them, and as llama.cpp and DeepSeek do. */
+            reasoning: z.unknown().optional(),
+            reasoning_content: z.unknown().optional(),
+          })
+          .nullish(),
         finish_reason: z.string().nullish(),
       }),
     )
@@ -42,38 +28,19 @@ const chunkSchema = z.object({
 /** An event holds a few words, or at most a whole reply. */
 const EVENT_CHARS = 1_000_000;
 
+const FINISHED = /^(?:stop|stop_sequence|end_turn|eos|eos_token)$/i;
+const OUT_OF_TOKENS = /length|max_tokens/i;
+
 const brokeOff = (cause?: unknown): Failure =>
   new Failure("model_failed", { message: "The model's reply broke off", cause });
 
-// Hosted reasoning models refuse a temperature and spend a token cap on thinking, so they get
-// neither: `readLines` caps their replies instead.
-const bodyOf = ({ model, llamaCpp }: ChatClientOptions, request: ChatRequest): string =>
-  JSON.stringify({
-    model,
-    messages: request.messages,
-    stream: true,
-    ...(llamaCpp && {
-      max_tokens: request.maxTokens,
-      temperature: request.temperature,
-      grammar: request.grammar,
-      chat_template_kwargs: { enable_thinking: false },
-    }),
-  });
-
-const post = async (options: ChatClientOptions, request: ChatRequest): Promise<BodyReader> => {
-  const { fetch, key } = options;
-  const baseUrl = options.baseUrl.trim().replace(/\/$/, "");
-  const reply = await fetch(`${baseUrl}/chat/completions`, {
-    method: "POST",
-    headers: headersFor(baseUrl, key),
-    body: bodyOf(options, request),
-    signal: request.signal,
-  }).catch(() => {
-    // No cause: an error about a malformed header quotes the key.
-    throw new Failure("unreachable", { message: "Couldn't reach the AI provider" });
-  });
-  if (reply.status === 200 && reply.body) return reply.body.getReader();
-  throw failureOfRefusal(reply.status, await reply.text().catch(() => ""));
+/** Providers coin their own reasons, so any that is not known to be a finish is taken for a cut. */
+const failureOfEnding = (reason: string): Failure | undefined => {
+  if (FINISHED.test(reason)) return undefined;
+  if (OUT_OF_TOKENS.test(reason)) return new Overrun();
+  return reason.startsWith("content_filter")
+    ? new Failure("model_failed", { message: "The AI provider's filter stopped the reply" })
+    : brokeOff();
 };
 
 // One generator for the whole job, since every word of every open stream passes through each.
@@ -81,7 +48,7 @@ async function* textOf(options: ChatClientOptions, request: ChatRequest): AsyncG
   const decoder = new TextDecoder();
   const events: string[] = [];
   const parser = createParser({
-    onEvent: ({ data }) => events.push(data),
+    onEvent: ({ data }) => data.trim() !== "" && events.push(data),
     maxBufferSize: EVENT_CHARS,
   });
   let reader: BodyReader | undefined;
@@ -94,9 +61,12 @@ async function* textOf(options: ChatClientOptions, request: ChatRequest): AsyncG
         const { choices, error } = chunkSchema.parse(JSON.parse(data));
         const { delta, finish_reason: reason } = choices?.[0] ?? {};
         if (delta?.content) yield delta.content;
-        if (reason === "length") throw new Overrun();
-        if (error || reason === "error" || reason === "content_filter") throw brokeOff();
-        if (reason) return;
+        else if (delta?.reasoning || delta?.reasoning_content) yield "";
+        if (error) throw brokeOff();
+        if (!reason) continue;
+        const failure = failureOfEnding(reason);
+        if (failure) throw failure;
+        return;
       }
     }
     throw brokeOff();

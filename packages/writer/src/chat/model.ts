@@ -18,7 +18,10 @@ export type ChatRequest = {
 
 export type ChatModel = {
   name: string;
-  /** The reply in pieces. It ends normally only if the model finished what it had to say. */
+  /**
+   * The reply in pieces, of which an empty one says only that the model is still thinking. It ends
+   * normally only if the model finished what it had to say.
+   */
   stream(request: ChatRequest): AsyncIterable<string>;
   /** Reads, while it has nothing else to do, questions of which one is likely to be asked next. */
   readAhead?(questions: ChatMessage[][]): void;

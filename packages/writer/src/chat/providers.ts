@@ -1,6 +1,7 @@
 export type Provider = { name: string; baseUrl: string; model: string };
 
 const ANTHROPIC = "https://api.anthropic.com/v1";
+export const OPENROUTER = "https://openrouter.ai/api/v1";
 
 /** Each address speaks OpenAI's chat protocol. Each model is the provider's quick, cheap one. */
 export const PROVIDERS: readonly Provider[] = [
@@ -11,7 +12,7 @@ export const PROVIDERS: readonly Provider[] = [
     baseUrl: "https://generativelanguage.googleapis.com/v1beta/openai",
     model: "gemini-3.5-flash-lite",
   },
-  { name: "OpenRouter", baseUrl: "https://openrouter.ai/api/v1", model: "openai/gpt-5.4-mini" },
+  { name: "OpenRouter", baseUrl: OPENROUTER, model: "openai/gpt-5.4-mini" },
 ];
 
 export const headersFor = (baseUrl: string, key?: string): Record<string, string> => ({

@@ -1,5 +1,6 @@
 import { Failure, toFailure } from "@recipe-writer/core/protocol";
 import { type ChatModel, type ChatRequest, Overrun } from "./model";
+import { createThoughtFilter } from "./thoughts";
 
 export const MODEL_CAPS = {
   /** The longest silence from a model, which has to cover a slow CPU reading the prompt. */
@@ -43,26 +44,24 @@ async function* watched(model: ChatModel, request: ChatRequest): AsyncGenerator<
 }
 
 /** Whole lines, without the model's thoughts, up to the reply's allowance. */
-async function* spokenLines(model: ChatModel, request: ChatRequest): AsyncGenerator<string> {
-  let allowance = request.maxTokens * CHARS_PER_TOKEN;
-  let pending = "";
-  let thought = false;
-  const isThinking = (): boolean => !thought && pending.trimStart().startsWith("<think>");
+async function* spokenLines(
+  model: ChatModel,
+  request: ChatRequest,
+  onFalseStart?: () => void,
+): AsyncGenerator<string> {
+  const allowance = request.maxTokens * CHARS_PER_TOKEN;
+  const thoughts = createThoughtFilter(onFalseStart);
+  let [pending, heard, spoken] = ["", 0, 0];
   for await (const piece of watched(model, request)) {
-    pending += piece;
-    allowance -= piece.length;
-    const thinking = isThinking();
-    if (allowance + (thinking ? THOUGHT_CHARS : 0) < 0) throw new Overrun();
-    if (thinking) {
-      const [thoughts = "", spoken] = pending.split("</think>");
-      if (spoken === undefined) continue;
-      [thought, pending, allowance] = [true, spoken, allowance + thoughts.length];
-    }
-    const lines = pending.split("\n");
+    heard += piece.length;
+    if (!thoughts.isThinking()) spoken += piece.length;
+    if (spoken > allowance || heard > allowance + THOUGHT_CHARS) throw new Overrun();
+    const lines = (pending + piece).split("\n");
     pending = lines.pop() ?? "";
-    yield* lines;
+    for (const line of lines) yield* thoughts.take(line);
   }
-  if (!isThinking()) yield pending;
+  yield* thoughts.take(pending);
+  yield* thoughts.rest();
 }
 
 /** Counts a line, whatever its number, and returns its total. */
@@ -73,12 +72,19 @@ const tally = (counts: Map<string, number>, line: string, by: number): number =>
   return count;
 };
 
-/** Each non-blank line of the reply as it ends. Throws `Overrun` at a model that loops. */
-export async function* readLines(model: ChatModel, request: ChatRequest): AsyncGenerator<string> {
+/**
+ * Each non-blank line of the reply as it ends. Throws `Overrun` at a model that loops.
+ * `onFalseStart` says that the lines so far were thoughts, and that the reply begins now.
+ */
+export async function* readLines(
+  model: ChatModel,
+  request: ChatRequest,
+  onFalseStart?: () => void,
+): AsyncGenerator<string> {
   const seen = new Map<string, number>();
   // A recipe that is being copied may well fold its pastry five times in the same words.
   for (const line of request.messages.at(-1)?.content.split("\n") ?? []) tally(seen, line, -1);
-  for await (const spoken of spokenLines(model, request)) {
+  for await (const spoken of spokenLines(model, request, onFalseStart)) {
     const line = spoken.trim();
     if (line === "") continue;
     if (tally(seen, line, 1) > MODEL_CAPS.repeats) throw new Overrun();
@@ -88,6 +94,6 @@ export async function* readLines(model: ChatModel, request: ChatRequest): AsyncG
 
 export const readReply = async (model: ChatModel, request: ChatRequest): Promise<string> => {
   const lines: string[] = [];
-  for await (const line of readLines(model, request)) lines.push(line);
+  for await (const line of readLines(model, request, () => lines.splice(0))) lines.push(line);
   return lines.join("\n");
 };
