@@ -3,6 +3,7 @@ export * from "./attributes";
 export * from "./cookery";
 export { type Description, describeName, guessKind, isOnlyTraits, listedFood } from "./describe";
 export { kinKeys, traitsAllow } from "./kin";
+export * from "./language";
 export { findFoods, findTools, type Mention } from "./mentions";
 export { FORMS, normName } from "./norm-name";
 export * from "./pairing";

@@ -1,48 +1,53 @@
-import { RECENT_LINES, remember } from "../remember";
+import { RECENT_LINES, RECENT_WORDS, remember } from "../remember";
 import { normName } from "./norm-name";
 import type { Shelf } from "./tables";
-import { foodNamed, LONGEST_NAME_WORDS, respell } from "./vocabulary";
+import { type Food, foodNamed, LONGEST_NAME_WORDS, respell } from "./vocabulary";
 import { wordSet } from "./word-set";
 import { LETTER, wordsOf } from "./words";
 
 /** A food or tool in a text. `name` is `text.slice(start, end)`. */
-export type Mention = { name: string; normName: string; shelf: Shelf; start: number; end: number };
+export type Mention = {
+  name: string;
+  normName: string;
+  food: Food;
+  shelf: Shelf;
+  start: number;
+  end: number;
+};
 
-type Token = { word: string; start: number; end: number; endsPhrase: boolean };
+/** `word` is folded, singular and respelled. */
+export type Token = { word: string; start: number; end: number; endsPhrase: boolean };
 
 const TOKEN = new RegExp(`[${LETTER}][${LETTER}'\u2019]*|&`, "g");
 const JOINS_WORDS = /^[ \u00a0\u2010\u2011-]/;
 /** Spacing does not count within a name, but "be an" is no bean and "so up" no soup. */
 const SMALL_WORDS = wordSet("a an and at be in it me of on or so the to up");
 
-const RECENT_WORDS = 2_048;
-
 const spell = remember(RECENT_WORDS, (written): string => respell(wordsOf(written).join("")));
 const normOf = remember(RECENT_WORDS, normName);
 
-const tokensOf = (text: string): Token[] =>
+export const tokensOf = (text: string): Token[] =>
   Array.from(text.matchAll(TOKEN), ({ 0: written, index: start }) => {
     const end = start + written.length;
     return { word: spell(written), start, end, endsPhrase: !JOINS_WORDS.test(text.charAt(end)) };
   });
 
-const longestAt = (tokens: Token[], from: number): { shelf: Shelf; to: number } | undefined => {
+const longestAt = (tokens: Token[], from: number): { food: Food; to: number } | undefined => {
   const words: string[] = [];
-  let longest: { shelf: Shelf; to: number } | undefined;
+  let longest: { food: Food; to: number } | undefined;
   for (const { word, endsPhrase } of tokens.slice(from, from + LONGEST_NAME_WORDS)) {
     words.push(word);
     const isSmall = SMALL_WORDS.has(word);
     if (isSmall && words.length === 1) break;
     const food = isSmall ? undefined : foodNamed(words);
-    if (food) longest = { shelf: food.shelf, to: from + words.length - 1 };
+    if (food) longest = { food, to: from + words.length - 1 };
     if (endsPhrase) break;
   }
   return longest;
 };
 
-// One pass finds both, so that a rice cooker is not also rice.
-const findMentions = remember(RECENT_LINES, (text): Mention[] => {
-  const tokens = tokensOf(text);
+/** One pass finds foods and tools, so that a rice cooker is not also rice. */
+export const mentionsAmong = (tokens: Token[], text: string): Mention[] => {
   const mentions: Mention[] = [];
   let taken = -1;
   tokens.forEach(({ start }, at) => {
@@ -51,10 +56,13 @@ const findMentions = remember(RECENT_LINES, (text): Mention[] => {
     taken = match.to;
     const end = tokens[taken]?.end ?? start;
     const name = text.slice(start, end);
-    mentions.push({ name, normName: normOf(name), shelf: match.shelf, start, end });
+    const { food } = match;
+    mentions.push({ name, normName: normOf(name), food, shelf: food.shelf, start, end });
   });
   return mentions;
-});
+};
+
+const findMentions = remember(RECENT_LINES, (text) => mentionsAmong(tokensOf(text), text));
 
 /** The foods that a text mentions, in order. The longest name wins: peanut butter is not butter. */
 export const findFoods = (text: string): Mention[] =>

@@ -1,18 +1,11 @@
-import { singular } from "./singular";
-import { wordSet } from "./word-set";
+import { ALL_DESCRIPTORS, descriptorNamed } from "./language/descriptors";
+import { singular } from "./language/inflect";
 import { foldText, nameWords } from "./words";
 
 /** What a cook can do to a food but not undo: beef serves for diced beef, and not the reverse. */
-export const FORMS = wordSet(
-  "underripe stale melted beaten chopped diced sliced grated peeled toasted boneless skinless",
+export const FORMS: ReadonlySet<string> = new Set(
+  ALL_DESCRIPTORS.filter(({ isForm }) => isForm).map(({ word }) => word),
 );
-
-/** Words that never change what one buys. Not sweet, smoked, dried or ground. */
-export const ADJECTIVES = wordSet(`
-  ${[...FORMS].join(" ")} fresh freshly ripe firm juicy plump nice best very organic unwaxed large medium
-  small big cold chilled warm lukewarm boiling softened pitted runny finely roughly thinly lightly
-  slightly thickly coarsely neatly evenly perfectly decent lovely trimmed washed
-`);
 
 const ADJECTIVE_PHRASES = new RegExp(
   `\\b(${[
@@ -44,12 +37,13 @@ const SET_PHRASE = new RegExp(
 
 const withoutAdjectives = (words: string[]): string[] =>
   words.filter(
-    (word, at) => !ADJECTIVES.has(word) || SET_PHRASE.test(words.slice(at, at + 4).join(" ")),
+    (word, at) =>
+      !descriptorNamed(word)?.isNeutral || SET_PHRASE.test(words.slice(at, at + 4).join(" ")),
   );
 
 /**
- * The key under which two names are the same thing: lower-cased, singular and without the
- * adjectives above. Accents, hyphens and spacing do not count, so "Bread crumbs" is "breadcrumb".
+ * The key under which two names are the same thing: lower-cased, singular and without its
+ * neutral descriptors. Accents, hyphens and spacing do not count, so "Bread crumbs" is "breadcrumb".
  */
 export const normName = (name: string): string => {
   const words = nameWords(name);

@@ -1,42 +1,7 @@
-import { ADJECTIVES } from "./norm-name";
+import { type Bearing, descriptorNamed } from "./language/descriptors";
 import type { Shelf } from "./tables";
 import { type Food, foodNamed } from "./vocabulary";
 import { wordSet } from "./word-set";
-
-/**
- * How a word beside a food bears on standing in for it.
- * - mild: either side may lack it (unsalted butter, butter)
- * - homemade: the cook can get there from the plain food, but not back (cooked rice)
- * - narrowing: it serves for the plain food, but the plain food does not serve for it (red onion)
- * - changing: another product (pickled onion, strawberry yogurt)
- */
-export type Bearing = "mild" | "homemade" | "narrowing" | "changing";
-
-const MILD = wordSet(`
-  ${[...ADJECTIVES].join(" ")} whole raw uncooked frozen thawed defrosted dry plain natural pure
-  regular ordinary standard normal basic good quality goodquality highquality fine coarse
-  thick thin thickcut thincut extra very jumbo baby mini little young tender soft lean
-  extralean bonein skinon boned skinned shelled unshelled deveined tailon pitted
-  stoned seedless seeded deseeded unpeeled unwaxed cleaned scrubbed drained rinsed
-  halved quartered cubed shredded shaved crumbled torn sifted packed cracked hulled salted unsalted
-  unsmoked unsweetened unbleached unflavored unrefined lowfat reducedfat fullfat nonfat fatfree
-  lowsodium reducedsodium lowsalt reducedsalt nosalt freerange grassfed homemade storebought
-  shopbought readymade readyrolled prepared leftover dayold overripe roomtemperature mild
-  mature aged live rindless crustless crisp crispy strong local sharp smooth creamy crunchy chunky
-  clear crusty sized size heavy nonstick ovenproof
-  heatproof deep shallow wide heavybased heavybottomed
-`);
-const HOMEMADE = wordSet(`
-  cooked boiled hardboiled softboiled steamed poached fried scrambled grilled baked roasted roast
-  mashed pureed whipped blanched soaked brewed squeezed crushed minced
-`);
-const CHANGING = wordSet(`
-  dried sundried freezedried dehydrated smoked cured pickled preserved fermented candied glace
-  crystallized canned jarred ground powdered instant condensed evaporated sweet sweetened sour hot
-  spiced flavored stuffed marinated breaded battered creamed puffed malted vegan vegetarian mock
-  imitation sea water wild bitter dairyfree iced frosted glazed coated filled infused seasoned sprouted
-`);
-const COLOURS = wordSet("red green yellow orange white black brown purple pink golden dark light");
 
 /** Where a shelf's foods are usually sold so, the word is mild: dried oregano is oregano. */
 const USUAL_STATES: Partial<Record<Shelf, ReadonlySet<string>>> = {
@@ -84,8 +49,7 @@ export const isPieceOf = (word: string, shelf: Shelf | undefined): boolean =>
 
 export const isPiece = (word: string): boolean => ANY_PIECE.has(word);
 
-export const isTrait = (word: string): boolean =>
-  MILD.has(word) || HOMEMADE.has(word) || CHANGING.has(word) || COLOURS.has(word);
+export const isTrait = (word: string): boolean => descriptorNamed(word)?.bearing !== undefined;
 
 /** An unknown word before one of these is likelier another plant than a brand: romero pepper. */
 const OFTEN_BORROWED = wordSet("pepper flour milk cream sugar egg chestnut");
@@ -95,12 +59,13 @@ const TOOL_SIZE = /^(\d|(cm|inch|quart|litre|liter|hole)$)/;
 
 export const bearingOf = (trait: string, food: Food | undefined): Bearing => {
   const shelf = food?.shelf;
-  if (MILD.has(trait) || isPieceOf(trait, shelf)) return "mild";
+  const bearing = descriptorNamed(trait)?.bearing;
+  if (bearing === "mild" || isPieceOf(trait, shelf)) return "mild";
   if (shelf === "tool") return TOOL_SIZE.test(trait) ? "mild" : "narrowing";
   if (shelf && USUAL_STATES[shelf]?.has(trait)) return "mild";
-  if (HOMEMADE.has(trait)) return shelf === "meat" && trait === "minced" ? "changing" : "homemade";
-  if (COLOURS.has(trait)) return "narrowing";
-  if (CHANGING.has(trait) || OFTEN_BORROWED.has(food?.id ?? "")) return "changing";
+  if (shelf === "meat" && trait === "minced") return "changing";
+  if (bearing) return bearing;
+  if (OFTEN_BORROWED.has(food?.id ?? "")) return "changing";
   if (foodNamed([trait])) return ANY_FLAVOUR.has(food?.id ?? "") ? "narrowing" : "changing";
   // Any other word is something done to the food, or else a variety or a brand.
   return /^.{4,}(ed|ly)$/.test(trait) ? "mild" : "narrowing";

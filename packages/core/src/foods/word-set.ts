@@ -11,3 +11,24 @@ export const wordTable = (rows: string): ReadonlyMap<string, string[]> => {
   }
   return table;
 };
+
+/** Reads "goose:geese foot:feet" as pairs. */
+export const pairsOf = (pairs: string): [string, string][] =>
+  [...wordSet(pairs)].map((pair) => {
+    const [first = "", second = ""] = pair.split(":");
+    return [first, second];
+  });
+
+/** Reads rows of "mark mark: word word" as each word with the marks of its row. */
+export const markedWords = (rows: string): [word: string, marks: string[]][] =>
+  rows
+    .trim()
+    .split(/\n+/)
+    .flatMap((row) => {
+      const [marks = [], words = []] = row.split(": ").map((part) => part.split(" "));
+      return words.map((word): [string, string[]] => [word, marks]);
+    });
+
+/** The ways to write a word that a table gives with hyphens: "low-fat", "low fat" and "lowfat". */
+export const spacingsOf = (word: string): string[] =>
+  word.includes("-") ? ["-", " ", ""].map((gap) => word.replaceAll("-", gap)) : [word];

@@ -1,5 +1,5 @@
 import { RECENT_LINES, remember } from "../remember";
-import { singular } from "./singular";
+import { singular } from "./language/inflect";
 
 const NOT_ASCII = /[^ -~]/;
 const ACCENTS = /[\u0300-\u036f]/g;

@@ -1,5 +1,4 @@
-import pluralize from "pluralize";
-import { findUnit, measureAtStart, NUMBER } from "../units";
+import { findUnit, measureAtStart, NUMBER, unitForCount } from "../units";
 import { atStart, BRACKETED, type Stage } from "./draft";
 import { measuresAtStart } from "./unit";
 import {
@@ -74,6 +73,6 @@ const LAST_WORD_UNIT = new RegExp(` (${UNIT_AFTER_NAME})$`, "i");
 export const readUnitAfterName: Stage = (draft) => {
   const found = LAST_WORD_UNIT.exec(draft.rest);
   if (!found?.[1] || draft.unit || draft.quantity === undefined) return draft;
-  const unit = pluralize.singular(found[1].toLowerCase());
+  const unit = unitForCount(found[1].toLowerCase(), 1);
   return findUnit(unit) ? { ...draft, unit, rest: draft.rest.slice(0, found.index) } : draft;
 };

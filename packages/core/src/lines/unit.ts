@@ -1,5 +1,4 @@
-import pluralize from "pluralize";
-import { findUnit, measureAtStart, unitAtStart } from "../units";
+import { findUnit, measureAtStart, unitAtStart, unitForCount } from "../units";
 import { atStart, BRACKETED, type Draft, moveBefore, type Stage, skip } from "./draft";
 import { NOT_A_UNIT, UNIT_QUALIFIER } from "./words";
 
@@ -58,8 +57,7 @@ export const readPlainUnit: Stage = (draft) => {
   // A tin stays a tin and a packet a packet: only abbreviations are spelled out.
   const written = found.text.toLowerCase().replace(".", "");
   const word = size !== undefined || /^p[ck]/.test(written) ? name : written;
-  const unit =
-    qualifiers.toLowerCase() + (isLoose || word === name ? word : pluralize.singular(word));
+  const unit = qualifiers.toLowerCase() + (isLoose || word === name ? word : unitForCount(word, 1));
   return { ...draft, unit, rest: rest.replace(/^[,:–-] /, "") };
 };
 

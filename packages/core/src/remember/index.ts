@@ -19,3 +19,6 @@ export const remember = <Result extends object | string>(
 
 /** Room for the lines of a few recipes. */
 export const RECENT_LINES = 256;
+
+/** And for their words. */
+export const RECENT_WORDS = 2_048;

@@ -1,24 +1,11 @@
-import { wordSet } from "../foods";
+import { ALL_VERBS, wordSet } from "../foods";
 
-/** Verbs that open a step and hardly ever an ingredient. */
-export const STEP_VERBS = wordSet(`add adjust allow arrange assemble bake baste beat begin blanch
-  blend blitz boil braise break bring broil caramelise caramelize carve check chill chop close coat
-  combine continue cook cool cover crack crimp crumble crush cut debone decorate deep-fry deglaze
-  defrost dice discard dissolve divide drain dredge drop dump dunk eat empty enjoy fill finish flatten
-  flip fluff fold form freeze fry gather get give grab grate grease grill grind halve heat hold insert
-  invert keep knead ladle lay layer leave let lift line lower make marinate mash massage measure incorporate introduce wilt melt
-  microwave mix moisten move nestle open pan-fry parboil pat peel pick pierce pipe place poach pop
-  position pour pre-heat preheat prep prepare press prick process proof pull pulse push put reduce
-  refrigerate reheat remove repeat reserve rest return rinse roll run saute sauté scatter scoop score
-  scramble scrape scrub seal sear season separate serve set shake shape shred sieve sift simmer skim
-  slice slide smash snap soak soften spoon start steam steep stir stir-fry store strain stretch stuff
-  submerge sweat take taste tear thaw thread throw tie tip top toss transfer trim turn uncover unroll
-  use wait wash weigh whip whisk whizz wipe work wrap`);
+const verbs = (isAmbiguous: boolean): ReadonlySet<string> =>
+  new Set(ALL_VERBS.filter((verb) => verb.isAmbiguous === isAmbiguous).map(({ word }) => word));
 
-/** "Brown the beef" is a step, and "Brown sugar" is not. */
-export const VERBS_THAT_NAME_FOOD = wordSet(`brown brush butter char clean core cream dip dot dress
-  drizzle dry dust flour frost garnish glaze grease ice juice light mince oil pack pickle pinch plate pound
-  puree purée quarter roast rub salt sandwich smoke spray spread sprinkle squeeze toast warm zest crisp spice`);
+export const STEP_VERBS = new Set([...verbs(false), "preheat", "reheat", "sauté"]);
+
+export const VERBS_THAT_NAME_FOOD = verbs(true);
 
 export const OBJECT_WORDS = wordSet(`a all an each both it in into on onto over some the them
   together until up with your`);

@@ -1,10 +1,9 @@
-import pluralize from "pluralize";
 import type { Amount } from "./measure";
 import { withoutDust } from "./numbers";
-import { findUnit } from "./table";
+import { findUnit, unitForCount } from "./table";
 
 const countedAs = (unit = ""): string =>
-  findUnit(unit)?.name ?? pluralize.singular(unit.trim().toLowerCase());
+  findUnit(unit)?.name ?? unitForCount(unit.trim().toLowerCase(), 1);
 
 /** Undefined when the units do not compare, as grams and cups do not. No unit is a count. */
 export const convertQuantity = (

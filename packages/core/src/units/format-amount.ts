@@ -1,10 +1,9 @@
-import pluralize from "pluralize";
 import type { UnitSystem } from "../schemas";
 import { convertQuantity, mapAmount } from "./convert";
 import type { Amount } from "./measure";
 import { formatDecimal, formatFraction } from "./numbers";
 import { roundQuantity, SMALLER_UNITS } from "./round";
-import { findUnit, type UnitKind, unitSpelled } from "./table";
+import { findUnit, type UnitKind, unitForCount, unitSpelled } from "./table";
 
 /** Each unit with the least it shows, in grams, millilitres or centimetres; largest first. */
 type Ladder = Partial<Record<UnitKind, [least: number, unit: string][]>>;
@@ -56,7 +55,7 @@ const inMeasurableUnit = (amount: Amount): Amount => {
 const unitFor = (quantity: number | undefined, text: string): string => {
   const unit = findUnit(text);
   if (quantity === undefined || !unit || unit.isSymbol || text.length < 3) return text;
-  return pluralize(text, quantity > 1 ? 2 : 1);
+  return unitForCount(text, quantity);
 };
 
 /** "400 g", "4½ cups", "2–3". With a system, weights and volumes are shown in it. */

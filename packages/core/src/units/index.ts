@@ -1,8 +1,11 @@
 export { convertQuantity, mapAmount } from "./convert";
+export { DAY_SECONDS, type Duration, findDurations } from "./durations";
 export { formatAmount } from "./format-amount";
 export {
   type Amount,
+  countAtStart,
   findMeasures,
+  type Measure,
   type Mention,
   measureAtStart,
   quantityAtStart,
@@ -10,5 +13,5 @@ export {
 } from "./measure";
 export { NUMBER, NUMBER_WORD, RANGE_JOIN, readNumber, withoutDust } from "./numbers";
 export { roundQuantity } from "./round";
-export { canonicalUnit, findUnit } from "./table";
-export { findTemperatures, showTemperatures } from "./temperatures";
+export { canonicalUnit, findUnit, type Unit, unitForCount } from "./table";
+export { findHeats, findTemperatures, type Heat, showTemperatures } from "./temperatures";

@@ -27,6 +27,34 @@ export const quantityAtStart = (text: string): Measure | undefined => {
   return quantityMax > quantity ? { quantity, quantityMax, text: whole } : { quantity, text: low };
 };
 
+const COUNTS_IN_WORDS: [pattern: RegExp, quantity: number][] = [
+  [/^(?:an? )?half[ -](?:an? )?dozen\b/i, 6],
+  [/^(?:an? |one )?dozen\b/i, 12],
+  [/^(?:an? |one[ -])?half(?: of)?(?: an?)?(?=[ -])/i, 1 / 2],
+  [/^(?:(?:an? |one[ -])quarter(?: of)?(?: an?)?|quarter(?: of)? an?)(?=[ -])/i, 1 / 4],
+  [/^three[ -]quarters(?: of)?(?: an?)?(?= )/i, 3 / 4],
+  [/^(?:an? |one[ -])third(?: of an?|(?= of| cup))(?= )/i, 0.3333],
+  [/^two[ -]thirds(?: of)?(?: an?)?(?= )/i, 0.6667],
+];
+const AFTER_A_NUMBER = /^(?:( and a half)|( dozen)|(?: of)? an?)(?= )/i;
+
+/** As `quantityAtStart`, but also as people say it: "half a", "2 and a half", "a dozen". */
+export const countAtStart = (text: string): Measure | undefined => {
+  for (const [pattern, quantity] of COUNTS_IN_WORDS) {
+    const words = pattern.exec(text)?.[0];
+    if (words) return { quantity, text: words };
+  }
+  const number = quantityAtStart(text);
+  if (!number) return undefined;
+  const [words = "", half, dozen] = AFTER_A_NUMBER.exec(text.slice(number.text.length)) ?? [];
+  const times = dozen ? 12 : 1;
+  return {
+    quantity: (number.quantity + (half ? 0.5 : 0)) * times,
+    ...(number.quantityMax && { quantityMax: number.quantityMax * times }),
+    text: number.text + words,
+  };
+};
+
 /** The unit that the text starts with, and the words that spell it. */
 export const unitAtStart = (text: string): { unit: Unit; text: string } | undefined => {
   const words = UNIT_WORD.exec(text)?.[0] ?? "";

@@ -1,4 +1,3 @@
-import pluralize from "pluralize";
 import type { UnitSystem } from "../schemas";
 
 /** A pack has a size of its own ("a 400 g can"); a piece is simply counted. */
@@ -61,11 +60,29 @@ const PIECES = `clove, slice, piece pc, stick, stalk, sprig, bunch, head, bulb, 
   pinch, dash, drop, splash, handful, spoonful, ladle ladleful, scoop, dollop, glass, mug, shot,
   batch, recipe, portion, serving, quantity`;
 
+/** The words for units whose plural is more than an "s". */
+const PLURALS = new Map(
+  `inch inches, box boxes, pouch pouches, loaf loaves, bunch bunches, leaf leaves, branch branches,
+  pinch pinches, dash dashes, splash splashes, glass glasses, batch batches, quantity quantities`
+    .split(/,\s*/)
+    .map((pair) => pair.split(" ") as [string, string]),
+);
+const SINGULARS = new Map([...PLURALS].map(([one, several]) => [several, one]));
+
+/** A unit's text as it reads after a count: "heaped cup" after 1, "heaped cups" after 2. */
+export const unitForCount = (text: string, count: number): string =>
+  text.replace(/[a-z]+$/i, (word) => {
+    const one = SINGULARS.get(word) ?? word.replace(/(?<!s)s$/, "");
+    return count > 1 ? (PLURALS.get(one) ?? `${one}s`) : one;
+  });
+
 const indexBySpelling = (): Map<string, Unit> =>
   new Map(
     [...MEASURES, ...counted("pack", PACKS), ...counted("piece", PIECES)].flatMap((unit) =>
       [unit.name, ...(unit.spellings ?? [])]
-        .flatMap((word) => (word.length === 1 || word === "in" ? word : [word, pluralize(word)]))
+        .flatMap((word) =>
+          word.length === 1 || word === "in" ? word : [word, unitForCount(word, 2)],
+        )
         .map((spelling) => [spelling, unit] as const),
     ),
   );

@@ -1,10 +1,11 @@
 import type { UnitSystem } from "../schemas";
-import { RANGE_JOIN } from "./numbers";
+import { RANGE_JOIN, readNumber } from "./numbers";
 
 export type Temperature = { degrees: number[]; system: UnitSystem; text: string; index: number };
 
+const DEGREES = String.raw`(?:[°º˚]|[Dd]eg(?:rees?|\.)?)`;
 // A bare letter needs three digits or no space before it, since "12 C" may be cups.
-const SCALE = String.raw`(?: ?(?:[°º˚]|[Dd]eg(?:rees?|\.)?) ?|(?<=\d{3}) |(?<=\d\d))(C(?:elsius|entigrade)?|F(?:ahrenheit)?)\b`;
+const SCALE = String.raw`(?: ?${DEGREES} ?|(?<=\d{3}) |(?<=\d\d)(?![cf])|(?<=\d{3}))([Cc](?:elsius|entigrade)?|[Ff](?:ahrenheit)?)\b`;
 const TEMPERATURE = new RegExp(
   String.raw`(?<![\d.])((?:(?<!\w)[-−])?\d{1,3}(?:\.\d)?)(?:°?${RANGE_JOIN}(\d{2,3}))?${SCALE}`,
   "g",
@@ -13,10 +14,53 @@ const TEMPERATURE = new RegExp(
 export const findTemperatures = (text: string): Temperature[] =>
   [...text.matchAll(TEMPERATURE)].map(({ 0: whole, 1: low = "", 2: high, 3: scale, index }) => ({
     degrees: [low.replace("−", "-"), high].filter(Boolean).map(Number),
-    system: scale?.startsWith("C") ? "metric" : "imperial",
+    system: /^c/i.test(scale ?? "") ? "metric" : "imperial",
     text: whole,
     index,
   }));
+
+/** A setting or a reading of heat. `celsius` is its lower end, guessed where it names no scale. */
+export type Heat = {
+  degrees: number[];
+  scale?: UnitSystem | "gas";
+  celsius: number;
+  start: number;
+  end: number;
+};
+
+const GAS_MARK = new RegExp(
+  String.raw`\b(?:gas(?: mark)?|mark|regulo) ?(\d|[¼½])(?:${RANGE_JOIN}(\d))?(?!\d)`,
+  "gi",
+);
+const SOME_DEGREES = String.raw`(\d{2,3})(?:${RANGE_JOIN}(\d{2,3}))?`;
+/** With no scale, it takes a degree sign, a fan or an oven to make a number a heat. */
+const NO_SCALE = [
+  String.raw`(?<![\d.])${SOME_DEGREES}(?: ?${DEGREES}(?![a-z]|[ -]angle)|(?= fan\b))`,
+  String.raw`(?=\d{3})(?<=\b(?:fan|oven|(?:oven|heat|temperature)(?: up| down)? (?:to|at|on)|at) )${SOME_DEGREES}(?= ?(?:$|[,.;(/-]|(?:for|until|and|or|in)\b))`,
+].map((source) => new RegExp(source, "gi"));
+/** No home oven is hotter in Celsius. */
+const HOTTEST_CELSIUS = 270;
+
+const heatOf = (degrees: number[], scale: Heat["scale"], start: number, text: string): Heat => {
+  const [lowest = 0] = degrees;
+  const isFahrenheit = scale ? scale === "imperial" : lowest > HOTTEST_CELSIUS;
+  const fahrenheit = scale === "gas" ? 250 + 25 * lowest : isFahrenheit ? lowest : undefined;
+  const celsius = fahrenheit === undefined ? lowest : Math.round((fahrenheit - 32) / 1.8);
+  return { degrees, scale, celsius, start, end: start + text.length };
+};
+
+/** Every heat in a text, the surest first. Two of them may cover the same figure. */
+export const findHeats = (text: string): Heat[] => [
+  ...findTemperatures(text).map((found) =>
+    heatOf(found.degrees, found.system, found.index, found.text),
+  ),
+  ...[GAS_MARK, ...NO_SCALE].flatMap((pattern) =>
+    Array.from(text.matchAll(pattern), ({ 0: whole, 1: low = "", 2: high, index }) => {
+      const degrees = (high ? [low, high] : [low]).map(readNumber);
+      return heatOf(degrees, pattern === GAS_MARK ? "gas" : undefined, index, whole);
+    }),
+  ),
+];
 
 const nearest = (value: number, step: number): number => Math.round(value / step) * step;
 

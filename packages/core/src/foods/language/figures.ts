@@ -1,0 +1,114 @@
+import { countAtStart, findUnit, type Measure, measureAtStart, unitAtStart } from "../../units";
+import { findFoods, findTools } from "../mentions";
+import { descriptorPattern } from "./descriptors";
+import type { Figure } from "./tags";
+
+export type FoundFigure = Figure & { start: number; end: number };
+
+const MAY_OPEN_A_FIGURE =
+  /(?<![a-wyzà-ž\d'’]|[^\d]x|\d[.,/])(?:[\d¼-¾⅐-⅞]|\.\d|(?:an?|half|quarter|dozen|one|two|t[hwe]\w+|f[oi]\w+|s[ie]\w+|e[il]\w+|nine\w*)\b)/gi;
+const LONGEST_FIGURE_CHARS = 80;
+const LOOSE_COUNT = /^(?:an?( couple(?: of)?)?)(?= )/i;
+const QUALIFIERS = new RegExp(
+  `^(?:(?:${descriptorPattern("size", "fullness", "build")}|more|extra|further|additional) ){0,2}`,
+  "i",
+);
+const BEFORE_A_PACK_SIZE = /^(?: ?[x×] ?| ?\(| )/i;
+const AND_A_HALF = /^ and a half\b/i;
+
+const looseCountAtStart = (text: string): Measure | undefined => {
+  const [words, couple] = LOOSE_COUNT.exec(text) ?? [];
+  return words ? { quantity: couple ? 2 : 1, text: words } : undefined;
+};
+
+/** The "stick" of "1 stick blender" and the "cloves" of "add 3 cloves" are no units. */
+const opensAName = (text: string, unit: string): boolean => {
+  const [thing] = [...findTools(text), ...findFoods(text)].filter(({ start }) => start === 0);
+  if (!thing) return false;
+  const [next] = findFoods(text.slice(unit.length).replace(/^ (?:of )?(?:\w+ed )?/, ""));
+  const isSameFood = next?.food === thing.food;
+  return thing.end > unit.length ? !isSameFood : next?.start !== 0 && thing.shelf !== "tool";
+};
+
+type UnitWords = Pick<Figure, "unit" | "qualifier"> & { length: number };
+
+/** The unit after a number, with its gap and qualifiers: " heaped tbsp". */
+const unitAfterNumber = (text: string): UnitWords | undefined => {
+  const gap = /^[ -]?/.exec(text)?.[0] ?? "";
+  const qualifier = QUALIFIERS.exec(text.slice(gap.length))?.[0] ?? "";
+  const rest = text.slice(gap.length + qualifier.length);
+  const found = unitAtStart(rest);
+  if (!found) return undefined;
+  // A full stop is the sentence's unless the sentence goes on.
+  const goesOn = /^ [a-z(]/.test(rest.slice(found.text.length)) && found.text.length < 6;
+  const unit = goesOn ? found.text : found.text.replace(/\.$/, "");
+  const isPreposition = unit === "in" && gap === " " && /^in (?:the|an?|each|half)\b/i.test(rest);
+  if (isPreposition || (!found.unit.size && opensAName(rest.slice(0, 40), unit))) return undefined;
+  return {
+    unit,
+    ...(qualifier && { qualifier: qualifier.trim() }),
+    length: gap.length + qualifier.length + unit.length,
+  };
+};
+
+const isWeightOrVolume = (unit: string | undefined): boolean =>
+  ["mass", "volume"].includes(findUnit(unit)?.kind ?? "");
+
+/** The size after a count: " x 400 g", " (14 oz)", " 6-ounce", with any twin: "400g/14oz". */
+const packSizeAtStart = (text: string): { packSize: Measure; length: number } | undefined => {
+  const join = BEFORE_A_PACK_SIZE.exec(text)?.[0] ?? "";
+  const packSize = join ? measureAtStart(text.slice(join.length)) : undefined;
+  if (!packSize || !isWeightOrVolume(packSize.unit)) return undefined;
+  const end = join.length + packSize.text.length;
+  const close = /^(?: ?\/ ?[\d.]+ ?[a-z]+| \([^()]{1,20}\))?\)?/i.exec(text.slice(end))?.[0] ?? "";
+  return {
+    packSize,
+    length: end + (join.includes("(") ? close : close.replace(/(?<!\(.*)\)$/, "")).length,
+  };
+};
+
+const figureAtStart = (text: string): (Figure & { length: number }) | undefined => {
+  const written = countAtStart(text);
+  const count = written ?? looseCountAtStart(text);
+  if (!count) return undefined;
+  const { text: number, ...range } = count;
+  const sized = packSizeAtStart(text.slice(number.length));
+  const unitStart = number.length + (sized?.length ?? 0);
+  const unit = unitAfterNumber(text.slice(unitStart));
+  // In "a 2 litre dish" and "a further 50 g", the article counts nothing.
+  if (!written && sized && findUnit(unit?.unit)?.kind !== "pack") return undefined;
+  const end = unitStart + (unit?.length ?? 0);
+  if (!unit && /^[a-zà-ž]/i.test(text.charAt(end)) && !/^x ?\d/i.test(text.slice(end))) {
+    return undefined;
+  }
+  const half = (unit && AND_A_HALF.exec(text.slice(end))?.[0]) ?? "";
+  return {
+    ...range,
+    ...unit,
+    ...(sized && { packSize: sized.packSize }),
+    quantity: range.quantity + (half ? 0.5 : 0),
+    isImplied: !written,
+    length: end + half.length,
+  };
+};
+
+/** "400 g tin of tomatoes" is one tin, and not 400 g. */
+const asOnePack = (text: string): (Figure & { length: number }) | undefined => {
+  const figure = /^\d/.test(text) ? figureAtStart(`1 ${text}`) : undefined;
+  if (!figure?.packSize || findUnit(figure.unit)?.kind !== "pack") return undefined;
+  const isSeveral = /s$/i.test(figure.unit ?? "");
+  return isSeveral ? undefined : { ...figure, isImplied: true, length: figure.length - 2 };
+};
+
+/** Every number in running text, with its unit. An article is a number too: "an onion". */
+export const findFigures = (text: string): FoundFigure[] => {
+  let end = 0;
+  return [...text.matchAll(MAY_OPEN_A_FIGURE)].flatMap(({ index: start }) => {
+    if (start < end) return [];
+    const ahead = text.slice(start, start + LONGEST_FIGURE_CHARS);
+    const { length, ...figure } = asOnePack(ahead) ?? figureAtStart(ahead) ?? { length: 0 };
+    if (!("quantity" in figure)) return [];
+    end = start + length;
+    return [{ ...figure, start, end }];
+  });
+};

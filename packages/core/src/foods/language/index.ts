@@ -1,0 +1,20 @@
+export {
+  ALL_DESCRIPTORS,
+  type Descriptor,
+  type DescriptorKind,
+  descriptorNamed,
+  descriptorPattern,
+} from "./descriptors";
+export { plural, singular, wordForCount } from "./inflect";
+export { isDishPart, isMadeThing, isSmallWord, isVagueFood } from "./nouns";
+export { tagSentence } from "./tag-sentence";
+export * from "./tags";
+export {
+  type Action,
+  ALL_VERBS,
+  cooks,
+  type HeatMethod,
+  readVerb,
+  type Verb,
+  verbNamed,
+} from "./verbs";

@@ -1,0 +1,15 @@
+import { COMPONENT_WORDS, MADE_THINGS, VAGUE_FOODS } from "./tables/nouns";
+import { CONJUNCTIONS, DETERMINERS, PREPOSITIONS, PRONOUNS } from "./tables/small-words";
+
+/** Whether a lower-case word names a part of a dish, and so may head its lines: "filling". */
+export const isDishPart = (word: string): boolean => COMPONENT_WORDS.has(word);
+
+/** Whether a singular word names what a recipe makes on the way: "batter". */
+export const isMadeThing = (word: string): boolean => MADE_THINGS.has(word);
+
+/** Whether a singular word, alone, points back at foods already named: "the juice". */
+export const isVagueFood = (word: string): boolean => VAGUE_FOODS.has(word);
+
+/** Whether a lower-case word is only grammar: "the", "with", "and", "them". */
+export const isSmallWord = (word: string): boolean =>
+  [DETERMINERS, PREPOSITIONS, CONJUNCTIONS, PRONOUNS].some((words) => words.has(word));

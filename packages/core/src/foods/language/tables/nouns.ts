@@ -1,0 +1,31 @@
+import { wordSet } from "../../word-set";
+
+/** Parts of a dish. Alone on a line, each heads the lines below it. */
+export const COMPONENT_WORDS = wordSet(`assembly base batter brine buttercream cake coating crumble
+  crust dough dressing filling frosting ganache garnish garnishes glaze icing ingredients marinade
+  optional pastry rub salad sauce seasoning seasonings spices streusel topping toppings`);
+
+/** What a recipe makes on the way. No one shops for these, nor for a "lemon glaze". */
+export const MADE_THINGS = wordSet(`ball batter biscuit brine brownie bun burger buttercream cake
+  caramel cookie crumble crust curd curry custard dip dough dressing dripping dumpling fat filling
+  fritter frosting ganache glaze gravy grease icing loaf marinade meatball meringue muffin pancake
+  pastry patty pie puree roll roux rub salad sandwich sauce slurry soup spread stew stuffing syrup
+  toast topping vinaigrette wrap`);
+
+/** Alone, these point back at foods already named. */
+export const VAGUE_FOODS = wordSet(`chip core crumb flake fruit green greens heart herb juice leaf
+  meat paste peel powder seasoning seed shell skin spice sprinkle veg vegetable veggie zest`);
+
+/** What is shared out a spoonful at a time, so that an amount of it is for one piece. */
+export const PORTIONED = wordSet("batter dough filling mixture mix stuffing");
+
+/** What a mixture is shaped or shared into. There are more of them for more people. */
+export const SHAPED = wordSet(`ball patty burger meatball kofta kebab skewer cake fishcake fritter
+  bun roll round disc disk piece portion serving mound dumpling cookie biscuit pancake parcel well`);
+
+/** What one person is served in. */
+export const SERVING_WARE = wordSet("bowl plate glass ramekin cup mug jar dish container");
+
+/** A measure before one of these is its size: a 2 litre dish, a 12-hole tin. */
+export const VESSELS = wordSet(`pan saucepan skillet tin dish tray sheet pot bowl basin jug mold
+  casserole oven cooker ramekin measure scoop ladle cutter capacity hole`);
