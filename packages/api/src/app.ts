@@ -28,7 +28,9 @@ const guarded = every(
   admitInTurn,
   bodyLimit({
     maxSize: MAX_BODY_BYTES,
-    onError: () => {
+    onError: (c) => {
+      // The rest of the body is never read, so this connection cannot carry another request.
+      c.header("Connection", "close");
       throw new Failure("too_large");
     },
   }),

@@ -5,10 +5,8 @@ import { dayKeySchema } from "@recipe-writer/core/schemas";
 import type { Context } from "hono";
 import ipaddr from "ipaddr.js";
 import { z } from "zod";
+import type { Caller } from "../quota/quotas";
 import { readHeader, tokenSchema } from "./input";
-
-/** Whom a use is counted against, and on which day. */
-export type Caller = { id: string; address: string; dayKey: string; utcOffset: number };
 
 export type Callers = {
   addressOf(c: Context): string;
@@ -17,6 +15,15 @@ export type Callers = {
 };
 
 const utcOffsetSchema = z.coerce.number().int().min(-720).max(840);
+
+/** How far a device's clock may be out, and still have its own word on when midnight is. */
+const CLOCK_SKEW_MS = 10 * 60_000;
+
+/** The claimed date if it is that date at the offset. Otherwise each claim would be a new day. */
+const countedDay = (claimed: string, now: Date, utcOffset: number): string => {
+  const dayAfter = (ms: number): string => dayKeyAt(new Date(now.getTime() + ms), utcOffset);
+  return [-CLOCK_SKEW_MS, CLOCK_SKEW_MS].map(dayAfter).includes(claimed) ? claimed : dayAfter(0);
+};
 
 /** One IPv6 subscriber holds a whole /64, so it counts as one address. */
 const networkOf = (address: string): string => {
@@ -53,7 +60,7 @@ export const createCallers = (trustProxy: boolean, now: () => Date): Callers => 
         message: `This device says it is ${dayKey}, and the recipe server says ${today}. Check the date`,
       });
     }
-    return { ...caller, dayKey, utcOffset };
+    return { ...caller, dayKey: countedDay(dayKey, now(), utcOffset), utcOffset };
   };
 
   return { addressOf, idOf, identify };

@@ -1,6 +1,9 @@
+import { once } from "node:events";
+import { Agent, request } from "node:http";
+import { text } from "node:stream/consumers";
 import { failureBodySchema } from "@recipe-writer/core/protocol";
 import { DISH } from "../testing";
-import { startBackend } from "../testing/backend";
+import { onCleanup, startBackend } from "../testing/backend";
 import { MAX_BODY_BYTES } from "./input";
 
 const nested = `{"title":"Soup","extra":${"[".repeat(100_000)}${"]".repeat(100_000)}}`;
@@ -29,6 +32,23 @@ test("a huge body that does not state its length is refused too", async () => {
   const body = new Blob(["x".repeat(MAX_BODY_BYTES + 1)]).stream();
   const response = await fetch(`${url()}/write`, { method: "POST", body, duplex: "half" });
   expect(response.status).toBe(413);
+});
+
+test("the call after a huge body works", async () => {
+  const { url } = await startBackend();
+  const agent = new Agent({ keepAlive: true, maxSockets: 1 });
+  onCleanup(() => agent.destroy());
+  const post = async (body) => {
+    const call = request(`${url()}/icon`, { method: "POST", agent }).on("error", () => {});
+    // Only the headers go, so that the refusal cannot race the upload.
+    if (body) call.end(JSON.stringify(body));
+    else call.setHeader("Content-Length", 2 * MAX_BODY_BYTES).flushHeaders();
+    const [response] = await once(call, "response");
+    await text(response);
+    return [response.statusCode, response.headers.connection];
+  };
+  expect(await post()).toEqual([413, "close"]);
+  expect(await post(DISH)).toEqual([200, "keep-alive"]);
 });
 
 test("JSON with a byte-order mark and no content type is read", async () => {

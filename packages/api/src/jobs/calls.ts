@@ -1,10 +1,9 @@
 import { Failure, type StreamEvent, toFailure } from "@recipe-writer/core/protocol";
 import type { QuotaFeature } from "@recipe-writer/core/schemas";
 import type { ChatModel } from "@recipe-writer/writer";
-import type { Caller } from "../http/caller";
 import { describeError, type Log } from "../log";
 import type { ModelSource } from "../model";
-import type { Quotas, Use } from "../quota/quotas";
+import type { Caller, Quotas, Use } from "../quota/quotas";
 import { createEventLog, type EventLog } from "./event-log";
 import type { Place, Queue } from "./queue";
 import { endingInTurn } from "./turnstile";

@@ -4,15 +4,18 @@ import { collect, signal, startScriptedModel } from "@recipe-writer/writer/testi
 import { startSite } from "../import/testing/site";
 import { openModel } from "./open-model";
 
+const PLAIN = expect.not.stringMatching(/MODEL_|key|credit|account|provider/i);
+
 const open = [];
 afterEach(() => Promise.all(open.splice(0).map((each) => each.close())));
 
 const start = async (options, settings = {}) => {
   const server = await startScriptedModel(options);
-  const source = openModel({ url: server.url, ...settings }, () => {});
+  const logged = [];
+  const source = openModel({ url: server.url, ...settings }, (line) => logged.push(line));
   open.push(source, server);
   await source.settled;
-  return { server, source };
+  return { server, source, logged };
 };
 const ask = (source) =>
   collect(
@@ -43,20 +46,26 @@ test("llama.cpp's server is known by its list, and gets grammars and few calls a
 });
 
 test("a refused MODEL_KEY is not the cook's key", async () => {
-  const { source } = await start({ key: "right" }, { key: "wrong" });
-  await expect(ask(source)).rejects.toMatchObject({
-    code: "no_model",
-    message: expect.stringContaining("MODEL_KEY"),
-  });
+  const { source, logged } = await start({ key: "right" }, { key: "wrong" });
+  await expect(ask(source)).rejects.toMatchObject({ code: "no_model", message: PLAIN });
+  expect(logged.at(-1)).toContain("MODEL_KEY");
+});
+
+test("an account that is out of credit is named in the log, and not to the cook", async () => {
+  const { server, source, logged } = await start();
+  server.queue("other", { status: 402 });
+  await expect(ask(source)).rejects.toMatchObject({ code: "model_failed", message: PLAIN });
+  expect(logged.at(-1)).toContain("out of credit");
 });
 
 test("a server that goes away is reported, and used again as soon as it is back", async () => {
   const { server, source } = await start();
   await open.pop().close();
-  await expect(ask(source)).rejects.toMatchObject({ code: "no_model" });
+  await expect(ask(source)).rejects.toMatchObject({ code: "no_model", message: PLAIN });
   expect(source.status()).toMatchObject({
     state: "unavailable",
-    message: expect.stringContaining("MODEL_URL"),
+    message: PLAIN,
+    detail: expect.stringContaining("MODEL_URL"),
   });
 
   open.push(await startScriptedModel({ port: Number(new URL(server.url).port) }));

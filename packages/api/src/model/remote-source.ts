@@ -1,5 +1,5 @@
 import { Failure } from "@recipe-writer/core/protocol";
-import { type ChatModel, type ChatRequest, createChatClient } from "@recipe-writer/writer";
+import { type ChatModel, type ChatRequest, createChatClient, Overrun } from "@recipe-writer/writer";
 import { z } from "zod";
 import type { Log } from "../log";
 import { leanFetch } from "./lean-fetch";
@@ -10,8 +10,12 @@ const PROBE_AGAIN_MS = 2_000;
 /** llama.cpp's server has four slots by default, and the rest would wait there in silence. */
 const CONCURRENCY = { llamaCpp: 4, other: 512 } as const;
 
+/** For whoever runs the backend. */
 const UNREACHABLE = `The recipe server can't reach the model server at its MODEL_URL. ${WAYS_ON}`;
 const KEY_REFUSED = `The model server refused the recipe server's MODEL_KEY. ${WAYS_ON}`;
+/** For the cook, who has neither those settings nor that account. */
+const NOT_ANSWERING = "The recipe server's model isn't answering. Try again in a while";
+const COULD_NOT_FINISH = "The recipe server's model couldn't finish. Try again";
 
 const listSchema = z.object({
   data: z.array(z.object({ id: z.string(), owned_by: z.string().nullish() })),
@@ -26,9 +30,11 @@ const connect = async ({ name, url, key }: RemoteSettings): Promise<Connection> 
     headers: key ? { Authorization: `Bearer ${key}` } : {},
     signal: AbortSignal.timeout(PROBE_TIMEOUT_MS),
   }).catch(() => undefined);
-  if (!reply || reply.status >= 500) throw new Failure("no_model", { message: UNREACHABLE });
-  const first = listSchema.safeParse(await reply.json().catch(() => undefined)).data?.data[0];
-  if (reply.status === 401) throw new Failure("no_model", { message: KEY_REFUSED });
+  // An error's body may be of any size, and says nothing that its status does not.
+  const list = await (reply?.ok ? reply.json() : reply?.body?.cancel())?.catch(() => undefined);
+  if (!reply || reply.status >= 500) throw new Error(UNREACHABLE);
+  if (reply.status === 401) throw new Error(KEY_REFUSED);
+  const first = listSchema.safeParse(list).data?.data[0];
   const model = name ?? first?.id ?? "default";
   const llamaCpp = first?.owned_by === "llamacpp";
   return {
@@ -40,7 +46,7 @@ const connect = async ({ name, url, key }: RemoteSettings): Promise<Connection> 
 /** An OpenAI-compatible server, which may start after this one and may go away. */
 export const openRemoteModel = (settings: RemoteSettings, log: Log): ModelSource => {
   let closed = false;
-  let status: ModelStatus = {
+  let status: ModelStatus & { detail?: string } = {
     state: "loading",
     name: settings.name,
     message: "Calling the model server",
@@ -50,19 +56,19 @@ export const openRemoteModel = (settings: RemoteSettings, log: Log): ModelSource
   let concurrency: number = CONCURRENCY.other;
   let timer: NodeJS.Timeout | undefined;
 
-  const lose = (message: string): Failure => {
+  const lose = (detail: string): Failure => {
     client = undefined;
     clearTimeout(timer);
     if (!closed) {
-      if (message !== status.message) log(message);
+      if (detail !== status.detail) log(detail);
       timer = setTimeout(probe, PROBE_AGAIN_MS).unref();
     }
-    status = { state: "unavailable", name: status.name, message };
-    return new Failure("no_model", { message });
+    status = { state: "unavailable", name: status.name, message: NOT_ANSWERING, detail };
+    return new Failure("no_model", { message: NOT_ANSWERING });
   };
 
   const reach = async (): Promise<ChatModel> => {
-    client ??= await connect(settings).catch(({ message }: Failure) => {
+    client ??= await connect(settings).catch(({ message }: Error) => {
       throw lose(message);
     });
     concurrency = client.llamaCpp ? CONCURRENCY.llamaCpp : CONCURRENCY.other;
@@ -75,14 +81,20 @@ export const openRemoteModel = (settings: RemoteSettings, log: Log): ModelSource
     await Promise.allSettled([reach()]);
   };
 
+  // None of these is the cook's connection, key or account, so none may read as if it were.
+  const inCooksWords = (failure: Failure): Failure => {
+    if (failure.code === "unreachable") return lose(UNREACHABLE);
+    if (failure.code === "key_rejected") return lose(KEY_REFUSED);
+    if (failure.code !== "model_failed" || failure instanceof Overrun) return failure;
+    log(`The model server at MODEL_URL failed: ${failure.message}`);
+    return new Failure("model_failed", { message: COULD_NOT_FINISH });
+  };
+
   async function* stream(request: ChatRequest): AsyncGenerator<string> {
     try {
       yield* (await reach()).stream(request);
     } catch (error) {
-      // Neither is the cook's connection or the cook's key, so neither may read as if it were.
-      if (error instanceof Failure && error.code === "unreachable") throw lose(UNREACHABLE);
-      if (error instanceof Failure && error.code === "key_rejected") throw lose(KEY_REFUSED);
-      throw error;
+      throw error instanceof Failure ? inCooksWords(error) : error;
     }
   }
 

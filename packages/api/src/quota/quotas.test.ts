@@ -41,14 +41,24 @@ test("the 429 names the cook's own midnight, and the limit lifts then", async ()
   expect(await iconsLeft(cook)).toBe(10);
 });
 
-test("a day key may be a day from the backend's, and going back a day frees nothing", async () => {
+test("claiming another date frees nothing, and a date that is far out is refused", async () => {
   const { cook } = await startBackend();
   const statusOn = async (day) => (await cook.post("/icon", ICON, { "X-Day-Key": day })).status;
   await iconsLeft(cook);
   const days = ["2027-01-04", "2027-01-05", "2027-01-07", "2027-01-06", "2027-01-08", "today"];
   const statuses = [];
   for (const day of days) statuses.push(await statusOn(day));
-  expect(statuses).toEqual([400, 200, 200, 429, 400, 400]);
+  expect(statuses).toEqual([400, 429, 429, 429, 400, 400]);
+});
+
+test("a device whose clock is a little fast gets its new day at its own midnight, once", async () => {
+  const { newCook, clock } = await startBackend();
+  const headers = { "X-Install-Id": "fast", "X-UTC-Offset": "60" };
+  const leftOn = (day) => iconsLeft(newCook({ ...headers, "X-Day-Key": day }));
+  clock.now = new Date("2027-01-06T22:57:00Z");
+  expect([await leftOn("2027-01-06"), await leftOn("2027-01-07")]).toEqual([10, 10]);
+  clock.now = new Date("2027-01-07T09:00:00Z");
+  expect(await leftOn("2027-01-07")).toBe(0);
 });
 
 test("a request with no id is counted by its address, in UTC", async () => {

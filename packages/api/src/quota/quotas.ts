@@ -5,9 +5,11 @@ import { DAILY_LIMITS, type QuotaFeature } from "@recipe-writer/core/schemas";
 import { eq } from "drizzle-orm";
 import type { Database } from "../db/client";
 import { reservations } from "../db/schema";
-import type { Caller } from "../http/caller";
 import { describeError, type Log } from "../log";
 import type { Counters } from "./counters";
+
+/** Whom a use is counted against, and on which day. */
+export type Caller = { id: string; address: string; dayKey: string; utcOffset: number };
 
 /** Neither call rejects. A use that cannot be settled now is given back by a later sweep. */
 export type Use = { keep(): Promise<void>; giveBack(): Promise<void> };
