@@ -12,7 +12,7 @@ const CANDIDATES: readonly Candidate[] = [
   { name: "hf:unsloth/Qwen3.5-4B-GGUF:Q4_K_M", memoryGb: 7 },
   { name: "hf:Qwen/Qwen3-4B-GGUF:Q4_K_M", memoryGb: 7 },
   {
-    name: "HuggingFaceTB/SmolLM2-1.7B-Instruct",
+    name: "ibm-granite/granite-3.3-2b-instruct",
     memoryGb: 5,
     caveat: "This is a small model: read its recipes through before you cook.",
   },

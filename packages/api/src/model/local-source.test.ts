@@ -70,7 +70,7 @@ test("the first model that fits and downloads is converted, loaded and named", a
   expect(logged.join("\n")).toMatch(
     /huge.*memory\n.*gated.*403[\s\S]*Writing with us\/tiny\. It is tiny\.$/,
   );
-  expect(await readdir(cacheDir)).toEqual(["us_tiny.Q8_0.gguf"]);
+  expect(await readdir(cacheDir)).toEqual(["us_tiny.gguf"]);
 });
 
 test(
@@ -96,7 +96,7 @@ test(
 
 test("weights that leave no room for a context are freed for the next candidate", async () => {
   const llama = await startLlama();
-  const modelPath = join(cacheDir, "us_tiny.Q8_0.gguf");
+  const modelPath = join(cacheDir, "us_tiny.gguf");
   const weights = await llama.loadModel({ modelPath });
   weights.createContext = () => Promise.reject(new Error("Out of memory"));
   llama.loadModel = async () => weights;

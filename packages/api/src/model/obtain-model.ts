@@ -1,10 +1,10 @@
 import { existsSync } from "node:fs";
-import { mkdir, rm, stat } from "node:fs/promises";
+import { mkdir, readdir, rm, stat } from "node:fs/promises";
 import { join, resolve } from "node:path";
 import { resolveModelFile } from "node-llama-cpp";
 import { convertToGguf } from "./convert/convert-to-gguf";
 import { DESCRIPTION_FILES, readLlamaMetadata } from "./convert/llama-metadata";
-import { WEIGHTS_FILE } from "./convert/safetensors";
+import { listShards, SHARD_INDEX, WEIGHTS_FILE } from "./convert/safetensors";
 
 type Obtaining = {
   cacheDir: string;
@@ -41,7 +41,7 @@ const convertOnce = async (
   getFolder: () => Promise<string>,
   obtaining: Obtaining,
 ): Promise<string> => {
-  const target = join(obtaining.cacheDir, `${key.replace(/[^\w.-]+/g, "_")}.Q8_0.gguf`);
+  const target = join(obtaining.cacheDir, `${key.replace(/[^\w.-]+/g, "_")}.gguf`);
   if (existsSync(target)) return target;
   await mkdir(obtaining.cacheDir, { recursive: true });
   const folder = await getFolder();
@@ -57,8 +57,10 @@ const convertRepository = async (repository: string, obtaining: Obtaining): Prom
       download(`hf:${repository}/${file}`, folder, { ...obtaining, onProgress }, file);
     for (const file of DESCRIPTION_FILES) await fetchFile(file, () => undefined);
     // Refuses a model that cannot be converted before its gigabytes are fetched.
-    await readLlamaMetadata(folder);
-    await fetchFile(WEIGHTS_FILE, obtaining.onProgress);
+    const { isSharded } = await readLlamaMetadata(folder);
+    if (isSharded) await fetchFile(SHARD_INDEX, () => undefined);
+    const weights = isSharded ? await listShards(folder) : [WEIGHTS_FILE];
+    for (const file of weights) await fetchFile(file, obtaining.onProgress);
     return folder;
   };
   const converted = await convertOnce(repository, fetchFolder, obtaining);
@@ -71,7 +73,8 @@ export const obtainModel = async (name: string, obtaining: Obtaining): Promise<s
   const local = await stat(name).catch(() => undefined);
   if (local?.isFile()) return resolve(name);
   if (local) {
-    const { mtimeMs } = await stat(join(name, WEIGHTS_FILE));
+    const files = await Promise.all((await readdir(name)).map((file) => stat(join(name, file))));
+    const mtimeMs = Math.max(...files.map((file) => file.mtimeMs));
     return convertOnce(`${resolve(name).slice(-100)}-${mtimeMs}`, async () => name, obtaining);
   }
   const repository = REPOSITORY.exec(name)?.[1];

@@ -4,7 +4,7 @@ import { join } from "node:path";
 import { readGgufFileInfo } from "node-llama-cpp";
 import { HEAD_SIZE, tinyLlamaFiles, WIDTH, weightAt, writeFolder } from "../testing/tiny-llama";
 import { convertToGguf } from "./convert-to-gguf";
-import { quantiseQ8 } from "./quantise";
+import { Q8_0 } from "./quantise";
 
 let dir: string;
 beforeEach(async () => {
@@ -32,7 +32,7 @@ test.each([0, 0.002, 0.05, 1, 300])(
   "weights of about %f come back within a step of their scale",
   (size) => {
     const weights = Float32Array.from({ length: 64 }, (_, at) => weightAt(at) * size);
-    const blocks = Buffer.from(quantiseQ8(weights).buffer);
+    const blocks = Buffer.from(Q8_0.encode(weights).buffer);
     for (const [at, weight] of weights.entries()) {
       expect(Math.abs(weightOf(blocks, at) - weight)).toBeLessThanOrEqual(size / 127);
     }

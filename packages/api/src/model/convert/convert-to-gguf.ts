@@ -2,10 +2,10 @@ import { createWriteStream } from "node:fs";
 import { type FileHandle, open, rename, rm } from "node:fs/promises";
 import { join } from "node:path";
 import { pipeline } from "node:stream/promises";
-import { GGML_TYPE, type GgufTensor, ggufHeader, paddingAfter } from "./gguf-header";
-import { readLlamaMetadata } from "./llama-metadata";
-import { q8Bytes, quantiseQ8, widenBfloat16 } from "./quantise";
-import { listTensors, readRows, type StoredTensor, WEIGHTS_FILE } from "./safetensors";
+import { type GgufTensor, ggufHeader, paddingAfter } from "./gguf-header";
+import { type Layout, readLlamaMetadata } from "./llama-metadata";
+import { type Encoding, F32, Q8_0, widenBfloat16 } from "./quantise";
+import { listShards, listTensors, readRows, type StoredTensor, WEIGHTS_FILE } from "./safetensors";
 
 const GGUF_NAMES: Record<string, string> = {
   "model.embed_tokens": "token_embd",
@@ -22,18 +22,23 @@ const GGUF_NAMES: Record<string, string> = {
   "mlp.down_proj": "ffn_down",
 };
 
-const describe = ({ name, rows, columns }: StoredTensor): GgufTensor => {
+/** Four bits harm the token table most, since it also scores every reply. */
+const encodingOf = ({ name, rows }: StoredTensor, { matrices }: Layout): Encoding => {
+  if (rows === 1) return F32;
+  return name.startsWith("model.layers.") ? matrices : Q8_0;
+};
+
+const describe = (tensor: StoredTensor, layout: Layout): GgufTensor => {
+  const { name, rows, columns } = tensor;
   const [, layer, part = ""] = /^(?:model\.layers\.(\d+)\.)?(.+)\.weight$/.exec(name) ?? [];
   if (!GGUF_NAMES[part]) throw new Error(`it can't be converted: ${name} is not part of a Llama`);
-  const ggufName = `${layer ? `blk.${layer}.` : ""}${GGUF_NAMES[part]}.weight`;
-  return rows === 1
-    ? { name: ggufName, shape: [columns], type: GGML_TYPE.f32, bytes: columns * 4 }
-    : {
-        name: ggufName,
-        shape: [rows, columns],
-        type: GGML_TYPE.q8_0,
-        bytes: q8Bytes(rows * columns),
-      };
+  const { ggmlType, bytesPerWeight } = encodingOf(tensor, layout);
+  return {
+    name: `${layer ? `blk.${layer}.` : ""}${GGUF_NAMES[part]}.weight`,
+    shape: rows === 1 ? [columns] : [rows, columns],
+    type: ggmlType,
+    bytes: rows * columns * bytesPerWeight,
+  };
 };
 
 /** Transformers rotates a head's first half against its second, and llama.cpp its neighbours. */
@@ -48,39 +53,41 @@ const interleaveHalves = (head: Uint16Array, columns: number): Uint16Array => {
 };
 
 /** One head's rows at a time, which takes about a millisecond: the server keeps answering. */
-async function* convertTensor(
-  file: FileHandle,
-  tensor: StoredTensor,
-  headSize: number,
-): AsyncGenerator<Uint8Array> {
+async function* convertTensor(tensor: StoredTensor, layout: Layout): AsyncGenerator<Uint8Array> {
   const { name, rows, columns } = tensor;
+  const { headSize } = layout;
   const rotated = /[qk]_proj/.test(name);
   for (let first = 0; first < rows; first += headSize) {
-    const stored = await readRows(file, tensor, first, Math.min(headSize, rows - first));
+    const stored = await readRows(tensor, first, Math.min(headSize, rows - first));
     const weights = widenBfloat16(rotated ? interleaveHalves(stored, columns) : stored);
-    yield new Uint8Array((rows === 1 ? weights : quantiseQ8(weights)).buffer);
+    yield encodingOf(tensor, layout).encode(weights);
   }
-  yield paddingAfter(describe(tensor).bytes);
+  yield paddingAfter(describe(tensor, layout).bytes);
 }
 
-/** Writes the Llama model in a Transformers folder as an 8-bit GGUF file, whole or not at all. */
+/** Writes the model in a Transformers folder as a GGUF file, whole or not at all. */
 export const convertToGguf = async (
   folder: string,
   target: string,
   signal: AbortSignal,
 ): Promise<void> => {
-  const { headSize, metadata } = await readLlamaMetadata(folder);
-  const file = await open(join(folder, WEIGHTS_FILE));
-  const draft = `${target}.${process.pid}.part`;
+  const layout = await readLlamaMetadata(folder);
+  const names = layout.isSharded ? await listShards(folder) : [WEIGHTS_FILE];
+  const files: FileHandle[] = [];
+  const partial = `${target}.${process.pid}.part`;
   async function* contents(): AsyncGenerator<Uint8Array> {
-    const tensors = await listTensors(file);
-    yield ggufHeader(metadata, tensors.map(describe));
-    for (const tensor of tensors) yield* convertTensor(file, tensor, headSize);
+    const tensors = (await Promise.all(files.map(listTensors))).flat();
+    yield ggufHeader(
+      layout.metadata,
+      tensors.map((tensor) => describe(tensor, layout)),
+    );
+    for (const tensor of tensors) yield* convertTensor(tensor, layout);
   }
   try {
-    await pipeline(contents, createWriteStream(draft, { flush: true }), { signal });
-    await rename(draft, target);
+    for (const name of names) files.push(await open(join(folder, name)));
+    await pipeline(contents, createWriteStream(partial, { flush: true }), { signal });
+    await rename(partial, target);
   } finally {
-    await Promise.all([file.close(), rm(draft, { force: true })]);
+    await Promise.all([...files.map((file) => file.close()), rm(partial, { force: true })]);
   }
 };

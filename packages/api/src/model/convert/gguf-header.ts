@@ -1,5 +1,3 @@
-export const GGML_TYPE = { f32: 0, q8_0: 8 } as const;
-
 export type GgufValue =
   | { u32: number }
   | { f32: number }

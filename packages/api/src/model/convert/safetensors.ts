@@ -1,9 +1,27 @@
-import type { FileHandle } from "node:fs/promises";
+import { type FileHandle, readFile } from "node:fs/promises";
+import { join } from "node:path";
 import { z } from "zod";
 
 export const WEIGHTS_FILE = "model.safetensors";
+export const SHARD_INDEX = `${WEIGHTS_FILE}.index.json`;
 
-export type StoredTensor = { name: string; rows: number; columns: number; position: number };
+const shardIndexSchema = z.object({
+  weight_map: z.record(z.string(), z.string().regex(/^[\w-]+\.safetensors$/)),
+});
+
+/** The files that a large model's weights are spread over. */
+export const listShards = async (folder: string): Promise<string[]> => {
+  const index = JSON.parse(await readFile(join(folder, SHARD_INDEX), "utf8"));
+  return [...new Set(Object.values(shardIndexSchema.parse(index).weight_map))];
+};
+
+export type StoredTensor = {
+  file: FileHandle;
+  name: string;
+  rows: number;
+  columns: number;
+  position: number;
+};
 
 const entrySchema = z.object({
   dtype: z.literal("BF16"),
@@ -13,7 +31,7 @@ const entrySchema = z.object({
 
 const readExactly = async (file: FileHandle, position: number, length: number): Promise<Buffer> => {
   const { buffer, bytesRead } = await file.read(Buffer.alloc(length), 0, length, position);
-  if (bytesRead < length) throw new Error(`${WEIGHTS_FILE} is cut short`);
+  if (bytesRead < length) throw new Error("its weights are cut short");
   return buffer;
 };
 
@@ -25,13 +43,12 @@ export const listTensors = async (file: FileHandle): Promise<StoredTensor[]> => 
     const { data } = entrySchema.safeParse(entry);
     if (!data) throw new Error(`it can't be converted: ${name} is not a bfloat16 matrix`);
     const [rows, columns] = data.shape.length === 1 ? [1, ...data.shape] : data.shape;
-    return { name, rows, columns, position: 8 + indexBytes + data.data_offsets[0] };
+    return { file, name, rows, columns, position: 8 + indexBytes + data.data_offsets[0] };
   });
 };
 
 export const readRows = async (
-  file: FileHandle,
-  { position, columns }: StoredTensor,
+  { file, position, columns }: StoredTensor,
   first: number,
   count: number,
 ): Promise<Uint16Array> => {
