@@ -1,0 +1,43 @@
+import { describeName, findFoods, isProtein, namedDish, type Role, rolesOf } from "../foods";
+import type { Base } from "./base";
+import { BASES } from "./shelf";
+import { GENERAL } from "./shelf/general";
+
+export { GENERAL };
+
+type Dish = {
+  title: string;
+  description?: string;
+  /** Foods that it is known to be made with. */
+  foods?: readonly string[];
+};
+
+const rolesIn = (text: string): Role[] =>
+  findFoods(text).flatMap(({ name }) => rolesOf(describeName(name).food));
+
+/** Meat and fish set a dish's times, so they count most, for and against. */
+const likeness = ({ takes: [main = [], ...others] }: Base, roles: Role[]): number => {
+  const shared = main.filter((role) => roles.includes(role));
+  const hasMeat = roles.some((role) => isProtein(role) && role !== "tofu");
+  if (shared.some(isProtein)) return 8 - roles.findIndex((role) => shared.includes(role)) / 100;
+  const isForMeat = main.length > 0 && main.every(isProtein);
+  const fit = others.filter((slot) => slot.some((role) => roles.includes(role))).length;
+  return (shared.length > 0 ? 3 : 0) + fit - (isForMeat !== hasMeat && roles.length > 0 ? 2 : 0);
+};
+
+/** The nearest base for a dish, if its technique is known. One that `suits` comes before all others. */
+export const baseFor = (
+  { title, description = "", foods = [] }: Dish,
+  suits: (base: Base) => boolean = () => true,
+): Base | undefined => {
+  const { techniques = [] } = namedDish(title) ?? namedDish(description) ?? {};
+  const roles = rolesIn([title, ...foods, description].join(", "));
+  return techniques
+    .flatMap((technique) => BASES.filter((base) => base.technique === technique))
+    .map((base) => ({
+      base,
+      score:
+        likeness(base, roles) + (suits(base) ? 100 : 0) - techniques.indexOf(base.technique) / 2,
+    }))
+    .sort((a, b) => b.score - a.score)[0]?.base;
+};

@@ -1,0 +1,3 @@
+export type { Base, Needs } from "./base";
+export { baseFor, GENERAL } from "./base-for";
+export { BASES } from "./shelf";

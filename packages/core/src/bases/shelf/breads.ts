@@ -1,0 +1,133 @@
+import type { Base } from "../base";
+
+export const BREADS: Base[] = [
+  {
+    technique: "yeast loaf",
+    title: "Caraway loaf",
+    own: ["caraway"],
+    takes: [["nut", "herb"]],
+    offer: { as: "bread", meals: ["baking"] },
+    minutes: 170,
+    needs: { yeast: true, oven: true, leastMinutes: 10 },
+    serves: 10,
+    isBatch: true,
+    ingredients:
+      "500 g bread flour; 7 g instant yeast; 1 1/2 tsp salt; 2 tsp caraway seeds; 320 ml warm water; 2 tbsp olive oil",
+    tools: ["bowl", "loaf tin"],
+    steps: `
+      Mix the flour, yeast, salt, caraway, water and oil in a bowl. Knead for 10 minutes, until smooth.
+      Cover and leave to rise for 1 hour, until doubled.
+      Shape, put in a greased loaf tin and leave to rise for 45 minutes. Heat the oven to 220°C.
+      Bake for 30 minutes, until brown and hollow when tapped. Cool before slicing.`,
+  },
+  {
+    technique: "yeast slab",
+    title: "Marjoram tray bread",
+    own: ["marjoram"],
+    takes: [["herb", "tomato"]],
+    offer: { as: "focaccia", meals: ["baking"] },
+    minutes: 140,
+    needs: { yeast: true, leastMinutes: 6 },
+    serves: 8,
+    isBatch: true,
+    ingredients:
+      "500 g bread flour; 7 g instant yeast; 1 1/2 tsp salt; 370 ml warm water; 4 tbsp olive oil; 2 tsp marjoram",
+    tools: ["bowl", "baking tray"],
+    steps: `
+      Mix the flour, yeast, salt and water in a bowl. Knead for 8 minutes. Cover and leave to rise for 1 hour.
+      Spread the dough on an oiled baking tray and leave to rise for 40 minutes. Heat the oven to 220°C.
+      Dimple it, and top with the oil and marjoram.
+      Bake for 22 minutes, until golden.`,
+  },
+  {
+    technique: "pizza",
+    title: "Artichoke pizza",
+    own: ["artichoke"],
+    takes: [["meltingCheese"], ["ham", "quickVegetable", "tomato"]],
+    offer: { as: "pizza", meals: ["dinner"], cuisines: ["european"] },
+    minutes: 100,
+    needs: { leastMinutes: 5 },
+    serves: 4,
+    ingredients:
+      "400 g bread flour; 7 g instant yeast; 1 tsp salt; 250 ml warm water; 1 tbsp olive oil; 200 g passata; 250 g mozzarella, torn; 120 g jarred artichokes, sliced",
+    tools: ["bowl", "baking trays"],
+    steps: `
+      Mix the flour, yeast, salt, water and oil in a bowl. Knead for 8 minutes. Cover and leave to rise for 1 hour.
+      Heat the oven to 240°C. Roll the dough into thin rounds and lay them on baking trays.
+      Spread with the passata and top with the mozzarella and artichokes.
+      Bake for 12 minutes, until browned and bubbling.`,
+  },
+  {
+    technique: "sweet dough",
+    title: "Cardamom buns",
+    own: ["cardamom"],
+    takes: [["sweetSpice", "nut"]],
+    offer: { as: "buns", meals: ["baking"] },
+    minutes: 160,
+    needs: { yeast: true, leastMinutes: 10 },
+    serves: 12,
+    isBatch: true,
+    ingredients:
+      "500 g bread flour; 7 g instant yeast; 1 tsp salt; 280 ml warm milk; 1 egg; 100 g butter, softened; 100 g sugar; 2 tsp ground cardamom",
+    tools: ["bowl", "baking tray"],
+    steps: `
+      Mix the flour, yeast, salt, milk, egg and half of the butter and sugar in a bowl. Knead for 10 minutes. Cover and leave to rise for 1 hour.
+      Roll into a rectangle. Spread with the rest of the butter and sugar, and the cardamom. Roll up and slice into buns.
+      Leave to rise on a lined baking tray for 40 minutes. Heat the oven to 190°C.
+      Bake for 20 minutes, until golden.`,
+  },
+  {
+    technique: "flatbread",
+    title: "Nigella flatbreads",
+    own: ["nigella"],
+    takes: [["herb", "spice"]],
+    offer: { as: "flatbreads", meals: ["baking", "side"] },
+    minutes: 30,
+    serves: 4,
+    ingredients:
+      "250 g plain flour; 1 tsp baking powder; 1/2 tsp salt; 1 tsp nigella seeds; 150 ml water; 1 tbsp vegetable oil",
+    tools: ["bowl", "rolling pin", "frying pan"],
+    steps: `
+      Mix the flour, baking powder, salt, nigella, water and oil in a bowl. Knead for 3 minutes, then rest for 10 minutes.
+      Divide into balls and roll each out thinly.
+      Cook in a dry frying pan over high heat for 2 minutes on each side, until puffed and spotted.`,
+  },
+  {
+    technique: "quick bread",
+    title: "Caraway soda bread",
+    own: ["caraway"],
+    takes: [["herb", "nut", "meltingCheese"]],
+    offer: { as: "soda bread", meals: ["baking"] },
+    minutes: 50,
+    needs: { raising: true, oven: true, leastMinutes: 15 },
+    serves: 8,
+    isBatch: true,
+    ingredients:
+      "450 g plain flour; 1 tsp bicarbonate of soda; 1 tsp salt; 2 tsp caraway seeds; 350 ml buttermilk",
+    tools: ["bowl", "baking tray"],
+    steps: `
+      Heat the oven to 200°C.
+      Mix the flour, bicarbonate of soda, salt and caraway in a bowl. Stir in the buttermilk to make a soft dough.
+      Shape into a round on a baking tray and cut a deep cross.
+      Bake for 40 minutes, until brown and hollow when tapped.`,
+  },
+  {
+    technique: "scones",
+    title: "Currant scones",
+    own: ["currants"],
+    takes: [["driedFruit", "meltingCheese"]],
+    offer: { as: "scones", meals: ["baking"] },
+    minutes: 30,
+    needs: { raising: true, oven: true, leastMinutes: 8 },
+    serves: 8,
+    isBatch: true,
+    ingredients:
+      "300 g plain flour; 1 tbsp baking powder; 75 g cold butter, cubed; 40 g sugar; 60 g currants; 160 ml milk",
+    tools: ["bowl", "baking tray"],
+    steps: `
+      Heat the oven to 220°C.
+      Rub the butter into the flour and baking powder in a bowl. Stir in the sugar, currants and milk to make a soft dough.
+      Pat out 3 cm thick, cut into rounds and put on a baking tray.
+      Bake for 13 minutes, until risen and golden.`,
+  },
+];

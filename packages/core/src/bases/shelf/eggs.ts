@@ -1,0 +1,120 @@
+import type { Base } from "../base";
+
+export const EGGS: Base[] = [
+  {
+    technique: "omelette",
+    title: "Chard omelette",
+    own: ["chard"],
+    takes: [
+      ["greens", "quickVegetable", "ham"],
+      ["egg"],
+      ["meltingCheese", "crumblyCheese", "herb"],
+    ],
+    offer: { as: "omelette", meals: ["breakfast", "lunch"], cuisines: ["european"] },
+    minutes: 10,
+    serves: 2,
+    ingredients: "4 eggs; 1/4 tsp salt; 1 tbsp olive oil; 80 g chard, chopped",
+    tools: ["bowl", "frying pan"],
+    steps: `
+      Beat the eggs and salt in a bowl.
+      Heat the oil in a frying pan over medium heat. Cook the chard for 3 minutes, until tender.
+      Pour in the eggs and cook for 3 minutes, drawing in the edges, until set. Fold in half and serve.`,
+  },
+  {
+    technique: "frittata",
+    title: "Fennel frittata",
+    own: ["fennel"],
+    takes: [["quickVegetable", "greens"], ["egg"], ["meltingCheese", "crumblyCheese", "ham"]],
+    offer: {
+      as: "frittata",
+      meals: ["breakfast", "lunch", "dinner", "packed"],
+      cuisines: ["european"],
+    },
+    minutes: 25,
+    needs: { leastMinutes: 5 },
+    serves: 4,
+    ingredients: "6 eggs; 1/2 tsp salt; 2 tbsp olive oil; 1 onion, sliced; 250 g fennel, sliced",
+    tools: ["bowl", "ovenproof frying pan", "grill"],
+    steps: `
+      Beat the eggs and salt in a bowl.
+      Heat the oil in an ovenproof frying pan over medium heat. Cook the onion and fennel for 8 minutes, until tender.
+      Pour in the eggs and cook over low heat for 6 minutes.
+      Put under a hot grill for 4 minutes, until set and golden.`,
+  },
+  {
+    technique: "scramble",
+    title: "Scrambled eggs with chervil",
+    own: ["chervil"],
+    takes: [["herb", "ham", "greens"], ["egg"], ["softCheese"]],
+    offer: { as: "scrambled eggs", meals: ["breakfast"], cuisines: ["european"] },
+    minutes: 10,
+    serves: 2,
+    ingredients: "5 eggs; 1/4 tsp salt; 15 g butter; 1 tbsp chopped chervil",
+    tools: ["bowl", "frying pan"],
+    steps: `
+      Beat the eggs and salt in a bowl.
+      Melt the butter in a frying pan over low heat. Add the eggs and stir for 3 minutes, until just set.
+      Fold in the chervil.`,
+  },
+  {
+    technique: "eggs in sauce",
+    title: "Eggs poached in chard and passata",
+    own: ["chard", "passata"],
+    takes: [["greens", "bean"], ["egg"], ["spice", "chilli"]],
+    offer: { as: "skillet eggs", meals: ["breakfast", "lunch"] },
+    minutes: 30,
+    serves: 4,
+    ingredients:
+      "2 tbsp olive oil; 1 onion, chopped; 2 cloves garlic, chopped; 200 g chard, chopped; 600 g passata; 1/2 tsp salt; 6 eggs",
+    tools: ["frying pan with a lid"],
+    steps: `
+      Heat the oil in a frying pan over medium heat. Cook the onion, garlic and chard for 7 minutes.
+      Add the passata and salt, and simmer for 10 minutes, until thick.
+      Make hollows in the sauce and crack in the eggs. Cover and cook for 7 minutes, until the whites are set.`,
+  },
+  {
+    technique: "pancakes",
+    title: "Fig pancakes",
+    own: ["figs"],
+    takes: [["softFruit", "bakingFruit"], ["sweetSpice"]],
+    offer: { as: "pancakes", meals: ["breakfast"] },
+    minutes: 25,
+    serves: 4,
+    ingredients:
+      "200 g plain flour; 2 tsp baking powder; 1 tbsp sugar; 2 eggs; 220 ml milk; 2 figs, finely chopped; 20 g butter",
+    tools: ["bowl", "frying pan"],
+    steps: `
+      Whisk the flour, baking powder, sugar, eggs and milk in a bowl until smooth. Stir in the figs.
+      Melt a little of the butter in a frying pan over medium heat.
+      Cook small ladles of batter for 2 minutes on each side, until golden. Repeat with the rest.`,
+  },
+  {
+    technique: "crepes",
+    title: "Crepes",
+    own: [],
+    takes: [["citrus", "softFruit"]],
+    offer: { as: "crepes", meals: ["breakfast", "pudding"] },
+    minutes: 30,
+    serves: 4,
+    ingredients: "125 g plain flour; 2 eggs; 300 ml milk; 20 g butter",
+    tools: ["bowl", "frying pan"],
+    steps: `
+      Whisk the flour, eggs and milk in a bowl until smooth.
+      Melt a little of the butter in a frying pan over medium heat.
+      Swirl in a thin layer of batter and cook for 1 minute on each side. Repeat with the rest.`,
+  },
+  {
+    technique: "eggy bread",
+    title: "French toast",
+    own: [],
+    takes: [["bread"], ["softFruit", "sweetSpice"]],
+    offer: { as: "French toast", meals: ["breakfast"] },
+    minutes: 15,
+    serves: 2,
+    ingredients: "2 eggs; 100 ml milk; 1 tbsp sugar; 4 slices bread; 20 g butter",
+    tools: ["bowl", "frying pan"],
+    steps: `
+      Whisk the eggs, milk and sugar in a bowl. Soak the bread in it for 30 seconds on each side.
+      Melt the butter in a frying pan over medium heat. Fry the bread for 3 minutes on each side, until golden.`,
+  },
+];

@@ -1,0 +1,156 @@
+import type { Base } from "../base";
+
+export const GRAINS: Base[] = [
+  {
+    technique: "pilaf",
+    title: "Fennel pilaf",
+    own: ["fennel"],
+    takes: [["quickVegetable", "roastingVegetable", "bean"], ["rice"], ["nut", "spice"]],
+    offer: { as: "pilaf", meals: ["lunch", "dinner"], cuisines: ["middleEastern", "southAsian"] },
+    minutes: 35,
+    needs: { liquidToRice: [1.2, 3.2], leastMinutes: 10 },
+    serves: 4,
+    ingredients:
+      "2 tbsp olive oil; 1 onion, chopped; 2 cloves garlic, chopped; 250 g fennel, diced; 300 g long grain rice, rinsed; 550 ml vegetable stock; 1/2 tsp salt",
+    tools: ["saucepan with a lid"],
+    steps: `
+      Heat the oil in a saucepan over medium heat. Cook the onion, garlic and fennel for 8 minutes, until soft.
+      Stir in the rice, stock and salt, and bring to the boil.
+      Cover and cook over low heat for 15 minutes, until the liquid is absorbed. Rest for 5 minutes, then fluff with a fork.`,
+  },
+  {
+    technique: "pilaf",
+    title: "Turkey pilaf",
+    own: ["turkey"],
+    takes: [["poultry", "sausage"], ["rice"], ["quickVegetable", "spice"]],
+    offer: {
+      as: "pilaf",
+      meals: ["dinner"],
+      cuisines: ["middleEastern", "southAsian", "european"],
+    },
+    minutes: 45,
+    needs: { liquidToRice: [1.2, 3.2], leastMinutes: 10 },
+    serves: 4,
+    ingredients:
+      "2 tbsp olive oil; 500 g turkey thigh, cubed; 1 onion, chopped; 2 cloves garlic, chopped; 300 g long grain rice, rinsed; 600 ml chicken stock; 1/2 tsp salt",
+    tools: ["saucepan with a lid"],
+    steps: `
+      Heat the oil in a saucepan over medium-high heat. Brown the turkey for 6 minutes.
+      Add the onion and garlic and cook for 5 minutes. Stir in the rice, stock and salt, and bring to the boil.
+      Cover and cook over low heat for 18 minutes, until the rice is tender and the turkey is cooked through.`,
+  },
+  {
+    technique: "risotto",
+    title: "Fennel risotto",
+    own: ["fennel"],
+    takes: [["quickVegetable", "roastingVegetable"], ["risottoRice"], ["herb"]],
+    offer: { as: "risotto", meals: ["dinner"], cuisines: ["european"] },
+    minutes: 35,
+    needs: { liquidToRice: [2, 6], leastMinutes: 12 },
+    serves: 4,
+    ingredients:
+      "1.1 l vegetable stock; 2 tbsp olive oil; 1 onion, chopped; 300 g fennel, sliced; 300 g risotto rice; 30 g butter; 50 g parmesan, grated",
+    tools: ["saucepan", "wide pan"],
+    steps: `
+      Keep the stock hot in a saucepan.
+      Heat the oil in a wide pan over medium heat. Cook the onion and fennel for 8 minutes, until soft. Stir in the rice for 1 minute.
+      Add the stock a ladle at a time, stirring, for 20 minutes, until the rice is tender and creamy.
+      Take off the heat and stir in the butter and parmesan.`,
+  },
+  {
+    technique: "fried rice",
+    title: "Mangetout fried rice",
+    own: ["mangetout"],
+    takes: [["quickVegetable", "greens"], ["rice"], ["prawn", "cured", "tofu"]],
+    offer: { as: "fried rice", meals: ["lunch", "dinner"], cuisines: ["eastAsian"] },
+    minutes: 30,
+    serves: 4,
+    ingredients:
+      "250 g long grain rice; 2 tbsp vegetable oil; 200 g mangetout, sliced; 2 cloves garlic, chopped; 2 eggs, beaten; 3 tbsp soy sauce",
+    tools: ["saucepan", "wok"],
+    steps: `
+      Boil the rice in a saucepan of water for 11 minutes. Drain, rinse under cold water and drain well.
+      Heat the oil in a wok over high heat. Stir-fry the mangetout and garlic for 5 minutes, until cooked through.
+      Push them aside, pour in the eggs and stir for 1 minute, until set.
+      Add the rice and soy sauce. Stir-fry for 4 minutes, until piping hot.`,
+  },
+  {
+    technique: "grain salad",
+    title: "Bulgur and radish salad",
+    own: ["bulgur", "radishes"],
+    takes: [["grain"], ["saladVegetable"], ["bean", "crumblyCheese", "herb"]],
+    offer: { as: "salad", meals: ["lunch", "packed"], cuisines: ["middleEastern", "european"] },
+    minutes: 25,
+    serves: 4,
+    ingredients:
+      "200 g bulgur; 250 g radishes, diced; 3 tbsp olive oil; 2 tbsp lemon juice; 1/2 tsp salt",
+    tools: ["saucepan", "bowl"],
+    steps: `
+      Boil the bulgur in a saucepan of water for 12 minutes, until tender. Drain and cool under cold water.
+      Whisk the oil, lemon juice and salt in a bowl.
+      Add the bulgur and radishes, and toss.`,
+  },
+  {
+    technique: "porridge",
+    title: "Fig porridge",
+    own: ["figs"],
+    takes: [["softFruit", "bakingFruit"], ["oats"], ["nut", "sweetSpice"]],
+    offer: { as: "porridge", meals: ["breakfast"] },
+    minutes: 10,
+    serves: 2,
+    ingredients: "100 g oats; 500 ml milk; 1 tbsp sugar; 2 figs, chopped",
+    tools: ["saucepan"],
+    steps: `
+      Put the oats, milk and sugar in a saucepan.
+      Simmer over medium heat for 6 minutes, stirring, until thick.
+      Spoon into bowls and top with the figs.`,
+  },
+  {
+    technique: "soaked oats",
+    title: "Overnight oats with figs",
+    own: ["figs"],
+    takes: [["softFruit", "bakingFruit"], ["oats"], ["nut"]],
+    offer: { as: "overnight oats", meals: ["breakfast"] },
+    minutes: 490,
+    serves: 2,
+    ingredients: "100 g oats; 200 ml milk; 100 g plain yoghurt; 2 figs, chopped",
+    tools: ["bowl"],
+    steps: `
+      Stir the oats, milk and yoghurt together in a bowl.
+      Cover and chill for 8 hours.
+      Top with the figs.`,
+  },
+  {
+    technique: "granola",
+    title: "Pumpkin seed granola",
+    own: ["pumpkin seeds"],
+    takes: [["nut"], ["oats"], ["sweetSpice"]],
+    offer: { as: "granola", meals: ["breakfast", "snack"] },
+    minutes: 40,
+    needs: { oven: true },
+    serves: 8,
+    isBatch: true,
+    ingredients:
+      "300 g oats; 100 g pumpkin seeds; 4 tbsp vegetable oil; 5 tbsp maple syrup; 1/4 tsp salt",
+    tools: ["bowl", "baking tray"],
+    steps: `
+      Heat the oven to 160°C.
+      Mix the oats, pumpkin seeds, oil, maple syrup and salt in a bowl. Spread on a lined baking tray.
+      Bake for 25 minutes, stirring halfway, until golden. Cool on the tray.`,
+  },
+  {
+    technique: "rice pudding",
+    title: "Cardamom rice pudding",
+    own: ["cardamom"],
+    takes: [["sweetSpice", "softFruit", "bakingFruit"], ["rice"]],
+    offer: { as: "rice pudding", meals: ["pudding"] },
+    minutes: 45,
+    needs: { liquidToRice: [4, 14], leastMinutes: 15 },
+    serves: 4,
+    ingredients: "120 g pudding rice; 900 ml milk; 50 g sugar; 1/2 tsp ground cardamom",
+    tools: ["saucepan"],
+    steps: `
+      Put the rice, milk, sugar and cardamom in a saucepan and bring to a simmer.
+      Cook over low heat for 35 minutes, stirring often, until the rice is soft and creamy.`,
+  },
+];

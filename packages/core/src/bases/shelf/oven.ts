@@ -1,0 +1,289 @@
+import type { Base } from "../base";
+
+export const OVEN: Base[] = [
+  {
+    technique: "roast",
+    title: "Roast guinea fowl with marjoram",
+    own: ["guinea fowl", "marjoram"],
+    takes: [["bird"], ["herb", "citrus"]],
+    offer: { as: "roast", meals: ["dinner"], cuisines: ["european"] },
+    minutes: 110,
+    needs: { leastMinutes: 15 },
+    serves: 4,
+    isBatch: true,
+    ingredients: "1 whole guinea fowl (1.5 kg); 2 tbsp olive oil; 1 tsp salt; 2 tsp marjoram",
+    tools: ["roasting tin"],
+    steps: `
+      Heat the oven to 200°C.
+      Put the guinea fowl in a roasting tin and rub it with the oil, salt and marjoram.
+      Roast for 1 hour 20 minutes, until the juices run clear and the thickest part reaches 74°C.
+      Rest for 15 minutes, then carve.`,
+  },
+  {
+    technique: "roast",
+    title: "Roast haunch of venison",
+    own: ["venison", "marjoram"],
+    takes: [["joint"], ["herb"]],
+    offer: { as: "roast", meals: ["dinner"], cuisines: ["european"] },
+    minutes: 120,
+    needs: { leastMinutes: 15 },
+    serves: 6,
+    isBatch: true,
+    ingredients:
+      "1.5 kg venison joint; 2 tbsp olive oil; 3 cloves garlic, crushed; 1 tsp salt; 2 tsp marjoram",
+    tools: ["roasting tin"],
+    steps: `
+      Heat the oven to 190°C.
+      Put the venison in a roasting tin and rub it with the oil, garlic, salt and marjoram.
+      Roast for 1 hour 25 minutes, until the middle reaches 63°C.
+      Rest for 20 minutes, then carve.`,
+  },
+  {
+    technique: "slow roast",
+    title: "Slow-roast goat shoulder",
+    own: ["goat", "allspice"],
+    takes: [["joint"], ["spice"]],
+    minutes: 260,
+    needs: { leastMinutes: 45 },
+    serves: 6,
+    isBatch: true,
+    ingredients:
+      "1.8 kg goat shoulder; 2 tsp ground allspice; 2 tsp salt; 2 onions, sliced; 300 ml water",
+    tools: ["roasting tin", "foil"],
+    steps: `
+      Heat the oven to 160°C. Rub the goat with the allspice and salt.
+      Put the onions and water in a roasting tin, set the goat on top and cover tightly with foil.
+      Roast for 4 hours, until it falls apart. Shred and mix with the juices.`,
+  },
+  {
+    technique: "traybake",
+    title: "Turkey and swede traybake",
+    own: ["turkey", "swede", "marjoram"],
+    takes: [
+      ["poultry", "sausage", "chop"],
+      ["root", "roastingVegetable"],
+      ["herb", "spice"],
+    ],
+    offer: { as: "traybake", meals: ["dinner"] },
+    minutes: 50,
+    needs: { leastMinutes: 15 },
+    serves: 4,
+    ingredients:
+      "600 g turkey thigh, in large pieces; 600 g swede, in 2 cm cubes; 1 onion, in wedges; 3 tbsp olive oil; 1 tsp marjoram; 1/2 tsp salt",
+    tools: ["roasting tin"],
+    steps: `
+      Heat the oven to 200°C.
+      Toss the turkey, swede and onion with the oil, marjoram and salt in a roasting tin.
+      Roast for 35 minutes, turning once, until the vegetables are tender and the turkey is cooked through.`,
+  },
+  {
+    technique: "traybake",
+    title: "Roast swede with marjoram",
+    own: ["swede", "marjoram"],
+    takes: [
+      ["roastingVegetable", "root"],
+      ["bean", "tofu", "roastingVegetable"],
+      ["spice", "herb"],
+    ],
+    offer: { as: "traybake", meals: ["dinner", "side"] },
+    minutes: 45,
+    needs: { leastMinutes: 8 },
+    serves: 4,
+    ingredients:
+      "800 g swede, in 2 cm cubes; 1 onion, in wedges; 3 tbsp olive oil; 1 tsp marjoram; 1/2 tsp salt",
+    tools: ["roasting tin"],
+    steps: `
+      Heat the oven to 200°C.
+      Toss the swede and onion with the oil, marjoram and salt in a roasting tin.
+      Roast for 30 minutes, turning once, until tender and browned.`,
+  },
+  {
+    technique: "traybake",
+    title: "Baked hake with marjoram",
+    own: ["hake", "marjoram"],
+    takes: [["fish"], ["citrus", "herb"], ["tomato"]],
+    offer: { as: "bake", meals: ["dinner"] },
+    minutes: 25,
+    serves: 4,
+    ingredients:
+      "4 hake fillets; 2 tbsp olive oil; 2 cloves garlic, chopped; 1 tsp marjoram; 1/2 tsp salt",
+    tools: ["baking dish"],
+    steps: `
+      Heat the oven to 200°C.
+      Put the hake in a baking dish. Top with the oil, garlic, marjoram and salt.
+      Bake for 15 minutes, until it flakes and is cooked through.`,
+  },
+  {
+    technique: "air-fried",
+    title: "Air fryer turkey with marjoram",
+    own: ["turkey", "marjoram"],
+    takes: [
+      ["poultry", "sausage", "chop"],
+      ["spice", "herb"],
+      ["root", "roastingVegetable"],
+    ],
+    offer: { as: "in the air fryer", meals: ["dinner"] },
+    minutes: 30,
+    serves: 4,
+    ingredients:
+      "600 g turkey breast, in large pieces; 2 tbsp olive oil; 1 tsp marjoram; 1/2 tsp salt",
+    tools: ["bowl", "air fryer"],
+    steps: `
+      Heat the air fryer to 190°C.
+      Toss the turkey with the oil, marjoram and salt in a bowl.
+      Air-fry in one layer for 20 minutes, turning halfway, until cooked through.`,
+  },
+  {
+    technique: "air-fried",
+    title: "Air fryer hake with marjoram",
+    own: ["hake", "marjoram"],
+    takes: [
+      ["fish", "prawn"],
+      ["spice", "citrus", "herb"],
+    ],
+    offer: { as: "in the air fryer", meals: ["lunch", "dinner"] },
+    minutes: 15,
+    serves: 4,
+    ingredients: "4 hake fillets; 1 tbsp olive oil; 1 tsp marjoram; 1/2 tsp salt",
+    tools: ["air fryer"],
+    steps: `
+      Heat the air fryer to 190°C.
+      Rub the hake with the oil, marjoram and salt.
+      Air-fry in one layer for 10 minutes, until cooked through.`,
+  },
+  {
+    technique: "air-fried",
+    title: "Air fryer swede",
+    own: ["swede", "marjoram"],
+    takes: [
+      ["root", "roastingVegetable", "tofu"],
+      ["spice", "herb"],
+    ],
+    offer: { as: "in the air fryer", meals: ["dinner", "side", "snack"] },
+    minutes: 25,
+    serves: 4,
+    ingredients: "700 g swede, in 2 cm cubes; 2 tbsp olive oil; 1 tsp marjoram; 1/2 tsp salt",
+    tools: ["bowl", "air fryer"],
+    steps: `
+      Heat the air fryer to 190°C.
+      Toss the swede with the oil, marjoram and salt in a bowl.
+      Air-fry for 18 minutes, shaking halfway, until tender and browned.`,
+  },
+  {
+    technique: "gratin",
+    title: "Celeriac gratin",
+    own: ["celeriac"],
+    takes: [["root", "roastingVegetable"], ["meltingCheese"], ["herb"]],
+    offer: { as: "gratin", meals: ["dinner", "side"], cuisines: ["european"] },
+    minutes: 80,
+    needs: { oven: true, leastMinutes: 20 },
+    serves: 4,
+    ingredients:
+      "800 g celeriac, thinly sliced; 300 ml cream; 150 ml milk; 2 cloves garlic, crushed; 1 tsp salt; 80 g cheese, grated",
+    tools: ["baking dish", "foil"],
+    steps: `
+      Heat the oven to 180°C. Layer the celeriac in a baking dish.
+      Mix the cream, milk, garlic and salt, and pour it over. Cover with foil and bake for 45 minutes.
+      Uncover, top with the cheese and bake for 20 minutes, until golden and tender.`,
+  },
+  {
+    technique: "stuffed",
+    title: "Stuffed marrow",
+    own: ["marrow"],
+    takes: [["roastingVegetable", "quickVegetable"], ["meltingCheese"], ["herb"]],
+    minutes: 65,
+    needs: { leastMinutes: 10 },
+    serves: 4,
+    ingredients:
+      "1 marrow, halved and hollowed; 120 g rice; 2 tbsp olive oil; 1 onion, chopped; 200 g tinned tomatoes; 1/2 tsp salt; 80 g cheese, grated",
+    tools: ["saucepan", "frying pan", "baking dish"],
+    steps: `
+      Heat the oven to 190°C. Boil the rice in a saucepan of water for 10 minutes, then drain.
+      Heat the oil in a frying pan over medium heat. Cook the onion for 6 minutes. Stir in the tomatoes, rice and salt.
+      Put the marrow in a baking dish, fill it and top with the cheese. Bake for 35 minutes, until tender.`,
+  },
+  {
+    technique: "baked whole",
+    title: "Jacket potatoes",
+    own: [],
+    takes: [["root"], ["meltingCheese", "bean", "tinnedFish"]],
+    minutes: 75,
+    serves: 4,
+    ingredients: "4 baking potatoes; 1 tbsp olive oil; 1/2 tsp salt; 40 g butter",
+    tools: ["baking tray"],
+    steps: `
+      Heat the oven to 200°C. Prick the potatoes and rub them with the oil and salt.
+      Bake on a tray for 1 hour 10 minutes, until soft inside.
+      Split them open and add the butter.`,
+  },
+  {
+    technique: "topped pie",
+    title: "Venison pie with mash",
+    own: ["venison"],
+    takes: [["mince", "fish", "lentil"], ["quickVegetable"]],
+    offer: { as: "pie topped with mash", meals: ["dinner"], cuisines: ["european"] },
+    minutes: 80,
+    needs: { oven: true, leastMinutes: 20 },
+    serves: 4,
+    ingredients:
+      "900 g potatoes, peeled and cubed; 40 g butter; 1 tbsp vegetable oil; 1 onion, chopped; 500 g venison mince; 1 tbsp plain flour; 350 ml stock; 1 tsp salt",
+    tools: ["saucepan", "frying pan", "baking dish"],
+    steps: `
+      Heat the oven to 200°C. Boil the potatoes in a saucepan of water for 15 minutes. Drain and mash with the butter.
+      Heat the oil in a frying pan over medium heat. Fry the onion and mince for 10 minutes.
+      Stir in the flour, stock and salt, and simmer for 15 minutes.
+      Tip into a baking dish, cover with the mash and bake for 25 minutes, until golden.`,
+  },
+  {
+    technique: "pie",
+    title: "Turkey and fennel pie",
+    own: ["turkey", "fennel"],
+    takes: [["poultry"], ["quickVegetable"]],
+    offer: { as: "pie", meals: ["dinner"], cuisines: ["european"] },
+    minutes: 65,
+    needs: { oven: true, leastMinutes: 15 },
+    serves: 4,
+    isBatch: true,
+    ingredients:
+      "30 g butter; 500 g turkey breast, cubed; 250 g fennel, sliced; 30 g plain flour; 350 ml stock; 1/2 tsp salt; 320 g ready-rolled puff pastry",
+    tools: ["frying pan", "pie dish"],
+    steps: `
+      Heat the oven to 200°C. Melt the butter in a frying pan over medium heat. Fry the turkey and fennel for 10 minutes.
+      Stir in the flour, stock and salt, and simmer for 5 minutes, until thick. Tip into a pie dish.
+      Cover with the pastry, trim and cut a slit. Bake for 30 minutes, until golden and the turkey is cooked through.`,
+  },
+  {
+    technique: "savoury tart",
+    title: "Fennel quiche",
+    own: ["fennel"],
+    takes: [["quickVegetable", "greens", "cured"], ["egg"], ["meltingCheese"]],
+    offer: { as: "quiche", meals: ["lunch", "packed"], cuisines: ["european"] },
+    minutes: 75,
+    needs: { oven: true, leastMinutes: 15 },
+    serves: 6,
+    isBatch: true,
+    ingredients:
+      "320 g ready-rolled shortcrust pastry; 1 tbsp olive oil; 250 g fennel, sliced; 3 eggs; 250 ml cream; 1/2 tsp salt; 100 g cheese, grated",
+    tools: ["23 cm tart tin", "frying pan", "bowl"],
+    steps: `
+      Heat the oven to 190°C. Line a tart tin with the pastry, prick it and bake for 15 minutes.
+      Heat the oil in a frying pan over medium heat. Cook the fennel for 8 minutes, then spread it over the pastry.
+      Whisk the eggs, cream, salt and cheese in a bowl, and pour it in.
+      Bake for 30 minutes, until set and golden.`,
+  },
+  {
+    technique: "baked batter",
+    title: "Popovers",
+    own: [],
+    takes: [["sausage"]],
+    minutes: 40,
+    needs: { oven: true, leastMinutes: 15 },
+    serves: 4,
+    ingredients: "3 tbsp vegetable oil; 140 g plain flour; 3 eggs; 220 ml milk; 1/2 tsp salt",
+    tools: ["tin", "bowl"],
+    steps: `
+      Put the oil in a tin and heat it in the oven at 220°C for 10 minutes.
+      Whisk the flour, eggs, milk and salt in a bowl until smooth.
+      Pour the batter into the hot tin. Bake for 25 minutes, without opening the oven, until risen and brown.`,
+  },
+];

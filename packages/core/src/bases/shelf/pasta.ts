@@ -1,0 +1,170 @@
+import type { Base } from "../base";
+
+export const PASTA: Base[] = [
+  {
+    technique: "tomato pasta",
+    title: "Pasta with fennel and tomato",
+    own: ["fennel"],
+    takes: [
+      ["roastingVegetable", "quickVegetable", "cured", "tinnedFish", "prawn"],
+      ["pasta"],
+      ["herb", "chilli"],
+    ],
+    offer: { as: "tomato pasta", meals: ["lunch", "dinner"], cuisines: ["european"] },
+    minutes: 30,
+    needs: { leastMinutes: 5 },
+    serves: 4,
+    ingredients:
+      "2 tbsp olive oil; 2 cloves garlic, chopped; 300 g fennel, diced; 400 g tinned tomatoes; 1/2 tsp salt; 350 g pasta",
+    tools: ["frying pan", "saucepan"],
+    steps: `
+      Heat the oil in a frying pan over medium heat. Cook the fennel and garlic for 8 minutes.
+      Add the tomatoes and salt, and simmer for 12 minutes.
+      Meanwhile, boil the pasta in a saucepan of water for 10 minutes, then drain.
+      Toss the pasta with the sauce.`,
+  },
+  {
+    technique: "tomato pasta",
+    title: "Pasta with lamb ragu",
+    own: ["lamb"],
+    takes: [["mince", "sausage"], ["pasta"], ["herb"]],
+    offer: { as: "ragu pasta", meals: ["dinner"], cuisines: ["european"] },
+    minutes: 55,
+    needs: { leastMinutes: 15 },
+    serves: 4,
+    ingredients:
+      "1 tbsp olive oil; 1 onion, chopped; 2 cloves garlic, chopped; 450 g lamb mince; 400 g tinned tomatoes; 150 ml stock; 1/2 tsp salt; 350 g pasta",
+    tools: ["frying pan", "saucepan"],
+    steps: `
+      Heat the oil in a frying pan over medium heat. Cook the onion and garlic for 5 minutes.
+      Add the mince and brown it for 8 minutes, breaking it up.
+      Add the tomatoes, stock and salt. Simmer for 30 minutes, until thick and the mince is cooked through.
+      Boil the pasta in a saucepan of water for 10 minutes. Drain and toss with the sauce.`,
+  },
+  {
+    technique: "tossed pasta",
+    title: "Pasta with fennel",
+    own: ["fennel"],
+    takes: [
+      ["greens", "quickVegetable", "prawn", "cured"],
+      ["pasta"],
+      ["chilli", "herb", "citrus"],
+    ],
+    offer: { as: "pasta", meals: ["lunch", "dinner"], cuisines: ["european"] },
+    minutes: 20,
+    needs: { leastMinutes: 3 },
+    serves: 4,
+    ingredients:
+      "350 g pasta; 2 tbsp olive oil; 250 g fennel, thinly sliced; 2 cloves garlic, sliced; 50 g parmesan, grated; 1/2 tsp black pepper",
+    tools: ["saucepan", "frying pan"],
+    steps: `
+      Boil the pasta in a saucepan of salted water for 10 minutes. Keep a mug of the water, then drain.
+      Meanwhile, heat the oil in a frying pan over medium heat. Fry the fennel and garlic for 6 minutes.
+      Take the pan off the heat. Add the pasta, parmesan, pepper and a splash of the water, and toss until glossy.`,
+  },
+  {
+    technique: "creamy pasta",
+    title: "Creamy fennel pasta",
+    own: ["fennel"],
+    takes: [["quickVegetable", "greens", "cured", "poultry"], ["pasta"], ["softCheese"]],
+    offer: { as: "creamy pasta", meals: ["lunch", "dinner"], cuisines: ["european"] },
+    minutes: 20,
+    needs: { leastMinutes: 3 },
+    serves: 4,
+    ingredients:
+      "350 g pasta; 1 tbsp olive oil; 300 g fennel, thinly sliced; 2 cloves garlic, chopped; 150 g cream cheese; 1/2 tsp salt",
+    tools: ["saucepan", "frying pan"],
+    steps: `
+      Boil the pasta in a saucepan of water for 10 minutes. Keep a mug of the water, then drain.
+      Meanwhile, heat the oil in a frying pan over medium heat. Fry the fennel and garlic for 8 minutes, until cooked through.
+      Stir in the cream cheese, salt and enough of the water to make a sauce. Toss with the pasta.`,
+  },
+  {
+    technique: "pasta bake",
+    title: "Fennel pasta bake",
+    own: ["fennel"],
+    takes: [["quickVegetable", "greens", "tinnedFish", "cured"], ["pasta"], ["meltingCheese"]],
+    offer: { as: "pasta bake", meals: ["dinner"], cuisines: ["european"] },
+    minutes: 45,
+    needs: { oven: true, leastMinutes: 12 },
+    serves: 4,
+    ingredients:
+      "300 g pasta; 40 g butter; 250 g fennel, sliced; 40 g plain flour; 600 ml milk; 1/2 tsp salt; 150 g cheese, grated",
+    tools: ["saucepan", "baking dish"],
+    steps: `
+      Heat the oven to 200°C. Boil the pasta in a saucepan of water for 8 minutes, then drain.
+      Melt the butter in the saucepan over medium heat. Cook the fennel for 6 minutes.
+      Stir in the flour, whisk in the milk and salt, and simmer for 3 minutes, until thick.
+      Mix in the pasta, tip into a baking dish and top with the cheese. Bake for 20 minutes, until golden.`,
+  },
+  {
+    technique: "layered bake",
+    title: "Lamb lasagne",
+    own: ["lamb"],
+    takes: [["mince", "roastingVegetable"], ["meltingCheese"]],
+    minutes: 100,
+    needs: { oven: true, leastMinutes: 25 },
+    serves: 6,
+    isBatch: true,
+    ingredients:
+      "1 tbsp olive oil; 1 onion, chopped; 500 g lamb mince; 800 g tinned tomatoes; 1 tsp salt; 50 g butter; 50 g plain flour; 600 ml milk; 12 lasagne sheets; 100 g cheese, grated",
+    tools: ["frying pan", "saucepan", "baking dish"],
+    steps: `
+      Heat the oil in a frying pan over medium heat. Fry the onion and mince for 10 minutes. Add the tomatoes and salt, and simmer for 20 minutes.
+      Melt the butter in a saucepan, stir in the flour, then whisk in the milk. Simmer for 4 minutes, until thick.
+      Heat the oven to 190°C. Layer the tomato sauce, lasagne sheets and white sauce in a baking dish three times. Top with the cheese.
+      Bake for 40 minutes, until golden and bubbling.`,
+  },
+  {
+    technique: "pasta salad",
+    title: "Radish pasta salad",
+    own: ["radishes"],
+    takes: [["saladVegetable"], ["pasta"], ["tinnedFish", "bean", "meltingCheese", "ham"]],
+    offer: { as: "pasta salad", meals: ["lunch", "packed"], cuisines: ["european"] },
+    minutes: 20,
+    serves: 4,
+    ingredients:
+      "300 g pasta; 3 tbsp olive oil; 1 tbsp vinegar; 1/2 tsp salt; 250 g radishes, diced",
+    tools: ["saucepan", "bowl"],
+    steps: `
+      Boil the pasta in a saucepan of water for 10 minutes. Drain and cool under cold water.
+      Whisk the oil, vinegar and salt in a bowl.
+      Add the pasta and radishes, and toss. Keep chilled.`,
+  },
+  {
+    technique: "fried noodles",
+    title: "Turkey and mangetout noodles",
+    own: ["turkey", "mangetout"],
+    takes: [["poultry", "prawn", "tofu"], ["noodle"], ["quickVegetable", "greens"]],
+    offer: { as: "stir-fried noodles", meals: ["lunch", "dinner"], cuisines: ["eastAsian"] },
+    minutes: 25,
+    needs: { leastMinutes: 3 },
+    serves: 4,
+    ingredients:
+      "250 g noodles; 3 tbsp soy sauce; 2 tsp sugar; 2 tbsp vegetable oil; 350 g turkey breast, thinly sliced; 200 g mangetout, sliced; 2 cloves garlic, chopped",
+    tools: ["saucepan", "wok"],
+    steps: `
+      Boil the noodles in a saucepan of water for 4 minutes, then drain. Stir the soy sauce and sugar together to make a sauce.
+      Heat the oil in a wok over high heat. Stir-fry the turkey for 6 minutes, until cooked through.
+      Add the mangetout and garlic, and stir-fry for 3 minutes.
+      Add the noodles and the sauce, and toss for 2 minutes.`,
+  },
+  {
+    technique: "dumplings",
+    title: "Turkey and chive dumplings",
+    own: ["turkey", "chives"],
+    takes: [["mince", "prawn"], ["greens"]],
+    offer: { as: "dumplings", meals: ["dinner"], cuisines: ["eastAsian"] },
+    minutes: 50,
+    needs: { leastMinutes: 5 },
+    serves: 4,
+    ingredients:
+      "350 g turkey mince; 50 g chives, finely chopped; 1 tbsp grated ginger; 2 tbsp soy sauce; 30 dumpling wrappers; 1 tbsp vegetable oil; 150 ml water",
+    tools: ["bowl", "frying pan with a lid"],
+    steps: `
+      Mix the mince, chives, ginger and soy sauce in a bowl.
+      Put a spoonful on each wrapper. Wet the edge, fold and press to seal.
+      Heat the oil in a frying pan over medium heat. Fry the dumplings for 2 minutes, until golden underneath.
+      Add the water, cover and steam for 8 minutes, until the filling is cooked through.`,
+  },
+];

@@ -1,0 +1,220 @@
+import type { Base } from "../base";
+
+export const POTS: Base[] = [
+  {
+    technique: "stew",
+    title: "Venison and swede stew",
+    own: ["venison", "swede"],
+    takes: [["stewingMeat"], ["root"], ["soupVegetable", "herb"]],
+    offer: { as: "stew", meals: ["dinner"], cuisines: ["european"] },
+    minutes: 150,
+    needs: { leastMinutes: 45 },
+    serves: 4,
+    ingredients:
+      "2 tbsp vegetable oil; 700 g stewing venison, cubed; 1 onion, chopped; 2 cloves garlic, chopped; 2 tbsp plain flour; 400 g swede, in chunks; 600 ml stock; 1/2 tsp salt",
+    tools: ["casserole pot"],
+    steps: `
+      Heat the oil in a casserole pot over high heat. Brown the venison for 8 minutes.
+      Add the onion and garlic and cook over medium heat for 5 minutes. Stir in the flour.
+      Add the swede, stock and salt. Cover and simmer over low heat for 2 hours, until the meat is tender.`,
+  },
+  {
+    technique: "stew",
+    title: "Turkey and fennel casserole",
+    own: ["turkey", "fennel"],
+    takes: [
+      ["poultry", "sausage"],
+      ["soupVegetable", "root"],
+      ["bean", "herb"],
+    ],
+    offer: { as: "casserole", meals: ["dinner"], cuisines: ["european"] },
+    minutes: 55,
+    needs: { leastMinutes: 15 },
+    serves: 4,
+    ingredients:
+      "2 tbsp olive oil; 600 g turkey thigh, in large pieces; 1 onion, chopped; 2 cloves garlic, chopped; 300 g fennel, sliced; 1 tbsp plain flour; 400 ml stock; 1/2 tsp salt",
+    tools: ["casserole pot"],
+    steps: `
+      Heat the oil in a casserole pot over medium-high heat. Brown the turkey for 8 minutes.
+      Add the onion, garlic and fennel and cook for 5 minutes. Stir in the flour.
+      Add the stock and salt. Cover and simmer for 30 minutes, until the turkey is cooked through.`,
+  },
+  {
+    technique: "stew",
+    title: "Borlotti and fennel stew",
+    own: ["borlotti beans", "fennel"],
+    takes: [
+      ["bean", "roastingVegetable"],
+      ["roastingVegetable", "root"],
+      ["greens", "spice"],
+    ],
+    offer: { as: "stew", meals: ["dinner"] },
+    minutes: 40,
+    needs: { leastMinutes: 10 },
+    serves: 4,
+    ingredients:
+      "3 tbsp olive oil; 1 onion, chopped; 2 cloves garlic, chopped; 400 g fennel, diced; 400 g tinned tomatoes; 400 g tinned borlotti beans, drained; 200 ml water; 1 tsp salt",
+    tools: ["saucepan"],
+    steps: `
+      Heat the oil in a saucepan over medium heat. Cook the onion, garlic and fennel for 8 minutes.
+      Add the tomatoes, beans, water and salt.
+      Cover and simmer for 25 minutes, until thick and the vegetables are tender.`,
+  },
+  {
+    technique: "stew",
+    title: "Hake and fennel stew",
+    own: ["hake", "fennel"],
+    takes: [
+      ["fish", "prawn"],
+      ["soupVegetable", "bean"],
+    ],
+    offer: { as: "stew", meals: ["dinner"], cuisines: ["european"] },
+    minutes: 30,
+    serves: 4,
+    ingredients:
+      "2 tbsp olive oil; 1 onion, chopped; 2 cloves garlic, chopped; 250 g fennel, sliced; 400 g tinned tomatoes; 250 ml water; 1/2 tsp salt; 500 g hake, in chunks",
+    tools: ["saucepan"],
+    steps: `
+      Heat the oil in a saucepan over medium heat. Cook the onion, garlic and fennel for 6 minutes.
+      Add the tomatoes, water and salt, and simmer for 12 minutes.
+      Add the hake. Cover and simmer for 6 minutes, until cooked through.`,
+  },
+  {
+    technique: "simmered mince",
+    title: "Spiced lamb mince",
+    own: ["lamb", "allspice"],
+    takes: [["mince"], ["bean", "quickVegetable"], ["spice"]],
+    offer: { as: "one-pot", meals: ["dinner"] },
+    minutes: 50,
+    needs: { leastMinutes: 15 },
+    serves: 4,
+    ingredients:
+      "1 tbsp vegetable oil; 1 onion, chopped; 2 cloves garlic, chopped; 500 g lamb mince; 2 tsp ground allspice; 400 g tinned tomatoes; 200 ml stock; 1/2 tsp salt",
+    tools: ["saucepan"],
+    steps: `
+      Heat the oil in a saucepan over medium heat. Cook the onion and garlic for 5 minutes.
+      Add the mince and brown it for 8 minutes, breaking it up. Stir in the allspice.
+      Add the tomatoes, stock and salt. Simmer for 30 minutes, until thick and the mince is cooked through.`,
+  },
+  {
+    technique: "curry",
+    title: "Turkey curry",
+    own: ["turkey"],
+    takes: [["poultry"], ["greens", "quickVegetable", "root"]],
+    offer: { as: "curry", meals: ["dinner"], cuisines: ["southAsian"] },
+    minutes: 45,
+    needs: { leastMinutes: 10 },
+    serves: 4,
+    ingredients:
+      "2 tbsp vegetable oil; 1 onion, chopped; 3 cloves garlic, chopped; 1 tbsp grated ginger; 2 tbsp curry powder; 600 g turkey breast, cubed; 400 g tinned tomatoes; 150 ml water; 1 tsp salt",
+    tools: ["saucepan"],
+    steps: `
+      Heat the oil in a saucepan over medium heat. Cook the onion for 8 minutes, until golden.
+      Stir in the garlic, ginger and curry powder for 1 minute. Add the turkey and fry for 5 minutes.
+      Add the tomatoes, water and salt. Cover and simmer for 20 minutes, until the turkey is cooked through.`,
+  },
+  {
+    technique: "curry",
+    title: "Goat curry",
+    own: ["goat"],
+    takes: [["stewingMeat"], ["root", "greens"]],
+    offer: { as: "curry", meals: ["dinner"], cuisines: ["southAsian"] },
+    minutes: 130,
+    needs: { leastMinutes: 10 },
+    serves: 4,
+    ingredients:
+      "2 tbsp vegetable oil; 2 onions, chopped; 3 cloves garlic, chopped; 1 tbsp grated ginger; 2 tbsp curry powder; 700 g goat, cubed; 400 g tinned tomatoes; 300 ml water; 1 tsp salt",
+    tools: ["saucepan"],
+    steps: `
+      Heat the oil in a saucepan over medium heat. Cook the onions for 8 minutes, until golden.
+      Stir in the garlic, ginger and curry powder for 1 minute. Add the goat and brown it for 6 minutes.
+      Add the tomatoes, water and salt. Cover and simmer for 1 hour 45 minutes, until the meat is tender.`,
+  },
+  {
+    technique: "curry",
+    title: "Turnip curry",
+    own: ["turnip"],
+    takes: [
+      ["roastingVegetable", "root", "bean", "tofu"],
+      ["bean", "greens"],
+    ],
+    offer: { as: "curry", meals: ["dinner"], cuisines: ["southAsian"] },
+    minutes: 40,
+    needs: { leastMinutes: 10 },
+    serves: 4,
+    ingredients:
+      "2 tbsp vegetable oil; 1 onion, chopped; 3 cloves garlic, chopped; 1 tbsp grated ginger; 2 tbsp curry powder; 600 g turnips, cubed; 400 g tinned tomatoes; 250 ml water; 1 tsp salt",
+    tools: ["saucepan"],
+    steps: `
+      Heat the oil in a saucepan over medium heat. Cook the onion for 8 minutes, until golden.
+      Stir in the garlic, ginger and curry powder for 1 minute.
+      Add the turnips, tomatoes, water and salt. Cover and simmer for 25 minutes, until tender.`,
+  },
+  {
+    technique: "curry",
+    title: "Coconut hake curry",
+    own: ["hake"],
+    takes: [
+      ["fish", "prawn"],
+      ["greens", "quickVegetable"],
+    ],
+    offer: { as: "coconut curry", meals: ["dinner"], cuisines: ["southAsian"] },
+    minutes: 25,
+    serves: 4,
+    ingredients:
+      "1 tbsp vegetable oil; 1 onion, chopped; 2 cloves garlic, chopped; 1 tbsp grated ginger; 1 tbsp curry powder; 400 ml coconut milk; 1/2 tsp salt; 500 g hake, in chunks",
+    tools: ["saucepan"],
+    steps: `
+      Heat the oil in a saucepan over medium heat. Cook the onion for 6 minutes, until soft.
+      Stir in the garlic, ginger and curry powder for 1 minute. Add the coconut milk and salt, and simmer for 5 minutes.
+      Add the hake and simmer gently for 6 minutes, until cooked through.`,
+  },
+  {
+    technique: "dal",
+    title: "Moong dal",
+    own: ["moong dal"],
+    takes: [["lentil"], ["greens", "root"]],
+    offer: { as: "dal", meals: ["lunch", "dinner"], cuisines: ["southAsian"] },
+    minutes: 40,
+    needs: { leastMinutes: 15 },
+    serves: 4,
+    ingredients:
+      "250 g moong dal, rinsed; 900 ml water; 1/2 tsp turmeric; 1 tsp salt; 2 tbsp vegetable oil; 1 tsp cumin seeds; 1 onion, chopped; 3 cloves garlic, chopped",
+    tools: ["saucepan", "frying pan"],
+    steps: `
+      Put the dal, water, turmeric and salt in a saucepan. Bring to the boil, then simmer for 25 minutes, until soft.
+      Heat the oil in a frying pan over medium heat. Fry the cumin seeds, onion and garlic for 8 minutes, until golden.
+      Stir them into the dal and simmer for 2 minutes.`,
+  },
+  {
+    technique: "steamed shellfish",
+    title: "Clams with shallots",
+    own: ["clams", "shallots"],
+    takes: [["shellfish"], ["herb"]],
+    offer: { as: "steamed in the pot", meals: ["dinner"], cuisines: ["european"] },
+    minutes: 20,
+    serves: 4,
+    ingredients:
+      "1.5 kg clams, scrubbed; 2 tbsp olive oil; 2 shallots, chopped; 2 cloves garlic, chopped; 150 ml stock",
+    tools: ["large pot with a lid"],
+    steps: `
+      Throw away any clams that are cracked or stay open when tapped.
+      Heat the oil in a large pot over medium heat. Cook the shallots and garlic for 3 minutes.
+      Add the stock and clams. Cover and cook over high heat for 5 minutes, until they open. Throw away any that stay shut.`,
+  },
+  {
+    technique: "mash",
+    title: "Celeriac mash",
+    own: ["celeriac"],
+    takes: [["root"], ["herb", "greens"]],
+    offer: { as: "mash", meals: ["side"], cuisines: ["european"] },
+    minutes: 30,
+    needs: { leastMinutes: 8 },
+    serves: 4,
+    ingredients: "900 g celeriac, peeled and cubed; 40 g butter; 80 ml milk; 1/2 tsp salt",
+    tools: ["saucepan", "masher"],
+    steps: `
+      Boil the celeriac in a saucepan of water for 18 minutes, until tender. Drain well.
+      Mash with the butter, milk and salt until smooth.`,
+  },
+];

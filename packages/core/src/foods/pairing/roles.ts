@@ -1,0 +1,158 @@
+import { foodAttribute } from "../attributes/attribute";
+import type { Food } from "../vocabulary";
+
+const PROTEINS = [
+  "bird",
+  "poultry",
+  "mince",
+  "sausage",
+  "steak",
+  "chop",
+  "stewingMeat",
+  "joint",
+  "cured",
+  "ham",
+  "fish",
+  "tinnedFish",
+  "prawn",
+  "shellfish",
+  "tofu",
+] as const;
+
+/** What a technique is built on: there is no pilaf without rice. */
+const CARRIERS = [
+  "egg",
+  "pasta",
+  "noodle",
+  "rice",
+  "risottoRice",
+  "grain",
+  "oats",
+  "bread",
+  "wrap",
+] as const;
+
+/** A part that a food can play in a dish. Foods with one role cook alike, so one can take another's place. */
+export type Role =
+  | (typeof PROTEINS)[number]
+  | (typeof CARRIERS)[number]
+  | "bean"
+  | "lentil"
+  | "greens"
+  | "quickVegetable"
+  | "roastingVegetable"
+  | "soupVegetable"
+  | "fritterVegetable"
+  | "saladVegetable"
+  | "root"
+  | "tomato"
+  | "meltingCheese"
+  | "crumblyCheese"
+  | "softCheese"
+  | "bakingFruit"
+  | "softFruit"
+  | "driedFruit"
+  | "citrus"
+  | "cocoa"
+  | "sweetSpice"
+  | "nut"
+  | "herb"
+  | "spice"
+  | "chilli";
+
+const rolesByKind = foodAttribute<Role[]>([
+  [["poultry", "bird"], "chicken, turkey, duck"],
+  [["bird"], "whole chicken, whole turkey, whole duck, goose, guinea fowl, poussin, pheasant"],
+  [
+    ["poultry"],
+    "chicken breast, chicken thigh, chicken leg, drumstick, chicken tender, chicken wing, turkey breast, turkey thigh, rabbit",
+  ],
+  [["stewingMeat", "steak", "joint", "mince"], "beef, lamb, venison, mutton, goat, veal"],
+  [["chop", "stewingMeat", "joint", "mince"], "pork"],
+  [
+    ["stewingMeat"],
+    "stewing beef, beef shin, short rib, beef cheek, oxtail, lamb shank, lamb neck, pork cheek, veal shank",
+  ],
+  [
+    ["joint", "stewingMeat"],
+    "brisket, pork shoulder, pork belly, lamb shoulder, lamb leg, pork leg",
+  ],
+  [["joint"], "topside, silverside, prime rib, pork loin, gammon, pork rib"],
+  [["steak"], "steak, lamb chop, lamb rump, duck breast"],
+  [["chop"], "pork chop, pork tenderloin, veal escalope, veal chop"],
+  [["mince"], "mince, sausage meat"],
+  [["sausage"], "sausage, smoked sausage"],
+  [["cured"], "bacon, pancetta, guanciale, chorizo, lap cheong"],
+  [["ham", "cured"], "ham, cured ham, salami, pepperoni, pastrami, mortadella, cooked chicken"],
+  [["ham"], "smoked salmon"],
+  [["fish"], "fish"],
+  [["tinnedFish"], "tuna, sardine"],
+  [["prawn"], "prawn, scallop, squid"],
+  [["shellfish"], "mussel, clam, cockle"],
+  [["tofu"], "tofu, tempeh, seitan, quorn, paneer"],
+  [["egg"], "egg"],
+  [["pasta"], "pasta"],
+  [[], "lasagne, silken tofu, aquafaba, spring onion, garlic"],
+  [["noodle"], "noodle"],
+  [["rice"], "rice"],
+  [["risottoRice"], "risotto rice, paella rice"],
+  [
+    ["grain"],
+    "quinoa, couscous, pearl couscous, bulgur, freekeh, farro, barley, millet, buckwheat",
+  ],
+  [["oats"], "oat"],
+  [["bread"], "bread, brioche, challah, bagel"],
+  [["wrap"], "tortilla, lavash"],
+  [["bean"], "bean, chickpea, broad bean"],
+  [["lentil"], "lentil, dal, split pea"],
+  [["greens"], "greens, spinach, kale, chard, bok choy, choy sum, gai lan, napa cabbage"],
+  [["greens", "saladVegetable"], "cabbage"],
+  [
+    ["saladVegetable"],
+    "lettuce, salad leaf, watercress, cucumber, radish, avocado, radicchio, endive",
+  ],
+  [["saladVegetable", "soupVegetable"], "celery"],
+  [["saladVegetable", "soupVegetable", "tomato"], "tomato"],
+  [
+    ["quickVegetable"],
+    "green bean, runner bean, mangetout, sugar snap, baby corn, bean sprout, okra, edamame, samphire",
+  ],
+  [["quickVegetable", "soupVegetable"], "leek, mushroom, asparagus, mixed vegetable"],
+  [["quickVegetable", "soupVegetable", "fritterVegetable"], "pea, corn, broccoli"],
+  [["quickVegetable", "roastingVegetable", "soupVegetable", "fritterVegetable"], "courgette"],
+  [
+    ["quickVegetable", "roastingVegetable", "saladVegetable", "soupVegetable"],
+    "bell pepper, fennel",
+  ],
+  [["roastingVegetable"], "aubergine, brussels sprout, marrow"],
+  [["roastingVegetable", "soupVegetable"], "cauliflower, squash"],
+  [["root", "soupVegetable"], "potato, swede, turnip, celeriac, jerusalem artichoke, yam"],
+  [["root", "soupVegetable", "fritterVegetable"], "sweet potato, parsnip, beetroot"],
+  [["root", "soupVegetable", "fritterVegetable", "saladVegetable"], "carrot"],
+  [["meltingCheese"], "cheese"],
+  [["crumblyCheese"], "feta, goat cheese, blue cheese, cotija, queso fresco, halloumi"],
+  [["softCheese"], "soft cheese, ricotta, mascarpone, creme fraiche"],
+  [["bakingFruit"], "apple, pear, rhubarb, gooseberry, quince, greengage, damson"],
+  [["bakingFruit", "softFruit"], "stone fruit, fig, cherry, pineapple"],
+  [["softFruit"], "berry, banana, mango, blackcurrant, redcurrant, passion fruit, kiwi"],
+  [["driedFruit"], "dried fruit, date"],
+  [["citrus"], "lemon, lime, orange"],
+  [["cocoa"], "cocoa, chocolate, chocolate chip"],
+  [["sweetSpice"], "cinnamon, cardamom, nutmeg, vanilla, ground ginger, mixed spice"],
+  [["nut"], "nut, pine nut, sesame seed, pumpkin seed, sunflower seed, desiccated coconut"],
+  [["herb"], "herb, bay leaf, thai basil, herbes de provence, italian seasoning, pesto"],
+  [
+    ["spice"],
+    `cumin, paprika, smoked paprika, turmeric, ground coriander, curry powder, garam masala, sumac,
+    zaatar, ras el hanout, five spice, cajun seasoning, harissa, mustard, tahini, miso`,
+  ],
+  [["chilli", "spice"], "chilli flake, chilli, chilli powder, cayenne"],
+  [["chilli"], "ginger, fish sauce, oyster sauce, hoisin, gochujang, sriracha"],
+]);
+
+export const rolesOf = (food: Food | undefined): readonly Role[] =>
+  (food && rolesByKind(food)) ?? [];
+
+export const isProtein = (role: Role): boolean => PROTEINS.some((protein) => protein === role);
+
+export const isCarrier = (role: Role): boolean => CARRIERS.some((carrier) => carrier === role);
