@@ -24,24 +24,26 @@ export const ServingsStepper = ({ recipe }: { recipe: Recipe }): ReactElement =>
   };
 
   return (
-    <View className="flex-row flex-wrap items-center gap-x-3 gap-y-2">
-      <View
-        role="group"
-        aria-label="Servings"
-        className="max-w-full flex-row items-center rounded-lg border border-border"
-      >
+    <View className="grow flex-row flex-wrap items-center justify-end gap-x-3 gap-y-2">
+      <View role="group" aria-label="Servings" className="max-w-full flex-row items-center">
         <IconButton
           label="Fewer servings"
           icon={Minus}
+          repeats
           disabled={servings <= LIMITS.minServings}
           onPress={() => step(-1)}
         />
-        <Text variant="label" aria-live="polite" className="min-w-28 shrink px-1 text-center">
+        <Text
+          variant="label"
+          aria-live="polite"
+          className="min-w-[72px] shrink text-center text-sm"
+        >
           {servingsInWords(servings)}
         </Text>
         <IconButton
           label="More servings"
           icon={Plus}
+          repeats
           disabled={servings >= LIMITS.maxServings}
           onPress={() => step(1)}
         />

@@ -10,5 +10,5 @@ export * from "./pairing";
 export * from "./shopping";
 export type { Shelf } from "./tables";
 export { isTapWater } from "./tap-water";
-export { wordSet, wordTable } from "./word-set";
+export { anyOf, wordSet, wordTable } from "./word-set";
 export { foldText, isPlural, wordsOf } from "./words";

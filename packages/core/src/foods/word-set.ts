@@ -32,3 +32,6 @@ export const markedWords = (rows: string): [word: string, marks: string[]][] =>
 /** The ways to write a word that a table gives with hyphens: "low-fat", "low fat" and "lowfat". */
 export const spacingsOf = (word: string): string[] =>
   word.includes("-") ? ["-", " ", ""].map((gap) => word.replaceAll("-", gap)) : [word];
+
+/** Regex source for any one of a list with commas. */
+export const anyOf = (list: string): string => `(?:${list.trim().split(/,\s*/).join("|")})`;

@@ -1,13 +1,16 @@
-import { findUnit, NUMBER, unitAtStart } from "../units";
+import { descriptorPattern, PHRASES } from "../foods";
+import { findUnit, NUMBER, NUMBER_WORD, RANGE_JOIN, unitAtStart } from "../units";
 import { atStart, BRACKETED, type Draft, moveBefore, type Stage, skip } from "./draft";
 import { readPlainUnit } from "./unit";
-import { ADVERB, END, PREPARATION, PROCESS, SIZE, SOLD_PREPARED, UNIT_QUALIFIER } from "./words";
+import { ADVERB, END, PREPARATION, PROCESS, SIZE, UNIT_QUALIFIER } from "./words";
 
 const DIMENSION = `${NUMBER}[ -]?(?:inch|in\\.?|cm|mm|["”])(?:[ -](?:thick|long|wide))?(?: (?:cubes?|cubed|pieces?|slices?|dice|chunks?))?`;
-const SHAPE = "(?:thin|thick|fat|plump)(?= asparagus| garlic| slices)";
+const SHAPE = `${descriptorPattern("build")}(?= ${PHRASES.SIZED_BY_BUILD})`;
+/** The "or 2 large" of "4 small or 2 large leeks". */
+const OTHER_COUNT = `or (?:${NUMBER}|${NUMBER_WORD})(?:${RANGE_JOIN}${NUMBER})?(?: ${SIZE})?`;
 
 const ASIDE = atStart(
-  `${BRACKETED}|(?:${SIZE}|${DIMENSION}|${SHAPE}|heaped|heaping|level|scant|generous|optional)${END}`,
+  `${BRACKETED}|(?:${SIZE}|${DIMENSION}|${SHAPE}|${OTHER_COUNT}|${descriptorPattern("fullness")}|optional)${END}`,
 );
 const TASK = atStart(
   `(?:(?:${ADVERB}[ -]){0,2}${PREPARATION}|(?:${ADVERB}[ -]){1,2}${PROCESS}|freshly [a-z]+ed|fresh[ -](?:ground|cracked|grated|squeezed))${END}`,
@@ -17,8 +20,8 @@ const CONJUNCTION = /^,? (?:and|or|&) |^, /i;
 /** Also as French, Spanish and Italian put it. A capital may open a brand, as in "De Cecco". */
 const OF = /^(?:[Oo]f |OF |d[ei] |d['’])(?=\S)/;
 const GAP = /^,? ?(?=[^ ,;:.)])/;
-const PRODUCT = atStart(SOLD_PREPARED);
-const TINNED_TOMATOES = atStart(`${PREPARATION} (?:[a-zà-ž]+ ){0,2}tomatoes`);
+const PRODUCT = atStart(PHRASES.SOLD_PREPARED);
+const TINNED_PRODUCT = atStart(`${PREPARATION} (?:[a-zà-ž]+ ){0,2}${PHRASES.TINNED_PREPARED}`);
 const QUALIFIERS = atStart(`(?:${UNIT_QUALIFIER} )?`);
 const MOST_DESCRIPTORS = 12;
 
@@ -65,7 +68,7 @@ export const readDescriptors: Stage = (start) => {
   let draft = start;
   for (let count = 0; count < MOST_DESCRIPTORS; count += 1) {
     if (draft.unit) draft = { ...draft, rest: draft.rest.replace(OF, "") };
-    if (PRODUCT.test(draft.rest) || (isTinned(draft) && TINNED_TOMATOES.test(draft.rest))) break;
+    if (PRODUCT.test(draft.rest) || (isTinned(draft) && TINNED_PRODUCT.test(draft.rest))) break;
     const words = containerAtStart(draft) ?? descriptorAtStart(draft.rest);
     const next = words ? moveBefore(draft, words) : draft;
     const withUnit =

@@ -1,15 +1,25 @@
-import { alternativesOf, describeName, isPlural, listedFood } from "../foods";
+import {
+  alternativesOf,
+  describeName,
+  findFoods,
+  isPlural,
+  isRaw,
+  lineageOf,
+  listedFood,
+  PHRASES,
+} from "../foods";
 import { findUnit, measureAtStart } from "../units";
 import { atStart, type Draft, type Stage } from "./draft";
-import { ADJECTIVE, COMES_IN_KINDS, END, PART, REMARK_START } from "./words";
+import { ADJECTIVE, END, REMARK_START } from "./words";
 
+const { COMES_IN_KINDS, PART } = PHRASES;
 const SEPARATOR = /(,? (?:and|&) |, )/i;
-const SEASONING = /\b(?:salt(?: flakes)?|pepper)$/i;
+const SEASONING = new RegExp(`\\b${PHRASES.SEASONING}$`, "i");
 const ONLY_DESCRIBES = atStart(`(?:(?:${ADJECTIVE}|${PART}) ?){1,4}$`);
 const REMARK = atStart(`(?:${REMARK_START}|or|not|from|with|in)${END}`);
 /** In "ground cumin and coriander" both are ground. */
-const SHARED_STATE = /^(?:ground|dried|smoked|frozen) (?!.*\b(?:pepper|salt)$)/i;
-const ONE_DISH = /^mac(?:aroni)? (?:and|&) cheese/i;
+const SHARED_STATE = /^(?:ground|dried|smoked|frozen) /i;
+const HAS_KINDS = new RegExp(`${COMES_IN_KINDS}s?$`, "i");
 export const MOST_IN_A_LINE = 8;
 
 /** "Kosher salt" is a food alone. "Basil sauce" may be the end of "tomato and basil sauce". */
@@ -28,16 +38,31 @@ const withEndOfLast = (name: string, last: string, isEach: boolean): string => {
   return isParallel && listedFood(name + last.slice(cut)) ? name + last.slice(cut) : name;
 };
 
+/** "Flour, sugar, oats" are three foods, but "nuts, walnuts, pecans" is one and its kinds. */
+const areUnrelated = (items: Draft[]): boolean => {
+  const [first, ...others] = items.map(({ rest }) => describeName(rest).food);
+  const isGeneral =
+    HAS_KINDS.test(items[0]?.rest ?? "") && others.every((food) => food && isRaw(food.id));
+  return (
+    first !== undefined &&
+    others.length > 1 &&
+    !isGeneral &&
+    !others.some((food) => food && lineageOf(food).includes(first))
+  );
+};
+
 /**
  * The foods of "oil, salt and pepper, to taste", each with the remarks that follow the last. An
- * amount belongs to one food, so a measured line is a list only with "each" or for seasonings.
+ * amount belongs to the first, unless the line says "each".
  */
 export const readList = (line: Draft, readItem: (text: string) => Draft): Draft[] | undefined => {
   const text = line.unit ? line.rest.replace(/^each:? (?:of )?/i, "") : line.rest;
   const isEach = text !== line.rest;
   const isShared = isEach || line.quantity === undefined;
-  if (!SEPARATOR.test(text) || ONE_DISH.test(text)) return undefined;
-  if (!isShared && !/\bsalt\b/i.test(text)) return undefined;
+  if (!SEPARATOR.test(text)) return undefined;
+  // "Mac and cheese" is one food.
+  if (SEPARATOR.test(findFoods(text.slice(0, 40)).find(({ start }) => start === 0)?.name ?? ""))
+    return undefined;
 
   // Items are at the even places, and what separates them at the odd.
   const pieces = text.split(SEPARATOR);
@@ -53,11 +78,13 @@ export const readList = (line: Draft, readItem: (text: string) => Draft): Draft[
   const areSeasonings = items.every(({ rest }) => SEASONING.test(rest));
   // "Cheese, cheddar" is one food and its kind.
   const isList = items.length > 2 || (items.length === 2 && (areSeasonings || listed[1] !== ", "));
-  if (!isList || !(isShared || areSeasonings) || listedFood(listed.join(""))) return undefined;
+  if (!isList || !(isShared || areSeasonings || areUnrelated(items)) || listedFood(listed.join("")))
+    return undefined;
 
   const remainder = pieces.slice(listed.length).join("");
   const remark = `${items.at(-1)?.after.join(", ")}${remainder}`.replace(/^[, ]+/, "");
-  const state = SHARED_STATE.exec(items[0]?.rest ?? "")?.[0];
+  const first = items[0]?.rest ?? "";
+  const state = SEASONING.test(first) ? undefined : SHARED_STATE.exec(first)?.[0];
   const last = items.at(-1)?.rest ?? "";
   return items.map((item, at) => {
     const source =
@@ -69,7 +96,6 @@ export const readList = (line: Draft, readItem: (text: string) => Draft): Draft[
   });
 };
 
-const HAS_KINDS = new RegExp(`${COMES_IN_KINDS}s?$`, "i");
 const CHOICES =
   /^((?:[^,;()]{1,40}, ){0,4}[^,;()]{1,40}?),? or ([^,;()]{1,40}?)(?:[,;] | (?=\()|$)/;
 

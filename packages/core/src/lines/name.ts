@@ -1,15 +1,8 @@
-import { findUnit, measureAtStart, NUMBER, unitForCount } from "../units";
+import { PHRASES } from "../foods";
+import { findUnit, measureAtStart, NUMBER, unitAtStart, unitForCount } from "../units";
 import { atStart, BRACKETED, type Stage } from "./draft";
 import { measuresAtStart } from "./unit";
-import {
-  ADJECTIVE,
-  ADVERB,
-  END,
-  PREPARATION,
-  PROCESS,
-  REMARK_START,
-  UNIT_AFTER_NAME,
-} from "./words";
+import { ADJECTIVE, ADVERB, END, PREPARATION, PROCESS, REMARK_START } from "./words";
 
 const TASK = `(?:${ADVERB} ){0,2}(?:${PREPARATION}|${PROCESS})${END}`;
 const TASK_END = `$|[,;.]| \\(| (?:and|or|in|into|to|with|for|on|at|then|until|if|but|fine|thin|small|well|lengthwise|lengthways|crosswise|overnight|up|[a-zà-ž]+ly)${END}| \\d`;
@@ -25,13 +18,16 @@ const ASIDE = atStart(
 const BRACKET = atStart(` ?${BRACKETED}`);
 const BOUNDARY = /[ ,;:([*–—.]/g;
 
+const withoutPack = (text: string): string => {
+  const found = text.startsWith(" ") ? unitAtStart(text.slice(1)) : undefined;
+  return found?.unit.kind === "pack" ? text.slice(1 + found.text.length) : text;
+};
+
 /** An amount that closes the line or a clause: "salt 5 ml", "eggs 6", but not "flour 405". */
 const startsAmount = (text: string): boolean => {
   const measures = measuresAtStart(text);
   const end = measures || (measureAtStart(text)?.text ?? "");
-  const isLast = /^(?: (?:tin|can|jar|bag|box|tub|pack|packet|bottle|carton))?(?:$|[,;]| \()/i.test(
-    text.slice(end.length),
-  );
+  const isLast = /^(?:$|[,;]| \()/.test(withoutPack(text.slice(end.length)));
   return /^[\d¼-¾⅐-⅞]/.test(end) && isLast && (measures !== "" || /^[1-9]\d?$/.test(end));
 };
 
@@ -67,7 +63,7 @@ export const readName: Stage = (draft) => {
   };
 };
 
-const LAST_WORD_UNIT = new RegExp(` (${UNIT_AFTER_NAME})$`, "i");
+const LAST_WORD_UNIT = new RegExp(` (${PHRASES.UNIT_AFTER_NAME})$`, "i");
 
 /** "2 garlic cloves" is two cloves of garlic. */
 export const readUnitAfterName: Stage = (draft) => {

@@ -1,5 +1,7 @@
+import { describeName, isAnimal, isPlural, PHRASES } from "../foods";
 import {
   canonicalUnit,
+  countAtStart,
   findUnit,
   measureAtStart,
   NUMBER,
@@ -9,16 +11,9 @@ import {
   unitAtStart,
 } from "../units";
 import { atStart, moveBefore, type Stage, skip } from "./draft";
-import {
-  APPROXIMATELY,
-  END,
-  NOT_AN_AMOUNT,
-  PART,
-  UNIT_QUALIFIER,
-  UTENSIL,
-  VAGUE_AMOUNT,
-} from "./words";
+import { APPROXIMATELY, END, UNIT_QUALIFIER, VAGUE_AMOUNT } from "./words";
 
+const { NOT_AN_AMOUNT, PART, UTENSIL } = PHRASES;
 const ANY_NUMBER = String.raw`(?:${NUMBER}|${NUMBER_WORD}|half\b|an?\b)`;
 
 /** Regex source for words that stand before the amount: "about", "juice of", "a few". */
@@ -32,13 +27,6 @@ export const readOpening: Stage = (draft) => {
   return words && draft.before.length < 2 ? readOpening(moveBefore(draft, words)) : draft;
 };
 
-const PHRASES: [pattern: RegExp, quantity: number][] = [
-  [atStart("(?:an? )?half[ -](?:an? )?dozen "), 6],
-  [atStart("(?:an? )?dozen "), 12],
-  [atStart("(?:an? |one[ -])?half (?:of )?(?:an? )?"), 0.5],
-  [atStart("(?:an? |one[ -])quarter (?:of )?(?:an? )?|quarter (?:of )?an? "), 0.25],
-];
-
 const NAME_LIKE_AMOUNT = atStart(NOT_AN_AMOUNT + END);
 const TOOL = atStart(`(?:(?!(?:for|in|of|to|from) )[^ ,(]{1,20} ){1,4}${UTENSIL}$`);
 const TIN_SIZE = atStart(
@@ -46,7 +34,7 @@ const TIN_SIZE = atStart(
 );
 const ARTICLE = atStart("an? ");
 const QUALIFIERS = atStart(`(?:${UNIT_QUALIFIER} ){0,2}`);
-const AND_A_HALF = atStart(" and a half ");
+const SPACED_THOUSANDS = /^[1-9] \d{3} ?(?:g|ml) ([^,;(]{1,60})/;
 const FILLER = atStart("(?:of )?an? |item\\(s\\) ");
 const RANGE = atStart(RANGE_JOIN);
 
@@ -55,7 +43,7 @@ const readArticle: Stage = (draft) => {
   const article = ARTICLE.exec(draft.rest)?.[0];
   if (!article) return draft;
   const rest = skip(draft.rest, article);
-  if (quantityAtStart(rest)) return readQuantity({ ...draft, rest });
+  if (countAtStart(rest)) return readQuantity({ ...draft, rest });
   const unit = unitAtStart(rest.replace(QUALIFIERS, ""))?.unit;
   return unit?.kind === "piece" ? { ...draft, rest } : { ...draft, rest, quantity: 1 };
 };
@@ -71,31 +59,27 @@ const withoutRepeatedUnit = (text: string): string => {
   return isRange ? `${quantityAtStart(text)?.text}-${rest}` : text;
 };
 
+/** "1 500 g flour" is 1500 g, where "1 500 g bag" and "2 150 g steaks" count things of that size. */
+const withThousandsJoined = (text: string): string => {
+  const [, name = ""] = SPACED_THOUSANDS.exec(text) ?? [];
+  const { food } = describeName(name);
+  const isLoose = food && !isAnimal(food) && !isPlural(name) && !name.split(" ").some(unitAtStart);
+  return isLoose ? text.replace(" ", "") : text;
+};
+
 export const readQuantity: Stage = (draft) => {
   if (NAME_LIKE_AMOUNT.test(draft.rest) || TIN_SIZE.test(draft.rest)) return draft;
-  for (const [pattern, quantity] of PHRASES) {
-    const words = pattern.exec(draft.rest)?.[0];
-    if (words) return { ...draft, quantity, rest: skip(draft.rest, words) };
-  }
-  const text = withoutRepeatedUnit(draft.rest);
-  const measure = measureAtStart(text);
-  const number = quantityAtStart(text);
-  if (!measure || !number) return readArticle(draft);
+  const text = withThousandsJoined(withoutRepeatedUnit(draft.rest));
+  const count = countAtStart(text);
+  if (!count) return readArticle(draft);
 
-  const after = text.slice(number.text.length);
+  const after = text.slice(count.text.length);
+  const unit = findUnit(measureAtStart(text)?.unit);
   const isSize =
-    (after.startsWith("-") && findUnit(measure.unit)?.kind === "length") ||
-    (findUnit(measure.unit)?.size !== undefined && TOOL.test(text));
-  const isInsideWord = !measure.unit && !/^(?:[ (]|[x×][ \d])/i.test(after);
+    (after.startsWith("-") && unit?.kind === "length") ||
+    (unit?.size !== undefined && TOOL.test(text));
+  const isInsideWord = !unit && !/^(?:[ (]|[x×][ \d])/i.test(after);
   if (isSize || isInsideWord) return draft;
-
-  const half = AND_A_HALF.exec(after)?.[0] ?? "";
-  const rest = after.slice(half.length).replace(/^[ -]/, "").replace(FILLER, "");
-  const times = /^dozen /i.test(rest) ? 12 : 1;
-  return {
-    ...draft,
-    quantity: (number.quantity + (half ? 0.5 : 0)) * times,
-    quantityMax: number.quantityMax && number.quantityMax * times,
-    rest: rest.replace(/^dozen /i, ""),
-  };
+  const rest = after.replace(/^[ -]/, "").replace(FILLER, "");
+  return { ...draft, quantity: count.quantity, quantityMax: count.quantityMax, rest };
 };

@@ -1,5 +1,5 @@
 import * as fc from "fast-check";
-import { formatIngredient, isOptional, readIngredientLine } from ".";
+import { formatIngredient, isOptional, nameForCount, packSizeOf, readIngredientLine } from ".";
 
 const read = (line) => readIngredientLine(line)[0];
 const names = (line) => readIngredientLine(line).map(({ name }) => name);
@@ -28,6 +28,12 @@ const CASES = {
     ["one and a half cups kefir", 1.5, "cup", "kefir", "1½ cups kefir"],
     ["1,000 g swede", 1000, "g", "swede", "1000 g swede"],
     ["1.250 g swede", 1250, "g", "swede", "1250 g swede"],
+    ["1,250 kg beef", 1.25, "kg", "beef", "1.25 kg beef"],
+    ["1,500 l stock", 1.5, "l", "stock", "1.5 l stock"],
+    ["1 000 g flour", 1000, "g", "flour", "1000 g flour"],
+    ["1\u202f250 ml milk", 1250, "ml", "milk", "1250 ml milk"],
+    ["2 400 g tins tomatoes", 2, "tin", "tomatoes", "2 tins (400 g each) tomatoes"],
+    ["2 150 g steaks", 2, none, "steaks", "2 steaks (150 g each)"],
     ["Half an onion", 0.5, none, "onion", "½ onion"],
     ["a quince", 1, none, "quince", "1 quince"],
     ["2 dozen cockles", 24, none, "cockles", "24 cockles"],
@@ -51,7 +57,10 @@ const CASES = {
   "second measures": [
     ["160g/5½oz suet", 160, "g", "suet", "160 g (5½ oz) suet"],
     ["1 cup (240 ml) kefir", 1, "cup", "kefir"],
-    ["1 lb 4 oz swede", 1, "lb", "swede", "1 lb plus 4 oz swede"],
+    ["1 lb 4 oz beef", 1.25, "lb", "beef", "1¼ lb beef"],
+    ["2lb 3oz swede", 2.1875, "lb", "swede", "2 lb 3 oz swede"],
+    ["4 small or 2 large leeks", 4, none, "leeks"],
+    ["1 large or 2-3 small onions, sliced", 1, none, "onions"],
     ["1 cup plus 2 tbsp spelt flour", 1, "cup", "spelt flour"],
     ["50 g ghee or 3 tbsp oil", 50, "g", "ghee", "50 g ghee, or 3 tbsp oil"],
   ],
@@ -119,6 +128,8 @@ describe("a line of several foods", () => {
     ["1 tsp each ground cumin and coriander", ["1 tsp ground cumin", "1 tsp ground coriander"]],
     ["dried thyme, oregano and salt", ["dried thyme", "dried oregano", "salt"]],
     ["½ tsp salt and ¼ tsp pepper", ["½ tsp salt", "¼ tsp pepper"]],
+    ["1 cup flour, sugar, oats", ["1 cup flour", "sugar", "oats"]],
+    ["2 carrots, leek and celery, diced", ["2 carrots, diced", "leek, diced", "celery, diced"]],
     ["rice and naan (optional)", ["rice, optional", "naan, optional"]],
   ])("%s is taken apart", (line, shown) => {
     expect(readIngredientLine(line).map((fields) => formatIngredient(fields))).toEqual(shown);
@@ -131,6 +142,8 @@ describe("a line of several foods", () => {
     "macaroni and cheese",
     "red and green pepper",
     "lemon, zest and juice",
+    "1 cup nuts, walnuts, pecans",
+    "1 l stock, chicken, beef",
     "herbs, such as basil and parsley",
   ])("%s is one food", (line) => {
     expect(names(line)).toHaveLength(1);
@@ -152,7 +165,38 @@ test.each([
 test("the cook's units apply, unless the line has a second measure of its own", () => {
   expect(formatIngredient(read("8 oz suet"), "metric")).toBe("225 g suet");
   expect(formatIngredient(read("8 oz (250 g) suet"), "metric")).toBe("8 oz (250 g) suet");
-  expect(formatIngredient(read("1 lb 4 oz suet"), "metric")).toBe("1 lb plus 4 oz suet");
+  expect(formatIngredient(read("1 lb 4 oz suet"), "metric")).toBe("565 g suet");
+});
+
+test.each([
+  ["2 x 400 g tins tomatoes", { quantity: 400, unit: "g" }],
+  ["1 pack (500 g) pasta", { quantity: 500, unit: "g" }],
+  ["1 (15-ounce) can hominy, drained", { quantity: 15, unit: "oz" }],
+  ["rice 2 x 1kg", { quantity: 1, unit: "kg" }],
+  ["4 salmon fillets (150 g each)", { quantity: 150, unit: "g" }],
+  ["2 trout, about 10 oz (280 g) each", { quantity: 10, unit: "oz" }],
+  ["1 chicken (1.5 kg)", { quantity: 1.5, unit: "kg" }],
+  ["1 box of 6 eggs", { quantity: 6 }],
+  ["2 packs of 8 sausages", { quantity: 8 }],
+  ["2 carrots (about 150 g)", none],
+  ["1 tin tomatoes, plus 100 ml water", none],
+  ["400 g tin of chickpeas", none],
+])("one of %s holds %j", (line, size) => {
+  expect(packSizeOf(read(line))).toEqual(size);
+});
+
+test.each([
+  ["bone-in chicken thigh", "bone-in chicken thighs"],
+  ["bone in chicken thigh", "bone in chicken thighs"],
+  ["skin on salmon fillet", "skin on salmon fillets"],
+  ["corn on the cob", "corn on the cob"],
+  ["Bay Leaf", "Bay Leaves"],
+  ["chipotle in adobo", "chipotles in adobo"],
+  ["cookie", "cookies"],
+  ["red chilli", "red chillies"],
+  ["whole trout", "whole trout"],
+])("one %s, several %s", (one, several) => {
+  expect([nameForCount(several, 1), nameForCount(one, 20)]).toEqual([one, several]);
 });
 
 test.each(["", " \t", "-", "200 g", "2"])("%j names nothing", (line) => {

@@ -7,14 +7,14 @@ import { readName, readUnitAfterName } from "./name";
 import { joinNote } from "./note";
 import { readOpening, readQuantity } from "./quantity";
 import { tidy } from "./tidy";
-import { readSecondMeasure, readUnit } from "./unit";
+import { readOunces, readSecondMeasure, readUnit } from "./unit";
 
 const inTurn =
   (...stages: Stage[]): Stage =>
   (start) =>
     stages.reduce((draft, stage) => stage(draft), start);
 
-const readAmount = inTurn(readOpening, readQuantity, readUnit, readSecondMeasure);
+const readAmount = inTurn(readOpening, readQuantity, readUnit, readOunces, readSecondMeasure);
 const readFood = inTurn(readDescriptors, readName, readUnitAfterName);
 
 const draftOf = (rest: string): Draft => ({ rest, before: [], after: [] });

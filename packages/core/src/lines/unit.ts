@@ -1,11 +1,12 @@
-import { findUnit, measureAtStart, unitAtStart, unitForCount } from "../units";
+import { PHRASES } from "../foods";
+import { findUnit, measureAtStart, ouncesAtStart, unitAtStart, unitForCount } from "../units";
 import { atStart, BRACKETED, type Draft, moveBefore, type Stage, skip } from "./draft";
-import { NOT_A_UNIT, UNIT_QUALIFIER } from "./words";
+import { UNIT_QUALIFIER } from "./words";
 
 const BRACKET = atStart(BRACKETED);
 const TIMES = atStart(String.raw`[x×](?: |(?=\d))`);
 const QUALIFIERS = atStart(`(?:${UNIT_QUALIFIER},? ){0,2}`);
-const NAME_LIKE_UNIT = atStart(NOT_A_UNIT);
+const NAME_LIKE_UNIT = atStart(PHRASES.NOT_A_UNIT);
 const NAME_FOLLOWS = atStart(String.raw`(?:${BRACKETED},? ?)?[^,;:()\[\]–—-]`);
 const ALTERNATIVE = atStart(" ?/ ?| (?=[\\d¼-¾⅐-⅞])|[-–]");
 const EXTRA = atStart("(?:plus|and|minus|less|or) ");
@@ -61,17 +62,32 @@ export const readPlainUnit: Stage = (draft) => {
   return { ...draft, unit, rest: rest.replace(/^[,:–-] /, "") };
 };
 
+/** The 6 of "1 box of 6 eggs" is the size of the box. */
+const withCountInPack: Stage = (draft) => {
+  const [words, count] = /^of (\d{1,3}) (?=[a-zà-ž])/i.exec(draft.rest) ?? [];
+  const isCount = words && findUnit(draft.unit)?.kind === "pack" && !isWeighed(draft.rest.slice(3));
+  return isCount ? moveBefore(draft, words, `of ${count}`) : draft;
+};
+
+/** "1 lb 4 oz" is one weight. */
+export const readOunces: Stage = (draft) => {
+  const ounces =
+    draft.unit === "lb" && !draft.quantityMax ? ouncesAtStart(` ${draft.rest}`) : undefined;
+  const rest = ounces && skip(` ${draft.rest}`, ounces.text);
+  return rest ? { ...draft, quantity: (draft.quantity ?? 0) + ounces.quantity, rest } : draft;
+};
+
 export const readUnit: Stage = (draft) => {
   const { size, rest } = takeSize(draft);
   const read = readPlainUnit({ ...draft, rest });
-  if (!size) return read;
+  if (!size) return withCountInPack(read);
   const remark = draft.quantity === 1 || /\beach\b/.test(size) ? `(${size})` : `(${size} each)`;
   return read.unit
     ? { ...read, before: [...read.before, remark] }
     : { ...read, after: [remark, ...read.after] };
 };
 
-/** The same amount in other units ("150g/5oz"), or more of it ("1 cup plus 2 tbsp", "1 lb 4 oz"). */
+/** The same amount in other units ("150g/5oz"), or more of it ("1 cup plus 2 tbsp"). */
 export const readSecondMeasure: Stage = (draft) => {
   if (!draft.unit) return draft;
   const join = /^\/ ?/.exec(draft.rest)?.[0] ?? EXTRA.exec(draft.rest)?.[0] ?? "";
@@ -81,9 +97,8 @@ export const readSecondMeasure: Stage = (draft) => {
   if (!measures || !skip(text, measures)) return draft;
   if (!join && second?.kind === "length") return draft;
 
-  const isRemainder = !join && draft.unit === "lb" && second?.name === "oz";
-  const isEquivalent = !isRemainder && (!join || join.startsWith("/"));
-  const shownAs = isEquivalent ? `(${spaced(measures)})` : `${join || "plus "}${measures}`;
+  const isEquivalent = !join || join.startsWith("/");
+  const shownAs = isEquivalent ? `(${spaced(measures)})` : join + measures;
   const read = moveBefore(draft, join + measures, shownAs);
   return read.before.length < MOST_MEASURES ? readSecondMeasure(read) : read;
 };

@@ -61,6 +61,10 @@ const unitFor = (quantity: number | undefined, text: string): string => {
 /** "400 g", "4½ cups", "2–3". With a system, weights and volumes are shown in it. */
 export const formatAmount = (amount: Amount, system?: UnitSystem): string => {
   const { quantity, quantityMax, unit = "" } = inMeasurableUnit(inSystem(amount, system));
+  const ounces = unit === "lb" && quantity && !quantityMax ? (quantity % 1) * 16 : 0;
+  // No scale shows 1.1875 lb.
+  if (quantity && quantity > 1 && ounces % 2 === 1)
+    return `${Math.floor(quantity)} lb ${ounces} oz`;
   const isMetric = findUnit(unit)?.system === "metric";
   const numbers = (quantity === undefined ? [] : [quantity, quantityMax])
     .filter((value) => value !== undefined)

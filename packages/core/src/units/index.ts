@@ -8,6 +8,7 @@ export {
   type Measure,
   type Mention,
   measureAtStart,
+  ouncesAtStart,
   quantityAtStart,
   unitAtStart,
 } from "./measure";

@@ -13,6 +13,7 @@ export type Mention = Measure & { index: number; end: number };
 const ANY_NUMBER = `(${NUMBER}|${NUMBER_WORD})`;
 const QUANTITY = new RegExp(`^${ANY_NUMBER}(?:${RANGE_JOIN}${ANY_NUMBER})?`, "i");
 const UNIT_WORD = /^(?:fl(?:uid)?\.? ?|dessert )?[a-z]+(?![a-zà-ž'’]|-[a-zà-ž])\.?/i;
+const LARGE_UNIT = /^ ?(?:kg|kilo|l\b|lit|ltr|lb|pound)/i;
 const NUMBER_START = new RegExp(
   String.raw`(?<![a-zà-ž\d.,])(?:[\d¼-¾⅐-⅞]|\.\d|${NUMBER_WORD})`,
   "gi",
@@ -22,8 +23,11 @@ const NUMBER_START = new RegExp(
 export const quantityAtStart = (text: string): Measure | undefined => {
   const [whole, low, high] = QUANTITY.exec(text) ?? [];
   if (whole === undefined || low === undefined) return undefined;
-  const quantity = readNumber(low);
-  const quantityMax = high === undefined ? 0 : readNumber(high);
+  // No one cooks with "1,250 kg": there the comma is a decimal point.
+  const isLarge = LARGE_UNIT.test(text.slice(whole.length, whole.length + 8));
+  const read = (number: string): number => readNumber(isLarge ? number.replace(",", ".") : number);
+  const quantity = read(low);
+  const quantityMax = high === undefined ? 0 : read(high);
   return quantityMax > quantity ? { quantity, quantityMax, text: whole } : { quantity, text: low };
 };
 
@@ -70,6 +74,13 @@ export const measureAtStart = (text: string): Measure | undefined => {
   const gap = /^[ -]?/.exec(after)?.[0] ?? "";
   const unit = unitAtStart(after.slice(gap.length))?.text;
   return unit ? { ...number, unit, text: number.text + gap + unit } : number;
+};
+
+/** The " 4 oz" that goes on from a weight in pounds, as a part of a pound. */
+export const ouncesAtStart = (text: string): Measure | undefined => {
+  const ounces = text.startsWith(" ") ? measureAtStart(text.slice(1)) : undefined;
+  const isPart = ounces && unitSpelled(ounces.unit ?? "")?.name === "oz" && ounces.quantity < 16;
+  return isPart ? { quantity: ounces.quantity / 16, text: ` ${ounces.text}` } : undefined;
 };
 
 /** Every number in running text, with its unit if it has one. */

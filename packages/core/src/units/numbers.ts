@@ -3,10 +3,10 @@ import { numericQuantity } from "numeric-quantity";
 const GLYPH = "[¼-¾⅐-⅞]";
 const FRACTION = String.raw`(?:${GLYPH}|\d{1,2}/[1-9]\d?(?!\d))`;
 const MIXED = String.raw`[1-9]\d{0,2}(?: ?${GLYPH}|(?:[ -]| and | & )${FRACTION})`;
-const THOUSANDS = String.raw`[1-9]\d{0,2},\d{3}(?!\d)`;
+const THOUSANDS = String.raw`[1-9]\d{0,2}(?:,\d| 0)\d\d(?!\d)`;
 const DECIMAL = String.raw`(?:[1-9]\d{0,6}|0)(?:[.,]\d{1,9})?(?!\d)|\.\d{1,9}`;
 
-/** Regex source for a number in digits: 2, 0.75, 0,75, 1,000, 3/4, 1½, 1 1/2 or 1-1/2. */
+/** Regex source for a number in digits: 2, 0.75, 0,75, 1,000, 1 000, 3/4, 1½, 1 1/2 or 1-1/2. */
 export const NUMBER = `(?:${MIXED}|${FRACTION}|${THOUSANDS}|${DECIMAL})`;
 
 const SMALL = `one two three four five six seven eight nine ten eleven twelve thirteen fourteen
@@ -28,8 +28,10 @@ export const readNumber = (text: string): number => {
     const words = text.toLowerCase().split(/[ -]/);
     return words.reduce((sum, word) => sum + wordValue(word), 0);
   }
-  const isThousands = /^[1-9]\d*,\d{3}$/.test(text);
-  const plain = text.replace(",", isThousands ? "" : ".").replace(/-| and | & /i, " ");
+  const isThousands = /^[1-9]\d*[, ]\d{3}$/.test(text);
+  const plain = isThousands
+    ? text.replace(/\D/, "")
+    : text.replace(",", ".").replace(/-| and | & /i, " ");
   return numericQuantity(plain, { round: 4 });
 };
 

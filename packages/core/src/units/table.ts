@@ -12,6 +12,8 @@ export type Unit = {
   system?: UnitSystem;
   /** A symbol takes no plural. */
   isSymbol?: boolean;
+  /** Judged by eye, so "a pinch" is as good for eight as for two. */
+  isLoose?: boolean;
   spellings?: string[];
 };
 
@@ -49,16 +51,17 @@ const MEASURES: Unit[] = [
 const counted = (kind: UnitKind, rows: string): Unit[] =>
   rows.split(/,\s*/).map((row) => {
     const [name = "", ...spellings] = row.split(" ");
-    return { name, kind, spellings };
+    return { name, kind, spellings, isLoose: rows === LOOSE };
   });
 
 const PACKS = `can tin, pack packet package pkg pkt, jar, bottle, box, bag, carton, tub, tube, pot,
   container, sachet, envelope, pouch, punnet, basket, block, bar, ball, log, wheel, loaf`;
 
 const PIECES = `clove, slice, piece pc, stick, stalk, sprig, bunch, head, bulb, ear, rib, leaf, sheet,
-  rasher, strip, spear, cube, wedge, chunk, slab, square, link, rack, branch, bundle, knob, thumb,
-  pinch, dash, drop, splash, handful, spoonful, ladle ladleful, scoop, dollop, glass, mug, shot,
-  batch, recipe, portion, serving, quantity`;
+  rasher, strip, spear, cube, wedge, chunk, slab, square, link, rack, branch, bundle, thumb,
+  glass, mug, shot, batch, recipe, portion, serving, quantity`;
+
+const LOOSE = "pinch, dash, drop, splash, handful, knob, spoonful, ladle ladleful, scoop, dollop";
 
 /** The words for units whose plural is more than an "s". */
 const PLURALS = new Map(
@@ -78,7 +81,12 @@ export const unitForCount = (text: string, count: number): string =>
 
 const indexBySpelling = (): Map<string, Unit> =>
   new Map(
-    [...MEASURES, ...counted("pack", PACKS), ...counted("piece", PIECES)].flatMap((unit) =>
+    [
+      ...MEASURES,
+      ...counted("pack", PACKS),
+      ...counted("piece", PIECES),
+      ...counted("piece", LOOSE),
+    ].flatMap((unit) =>
       [unit.name, ...(unit.spellings ?? [])]
         .flatMap((word) =>
           word.length === 1 || word === "in" ? word : [word, unitForCount(word, 2)],

@@ -1,4 +1,11 @@
-import { countAtStart, findUnit, type Measure, measureAtStart, unitAtStart } from "../../units";
+import {
+  countAtStart,
+  findUnit,
+  type Measure,
+  measureAtStart,
+  ouncesAtStart,
+  unitAtStart,
+} from "../../units";
 import { findFoods, findTools } from "../mentions";
 import { descriptorPattern } from "./descriptors";
 import type { Figure } from "./tags";
@@ -67,6 +74,13 @@ const packSizeAtStart = (text: string): { packSize: Measure; length: number } | 
   };
 };
 
+/** The end of "a cup and a half" or of "1 lb 4 oz". */
+const remainderAtStart = (text: string, unit: string | undefined): Measure | undefined => {
+  const half = AND_A_HALF.exec(text)?.[0];
+  if (half) return { quantity: 0.5, text: half };
+  return findUnit(unit)?.name === "lb" ? ouncesAtStart(text) : undefined;
+};
+
 const figureAtStart = (text: string): (Figure & { length: number }) | undefined => {
   const written = countAtStart(text);
   const count = written ?? looseCountAtStart(text);
@@ -81,14 +95,14 @@ const figureAtStart = (text: string): (Figure & { length: number }) | undefined 
   if (!unit && /^[a-zà-ž]/i.test(text.charAt(end)) && !/^x ?\d/i.test(text.slice(end))) {
     return undefined;
   }
-  const half = (unit && AND_A_HALF.exec(text.slice(end))?.[0]) ?? "";
+  const more = unit && remainderAtStart(text.slice(end), unit.unit);
   return {
     ...range,
     ...unit,
     ...(sized && { packSize: sized.packSize }),
-    quantity: range.quantity + (half ? 0.5 : 0),
+    quantity: range.quantity + (more?.quantity ?? 0),
     isImplied: !written,
-    length: end + half.length,
+    length: end + (more?.text.length ?? 0),
   };
 };
 

@@ -7,6 +7,7 @@ export {
 } from "./descriptors";
 export { plural, singular, wordForCount } from "./inflect";
 export { isDishPart, isMadeThing, isSmallWord, isVagueFood } from "./nouns";
+export * as PHRASES from "./tables/phrases";
 export { tagSentence } from "./tag-sentence";
 export * from "./tags";
 export {

@@ -37,7 +37,7 @@ process changing: ground
 process cut: cut flaked pounded
 process: made milled pressed broken
 
-colour narrowing: red green yellow orange white black brown purple pink golden dark light
+colour narrowing: red green yellow white black brown purple pink golden dark light
 
 state form: underripe stale boneless skinless
 state neutral: fresh ripe firm juicy nice best organic unwaxed cold warm boiling runny decent lovely
@@ -55,5 +55,6 @@ state: unripe neutral flat mixed assorted reduced browned charred caramelized al
 
 noun mild: quality extra baby mini sized size
 noun homemade ready: roast
+noun narrowing: orange
 noun changing: sea water
 `;
