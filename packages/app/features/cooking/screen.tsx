@@ -1,28 +1,30 @@
+import { stepText } from "@recipe-writer/core/recipe";
 import type { Recipe } from "@recipe-writer/core/schemas";
-import { showTemperatures } from "@recipe-writer/core/units";
-import { Button, EmptyState, ProgressBar, Text } from "@recipe-writer/ui";
-import { ChefHat } from "@recipe-writer/ui/icons";
+import { Button, EmptyState, IconButton, ProgressBar, ScreenStrip, Text } from "@recipe-writer/ui";
+import { ChefHat, RotateCcw } from "@recipe-writer/ui/icons";
 import { useKeepAwake } from "expo-keep-awake";
-import { router, useLocalSearchParams } from "expo-router";
 import { useAtomValue } from "jotai";
 import type { ReactElement } from "react";
 import { AccessibilityInfo, View } from "react-native";
 import { settingsAtom } from "../../atoms/settings";
 import { goBack, Page } from "../page";
-import { RecipeRoute } from "../recipe/recipe-route";
+import { RecipeRoute } from "../recipe-route";
+import { LastTime } from "../tested/last-time";
 import { MarkTestedButton } from "../tested/mark-tested-button";
+import { useMarking } from "../tested/use-marking";
 import { NoAlarmsNotice } from "./no-alarms-notice";
 import { StepPage } from "./step-page";
 import { SwipeArea } from "./swipe-area";
 import { TimerTray } from "./timer-tray";
+import { useStep } from "./use-step";
 
 const Steps = ({ recipe }: { recipe: Recipe }): ReactElement => {
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const { units } = useAtomValue(settingsAtom);
-  // The step is in the address, so that a timer's notification can open it.
-  const asked = Number.parseInt(useLocalSearchParams<{ step?: string }>().step ?? "", 10) || 1;
+  const { number, goTo, finish } = useStep(recipe);
+  const marking = useMarking(recipe);
+  const isMarked = marking.cooking !== undefined;
   const count = recipe.steps.length;
-  const number = Math.max(1, Math.min(asked, count));
   const step = recipe.steps[number - 1];
 
   if (!step) {
@@ -42,12 +44,14 @@ const Steps = ({ recipe }: { recipe: Recipe }): ReactElement => {
   const turn = (by: number): void => {
     const next = recipe.steps[number - 1 + by];
     if (!next) return;
-    router.setParams({ step: String(number + by) });
-    AccessibilityInfo.announceForAccessibility(
-      `Step ${number + by}. ${showTemperatures(next.text, units)}`,
-    );
+    goTo(number + by);
+    AccessibilityInfo.announceForAccessibility(`Step ${number + by}. ${stepText(next, units)}`);
   };
   const isLast = number === count;
+  const leave = (): void => {
+    finish();
+    goBack();
+  };
 
   const footer = (
     <>
@@ -57,32 +61,43 @@ const Steps = ({ recipe }: { recipe: Recipe }): ReactElement => {
         <Button
           label="Back"
           variant="outline"
+          repeats
           disabled={number === 1}
           className="min-h-14 flex-1"
           onPress={() => turn(-1)}
         />
         <Button
           label={isLast ? "Done" : "Next"}
+          repeats={number + 1 < count}
           className="min-h-14 flex-[2]"
-          onPress={isLast ? goBack : () => turn(1)}
+          onPress={isLast ? leave : () => turn(1)}
         />
       </View>
     </>
   );
 
   return (
-    <Page title={recipe.title} scroll={false} footer={footer}>
+    <Page
+      title={recipe.title}
+      scroll={false}
+      footer={footer}
+      actions={
+        number > 1 && <IconButton label="Start again" icon={RotateCcw} onPress={() => goTo(1)} />
+      }
+    >
       <View className="gap-2 px-4 pt-1">
         <ProgressBar label="Steps" percent={(100 * number) / count} />
         <Text variant="heading" tone="accent" aria-live="polite">
           {[`Step ${number} of ${count}`, step.group].filter(Boolean).join(" · ")}
         </Text>
       </View>
-      <SwipeArea key={step.id} onTurn={turn}>
+      <SwipeArea page={number} onTurn={turn}>
+        {number === 1 && !isMarked && <LastTime recipe={recipe} />}
         <StepPage recipe={recipe} step={step} stepNumber={number} />
-        {isLast && (
-          <View className="mt-auto">
-            <MarkTestedButton recipe={recipe} />
+        {/* Hidden, not removed: a look back at a step must not lose a note that is half typed. */}
+        {(isLast || isMarked) && (
+          <View className={isLast ? "mt-auto" : "hidden"}>
+            <MarkTestedButton recipe={recipe} marking={marking} />
           </View>
         )}
       </SwipeArea>
@@ -90,4 +105,9 @@ const Steps = ({ recipe }: { recipe: Recipe }): ReactElement => {
   );
 };
 
-export const CookingScreen = (): ReactElement => <RecipeRoute title="Cooking" show={Steps} />;
+/** The timers have their own tray here, in place of the strip that other screens show. */
+export const CookingScreen = (): ReactElement => (
+  <ScreenStrip value={null}>
+    <RecipeRoute title="Cooking" show={Steps} />
+  </ScreenStrip>
+);

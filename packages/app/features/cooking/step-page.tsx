@@ -1,5 +1,5 @@
+import { stepText } from "@recipe-writer/core/recipe";
 import type { Recipe, Step } from "@recipe-writer/core/schemas";
-import { showTemperatures } from "@recipe-writer/core/units";
 import { Card, Text } from "@recipe-writer/ui";
 import { useAtomValue } from "jotai";
 import type { ReactElement } from "react";
@@ -25,7 +25,7 @@ export const StepPage = ({ recipe, step, stepNumber }: StepPageProps): ReactElem
   return (
     <>
       <Text className={hasRoom ? "text-3xl leading-10" : "text-2xl leading-8"}>
-        {showTemperatures(step.text, units)}
+        {stepText(step, units)}
       </Text>
       <OtherServingsHint large step={step} servings={recipe.servings} />
       <TimerChips recipe={recipe} step={step} stepNumber={stepNumber} />

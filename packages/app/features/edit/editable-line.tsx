@@ -9,6 +9,7 @@ type EditableLineProps = {
   line: LineRef;
   /** While true, a plain tap opens the line. A long press always does. */
   editing: boolean;
+  isHeading?: boolean;
   className?: string;
   children: ReactNode;
 };
@@ -16,11 +17,12 @@ type EditableLineProps = {
 export const EditableLine = ({
   line,
   editing,
+  isHeading,
   className,
   children,
 }: EditableLineProps): ReactElement => {
   const [isOpen, setOpen] = useState(false);
-  if (isOpen) return <LineForm line={line} onClose={() => setOpen(false)} />;
+  if (isOpen) return <LineForm line={line} isHeading={isHeading} onClose={() => setOpen(false)} />;
 
   const open = (): void => setOpen(true);
   return (

@@ -1,6 +1,6 @@
 import { Button, Field, IconButton, Text } from "@recipe-writer/ui";
 import { Trash2 } from "@recipe-writer/ui/icons";
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { useController, useForm } from "react-hook-form";
 import { View } from "react-native";
 import { LeaveGuard } from "./leave-guard";
@@ -15,15 +15,17 @@ type TextFormProps = {
   rows: number;
   required?: boolean;
   onSave: (text: string) => Promise<unknown>;
-  onDelete?: () => Promise<unknown>;
+  deletion?: { label: string; onPress: () => Promise<unknown> };
   onClose: () => void;
+  /** Icon buttons, beside the one that deletes. */
+  children?: ReactNode;
 };
 
 const ROW_HEIGHT = 24;
 
 /** One field with Save and Cancel, shown in place of the text that it edits. */
 export const TextForm = (props: TextFormProps): ReactElement => {
-  const { label, hint, maxChars, rows, onDelete, onClose } = props;
+  const { label, hint, maxChars, rows, deletion, onClose, children } = props;
   const form = useForm({ defaultValues: { text: props.initial } });
   const { field, fieldState, formState } = useController({
     control: form.control,
@@ -59,22 +61,31 @@ export const TextForm = (props: TextFormProps): ReactElement => {
         </Text>
       ) : null}
       <View className="flex-row flex-wrap gap-2">
-        {onDelete && (
+        {deletion && (
           <IconButton
-            label="Delete line"
+            label={deletion.label}
             icon={Trash2}
             variant="danger"
-            onPress={() => attempt(onDelete())}
+            onPress={() => attempt(deletion.onPress())}
           />
         )}
-        <Button label="Cancel" size="small" variant="outline" className="grow" onPress={onClose} />
-        <Button
-          label="Save"
-          size="small"
-          className="grow"
-          busy={formState.isSubmitting}
-          onPress={() => save()}
-        />
+        {children}
+        <View className="grow flex-row flex-wrap gap-2">
+          <Button
+            label="Cancel"
+            size="small"
+            variant="outline"
+            className="grow"
+            onPress={onClose}
+          />
+          <Button
+            label="Save"
+            size="small"
+            className="grow"
+            busy={formState.isSubmitting}
+            onPress={() => save()}
+          />
+        </View>
       </View>
       <LeaveGuard active={fieldState.isDirty} />
     </View>

@@ -4,7 +4,6 @@ import type { ReactElement } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { EditableLine } from "../edit/editable-line";
 import { RecipeIcon } from "../icon/recipe-icon";
-import { ServingsStepper } from "../scaling/servings-stepper";
 
 /** With large text the title needs more, and drops below the icon. */
 const TITLE_WIDTH = 160;
@@ -13,39 +12,36 @@ const LONG_TITLE_CHARS = 40;
 type RecipeHeaderProps = { recipe: Recipe; editing: boolean };
 
 export const RecipeHeader = ({ recipe, editing }: RecipeHeaderProps): ReactElement => (
-  <View className="gap-3">
-    <View className="flex-row flex-wrap items-start gap-4">
-      <RecipeIcon recipe={recipe} />
-      <View
-        className="shrink grow gap-1"
-        style={{ flexBasis: TITLE_WIDTH * useWindowDimensions().fontScale }}
-      >
-        <EditableLine line={{ section: "title" }} editing={editing}>
-          <Text
-            variant="title"
-            className={classes(
-              "flex-1",
-              recipe.title.length > LONG_TITLE_CHARS && "text-xl",
-              "leading-7",
-            )}
-          >
-            {recipe.title}
+  <View className="flex-row flex-wrap items-center gap-3">
+    <RecipeIcon recipe={recipe} />
+    <View
+      className="shrink grow"
+      style={{ flexBasis: TITLE_WIDTH * useWindowDimensions().fontScale }}
+    >
+      <EditableLine line={{ section: "title" }} editing={editing}>
+        <Text
+          variant="title"
+          className={classes(
+            "flex-1",
+            recipe.title.length > LONG_TITLE_CHARS ? "text-lg" : "text-xl",
+            "leading-6",
+          )}
+        >
+          {recipe.title}
+        </Text>
+      </EditableLine>
+      {(recipe.summary !== "" || editing) && (
+        <EditableLine line={{ section: "summary" }} editing={editing}>
+          <Text variant="small" tone="muted" className="flex-1">
+            {recipe.summary || "Add a summary"}
           </Text>
         </EditableLine>
-        {(recipe.summary !== "" || editing) && (
-          <EditableLine line={{ section: "summary" }} editing={editing}>
-            <Text variant="small" tone="muted" className="flex-1">
-              {recipe.summary || "Add a summary"}
-            </Text>
-          </EditableLine>
-        )}
-        {recipe.sourceUrl ? (
-          <Text selectable variant="small" tone="muted" numberOfLines={1}>
-            {recipe.sourceUrl.replace(/^https?:\/\/(www\.)?/, "")}
-          </Text>
-        ) : null}
-      </View>
+      )}
+      {recipe.sourceUrl ? (
+        <Text selectable variant="small" tone="muted" numberOfLines={1}>
+          {recipe.sourceUrl.replace(/^https?:\/\/(www\.)?/, "")}
+        </Text>
+      ) : null}
     </View>
-    <ServingsStepper recipe={recipe} />
   </View>
 );

@@ -1,76 +1,88 @@
 import { formatIngredient } from "@recipe-writer/core/lines";
-import type { RecipeBody } from "@recipe-writer/core/schemas";
-import { showTemperatures } from "@recipe-writer/core/units";
+import { type Editable, outlineOf, stepText } from "@recipe-writer/core/recipe";
 import { Deferred, Text } from "@recipe-writer/ui";
 import { useAtomValue } from "jotai";
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 import { settingsAtom } from "../../atoms/settings";
+import { StepNumber } from "../recipe-lines/step-number";
 import { StepAmounts } from "../scaling/step-amounts";
 import { ToBuyBadge } from "../to-buy/to-buy-badge";
 import { Section } from "./section";
-import { StepNumber } from "./step-number";
 
-type SectionProps<Part extends keyof RecipeBody> = Pick<RecipeBody, Part> & { editing: boolean };
+type SectionProps<Part extends keyof Editable> = Pick<Editable, Part> & { editing: boolean };
 
-const Ingredients = ({ ingredients, editing }: SectionProps<"ingredients">): ReactElement => {
+const Ingredients = ({
+  ingredients,
+  emptyHeadings,
+  editing,
+  aside,
+}: SectionProps<"ingredients" | "emptyHeadings"> & { aside?: ReactNode }): ReactElement => {
   const { units } = useAtomValue(settingsAtom);
-  const lines = ingredients.map((ingredient) => ({
-    key: ingredient.id,
-    group: ingredient.group,
-    content: (
-      <>
-        <Text className="flex-1">{formatIngredient(ingredient, units)}</Text>
-        <ToBuyBadge ingredientId={ingredient.id} />
-      </>
-    ),
-  }));
-  return <Section section="ingredients" editing={editing} lines={lines} />;
+  const rows = outlineOf({ ingredients, emptyHeadings }, "ingredients").map(
+    ({ key, heading, line }) => ({
+      key,
+      heading,
+      content: line && (
+        <>
+          <Text className="flex-1">{formatIngredient(line, units)}</Text>
+          <ToBuyBadge ingredientId={line.id} />
+        </>
+      ),
+    }),
+  );
+  return <Section section="ingredients" editing={editing} rows={rows} aside={aside} />;
 };
 
 const Tools = ({ tools, editing }: SectionProps<"tools">): ReactElement => {
-  const lines = [...new Set(tools)].map((tool) => ({
+  const rows = [...new Set(tools)].map((tool) => ({
     key: tool,
     content: <Text className="flex-1">{tool}</Text>,
   }));
-  return <Section section="tools" editing={editing} lines={lines} />;
+  return <Section section="tools" editing={editing} rows={rows} />;
 };
 
 const Steps = ({
   steps,
+  emptyHeadings,
   ingredients,
   servings,
   editing,
-}: SectionProps<"steps" | "ingredients" | "servings">): ReactElement => {
+}: SectionProps<"steps" | "emptyHeadings" | "ingredients" | "servings">): ReactElement => {
   const { units } = useAtomValue(settingsAtom);
-  const lines = steps.map((step, place) => ({
-    key: step.id,
-    group: step.group,
-    content: (
+  const rows = outlineOf({ steps, emptyHeadings }, "steps").map(({ key, heading, line }) => ({
+    key,
+    heading,
+    content: line && (
       <>
-        <StepNumber place={place} />
+        <StepNumber place={steps.indexOf(line)} />
         <View className="flex-1 gap-1.5">
-          <Text>{showTemperatures(step.text, units)}</Text>
-          <StepAmounts step={step} ingredients={ingredients} servings={servings} />
+          <Text>{stepText(line, units)}</Text>
+          <StepAmounts step={line} ingredients={ingredients} servings={servings} />
         </View>
       </>
     ),
   }));
-  return <Section section="steps" editing={editing} lines={lines} />;
+  return <Section section="steps" editing={editing} rows={rows} />;
+};
+
+type RecipeSectionsProps = {
+  recipe: Editable;
+  editing: boolean;
+  /** Stands beside "Ingredients", and says how many they are for. */
+  servingsControl: ReactNode;
 };
 
 export const RecipeSections = ({
-  recipe: { ingredients, tools, steps, servings },
+  recipe: { ingredients, tools, steps, emptyHeadings, servings },
   editing,
-}: {
-  recipe: RecipeBody;
-  editing: boolean;
-}): ReactElement => (
+  servingsControl,
+}: RecipeSectionsProps): ReactElement => (
   <View className="gap-4">
-    <Ingredients ingredients={ingredients} editing={editing} />
+    <Ingredients {...{ ingredients, emptyHeadings, editing }} aside={servingsControl} />
     <Deferred>
       <Tools tools={tools} editing={editing} />
-      <Steps steps={steps} ingredients={ingredients} servings={servings} editing={editing} />
+      <Steps {...{ steps, emptyHeadings, ingredients, servings, editing }} />
     </Deferred>
   </View>
 );

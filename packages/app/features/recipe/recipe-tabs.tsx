@@ -2,6 +2,7 @@ import type { Recipe } from "@recipe-writer/core/schemas";
 import { Segments } from "@recipe-writer/ui";
 import { type ReactElement, useDeferredValue, useState } from "react";
 import { useWindowDimensions, View } from "react-native";
+import { ServingsStepper } from "../scaling/servings-stepper";
 import { MissingIngredients } from "../to-buy/to-buy-badge";
 import { ToBuyCard } from "../to-buy/to-buy-card";
 import { useToBuy } from "../to-buy/use-to-buy";
@@ -37,11 +38,16 @@ export const RecipeTabs = ({ recipe, editing }: RecipeTabsProps): ReactElement =
         {/* Hidden, not removed: a line may be open with typed text in it. */}
         <View className={showsList ? "hidden" : "flex-[3]"}>
           <MissingIngredients value={missingIngredientIds}>
-            <RecipeSections recipe={recipe} editing={editing} />
+            <RecipeSections
+              recipe={recipe}
+              editing={editing}
+              servingsControl={<ServingsStepper recipe={recipe} />}
+            />
           </MissingIngredients>
         </View>
         {(showsList || sideBySide) && (
-          <View className="flex-[2]">
+          <View className="flex-[2] gap-2">
+            {showsList && <ServingsStepper recipe={recipe} />}
             <ToBuyCard recipe={recipe} />
           </View>
         )}

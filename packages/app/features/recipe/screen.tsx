@@ -8,10 +8,10 @@ import { deleteRecipe } from "../../library";
 import { ChangeSheet } from "../change/change-sheet";
 import { EditedRecipe } from "../edit/line-form";
 import { goBack, Page } from "../page";
+import { RecipeRoute } from "../recipe-route";
 import { ShareDialog } from "../share/share-dialog";
 import { TestedMark } from "../tested/tested-mark";
 import { RecipeHeader } from "./recipe-header";
-import { RecipeRoute } from "./recipe-route";
 import { RecipeTabs } from "./recipe-tabs";
 
 const remove = async ({ id, title }: Recipe): Promise<void> => {
@@ -64,9 +64,11 @@ const RecipeDetail = ({ recipe }: { recipe: Recipe }): ReactElement => {
           </View>
         }
       >
-        <RecipeHeader recipe={recipe} editing={editing} />
-        <TestedMark recipe={recipe} />
-        <RecipeTabs recipe={recipe} editing={editing} />
+        <View className="gap-2">
+          <RecipeHeader recipe={recipe} editing={editing} />
+          <TestedMark recipe={recipe} />
+          <RecipeTabs recipe={recipe} editing={editing} />
+        </View>
       </Page>
       {hasAskedForChange && (
         <ChangeSheet recipe={recipe} open={overlay === "change"} onClose={close} />

@@ -1,40 +1,52 @@
-import { headOfGroup, type ListSection } from "@recipe-writer/core/recipe";
+import type { ListSection } from "@recipe-writer/core/recipe";
 import { Card, Deferred, Text } from "@recipe-writer/ui";
 import type { ReactElement, ReactNode } from "react";
+import { View } from "react-native";
 import { AddLine } from "../edit/add-line";
 import { EditableLine } from "../edit/editable-line";
-import { SECTION_HEADINGS } from "./shown-lines";
+import { SECTION_HEADINGS } from "../recipe-lines/shown-lines";
 
-/** As many as a phone shows under the recipe's header. */
-const LINES_IN_SIGHT = 6;
+/** Drawn in the frame that answers the tap. The rest follow in the next. */
+const FIRST_ROWS = 6;
+
+export type SectionRow = { key: string; heading?: string; content?: ReactNode };
 
 type SectionProps = {
   section: ListSection;
   editing: boolean;
-  lines: { key: string; group?: string; content: ReactNode }[];
+  rows: SectionRow[];
+  /** Stands beside the section's name. */
+  aside?: ReactNode;
 };
 
-export const Section = ({ section, editing, lines }: SectionProps): ReactElement => (
-  <Card className="gap-0 pb-2">
-    <Text variant="heading" className="pb-1">
-      {SECTION_HEADINGS[section]}
-    </Text>
-    {lines.map(({ key, group, content }, place) => (
-      <Deferred key={key} when={place >= LINES_IN_SIGHT}>
-        {headOfGroup(lines, place) ? (
-          <Text variant="small" tone="accent" className="pt-3 font-semibold">
-            {group}
-          </Text>
-        ) : null}
+export const Section = ({ section, editing, rows, aside }: SectionProps): ReactElement => (
+  <Card className="gap-0 px-3 pt-1 pb-1">
+    <View className="-mr-2 min-h-11 flex-row flex-wrap content-center items-center">
+      <Text variant="heading">{SECTION_HEADINGS[section]}</Text>
+      {aside}
+    </View>
+    {rows.map(({ key, heading, content }, place) => (
+      <Deferred key={key} when={place >= FIRST_ROWS}>
         <EditableLine
           line={{ section, key }}
           editing={editing}
-          className={place < lines.length - 1 ? "border-border border-b py-2.5" : "py-2.5"}
+          isHeading={heading !== undefined}
+          className={content && rows[place + 1] ? "border-border border-b py-2.5" : "py-2.5"}
         >
-          {content}
+          {content ?? (
+            <Text
+              role={editing ? undefined : "heading"}
+              aria-level={editing ? undefined : 3}
+              variant="label"
+              tone="accent"
+              className="-mb-2 flex-1"
+            >
+              {heading}
+            </Text>
+          )}
         </EditableLine>
       </Deferred>
     ))}
-    <AddLine section={section} offered={editing || lines.length === 0} />
+    <AddLine section={section} offered={editing || !rows.some(({ content }) => content)} />
   </Card>
 );

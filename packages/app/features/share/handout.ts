@@ -1,10 +1,11 @@
 import { otherServingsOf } from "@recipe-writer/core/scaling";
 import type { Recipe, Step, UnitSystem } from "@recipe-writer/core/schemas";
 import { type ListedLine, SECTION_NAMES } from "@recipe-writer/core/sorting";
-import { describeState, testedState } from "@recipe-writer/core/tested";
+import { describeState, standingOf, testedState } from "@recipe-writer/core/tested";
 import type { PALETTES } from "@recipe-writer/ui";
 import { pngAddress } from "../icon/png-address";
-import { SECTION_HEADINGS, shownLines } from "../recipe/shown-lines";
+import { SECTION_HEADINGS, shownLines } from "../recipe-lines/shown-lines";
+import { STANDING_TONES } from "../tested/looks";
 
 export type HandoutLine = ListedLine & { number?: string; caution?: string };
 
@@ -26,8 +27,6 @@ export type Handout = {
   source?: string;
   colours: HandoutColours;
 };
-
-const MARK_TONES = { untested: "muted", tested: "success", changed: "warning" } as const;
 
 /** Paper outlives the year, so dates are worded as if from another one. */
 const LONG_AGO = new Date(0);
@@ -58,7 +57,7 @@ export const handoutOf = (
   palette: typeof PALETTES.light,
 ): Handout => {
   const state = testedState(recipe);
-  const tone = MARK_TONES[state.kind];
+  const tone = STANDING_TONES[standingOf(state)];
   return {
     title: recipe.title,
     summary: recipe.summary,

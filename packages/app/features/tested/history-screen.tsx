@@ -1,30 +1,36 @@
 import type { Recipe } from "@recipe-writer/core/schemas";
-import { changeSinceTested, describeState, markOf, testedState } from "@recipe-writer/core/tested";
-import { Button, Card, Notice, showError, showToast, Text } from "@recipe-writer/ui";
+import {
+  changeSinceTested,
+  cookingsOf,
+  describeState,
+  describeTimesCooked,
+  markOf,
+  testedState,
+} from "@recipe-writer/core/tested";
+import { Button, Card, Notice, showError, Text } from "@recipe-writer/ui";
 import { RotateCcw } from "@recipe-writer/ui/icons";
 import type { ReactElement } from "react";
 import { updateRecipe } from "../../library";
 import { BodyDiff } from "../diff/body-diff";
 import { offerUndo } from "../edit/offer-undo";
 import { Page } from "../page";
-import { RecipeRoute } from "../recipe/recipe-route";
+import { RecipeRoute } from "../recipe-route";
 import { HistoryList } from "./history-list";
 import { lookOf } from "./looks";
-import { NoteButton } from "./note-button";
 
-const restore = async (recipe: Recipe): Promise<void> =>
-  offerUndo(
-    "Back to the tested version",
-    recipe,
-    await updateRecipe(recipe.id, { type: "restored" }),
-  );
+const restore = async (before: Recipe): Promise<void> => {
+  const after = await updateRecipe(before.id, { type: "restored" });
+  offerUndo("Back to the tested version", before.id, { type: "undone", before, after });
+};
 
 const unmark = async (recipe: Recipe): Promise<void> => {
-  await updateRecipe(recipe.id, { type: "unmarked" });
-  showToast(recipe.cookings?.some(({ note }) => note) ? "Mark and notes removed" : "Mark removed", {
-    label: "Undo",
-    onPress: () =>
-      updateRecipe(recipe.id, { type: "markPutBack", mark: markOf(recipe) }).catch(showError),
+  const cookings = cookingsOf(recipe);
+  const { tested } = await updateRecipe(recipe.id, { type: "unmarked", cookings });
+  const removed = cookings.some(({ note }) => note) ? "Mark and notes removed" : "Mark removed";
+  offerUndo(tested ? "Removed, except what was just added elsewhere" : removed, recipe.id, {
+    type: "markPutBack",
+    cookings,
+    mark: markOf(recipe),
   });
 };
 
@@ -34,20 +40,11 @@ const RecipeHistory = ({ recipe }: { recipe: Recipe }): ReactElement => {
 
   return (
     <Page title="History">
-      <Notice title={describeState(state)} detail={recipe.title} {...lookOf(state)}>
-        {recipe.tested && (
-          <>
-            <NoteButton recipe={recipe} />
-            <Button
-              label="Remove mark"
-              className="grow"
-              size="small"
-              variant="outline"
-              onPress={() => unmark(recipe).catch(showError)}
-            />
-          </>
-        )}
-      </Notice>
+      <Notice
+        title={describeState(state)}
+        detail={[recipe.title, describeTimesCooked(recipe)].filter(Boolean).join(" · ")}
+        {...lookOf(state)}
+      />
       {change && (
         <Card>
           <Text variant="heading">Since it was cooked</Text>
@@ -65,6 +62,13 @@ const RecipeHistory = ({ recipe }: { recipe: Recipe }): ReactElement => {
         </Card>
       )}
       <HistoryList recipe={recipe} />
+      {recipe.tested && (
+        <Button
+          label="Remove mark"
+          variant="outline"
+          onPress={() => unmark(recipe).catch(showError)}
+        />
+      )}
     </Page>
   );
 };

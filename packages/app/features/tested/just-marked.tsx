@@ -1,40 +1,64 @@
 import type { Recipe } from "@recipe-writer/core/schemas";
-import { describeTested } from "@recipe-writer/core/tested";
-import { Button, Text } from "@recipe-writer/ui";
-import type { ReactElement } from "react";
+import { describeState, type KnownCooking, testedState } from "@recipe-writer/core/tested";
+import { Button, Card, Text } from "@recipe-writer/ui";
+import { Pencil } from "@recipe-writer/ui/icons";
+import { router } from "expo-router";
+import { type ReactElement, useState } from "react";
 import { View } from "react-native";
-import { NoteButton } from "./note-button";
+import { CookingNote } from "./cooking-note";
+import { lookOf } from "./looks";
 import { Stamp } from "./stamp";
-import type { Marking } from "./use-marking";
+import { VerdictChoice } from "./verdict-choice";
 
-type JustMarkedProps = { recipe: Recipe; marking: Marking };
+type JustMarkedProps = {
+  recipe: Recipe;
+  cooking: KnownCooking;
+  onUndo: () => void;
+  /** Left out where the screen has its own way on. */
+  onClose?: () => void;
+};
 
-export const JustMarked = ({ recipe, marking }: JustMarkedProps): ReactElement => {
-  const note = recipe.cookings?.at(-1)?.note;
+/** The mark is stored by now. All that this asks is optional. */
+export const JustMarked = ({ recipe, cooking, onUndo, onClose }: JustMarkedProps): ReactElement => {
+  const [isWriting, setWriting] = useState(false);
+  const state = testedState(recipe);
+  const look = lookOf(state);
 
   return (
-    <View className="gap-3 rounded-lg bg-success p-3">
-      <View role="status" aria-live="polite" className="flex-row items-center gap-3">
-        <Stamp />
+    <Card className="gap-2 p-3">
+      <View role="status" aria-live="polite" className="flex-row items-center gap-3 pb-1">
+        <Stamp {...look} />
         <View className="flex-1">
-          <Text variant="label" tone="success">
-            {describeTested(recipe)}
+          <Text variant="label" tone={look.tone}>
+            {describeState(state)}
           </Text>
-          <Text variant="small" tone="success">
-            {note ? `“${note}”` : "You cooked it. This version is kept."}
+          <Text variant="small" tone="muted">
+            You cooked it. How did it go?
           </Text>
         </View>
       </View>
-      <View className="flex-row flex-wrap gap-2">
-        <NoteButton recipe={recipe} />
-        <Button
-          label="Undo"
-          size="small"
-          variant="outline"
-          className="grow"
-          onPress={marking.undo}
-        />
-      </View>
-    </View>
+      <VerdictChoice recipeId={recipe.id} cooking={cooking} />
+      <Button
+        label="Did you change anything?"
+        icon={Pencil}
+        size="small"
+        variant="outline"
+        onPress={() => router.push(`/correct/${recipe.id}?cooking=${cooking.id}`)}
+      />
+      <CookingNote
+        recipeId={recipe.id}
+        cooking={cooking}
+        isWriting={isWriting}
+        onWriting={setWriting}
+      />
+      {!isWriting && (
+        <View className="flex-row flex-wrap gap-2">
+          <Button label="Undo" size="small" variant="ghost" className="grow" onPress={onUndo} />
+          {onClose && (
+            <Button label="Done" size="small" variant="soft" className="grow" onPress={onClose} />
+          )}
+        </View>
+      )}
+    </Card>
   );
 };

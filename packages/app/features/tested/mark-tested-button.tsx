@@ -3,16 +3,15 @@ import { Button } from "@recipe-writer/ui";
 import { BadgeCheck } from "@recipe-writer/ui/icons";
 import type { ReactElement } from "react";
 import { JustMarked } from "./just-marked";
-import { useMarking } from "./use-marking";
+import type { Marking } from "./use-marking";
 
-export const markLabel = ({ tested, testedBySender }: Recipe): string =>
-  tested && !testedBySender ? "Cooked it again" : "Mark as tested";
+type MarkTestedButtonProps = { recipe: Recipe; marking: Marking };
 
-export const MarkTestedButton = ({ recipe }: { recipe: Recipe }): ReactElement => {
-  const marking = useMarking(recipe);
-  return marking.justMarked ? (
-    <JustMarked recipe={recipe} marking={marking} />
+export const MarkTestedButton = ({ recipe, marking }: MarkTestedButtonProps): ReactElement => {
+  const { cooking, label, mark, undo } = marking;
+  return cooking ? (
+    <JustMarked recipe={recipe} cooking={cooking} onUndo={undo} />
   ) : (
-    <Button label={markLabel(recipe)} icon={BadgeCheck} variant="soft" onPress={marking.mark} />
+    <Button label={label} icon={BadgeCheck} variant="soft" onPress={mark} />
   );
 };

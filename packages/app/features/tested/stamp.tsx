@@ -1,10 +1,10 @@
 import { Icon } from "@recipe-writer/ui";
-import { BadgeCheck } from "@recipe-writer/ui/icons";
 import { type ReactElement, useEffect } from "react";
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from "react-native-reanimated";
+import type { Look } from "./looks";
 
 /** Lands like a rubber stamp. Reanimated skips to the end under "reduce motion". */
-export const Stamp = (): ReactElement => {
+export const Stamp = ({ icon, tone }: Look): ReactElement => {
   const landed = useSharedValue(0);
   useEffect(() => landed.set(withSpring(1, { duration: 500, dampingRatio: 0.45 })), [landed]);
   const style = useAnimatedStyle(() => ({
@@ -14,7 +14,7 @@ export const Stamp = (): ReactElement => {
 
   return (
     <Animated.View style={style}>
-      <Icon as={BadgeCheck} tone="success" size={32} />
+      <Icon as={icon} tone={tone} size={32} />
     </Animated.View>
   );
 };

@@ -1,4 +1,4 @@
-import { describeState, type TestedState } from "@recipe-writer/core/tested";
+import { describeBriefly, type TestedState } from "@recipe-writer/core/tested";
 import { Badge, Text } from "@recipe-writer/ui";
 import type { ReactElement } from "react";
 import { lookOf } from "./looks";
@@ -6,10 +6,7 @@ import { lookOf } from "./looks";
 /** The mark without its day and servings. That there is none is only read out. */
 export const TestedBadge = ({ state }: { state: TestedState }): ReactElement =>
   state.kind === "untested" ? (
-    <Text className="absolute h-px w-px overflow-hidden">{describeState(state)}</Text>
+    <Text className="absolute h-px w-px overflow-hidden">{describeBriefly(state)}</Text>
   ) : (
-    <Badge
-      label={describeState({ ...state, at: undefined, servings: undefined })}
-      {...lookOf(state)}
-    />
+    <Badge label={describeBriefly(state)} {...lookOf(state)} />
   );

@@ -1,65 +1,71 @@
 import type { Recipe } from "@recipe-writer/core/schemas";
-import { describeState, testedState } from "@recipe-writer/core/tested";
+import {
+  canBeMarked,
+  describeState,
+  describeTimesCooked,
+  standingOf,
+  testedState,
+} from "@recipe-writer/core/tested";
 import { Button, classes, GROUNDS, Icon, Text } from "@recipe-writer/ui";
-import { ChevronRight } from "@recipe-writer/ui/icons";
 import { router } from "expo-router";
-import { type ReactElement, useEffect } from "react";
-import { Pressable, View } from "react-native";
+import type { ReactElement } from "react";
+import { Pressable, useWindowDimensions, View } from "react-native";
+import { FixFromNote } from "./fix-from-note";
 import { JustMarked } from "./just-marked";
 import { lookOf } from "./looks";
-import { markLabel } from "./mark-tested-button";
 import { useMarking } from "./use-marking";
 
-/** The mark in the recipe's header: what is known, the way to its history, and the way to set it. */
-export const TestedMark = ({ recipe }: { recipe: Recipe }): ReactElement => {
-  const state = testedState(recipe);
-  const marking = useMarking(recipe);
-  const { justMarked, finish } = marking;
-  useEffect(() => {
-    if (justMarked && state.kind === "changed") finish();
-  }, [justMarked, state.kind, finish]);
-  if (justMarked) return <JustMarked recipe={recipe} marking={marking} />;
+/** With large text the words need more, and the button drops below them. */
+const WORDS_WIDTH = 140;
 
+/** The mark under the recipe's title: what is known, the way to its history, and the way to set it. */
+export const TestedMark = ({ recipe }: { recipe: Recipe }): ReactElement => {
+  const { cooking, label, mark, undo, finish } = useMarking(recipe);
+  const { fontScale } = useWindowDimensions();
+  if (cooking)
+    return <JustMarked recipe={recipe} cooking={cooking} onUndo={undo} onClose={finish} />;
+
+  const state = testedState(recipe);
   const { tone, icon } = lookOf(state);
   const words = describeState(state);
-  const note = recipe.cookings?.at(-1)?.note;
+  const times = describeTimesCooked(recipe);
   const more = state.kind === "changed" ? "See what changed" : "History";
+  const note = recipe.cookings?.at(-1)?.note;
+  const awaitsFix = state.kind === "tested" && standingOf(state) !== "sound";
 
   return (
-    <View
-      className={classes("flex-row flex-wrap items-center gap-x-2 rounded-lg p-1.5", GROUNDS[tone])}
-    >
-      <Pressable
-        role="button"
-        aria-label={`${words}. ${more}`}
-        onPress={() => router.push(`/history/${recipe.id}`)}
-        className="min-h-12 grow-[99] basis-44 flex-row items-center gap-2 p-1.5 active:opacity-70"
-      >
-        <Icon as={icon} tone={tone} size={22} />
-        <View className="flex-1">
-          <Text variant="small" tone={tone} className="font-semibold">
-            {words}
-          </Text>
-          {note ? (
-            <Text variant="small" tone={tone} numberOfLines={2}>
-              “{note}”
+    <View className={classes("rounded-lg p-1", GROUNDS[tone])}>
+      <View className="flex-row flex-wrap items-center gap-x-1">
+        <Pressable
+          role="button"
+          aria-label={[words, times, more].filter(Boolean).join(". ")}
+          onPress={() => router.push(`/history/${recipe.id}`)}
+          style={{ flexBasis: WORDS_WIDTH * fontScale }}
+          className="min-h-11 grow-[99] flex-row items-center gap-2 pl-2 active:opacity-70"
+        >
+          <Icon as={icon} tone={tone} />
+          <View className="flex-1">
+            <Text variant="small" tone={tone} className="font-semibold">
+              {words}
             </Text>
-          ) : null}
-          <View className="flex-row items-center">
-            <Text variant="small" tone={tone} className="shrink underline">
-              {more}
+            <Text tone={tone} className="text-xs">
+              {times ? `${times} · ` : ""}
+              <Text tone={tone} className="text-xs underline">
+                {more}
+              </Text>
             </Text>
-            <Icon as={ChevronRight} tone={tone} size={14} />
           </View>
-        </View>
-      </Pressable>
-      <Button
-        label={markLabel(recipe)}
-        size="small"
-        variant="outline"
-        className="grow"
-        onPress={marking.mark}
-      />
+        </Pressable>
+        {canBeMarked(recipe) && (
+          <Button label={label} size="small" variant="outline" className="grow" onPress={mark} />
+        )}
+      </View>
+      {note ? (
+        <Text variant="small" tone={tone} numberOfLines={2} className="px-2 py-1">
+          “{note}”
+        </Text>
+      ) : null}
+      {note && awaitsFix ? <FixFromNote recipeId={recipe.id} note={note} /> : null}
     </View>
   );
 };

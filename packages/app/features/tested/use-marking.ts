@@ -1,41 +1,57 @@
-import type { RecipeAction } from "@recipe-writer/core/recipe";
 import type { Recipe } from "@recipe-writer/core/schemas";
-import { type Mark, markOf } from "@recipe-writer/core/tested";
-import { showError } from "@recipe-writer/ui";
+import { cookingsOf, type KnownCooking, type Mark, markOf } from "@recipe-writer/core/tested";
+import { showError, showWarning } from "@recipe-writer/ui";
+import { randomUUID } from "expo-crypto";
 import { useRef, useState } from "react";
 import { haptics } from "../../device/haptics";
 import { updateRecipe } from "../../library";
 
 export type Marking = {
-  /** True from a stored mark until the cook moves on: the time for Undo and a note. */
-  justMarked: boolean;
+  label: string;
+  /** The cooking that this screen marked, until the cook moves on: the time to say how it went. */
+  cooking?: KnownCooking;
   mark(): Promise<void>;
   undo(): Promise<void>;
   finish(): void;
 };
 
-export const useMarking = (recipe: Recipe): Marking => {
-  const [markBefore, setMarkBefore] = useState<Mark>();
-  const saving = useRef(false);
+type JustMarked = { cooking: KnownCooking; markBefore: Mark };
 
-  // A double tap is one cooking.
-  const store = async (action: RecipeAction, onStored: () => void): Promise<void> => {
-    if (saving.current) return;
-    saving.current = true;
-    await updateRecipe(recipe.id, action).then(onStored, showError);
-    saving.current = false;
+const findCooking = (recipe: Recipe, id: string): KnownCooking | undefined =>
+  cookingsOf(recipe).find((cooking) => cooking.id === id);
+
+export const useMarking = (recipe: Recipe): Marking => {
+  const [justMarked, setJustMarked] = useState<JustMarked>();
+  // Taps that come before the first is stored name the same cooking.
+  const nextId = useRef<string>(undefined);
+  // If it is removed elsewhere it stays on this screen, where a note may be half typed.
+  const cooking = justMarked && (findCooking(recipe, justMarked.cooking.id) ?? justMarked.cooking);
+  const finish = (): void => setJustMarked(undefined);
+
+  const mark = async (): Promise<void> => {
+    const cookingId = nextId.current ?? randomUUID();
+    nextId.current = cookingId;
+    const stored = await updateRecipe(recipe.id, { type: "marked", cooked: recipe, cookingId });
+    nextId.current = undefined;
+    haptics.success();
+    const marked = findCooking(stored, cookingId);
+    setJustMarked(marked && { cooking: marked, markBefore: markOf(recipe) });
   };
 
-  const finish = (): void => setMarkBefore(undefined);
+  const undo = async (): Promise<void> => {
+    if (!cooking) return;
+    const backTo = justMarked?.markBefore;
+    const stored = await updateRecipe(recipe.id, { type: "unmarked", cookings: [cooking], backTo });
+    if (findCooking(stored, cooking.id))
+      showWarning("It has a new note from elsewhere, so it stays");
+    else finish();
+  };
 
   return {
-    justMarked: markBefore !== undefined && recipe.tested,
-    mark: () =>
-      store({ type: "marked", cooked: recipe }, () => {
-        haptics.success();
-        setMarkBefore(markOf(recipe));
-      }),
-    undo: async () => markBefore && store({ type: "markPutBack", mark: markBefore }, finish),
+    label: recipe.tested && !recipe.testedBySender ? "Cooked it again" : "Mark as tested",
+    cooking,
+    mark: () => mark().catch(showError),
+    undo: () => undo().catch(showError),
     finish,
   };
 };

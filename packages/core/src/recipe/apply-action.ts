@@ -1,58 +1,69 @@
 import { readsTheSame } from "../diff";
-import { applyRewording, scaleBody, withWrittenSteps } from "../scaling";
-import { bodyOf, type NewId, type Recipe, type RecipeBody } from "../schemas";
-import { type Mark, markOf, NO_MARK, withCooking, withNote } from "../tested";
-import { editBody, type LineEdit, lineText } from "./line-edit";
-import { summariseRevision } from "./revision-summary";
+import { applyRewording, scaleBody } from "../scaling";
+import type { NewId, Recipe, RecipeBody, Verdict } from "../schemas";
+import {
+  addCooking,
+  isSameVersion,
+  type KnownCooking,
+  type Mark,
+  markOf,
+  OWN_REQUESTS,
+  putBackCookings,
+  removeCookings,
+  withNote,
+  withOutsideMark,
+  withVerdict,
+} from "../tested";
+import { applyHandWork, type HandWork } from "./hand-work";
+import type { Editable } from "./outline";
+import { revise } from "./revision";
 
-/** `base` and `cooked` are what the cook was looking at, which the file may since have left behind. */
+/** Bodies, cookings and marks are as the cook saw them, which the file may since have left behind. */
 export type RecipeAction =
-  | { type: "edited"; base: RecipeBody; edit: LineEdit }
+  | HandWork
   | { type: "changed"; base: RecipeBody; body: RecipeBody; request: string }
   | { type: "restored" }
+  | { type: "undone"; before: Editable; after: RecipeBody }
   | { type: "scaled"; servings: number }
   | { type: "reworded"; servings: number; textByStepId: Parameters<typeof applyRewording>[1] }
   | { type: "iconDrawn"; iconPng: string }
-  | { type: "marked"; cooked: RecipeBody }
-  | { type: "noted"; note: string }
-  | { type: "unmarked" }
-  | { type: "markPutBack"; mark: Mark };
+  | { type: "marked"; cooked: RecipeBody; cookingId?: string }
+  | { type: "judged"; cooking: KnownCooking; verdict: Verdict | undefined }
+  | { type: "noted"; cooking: KnownCooking; note: string }
+  | { type: "unmarked"; cookings: KnownCooking[]; backTo?: Mark }
+  | { type: "markPutBack"; cookings: KnownCooking[]; mark: Mark };
 
-/** The line that the cook edited was also changed by someone else. */
-export class EditConflict extends Error {}
-
-const revise = (recipe: Recipe, body: RecipeBody, request: string, now: Date): Recipe => {
-  if (readsTheSame(recipe, body)) return recipe;
-  const revision = { at: now.toISOString(), request, summary: summariseRevision(recipe, body) };
-  return {
-    ...recipe,
-    ...markOf(recipe),
-    ...bodyOf(body),
-    revisions: [...recipe.revisions, revision],
-  };
+const assertStill = (recipe: Recipe, seen: RecipeBody): void => {
+  if (!isSameVersion(seen, recipe))
+    throw new Error("The recipe has changed in the meantime, so it was left as it is");
 };
+
+/** An earlier text comes back at the servings that the cook has set since. */
+const goBackTo = (recipe: Recipe, body: Editable, request: string, now: Date): Recipe =>
+  isSameVersion(body, recipe)
+    ? recipe
+    : revise(recipe, scaleBody(body, recipe.servings), request, now);
 
 const nextVersion = (recipe: Recipe, action: RecipeAction, now: Date, newId: NewId): Recipe => {
   switch (action.type) {
-    case "edited": {
-      const { base, edit } = action;
-      const written = (body: RecipeBody): string | undefined =>
-        lineText(withWrittenSteps(body), edit);
-      if (written(base) !== written(recipe)) throw new EditConflict();
-      return revise(recipe, editBody(recipe, edit, newId), "Edited by hand", now);
+    case "edited":
+    case "moved":
+    case "linePutBack":
+      return applyHandWork(recipe, action, now, newId);
+    case "changed": {
+      const { base, body, request } = action;
+      assertStill(recipe, base);
+      if (readsTheSame(base, body)) return recipe;
+      const servings = body.servings === base.servings ? recipe.servings : body.servings;
+      const { emptyHeadings } = recipe;
+      const next = revise(recipe, { ...scaleBody(body, servings), emptyHeadings }, request, now);
+      return { ...next, changedByAi: true };
     }
-    case "changed":
-      if (!readsTheSame(withWrittenSteps(action.base), withWrittenSteps(recipe))) {
-        throw new Error("The recipe has changed in the meantime, so it was left as it is");
-      }
-      return revise(recipe, action.body, action.request, now);
     case "restored":
-      return revise(
-        recipe,
-        markOf(recipe).testedCopy ?? recipe,
-        "Went back to the tested version",
-        now,
-      );
+      return goBackTo(recipe, markOf(recipe).testedCopy ?? recipe, OWN_REQUESTS.restored, now);
+    case "undone":
+      assertStill(recipe, action.after);
+      return goBackTo(recipe, action.before, OWN_REQUESTS.undone, now);
     case "scaled":
       return action.servings === recipe.servings ? recipe : scaleBody(recipe, action.servings);
     case "reworded":
@@ -62,13 +73,17 @@ const nextVersion = (recipe: Recipe, action: RecipeAction, now: Date, newId: New
     case "iconDrawn":
       return { ...recipe, iconPng: action.iconPng };
     case "marked":
-      return withCooking(recipe, action.cooked, now);
+      return addCooking(recipe, action.cookingId ?? newId(), action.cooked, now);
+    case "judged":
+      return withVerdict(recipe, action.cooking.id, action.verdict);
     case "noted":
-      return withNote(recipe, action.note);
-    case "unmarked":
-      return { ...recipe, ...NO_MARK };
+      return withNote(recipe, action.cooking, action.note);
+    case "unmarked": {
+      const unmarked = removeCookings(recipe, action.cookings);
+      return action.backTo ? withOutsideMark(unmarked, action.backTo) : unmarked;
+    }
     case "markPutBack":
-      return { ...recipe, ...action.mark };
+      return withOutsideMark(putBackCookings(recipe, action.cookings), action.mark);
   }
 };
 

@@ -1,6 +1,10 @@
 export * from "./apply-action";
 export * from "./create-recipe";
+export { EditConflict } from "./hand-work";
 export * from "./head-of-group";
 export * from "./line-edit";
+export * from "./line-order";
 export * from "./one-line";
+export { type Editable, outlineOf } from "./outline";
 export * from "./sharing";
+export { stepText } from "./typed-step";

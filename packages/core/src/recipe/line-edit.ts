@@ -1,88 +1,105 @@
 import { formatIngredient, readIngredientLine } from "../lines";
-import type { Ingredient, NewId, RecipeBody, Step } from "../schemas";
+import type { Ingredient, NewId, Step, UnitSystem } from "../schemas";
 import { relink, type Section } from "../sorting";
 import { oneLine } from "./one-line";
+import { type Editable, type OutlinedSection, outlineOf, type Row, withOutline } from "./outline";
+import { typedIngredient, type View } from "./typed-ingredient";
+import { stepText, typedStep } from "./typed-step";
+import { entriesOf, readEntry } from "./typed-text";
 
 export type ListSection = Section;
 
-/** Names a line: by id, or a tool by its name. In a list, no key means a new line at the end. */
+/** Names a row by its key in the outline, or a tool by its name. No key means a new row at the end. */
 export type LineRef =
   { section: "title" | "summary"; key?: undefined } | { section: ListSection; key?: string };
 
-/** Empty text deletes the line. In a list, each line of the text becomes an entry. */
-export type LineEdit = LineRef & { text: string };
+/**
+ * Empty text deletes the line. In a list, each line of the text becomes an entry. `units` are those
+ * that the line was shown in.
+ */
+export type LineEdit = LineRef & { text: string; units?: UnitSystem };
+
+type AnyRow = Row<Ingredient | Step>;
+
+const rowText = ({ heading, line }: AnyRow, units?: UnitSystem): string => {
+  if (!line) return `${heading}:`;
+  return "scalable" in line ? formatIngredient(line, units) : stepText(line, units);
+};
 
 /** The line as the editor shows it; undefined for one that is new or gone. */
-export const lineText = (body: RecipeBody, { section, key }: LineRef): string | undefined => {
-  switch (section) {
-    case "title":
-    case "summary":
-      return body[section];
-    case "tools":
-      return body.tools.find((tool) => tool === key);
-    case "steps":
-      return body.steps.find(({ id }) => id === key)?.text;
-    case "ingredients": {
-      const ingredient = body.ingredients.find(({ id }) => id === key);
-      return ingredient && formatIngredient(ingredient);
-    }
-  }
+export const lineText = (
+  body: Editable,
+  { section, key }: LineRef,
+  units?: UnitSystem,
+): string | undefined => {
+  if (section === "title" || section === "summary") return body[section];
+  if (section === "tools") return body.tools.find((tool) => tool === key);
+  const row = outlineOf(body, section).find((one) => one.key === key);
+  return row && rowText(row, units);
 };
 
-// A pasted list brings its bullets and step numbers along.
-const entriesOf = (text: string): string[] =>
-  text
-    .split(/[\r\n]+/)
-    .map((line) => oneLine(line).replace(/^([-*•▢]|\d+[.)]) /, ""))
-    .filter(Boolean);
-
-const UNREAD = {
-  quantity: undefined,
-  quantityMax: undefined,
-  unit: undefined,
-  note: undefined,
-  noteLeads: undefined,
+const readIngredients = (
+  text: string,
+  over: () => Ingredient | { id: string },
+  view: View,
+): AnyRow[] => {
+  const read = readIngredientLine(text);
+  if (read.length === 0) throw new Error('Name the ingredient, as in "200 g rice"');
+  return read.map((fields) => ({ line: typedIngredient(fields, over(), view) }));
 };
 
-/** The first new entry takes over the old one's id and whatever else we do not re-read. */
-const spliceById = <Line extends Ingredient | Step>(
-  lines: Line[],
-  key: string | undefined,
-  entries: Omit<Line, "id">[],
+/** The first line that was typed takes over the old one's id, and whatever we do not read again. */
+const readRows = (
+  { text, units }: LineEdit,
+  section: OutlinedSection,
+  old: AnyRow | undefined,
+  { servings, newId }: { servings: number; newId: NewId },
+): AnyRow[] => {
+  const unused = old?.line ? [old.line] : [];
+  const over = (): { id: string } => unused.pop() ?? { id: newId() };
+
+  return entriesOf(text).flatMap((entry, place) => {
+    const isOldHeading = place === 0 && old?.heading !== undefined;
+    const { heading, rest } = readEntry(isOldHeading ? `# ${entry}` : entry, section);
+    const headings = heading ? [{ heading }] : [];
+    if (!rest) return headings;
+    return section === "steps"
+      ? [...headings, { line: typedStep(rest, over(), units) }]
+      : [...headings, ...readIngredients(rest, over, { servings, units })];
+  });
+};
+
+const editOutline = <Body extends Editable>(
+  body: Body,
+  section: OutlinedSection,
+  edit: LineEdit,
   newId: NewId,
-): Line[] => {
-  const old = lines.find(({ id }) => id === key);
-  const { group } = old ?? lines.at(-1) ?? {};
-  const fresh = entries.map(
-    (entry, index) =>
-      ({ ...(old && index === 0 ? old : { id: newId(), group }), ...entry }) as Line,
-  );
-  return old ? lines.flatMap((line) => (line === old ? fresh : [line])) : [...lines, ...fresh];
+): Body => {
+  const rows = outlineOf(body, section);
+  const old = rows.find(({ key }) => key === edit.key);
+  const typed = readRows(edit, section, old, { servings: body.servings, newId });
+  const shown = (some: AnyRow[]): string => some.map((row) => rowText(row, edit.units)).join("\n");
+  if (shown(typed) === shown(old ? [old] : [])) return body;
+
+  const edited = old ? rows.flatMap((row) => (row === old ? typed : [row])) : [...rows, ...typed];
+  return relink(withOutline(body, section, edited));
 };
 
-/** Reads the edited line again, so that amounts, links and timers stay right. */
-export const editBody = (body: RecipeBody, edit: LineEdit, newId: NewId): RecipeBody => {
-  if (edit.text.trim() === lineText(body, edit)) return body;
-  const entries = entriesOf(edit.text);
+const editTools = <Body extends Editable>(body: Body, { key, text }: LineEdit): Body => {
+  const entries = entriesOf(text);
+  const replaced = body.tools.flatMap((tool) => (tool === key ? entries : [tool]));
+  const tools = [...new Set([...replaced, ...entries])];
+  return tools.join("\n") === body.tools.join("\n") ? body : { ...body, tools };
+};
 
-  switch (edit.section) {
-    case "title":
-      return { ...body, title: oneLine(edit.text) || body.title };
-    case "summary":
-      return { ...body, summary: oneLine(edit.text) };
-    case "tools": {
-      const tools = body.tools.flatMap((tool) => (tool === edit.key ? entries : [tool]));
-      return { ...body, tools: [...new Set(edit.key ? tools : [...tools, ...entries])] };
-    }
-    case "ingredients": {
-      const read = entries.flatMap(readIngredientLine).map((fields) => ({ ...UNREAD, ...fields }));
-      if (entries.length > 0 && read.length === 0)
-        throw new Error('Name the ingredient, as in "200 g rice"');
-      return relink({ ...body, ingredients: spliceById(body.ingredients, edit.key, read, newId) });
-    }
-    case "steps": {
-      const read = entries.map((text) => ({ text, ingredientIds: [], timers: [] }));
-      return relink({ ...body, steps: spliceById(body.steps, edit.key, read, newId) });
-    }
-  }
+/** Reads the line again, so that amounts, links and timers stay right. No change, same object. */
+export const editBody = <Body extends Editable>(body: Body, edit: LineEdit, newId: NewId): Body => {
+  const { section } = edit;
+  if (edit.text.trim() === lineText(body, edit, edit.units)) return body;
+  if (section === "tools") return editTools(body, edit);
+  if (section === "ingredients" || section === "steps")
+    return editOutline(body, section, edit, newId);
+
+  const text = oneLine(edit.text) || (section === "title" ? body.title : "");
+  return text === body[section] ? body : { ...body, [section]: text };
 };

@@ -1,24 +1,29 @@
-import type { Recipe } from "../schemas";
+import type { Recipe, Revision } from "../schemas";
+import { cookingsOf, type KnownCooking } from "./cookings";
 
-export type HistoryEntry = {
-  kind: "created" | "revised" | "cooked";
-  at: string;
-  title: string;
-  detail?: string;
-};
+export type HistoryEntry =
+  | { kind: "created"; at: string }
+  | ({ kind: "revised"; number: number } & Revision)
+  | { kind: "cooked"; at: string; cooking: KnownCooking };
 
 /** Revisions and cookings in the order they happened, whatever their clocks said. */
-export const historyOf = ({ createdAt, revisions, cookings = [] }: Recipe): HistoryEntry[] => {
-  const revised = revisions.map(({ at, request, summary }, index) => ({
-    place: index + 0.5,
-    entry: { kind: "revised", at, title: request, detail: summary } as const,
+export const historyOf = (recipe: Recipe): HistoryEntry[] => {
+  const revised = recipe.revisions.map((revision, number) => ({
+    place: number + 0.5,
+    entry: { ...revision, kind: "revised", number } as const,
   }));
-  const cooked = cookings.map(({ at, servings, note, afterRevisions }) => ({
-    place: afterRevisions,
-    entry: { kind: "cooked", at, title: `Cooked for ${servings}`, detail: note } as const,
+  const cooked = cookingsOf(recipe).map((cooking) => ({
+    place: cooking.afterRevisions,
+    entry: { kind: "cooked", at: cooking.at, cooking } as const,
   }));
   return [
-    { kind: "created", at: createdAt, title: "Added" },
+    { kind: "created", at: recipe.createdAt },
     ...[...revised, ...cooked].sort((a, b) => a.place - b.place).map(({ entry }) => entry),
   ];
 };
+
+/** A cooking with no note does not hide what the cook wrote the time before. */
+export const lastNoted = (recipe: Recipe): KnownCooking | undefined =>
+  cookingsOf(recipe)
+    .filter(({ note }) => note)
+    .at(-1);

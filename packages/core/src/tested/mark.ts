@@ -1,9 +1,16 @@
-import { bodyOf, type Recipe, type RecipeBody } from "../schemas";
+import { bodyOf, type Recipe } from "../schemas";
 
 /** Every field of a recipe that the mark owns. They are set and cleared together. */
 export type Mark = Pick<
   Recipe,
-  "tested" | "testedAt" | "testedServings" | "testedCopy" | "testedBySender" | "cookings"
+  | "tested"
+  | "testedAt"
+  | "testedServings"
+  | "testedCopy"
+  | "testedBySender"
+  | "testedVerdict"
+  | "changedSinceTested"
+  | "cookings"
 >;
 
 export const NO_MARK: Mark = {
@@ -12,40 +19,20 @@ export const NO_MARK: Mark = {
   testedServings: undefined,
   testedCopy: undefined,
   testedBySender: undefined,
+  testedVerdict: undefined,
+  changedSinceTested: undefined,
   cookings: undefined,
 };
 
-/** A file from another program may say `tested` with no copy; it then speaks for its present text. */
+/** A file may say `tested` with no copy. Unless it says otherwise, it speaks for its present text. */
 export const markOf = (recipe: Recipe): Mark => ({
   tested: recipe.tested,
   testedAt: recipe.testedAt,
   testedServings: recipe.testedServings,
-  testedCopy: recipe.tested ? (recipe.testedCopy ?? bodyOf(recipe)) : undefined,
+  testedCopy:
+    recipe.tested && !recipe.changedSinceTested ? (recipe.testedCopy ?? bodyOf(recipe)) : undefined,
   testedBySender: recipe.testedBySender,
+  testedVerdict: recipe.testedVerdict,
+  changedSinceTested: recipe.changedSinceTested,
   cookings: recipe.cookings,
 });
-
-export const withCooking = (recipe: Recipe, cooked: RecipeBody, now: Date): Recipe => {
-  const at = now.toISOString();
-  const cooking = { at, servings: cooked.servings, afterRevisions: recipe.revisions.length };
-  return {
-    ...recipe,
-    tested: true,
-    testedAt: at,
-    testedServings: cooked.servings,
-    testedCopy: bodyOf(cooked),
-    testedBySender: undefined,
-    cookings: [...(recipe.cookings ?? []), cooking],
-  };
-};
-
-/** Sets the private note of the latest cooking. */
-export const withNote = (recipe: Recipe, note: string): Recipe => {
-  const { cookings = [] } = recipe;
-  const latest = cookings.at(-1);
-  if (!latest) throw new Error("Mark the recipe as tested before adding a note");
-  return {
-    ...recipe,
-    cookings: [...cookings.slice(0, -1), { ...latest, note: note.trim() || undefined }],
-  };
-};

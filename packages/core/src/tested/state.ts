@@ -1,33 +1,41 @@
-import { readsTheSame } from "../diff";
-import { scaleBody, withWrittenSteps } from "../scaling";
-import { bodyOf, LIMITS, type Recipe, type RecipeBody, type RecipeSource } from "../schemas";
+import type { Recipe, Verdict } from "../schemas";
+import { type Authorship, authorshipOf } from "./authorship";
+import { type Comparison, compareVersions } from "./versions";
 
-export type TestedState =
-  | { kind: "untested"; source: RecipeSource }
-  | { kind: "tested" | "changed"; at?: string; servings?: number; bySender: boolean };
-
-type Comparison = { before: RecipeBody; after: RecipeBody };
-
-/** The cooked and the present version at the same servings, if they differ. */
-export const changeSinceTested = (recipe: Recipe): Comparison | undefined => {
-  const cooked = recipe.testedCopy;
-  if (!recipe.tested || !cooked) return undefined;
-  if (JSON.stringify(bodyOf(cooked)) === JSON.stringify(bodyOf(recipe))) return undefined;
-  // Rounding can hide an edit at few servings, so the most servings get a look too.
-  for (const servings of [cooked.servings, LIMITS.maxServings]) {
-    const before = withWrittenSteps(scaleBody(cooked, servings));
-    const after = withWrittenSteps(scaleBody(recipe, servings));
-    if (!readsTheSame(before, after)) return { before, after };
-  }
-  return undefined;
+export type MarkedState = {
+  kind: "tested" | "changed";
+  at?: string;
+  servings?: number;
+  verdict?: Verdict;
+  bySender: boolean;
 };
 
-export const testedState = (recipe: Recipe): TestedState =>
-  recipe.tested
-    ? {
-        kind: changeSinceTested(recipe) ? "changed" : "tested",
-        at: recipe.testedAt,
-        servings: recipe.testedServings,
-        bySender: recipe.testedBySender ?? false,
-      }
-    : { kind: "untested", source: recipe.source };
+export type TestedState = ({ kind: "untested" } & Authorship) | MarkedState;
+
+/** The cooked and the present version at the same servings, if they differ. */
+export const changeSinceTested = (recipe: Recipe): Comparison | undefined =>
+  recipe.tested && recipe.testedCopy ? compareVersions(recipe.testedCopy, recipe) : undefined;
+
+export const testedState = (recipe: Recipe): TestedState => {
+  if (!recipe.tested) return { kind: "untested", ...authorshipOf(recipe) };
+  const latest = recipe.cookings?.at(-1);
+  return {
+    kind: recipe.changedSinceTested || changeSinceTested(recipe) ? "changed" : "tested",
+    at: recipe.testedAt,
+    servings: recipe.testedServings,
+    verdict: latest ? latest.verdict : recipe.testedVerdict,
+    bySender: recipe.testedBySender ?? false,
+  };
+};
+
+export const verdictOf = (state: TestedState): Verdict | undefined =>
+  state.kind === "untested" ? undefined : state.verdict;
+
+/** How far a cook can rely on the text as it stands. Only "sound" is ever shown in green. */
+export type Standing = "unknown" | "sound" | "doubtful" | "bad";
+
+export const standingOf = (state: TestedState): Standing => {
+  if (state.kind === "untested") return "unknown";
+  if (state.kind === "changed" || state.verdict === "needsChanges") return "doubtful";
+  return state.verdict === "failed" ? "bad" : "sound";
+};

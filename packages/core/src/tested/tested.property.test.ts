@@ -3,7 +3,7 @@ import { readRecipeFile, writeRecipeFile } from "../files";
 import { formatIngredient } from "../lines";
 import { act, friedRice } from "../recipe/testing/recipes";
 import { scaleBody } from "../scaling";
-import { testedState } from ".";
+import { cookingsOf, testedState } from ".";
 
 const move = fc.record({
   kind: fc.constantFrom("mark", "unmark", "edit", "change", "scale", "icon", "restore", "reload"),
@@ -15,7 +15,7 @@ const move = fc.record({
 const actionFor = (recipe, { kind, number, text }) =>
   ({
     mark: { type: "marked", cooked: recipe },
-    unmark: { type: "unmarked" },
+    unmark: { type: "unmarked", cookings: cookingsOf(recipe) },
     edit: {
       type: "edited",
       base: recipe,

@@ -3,8 +3,8 @@ import { Button, EmptyState, SkeletonLine } from "@recipe-writer/ui";
 import { CircleAlert } from "@recipe-writer/ui/icons";
 import { useLocalSearchParams } from "expo-router";
 import type { ComponentType, ReactElement } from "react";
-import { useRecipe } from "../../library";
-import { Page } from "../page";
+import { useRecipe } from "../library";
+import { Page } from "./page";
 
 type RecipeRouteProps = { title: string; show: ComponentType<{ recipe: Recipe }> };
 

@@ -1,0 +1,1 @@
+export { CorrectionScreen as default } from "@recipe-writer/app/features/recipe/correction-screen";

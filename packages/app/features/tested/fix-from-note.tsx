@@ -1,0 +1,30 @@
+import { Button } from "@recipe-writer/ui";
+import { WandSparkles } from "@recipe-writer/ui/icons";
+import { router, usePathname } from "expo-router";
+import { atom, useSetAtom } from "jotai";
+import type { ReactElement } from "react";
+
+type NoteToFix = { recipeId: string; note: string };
+
+/** Waits here for the recipe's screen, which opens Change with it. A note is kept out of the address. */
+export const noteToFixAtom = atom<NoteToFix | undefined>(undefined);
+
+export const FixFromNote = ({ recipeId, note }: NoteToFix): ReactElement => {
+  const ask = useSetAtom(noteToFixAtom);
+  const href = `/recipe/${recipeId}` as const;
+  const isOnRecipe = usePathname() === href;
+
+  return (
+    <Button
+      label="Fix it from my note"
+      icon={WandSparkles}
+      size="small"
+      variant="outline"
+      className="grow"
+      onPress={() => {
+        ask({ recipeId, note });
+        if (!isOnRecipe) router.dismissTo(href);
+      }}
+    />
+  );
+};
