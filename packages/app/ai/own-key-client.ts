@@ -33,10 +33,10 @@ export const createOwnKeyClient = ({ openModel, newId, icon }: OwnKeyParts): AiC
   // Aborting the write closed the provider's stream, which is all that stops its model.
   cancelWrite: async () => undefined,
 
-  change: async ({ request, recipe }, signal) =>
+  change: async (request, signal) =>
     changeRecipe(
       await openModel(),
-      { request, recipe: recipeBodySchema.parse(recipe) },
+      { ...request, recipe: recipeBodySchema.parse(request.recipe) },
       { signal, newId },
     ),
 

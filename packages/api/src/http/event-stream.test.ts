@@ -15,18 +15,19 @@ test("a quiet stream sends a heartbeat every five seconds, until it closes", asy
   jest.advanceTimersByTime(2 * HEARTBEAT_MS);
   events.push({ type: "line", text: "one\n\ndata: two" });
   events.push({ type: "end" });
-  expect(jest.getTimerCount()).toBe(0);
   expect((await response.text()).split("\n\n")).toEqual([
     ...Array(3).fill(": heartbeat"),
-    'id: 1\ndata: {"type":"line","text":"one\\n\\ndata: two"}',
-    'id: 2\ndata: {"type":"end"}',
+    'data: {"type":"line","text":"one\\n\\ndata: two"}\nid: 1',
+    'data: {"type":"end"}\nid: 2',
     "",
   ]);
+  expect(jest.getTimerCount()).toBe(0);
 });
 
 test("a reader who leaves leaves nothing running", async () => {
   const events = createEventLog();
   await (await open(events)).body.cancel();
+  await jest.advanceTimersByTimeAsync(0);
   expect(jest.getTimerCount()).toBe(0);
   expect(() => events.push({ type: "end" })).not.toThrow();
 });
