@@ -92,7 +92,7 @@ test("a job replays across a restart and at the daily limit, for 24 hours", asyn
 test("a job without an id is given one, by which it can be resumed", async () => {
   const { cook, model } = await startBackend();
   const response = await cook.post("/write", DISH, STREAM);
-  expect(await response.text()).toMatch(/^: heartbeat\n\nid: 1\ndata: /);
+  expect(await response.text()).toMatch(/^: heartbeat\n\ndata: .*\nid: 1\n/);
   expect((await (await cook.job(response.headers.get("X-Job-Id"))).take()).at(-1).type).toBe("end");
   expect(model.requests).toHaveLength(1);
 });

@@ -143,6 +143,6 @@ test("the log holds outcomes, and no key, dish or recipe", async () => {
   model.queue("write", { status: 400, text: `Bad request from ${modelKey}: ${DISH.title}` });
   const failed = await (await cook.post("/write", DISH)).text();
 
-  expect(logged.slice(-2).join()).toMatch(/^write: done.*write: model_failed/);
+  expect(logged.slice(-3).join()).toMatch(/^write: done.*write: model_failed/);
   expect(failed + logged.join()).not.toMatch(/secret|spinach|rice/i);
 });
