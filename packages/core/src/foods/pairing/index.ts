@@ -1,4 +1,6 @@
 // What goes with what.
+
+export { classicFoods } from "./classics";
 export { type Cuisine, cuisinesOf } from "./cuisines";
 export { type NamedDish, namedDish, type Technique } from "./dishes";
 export { type Meal, readOccasion } from "./occasions";
