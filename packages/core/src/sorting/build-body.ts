@@ -1,8 +1,8 @@
+import { createLinker } from "../links";
 import { Failure } from "../protocol";
 import { RECENT_LINES, remember } from "../remember";
 import { LIMITS, type NewId, type RecipeBody, recipeBodySchema } from "../schemas";
 import { findTimers } from "../timers";
-import { createLinker } from "./links";
 import type { SortedRecipe } from "./sorted-recipe";
 
 type Defaults = { title: string; summary?: string; servings?: number };

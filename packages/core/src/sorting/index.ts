@@ -1,10 +1,9 @@
+export { createLinker, type FoodUse, findFoodUses } from "../links";
 export { buildBody, relink } from "./build-body";
 export { classifyLine, type LineClass } from "./classify-line";
 export { HEAT_VERB } from "./cooking-words";
 export { isFaithful } from "./faithful";
-export { type FoodUse, findFoodUses } from "./food-uses";
 export { bodyToText, type ListedLine, layOutRecipe, type RecipeLines } from "./lay-out";
-export { createLinker } from "./links";
 export { toolsInProse } from "./prose";
 export { sentenceAround } from "./sentence";
 export { SECTION_NAMES, type Section, type SortedRecipe } from "./sorted-recipe";

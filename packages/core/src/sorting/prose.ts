@@ -1,7 +1,7 @@
 import { describeName, findTools, kinKeys } from "../foods";
 import { readIngredientLine } from "../lines";
+import { findFoodUses } from "../links";
 import type { IngredientFields } from "../schemas";
-import { findFoodUses } from "./food-uses";
 import { isMeasured } from "./line";
 import type { SortedStep } from "./sorted-recipe";
 

@@ -6,7 +6,8 @@ export {
   descriptorPattern,
 } from "./descriptors";
 export { plural, singular, wordForCount } from "./inflect";
-export { isDishPart, isMadeThing, isSmallWord, isVagueFood } from "./nouns";
+export * from "./loose-names";
+export * from "./nouns";
 export * as PHRASES from "./tables/phrases";
 export { tagSentence } from "./tag-sentence";
 export * from "./tags";

@@ -1,4 +1,12 @@
-import { COMPONENT_WORDS, MADE_THINGS, VAGUE_FOODS } from "./tables/nouns";
+import { foodAttribute } from "../attributes/attribute";
+import {
+  COMPONENT_WORDS,
+  GREASED,
+  GREASES,
+  MADE_THINGS,
+  NAMED_AFTER_A_FOOD,
+  VAGUE_FOODS,
+} from "./tables/nouns";
 import { CONJUNCTIONS, DETERMINERS, PREPOSITIONS, PRONOUNS } from "./tables/small-words";
 
 /** Whether a lower-case word names a part of a dish, and so may head its lines: "filling". */
@@ -9,6 +17,13 @@ export const isMadeThing = (word: string): boolean => MADE_THINGS.has(word);
 
 /** Whether a singular word, alone, points back at foods already named: "the juice". */
 export const isVagueFood = (word: string): boolean => VAGUE_FOODS.has(word);
+
+/** Whether a food before this singular word only says which one it is: the "mixture" of "egg mixture". */
+export const isNamedAfterAFood = (word: string): boolean => NAMED_AFTER_A_FOOD.has(word);
+
+export const isGrease = foodAttribute([[true, GREASES]]);
+
+export const isGreased = (word: string): boolean => GREASED.has(word);
 
 /** Whether a lower-case word is only grammar: "the", "with", "and", "them". */
 export const isSmallWord = (word: string): boolean =>

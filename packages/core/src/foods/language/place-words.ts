@@ -38,15 +38,17 @@ const isInNounPhrase = ({ previous }: Place, form: VerbForm): boolean =>
   (previous?.kind === "number" && previous.unit !== undefined) ||
   (isWordIn(previous, DETERMINERS) && !isWord(previous, "this", "that", "all")) ||
   (previous?.kind === "descriptor" && !isManner(previous) && form !== "past") ||
-  (form === "base" && isWord(previous, "high", "low", "of", "from", "off", "on", "over", "no"));
+  (form === "base" && isWord(previous, "of", "from", "off", "on", "over", "no"));
 
 /** "Cream the butter", "and roast until golden", "Brown beef in batches"; but "milk and cream". */
 const actsOnWhatFollows = (verb: Verb, isFood: boolean, place: Place): boolean => {
   const { next, opensSentence, previous } = place;
   if (!opensClause(place) || isWord(next, "of")) return false;
-  if (isWord(previous, "to") && isFood && !isWordIn(next, DETERMINERS)) return false;
+  if (isWord(previous, "to") && isFood && !isWordIn(next, DETERMINERS) && !isWordIn(next, PRONOUNS))
+    return false;
   if (opensNounPhrase(next) || isWordIn(next, PRONOUNS) || isWord(next, "together")) return true;
-  if (next?.kind === "time" || next?.kind === "heat") return true;
+  if (next?.kind === "time" || next?.kind === "heat" || (isManner(previous) && !isThing(next)))
+    return true;
   if (opensSentence) return next !== undefined && (!isFood || !isWordIn(next, CONJUNCTIONS));
   if (isFood) return verb.method !== undefined && isWord(next, "until", "for", "at");
   // In "the stock and warm milk" it only describes.

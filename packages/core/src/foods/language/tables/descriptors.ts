@@ -51,7 +51,7 @@ state changing imitation: vegan vegetarian mock imitation
 state preserved: desiccated
 state imitation: meatless meat-free plant-based faux
 state ready: pre-cooked ready-cooked rotisserie confit pulled deli
-state: unripe neutral flat mixed assorted reduced browned charred caramelized all-purpose
+state: low high unripe neutral flat mixed assorted reduced browned charred caramelized all-purpose
 
 noun mild: quality extra baby mini sized size
 noun homemade ready: roast

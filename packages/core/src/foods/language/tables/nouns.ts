@@ -29,3 +29,17 @@ export const SERVING_WARE = wordSet("bowl plate glass ramekin cup mug jar dish c
 /** A measure before one of these is its size: a 2 litre dish, a 12-hole tin. */
 export const VESSELS = wordSet(`pan saucepan skillet tin dish tray sheet pot bowl basin jug mold
   casserole oven cooker ramekin measure scoop ladle cutter capacity hole`);
+
+/** A food before one of these only says which: "rice mixture", "cake tin", "walnut-sized". */
+export const NAMED_AFTER_A_FOOD =
+  wordSet(`size sized like free style coloring colored coloured shape
+  shaped lined mixture mix paste substitute pan tin tray dish bowl knife spoon cutter board bag sheet
+  container setting filter cloth bottle jar glass mold cooker grinder mill thermometer hook paddle stone
+  solid wood pellet shaker wheel beater roaster rack maker press scoop brown layer side flavor flavour`);
+
+/** What a tin or a board is greased or dusted with. */
+export const GREASES =
+  "butter, margarine, oil, lard, shortening, cooking spray, flour, cornmeal, semolina";
+
+/** What is greased or dusted, and is no food. */
+export const GREASED = wordSet("dish tin pan tray sheet surface board hand ramekin");

@@ -1,10 +1,10 @@
-import { wordTable } from "../foods";
+import { wordSet, wordTable } from "../../word-set";
 
 /**
  * On the left, what a step may call a listed food whose name holds a word on the right. This is
  * looser than what serves for shopping: no one who needs cheese is content with mascarpone.
  */
-const PARTICULARS = wordTable(`
+export const PARTICULARS = wordTable(`
 sausage: kielbasa andouille chorizo bratwurst brat merguez linguica chipolata frankfurter banger salami pepperoni kransky boerewors link
 cheese: mascarpone ricotta paneer halloumi quark queso cotija burrata velveeta chevre boursin parm grana reggiano romano
 wine: marsala madeira port sherry vermouth shaoxing mirin sake prosecco champagne cava chardonnay sauvignon pinot merlot riesling cabernet rioja chianti burgundy
@@ -21,7 +21,10 @@ ham: canadian prosciutto serrano gammon speck jamon pancetta
 fish: salmon cod tuna trout haddock halibut snapper bass tilapia mahi sole mackerel sardine hake pollock bream flounder grouper barramundi catfish
 seaweed: nori gim kombu wakame kelp
 chili paste, chilli paste: gochujang harissa sambal doubanjiang
-margarine, butter: oleo
+margarine, butter: oleo ghee margarine
+roll, bun: roll bun bap
+chop, cutlet: chop cutlet
+joint, roast: shoulder leg brisket topside silverside loin
 shrimp, prawn, scampi: shrimp prawn scampi langoustine
 chili, chilli, chile, pepper: jalapeno serrano habanero poblano ancho guajillo chipotle bonnet fresno anaheim pasilla arbol shishito capsicum pepperoncini pimento
 mushroom: porcini shiitake cremini portobello chanterelle morel enoki maitake button bella
@@ -58,8 +61,45 @@ salsa: pico
 toffee: dulce caramel
 parmesan: grana pecorino
 bean: vanilla
+bird: chicken turkey duck goose poussin pheasant partridge quail fowl hen
+fillet, fish, steak: salmon cod tuna trout haddock halibut snapper bass tilapia swordfish mackerel hake pollock bream
+crumb, breadcrumb: panko breadcrumb crumb
+peel, zest, rind, juice, citrus: lemon lime orange grapefruit
 `);
 
-/** Whether `said` is a loose word for a listed food, as "the sausage" is for kielbasa. */
-export const isGeneralName = (said: string[], listed: string[]): boolean =>
-  PARTICULARS.get(said.join(" "))?.some((word) => listed.includes(word)) ?? false;
+/** On the left, a word that is never short for a name that holds a word on the right. */
+export const NEVER_SHORT_FOR = wordTable(`
+butter: peanut almond cashew nut apple cocoa bean lettuce
+cream: tartar
+`);
+
+/** A name with one of these is only flavoured with the meat or fish in it: chicken stock. */
+export const FLAVOURED = wordSet("stock broth bouillon cube sauce paste seasoning fat soup gravy");
+
+/** Each of these rules out the others: pork ribs are no beef, though "ribs" alone may be. */
+export const ANIMALS = wordSet("beef pork lamb veal venison chicken turkey duck bacon");
+
+/** What a food comes packed in: "chipotles in adobo" come with their adobo sauce. */
+export const PACKING = wordSet("sauce juice brine syrup oil");
+
+/** Any food of its shelf may be in one of these: mixed nuts. */
+export const MIXTURES = wordSet("mixed assorted bouquet herbe");
+
+/** On the left, a word that takes in several lines at once. On the right, their foods or shelves. */
+export const COLLECTIVES: [words: string, foods: string][] = [
+  ["season", "salt, pepper"],
+  [
+    "spice seasoning",
+    "@spice, oregano, bay leaf, mixed herb, italian seasoning, herbes de provence",
+  ],
+  ["vegetable", "@vegetable"],
+  ["meat", "@meat"],
+  ["seafood fish", "@seafood"],
+  ["fruit", "@fruit"],
+  ["herb", "@herb"],
+  ["white", "egg"],
+  ["pulse legume", "@pulse"],
+  ["leaf greens", "@leaf"],
+];
+
+export const TAKE_IN_DRIED_HERBS = wordSet("spice seasoning");

@@ -1,0 +1,2 @@
+export { type FoodUse, findFoodUses } from "./food-uses";
+export { createLinker, type Linker } from "./linker";
