@@ -28,7 +28,9 @@ const keepsOwnUnits = (lead: string, tail: string, system: UnitSystem): boolean 
   );
 
 /** The line as a cook reads it. With no system it is in its own units, and reads back the same. */
-export const formatIngredient = (fields: Shown, system?: UnitSystem): string => {
+export const formatIngredient = (fields: Shown, setting?: UnitSystem): string => {
+  // A line that the cook typed under this very setting shows as typed.
+  const system = fields.typedUnder === setting ? undefined : setting;
   const { lead, tail } = splitNote(fields);
   const opening = OPENINGS.exec(lead)?.[0] ?? "";
   const amount = formatAmount(
