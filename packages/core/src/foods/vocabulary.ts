@@ -1,4 +1,4 @@
-import { singular } from "./singular";
+import { singular } from "./language/inflect";
 import { SHELVES, type Shelf } from "./tables";
 import { SPELLINGS } from "./tables/spellings";
 

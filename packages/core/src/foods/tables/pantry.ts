@@ -44,7 +44,7 @@ vanilla > *_ extract/_ flavoring, _ pod/_ bean, _ paste/_ bean paste
 vanilla pod => vanilla seed/vanilla bean seed
 extract: almond _, peppermint _/mint _, lemon _, orange _, coconut _, coffee _, rum _
 rose water, orange blossom water/orange flower water, kewra/kewra water
-stock/broth/bouillon > chicken _, vegetable _, beef _, fish _/seafood _, veal _, lamb _, pork _/ham _,
+stock/broth/bouillon > chicken _, vegetable _, beef _, fish _, seafood _, veal _, lamb _, pork _/ham _,
   turkey _, mushroom _, bone _, dashi
 stock cube/bouillon cube/stock pot cube/stock powder/bouillon powder > chicken _, vegetable _, beef _, fish _
 stock cube => stock

@@ -1,0 +1,99 @@
+import { foodsNamedIn, isTapWater, isWhollyKnown, type NamedFood, wordsOf } from "../foods";
+import { formatIngredient } from "../lines";
+import type { IngredientFields, RecipeBody } from "../schemas";
+import type { Rule } from "./rule";
+
+/** `food` is as the text spells it. With `isDish`, it is a dish that is usually made with the thing. */
+export type Breach = { rule: Rule; food: string; isDish: boolean };
+
+const breaks = ({ covers }: Rule, { parts }: NamedFood): boolean =>
+  covers.some((part) => parts.has(part));
+
+const says = (text: string, name: string): boolean =>
+  ` ${wordsOf(text).join(" ")} `.includes(` ${wordsOf(name).join(" ")} `);
+
+/** What a recipe has already named, by every short name: whether each keeps a rule. */
+type Met = ReadonlyMap<string, NamedFood[]>;
+
+const metIn = (texts: readonly string[]): Met => {
+  const met = new Map<string, NamedFood[]>();
+  for (const food of texts.flatMap(foodsNamedIn)) {
+    for (const id of new Set(food.shortIds)) {
+      if (!met.has(id)) met.set(id, []);
+      met.get(id)?.push(food);
+    }
+  }
+  return met;
+};
+
+/**
+ * "The milk" of a step is the oat milk of the list, and "the batter" or "the pancakes" is what the
+ * recipe is making.
+ */
+const isAccountedFor = (food: NamedFood, rule: Rule, met: Met): boolean => {
+  const meant = met.get(food.id) ?? [];
+  if (food.isDish && met.size > 0 && (food.isKnownAlready || meant.length > 0)) return true;
+  return meant.length > 0 && meant.every((other) => !breaks(rule, other));
+};
+
+const breachesBeside = (rules: readonly Rule[], text: string, met: Met): Breach[] =>
+  rules.flatMap((rule): Breach[] => {
+    if (rule.covers.length === 0) {
+      return says(text, rule.name) ? [{ rule, food: rule.name, isDish: false }] : [];
+    }
+    return foodsNamedIn(text)
+      .filter((food) => breaks(rule, food) && !isAccountedFor(food, rule, met))
+      .map(({ name, isDish }) => ({ rule, food: name, isDish }));
+  });
+
+/**
+ * What in a name, a line, a title or a step breaks the rules. For a step or a description, pass the
+ * title and the ingredient lines as `context`, so that its short names are understood.
+ */
+export const breachesOf = (
+  rules: readonly Rule[],
+  text: string,
+  context: readonly string[] = [],
+): Breach[] => (rules.length === 0 ? [] : breachesBeside(rules, text, metIn(context)));
+
+/** A breach, and the line of a recipe that holds it. `index` counts within its list. */
+export type BodyBreach = Breach & {
+  place: "title" | "summary" | "heading" | "ingredient" | "step";
+  index: number;
+  text: string;
+};
+
+/** Every breach in a recipe. A dish in the title is judged by its ingredients, and not by its name. */
+export const breachesInBody = (rules: readonly Rule[], body: RecipeBody): BodyBreach[] => {
+  if (rules.length === 0) return [];
+  const lines = body.ingredients.map((line) => formatIngredient(line));
+  const listed = metIn(lines);
+  const named = metIn([body.title, ...lines]);
+  const judge = (place: BodyBreach["place"], texts: string[], met: Met): BodyBreach[] =>
+    texts.flatMap((text, index) =>
+      breachesBeside(rules, text, met).map((breach) => ({ ...breach, place, index, text })),
+    );
+  const headings = new Set([...body.ingredients, ...body.steps].flatMap(({ group }) => group ?? []));
+  return [
+    ...judge("ingredient", lines, new Map()),
+    ...judge("step", body.steps.map(({ text }) => text), named),
+    ...judge("summary", [body.summary], named),
+    ...[...judge("title", [body.title], listed), ...judge("heading", [...headings], named)].filter(
+      ({ isDish }) => !isDish,
+    ),
+  ];
+};
+
+/** Under an allergy, the lines that break no rule but whose contents the tables cannot vouch for. */
+export const unjudgedLines = <Line extends IngredientFields>(
+  rules: readonly Rule[],
+  ingredients: readonly Line[],
+): Line[] =>
+  rules.some(({ kind }) => kind === "allergen")
+    ? ingredients.filter(
+        (line) =>
+          !isWhollyKnown(line.name) &&
+          !isTapWater(line.name) &&
+          breachesOf(rules, formatIngredient(line)).length === 0,
+      )
+    : [];

@@ -1,0 +1,57 @@
+import { readRules, ruleReadingsOf } from "./read-rules";
+import { distinctRules, isSameRule, type Rule, ruleNamed } from "./rule";
+
+export type RuleNames = { rules?: readonly string[]; waivedRules?: readonly string[] };
+
+/** A stored name may be a whole phrase, as an API caller's "nut-free" is. */
+export const rulesNamed = (names: readonly string[]): Rule[] =>
+  distinctRules(
+    names.flatMap((name) => {
+      const stated = readRules(name);
+      return stated.length > 0 ? stated : [ruleNamed(name)];
+    }),
+  );
+
+/** The cook's saved rules and those that the texts state, less any that were switched off. */
+export const rulesInForce = (
+  { rules = [], waivedRules = [] }: RuleNames,
+  ...texts: (string | undefined)[]
+): Rule[] => {
+  const waived = waivedRules.map((name) => ({ ...ruleNamed(name), name }));
+  return distinctRules([
+    ...rulesNamed(rules),
+    ...texts.flatMap((text) => readRules(text ?? "")),
+  ]).filter((rule) => !waived.some((other) => isSameRule(rule, other)));
+};
+
+const SIDE_DISH = /\b(?:with|served|serve|topped|or|can be|easily|option)\b/i;
+
+/**
+ * What a title or a card says of the whole dish: "vegan", "nut-free". "Burgers with vegan mayo"
+ * claims nothing.
+ */
+export const claimsOf = (text: string): Rule[] => {
+  const side = text.search(SIDE_DISH);
+  return distinctRules(
+    ruleReadingsOf(text)
+      .filter(({ isClaim, start }) => isClaim && (side < 0 || start < side || isAside(text, start)))
+      .map(({ rule }) => rule),
+  );
+};
+
+/** "Pasta with peas (vegan)". */
+const isAside = (text: string, start: number): boolean =>
+  text.lastIndexOf("(", start) > text.lastIndexOf(")", start);
+
+/** A wish with the words of its rules taken out, so that "no nuts" does not ask for nuts. */
+export const withoutRules = (text: string): string => {
+  const readings = ruleReadingsOf(text);
+  if (readings.length === 0) return text;
+  const letters = text.split("");
+  for (const { start, end } of readings) letters.fill(" ", start, end);
+  return letters
+    .join("")
+    .replace(/\s+/g, " ")
+    .replace(/ ?([,;.])[ ,;.]*/g, "$1 ")
+    .replace(/^[ ,;.-]+|[ ,;-]+$/g, "");
+};

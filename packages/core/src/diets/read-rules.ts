@@ -1,0 +1,221 @@
+import { type Avoidable, isSlipOf, isSmallWord, type WishWord, wishWordsOf } from "../foods";
+import { RECENT_LINES, remember } from "../remember";
+import {
+  AFTER,
+  ALLERGIC_TO,
+  APPROVAL,
+  BARE_COMPLAINT,
+  BEFORE,
+  BEFORE_ONE_FOOD,
+  DENIAL,
+  FILLER,
+  OFTEN_MISTYPED,
+  SWAP,
+  WITHIN_DENIAL,
+} from "./phrases";
+import { distinctRules, type Rule, ruleFor } from "./rule";
+
+/** A rule, and the characters of the text that gave it. */
+export type RuleReading = { rule: Rule; start: number; end: number; isClaim: boolean };
+
+/** A word or a mark of a wish. `text` is "@" for a food, so that phrases can be matched around it. */
+type Token = Pick<WishWord, "start" | "end" | "thing" | "leavesOut"> & { text: string };
+
+const markIn = (gap: string): string | undefined => {
+  if (/[.!?;\n]/.test(gap)) return ".";
+  if (/[,()\u2013\u2014]| -|- /.test(gap)) return ",";
+  return /[:/]/.exec(gap)?.[0];
+};
+
+const withoutDoubles = (word: string): string => word.replace(/(.)\1/g, "$1");
+
+const mended = (word: string): string =>
+  OFTEN_MISTYPED.includes(word)
+    ? word
+    : (OFTEN_MISTYPED.find((meant) => isSlipOf(withoutDoubles(word), withoutDoubles(meant))) ??
+      word);
+
+const tokensOf = (text: string): Token[] =>
+  wishWordsOf(text).flatMap(({ plain, gap, ...word }, at) => {
+    const token = { ...word, text: word.thing ? (word.leavesOut ? "#" : "@") : mended(plain) };
+    const mark = at > 0 ? markIn(gap) : undefined;
+    return mark ? [{ text: mark, start: word.start, end: word.start }, token] : [token];
+  });
+
+/** No phrase is longer, which keeps reading linear. */
+const REACH = 9;
+
+const spell = (tokens: Token[]): string => tokens.map(({ text }) => text).join(" ");
+
+const opening = (source: string): RegExp => new RegExp(`^${source}(?= |$)`);
+const closing = (source: string): RegExp => new RegExp(`(?:^| )(${source})$`);
+
+/** How many tokens from `at` on a phrase takes up. */
+const lengthAt = (phrase: RegExp, tokens: Token[], at: number): number =>
+  phrase.exec(spell(tokens.slice(at, at + REACH)))?.[0].split(" ").length ?? 0;
+
+/** How many tokens before `at` a phrase takes up. */
+const lengthBefore = (phrase: RegExp, tokens: Token[], at: number): number =>
+  phrase.exec(spell(tokens.slice(Math.max(0, at - REACH), at)))?.[1]?.split(" ").length ?? 0;
+
+const FILLED = `(?: ${FILLER})*`;
+const LEAD_IN = closing(`${BEFORE}${FILLED}`);
+const ONE_FOOD_LEAD_IN = closing(`${BEFORE_ONE_FOOD}${FILLED}`);
+const SWAP_LEAD_IN = closing(`(?:${SWAP}(?: out)?|(?:substitute|sub) (?:@ )+for)${FILLED}`);
+const PARTED_LEAD_IN = closing(`(?:leave|take|cut|keep|substitute|sub)${FILLED}`);
+const SWAP_END = opening("(?:for|with|to|by|into|out|\\.|,|$)");
+const PARTED_END = opening("(?:out|off|with)");
+const LEAD_OUT = opening(`(?:(?:products?|protein) )?${AFTER}`);
+const FREE = opening("free");
+const JOINER = opening(`(?:(?:, )?(?:and / or|and|or|nor|plus|as well as)|,|/)${FILLED}`);
+const CHOICE = /\b(?:or|nor)\b|\//;
+const APPROVED = opening(APPROVAL);
+const DENIED = closing(`${DENIAL}(?: ${WITHIN_DENIAL})*`);
+const COMPLAINT = opening(BARE_COMPLAINT);
+const ALLERGIC = closing(`${ALLERGIC_TO}${FILLED}`);
+
+/** Two denials cancel: "nothing that isn't vegan". */
+const isDenied = (tokens: Token[], at: number): boolean => {
+  const length = lengthBefore(DENIED, tokens, at);
+  return length > 0 && !isDenied(tokens, at - length);
+};
+
+const isFood = (token: Token | undefined): boolean => token?.text === "@";
+const isAllergen = (token: Token | undefined): boolean => token?.thing?.kind === "allergen";
+
+/** The places of the foods that run on from one: "nuts, eggs or dairy". */
+const listFrom = (tokens: Token[], first: number): number[] => {
+  const list = [first];
+  for (let last = first; ; ) {
+    const joiner = lengthAt(JOINER, tokens, last + 1);
+    const next = last + 1 + joiner;
+    const runsOn = joiner > 0 || (isAllergen(tokens[last]) && isAllergen(tokens[next]));
+    if (!isFood(tokens[next]) || !runsOn) return list;
+    list.push(next);
+    last = next;
+  }
+};
+
+/** A list ends where the wish goes on: "no nuts, chicken curry" and "no pork, beef is fine". */
+const withoutWishAfter = (list: number[], tokens: Token[]): number[] => {
+  const joinerTo = (place: number): string =>
+    spell(tokens.slice((list[place - 1] ?? 0) + 1, list[place]));
+  const closer = list.findIndex((_, place) => place > 0 && /and|or/.test(joinerTo(place)));
+  // After "a, b or c", a comma starts something new.
+  const cut = list.findIndex((_, place) => closer > 0 && place > closer && joinerTo(place) === ",");
+  const kept = cut > 0 && !isAllergen(tokens[list[cut] ?? 0]) ? list.slice(0, cut) : list;
+
+  const last = kept.at(-1) ?? 0;
+  const joiner = joinerTo(kept.length - 1);
+  if (kept.length === 1 || CHOICE.test(joiner)) return kept;
+  const isApproved = lengthAt(APPROVED, tokens, last + 1) > 0;
+  if (isApproved && /^(?:is|are|fine|ok|okay)$/.test(tokens[last + 1]?.text ?? "")) {
+    const comma = kept.findLastIndex((_, place) => place > 0 && joinerTo(place).startsWith(","));
+    return kept.slice(0, comma > 0 ? comma : -1);
+  }
+  const isDish = tokens[last]?.thing?.kind === "dish";
+  const goesOn = isFood(tokens[last + 1]) || (joiner === "," && (isApproved || isDish));
+  return goesOn ? kept.slice(0, -1) : kept;
+};
+
+/** A list starts where the wish ends: "chicken curry, nut allergy" and "rice and egg-free mayo". */
+const withoutWishBefore = (list: number[], tokens: Token[]): number[] => {
+  const start = list.findLastIndex(
+    (at, place) => place < list.length - 1 && !(isAllergen(tokens[at]) && !isFood(tokens[at - 1])),
+  );
+  const isJoinedByAnd = list.length === 2 && tokens[(list[0] ?? 0) + 1]?.text === "and";
+  const isFree = lengthAt(FREE, tokens, (list.at(-1) ?? 0) + 1) > 0;
+  return isJoinedByAnd && !isFree ? list : list.slice(start + 1);
+};
+
+type Phrase = { foods: number[]; from: number; to: number; isClaim?: boolean; isOneFood?: boolean };
+
+const phraseAround = (tokens: Token[], at: number): Phrase[] => {
+  const list = listFrom(tokens, at);
+  const last = list.at(-1) ?? at;
+  const leadOut = lengthAt(LEAD_OUT, tokens, last + 1);
+  const isFree = lengthAt(FREE, tokens, last + 1) > 0;
+  const phrases: Phrase[] = [];
+
+  const trailing = leadOut > 0 ? withoutWishBefore(list, tokens) : [];
+  const [firstTrailing = at] = trailing;
+  if (leadOut > 0) {
+    // "No nuts allergy" is a rule with its reason run on, and "no nut allergy" is none.
+    const isRunOn = /s$/.test(tokens[last]?.thing?.name ?? "") && isPlural(tokens[last]);
+    if (isDenied(tokens, firstTrailing) && !isRunOn && firstTrailing === at) return [];
+    phrases.push({ foods: trailing, from: firstTrailing, to: last + leadOut, isClaim: isFree });
+  }
+
+  const isSwapped = lengthAt(SWAP_END, tokens, last + 1) > 0 || last === tokens.length - 1;
+  const isParted = lengthAt(PARTED_END, tokens, last + 1) > 0;
+  const oneFood =
+    lengthBefore(ONE_FOOD_LEAD_IN, tokens, at) ||
+    (isSwapped ? lengthBefore(SWAP_LEAD_IN, tokens, at) : 0) ||
+    (isParted ? lengthBefore(PARTED_LEAD_IN, tokens, at) : 0);
+  const leadIn = lengthBefore(LEAD_IN, tokens, at) || oneFood;
+  if (leadIn > 0 && !isDenied(tokens, at - leadIn)) {
+    const foods = withoutWishAfter(list, tokens);
+    const words = spell(tokens.slice(at - leadIn, at));
+    phrases.push({
+      foods,
+      from: at - leadIn,
+      to: foods.at(-1) ?? at,
+      isClaim: /^(?:no|non|without|free from)$/.test(words),
+      isOneFood: leadIn === oneFood || (/ the$/.test(words) && !ALLERGIC.test(words)),
+    });
+  }
+  return phrases;
+};
+
+const isPlural = (token: Token | undefined): boolean =>
+  token !== undefined && token.end - token.start >= (token.thing?.name.length ?? 0);
+
+/** "Prawns? I'm allergic": with nothing else to go on, a complaint is about the food before it. */
+const complaintIn = (tokens: Token[]): Phrase[] => {
+  const at = tokens.findIndex(
+    (_, place) => lengthAt(COMPLAINT, tokens, place) > 0 && !isDenied(tokens, place),
+  );
+  const food = tokens.slice(0, Math.max(0, at)).findLastIndex(isFood);
+  const isPlain = food >= 0 && tokens[food]?.thing?.kind !== "dish";
+  return isPlain ? [{ foods: [food], from: food, to: food }] : [];
+};
+
+/** "Allergic to annona" is a rule though the tables lack the food. */
+const unlistedAllergen = (token: Token, at: number, tokens: Token[]): Avoidable | undefined => {
+  const length = /^[a-z]{3,}$/.test(token.text) ? lengthBefore(ALLERGIC, tokens, at) : 0;
+  const isWord = length > 0 && !isSmallWord(token.text) && !NOT_FOODS.test(token.text);
+  const isLast = /^(?:[.,]|and|or|so|but|)$/.test(tokens[at + 1]?.text ?? "");
+  return isWord && isLast ? { name: token.text, kind: "food", covers: [] } : undefined;
+};
+
+const NOT_FOODS = /^(?:anything|nothing|everything|something|things|both|either|cooking|effort)$/;
+
+/** Every rule that a text states, in order, with where it stands. */
+export const ruleReadingsOf = remember(RECENT_LINES, (text): RuleReading[] => {
+  const tokens = tokensOf(text).map((token, at, all) => {
+    const thing = unlistedAllergen(token, at, all);
+    return thing ? { ...token, thing, text: "@" } : token;
+  });
+  const phrases: Phrase[] = [];
+  for (let at = 0; at < tokens.length; at++) {
+    if (tokens[at]?.leavesOut && !isDenied(tokens, at)) {
+      phrases.push({ foods: [at], from: at, to: at, isClaim: true });
+    } else if (isFood(tokens[at])) {
+      phrases.push(...phraseAround(tokens, at));
+      at = listFrom(tokens, at).at(-1) ?? at;
+    }
+  }
+  return (phrases.length > 0 ? phrases : complaintIn(tokens)).flatMap((phrase) =>
+    phrase.foods.flatMap((at) => {
+      const thing = tokens[at]?.thing;
+      if (!thing) return [];
+      const rule = ruleFor((phrase.isOneFood && thing.narrower) || thing);
+      const [start = 0, end = 0] = [tokens[phrase.from]?.start, tokens[phrase.to]?.end];
+      return { rule, start, end, isClaim: phrase.isClaim === true };
+    }),
+  );
+});
+
+/** The rules in a wish or a request for a change, as people type them. */
+export const readRules = (text: string): Rule[] =>
+  distinctRules(ruleReadingsOf(text).map(({ rule }) => rule));

@@ -1,0 +1,56 @@
+import { type Avoidable, avoidableNamed, foldText, type Part, singular } from "../foods";
+
+/** Something that a cook does not eat. */
+export type Rule = {
+  /** What settings store and requests carry: "vegan", "nuts", "mushrooms". */
+  name: string;
+  kind: "diet" | "allergen" | "food";
+  /** "No nuts", "Vegan". */
+  label: string;
+  /** What a line that breaks it says: "Has nuts", "Not vegan". */
+  flag: string;
+  /** What a dish that keeps it is called: "nut-free", "vegan". */
+  claim: string;
+  /** Empty for a food that the tables lack, which is looked for by its name. */
+  covers: readonly Part[];
+};
+
+export const DIET_NAMES = ["vegetarian", "vegan", "pescatarian", "halal", "kosher"] as const;
+
+/** The fourteen of UK and EU labels, as Settings offers them. "Nuts" takes in peanuts. */
+// biome-ignore format: a list of words reads best as a paragraph
+export const ALLERGEN_NAMES = [
+  "nuts", "peanuts", "dairy", "egg", "gluten", "soya", "sesame", "fish", "crustaceans", "molluscs",
+  "celery", "mustard", "lupin", "sulphites",
+] as const;
+
+export const ruleFor = ({ name, kind, covers }: Avoidable): Rule =>
+  kind === "diet"
+    ? {
+        name,
+        kind,
+        covers,
+        label: name.charAt(0).toUpperCase() + name.slice(1),
+        flag: `Not ${name}`,
+        claim: name,
+      }
+    : {
+        name,
+        kind: kind === "allergen" ? kind : "food",
+        covers,
+        label: `No ${name}`,
+        flag: `Has ${name}`,
+        claim: `${singular(name)}-free`,
+      };
+
+/** The rule that a stored name stands for. Any name makes one. */
+export const ruleNamed = (name: string): Rule =>
+  ruleFor(avoidableNamed(name) ?? { name: foldText(name).trim(), kind: "food", covers: [] });
+
+const meaningOf = ({ covers, name }: Rule): string => covers.join() || name;
+
+export const isSameRule = (one: Rule, other: Rule): boolean =>
+  one.name === other.name || meaningOf(one) === meaningOf(other);
+
+export const distinctRules = (rules: Rule[]): Rule[] =>
+  rules.filter((rule, at) => rules.findIndex((other) => isSameRule(rule, other)) === at);

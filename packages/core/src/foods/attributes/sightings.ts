@@ -1,0 +1,82 @@
+import { isSmallWord } from "../language/nouns";
+import { allFoods, keyOf, LONGEST_NAME_WORDS } from "../vocabulary";
+import { wordSet } from "../word-set";
+import { allWithRows, type Known, knownAs } from "./lexicon";
+import { isAmong, isNumber, joinedAt, type Word } from "./phrase-words";
+
+/** A known name over the words `from` to `to`, both included. */
+export type Sighting = { known: Known; from: number; to: number };
+
+/** After a number these measure: "200 gram flour" is wheat flour, and "1 cup cake flour" no cupcake. */
+const ALSO_UNITS = wordSet("gram grams cup cups pound pounds");
+
+/** The longest name that starts at a word. Spacing does not count, but "be an" is no bean. */
+export const longestFrom = (words: Word[], from: number): Sighting | undefined => {
+  const first = words[from];
+  if (!first || (isNumber(words[from - 1]) && isAmong(first, ALSO_UNITS))) return undefined;
+  const keys: string[] = [];
+  let longest: Sighting | undefined;
+  for (let to = from; to < from + LONGEST_NAME_WORDS; to++) {
+    const word = to === from ? first : joinedAt(words, to);
+    if (!word || (to === from && isSmallWord(word.plain))) break;
+    keys.push(word.key);
+    const known = isSmallWord(word.plain) ? undefined : knownAs(keys);
+    if (known) longest = { known, from, to };
+  }
+  return longest;
+};
+
+const withSingleLetters = (word: string): string => word.replace(/(.)\1+/g, "$1");
+
+const SHORTEST_MISSPELT = 6;
+
+let bySingleLetters: Map<string, Known | undefined> | undefined;
+
+/** The food that a word names but for a doubled letter: "wallnut", "mozarella". */
+export const knownButMisspelt = (key: string): Known | undefined => {
+  bySingleLetters ??= new Map(
+    [...allFoods(), ...allWithRows()]
+      .flatMap(({ names }) => names.map(keyOf))
+      .filter((name) => name.length >= SHORTEST_MISSPELT)
+      .map((name) => [withSingleLetters(name), knownAs([name])]),
+  );
+  return key.length < SHORTEST_MISSPELT ? undefined : bySingleLetters.get(withSingleLetters(key));
+};
+
+const SHORTEST_HALF = 3;
+const LONGEST_COMPOUND = 24;
+const ADJECTIVE_ENDING = /(?:y|ed)$/;
+
+/** The foods in a word that no table lists: "prawnburger", "almondy", "wallnut". */
+const foodsInWord = ({ key }: Word): Known[] => {
+  const misspelt = knownButMisspelt(key);
+  if (misspelt) return [misspelt];
+  const stem = key.replace(ADJECTIVE_ENDING, "");
+  const flavour = stem === key ? undefined : knownAs([stem]);
+  if (flavour?.food?.shelf === "nut") return [flavour];
+  if (key.length > LONGEST_COMPOUND) return [];
+  for (let cut = key.length - SHORTEST_HALF; cut >= SHORTEST_HALF; cut--) {
+    const [first, second] = [knownAs([key.slice(0, cut)]), knownAs([key.slice(cut)])];
+    if (first && second) return [first, second];
+  }
+  return [];
+};
+
+/**
+ * Every name that lies within no longer one. Names that overlap both count, so "almond milk
+ * chocolate" is almond milk and milk chocolate.
+ */
+export const sightingsIn = (words: Word[]): Sighting[] => {
+  const sightings: Sighting[] = [];
+  let reached = -1;
+  words.forEach((word, at) => {
+    const longest = longestFrom(words, at);
+    if (longest && longest.to > reached) {
+      sightings.push(longest);
+      reached = longest.to;
+    } else if (at > reached) {
+      sightings.push(...foodsInWord(word).map((known) => ({ known, from: at, to: at })));
+    }
+  });
+  return sightings;
+};

@@ -1,1 +1,0 @@
-export { singular } from "./language/inflect";
