@@ -1,4 +1,4 @@
-import { type Settings, settingsSchema } from "@recipe-writer/core/schemas";
+import { MOST_RULES, type Settings, settingsSchema } from "@recipe-writer/core/schemas";
 import { appStore } from "./store";
 import { storedAtom } from "./stored-atom";
 
@@ -12,3 +12,11 @@ export const settingsAtom = storedAtom({
 /** Throws if the change cannot be stored. */
 export const changeSettings = (fields: Partial<Settings>): void =>
   appStore.set(settingsAtom, (settings) => ({ ...settings, ...fields }));
+
+/** Changes "We don't eat". Throws if the list would be too long, or cannot be stored. */
+export const changeRules = (change: (names: string[]) => string[]): void =>
+  appStore.set(settingsAtom, (settings) => {
+    const rules = [...new Set(change(settings.rules ?? []))];
+    if (rules.length > MOST_RULES) throw new Error(`The list holds at most ${MOST_RULES} foods`);
+    return { ...settings, rules };
+  });

@@ -1,21 +1,34 @@
 import { zodResolver } from "@hookform/resolvers/zod";
+import { rulesInForce } from "@recipe-writer/core/diets";
 import { changeRequestSchema } from "@recipe-writer/core/protocol";
-import type { Recipe } from "@recipe-writer/core/schemas";
+import { LIMITS, type Recipe } from "@recipe-writer/core/schemas";
 import { Button, Notice, Sheet, showToast, Text } from "@recipe-writer/ui";
 import { Check } from "@recipe-writer/ui/icons";
-import type { ReactElement } from "react";
+import { type ReactElement, useEffect } from "react";
 import { useForm } from "react-hook-form";
+import { RuleSummary, useSavedRuleNames } from "../diets";
 import { BodyDiff } from "../diff/body-diff";
 import { RequestForm } from "./request-form";
+import { StillRuledOut } from "./still-ruled-out";
 import { useChange } from "./use-change";
 
 const resolver = zodResolver(changeRequestSchema.pick({ request: true }));
 
-type ChangeSheetProps = { recipe: Recipe; open: boolean; onClose: () => void };
+type ChangeSheetProps = {
+  recipe: Recipe;
+  open: boolean;
+  onClose: () => void;
+  /** Fills the field whenever it is set or changes. The cook still sends it. */
+  request?: string;
+};
 
-export const ChangeSheet = ({ recipe, open, onClose }: ChangeSheetProps): ReactElement => {
+export const ChangeSheet = ({ recipe, open, onClose, request }: ChangeSheetProps): ReactElement => {
   // Kept here, not in the sheet's content, so that closing it loses no typed words.
   const form = useForm({ defaultValues: { request: "" }, resolver });
+  useEffect(() => {
+    if (request) form.setValue("request", request.slice(0, LIMITS.requestChars));
+  }, [form, request]);
+  const saved = useSavedRuleNames();
   const change = useChange(recipe, {
     onProposed: () => {
       if (!open) showToast("Your change is ready. Tap Change to review it");
@@ -27,6 +40,8 @@ export const ChangeSheet = ({ recipe, open, onClose }: ChangeSheetProps): ReactE
     },
   });
   const { proposal, isSaving, saveError } = change;
+
+  const rules = rulesInForce({ rules: saved }, proposal?.request);
 
   const verdict = proposal && (
     <>
@@ -55,7 +70,9 @@ export const ChangeSheet = ({ recipe, open, onClose }: ChangeSheetProps): ReactE
           <Text role="status" tone="muted">
             “{proposal.request}”
           </Text>
+          <StillRuledOut body={proposal.body} rules={rules} />
           <BodyDiff before={proposal.base} after={proposal.body} />
+          <RuleSummary ingredients={proposal.body.ingredients} rules={rules} />
         </>
       ) : (
         <RequestForm form={form} change={change} />

@@ -3,9 +3,10 @@ import { LIMITS } from "@recipe-writer/core/schemas";
 import { Button, IconButton, Notice, SheetInput, Spinner, Text } from "@recipe-writer/ui";
 import { SendHorizontal } from "@recipe-writer/ui/icons";
 import type { ReactElement } from "react";
-import type { UseFormReturn } from "react-hook-form";
+import { type UseFormReturn, useWatch } from "react-hook-form";
 import { Keyboard, View } from "react-native";
 import { AiNotice, useAiGate } from "../../ai";
+import { RuleChips } from "../diets";
 import { FormField } from "../form-field";
 import type { Change } from "./use-change";
 
@@ -14,12 +15,13 @@ type RequestFormProps = { form: UseFormReturn<{ request: string }>; change: Chan
 export const RequestForm = ({ form, change }: RequestFormProps): ReactElement => {
   const { blocked } = useAiGate("change");
   const { isSending, sendError } = change;
+  const request = useWatch({ control: form.control, name: "request" });
   const cannotSend = isSending || Boolean(blocked);
 
-  const submit = form.handleSubmit(({ request }) => {
+  const submit = form.handleSubmit((values) => {
     if (cannotSend) return;
     Keyboard.dismiss();
-    change.send(request);
+    change.send(values.request);
   });
   const send = (): void => void submit();
 
@@ -47,6 +49,9 @@ export const RequestForm = ({ form, change }: RequestFormProps): ReactElement =>
           />
         }
       />
+      {!isSending && (
+        <RuleChips text={request} waived={change.waived} onChange={change.setWaived} />
+      )}
       {isSending ? (
         <View className="flex-row items-center gap-3">
           <Spinner label="Working on the change" />

@@ -2,8 +2,10 @@ import { type DiffLine, diffBodies } from "@recipe-writer/core/diff";
 import type { RecipeBody } from "@recipe-writer/core/schemas";
 import { classes, Icon, Text } from "@recipe-writer/ui";
 import { Minus, Plus } from "@recipe-writer/ui/icons";
+import { useAtomValue } from "jotai";
 import type { ReactElement } from "react";
 import { View } from "react-native";
+import { settingsAtom } from "../../atoms/settings";
 
 const LOOKS = {
   removed: { word: "Removed", icon: Minus, tone: "danger", ground: "bg-danger" },
@@ -30,26 +32,29 @@ const ChangedLine = ({ kind, text }: DiffLine): ReactElement | null => {
   );
 };
 
-/** The lines that differ between two versions, section by section. */
+/** The lines that differ between two versions, section by section and in the cook's units. */
 export const BodyDiff = ({
   before,
   after,
 }: {
   before: RecipeBody;
   after: RecipeBody;
-}): ReactElement => (
-  <View className="gap-3">
-    {diffBodies(before, after).map(({ heading, lines }) => (
-      <View key={heading} className="gap-1">
-        <Text variant="small" tone="muted" className="font-semibold">
-          {heading}
-        </Text>
-        <View role="list" aria-label={heading} className="gap-1">
-          {lines.map((line, place) => (
-            <ChangedLine key={place} {...line} />
-          ))}
+}): ReactElement => {
+  const { units } = useAtomValue(settingsAtom);
+  return (
+    <View className="gap-3">
+      {diffBodies(before, after, units).map(({ heading, lines }) => (
+        <View key={heading} className="gap-1">
+          <Text variant="small" tone="muted" className="font-semibold">
+            {heading}
+          </Text>
+          <View role="list" aria-label={heading} className="gap-1">
+            {lines.map((line, place) => (
+              <ChangedLine key={place} {...line} />
+            ))}
+          </View>
         </View>
-      </View>
-    ))}
-  </View>
-);
+      ))}
+    </View>
+  );
+};

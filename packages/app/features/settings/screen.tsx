@@ -3,7 +3,9 @@ import { Card, Segments, showError, Text } from "@recipe-writer/ui";
 import { useAtomValue } from "jotai";
 import type { ReactElement } from "react";
 import { changeSettings, settingsAtom } from "../../atoms/settings";
+import { RulesCard } from "../diets";
 import { Page } from "../page";
+import { HouseholdCard } from "./household-card";
 import { OwnKeyForm } from "./own-key-form";
 import { QuotaCard } from "./quota-card";
 import { StorageCard } from "./storage-card";
@@ -31,6 +33,11 @@ export const SettingsScreen = (): ReactElement => {
 
   return (
     <Page title="Settings">
+      <RulesCard />
+      <HouseholdCard
+        size={settings.household}
+        onChange={(household) => chooseSetting({ household })}
+      />
       <Card>
         <Text variant="heading">Units</Text>
         <Segments

@@ -73,10 +73,16 @@ export const breachesInBody = (rules: readonly Rule[], body: RecipeBody): BodyBr
     texts.flatMap((text, index) =>
       breachesBeside(rules, text, met).map((breach) => ({ ...breach, place, index, text })),
     );
-  const headings = new Set([...body.ingredients, ...body.steps].flatMap(({ group }) => group ?? []));
+  const headings = new Set(
+    [...body.ingredients, ...body.steps].flatMap(({ group }) => group ?? []),
+  );
   return [
     ...judge("ingredient", lines, new Map()),
-    ...judge("step", body.steps.map(({ text }) => text), named),
+    ...judge(
+      "step",
+      body.steps.map(({ text }) => text),
+      named,
+    ),
     ...judge("summary", [body.summary], named),
     ...[...judge("title", [body.title], listed), ...judge("heading", [...headings], named)].filter(
       ({ isDish }) => !isDish,

@@ -1,3 +1,4 @@
+import { avoidableNamed, wordsOf } from "../foods";
 import { readRules, ruleReadingsOf } from "./read-rules";
 import { distinctRules, isSameRule, type Rule, ruleNamed } from "./rule";
 
@@ -12,16 +13,29 @@ export const rulesNamed = (names: readonly string[]): Rule[] =>
     }),
   );
 
+/** The rules of a list that a cook types: "mushrooms, olives and blue cheese". */
+export const rulesListedIn = (text: string): Rule[] =>
+  rulesNamed(
+    text
+      .split(/[,;\n]/)
+      .flatMap((item) => (avoidableNamed(item) ? [item] : item.split(/ (?:and|or|&) /i)))
+      .filter((name) => wordsOf(name).length > 0),
+  );
+
 /** The cook's saved rules and those that the texts state, less any that were switched off. */
 export const rulesInForce = (
   { rules = [], waivedRules = [] }: RuleNames,
   ...texts: (string | undefined)[]
 ): Rule[] => {
-  const waived = waivedRules.map((name) => ({ ...ruleNamed(name), name }));
-  return distinctRules([
+  const all = distinctRules([
     ...rulesNamed(rules),
     ...texts.flatMap((text) => readRules(text ?? "")),
-  ]).filter((rule) => !waived.some((other) => isSameRule(rule, other)));
+  ]);
+  // By its very name first, so that switching off "milk" leaves a saved "dairy" on.
+  const waived = waivedRules.map(
+    (name) => all.find((rule) => rule.name === name) ?? ruleNamed(name),
+  );
+  return all.filter((rule) => !waived.some((other) => isSameRule(rule, other)));
 };
 
 const SIDE_DISH = /\b(?:with|served|serve|topped|or|can be|easily|option)\b/i;

@@ -1,4 +1,17 @@
-export { type BodyBreach, type Breach, breachesInBody, breachesOf, unjudgedLines } from "./breaches";
-export { claimsOf, type RuleNames, rulesInForce, rulesNamed, withoutRules } from "./in-force";
+export {
+  type BodyBreach,
+  type Breach,
+  breachesInBody,
+  breachesOf,
+  unjudgedLines,
+} from "./breaches";
+export {
+  claimsOf,
+  type RuleNames,
+  rulesInForce,
+  rulesListedIn,
+  rulesNamed,
+  withoutRules,
+} from "./in-force";
 export { readRules } from "./read-rules";
 export { ALLERGEN_NAMES, DIET_NAMES, isSameRule, type Rule, ruleNamed } from "./rule";

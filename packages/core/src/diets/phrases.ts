@@ -1,19 +1,26 @@
 // The ways in which people rule a food out, as regex sources over folded words.
-const anyOf = (list: string): string => `(?:${list.trim().split(/\s*,\s*/).join("|")})`;
+const anyOf = (list: string): string =>
+  `(?:${list
+    .trim()
+    .split(/\s*,\s*/)
+    .join("|")})`;
 
 const CANNOT = anyOf(`cant, can not, cannot, dont, do not, doesnt, does not, wont, will not, mustnt,
   must not, shouldnt, should not, never, not, isnt, arent, unable to, not able to, refuses? to,
   no one, nobody, none of us, neither of us, havent, hasnt, didnt, no longer, stopped, quit`);
 
-const TAKING = anyOf(`have got, have, has, having, got, eat, eats, eating, like, likes, love, want, wants,
+const TAKING =
+  anyOf(`have got, have, has, having, got, eat, eats, eating, like, likes, love, want, wants,
   do, does, use, using, add, adding, stand, bear, abide, stomach, tolerate, digest, handle, touch, drink,
   drinks, include, including, contain, containing, put, put in, fancy, enjoy, take, need, allowed,
   care for, keen on, fond of, into, a fan of, a big fan of, fans of, big on, good with, ok with, be near`);
 
-const ALLERGY = anyOf(`allergic, allergy, allergies, intolerant, intolerance, intolerances, sensitive,
+const ALLERGY =
+  anyOf(`allergic, allergy, allergies, intolerant, intolerance, intolerances, sensitive,
   sensitivity, sensitivities, anaphylactic, anaphylaxis, aversion, reaction, reacts?, reacts? badly`);
 
-const DISLIKE = anyOf(`hates?, hated, dislikes?, loathes?, detests?, despises?, sick of, tired of, bored of,
+const DISLIKE =
+  anyOf(`hates?, hated, dislikes?, loathes?, detests?, despises?, sick of, tired of, bored of,
   fed up with, gone off, refuses?`);
 
 /** Words that come before what is ruled out. */
@@ -50,20 +57,24 @@ export const BARE_COMPLAINT = `(?:${ALLERGY}|${DISLIKE}|${CANNOT} ${TAKING})(?: 
 export const ALLERGIC_TO = `${ALLERGY} (?:to|too)`;
 
 /** What may stand between a phrase and its food, and changes nothing. */
-export const FILLER = anyOf(`the, any, all, a, an, my, our, that, those, these, some, more, added, actual, real,
+export const FILLER =
+  anyOf(`the, any, all, a, an, my, our, that, those, these, some, more, added, actual, real,
   fresh, dried, other, both, either, even, also, especially, definitely, absolutely, (?:kinds?|sorts?|types?|forms?|traces?) of,
   of, eating, using, adding, having, taste of, texture of, smell of, (?:anything|things|foods?|dishes) (?:with|containing),
   refined, whole, chopped, ground, tinned, canned, toasted, roasted, grated, crushed, :`);
 
 /** What turns a rule round: "I'm not vegetarian", "it needn't be nut-free", "don't skip the cheese". */
-export const DENIAL = anyOf(`not, non, no, isnt, arent, aint, dont, doesnt, neednt, never, nobody, no one, noone,
+export const DENIAL =
+  anyOf(`not, non, no, isnt, arent, aint, dont, doesnt, neednt, never, nobody, no one, noone,
   nothing, none, neither, cant, cannot, wasnt, used to, ex, former, formerly`);
 
-export const WITHIN_DENIAL = anyOf(`a, an, be, is, are, am, have, has, to, need, needs, for, it, of, us, here, that, thats,
+export const WITHIN_DENIAL =
+  anyOf(`a, an, be, is, are, am, have, has, to, need, needs, for, it, of, us, here, that, thats,
   longer, strictly, really, actually, necessarily, even, been, make, do, live, go, cook, want, any, got, if`);
 
 /** What shows that the last food of a list is not part of it: "no pork, chicken is fine". */
-export const APPROVAL = anyOf(`(?:is|are|would be|will be) (?:fine|ok|okay|good|great|alright|allowed|nice|welcome),
+export const APPROVAL =
+  anyOf(`(?:is|are|would be|will be) (?:fine|ok|okay|good|great|alright|allowed|nice|welcome),
   fine, ok, okay, instead, only, for, on, in, with, tonight, night, would, dinner, lunch, supper, breakfast, dish, recipe`);
 
 /** Words of these phrases that are often mistyped. */

@@ -1,17 +1,33 @@
 import { diffArrays } from "diff";
 import { formatIngredient } from "../lines";
-import type { RecipeBody } from "../schemas";
+import type { RecipeBody, UnitSystem } from "../schemas";
+import { showTemperatures } from "../units";
 
 export type DiffLine = { kind: "same" | "removed" | "added"; text: string };
 export type DiffSection = { heading: string; lines: DiffLine[] };
 
-const SECTIONS: Record<string, (body: RecipeBody) => string[]> = {
+type LinesOf = (body: RecipeBody, units?: UnitSystem) => string[];
+
+/** A sub-heading is a line of its own, above the first line of its group. */
+const withHeadings = <Line extends { group?: string }>(
+  lines: Line[],
+  textOf: (line: Line) => string,
+): string[] =>
+  lines.flatMap((line, place) =>
+    line.group && line.group !== lines[place - 1]?.group
+      ? [`${line.group}:`, textOf(line)]
+      : [textOf(line)],
+  );
+
+const SECTIONS: Record<string, LinesOf> = {
   Title: ({ title }) => [title],
   Summary: ({ summary }) => (summary ? [summary] : []),
   Servings: ({ servings }) => [`Serves ${servings}`],
-  Ingredients: ({ ingredients }) => ingredients.map((line) => formatIngredient(line)),
+  Ingredients: ({ ingredients }, units) =>
+    withHeadings(ingredients, (line) => formatIngredient(line, units)),
   Tools: ({ tools }) => tools,
-  Steps: ({ steps }) => steps.map(({ text }) => text),
+  Steps: ({ steps }, units) =>
+    withHeadings(steps, ({ text }) => (units ? showTemperatures(text, units) : text)),
 };
 
 /** Whether a cook would read the same words in both. Ids and links do not count. */
@@ -20,15 +36,29 @@ export const readsTheSame = (one: RecipeBody, other: RecipeBody): boolean =>
     (linesOf) => JSON.stringify(linesOf(one)) === JSON.stringify(linesOf(other)),
   );
 
-/** The sections that differ, line by line. */
-export const diffBodies = (before: RecipeBody, after: RecipeBody): DiffSection[] =>
+/**
+ * The sections that differ, line by line. Lines are compared as they are written and shown in
+ * `units`, so that rounding hides no change.
+ */
+export const diffBodies = (
+  before: RecipeBody,
+  after: RecipeBody,
+  units?: UnitSystem,
+): DiffSection[] =>
   Object.entries(SECTIONS)
-    .map(([heading, linesOf]) => ({
-      heading,
-      lines: diffArrays(linesOf(before), linesOf(after)).flatMap(({ added, removed, value }) =>
+    .map(([heading, linesOf]) => {
+      const pairsOf = (body: RecipeBody): { written: string; text: string }[] => {
+        const shown = linesOf(body, units);
+        return linesOf(body).map((written, place) => ({ written, text: shown[place] ?? written }));
+      };
+      const changes = diffArrays(pairsOf(before), pairsOf(after), {
+        comparator: (one, other) => one.written === other.written,
+      });
+      const lines = changes.flatMap(({ added, removed, value }) =>
         value.map(
-          (text): DiffLine => ({ kind: added ? "added" : removed ? "removed" : "same", text }),
+          ({ text }): DiffLine => ({ text, kind: added ? "added" : removed ? "removed" : "same" }),
         ),
-      ),
-    }))
+      );
+      return { heading, lines };
+    })
     .filter(({ lines }) => lines.some(({ kind }) => kind !== "same"));

@@ -15,7 +15,7 @@ const isMeat = (name: string): boolean =>
   findFoods(name).some(({ shelf }) => shelf === "meat") && !/\b(?:stock|broth)\b/i.test(name);
 
 /** No remedy means that the model need not be asked. */
-const REMEDIES: Record<FaultKind, (fault: Fault) => Remedy | undefined> = {
+const REMEDIES: Partial<Record<FaultKind, (fault: Fault) => Remedy | undefined>> = {
   unlisted_food: () => "amount",
   implausible_amount: () => "amount",
   repeated_ingredient: () => "amount",
@@ -42,7 +42,7 @@ const isUsedTwice = ({ kind, subject }: Fault, { ingredients, steps }: RecipeBod
 export const verdictOn = (body: RecipeBody, faults: Fault[]): Verdict => ({
   body: addDonenessCues(body, faults),
   problems: faults.flatMap((fault) => {
-    const remedy = REMEDIES[fault.kind](fault);
+    const remedy = (REMEDIES[fault.kind] ?? ((): Remedy => "rewrite"))(fault);
     return remedy && !isUsedTwice(fault, body) ? { ...fault, remedy } : [];
   }),
 });

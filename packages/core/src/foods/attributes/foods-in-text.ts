@@ -143,7 +143,9 @@ const read = remember(RECENT_LINES * 4, (text): Reading => {
     };
   });
   const named = new Set(seen.flatMap(({ from, to }) => range(from, to)));
-  const strange = words.filter((word, at) => !named.has(at) && !claimed.has(at) && !isOrdinary(word));
+  const strange = words.filter(
+    (word, at) => !named.has(at) && !claimed.has(at) && !isOrdinary(word),
+  );
   return { foods, strangeWords: strange.map(({ plain }) => plain) };
 });
 

@@ -3,7 +3,7 @@ export { allFoods, type Food } from "../vocabulary";
 export { type AttributeRow, foodAttribute, lineageOf } from "./attribute";
 export { CONTENTS, type Content, contentsAmong, type Part } from "./contents";
 export { contentsOf, foodsNamedIn, isWhollyKnown, type NamedFood } from "./foods-in-text";
-export { type Avoidable, avoidableNamed, type WishWord, wishWordsOf } from "./wish-words";
 export { allWithRows } from "./lexicon";
 export { isAnimal, type Risk, riskOf } from "./risk";
 export { isSlipOf } from "./slips";
+export { type Avoidable, avoidableNamed, type WishWord, wishWordsOf } from "./wish-words";

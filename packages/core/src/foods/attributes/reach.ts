@@ -104,7 +104,9 @@ const isCloseTo = (claim: Claim, { from, to }: Sighting, words: Word[]): boolean
   const isLast = !next || isSmallWord(next.plain) || !knownAs([next.key]);
   return (
     from > claim.to &&
-    between.every((word) => !knownAs([word.key]) && descriptorNamed(word.plain)?.kind !== "process") &&
+    between.every(
+      (word) => !knownAs([word.key]) && descriptorNamed(word.plain)?.kind !== "process",
+    ) &&
     (ONLY_LIKE.has(next?.key ?? "") || IMITATION_ENDINGS.has(next?.key ?? "") || isLast)
   );
 };

@@ -1,5 +1,6 @@
 // A wish or a request as words, with the foods, groups and diets in it picked out.
 import { allFoods, keyOf } from "../vocabulary";
+import { wordSet } from "../word-set";
 import type { Part } from "./contents";
 import { type FoodGroup, groupCalled, groupLeftOutBy, groupWords } from "./groups";
 import { type Known, knownAs, knownNamed } from "./lexicon";
@@ -8,7 +9,6 @@ import { isAmong, joinedAt, joinedBefore, type Word, wordsIn } from "./phrase-wo
 import { knownButMisspelt, longestFrom } from "./sightings";
 import { isSlipOf } from "./slips";
 import { OTHER_IN_THE_PLURAL, VEGETABLE_ENDINGS } from "./tables/context-words";
-import { wordSet } from "../word-set";
 
 /** Something that a cook can rule out. A dish is a food that is made of others. */
 export type Avoidable = {
@@ -37,7 +37,9 @@ const asGroup = (group: FoodGroup, own: Word[]): Avoidable => {
   return food?.food ? { ...group, narrower: asFood(food, spelled(own)) } : group;
 };
 
-const BEFORE_VEGETABLES = wordSet("with more extra of the hidden mixed roast roasted leftover some");
+const BEFORE_VEGETABLES = wordSet(
+  "with more extra of the hidden mixed roast roasted leftover some",
+);
 
 /** "Something veggie" is a diet; "veggie-packed stew" and "chicken and veggie pie" are not. */
 const meansVegetables = (words: Word[], at: number): boolean => {

@@ -47,7 +47,8 @@ export const VEGETABLE_ENDINGS = wordSet(
 );
 
 /** A short name does not stand for these: "the butter" is not the peanut butter. */
-export const NEVER_SHORTENED = "nut butter, apple butter, cocoa butter, cream of tartar, cream of coconut";
+export const NEVER_SHORTENED =
+  "nut butter, apple butter, cocoa butter, cream of tartar, cream of coconut";
 
 /** Plurals that name another food than their singular. */
 export const OTHER_IN_THE_PLURAL: Record<string, string> = { peppers: "bell pepper" };

@@ -12,8 +12,16 @@ export const DIETS = [
     words: "veggie, veggy, vego, veg only, pure veg, meatless, meat free, lacto ovo, ovo lacto",
     covers: VEGETARIAN,
   },
-  { name: "vegan", words: "plant based, vegen, veagan, vagan", covers: `${VEGETARIAN}, #milk, #egg, #honey` },
-  { name: "pescatarian", words: "pescetarian, pescitarian, pesco vegetarian, pescie", covers: FLESH },
+  {
+    name: "vegan",
+    words: "plant based, vegen, veagan, vagan",
+    covers: `${VEGETARIAN}, #milk, #egg, #honey`,
+  },
+  {
+    name: "pescatarian",
+    words: "pescetarian, pescitarian, pesco vegetarian, pescie",
+    covers: FLESH,
+  },
   { name: "halal", words: "halaal, muslim", covers: "#pork, #alcohol, blood" },
   {
     name: "kosher",
@@ -48,12 +56,20 @@ export const ALLERGENS = [
 
 export const FAMILIES = [
   { name: "meat", words: "meats", covers: "#meat" },
-  { name: "red meat", words: "mammal", covers: "#beef, #pork, lamb, goat, venison, bison, elk, reindeer" },
+  {
+    name: "red meat",
+    words: "mammal",
+    covers: "#beef, #pork, lamb, goat, venison, bison, elk, reindeer",
+  },
   { name: "pork", words: "pig, swine", covers: "#pork" },
   { name: "beef", words: "cow", covers: "#beef" },
   { name: "alcohol", words: "booze, liquor", covers: "#alcohol" },
   { name: "gelatine", words: "gelatin", covers: "#gelatine" },
-  { name: "animal products", words: "animal, animal product", covers: `${VEGETARIAN}, #milk, #egg, #honey` },
+  {
+    name: "animal products",
+    words: "animal, animal product",
+    covers: `${VEGETARIAN}, #milk, #egg, #honey`,
+  },
   { name: "onion", words: "onions", covers: "onion, shallot" },
   { name: "alliums", words: "allium", covers: "onion, shallot, garlic, leek, chive" },
   { name: "bell peppers", words: "capsicum, sweet pepper", covers: "bell pepper" },
