@@ -13,3 +13,6 @@ export const numbered = (item: string, least: number, most: number, number = 1):
   const lines = `${line} ${numbered(item, least, most, number + 1)}`;
   return number > least ? `(${lines})?` : lines;
 };
+
+/** A sentence or more, which cannot stop halfway. */
+export const STEP_RULE = String.raw`[A-Z] [^\n]* [.!)]`;
