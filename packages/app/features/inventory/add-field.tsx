@@ -5,12 +5,17 @@ import {
   type Entry,
   entriesApart,
   readEntries,
+  readKitchenList,
   takeBack,
 } from "@recipe-writer/core/inventory";
 import { Button, Field, showError, showToast } from "@recipe-writer/ui";
+import { router } from "expo-router";
+import { useSetAtom } from "jotai";
 import { type ReactElement, useState } from "react";
+import { Keyboard } from "react-native";
 import { LeaveGuard } from "../edit/leave-guard";
 import { changeKitchen, storeChange } from "./kitchen-atom";
+import { pastedListAtom } from "./paste-review";
 
 const MOST_LINES_SHOWN = 4;
 
@@ -38,9 +43,22 @@ const announce = (additions: Addition[], apart?: Entry[]): void => {
 export const AddField = ({ onAdded }: { onAdded: () => void }): ReactElement => {
   const [text, setText] = useState("");
   const [error, setError] = useState<string>();
+  const review = useSetAtom(pastedListAtom);
+
+  const finish = (): void => {
+    setText("");
+    onAdded();
+  };
 
   const add = (): void => {
     try {
+      const list = readKitchenList(text);
+      if (list.listed.length + list.leftOut.length > 1) {
+        review({ list, onAdded: finish });
+        Keyboard.dismiss();
+        router.navigate("/kitchen-review");
+        return;
+      }
       const entries = readEntries(text);
       if (entries.length === 0) {
         setError("Type a food or a tool, such as “6 eggs”");
@@ -49,8 +67,7 @@ export const AddField = ({ onAdded }: { onAdded: () => void }): ReactElement => 
       const { additions } = storeChange((kitchen, stamp) =>
         addEntries(kitchen, entries, "typed", stamp),
       );
-      setText("");
-      onAdded();
+      finish();
       announce(additions, entriesApart(text));
     } catch (failure) {
       setError((failure as Error).message);

@@ -1,5 +1,5 @@
-import { LIMITS } from "../schemas";
-import { entriesApart, readEntries } from "./entries";
+import { LIMITS } from "../../schemas";
+import { entriesApart, readEntries, readKitchenList } from ".";
 
 const namesIn = (text: string) => readEntries(text).map(({ name }) => name);
 
@@ -26,6 +26,34 @@ test("a pasted list loses its headings, bullets and blank lines", () => {
   const list =
     "Fridge:\r\n- [ ] 6 eggs\r\n\r\n2. milk\n• peas, frozen\nflour, sugar,1,5 kg rice; wok";
   expect(namesIn(list)).toEqual(["eggs", "milk", "peas (frozen)", "flour", "sugar", "rice", "wok"]);
+});
+
+test.each([
+  ["# Pantry\n## Fridge\n- milk", [{ name: "milk" }]],
+  ["Pantry\nmilk", [{ name: "milk" }]],
+  ["Pantry", []],
+  ["Tools: wok, blender", ["wok", "blender"].map((name) => ({ name, kind: "tool" }))],
+  ["Kitchen tools:\nThermomix", [{ name: "Thermomix", kind: "tool" }]],
+  ["Acai bowls", [{ name: "Acai bowls", kind: "ingredient" }]],
+  ["1 lb 4 oz beef", [{ name: "beef", quantity: 1.25, unit: "lb" }]],
+  ["pots and pans", [{ name: "pots and pans", kind: "tool" }]],
+  ["Olive oil (corner shop; big bottle)", [{ name: "Olive oil" }]],
+  ["Eggs - out, rebuy", [{ name: "Eggs", quantity: 0 }]],
+  ["Fridge: milk, eggs", [{ name: "milk" }, { name: "eggs" }]],
+  ["flour;50;g", [{ name: "flour", quantity: 50, unit: "g" }]],
+  ["eggs;0", [{ name: "eggs", quantity: 0 }]],
+  ["threw away: limes, eggs", ["limes", "eggs"].map((name) => ({ name, quantity: 0 }))],
+  ["Milk (oat), 2 l", [{ name: "Milk (oat)", quantity: 2, unit: "l" }]],
+  ["Fridge: milk\nTo buy: milk", [{ name: "milk" }]],
+  ["fish", [{ name: "fish" }]],
+  ["kitchen roll", [{ name: "kitchen roll" }]],
+])("%j is read as meant", (text, entries) => expect(readEntries(text)).toMatchObject(entries));
+
+test("headings and talk are handed back, for the review", () => {
+  expect(readKitchenList("Fridge\nmilk\nDo we have jam?").leftOut).toEqual([
+    "Do we have jam?",
+    "Fridge",
+  ]);
 });
 
 test("only a pair that reads both ways has another reading", () => {

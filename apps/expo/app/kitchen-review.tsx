@@ -1,0 +1,1 @@
+export { PasteReviewScreen as default } from "@recipe-writer/app/features/inventory/paste-review";
