@@ -9,8 +9,8 @@ import { View } from "react-native";
 import { settingsAtom } from "../../atoms/settings";
 import { addRecipe } from "../../library";
 import { useDrawIcon } from "../icon/use-draw-icon";
-import { DraftSection } from "../recipe/draft-section";
-import { shownLines } from "../recipe/shown-lines";
+import { DraftSection } from "../recipe-lines/draft-section";
+import { shownLines } from "../recipe-lines/shown-lines";
 import type { Draft } from "./draft";
 import { ImportPage } from "./parts";
 

@@ -41,14 +41,18 @@ export const isFoodInVessel = (name: string): boolean => {
 };
 
 const isFlavourOf = (kind: string, thing: string): boolean =>
-  FLAVOURED.has(wordsOf(thing).join("")) &&
-  isRaw(kind) &&
-  listedFood(kind) !== undefined &&
-  !isPlural(kind);
+  FLAVOURED.has(wordsOf(thing).join("")) && isRaw(kind) && listedFood(kind) !== undefined;
 
-/** Whether "thing, kind" is one name, as an index would put it: "flour, rice" or "tea, peach". */
+const isDairy = (name: string): boolean => listedFood(name)?.shelf === "dairy";
+
+/**
+ * Whether "thing, kind" is one name, as an index would put it: "flour, rice" or "tea, peach". Dairy
+ * foods stand side by side in most lists, so "milk, butter" is no buttermilk.
+ */
 export const isKindOf = (kind: string, thing: string): boolean =>
-  listedFood(`${kind} ${thing}`) !== undefined || isFlavourOf(kind, thing);
+  !isPlural(kind) &&
+  ![kind, thing].every(isDairy) &&
+  (listedFood(`${kind} ${thing}`) !== undefined || isFlavourOf(kind, thing));
 
 /**
  * What a name means under a heading that is a food: under "Vinegars", "rice" is rice vinegar, and

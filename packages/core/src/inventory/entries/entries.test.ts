@@ -45,6 +45,11 @@ test.each([
   ["threw away: limes, eggs", ["limes", "eggs"].map((name) => ({ name, quantity: 0 }))],
   ["Milk (oat), 2 l", [{ name: "Milk (oat)", quantity: 2, unit: "l" }]],
   ["Fridge: milk\nTo buy: milk", [{ name: "milk" }]],
+  ["milk, butter", [{ name: "milk" }, { name: "butter" }]],
+  ["6;eggs;2;lemons", [{ quantity: 6 }, { name: "lemons", quantity: 2 }]],
+  ["[x] rice [ ] oil", [{ name: "rice" }, { name: "oil", quantity: 0 }]],
+  ["eggs (1 box of 6)", [{ name: "eggs", quantity: 1, unit: "box", note: "of 6" }]],
+  ["tomatoes 400g x 3", [{ name: "tomatoes", quantity: 3, note: "400 g each" }]],
   ["fish", [{ name: "fish" }]],
   ["kitchen roll", [{ name: "kitchen roll" }]],
 ])("%j is read as meant", (text, entries) => expect(readEntries(text)).toMatchObject(entries));
@@ -64,6 +69,20 @@ test("only a pair that reads both ways has another reading", () => {
 test("text that names nothing adds nothing", () => {
   expect(readEntries(" \n, - \n12")).toEqual([]);
 });
+
+test.each([" ", ",", "(", "a ", "egg and ", "egg;", '"', "no ", "1 ", "a: ", "- ", "egg\t"])(
+  "the longest text allowed, made only of %j, is read or refused in plain words",
+  (piece) => {
+    const read = () => {
+      try {
+        return readEntries(`milk\n${piece.repeat(LIMITS.textChars / piece.length - 5)}`)[0].name;
+      } catch (error) {
+        return error.message;
+      }
+    };
+    expect(read()).toMatch(/^milk$|too long/);
+  },
+);
 
 test("what is too long is refused, and says what to do", () => {
   expect(() => readEntries("a".repeat(LIMITS.nameChars + 1))).toThrow("one item on each line");

@@ -26,6 +26,7 @@ export type Listed = { entry: Entry; isLacking: boolean };
 /** An aside with nothing to set it off: "spinach use by Friday". */
 const BARE_ASIDE =
   /(?<=[^,(]) (?:(?:is|are) )?(?=(?:use by|best before|bbe?|exp(?:ires|iry|ired)?|opened|bought|(?:left )?in the (?:fridge|freezer|pantry|cupboard))\b|left$)/i;
+const SIZE_THEN_COUNT = / (\d[\d.]* ?[a-z]{1,3}) ?[x×] ?(\d{1,3})$/i;
 /** Words before a name that say neither what it is nor just how much. */
 const VAGUE_OPENING =
   /^(?:(?:the|my|our|some|only|just|several|(?:a )?(?:few|little(?! gem))|(?:a )?(?:tiny |little )?(?:bit|couple|lots?|loads|plenty|tons) of) ){1,3}/i;
@@ -36,14 +37,21 @@ const remarksIn = (text: string): string[] =>
     .map((remark) => remark.trim())
     .filter(Boolean);
 
+/** A remark that would do as the amount before a name: "2 l", "3 left", "1 box of 6". */
+const readAsAmount = (remark: string): IngredientFields | undefined => {
+  const [fields] = readIngredientLine(`${amountIn(remark) ?? remark} thing`);
+  const isAmount = fields?.name === "thing" && fields.quantity !== undefined;
+  return isAmount && findUnit(fields.unit)?.kind !== "length" ? fields : undefined;
+};
+
 /** The line's own amount, or else the first remark that is one: "Milk (oat), 2 l". */
 const takeAmount = ({ quantity, unit }: Amount, remarks: string[]): [Amount, string[]] => {
   if (quantity !== undefined) return [{ quantity, unit }, remarks];
-  const remark = remarks.find(amountIn);
-  const [stated] = remark ? readIngredientLine(`${amountIn(remark)} x`) : [];
+  const remark = remarks.find(readAsAmount);
+  const stated = remark && readAsAmount(remark);
   // "Tin of peaches" is one tin.
   if (!stated) return [findUnit(unit)?.kind === "pack" ? { quantity: 1, unit } : {}, remarks];
-  const others = remarks.filter((other) => other !== remark);
+  const others = [...remarksIn(stated.note ?? ""), ...remarks.filter((other) => other !== remark)];
   return [{ quantity: stated.quantity, unit: stated.unit ?? unit }, others];
 };
 
@@ -111,6 +119,7 @@ export const readItem = (item: ListItem): Listed[] => {
     ? item.text
     : item.text
         .replace(VAGUE_OPENING, "")
+        .replace(SIZE_THEN_COUNT, ", $2 x $1")
         .replace(BARE_STATUS, ", $1")
         .replace(BARE_ASIDE, ", ")
         .replace(/,+/g, ",");

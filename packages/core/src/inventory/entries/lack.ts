@@ -1,6 +1,7 @@
 // How a list says that something is, or is not, in the kitchen.
 
-const SPEAKER = String.raw`(?:(?:i|we)(?:['’](?:m|re|ve|ll)| am| are| have| will)? )?(?:(?:also|still|just|only|now|completely|totally) )?`;
+const SPEAKER =
+  "(?:(?:i|we)(?:['’](?:m|re|ve|ll)| am| are| have| will)? )?(?:(?:also|still|just|only|now|completely|totally) )?";
 const THROWN =
   "(?:thr[eo]wn? (?:it |them )?(?:away|out)|binned|tossed|chucked(?: out)?|discarded|composted)";
 const GONE = `(?:all |run |ran )?out(?: of stock)?|none(?: left)?|nil|zero|empty|(?:all )?(?:finished|gone|eaten|used(?: up)?)|(?:gone |went )?(?:off|bad)|mou?ldy|rotten|spoil(?:t|ed)|expired|out of date|missing|not in stock|no (?:more|stock)|${THROWN}`;
@@ -30,10 +31,10 @@ export const readStatus = (remark: string): "gone" | "wanted" | "low" | "held" |
 };
 
 /** A status with nothing to set it off: "milk all gone". "Minced beef used" is as good as gone. */
-export const BARE_STATUS = new RegExp(` (${LOW}|${GONE}|needed|to buy|0)[!.]*$`, "i");
+export const BARE_STATUS = new RegExp(` (${LOW}|${GONE}|needed|to buy|(?:x ?)?0)[!.]*$`, "i");
 
 const LACKING_HEADING = new RegExp(
-  String.raw`\b(?:buy|rebuy|shopping|grocery list|to (?:get|order|replace|pick up)|need(?:s|ed)?|wanted|wish ?list|re-?stock|re-?order|on order|(?:do not|don['’]?t|not) (?:have|got|in stock)|haven['’]?t|no more|none|out of|(?:run|ran) out|used|finished|gone|empty|expired|missing|eaten|${THROWN}|(?:to )?(?:throw|toss))\b(?! (?:us(?:e|ing)|to (?:use|be used)|eating))|^(?:out|no|get|order)$`,
+  String.raw`\b(?:buy|rebuy|shopping|grocery list|to (?:get|order|replace|pick up)|need(?:s|ed)?|wanted|wish ?list|re-?stock|re-?order|on order|(?:do not|don['’]?t|not) (?:have|got|in stock)|haven['’]?t|no more|none|out of|(?:run|ran|sold|all) out|used|finished|gone|empty|expired|missing|eaten|${THROWN}|(?:to )?(?:throw|toss))\b(?! (?:us(?:e|ing)|to (?:use|be used)|eating))|^(?:out|no|get|order)$`,
   "i",
 );
 const HOLDING_HEADING =

@@ -25,8 +25,14 @@ const FILE_FACT = /^sep=.$|^(?:title|tags|aliases|date|created|modified|author):
 /** A spreadsheet quotes a cell that holds a line break. */
 const QUOTED_CELL = /(?<=^|[,;\t])"[^"]{1,300}"(?=$|[,;\t])/gm;
 
+/** A checklist that lost its line breaks: "[x] rice [ ] oil". */
+const NEXT_BOX = /(?<=[\p{L}\d)]),? (?=(?:\[[ xX]\]|[☐☑]) ?[\p{L}\d])/gu;
+
 const linesOf = (text: string): Line[] => {
-  const raws = text.replace(QUOTED_CELL, (cell) => cell.replace(/[\r\n]+/g, " ")).split(LINE_BREAK);
+  const raws = text
+    .replace(QUOTED_CELL, (cell) => cell.replace(/[\r\n]+/g, " "))
+    .replace(NEXT_BOX, "\n")
+    .split(LINE_BREAK);
   return raws
     .map((raw, at) => ({
       ...readMarks(raw),

@@ -29,7 +29,7 @@ export const amountIn = (remark: string): string | undefined => {
 };
 
 const opensWithAmount = (remark: string): boolean =>
-  !remark.includes("%") && measureAtStart(remark.replace(/^x ?/i, "")) !== undefined;
+  !remark.includes("%") && measureAtStart(remark.replace(/^(?:x ?|of )/i, "")) !== undefined;
 
 /** "From oats" and "half and half" only sound like asides. */
 const saysWhatOf = (remark: string): boolean =>

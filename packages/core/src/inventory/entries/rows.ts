@@ -6,6 +6,8 @@ import { readStatus } from "./lack";
 import { piecesOf, thingsIn } from "./pieces";
 import { amountIn, isUnitWord, namesThing, withUnit } from "./remarks";
 
+const MOST_COLUMNS = 12;
+
 const isTick = (cell: string): boolean | undefined => {
   const { ticked, crossed, text } = readMarks(cell);
   if (crossed || readStatus(text) === "gone") return false;
@@ -59,7 +61,9 @@ export const looseCells = (row: string): string[] | undefined => {
 export const readLooseRow = (all: string[]): ListItem[] => {
   const marked = all.map(readMarks);
   const cells = marked.map(({ text }) => text).filter(Boolean);
-  const isRow = cells.some(amountIn) && cells.filter(namesThing).length <= 2 && cells.length <= 12;
+  const [amounts, things] = [cells.filter(amountIn).length, cells.filter(namesThing).length];
+  // A second food may be the first one's kind, or its shelf: "Milk;oat;1 l".
+  const isRow = amounts > 0 && things <= (amounts === 1 ? 2 : 1) && cells.length <= MOST_COLUMNS;
   const isPlace = (cell: string, at: number): boolean => {
     const words = readStatus(cell) || isUnitWord(cell) ? undefined : headingWords(cell);
     const isBesideThing = isRow && cells.some((other, place) => place !== at && namesThing(other));
