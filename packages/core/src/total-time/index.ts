@@ -1,0 +1,2 @@
+export { formatRoughTime } from "./format";
+export { totalMinutes } from "./total-minutes";
