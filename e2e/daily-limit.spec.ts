@@ -11,14 +11,17 @@ import {
 import { expect, test } from "./support/test";
 
 const LIMIT = "Daily limit reached, resets at midnight";
-// Ten to midnight in Auckland, where the day ends long before the backend's.
-const LATE = new Date("2027-01-06T23:50:00+13:00");
+// Near midnight in Auckland, where the day ends long before the backend's.
+const LATE = new Date("2027-01-06T23:30:00+13:00");
 const NEXT_DAY = new Date("2027-01-07T00:01:00+13:00");
 
-test.use({ timezoneId: "Pacific/Auckland", serverSettings: { now: () => LATE } });
+let now = LATE;
+
+test.use({ timezoneId: "Pacific/Auckland", serverSettings: { now: () => now } });
 
 test.beforeEach(async ({ page, request }) => {
-  await page.clock.setSystemTime(LATE);
+  now = LATE;
+  await page.clock.setSystemTime(now);
   const install = aiFixture("install-v1.json");
   await seedStored(page, "install", install);
   const headers = { "X-Install-Id": JSON.parse(install).value, "X-Day-Key": "2027-01-06" };
@@ -39,7 +42,8 @@ test("check 9: at 10 of 10 the limit shows, and after midnight writing works", a
   await expect(notice).toBeVisible();
   expect([model.requests, await storedRecipes(page)]).toEqual([[], []]);
 
-  await page.clock.setSystemTime(NEXT_DAY);
+  now = NEXT_DAY;
+  await page.clock.setSystemTime(now);
   await expect(notice).toBeHidden();
   await cards(page).first().click();
   await expectOneWholeRecipe(page);

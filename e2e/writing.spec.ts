@@ -69,6 +69,78 @@ test("a line stays where it first showed", async ({ page, model, context }) => {
   expect(await rice.boundingBox()).toEqual(first);
 });
 
+test.describe("on a small screen", () => {
+  test.use({ viewport: { width: 320, height: 480 } });
+
+  const startAndHoldAtSteps = async (page: Page, model) => {
+    model.queue("write", { holdAfterLines: 12, lineDelayMs: 30 });
+    await suggestFriedRice(page);
+    await setDiskFull(page, true);
+    await cards(page).first().click();
+    await expect(draft(page, "Steps").getByText(/^Put the rice/)).toBeInViewport();
+  };
+
+  test("the newest line is kept in view", async ({ page, model }) => {
+    await startAndHoldAtSteps(page, model);
+    model.release();
+    await expect(draft(page, "Steps").getByText(/serve\.$/)).toBeInViewport();
+  });
+
+  test("a cook who scrolled back is left there", async ({ page, model }) => {
+    await page.emulateMedia({ reducedMotion: "reduce" });
+    await startAndHoldAtSteps(page, model);
+    const rice = draft(page, "Ingredients").getByText("200 g rice");
+    await rice.evaluate((line) => line.scrollIntoView({ block: "start" }));
+    await expect(rice).toBeInViewport();
+    model.release();
+    await expect(button(page, "Save again")).toBeVisible();
+    await expect(rice).toBeInViewport();
+  });
+});
+
+test("a slow model is said to be slow, until its next line", async ({ page, model }) => {
+  await page.clock.install();
+  await startHeldWrite(page, model);
+  await setDiskFull(page, true);
+  const slow = page.getByText("The model is slow");
+  await expect(slow).toBeHidden();
+  await page.clock.fastForward(13_000);
+  await expect(slow).toBeVisible();
+  model.release();
+  await expect(slow).toBeHidden();
+});
+
+for (const [outcome, backendGoesOn, used] of [
+  ["stops the model", false, 0],
+  ["is too late, and the app counts it too", true, 1],
+]) {
+  test(`a cancel made offline before the first line ${outcome}`, async ({
+    page,
+    model,
+    context,
+    request,
+  }) => {
+    model.queue("write", { holdAfterLines: 0 });
+    await suggestFriedRice(page);
+    await cards(page).first().click();
+    await expect.poll(() => writesAsked(model)).toHaveLength(1);
+    await context.setOffline(true);
+    await button(page, "Cancel").click();
+    await expect(page).toHaveURL("/suggestions");
+    const running = async () => (await (await request.get("/health")).json()).queue.running;
+    if (backendGoesOn) {
+      model.release();
+      await expect.poll(running).toBe(0);
+    }
+
+    const delivered = page.waitForResponse((reply) => reply.request().method() === "DELETE");
+    await context.setOffline(false);
+    expect((await delivered).headers()["x-use-counted"]).toBe(String(backendGoesOn));
+    expect(await running()).toBe(0);
+    await expect.poll(() => usedToday(page, "write")).toBe(used);
+  });
+}
+
 test("a double tap starts one job", async ({ page, model }) => {
   model.queue("write", { lineDelayMs: 50 });
   await suggestFriedRice(page);

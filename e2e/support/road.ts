@@ -32,6 +32,7 @@ export const suggestFriedRice = async (page: Page) => {
   await page.getByRole("textbox", { name: "Dish" }).fill("fried rice");
   await button(page, "Suggest").click();
   await expect(cards(page)).toHaveCount(5);
+  await expect(button(page, "Decide for me")).toBeEnabled();
 };
 
 export const expectOneWholeRecipe = async (page: Page) => {

@@ -1,5 +1,5 @@
 import { Failure, type FailureCode, SILENCE_MS } from "@recipe-writer/core/protocol";
-import axios, { type AxiosRequestConfig, isAxiosError } from "axios";
+import axios, { type AxiosRequestConfig, type AxiosResponse, isAxiosError } from "axios";
 import type { z } from "zod";
 import { ConnectionLost, failureFromReply } from "./backend-failure";
 
@@ -9,17 +9,19 @@ export type Backend = {
   headers(): Record<string, string>;
 };
 
-/** One call that does not stream. Resolves with the reply's body. */
-export const callBackend = async (backend: Backend, call: AxiosRequestConfig): Promise<unknown> => {
+/** One call that does not stream. */
+export const callBackend = async (
+  backend: Backend,
+  call: AxiosRequestConfig,
+): Promise<AxiosResponse<unknown>> => {
   try {
-    const reply = await axios({
+    return await axios({
       ...call,
       baseURL: backend.address,
       headers: backend.headers(),
       timeout: SILENCE_MS,
       transitional: { clarifyTimeoutError: true },
     });
-    return reply.data;
   } catch (cause) {
     if (call.signal?.aborted) throw new Failure("cancelled");
     if (!isAxiosError(cause)) throw new Failure("internal", { cause });

@@ -19,6 +19,12 @@ test("each of the five cards writes a whole recipe", async () => {
   }
 });
 
+test("cards come one by one, each with its time and main foods", async () => {
+  const heard = [];
+  expect(await client.suggest({}, NEVER, (card) => heard.push(card))).toEqual(heard);
+  for (const { minutes, needs } of heard) expect(minutes * needs.length).toBeGreaterThan(0);
+});
+
 test("Regenerate leads with a card not yet seen", async () => {
   const avoid = (await client.suggest({}, NEVER)).map(({ title }) => title);
   expect(avoid).not.toContain((await client.suggest({ avoid }, NEVER))[0].title);

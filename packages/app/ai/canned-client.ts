@@ -1,3 +1,4 @@
+import { findFoods, isStaple } from "@recipe-writer/core/foods";
 import { Failure } from "@recipe-writer/core/protocol";
 import { SAMPLES } from "@recipe-writer/core/samples";
 import { scaleBody } from "@recipe-writer/core/scaling";
@@ -8,15 +9,29 @@ import {
   servingsSchema,
 } from "@recipe-writer/core/schemas";
 import { sortText } from "@recipe-writer/core/sorting";
+import { totalMinutes } from "@recipe-writer/core/total-time";
 import type { AiClient, WriteUpdate } from "./contract";
 
-type CannedDish = Suggestion & { lines: string[] };
+const MAIN_FOODS = 4;
 
-const cannedDishes = (): CannedDish[] =>
-  SAMPLES.map((text) => {
-    const { title = "", summary = "" } = sortText(text);
-    return { title, description: summary, lines: text.split("\n").filter(Boolean) };
-  });
+const isMainFood = ({ name }: { name: string }): boolean =>
+  findFoods(name).some(({ food }) => !isStaple(food));
+
+const cardOf = (text: string): Suggestion => {
+  const sorted = sortText(text);
+  const needs = sorted.ingredients.filter(isMainFood).map(({ name }) => name);
+  return {
+    title: sorted.title ?? "",
+    description: sorted.summary ?? "",
+    needs: needs.slice(0, MAIN_FOODS),
+    minutes: totalMinutes(sorted),
+  };
+};
+
+const pause = async (ms: number, signal: AbortSignal): Promise<void> => {
+  await new Promise((resolve) => setTimeout(resolve, ms));
+  if (signal.aborted) throw new Failure("cancelled");
+};
 
 type CannedParts = { lineMs: number; icon: AiClient["icon"] };
 
@@ -24,29 +39,32 @@ type CannedParts = { lineMs: number; icon: AiClient["icon"] };
 export const createCannedClient = ({ lineMs, icon }: CannedParts): AiClient => ({
   source: "canned",
 
-  async suggest({ avoid = [] }): Promise<Suggestion[]> {
+  async suggest({ avoid = [] }, signal, onCard): Promise<Suggestion[]> {
     const isSeen = ({ title }: Suggestion): number => Number(avoid.includes(title));
-    return cannedDishes()
+    const cards = SAMPLES.map(cardOf)
       .sort((a, b) => isSeen(a) - isSeen(b))
-      .slice(0, SUGGESTION_COUNT)
-      .map(({ title, description }) => ({ title, description }));
+      .slice(0, SUGGESTION_COUNT);
+    for (const card of cards) {
+      await pause(lineMs, signal);
+      onCard?.(card);
+    }
+    return cards;
   },
 
   async *write({ request, lastEventId = 0 }, signal): AsyncGenerator<WriteUpdate> {
-    const dish = cannedDishes().find(({ title }) => title === request.title);
-    if (!dish) {
+    const lines = SAMPLES.find((text) => sortText(text).title === request.title)?.split(/\n+/);
+    if (!lines) {
       yield { type: "error", error: { code: "not_found", message: "The demo has no such dish" } };
       return;
     }
-    for (const [index, text] of dish.lines.slice(lastEventId).entries()) {
-      await new Promise((resolve) => setTimeout(resolve, lineMs));
-      if (signal.aborted) throw new Failure("cancelled");
+    for (const [index, text] of lines.slice(lastEventId).entries()) {
+      await pause(lineMs, signal);
       yield { type: "line", text, eventId: lastEventId + index + 1 };
     }
-    yield { type: "end", eventId: dish.lines.length + 1 };
+    yield { type: "end", eventId: lines.length + 1 };
   },
 
-  cancelWrite: async () => undefined,
+  cancelWrite: async () => false,
 
   async change({ request, recipe }): Promise<RecipeBody> {
     const servings = servingsSchema.safeParse(Number(/\bfor (\d+)\b/i.exec(request)?.[1]));

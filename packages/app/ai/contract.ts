@@ -28,14 +28,19 @@ export type WriteUpdate = Exclude<StreamUpdate, { type: "card" | "result" }>;
 /** Every call rejects with a `Failure`, whose message is fit to show. */
 export type AiClient = {
   source: AiSource;
-  suggest(request: SuggestRequest, signal: AbortSignal): Promise<Suggestion[]>;
+  /** `onCard` hears of each card as soon as it is written. The result has all five. */
+  suggest(
+    request: SuggestRequest,
+    signal: AbortSignal,
+    onCard?: (card: Suggestion) => void,
+  ): Promise<Suggestion[]>;
   /**
    * Stops at an `end` or an `error` update, and either is final. It throws only when the
    * connection is lost, and may then be called again with the same order.
    */
   write(order: WriteOrder, signal: AbortSignal): AsyncIterable<WriteUpdate>;
-  /** Stops the model. Aborting `write` only stops listening to it. */
-  cancelWrite(id: string): Promise<void>;
+  /** Stops the model. Aborting `write` only stops listening to it. True if it still counts. */
+  cancelWrite(order: Pick<WriteOrder, "id" | "dayKey">): Promise<boolean>;
   change(request: ChangeRequest, signal: AbortSignal): Promise<RecipeBody>;
   /** A PNG, as base64. */
   icon(request: IconRequest): Promise<string>;

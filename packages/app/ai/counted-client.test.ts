@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import { readFileSync } from "node:fs";
 import { jest } from "@jest/globals";
 import { Failure } from "@recipe-writer/core/protocol";
+import { ConnectionLost } from "./backend-failure";
 import { countUses } from "./counted-client";
 import { quotaCountersSchema } from "./quota-counters";
 import { collect, createCounterStore, NEVER } from "./testing/helpers";
@@ -37,6 +38,60 @@ test("a failed call costs nothing, and the backend's refusal fills that counter 
 
   await expect(failing("daily_limit").change({}, NEVER)).rejects.toThrow();
   expect([store.used("change"), store.used("icon")]).toEqual([20, 0]);
+});
+
+test("a limit that lifts at a midnight the device has passed does not spend its new day", async () => {
+  const store = createCounterStore();
+  const refusal = new Failure("daily_limit", { resetsAt: "2027-01-06T00:00:00.000Z" });
+  const client = countUses({ change: () => Promise.reject(refusal) }, store);
+  await expect(client.change({}, NEVER)).rejects.toBe(refusal);
+  expect(store.used("change")).toBe(0);
+});
+
+test.each([
+  [0, new Failure("cancelled"), 0],
+  [2, new Failure("cancelled"), 1],
+  [2, new ConnectionLost("unreachable"), 1],
+  [2, new Failure("too_few_suggestions"), 0],
+  [0, new Failure("ruled_out"), 0],
+])("suggestions that stop after %i cards with %s cost %i", async (cards, failure, cost) => {
+  const store = createCounterStore();
+  const suggest = async (_request, _signal, onCard) => {
+    for (let card = 0; card < cards; card++) onCard({});
+    throw failure;
+  };
+  await expect(countUses({ suggest }, store).suggest({}, NEVER)).rejects.toBe(failure);
+  expect(store.used("suggest")).toBe(cost);
+});
+
+test.each([
+  ["no line", true, [], 1],
+  ["no line", false, [], 0],
+  ["a line", true, [line], 1],
+  ["a line", false, [line], 0],
+])(
+  "a cancel made offline after %s arrives later, and the backend's %s settles the count",
+  async (_, counts, updates, used) => {
+    const [store, order] = [createCounterStore(), newOrder()];
+    await write(store, order, ...updates);
+    const offline = { cancelWrite: () => Promise.reject(new ConnectionLost("unreachable")) };
+    await expect(countUses(offline, store).cancelWrite(order)).rejects.toThrow();
+    await countUses(offline, store).deliverCancels();
+
+    const cancelWrite = jest.fn(async () => counts);
+    const restarted = createCounterStore(quotaCountersSchema.parse(store.read()));
+    const client = countUses({ cancelWrite }, restarted);
+    await Promise.all([client.deliverCancels(), client.deliverCancels()]);
+    expect(cancelWrite).toHaveBeenCalledWith(expect.objectContaining({ id: order.id }));
+    expect([restarted.used("write"), restarted.read().cancels]).toEqual([used, []]);
+  },
+);
+
+test("a cancel of a job that the backend never had is done with", async () => {
+  const store = createCounterStore();
+  const cancelWrite = () => Promise.reject(new Failure("not_found"));
+  await countUses({ cancelWrite }, store).cancelWrite(newOrder());
+  expect([store.used("write"), store.read().cancels]).toEqual([0, []]);
 });
 
 describe("a write", () => {

@@ -1,8 +1,9 @@
+import type { FailureCode, FailureInfo } from "@recipe-writer/core/protocol";
 import type { QuotaFeature } from "@recipe-writer/core/schemas";
 import { Button, Notice, showError } from "@recipe-writer/ui";
-import { WifiOff } from "@recipe-writer/ui/icons";
+import { Ban, WifiOff } from "@recipe-writer/ui/icons";
 import { router } from "expo-router";
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 import type { BlockReason } from "./gate";
 import { useAiClient } from "./use-ai-client";
 import { useAiGate } from "./use-ai-gate";
@@ -52,6 +53,34 @@ export const AiNotice = ({ feature }: { feature: QuotaFeature }): ReactElement =
       ) : (
         SETTLED_IN_SETTINGS.includes(reason) && <SettingsButton />
       )}
+    </Notice>
+  );
+};
+
+/** The request was turned down as it stood, or a check stopped the answer. Nothing broke. */
+const TURNED_DOWN: FailureCode[] = ["ruled_out", "not_food", "unsound_recipe"];
+
+type FailureNoticeProps = {
+  failure: FailureInfo;
+  /** The call went to the app's server, where calls are counted. */
+  isCounted: boolean;
+  children?: ReactNode;
+};
+
+export const FailureNotice = ({
+  failure,
+  isCounted,
+  children,
+}: FailureNoticeProps): ReactElement => {
+  const isTurnedDown = TURNED_DOWN.includes(failure.code);
+  return (
+    <Notice
+      tone={isTurnedDown ? "warning" : "danger"}
+      icon={failure.code === "ruled_out" ? Ban : undefined}
+      title={failure.message}
+      detail={isTurnedDown && isCounted ? "This didn't count against today's limit." : undefined}
+    >
+      {children}
     </Notice>
   );
 };

@@ -18,7 +18,8 @@ const isConnectionFault = ({ code, cause }: Failure): boolean =>
 export const createOwnKeyClient = ({ openModel, newId, icon }: OwnKeyParts): AiClient => ({
   source: "ownKey",
 
-  suggest: async (request, signal) => suggestDishes(await openModel(), request, signal),
+  suggest: async (request, signal, onCard) =>
+    suggestDishes(await openModel(), request, signal, onCard),
 
   async *write({ request }, signal): AsyncGenerator<WriteUpdate> {
     try {
@@ -31,7 +32,7 @@ export const createOwnKeyClient = ({ openModel, newId, icon }: OwnKeyParts): AiC
   },
 
   // Aborting the write closed the provider's stream, which is all that stops its model.
-  cancelWrite: async () => undefined,
+  cancelWrite: async () => false,
 
   change: async (request, signal) =>
     changeRecipe(

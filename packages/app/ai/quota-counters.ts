@@ -1,5 +1,6 @@
 import {
   DAILY_LIMITS,
+  dayKeySchema,
   idSchema,
   type Quota,
   type QuotaFeature,
@@ -7,10 +8,16 @@ import {
 } from "@recipe-writer/core/schemas";
 import { z } from "zod";
 
+const cancelSchema = z.object({ id: idSchema, dayKey: dayKeySchema, wasCounted: z.boolean() });
+
+export type Cancel = z.infer<typeof cancelSchema>;
+
 export const quotaCountersSchema = z.object({
   quotas: z.array(quotaSchema),
   /** The write that was counted last, so that resuming it is free. */
   countedWriteId: idSchema.optional(),
+  /** Cancelled writes that the backend has yet to hear of. */
+  cancels: z.array(cancelSchema).optional(),
 });
 
 export type QuotaCounters = z.infer<typeof quotaCountersSchema>;

@@ -15,15 +15,17 @@ const suggestReplySchema = z.object({ items: suggestionListSchema });
 const iconReplySchema = z.object({ iconPng: z.base64().min(1) });
 
 export const createServerClient = (backend: Backend): AiClient => {
-  // Streamed for its heartbeat alone, which tells a slow model from a dead backend.
+  // Always streamed, for the heartbeat, which tells a slow model from a dead backend.
   const awaitResult = async (
     path: string,
     body: unknown,
     signal: AbortSignal,
+    onCard?: (card: Suggestion) => void,
   ): Promise<unknown> => {
     const call = { url: backend.address + path, headers: backend.headers(), body, signal };
     for await (const event of postForEvents(call)) {
       if (event.type === "error") throw new Failure(event.error.code, event.error);
+      if (event.type === "card") onCard?.(event.card);
       if (event.type === "result") return event.value;
     }
   };
@@ -31,8 +33,8 @@ export const createServerClient = (backend: Backend): AiClient => {
   return {
     source: "server",
 
-    async suggest(request, signal): Promise<Suggestion[]> {
-      const reply = await awaitResult("/suggest", request, signal);
+    async suggest(request, signal, onCard): Promise<Suggestion[]> {
+      const reply = await awaitResult("/suggest", request, signal, onCard);
       return expectShape(suggestReplySchema, reply, "too_few_suggestions").items;
     },
 
@@ -53,8 +55,9 @@ export const createServerClient = (backend: Backend): AiClient => {
       }
     },
 
-    async cancelWrite(id): Promise<void> {
-      await callBackend(backend, { method: "DELETE", url: `/write/${id}` });
+    async cancelWrite({ id }): Promise<boolean> {
+      const reply = await callBackend(backend, { method: "DELETE", url: `/write/${id}` });
+      return reply.headers[HEADERS.useCounted.toLowerCase()] === "true";
     },
 
     async change(request, signal): Promise<RecipeBody> {
@@ -66,7 +69,7 @@ export const createServerClient = (backend: Backend): AiClient => {
 
     async icon(request): Promise<string> {
       const reply = await callBackend(backend, { method: "POST", url: "/icon", data: request });
-      return expectShape(iconReplySchema, reply, "internal").iconPng;
+      return expectShape(iconReplySchema, reply.data, "internal").iconPng;
     },
   };
 };

@@ -7,7 +7,7 @@ const CLOCK_CHECK_MS = 5_000;
 export const utcOffsetMinutes = (): number => -new Date().getTimezoneOffset();
 
 /** The cook's local date, by which quotas are counted. */
-export const today = (): string => dayKeyAt(new Date(), utcOffsetMinutes());
+export const today = (at = new Date()): string => dayKeyAt(at, utcOffsetMinutes());
 
 // A timer set for midnight would miss a change of clock or time zone.
 const watchClock = (check: () => void): (() => void) => {

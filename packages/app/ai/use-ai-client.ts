@@ -18,7 +18,7 @@ import { counterStore } from "./use-quotas";
 
 const CANNED_LINE_MS = 150;
 
-const drawOnDevice: AiClient["icon"] = async (request) => svgToPng(drawIcon(request));
+export const drawOnDevice: AiClient["icon"] = async (request) => svgToPng(drawIcon(request));
 
 const openOwnModel = async (): Promise<ChatModel> => {
   const { ownKeyRef, ownKeyProvider } = appStore.get(settingsAtom);
@@ -27,11 +27,11 @@ const openOwnModel = async (): Promise<ChatModel> => {
   return createChatClient({ ...ownKeyProvider, key, fetch: (url, init) => fetch(url, init) });
 };
 
-export const aiClients: Record<AiSource, AiClient> = {
+export const aiClients = {
   server: countUses(createServerClient(appBackend), counterStore),
   ownKey: createOwnKeyClient({ openModel: openOwnModel, newId: randomUUID, icon: drawOnDevice }),
   canned: createCannedClient({ lineMs: CANNED_LINE_MS, icon: drawOnDevice }),
-};
+} satisfies Record<AiSource, AiClient>;
 
 /** The client that the cook chose in Settings, or in a demo build the canned one. */
 export const useAiClient = (): AiClient => {

@@ -1,6 +1,6 @@
 import { endOfDay } from "@recipe-writer/core/quota";
 import { type Quota, quotaFeatureSchema } from "@recipe-writer/core/schemas";
-import { useAtomValue } from "jotai";
+import { atom, useAtomValue } from "jotai";
 import { appStore } from "../atoms/store";
 import { storedAtom } from "../atoms/stored-atom";
 import type { CounterStore } from "./counted-client";
@@ -13,6 +13,8 @@ const countersAtom = storedAtom<QuotaCounters>({
   schema: quotaCountersSchema,
   initial: { quotas: [] },
 });
+
+export const hasUndeliveredCancelsAtom = atom((get) => Boolean(get(countersAtom).cancels?.length));
 
 export const counterStore: CounterStore = {
   today,

@@ -39,6 +39,14 @@ export const interrupted = (): Failure =>
     message: "The recipe server stopped part way. This didn't count against your limit. Try again",
   });
 
+/** Whether a call that has ended keeps its use: it finished, or the cook stopped it part way. */
+export const isServed = (events: readonly StreamEvent[]): boolean => {
+  const last = events.at(-1);
+  if (last?.type !== "error") return true;
+  const gotSome = events.some(({ type }) => type === "line" || type === "card");
+  return gotSome && last.error.code === "cancelled";
+};
+
 /** The life of every call to the model: reserve a use, wait for a turn, run, settle. */
 export const createCalls = ({ model, quotas, queue, log }: Parts): Calls => {
   const running = new Map<AbortController, EventLog>();
@@ -65,13 +73,11 @@ export const createCalls = ({ model, quotas, queue, log }: Parts): Calls => {
   const runAndSettle = async (order: Order, call: Admitted): Promise<StreamEvent> => {
     const startedAt = performance.now();
     const last = await run(order, call);
-    const earlier = call.events.events;
-    const outcome = last.type === "error" ? last.error.code : "done";
-    const gotSome = earlier.some(({ type }) => type === "line" || type === "card");
-    const served = outcome === "done" || (outcome === "cancelled" && gotSome);
+    const events = [...call.events.events, last];
     // A job that could not be stored may never reach a cook whose phone is locked.
-    const stored = (await order.store?.([...earlier, last])) ?? true;
-    await (served && stored ? call.use.keep() : call.use.giveBack());
+    const stored = (await order.store?.(events)) ?? true;
+    await (isServed(events) && stored ? call.use.keep() : call.use.giveBack());
+    const outcome = last.type === "error" ? last.error.code : "done";
     log(`${order.feature}: ${outcome} in ${((performance.now() - startedAt) / 1000).toFixed(1)} s`);
     return last;
   };

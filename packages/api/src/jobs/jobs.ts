@@ -1,3 +1,4 @@
+import type { StreamEvent } from "@recipe-writer/core/protocol";
 import type { Calls, Order } from "./calls";
 import { createEventLog, type EventLog } from "./event-log";
 import type { JobStore } from "./job-store";
@@ -8,8 +9,8 @@ type NewJob = () => Promise<Omit<Order, "signal" | "store">>;
 export type Jobs = {
   /** The job's events, whether it is running or has ended. Only an unknown key calls `newJob`. */
   open(key: string, newJob: NewJob): Promise<EventLog>;
-  /** Resolves once the model has stopped. False if there is no such job. */
-  cancel(key: string): Promise<boolean>;
+  /** Resolves once the model has stopped, with the job's events if there is such a job. */
+  cancel(key: string): Promise<readonly StreamEvent[] | undefined>;
 };
 
 export const createJobs = (calls: Calls, store: JobStore): Jobs => {
@@ -42,10 +43,11 @@ export const createJobs = (calls: Calls, store: JobStore): Jobs => {
     },
     cancel: async (key) => {
       const job = live.get(key);
-      if (!job) return (await store.read(key)) !== undefined;
+      if (!job) return store.read(key);
       job.cancel.abort();
-      const events = await job.events.catch(() => undefined);
-      return (await events?.last) !== undefined;
+      const log = await job.events.catch(() => undefined);
+      await log?.last;
+      return log?.events;
     },
   };
 };

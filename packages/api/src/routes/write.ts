@@ -6,6 +6,7 @@ import type { Context } from "hono";
 import { z } from "zod";
 import { streamReply, wantsStream } from "../http/event-stream";
 import { readBody, readHeader, tokenSchema } from "../http/input";
+import { isServed } from "../jobs/calls";
 import type { Services } from "../services";
 import { modelCallRoute, type Route } from "./model-call";
 
@@ -65,7 +66,7 @@ export const writeRoute =
 export const cancelRoute =
   (services: Services): Route =>
   async (c) => {
-    const found = await services.jobs.cancel(jobKey(c, services, c.req.param("jobId")));
-    if (!found) throw unknownJob();
-    return c.body(null, 204);
+    const events = await services.jobs.cancel(jobKey(c, services, c.req.param("jobId")));
+    if (!events) throw unknownJob();
+    return c.body(null, 204, { [HEADERS.useCounted]: String(isServed(events)) });
   };

@@ -13,7 +13,7 @@ export const collect = async <T>(source: AsyncIterable<T>) => {
 export const createCounterStore = (counters: QuotaCounters = { quotas: [] }) => {
   const store = {
     dayKey: "2027-01-06",
-    today: () => store.dayKey,
+    today: (at?: Date) => at?.toISOString().slice(0, 10) ?? store.dayKey,
     read: () => counters,
     write: (next: QuotaCounters) => {
       counters = next;

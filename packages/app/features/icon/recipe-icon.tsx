@@ -1,5 +1,5 @@
 import type { Recipe } from "@recipe-writer/core/schemas";
-import { showError, Text } from "@recipe-writer/ui";
+import { showError, showWarning, Text } from "@recipe-writer/ui";
 import type { ReactElement } from "react";
 import { Pressable } from "react-native";
 import { useAiGate } from "../../ai";
@@ -7,7 +7,7 @@ import { DishIcon } from "./dish-icon";
 import { pngAddress } from "./png-address";
 import { useDrawIcon, useIsDrawingIcon } from "./use-draw-icon";
 
-const SIZE = 88;
+const SIZE = 64;
 
 type RecipeIconProps = { recipe: Recipe };
 
@@ -15,25 +15,22 @@ const DrawIconButton = ({ recipe }: RecipeIconProps): ReactElement => {
   const draw = useDrawIcon(showError);
   const isDrawing = useIsDrawingIcon(recipe.id);
   const { blocked } = useAiGate("icon");
-  const disabled = isDrawing || blocked !== undefined;
 
   return (
     <Pressable
       role="button"
-      disabled={disabled}
-      onPress={() => draw(recipe)}
+      disabled={isDrawing}
+      onPress={() => (blocked ? showWarning(blocked) : draw(recipe))}
       className="gap-1 active:opacity-70"
       style={{ width: SIZE }}
     >
       <DishIcon title={recipe.title} size={SIZE} />
-      <Text tone={disabled ? "muted" : "accent"} className="text-center font-semibold text-xs">
+      <Text
+        tone={isDrawing || blocked ? "muted" : "accent"}
+        className="text-center font-semibold text-xs"
+      >
         {isDrawing ? "Drawing…" : "Draw icon"}
       </Text>
-      {blocked && !isDrawing ? (
-        <Text tone="muted" className="text-center text-xs">
-          {blocked}
-        </Text>
-      ) : null}
     </Pressable>
   );
 };

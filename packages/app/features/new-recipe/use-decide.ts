@@ -1,4 +1,3 @@
-import { SUGGESTION_COUNT } from "@recipe-writer/core/schemas";
 import { useState } from "react";
 import {
   cancelAnimation,
@@ -14,7 +13,7 @@ const LAPS = 2;
 const NOWHERE = -1;
 
 type Decision = {
-  /** Runs over the cards: rounded, and wrapped at five, it is the one that is lit. */
+  /** Runs over the cards: rounded, and wrapped at their count, it is the one that is lit. */
   spotlight: SharedValue<number>;
   picked?: number;
   decide(): void;
@@ -22,7 +21,7 @@ type Decision = {
 };
 
 /** The pick is made first and the spotlight then runs to it, so the motion cannot bias it. */
-export const useDecide = (onPicked: (index: number) => void): Decision => {
+export const useDecide = (count: number, onPicked: (index: number) => void): Decision => {
   const spotlight = useSharedValue(NOWHERE);
   const [picked, setPicked] = useState<number>();
 
@@ -39,10 +38,10 @@ export const useDecide = (onPicked: (index: number) => void): Decision => {
 
   const decide = (): void => {
     clear();
-    const index = Math.floor(Math.random() * SUGGESTION_COUNT);
+    const index = Math.floor(Math.random() * count);
     const motion = { duration: SPIN_MS, easing: Easing.out(Easing.quad) };
     spotlight.set(
-      withTiming(LAPS * SUGGESTION_COUNT + index, motion, (finished) => {
+      withTiming(LAPS * count + index, motion, (finished) => {
         if (finished) scheduleOnRN(land, index);
       }),
     );

@@ -1,8 +1,14 @@
 import { LIMITS } from "@recipe-writer/core/schemas";
 import { z } from "zod";
 
-const OWN_NETWORK =
-  /^(localhost|\[::1\]|.+\.local|(127\.\d+|10\.\d+|192\.168|172\.(1[6-9]|2\d|3[01]))\.\d+\.\d+)$/;
+/** Hosts that the internet cannot route to, as `URL` spells them. */
+const OWN_NETWORK = [
+  /^(?:[^.:]+|.+\.local)$/,
+  /^(?:(?:10|127)\.\d+|192\.168|169\.254|172\.(?:1[6-9]|2\d|3[01]))\.\d+\.\d+$/,
+  /^\[(?:::1\]|f[cd][\da-f]{2}:|fe[89ab][\da-f]:)/,
+  // The shared range, which private networks such as Tailscale use.
+  /^100\.(?:6[4-9]|[7-9]\d|1[01]\d|12[0-7])\.\d+\.\d+$/,
+];
 
 const textSchema = z.string().trim().max(LIMITS.nameChars, "That's too long");
 
@@ -10,8 +16,9 @@ const addressSchema = textSchema
   .pipe(z.url({ protocol: /^https?$/, error: "Enter an address such as https://example.com/v1" }))
   .transform((text) => new URL(text))
   .refine(
-    ({ protocol, hostname }) => protocol === "https:" || OWN_NETWORK.test(hostname),
-    "Use https, so that nobody can read your key on its way",
+    ({ protocol, hostname }) =>
+      protocol === "https:" || OWN_NETWORK.some((host) => host.test(hostname)),
+    "Use https. Plain http is only for your own network, since others could read your key",
   )
   // The address is kept with the settings, which are not secret.
   .refine(

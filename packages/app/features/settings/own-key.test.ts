@@ -107,6 +107,9 @@ describe("what is typed", () => {
     ["https://example.com/v1/chat/completions", "https://example.com/v1"],
     ["http://localhost:11434/v1", "http://localhost:11434/v1"],
     ["http://192.168.1.20:8080/v1", "http://192.168.1.20:8080/v1"],
+    ["http://100.101.2.3/v1", "http://100.101.2.3/v1"],
+    ["http://study-pc:11434/v1", "http://study-pc:11434/v1"],
+    ["http://[fd12::1]/v1", "http://[fd12::1]/v1"],
   ])("the address %s is kept as %s", (baseUrl, kept) => {
     expect(parse({ baseUrl }).data?.baseUrl).toBe(kept);
   });
@@ -117,6 +120,9 @@ describe("what is typed", () => {
     ["ftp://example.com", /Enter an address/],
     ["http://example.com/v1", /Use https/],
     ["http://192.168.1.20.example.com/v1", /Use https/],
+    ["http://100.128.0.1/v1", /Use https/],
+    ["http://[2001:db8::1]/v1", /Use https/],
+    ["http://3221225985/v1", /Use https/],
     ["https://me:secret@example.com/v1", /Leave passwords/],
     ["https://example.com/v1?key=secret", /Leave passwords/],
   ])("the address “%s” is refused", (baseUrl, reason) => {

@@ -27,8 +27,10 @@ const liveJobAtom = atom(appStore.get(storedJobAtom));
 export const currentJobAtom: Atom<WriteJob | null> = liveJobAtom;
 
 const remember = (job: WriteJob | null): void => {
+  const ownId = appStore.get(liveJobAtom)?.id;
   try {
-    appStore.set(storedJobAtom, job);
+    // Another browser tab's job is not this one's to clear.
+    appStore.set(storedJobAtom, (stored) => job ?? (stored?.id === ownId ? null : stored));
   } catch {
     // A relaunch would then resume from an earlier state, which leads to the same file.
   }

@@ -15,6 +15,12 @@ const drop = (): void => {
   goBack();
 };
 
+const chooseAnother = (): void => {
+  dispatch({ type: "dropped" });
+  // The cook may have come from the Library. With no cards left, that screen leads to New recipe.
+  router.dismissTo("/suggestions");
+};
+
 const leave = (): void => {
   // A toast tells the cook in any case. Permission only adds the notification.
   alarms.ensurePermission().catch(() => false);
@@ -79,7 +85,12 @@ export const JobActions = ({ job }: { job: WriteJob }): ReactElement => (
     {match(job.status)
       .with({ kind: "failed" }, () => (
         <>
-          <Button label="Choose another" variant="outline" className="grow" onPress={drop} />
+          <Button
+            label="Choose another"
+            variant="outline"
+            className="grow"
+            onPress={chooseAnother}
+          />
           <WriteAgainButton job={job} />
         </>
       ))

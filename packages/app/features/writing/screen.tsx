@@ -7,9 +7,20 @@ import { ScrollView, useWindowDimensions, View } from "react-native";
 import { CannedNotice } from "../../ai/notice";
 import { Page } from "../page";
 import { currentJobAtom } from "./current-job";
-import { DraftSections } from "./draft-sections";
+import type { WriteJob } from "./flow/job";
 import { JobActions } from "./job-actions";
 import { StatusPanel } from "./status-panel";
+import { WrittenLines } from "./written-lines";
+
+const Heading = ({ request }: Pick<WriteJob, "request">): ReactElement => (
+  <>
+    <CannedNotice />
+    <View className="gap-1">
+      <Text variant="title">{request.title}</Text>
+      {request.description ? <Text tone="muted">{request.description}</Text> : null}
+    </View>
+  </>
+);
 
 export const WritingScreen = (): ReactElement => {
   const { height } = useWindowDimensions();
@@ -35,6 +46,7 @@ export const WritingScreen = (): ReactElement => {
   return (
     <Page
       title="Writing"
+      scroll={false}
       footer={
         <>
           {/* Capped, so that at the largest text a long notice cannot push the buttons away. */}
@@ -49,12 +61,7 @@ export const WritingScreen = (): ReactElement => {
         </>
       }
     >
-      <CannedNotice />
-      <View className="gap-1">
-        <Text variant="title">{job.request.title}</Text>
-        {job.request.description ? <Text tone="muted">{job.request.description}</Text> : null}
-      </View>
-      <DraftSections job={job} />
+      <WrittenLines key={job.id} job={job} header={<Heading request={job.request} />} />
     </Page>
   );
 };

@@ -4,12 +4,14 @@ import { router, usePathname } from "expo-router";
 import { useAtomValue } from "jotai";
 import { useEffect, useEffectEvent } from "react";
 import { AppState } from "react-native";
+import { useCancelDelivery } from "../../ai/use-cancel-delivery";
 import { appStore } from "../../atoms/store";
 import { alarms } from "../../device/alarms";
 import { useOnline } from "../../device/connection";
 import { haptics } from "../../device/haptics";
 import { liveProgress } from "../../device/live-progress";
 import { useDrawIcon } from "../icon/use-draw-icon";
+import { tellIdeas } from "../ideas/current-ideas";
 import { currentJobAtom, dispatch } from "./current-job";
 import { describeJob } from "./flow/describe-job";
 import { isStuck, type WriteJob } from "./flow/job";
@@ -37,6 +39,7 @@ const useResuming = (): void => {
 /** Carries a write on whichever screen is open, and tells the cook how it ended. */
 export const WritingJobs = (): null => {
   useResuming();
+  useCancelDelivery();
   const job = useAtomValue(currentJobAtom);
   const isWatched = usePathname() === "/writing";
   const drawIcon = useDrawIcon();
@@ -45,6 +48,7 @@ export const WritingJobs = (): null => {
     const href = `/recipe/${recipe.id}`;
     notifyIfAway(recipe.title, "Your recipe is ready", href);
     haptics.success();
+    tellIdeas({ type: "written", title: recipe.title, recipeId: recipe.id });
     if (isWatched) {
       // Going back from the recipe then leads to the Library, where it now is.
       router.dismissTo("/");

@@ -8,4 +8,6 @@ export const HEADERS = {
   /** A UUID made on the device. It names a streamed write, to resume or cancel it. */
   jobId: "X-Job-Id",
   lastEventId: "Last-Event-ID",
+  /** On the reply to a cancel: "true" if the job still counts as one of the day's writes. */
+  useCounted: "X-Use-Counted",
 } as const;

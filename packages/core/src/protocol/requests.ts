@@ -9,6 +9,8 @@ import {
   unitSystemSchema,
 } from "../schemas";
 
+export const MOST_AVOIDED = 50;
+
 const freeTextSchema = z.string().trim().max(LIMITS.requestChars);
 const inventorySchema = z.array(nameSchema).max(LIMITS.kitchenItems).default([]);
 
@@ -32,7 +34,7 @@ export const suggestRequestSchema = z
     /** The ticked items, to build dishes around. Empty when "Use my kitchen" is off. */
     inventory: inventorySchema,
     /** Titles already seen, so that Regenerate brings new ones. */
-    avoid: z.array(suggestionSchema.shape.title).max(50).optional(),
+    avoid: z.array(suggestionSchema.shape.title).max(MOST_AVOIDED).optional(),
     /** Those of `inventory` that will not keep much longer. */
     useSoon: z.array(nameSchema).max(LIMITS.kitchenItems).optional(),
     ...cookFields,

@@ -23,11 +23,4 @@ export const suggestionListSchema = z
     "The titles must differ",
   );
 
-export const suggestionSetSchema = z.object({
-  query: z.string(),
-  useInventory: z.boolean(),
-  items: suggestionListSchema,
-});
-
 export type Suggestion = z.infer<typeof suggestionSchema>;
-export type SuggestionSet = z.infer<typeof suggestionSetSchema>;

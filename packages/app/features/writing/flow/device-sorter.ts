@@ -1,10 +1,9 @@
 import { findFaults } from "@recipe-writer/core/checks";
 import type { NewId, RecipeBody } from "@recipe-writer/core/schemas";
 import { buildBody, SECTION_NAMES, type SortedRecipe } from "@recipe-writer/core/sorting";
-import { bodyFromWritten } from "@recipe-writer/writer";
 import type { OnDeviceAi } from "../../../device/on-device-ai/contract";
-import { type Draft, readDraft } from "./draft";
 import { isBeingWritten, type WriteJob } from "./job";
+import { type SortedLines, sortSoFar, sortWhole } from "./sorted-lines";
 
 /** How long the system model gets after the last line. */
 export const GRACE_MS = 3_000;
@@ -27,7 +26,7 @@ export const createDeviceSorter = (sort: OnDeviceAi["sort"], newId: NewId): Devi
     return answer;
   };
 
-  const collect = async (texts: Draft["texts"]): Promise<Partial<SortedRecipe>> => {
+  const collect = async (texts: SortedLines["texts"]): Promise<Partial<SortedRecipe>> => {
     const sections: Partial<SortedRecipe> = {};
     const asked = SECTION_NAMES.map(async (name) => {
       const lines = texts[name] && (await ask(texts[name]))?.[name];
@@ -45,7 +44,7 @@ export const createDeviceSorter = (sort: OnDeviceAi["sort"], newId: NewId): Devi
   return {
     follow: (job) => {
       if (job && isBeingWritten(job)) {
-        const { texts, section } = readDraft(job.lines);
+        const { texts, section } = sortSoFar(job.lines);
         for (const name of SECTION_NAMES) if (name !== section && texts[name]) ask(texts[name]);
       } else if (job?.status.kind !== "sorting") {
         asking.abort();
@@ -55,17 +54,13 @@ export const createDeviceSorter = (sort: OnDeviceAi["sort"], newId: NewId): Devi
     },
 
     finish: async ({ lines, request }) => {
-      const byRules = bodyFromWritten(lines.join("\n"), request, newId);
-      const { sorted, texts } = readDraft(lines);
+      const { texts } = sortSoFar(lines);
+      const whole = { ...sortWhole(lines), title: request.title, summary: request.description };
+      const byRules = buildBody(whole, request, newId);
       const sections = await collect(texts);
       if (Object.keys(sections).length === 0) return byRules;
 
-      const { title, summary, servings } = byRules;
-      const byModel = buildBody(
-        { ...sorted, ...sections, title, summary, servings },
-        byRules,
-        newId,
-      );
+      const byModel = buildBody({ ...whole, ...sections }, request, newId);
       // The writer's checks passed the rules' reading, so the model's must hold up as well.
       return findFaults(byModel, {}).length > findFaults(byRules, {}).length ? byRules : byModel;
     },

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import type { Draft } from "./draft";
+import type { SortedLines } from "./sorted-lines";
 
 const stageSchema = z.enum(["starting", "ingredients", "tools", "steps", "saving", "saved"]);
 export const progressSchema = z.object({ stage: stageSchema, percent: z.int() });
@@ -28,7 +28,7 @@ const SECTIONS = {
 };
 
 /** A section's length is unknown until it ends, so each line covers part of what is left. */
-export const progressOf = ({ sorted, section }: Draft): Progress => {
+export const progressOf = ({ sorted, section }: SortedLines): Progress => {
   if (!section) return STARTING;
   const { from, to, usualLines } = SECTIONS[section];
   const share = 1 - 0.2 ** (sorted[section].length / usualLines);

@@ -69,6 +69,13 @@ test("lines that are replayed are not doubled", () => {
   expect(jobAfter(ordered(), ...replayed).lines).toEqual(LINES);
 });
 
+test("lines go on from a replacement in mid-stream", () => {
+  const line = (text) => ({ type: "lineArrived", text });
+  const retaken = { type: "repaired", text: LINES.slice(0, 3).join("\n") };
+  const events = [...LINES.slice(0, 3), "- 50 g walnuts"].map(line);
+  expect(jobAfter(ordered(), ...events, retaken, ...LINES.slice(3).map(line)).lines).toEqual(LINES);
+});
+
 test("a place in the queue outlasts a lost connection", () => {
   const queued = { type: "queued", position: 4, eventId: 1 };
   const job = jobAfter(ordered(), queued, lost, { type: "nudged" }, { type: "connected" });

@@ -1,9 +1,9 @@
 import type { FailureInfo } from "@recipe-writer/core/protocol";
 import type { Recipe, RecipeBody } from "@recipe-writer/core/schemas";
 import { match, P } from "ts-pattern";
-import { readDraft } from "./draft";
 import { blocksNewWrite, isStuck, type JobOrder, type JobStatus, type WriteJob } from "./job";
 import { furthest, progressOf, SAVED, SAVING, STARTING } from "./progress";
+import { sortSoFar } from "./sorted-lines";
 
 type Arrival =
   | { type: "connected" }
@@ -33,7 +33,7 @@ const withLines = (job: WriteJob, lines: string[]): WriteJob => ({
   ...job,
   lines,
   queuePosition: undefined,
-  progress: furthest(job.progress, progressOf(readDraft(lines))),
+  progress: furthest(job.progress, progressOf(sortSoFar(lines))),
 });
 
 const receive = (before: WriteJob, event: Arrival & { eventId?: number }): WriteJob => {

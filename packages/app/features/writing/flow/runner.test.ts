@@ -10,7 +10,10 @@ import { createPhone } from "./testing/phone";
 
 const EVENTS = [
   { type: "queued", position: 1 },
-  ...LINES.slice(0, -1).map((text) => ({ type: "line", text })),
+  ...[...LINES.slice(0, 3), "- 50 g walnuts"].map((text) => ({ type: "line", text })),
+  // The model is asked again from an earlier line.
+  { type: "replace", text: LINES.slice(0, 3).join("\n") },
+  ...LINES.slice(3, -1).map((text) => ({ type: "line", text })),
   { type: "replace", text: LINES.join("\n") },
   { type: "end" },
 ].map((event, index) => ({ ...event, eventId: index + 1 }));
@@ -20,7 +23,7 @@ const replaying = ({ events = EVENTS, cutAfter = Number.POSITIVE_INFINITY } = {}
   const calls = [];
   return {
     calls,
-    cancelWrite: jest.fn(async () => {}),
+    cancelWrite: jest.fn(async () => true),
     async *write({ id, lastEventId = 0 }, signal) {
       calls.push({ id, lastEventId, signal });
       for (const event of events.slice(lastEventId)) {
@@ -100,7 +103,7 @@ test("a cancel hangs up, stops the model and saves nothing", async () => {
   dispatch({ type: "dropped" });
 
   expect(backend.calls[0].signal.aborted).toBe(true);
-  expect(backend.cancelWrite.mock.calls).toEqual([[order.order.id]]);
+  expect(backend.cancelWrite.mock.calls).toMatchObject([[{ id: order.order.id }]]);
   expect([phone.history.at(-1), await phone.recipes(), phone.charges()]).toEqual([null, [], 1]);
 });
 

@@ -75,10 +75,10 @@ export const createRunner = (stored: WriteJob | null, ports: RunnerPorts): Tell 
     job = reduceJob(before, event);
     if (job !== before || event.type === "relaunched") ports.onChange(job);
     if (before && !job && isBeingWritten(before)) {
-      // Out of reach, the backend finishes the recipe for nobody. There is nothing to tell the cook.
+      // A cancel that cannot reach the backend is kept, and delivered later.
       ports
         .clientFor(before.source)
-        .cancelWrite(before.id)
+        .cancelWrite(before)
         .catch(() => undefined);
     }
 

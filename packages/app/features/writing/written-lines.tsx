@@ -1,13 +1,14 @@
 import { SECTION_NAMES, type Section } from "@recipe-writer/core/sorting";
 import { SkeletonLine } from "@recipe-writer/ui";
 import { useAtomValue } from "jotai";
-import type { ReactNode } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { settingsAtom } from "../../atoms/settings";
-import { DraftSection } from "../recipe/draft-section";
-import { shownLines } from "../recipe/shown-lines";
-import { readDraft } from "./flow/draft";
+import { DraftSection } from "../recipe-lines/draft-section";
+import { shownLines } from "../recipe-lines/shown-lines";
 import { isBeingWritten, isStuck, type WriteJob } from "./flow/job";
 import { isPast } from "./flow/progress";
+import { sortSoFar } from "./flow/sorted-lines";
+import { FollowingScroller } from "./following-scroller";
 
 const SKELETON_WIDTHS: Record<Section, string[]> = {
   ingredients: ["w-1/2", "w-2/3", "w-2/5", "w-3/5"],
@@ -23,13 +24,16 @@ const skeletonsAfter = (section: Section, lineCount: number): ReactNode => {
     .map((width) => <SkeletonLine key={width} className={`my-1 ${width}`} />);
 };
 
-export const DraftSections = ({ job }: { job: WriteJob }): ReactNode => {
-  const { sorted, section: reached = "starting" } = readDraft(job.lines);
+type WrittenLinesProps = { job: WriteJob; header: ReactNode };
+
+/** The recipe so far, by section, with its newest line kept in view. */
+export const WrittenLines = ({ job, header }: WrittenLinesProps): ReactElement => {
+  const { sorted, section: reached = "ingredients" } = sortSoFar(job.lines);
   const shown = shownLines(sorted, useAtomValue(settingsAtom).units);
   const isWhole = isPast(job.progress.stage, "steps");
   const isMoreComing = isBeingWritten(job) && !isStuck(job);
 
-  return SECTION_NAMES.map((section) => {
+  const sections = SECTION_NAMES.map((section) => {
     const lines = shown[section];
     const isDone = isWhole || isPast(reached, section);
     if (isMoreComing && !isDone) {
@@ -46,4 +50,12 @@ export const DraftSections = ({ job }: { job: WriteJob }): ReactNode => {
       )
     );
   });
+
+  const begun = SECTION_NAMES.indexOf(reached) + 1;
+  return (
+    <FollowingScroller ahead={sections.slice(begun)}>
+      {header}
+      {sections.slice(0, begun)}
+    </FollowingScroller>
+  );
 };
