@@ -1,4 +1,5 @@
 import type { Page } from "@playwright/test";
+import { button } from "./support/controls";
 import { openRecipe, recipeFrom, storedRecipes } from "./support/recipes";
 import { expect, test } from "./support/test";
 
@@ -15,7 +16,6 @@ Blend and serve.`;
 
 type Recorded = { notifications: string[]; wakeLocks: number };
 
-const button = (page: Page, name: string) => page.getByRole("button", { name, exact: true });
 const stepHeading = (page: Page, number: number) =>
   page.getByRole("heading", { name: `Step ${number} of 3` });
 const recorded = (page: Page) =>
@@ -82,7 +82,7 @@ test("several timers survive leaving and restarting, and ring on any screen", as
   await expect(page.getByRole("timer")).toHaveCount(2);
 
   await page.goto("/");
-  await page.getByText("Lentil soup").waitFor();
+  await page.getByText("1 recipe").waitFor();
   await page.clock.fastForward("10:00");
   await expect(page.getByRole("dialog")).toContainText("5 minutes, step 1");
   await button(page, "OK").click();
@@ -170,4 +170,50 @@ test("the last step marks the recipe as tested when asked, offline too", async (
   await button(page, "Next").click();
   await button(page, "Mark as tested").click();
   await expect.poll(() => storedRecipes(page)).toMatchObject([{ tested: true }]);
+});
+
+test("a running timer shows on other screens, and leads back to its step", async ({ page }) => {
+  await cook(page);
+  await startSimmering(page);
+  await button(page, "Next").click();
+  await button(page, "Go back").click();
+  await expect(page.getByRole("timer")).toHaveText(/^(10:00|9:\d\d)$/);
+
+  await page.goto("/kitchen");
+  await button(page, "Back to cooking Lentil soup: 10 min, step 2").click();
+  await expect(stepHeading(page, 2)).toBeVisible();
+  await expect(page.getByRole("timer")).toHaveCount(1);
+  await button(page, "Next").click();
+  await page.reload();
+  await expect(stepHeading(page, 3)).toBeVisible();
+});
+
+test("Cook resumes at its step, until the cooking is done or a day has gone by", async ({
+  page,
+}) => {
+  const leaveAndCook = async (wayOut: string, step: number) => {
+    await button(page, wayOut).click();
+    await button(page, "Cook").click();
+    await expect(stepHeading(page, step)).toBeVisible();
+  };
+  await cook(page);
+  await button(page, "Next").click();
+  await leaveAndCook("Go back", 2);
+  await button(page, "Next").click();
+  await leaveAndCook("Done", 1);
+  await button(page, "Next").click();
+  await page.clock.fastForward("24:00:00");
+  await leaveAndCook("Go back", 1);
+});
+
+test("a note that is half typed outlasts a look back at a step", async ({ page }) => {
+  await cook(page);
+  await button(page, "Next").click();
+  await button(page, "Next").click();
+  await button(page, "Mark as tested").click();
+  await button(page, "Add a note").click();
+  await page.getByLabel("Private note").fill("Less stock");
+  await button(page, "Back").click();
+  await button(page, "Next").click();
+  await expect(page.getByLabel("Private note")).toHaveValue("Less stock");
 });

@@ -4,6 +4,7 @@ import { readRecipeFile, writeRecipeFile } from "@recipe-writer/core/files";
 import { scaleBody } from "@recipe-writer/core/scaling";
 import type { Recipe } from "@recipe-writer/core/schemas";
 import { bodyOf } from "@recipe-writer/core/schemas";
+import { describeTested } from "@recipe-writer/core/tested";
 import { extractText } from "unpdf";
 import { openRecipe, recipeFrom, seedRecipes, storedRecipes } from "./support/recipes";
 import { expect, test } from "./support/test";
@@ -145,6 +146,13 @@ test("a shared file leaves out what is private, and opens as tested by its sende
   await openFile(page, bytes.toString());
   await expect(page.getByText("Tested by the sender, for 2")).toBeVisible();
   expect(await storedRecipes(page)).toHaveLength(1);
+});
+
+test("a shared file has no line that was deleted since it was cooked", async ({ page }) => {
+  await openRecipe(page, changedSinceTested(recipeFrom(TEXT.replace("in the saucepan ", ""))));
+  const { bytes } = await shareDownload(page, "Recipe file");
+  expect(bytes.toString()).not.toContain("saucepan");
+  expect(describeTested(readRecipeFile(bytes.toString()))).toMatch(/changed since$/);
 });
 
 test("a dropped file joins the Library without overwriting the cook's own", async ({ page }) => {

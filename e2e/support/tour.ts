@@ -52,6 +52,17 @@ export const tour = async (
   }
   await tap("Mark as tested");
   await see("just-marked", "You cooked it");
+  await page.getByRole("radio", { name: "Needs changes" }).click();
+  await tap("Add a note");
+  await page.getByLabel("Private note").fill("The rice needed five more minutes, and more salt");
+  await see("note", "It is never shared");
+  await tap("Save");
+  await see("verdict", "Fix it from my note");
+  await tap("Did you change anything?");
+  await see("correction", "Tap each line");
+  await tap("Done");
+  await tap("Done");
+  await see("needs-changes", "Cooked once");
   await tap("Edit");
   await tap(/^200 g rice/);
   await page.getByLabel("Edit ingredient").fill("250 g rice");
@@ -72,6 +83,7 @@ export const tour = async (
   await tap("Accept");
   await button("Accept").waitFor({ state: "hidden" });
   await tap("Cook");
+  await see("cooking-last-time", "Last time");
   await tap(/^Start timer/);
   await see("cooking", /^(10:00|9:\d\d)$/);
 

@@ -10,6 +10,8 @@ type EditableLineProps = {
   /** While true, a plain tap opens the line. A long press always does. */
   editing: boolean;
   isHeading?: boolean;
+  /** What a plain tap does otherwise. */
+  onPress?: () => void;
   className?: string;
   children: ReactNode;
 };
@@ -18,6 +20,7 @@ export const EditableLine = ({
   line,
   editing,
   isHeading,
+  onPress,
   className,
   children,
 }: EditableLineProps): ReactElement => {
@@ -25,15 +28,16 @@ export const EditableLine = ({
   if (isOpen) return <LineForm line={line} isHeading={isHeading} onClose={() => setOpen(false)} />;
 
   const open = (): void => setOpen(true);
+  const tap = editing ? open : onPress;
   return (
     <Pressable
-      role={editing ? "button" : undefined}
-      tabIndex={editing ? 0 : -1}
-      onPress={editing ? open : undefined}
+      role={tap ? "button" : undefined}
+      tabIndex={tap ? 0 : -1}
+      onPress={tap}
       onLongPress={open}
       className={classes(
         "flex-row items-start gap-3 active:opacity-70",
-        editing ? "min-h-11" : "web:cursor-default",
+        tap ? "min-h-11" : "web:cursor-default",
         className,
       )}
     >

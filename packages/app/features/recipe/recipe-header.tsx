@@ -4,6 +4,7 @@ import type { ReactElement } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { EditableLine } from "../edit/editable-line";
 import { RecipeIcon } from "../icon/recipe-icon";
+import { RecipeSummary } from "./recipe-summary";
 
 /** With large text the title needs more, and drops below the icon. */
 const TITLE_WIDTH = 160;
@@ -30,18 +31,7 @@ export const RecipeHeader = ({ recipe, editing }: RecipeHeaderProps): ReactEleme
           {recipe.title}
         </Text>
       </EditableLine>
-      {(recipe.summary !== "" || editing) && (
-        <EditableLine line={{ section: "summary" }} editing={editing}>
-          <Text variant="small" tone="muted" className="flex-1">
-            {recipe.summary || "Add a summary"}
-          </Text>
-        </EditableLine>
-      )}
-      {recipe.sourceUrl ? (
-        <Text selectable variant="small" tone="muted" numberOfLines={1}>
-          {recipe.sourceUrl.replace(/^https?:\/\/(www\.)?/, "")}
-        </Text>
-      ) : null}
+      <RecipeSummary summary={recipe.summary} editing={editing} />
     </View>
   </View>
 );

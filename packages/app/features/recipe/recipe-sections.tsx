@@ -5,12 +5,21 @@ import { useAtomValue } from "jotai";
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 import { settingsAtom } from "../../atoms/settings";
+import { Flags, RuleFlags, RuleSummary } from "../diets";
 import { StepNumber } from "../recipe-lines/step-number";
 import { StepAmounts } from "../scaling/step-amounts";
 import { ToBuyBadge } from "../to-buy/to-buy-badge";
 import { Section } from "./section";
+import { useStepFlags } from "./use-step-flags";
 
 type SectionProps<Part extends keyof Editable> = Pick<Editable, Part> & { editing: boolean };
+
+const IngredientText = ({ text }: { text: string }): ReactElement => (
+  <View className="flex-1 gap-1">
+    <Text>{text}</Text>
+    <RuleFlags text={text} />
+  </View>
+);
 
 const Ingredients = ({
   ingredients,
@@ -25,7 +34,7 @@ const Ingredients = ({
       heading,
       content: line && (
         <>
-          <Text className="flex-1">{formatIngredient(line, units)}</Text>
+          <IngredientText text={formatIngredient(line, units)} />
           <ToBuyBadge ingredientId={line.id} />
         </>
       ),
@@ -50,6 +59,7 @@ const Steps = ({
   editing,
 }: SectionProps<"steps" | "emptyHeadings" | "ingredients" | "servings">): ReactElement => {
   const { units } = useAtomValue(settingsAtom);
+  const flagsOn = useStepFlags(ingredients);
   const rows = outlineOf({ steps, emptyHeadings }, "steps").map(({ key, heading, line }) => ({
     key,
     heading,
@@ -58,6 +68,7 @@ const Steps = ({
         <StepNumber place={steps.indexOf(line)} />
         <View className="flex-1 gap-1.5">
           <Text>{stepText(line, units)}</Text>
+          <Flags flags={flagsOn(line)} />
           <StepAmounts step={line} ingredients={ingredients} servings={servings} />
         </View>
       </>
@@ -81,6 +92,7 @@ export const RecipeSections = ({
   <View className="gap-4">
     <Ingredients {...{ ingredients, emptyHeadings, editing }} aside={servingsControl} />
     <Deferred>
+      <RuleSummary ingredients={ingredients} />
       <Tools tools={tools} editing={editing} />
       <Steps {...{ steps, emptyHeadings, ingredients, servings, editing }} />
     </Deferred>

@@ -1,16 +1,16 @@
 import type { Recipe } from "@recipe-writer/core/schemas";
-import { Button, ConfirmDialog, IconButton, showError, showToast } from "@recipe-writer/ui";
+import { Button, ConfirmDialog, IconButton, showError, showToast, Text } from "@recipe-writer/ui";
 import { Check, ChefHat, Pencil, Share2, Trash2, WandSparkles } from "@recipe-writer/ui/icons";
 import { router } from "expo-router";
 import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 import { deleteRecipe } from "../../library";
-import { ChangeSheet } from "../change/change-sheet";
 import { EditedRecipe } from "../edit/line-form";
 import { goBack, Page } from "../page";
 import { RecipeRoute } from "../recipe-route";
 import { ShareDialog } from "../share/share-dialog";
 import { TestedMark } from "../tested/tested-mark";
+import { RecipeChange } from "./recipe-change";
 import { RecipeHeader } from "./recipe-header";
 import { RecipeTabs } from "./recipe-tabs";
 
@@ -23,9 +23,6 @@ const remove = async ({ id, title }: Recipe): Promise<void> => {
 const RecipeDetail = ({ recipe }: { recipe: Recipe }): ReactElement => {
   const [overlay, setOverlay] = useState<"change" | "share" | "delete">();
   const [editing, setEditing] = useState(false);
-  // Once opened, the sheet stays mounted: it holds typed words and a change under way.
-  const [hasAskedForChange, setAskedForChange] = useState(false);
-  if (overlay === "change" && !hasAskedForChange) setAskedForChange(true);
   const close = (): void => setOverlay(undefined);
 
   return (
@@ -69,10 +66,13 @@ const RecipeDetail = ({ recipe }: { recipe: Recipe }): ReactElement => {
           <TestedMark recipe={recipe} />
           <RecipeTabs recipe={recipe} editing={editing} />
         </View>
+        {recipe.sourceUrl ? (
+          <Text selectable variant="small" tone="muted">
+            From {recipe.sourceUrl}
+          </Text>
+        ) : null}
       </Page>
-      {hasAskedForChange && (
-        <ChangeSheet recipe={recipe} open={overlay === "change"} onClose={close} />
-      )}
+      <RecipeChange recipe={recipe} open={overlay === "change"} onClose={close} />
       <ShareDialog recipe={recipe} open={overlay === "share"} onClose={close} />
       <ConfirmDialog
         title="Delete this recipe?"
