@@ -4,6 +4,7 @@ import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { useLibrary } from "../../library";
+import { LastIdeasLink } from "../ideas/ideas-links";
 import { WritingBanner } from "../writing/writing-banner";
 import { EmptyLibrary } from "./empty-library";
 import { FolderNotices } from "./folder-notices";
@@ -43,6 +44,7 @@ export const LibraryScreen = (): ReactElement => {
     >
       <View className={hasRecipes ? "gap-2 px-4 pb-2" : "gap-2"}>
         <WritingBanner />
+        <LastIdeasLink closes />
         <FolderNotices library={library} />
       </View>
       {hasRecipes ? (

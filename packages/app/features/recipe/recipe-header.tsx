@@ -31,7 +31,7 @@ export const RecipeHeader = ({ recipe, editing }: RecipeHeaderProps): ReactEleme
           {recipe.title}
         </Text>
       </EditableLine>
-      <RecipeSummary summary={recipe.summary} editing={editing} />
+      <RecipeSummary recipe={recipe} editing={editing} />
     </View>
   </View>
 );

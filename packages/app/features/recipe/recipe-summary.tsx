@@ -1,3 +1,5 @@
+import type { RecipeBody } from "@recipe-writer/core/schemas";
+import { formatRoughTime, totalMinutes } from "@recipe-writer/core/total-time";
 import { Icon, Text } from "@recipe-writer/ui";
 import { ChevronDown, ChevronUp } from "@recipe-writer/ui/icons";
 import { type ReactElement, useState } from "react";
@@ -6,12 +8,16 @@ import { EditableLine } from "../edit/editable-line";
 /** About two lines on a phone. A longer summary is folded, so that the ingredients stay in sight. */
 const UNFOLDED_CHARS = 90;
 
-type RecipeSummaryProps = { summary: string; editing: boolean };
+type RecipeSummaryProps = { recipe: RecipeBody; editing: boolean };
 
-export const RecipeSummary = ({ summary, editing }: RecipeSummaryProps): ReactElement | null => {
+/** How long it takes and what it is, in the two lines under the title. */
+export const RecipeSummary = ({ recipe, editing }: RecipeSummaryProps): ReactElement | null => {
   const [isUnfolded, setUnfolded] = useState(false);
-  if (summary === "" && !editing) return null;
-  const folds = summary.length > UNFOLDED_CHARS;
+  const minutes = editing ? undefined : totalMinutes(recipe);
+  const time = minutes === undefined ? "" : formatRoughTime(minutes);
+  const summary = recipe.summary || (editing ? "Add a summary" : "");
+  if (!time && !summary) return null;
+  const folds = time.length + summary.length > UNFOLDED_CHARS;
 
   return (
     <EditableLine
@@ -26,7 +32,13 @@ export const RecipeSummary = ({ summary, editing }: RecipeSummaryProps): ReactEl
         className="flex-1"
         numberOfLines={folds && !isUnfolded ? 2 : undefined}
       >
-        {summary || "Add a summary"}
+        {time ? (
+          <Text variant="small" className="font-semibold">
+            {time}
+          </Text>
+        ) : null}
+        {time && summary ? " · " : null}
+        {summary}
       </Text>
       {folds && !editing && <Icon as={isUnfolded ? ChevronUp : ChevronDown} tone="muted" />}
     </EditableLine>

@@ -6,6 +6,7 @@ import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 import { deleteRecipe } from "../../library";
 import { EditedRecipe } from "../edit/line-form";
+import { OtherIdeasButton } from "../ideas/ideas-links";
 import { goBack, Page } from "../page";
 import { RecipeRoute } from "../recipe-route";
 import { ShareDialog } from "../share/share-dialog";
@@ -66,6 +67,7 @@ const RecipeDetail = ({ recipe }: { recipe: Recipe }): ReactElement => {
           <TestedMark recipe={recipe} />
           <RecipeTabs recipe={recipe} editing={editing} />
         </View>
+        <OtherIdeasButton recipeId={recipe.id} />
         {recipe.sourceUrl ? (
           <Text selectable variant="small" tone="muted">
             From {recipe.sourceUrl}

@@ -1,1 +1,0 @@
-export * from "../recipe-lines/draft-section";
