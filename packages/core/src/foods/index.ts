@@ -10,5 +10,6 @@ export * from "./pairing";
 export * from "./shopping";
 export type { Shelf } from "./tables";
 export { isTapWater } from "./tap-water";
+export { isPiece } from "./traits";
 export { anyOf, wordSet, wordTable } from "./word-set";
 export { foldText, isPlural, wordsOf } from "./words";

@@ -2,7 +2,8 @@ import type { Ingredient, UnitSystem } from "../schemas";
 import { findMeasures, findUnit, formatAmount } from "../units";
 import { atStart } from "./draft";
 import { nameForCount } from "./inflect";
-import { appendRemark, splitNote } from "./note";
+import { appendRemark, joinNote, splitNote } from "./note";
+import { packNamedBy } from "./pack-size";
 import { OPENING } from "./quantity";
 
 type Shown = Pick<Ingredient, "name"> & Partial<Ingredient>;
@@ -27,10 +28,25 @@ const keepsOwnUnits = (lead: string, tail: string, system: UnitSystem): boolean 
     ({ unit }) => findUnit(unit)?.system === system,
   );
 
+/** Once scaled, "400 g tin of chickpeas" is counted in tins of that size. */
+const inPacks = (line: Shown, system: UnitSystem | undefined): Shown => {
+  const { quantity, unit, asWritten } = line;
+  const pack = packNamedBy(line);
+  if (!pack || !quantity || !asWritten?.quantity || quantity === asWritten.quantity) return line;
+  const { lead, tail } = splitNote(line);
+  const size = formatAmount({ quantity: asWritten.quantity, unit }, system);
+  const others = lead
+    .replace(/^\([^()]*\) /, "")
+    .replace(new RegExp(`\\b${pack}\\b(?: of)? ?`), "");
+  const note = joinNote([`(${size} each)`, others].filter(Boolean), [tail]);
+  return { name: line.name, quantity: quantity / asWritten.quantity, unit: pack, ...note };
+};
+
 /** The line as a cook reads it. With no system it is in its own units, and reads back the same. */
-export const formatIngredient = (fields: Shown, setting?: UnitSystem): string => {
+export const formatIngredient = (line: Shown, setting?: UnitSystem): string => {
   // A line that the cook typed under this very setting shows as typed.
-  const system = fields.typedUnder === setting ? undefined : setting;
+  const system = line.typedUnder === setting ? undefined : setting;
+  const fields = inPacks(line, system);
   const { lead, tail } = splitNote(fields);
   const opening = OPENINGS.exec(lead)?.[0] ?? "";
   const amount = formatAmount(

@@ -1,2 +1,12 @@
+export { inMetric } from "./metric";
 export { scaleBody } from "./scale-body";
-export { applyRewording, otherServingsOf, stepsToReword, withWrittenSteps } from "./steps";
+export { findServingsAsked, servingsAskedFor } from "./servings-asked";
+export {
+  applyRewording,
+  otherServingsOf,
+  stepAtServings,
+  stepPieces,
+  stepsToReword,
+  swapsFor,
+  withWrittenSteps,
+} from "./steps";

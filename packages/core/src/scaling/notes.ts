@@ -1,45 +1,57 @@
-import { nameForCount } from "../lines";
-import { canonicalUnit, findMeasures, findUnit, formatAmount, type Mention } from "../units";
-import { scaleAmount } from "./amounts";
-import { growsWithServings } from "./growth";
+import { isWord, type Tag, tagSentence, tagsAfter, tagsBefore } from "../foods";
+import { packNamedBy } from "../lines";
+import type { Ingredient } from "../schemas";
+import { findUnit } from "../units";
+import { scaleFigure, withSwaps } from "./swaps";
 
-const isPoundsThenOunces = (first?: Mention, second?: Mention): boolean =>
-  canonicalUnit(first?.unit ?? "") === "lb" &&
-  canonicalUnit(second?.unit ?? "") === "oz" &&
-  second?.index === (first?.end ?? 0) + 1;
+type Line = Pick<Ingredient, "unit" | "note" | "noteLeads">;
 
-/** "2lb 4oz" is one weight, so it is scaled as one. */
-const joinPoundsAndOunces = (measures: Mention[]): Mention[] =>
-  measures.flatMap((measure, at) => {
-    const next = measures[at + 1];
-    if (isPoundsThenOunces(measures[at - 1], measure)) return [];
-    if (!next || !isPoundsThenOunces(measure, next)) return measure;
-    return { ...measure, end: next.end, quantity: measure.quantity + next.quantity / 16 };
-  });
+const LEADS_TO_A_COUNT = [
+  "about",
+  "approx",
+  "approximately",
+  "around",
+  "from",
+  "plus",
+  "or",
+  "and",
+  "with",
+  "of",
+  "use",
+];
+const COUNTS_NO_FOOD = ["proof", "count", "ct", "x", "by", "that", "with", "is", "for", "times"];
+const IN_ADDITION = ["plus", "total", "all", "or", "with"];
 
-/** What a bare number counts: the "yolk" of "plus 1 yolk for glazing". */
-const COUNTED = /^(?: [a-zà-ž-]+){1,3}?(?=$|[,;)]| (?:\(|(?:for|to|and|cut)\b))/i;
-const ONLY_A_SIZE = /\b(?:small|medium|large|more|extra|whole|total)$/i;
+/** Whether a number in a line's note is an amount of food, and not a size or a pack's weight. */
+const grows = (tags: readonly Tag[], at: number, line: Line): boolean => {
+  const tag = tags[at];
+  const [before, after] = [tagsBefore(tags, at, "clause"), tagsAfter(tags, at, "clause")];
+  const lineKind = findUnit(line.unit)?.kind;
+  const says = (words: string[]): boolean =>
+    [...before, ...after].some((each) => isWord(each, ...words));
+
+  // In "1 can (400 g)" the weight is the can's, however many cans there are.
+  if ((lineKind === "pack" || packNamedBy(line)) && !says(IN_ADDITION)) return false;
+  // A length is a size, unless the line itself is measured in it: "2 cm (1 in) ginger".
+  if (tag?.kind === "size") return lineKind === "length" && tag.start === 1;
+  if (tag?.kind === "amount") return tag.role !== "each" && !tag.isImplied;
+  // The count of "about 2 large" is of the line's own food.
+  return (
+    tag?.kind === "number" &&
+    tag.isUnknownCount === true &&
+    (before.length === 0 ||
+      isWord(before[0], ...LEADS_TO_A_COUNT) ||
+      /^roughly$/i.test(before[0]?.text ?? "")) &&
+    (tag.unit !== undefined ||
+      (after[0]?.start === tag.end + 1 && !isWord(after[0], ...COUNTS_NO_FOOD)))
+  );
+};
 
 /** Scales the amounts in a note, so that "1 cup (240 ml)" never becomes "2 cups (240 ml)". */
-export const scaleNote = (note: string, ratio: number, lineUnit: string | undefined): string => {
-  let copied = 0;
-  const pieces = joinPoundsAndOunces(findMeasures(note))
-    .filter((measure) => growsWithServings(measure, note, lineUnit))
-    .map((measure) => {
-      const known = findUnit(measure.unit);
-      const scaled = scaleAmount(
-        { ...measure, unit: known?.size ? known.name : measure.unit },
-        ratio,
-      );
-      const counted = known
-        ? ""
-        : (COUNTED.exec(note.slice(measure.end, measure.end + 80))?.[0] ?? "");
-      const count = scaled.quantityMax ?? scaled.quantity ?? 1;
-      const things = ONLY_A_SIZE.test(counted) ? counted : nameForCount(counted, count);
-      const before = note.slice(copied, measure.index);
-      copied = measure.end + counted.length;
-      return before + formatAmount(scaled) + things;
-    });
-  return pieces.join("") + note.slice(copied);
+export const scaleNote = (line: Line & { note: string }, ratio: number): string => {
+  const tags = tagSentence(line.note);
+  const swaps = tags.flatMap((tag, at) =>
+    "quantity" in tag && grows(tags, at, line) ? scaleFigure(line.note, tags, at, tag, ratio) : [],
+  );
+  return withSwaps(line.note, swaps);
 };

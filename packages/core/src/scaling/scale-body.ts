@@ -10,11 +10,10 @@ export const scaleBody = <Body extends RecipeBody>(body: Body, servings: number)
     );
   }
   if (servings === body.servings) return body;
-  const lines = new Map(body.ingredients.map((line) => [line.id, line]));
   return {
     ...body,
     servings,
     ingredients: body.ingredients.map((line) => scaleIngredient(line, body.servings, servings)),
-    steps: body.steps.map((step) => scaleStep(step, lines, body.servings, servings)),
+    steps: body.steps.map((step) => scaleStep(step, body.ingredients, body.servings, servings)),
   };
 };

@@ -48,6 +48,16 @@ test.each([
   ["2-3 chillies", 4, 1, "½–1 chilli"],
   ["1 leg of lamb", 4, 8, "2 legs of lamb"],
   ["1 red or green pepper", 4, 8, "2 red or green peppers"],
+  ["400g tin of chickpeas", 2, 4, "2 tins (400 g each) chickpeas"],
+  [
+    "400g/14oz tin chopped tomatoes, drained",
+    4,
+    5,
+    "1½ tins (400 g each) chopped tomatoes, drained",
+  ],
+  ["4 small or 2 large leeks", 2, 4, "8 small or 4 large leeks"],
+  ["1 bone in chicken thigh", 1, 10, "10 bone in chicken thighs"],
+  ["1 lb 4 oz beef", 2, 4, "2½ lb beef"],
   ["¼ cucumber", 4, 3, "¼ cucumber"],
   ["¼ cup tahini", 6, 1, "2 tsp tahini"],
 ])("%s for %i is, for %i, %s", (line, from, to, expected) => {
@@ -126,7 +136,7 @@ describe("steps", () => {
     ["Boil the rice for 12 min at 100°C.", false],
     ["Tip the rice into a 2 litre dish, 3 cm deep.", false],
     ["Add the egg, 1 tbsp at a time.", false],
-    ["Divide into 4 rice balls.", false],
+    ["Divide into 4 rice balls.", true],
   ])("%s needs re-wording: %s", (text, expected) => {
     expect(stepsToReword(doubled(text))).toHaveLength(expected ? 1 : 0);
   });
@@ -145,9 +155,19 @@ describe("steps", () => {
     "Boil 400 g rice for 24 min at 100°C.",
     "Boil 400 g rice for 12 min at 200°C.",
     " ",
+    "Boil 300 g rice for 12 min at 100°C.",
     BOIL,
   ])("the re-wording %j is not taken", (text) => {
     expect(reword(doubled(BOIL), text)).toEqual(doubled(BOIL));
+  });
+
+  test.each([
+    ["Beat 2 eggs with 50 g sugar.", "Beat 4 eggs with 50 g sugar."],
+    ["Bake 200 g rice at gas mark 6.", "Bake 400 g rice at gas mark 12."],
+    ["Tip 200 g rice into a 20 cm tin.", "Tip 400 g rice into a 40 cm tin."],
+    ["Add 2 x 400 g tins of beans.", "Add 4 x 800 g tins of beans."],
+  ])("%s is not re-worded as %s", (written, wrong) => {
+    expect(reword(doubled(written), wrong)).toEqual(doubled(written));
   });
 
   test("a step with no amount is never re-worded", () => {

@@ -14,5 +14,5 @@ export {
 } from "./measure";
 export { NUMBER, NUMBER_WORD, RANGE_JOIN, readNumber, withoutDust } from "./numbers";
 export { roundQuantity } from "./round";
-export { canonicalUnit, findUnit, type Unit, unitForCount } from "./table";
+export { canonicalUnit, findUnit, type Unit, type UnitKind, unitForCount } from "./table";
 export { findHeats, findTemperatures, type Heat, showTemperatures } from "./temperatures";

@@ -40,6 +40,8 @@ const COUNTS_IN_WORDS: [pattern: RegExp, quantity: number][] = [
   [/^(?:an? |one[ -])third(?: of an?|(?= of| cup))(?= )/i, 0.3333],
   [/^two[ -]thirds(?: of)?(?: an?)?(?= )/i, 0.6667],
 ];
+/** The article of "a ½ cup of milk" counts nothing. */
+const BEFORE_A_FRACTION = /^a (?=(?:[¼-¾⅐-⅞]|\d\/\d) [a-z.]+ of )/i;
 const AFTER_A_NUMBER = /^(?:( and a half)|( dozen)|(?: of)? an?)(?= )/i;
 
 /** As `quantityAtStart`, but also as people say it: "half a", "2 and a half", "a dozen". */
@@ -48,14 +50,16 @@ export const countAtStart = (text: string): Measure | undefined => {
     const words = pattern.exec(text)?.[0];
     if (words) return { quantity, text: words };
   }
-  const number = quantityAtStart(text);
+  const article = BEFORE_A_FRACTION.exec(text)?.[0] ?? "";
+  const number = quantityAtStart(text.slice(article.length));
   if (!number) return undefined;
-  const [words = "", half, dozen] = AFTER_A_NUMBER.exec(text.slice(number.text.length)) ?? [];
+  const [words = "", half, dozen] =
+    AFTER_A_NUMBER.exec(text.slice(article.length + number.text.length)) ?? [];
   const times = dozen ? 12 : 1;
   return {
     quantity: (number.quantity + (half ? 0.5 : 0)) * times,
     ...(number.quantityMax && { quantityMax: number.quantityMax * times }),
-    text: number.text + words,
+    text: article + number.text + words,
   };
 };
 

@@ -3,21 +3,23 @@ import { RANGE_JOIN, readNumber } from "./numbers";
 
 export type Temperature = { degrees: number[]; system: UnitSystem; text: string; index: number };
 
-const DEGREES = String.raw`(?:[°º˚]|[Dd]eg(?:rees?|\.)?)`;
+const DEGREES = String.raw`(?:[°º˚]|["”*](?=[CF])|[Dd]eg(?:rees?|\.)?)`;
 // A bare letter needs three digits or no space before it, since "12 C" may be cups.
 const SCALE = String.raw`(?: ?${DEGREES} ?|(?<=\d{3}) |(?<=\d\d)(?![cf])|(?<=\d{3}))([Cc](?:elsius|entigrade)?|[Ff](?:ahrenheit)?)\b`;
 const TEMPERATURE = new RegExp(
-  String.raw`(?<![\d.])((?:(?<!\w)[-−])?\d{1,3}(?:\.\d)?)(?:°?${RANGE_JOIN}(\d{2,3}))?${SCALE}`,
+  String.raw`(?<![\d.])((?:(?<!\w)[-−])?\d{1,3}(?:\.\d)?)(?:°?${RANGE_JOIN}(\d{2,3}))?(?:${SCALE}| ?([℃℉]))`,
   "g",
 );
 
 export const findTemperatures = (text: string): Temperature[] =>
-  [...text.matchAll(TEMPERATURE)].map(({ 0: whole, 1: low = "", 2: high, 3: scale, index }) => ({
-    degrees: [low.replace("−", "-"), high].filter(Boolean).map(Number),
-    system: /^c/i.test(scale ?? "") ? "metric" : "imperial",
-    text: whole,
-    index,
-  }));
+  [...text.matchAll(TEMPERATURE)].map(
+    ({ 0: whole, 1: low = "", 2: high, 3: letter, 4: sign, index }) => ({
+      degrees: [low.replace("−", "-"), high].filter(Boolean).map(Number),
+      system: /^[c℃]/i.test(letter ?? sign ?? "") ? "metric" : "imperial",
+      text: whole,
+      index,
+    }),
+  );
 
 /** A setting or a reading of heat. `celsius` is its lower end, guessed where it names no scale. */
 export type Heat = {
@@ -36,7 +38,7 @@ const SOME_DEGREES = String.raw`(\d{2,3})(?:${RANGE_JOIN}(\d{2,3}))?`;
 /** With no scale, it takes a degree sign, a fan or an oven to make a number a heat. */
 const NO_SCALE = [
   String.raw`(?<![\d.])${SOME_DEGREES}(?: ?${DEGREES}(?![a-z]|[ -]angle)|(?= fan\b))`,
-  String.raw`(?=\d{3})(?<=\b(?:fan|oven|(?:oven|heat|temperature)(?: up| down)? (?:to|at|on)|at) )${SOME_DEGREES}(?= ?(?:$|[,.;(/-]|(?:for|until|and|or|in)\b))`,
+  String.raw`(?=\d{3})(?<=\b(?:fan|oven|(?:oven|heat|temperature)(?: up| down)? (?:to|at|on)|at|between) )${SOME_DEGREES}(?= ?(?:$|[,.;(/*-]|(?:for|until|and|or|in)\b))`,
 ].map((source) => new RegExp(source, "gi"));
 /** No home oven is hotter in Celsius. */
 const HOTTEST_CELSIUS = 270;

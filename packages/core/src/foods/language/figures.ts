@@ -13,7 +13,7 @@ import type { Figure } from "./tags";
 export type FoundFigure = Figure & { start: number; end: number };
 
 const MAY_OPEN_A_FIGURE =
-  /(?<![a-wyzà-ž\d'’]|[^\d]x|\d[.,/])(?:[\d¼-¾⅐-⅞]|\.\d|(?:an?|half|quarter|dozen|one|two|t[hwe]\w+|f[oi]\w+|s[ie]\w+|e[il]\w+|nine\w*)\b)/gi;
+  /(?<![a-wyzà-ž\d'’]|[^\d]x|\d[.,/])(?:[\d¼-¾⅐-⅞]|\.\d|(?:an?|half|quarter|dozen|one|two|t[hwe]\w+|f[oi]\w+|s[ie]\w+|e[il]\w+|nine\w*|cup|tablespoon|tbsp|tsp|pint|pound|ounce)\b)/gi;
 const LONGEST_FIGURE_CHARS = 80;
 const LOOSE_COUNT = /^(?:an?( couple(?: of)?)?)(?= )/i;
 const QUALIFIERS = new RegExp(
@@ -114,13 +114,25 @@ const asOnePack = (text: string): (Figure & { length: number }) | undefined => {
   return isSeveral ? undefined : { ...figure, isImplied: true, length: figure.length - 2 };
 };
 
+const BEFORE_A_BARE_UNIT = /\b(?:another|remaining|other|last|the) $/i;
+
+/** "The remaining tablespoon of oil" is one tablespoon. */
+const asOneUnit = (text: string): (Figure & { length: number }) | undefined => {
+  const figure = figureAtStart(`1 ${text}`);
+  const isOne = isWeightOrVolume(figure?.unit) && /^[a-z]+[^s] of /i.test(text);
+  return figure && isOne ? { ...figure, isImplied: true, length: figure.length - 2 } : undefined;
+};
+
 /** Every number in running text, with its unit. An article is a number too: "an onion". */
 export const findFigures = (text: string): FoundFigure[] => {
   let end = 0;
   return [...text.matchAll(MAY_OPEN_A_FIGURE)].flatMap(({ index: start }) => {
     if (start < end) return [];
     const ahead = text.slice(start, start + LONGEST_FIGURE_CHARS);
-    const { length, ...figure } = asOnePack(ahead) ?? figureAtStart(ahead) ?? { length: 0 };
+    const isAfterDeterminer = BEFORE_A_BARE_UNIT.test(text.slice(Math.max(0, start - 12), start));
+    const { length, ...figure } = (isAfterDeterminer ? asOneUnit(ahead) : undefined) ??
+      asOnePack(ahead) ??
+      figureAtStart(ahead) ?? { length: 0 };
     if (!("quantity" in figure)) return [];
     end = start + length;
     return [{ ...figure, start, end }];

@@ -5,6 +5,8 @@ import {
   GREASES,
   MADE_THINGS,
   NAMED_AFTER_A_FOOD,
+  NOT_POURED,
+  POURED,
   VAGUE_FOODS,
 } from "./tables/nouns";
 import { CONJUNCTIONS, DETERMINERS, PREPOSITIONS, PRONOUNS } from "./tables/small-words";
@@ -22,6 +24,11 @@ export const isVagueFood = (word: string): boolean => VAGUE_FOODS.has(word);
 export const isNamedAfterAFood = (word: string): boolean => NAMED_AFTER_A_FOOD.has(word);
 
 export const isGrease = foodAttribute([[true, GREASES]]);
+
+export const isPoured = foodAttribute([
+  [true, POURED],
+  [false, NOT_POURED],
+]);
 
 export const isGreased = (word: string): boolean => GREASED.has(word);
 

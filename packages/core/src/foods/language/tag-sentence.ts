@@ -25,5 +25,5 @@ const withObject = (tag: Tag, at: number, tags: Tag[]): Tag => {
  * is shared, so callers must not change it.
  */
 export const tagSentence: (text: string) => readonly Tag[] = remember(RECENT_LINES, (text) =>
-  placeFigures(placeWords(layTags(text))).map(withObject),
+  placeFigures(placeWords(layTags(text)), text).map(withObject),
 );

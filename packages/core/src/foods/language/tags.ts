@@ -54,7 +54,12 @@ export type AmountTag = Span &
 export type SizeTag = Span & Figure & { kind: "size" };
 
 /** A number that measures no food: "step 2", "3 times", "half the flour". */
-export type NumberTag = Span & Figure & { kind: "number" };
+export type NumberTag = Span &
+  Figure & {
+    kind: "number";
+    /** It may count a food that the vocabulary lacks: "2 roosters". */
+    isUnknownCount?: boolean;
+  };
 
 export type HeatTag = Span & Heat & { kind: "heat" };
 

@@ -17,11 +17,15 @@ export const VAGUE_FOODS = wordSet(`chip core crumb flake fruit green greens hea
   meat paste peel powder seasoning seed shell skin spice sprinkle veg vegetable veggie zest`);
 
 /** What is shared out a spoonful at a time, so that an amount of it is for one piece. */
-export const PORTIONED = wordSet("batter dough filling mixture mix stuffing");
+export const PORTIONED = wordSet("batter dough filling mixture stuffing");
+
+/** Of these, any amount is for one piece. */
+export const SPOONED_OUT = wordSet("batter dough");
 
 /** What a mixture is shaped or shared into. There are more of them for more people. */
 export const SHAPED = wordSet(`ball patty burger meatball kofta kebab skewer cake fishcake fritter
-  bun roll round disc disk piece portion serving mound dumpling cookie biscuit pancake parcel well`);
+  bun roll round disc disk piece portion serving mound dumpling cookie biscuit pancake parcel well increment
+  muffin cupcake scone`);
 
 /** What one person is served in. */
 export const SERVING_WARE = wordSet("bowl plate glass ramekin cup mug jar dish container");
@@ -43,3 +47,11 @@ export const GREASES =
 
 /** What is greased or dusted, and is no food. */
 export const GREASED = wordSet("dish tin pan tray sheet surface board hand ramekin");
+
+/** What is measured in a jug, where all else is weighed. */
+export const POURED = `@drink, milk, buttermilk, plant milk, evaporated milk, cream, coconut milk, coconut cream,
+  stock, oil, sesame oil, vinegar, soy sauce, fish sauce, maple syrup, lemon juice, lime juice, orange juice,
+  grapefruit juice, kefir, passata, barbecue sauce, marinara, tomato sauce, enchilada sauce, hot sauce`;
+
+/** On a shelf or of a kind that is poured, but weighed. */
+export const NOT_POURED = "coffee bean, ground coffee, instant coffee, stock cube";

@@ -36,9 +36,9 @@ adds mixes: stir stir-in fold-in incorporate toss dissolve
 mixes: mix combine whisk beat cream? fold knead massage shake fluff work
 mixes grinds: whip blend blitz whizz pulse process puree? grind crush mash smash pound?
 cuts: chop dice slice mince? cut grate shred halve quarter? carve tear break snap crumble cube? julienne? snip?
-trims: peel trim core? debone zest? juice? score prick pierce pick separate sieve sift
+trims: peel trim core? debone zest? juice? score prick pierce pick sieve sift
 shapes: shape form roll flatten press stretch crimp pinch? pat unroll thread tie wrap seal stack?
-shapes portions: divide portion? split? share? distribute?
+shapes portions: divide separate portion? split? share? distribute?
 removes: remove lift take take-out transfer reserve set-aside pull invert unmould? unmold? empty scrape move
 removes drains: drain strain skim
 removes discards: discard
