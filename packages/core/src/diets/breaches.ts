@@ -1,4 +1,11 @@
-import { foodsNamedIn, isTapWater, isWhollyKnown, type NamedFood, wordsOf } from "../foods";
+import {
+  foodsNamedIn,
+  guessKind,
+  isTapWater,
+  isWhollyKnown,
+  type NamedFood,
+  wordsOf,
+} from "../foods";
 import { formatIngredient } from "../lines";
 import type { IngredientFields, RecipeBody } from "../schemas";
 import type { Rule } from "./rule";
@@ -6,8 +13,8 @@ import type { Rule } from "./rule";
 /** `food` is as the text spells it. With `isDish`, it is a dish that is usually made with the thing. */
 export type Breach = { rule: Rule; food: string; isDish: boolean };
 
-const breaks = ({ covers }: Rule, { parts }: NamedFood): boolean =>
-  covers.some((part) => parts.has(part));
+const breaks = ({ covers, spares }: Rule, { id, parts }: NamedFood): boolean =>
+  covers.some((part) => parts.has(part)) && !spares?.includes(id);
 
 const says = (text: string, name: string): boolean =>
   ` ${wordsOf(text).join(" ")} `.includes(` ${wordsOf(name).join(" ")} `);
@@ -31,8 +38,10 @@ const metIn = (texts: readonly string[]): Met => {
  * recipe is making.
  */
 const isAccountedFor = (food: NamedFood, rule: Rule, met: Met): boolean => {
-  const meant = met.get(food.id) ?? [];
-  if (food.isDish && met.size > 0 && (food.isKnownAlready || meant.length > 0)) return true;
+  const meant = [food.id, ...food.wholeIds].flatMap((id) => met.get(id) ?? []);
+  if (met.size > 0 && food.isMadeHere) return true;
+  // Where the title or the list names it too, that is the place to judge it.
+  if (food.isMade && meant.some(({ id }) => id === food.id)) return true;
   return meant.length > 0 && meant.every((other) => !breaks(rule, other));
 };
 
@@ -58,7 +67,7 @@ export const breachesOf = (
 
 /** A breach, and the line of a recipe that holds it. `index` counts within its list. */
 export type BodyBreach = Breach & {
-  place: "title" | "summary" | "heading" | "ingredient" | "step";
+  place: "title" | "summary" | "heading" | "ingredient" | "tool" | "step";
   index: number;
   text: string;
 };
@@ -83,6 +92,7 @@ export const breachesInBody = (rules: readonly Rule[], body: RecipeBody): BodyBr
       body.steps.map(({ text }) => text),
       named,
     ),
+    ...judge("tool", body.tools, named).filter(({ text }) => guessKind(text) !== "tool"),
     ...judge("summary", [body.summary], named),
     ...[...judge("title", [body.title], listed), ...judge("heading", [...headings], named)].filter(
       ({ isDish }) => !isDish,

@@ -33,11 +33,20 @@ export const BEFORE = anyOf(`
   (?:gave|given|giving|give) up, (?:cut|cutting|leave|leaving|left|take|taking) out, never, ban, banned :, forbidden :
 `);
 
-/** The same, where one food of a recipe or a kitchen is meant: "hold the milk" spares the butter. */
-export const BEFORE_ONE_FOOD = anyOf(`
-  remove, removing, omit, omitting, skip, skipping, drop, lose, ditch, hold, nix, scrap, delete, eliminate,
-  get rid of, do away with, out of, instead of, in place of, rather than, (?:replacement|substitute|alternative|sub) (?:for|to)
-`);
+/** The same, where one food of a recipe is meant: "hold the milk" spares the butter. */
+export const TAKING_OUT =
+  anyOf(`remove, removing, omit, omitting, skip, skipping, drop, lose, ditch, hold,
+  nix, scrap, delete, eliminate, get rid of, do away with`);
+
+/** The same, where the food is not disliked but lacking, or another is wanted. */
+export const REPLACING =
+  anyOf(`(?:im|am|were|are|is|ran|run|all|clean) out of, instead of, in place of,
+  rather than, (?:replacement|substitute|alternative|sub) (?:for|to), (?:dont|do not|havent) (?:got|have any)`);
+
+/** What shows that a step is meant, and not the food: "don't add the cream until the end". */
+export const ABOUT_THE_METHOD =
+  anyOf(`until, till, yet, before, after, when, once, first, earlier, later,
+  (?:so|too) (?:early|soon), at the, (?:from|out of)(?! (?:it|this|(?:the|this|my) (?:recipe|dish|list|ingredients)))`);
 
 /** "Swap the pork for tofu" rules out the first food. */
 export const SWAP = anyOf("replace, replacing, swap, swop, switch, change, exchange, trade");

@@ -1,16 +1,27 @@
-import { type Avoidable, isSlipOf, isSmallWord, type WishWord, wishWordsOf } from "../foods";
+import {
+  type Avoidable,
+  isSlipOf,
+  isSmallWord,
+  type Nearness,
+  nearPart,
+  type WishWord,
+  wishWordsOf,
+  withSingleLetters,
+} from "../foods";
 import { RECENT_LINES, remember } from "../remember";
 import {
+  ABOUT_THE_METHOD,
   AFTER,
   ALLERGIC_TO,
   APPROVAL,
   BARE_COMPLAINT,
   BEFORE,
-  BEFORE_ONE_FOOD,
   DENIAL,
   FILLER,
   OFTEN_MISTYPED,
+  REPLACING,
   SWAP,
+  TAKING_OUT,
   WITHIN_DENIAL,
 } from "./phrases";
 import { distinctRules, type Rule, ruleFor } from "./rule";
@@ -19,7 +30,10 @@ import { distinctRules, type Rule, ruleFor } from "./rule";
 export type RuleReading = { rule: Rule; start: number; end: number; isClaim: boolean };
 
 /** A word or a mark of a wish. `text` is "@" for a food, so that phrases can be matched around it. */
-type Token = Pick<WishWord, "start" | "end" | "thing" | "leavesOut"> & { text: string };
+type Token = Pick<WishWord, "start" | "end" | "thing" | "leavesOut"> & {
+  text: string;
+  isPlural?: boolean;
+};
 
 const markIn = (gap: string): string | undefined => {
   if (/[.!?;\n]/.test(gap)) return ".";
@@ -27,13 +41,12 @@ const markIn = (gap: string): string | undefined => {
   return /[:/]/.exec(gap)?.[0];
 };
 
-const withoutDoubles = (word: string): string => word.replace(/(.)\1/g, "$1");
-
 const mended = (word: string): string =>
   OFTEN_MISTYPED.includes(word)
     ? word
-    : (OFTEN_MISTYPED.find((meant) => isSlipOf(withoutDoubles(word), withoutDoubles(meant))) ??
-      word);
+    : (OFTEN_MISTYPED.find((meant) =>
+        isSlipOf(withSingleLetters(word), withSingleLetters(meant)),
+      ) ?? word);
 
 const tokensOf = (text: string): Token[] =>
   wishWordsOf(text).flatMap(({ plain, gap, ...word }, at) => {
@@ -60,11 +73,15 @@ const lengthBefore = (phrase: RegExp, tokens: Token[], at: number): number =>
 
 const FILLED = `(?: ${FILLER})*`;
 const LEAD_IN = closing(`${BEFORE}${FILLED}`);
-const ONE_FOOD_LEAD_IN = closing(`${BEFORE_ONE_FOOD}${FILLED}`);
-const SWAP_LEAD_IN = closing(`(?:${SWAP}(?: out)?|(?:substitute|sub) (?:@ )+for)${FILLED}`);
-const PARTED_LEAD_IN = closing(`(?:leave|take|cut|keep|substitute|sub)${FILLED}`);
-const SWAP_END = opening("(?:for|with|to|by|into|out|\\.|,|$)");
-const PARTED_END = opening("(?:out|off|with)");
+const TAKING_OUT_LEAD_IN = closing(`${TAKING_OUT}${FILLED}`);
+const REPLACING_LEAD_IN = closing(`${REPLACING}${FILLED}`);
+const SWAP_START = closing(`(?:${SWAP}(?: out)?|(?:substitute|sub) (?:@ )+for)${FILLED}`);
+const SWAP_END = opening("(?:for|with|to|by|into|out|[.,])");
+const PARTED_START = closing(`(?:leave|take|cut|keep|substitute|sub)${FILLED}`);
+const PARTED_END = opening("(?:out|off|with (?:\\w+ )?@)");
+const METHOD = opening(ABOUT_THE_METHOD);
+const WANTING = closing("(?:use|using|add|for|with|to|try)(?: \\w+){0,2}");
+const CLAIMING = /^(?:no|non|without|free from)$/;
 const LEAD_OUT = opening(`(?:(?:products?|protein) )?${AFTER}`);
 const FREE = opening("free");
 const JOINER = opening(`(?:(?:, )?(?:and / or|and|or|nor|plus|as well as)|,|/)${FILLED}`);
@@ -128,47 +145,68 @@ const withoutWishBefore = (list: number[], tokens: Token[]): number[] => {
   return isJoinedByAnd && !isFree ? list : list.slice(start + 1);
 };
 
-type Phrase = { foods: number[]; from: number; to: number; isClaim?: boolean; isOneFood?: boolean };
+/** The tokens `from` to `to` rule out the foods at these places. */
+type Phrase = { foods: number[]; from: number; to: number; isClaim?: boolean; nearness?: Nearness };
 
-const phraseAround = (tokens: Token[], at: number): Phrase[] => {
-  const list = listFrom(tokens, at);
-  const last = list.at(-1) ?? at;
-  const leadOut = lengthAt(LEAD_OUT, tokens, last + 1);
-  const isFree = lengthAt(FREE, tokens, last + 1) > 0;
+/** "Nut-free", "egg and sesame allergy". Nothing at all for "no nut allergy". */
+const phraseAfter = (tokens: Token[], list: number[]): Phrase | "denied" | undefined => {
+  const last = list.at(-1) ?? 0;
+  const length = lengthAt(LEAD_OUT, tokens, last + 1);
+  if (length === 0) return undefined;
+  const foods = withoutWishBefore(list, tokens);
+  const [from = last] = foods;
+  const isClaim = lengthAt(FREE, tokens, last + 1) > 0;
+  // "No nuts allergy" is a rule with its reason run on.
+  const isRunOn = tokens[last]?.isPlural && tokens[from - 1]?.text === "no";
+  if (from === list[0] && isDenied(tokens, from) && !isRunOn) return "denied";
+  return { foods, from, to: last + length, isClaim };
+};
+
+/** How many tokens lead in to a list, and how widely they mean it. */
+const leadInTo = (tokens: Token[], list: number[]): { length: number; nearness?: Nearness } => {
+  const [first = 0, end = 0] = [list[0], (list.at(-1) ?? 0) + 1];
+  const between = (before: RegExp, after: RegExp): number =>
+    end === tokens.length || lengthAt(after, tokens, end) > 0
+      ? lengthBefore(before, tokens, first)
+      : 0;
+  const replacing = lengthBefore(REPLACING_LEAD_IN, tokens, first) || between(SWAP_START, SWAP_END);
+  if (replacing > 0) return { length: replacing, nearness: "itself" };
+
+  const length = lengthBefore(LEAD_IN, tokens, first);
+  const isOneFood =
+    tokens[first - 1]?.text === "the" && lengthBefore(ALLERGIC, tokens, first) === 0;
+  if (length > 0) return { length, nearness: isOneFood ? "by name" : undefined };
+  const parted = end < tokens.length ? between(PARTED_START, PARTED_END) : 0;
+  return { length: lengthBefore(TAKING_OUT_LEAD_IN, tokens, first) || parted, nearness: "by name" };
+};
+
+/** "No nuts or eggs", "swap the pork for tofu". */
+const phraseBefore = (tokens: Token[], list: number[]): Phrase | undefined => {
+  const { length, nearness } = leadInTo(tokens, list);
+  const from = (list[0] ?? 0) - length;
+  if (length === 0 || isDenied(tokens, from)) return undefined;
+  const foods = withoutWishAfter(list, tokens);
+  const to = foods.at(-1) ?? from;
+  if (nearness && lengthAt(METHOD, tokens, to + 1) > 0) return undefined;
+  return { foods, from, to, nearness, isClaim: CLAIMING.test(spell(tokens.slice(from, list[0]))) };
+};
+
+const phrasesIn = (tokens: Token[]): Phrase[] => {
   const phrases: Phrase[] = [];
-
-  const trailing = leadOut > 0 ? withoutWishBefore(list, tokens) : [];
-  const [firstTrailing = at] = trailing;
-  if (leadOut > 0) {
-    // "No nuts allergy" is a rule with its reason run on, and "no nut allergy" is none.
-    const isRunOn = /s$/.test(tokens[last]?.thing?.name ?? "") && isPlural(tokens[last]);
-    if (isDenied(tokens, firstTrailing) && !isRunOn && firstTrailing === at) return [];
-    phrases.push({ foods: trailing, from: firstTrailing, to: last + leadOut, isClaim: isFree });
-  }
-
-  const isSwapped = lengthAt(SWAP_END, tokens, last + 1) > 0 || last === tokens.length - 1;
-  const isParted = lengthAt(PARTED_END, tokens, last + 1) > 0;
-  const oneFood =
-    lengthBefore(ONE_FOOD_LEAD_IN, tokens, at) ||
-    (isSwapped ? lengthBefore(SWAP_LEAD_IN, tokens, at) : 0) ||
-    (isParted ? lengthBefore(PARTED_LEAD_IN, tokens, at) : 0);
-  const leadIn = lengthBefore(LEAD_IN, tokens, at) || oneFood;
-  if (leadIn > 0 && !isDenied(tokens, at - leadIn)) {
-    const foods = withoutWishAfter(list, tokens);
-    const words = spell(tokens.slice(at - leadIn, at));
-    phrases.push({
-      foods,
-      from: at - leadIn,
-      to: foods.at(-1) ?? at,
-      isClaim: /^(?:no|non|without|free from)$/.test(words),
-      isOneFood: leadIn === oneFood || (/ the$/.test(words) && !ALLERGIC.test(words)),
-    });
+  for (let at = 0; at < tokens.length; at++) {
+    if (tokens[at]?.leavesOut && !isDenied(tokens, at)) {
+      phrases.push({ foods: [at], from: at, to: at, isClaim: true });
+    }
+    if (!isFood(tokens[at])) continue;
+    const list = listFrom(tokens, at);
+    const after = phraseAfter(tokens, list);
+    if (after !== "denied") {
+      phrases.push(...[phraseBefore(tokens, list), after].filter((phrase) => phrase !== undefined));
+    }
+    at = list.at(-1) ?? at;
   }
   return phrases;
 };
-
-const isPlural = (token: Token | undefined): boolean =>
-  token !== undefined && token.end - token.start >= (token.thing?.name.length ?? 0);
 
 /** "Prawns? I'm allergic": with nothing else to go on, a complaint is about the food before it. */
 const complaintIn = (tokens: Token[]): Phrase[] => {
@@ -190,30 +228,37 @@ const unlistedAllergen = (token: Token, at: number, tokens: Token[]): Avoidable 
 
 const NOT_FOODS = /^(?:anything|nothing|everything|something|things|both|either|cooking|effort)$/;
 
+const ruleOf = (thing: Avoidable, nearness: Nearness | undefined, asked: Token[]): Rule => {
+  const { oneFood } = thing;
+  const rule =
+    nearness && oneFood
+      ? ruleFor({ name: oneFood.name, kind: "food", covers: [nearPart(nearness, oneFood.id)] })
+      : ruleFor(thing);
+  const spares = asked.flatMap((token) => token.thing?.oneFood?.id ?? []);
+  // Only a plain food is waived so. "No nuts, add almonds" still has no almonds.
+  return oneFood && rule.kind === "food"
+    ? { ...rule, spares: spares.filter((id) => id !== oneFood.id) }
+    : rule;
+};
+
 /** Every rule that a text states, in order, with where it stands. */
 export const ruleReadingsOf = remember(RECENT_LINES, (text): RuleReading[] => {
   const tokens = tokensOf(text).map((token, at, all) => {
     const thing = unlistedAllergen(token, at, all);
     return thing ? { ...token, thing, text: "@" } : token;
   });
-  const phrases: Phrase[] = [];
-  for (let at = 0; at < tokens.length; at++) {
-    if (tokens[at]?.leavesOut && !isDenied(tokens, at)) {
-      phrases.push({ foods: [at], from: at, to: at, isClaim: true });
-    } else if (isFood(tokens[at])) {
-      phrases.push(...phraseAround(tokens, at));
-      at = listFrom(tokens, at).at(-1) ?? at;
-    }
-  }
-  return (phrases.length > 0 ? phrases : complaintIn(tokens)).flatMap((phrase) =>
-    phrase.foods.flatMap((at) => {
-      const thing = tokens[at]?.thing;
-      if (!thing) return [];
-      const rule = ruleFor((phrase.isOneFood && thing.narrower) || thing);
-      const [start = 0, end = 0] = [tokens[phrase.from]?.start, tokens[phrase.to]?.end];
-      return { rule, start, end, isClaim: phrase.isClaim === true };
-    }),
+  const stated = phrasesIn(tokens);
+  const phrases = stated.length > 0 ? stated : complaintIn(tokens);
+  const ruledOut = new Set(phrases.flatMap(({ foods }) => foods));
+  const asked = tokens.filter(
+    (token, at) => isFood(token) && !ruledOut.has(at) && lengthBefore(WANTING, tokens, at) > 0,
   );
+  return phrases.flatMap(({ foods, from, to, nearness, isClaim = false }) => {
+    const [start = 0, end = 0] = [tokens[from]?.start, tokens[to]?.end];
+    return foods
+      .flatMap((at) => tokens[at]?.thing ?? [])
+      .map((thing) => ({ rule: ruleOf(thing, nearness, asked), start, end, isClaim }));
+  });
 });
 
 /** The rules in a wish or a request for a change, as people type them. */

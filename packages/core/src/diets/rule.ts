@@ -13,6 +13,8 @@ export type Rule = {
   claim: string;
   /** Empty for a food that the tables lack, which is looked for by its name. */
   covers: readonly Part[];
+  /** The ids of foods that the same request asks for: the shallots of "no onions, use shallots". */
+  spares?: readonly string[];
 };
 
 export const DIET_NAMES = ["vegetarian", "vegan", "pescatarian", "halal", "kosher"] as const;

@@ -20,6 +20,14 @@ export type Part = string;
 /** The part of a food whose makers differ too much to say what is in it: "sauce", "stock cube". */
 export const UNKNOWN: Part = "?";
 
+/**
+ * How near a food must be to count as another: `itself` takes in its kinds and its cuts, and `by name`
+ * also what is called after it, as chicken stock is. Neither takes in what is only made with it.
+ */
+export type Nearness = "itself" | "by name";
+
+export const nearPart = (nearness: Nearness, id: Part): Part => `${nearness}:${id}`;
+
 export const isContent = (part: Part): boolean => part.startsWith("#");
 
 export const contentsAmong = (parts: ReadonlySet<Part>): Content[] =>

@@ -2,7 +2,10 @@
 import { isSmallWord } from "../language/nouns";
 import { DETERMINERS, PRONOUNS } from "../language/tables/small-words";
 import { tagSentence } from "../language/tag-sentence";
+import { isPieceOf } from "../traits";
 import { wordSet } from "../word-set";
+import { knownAs } from "./lexicon";
+import { makeupOf } from "./makeup";
 import { isAmong, isNumber, joinedAt, joinedBefore, type Word } from "./phrase-words";
 import { longestFrom, type Sighting } from "./sightings";
 import {
@@ -82,5 +85,13 @@ const onlyCounts: Test = ({ from, to }, words) => {
   return false;
 };
 
+/** "Feta crumbles" are pieces of feta, and no pudding. */
+const isPieceOfCheese: Test = ({ from, known }, words) =>
+  known.isDish &&
+  isPieceOf(known.id, knownAs([joinedBefore(words, from)?.key ?? ""])?.food?.shelf ?? "tool") &&
+  !makeupOf(known).parts.has("#meat");
+
 export const isFigureOfSpeech: Test = (...place) =>
-  [namesATool, isVerb, isAdjective, isLikeness, onlyCounts].some((test) => test(...place));
+  [namesATool, isVerb, isAdjective, isLikeness, onlyCounts, isPieceOfCheese].some((test) =>
+    test(...place),
+  );

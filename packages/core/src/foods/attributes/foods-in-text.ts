@@ -1,18 +1,23 @@
 import { RECENT_LINES, remember } from "../../remember";
 import { descriptorNamed } from "../language/descriptors";
-import { isSmallWord } from "../language/nouns";
+import { isMadeThing, isSmallWord } from "../language/nouns";
 import { isPiece } from "../traits";
 import { wordSet } from "../word-set";
 import { namesIn } from "./attribute";
 import { type Claim, claimsAmong } from "./claims";
-import { type Content, contentsAmong, type Part, UNKNOWN } from "./contents";
+import { type Content, contentsAmong, nearPart, type Part, UNKNOWN } from "./contents";
 import { isFigureOfSpeech } from "./figures-of-speech";
-import { knownAs } from "./lexicon";
-import { makeupOf, partNamed, partsWithout, replacedBy } from "./makeup";
+import { type Known, knownAs } from "./lexicon";
+import { foodsWithin, kinOf, makeupOf, partNamed, partsWithout, replacedBy } from "./makeup";
 import { isAmong, isNumber, joinedAt, joinedBefore, type Word, wordsIn } from "./phrase-words";
 import { isAfterOr, isImitated, offersTheUsual, reachOf, type Scene, takenBy } from "./reach";
 import { type Sighting, sightingsIn } from "./sightings";
-import { NEVER_SHORTENED, REPLACER_WORDS } from "./tables/context-words";
+import {
+  ALWAYS_MADE_HERE,
+  NEVER_ON_TRUST,
+  NEVER_SHORTENED,
+  REPLACER_WORDS,
+} from "./tables/context-words";
 
 /** A food that a text names, with what it has in it once the words around it are weighed. */
 export type NamedFood = {
@@ -24,9 +29,13 @@ export type NamedFood = {
   parts: ReadonlySet<Part>;
   /** The short names by which a step may call it: "milk" for oat milk. */
   shortIds: Part[];
+  /** What it can be had from: bread for toast. */
+  wholeIds: Part[];
   isDish: boolean;
-  /** It follows "the" or "each", and so has been met before. */
-  isKnownAlready: boolean;
+  /** No allergen or animal in itself, though it may be made with one: pesto, but not a walnut. */
+  isMade: boolean;
+  /** In a step, it would be what the recipe itself is making: "the batter", "the cake". */
+  isMadeHere: boolean;
 };
 
 /** "Chicken or vegetable stock" offers chicken stock, and "egg or rice noodles" egg noodles. */
@@ -86,6 +95,13 @@ const isPointedAt = (from: number, words: Word[]): boolean => {
   return false;
 };
 
+const isMadeHere = ({ known, from, to }: Sighting, words: Word[]): boolean => {
+  const last = words[to]?.single ?? "";
+  if (NEVER_ON_TRUST.some((part) => makeupOf(known).parts.has(part))) return false;
+  if (known.isDish) return ALWAYS_MADE_HERE.has(last) || isPointedAt(from, words);
+  return from === to && isMadeThing(last) && !known.food?.wholes.length && isPointedAt(from, words);
+};
+
 const shortIdsOf = ({ known, from, to }: Sighting, words: Word[]): Part[] => {
   const kin = makeupOf(known).parts;
   if (namesIn(NEVER_SHORTENED).some((name) => kin.has(partNamed(name)))) return [known.id];
@@ -93,6 +109,17 @@ const shortIdsOf = ({ known, from, to }: Sighting, words: Word[]): Part[] => {
     .slice(from, to + 1)
     .flatMap((_, cut, own) => knownAs(own.slice(cut).map(({ key }) => key))?.id ?? []);
   return [known.id, ...endings, ...(known.food?.parents ?? []).map(({ id }) => id)];
+};
+
+const nearPartsOf = (known: Known, parts: ReadonlySet<Part>): Part[] => {
+  const kin = kinOf(known);
+  const said = known.names.flatMap((name) => foodsWithin(name, known)).flatMap(kinOf);
+  return [...parts].flatMap((id) => {
+    const shelf = knownAs([id])?.food?.shelf;
+    const isItself = kin.includes(id) || (said.includes(id) && shelf === known.food?.shelf);
+    if (isItself) return [nearPart("itself", id), nearPart("by name", id)];
+    return said.includes(id) ? nearPart("by name", id) : [];
+  });
 };
 
 type Reading = { foods: NamedFood[]; strangeWords: string[] };
@@ -136,10 +163,12 @@ const read = remember(RECENT_LINES * 4, (text): Reading => {
       name: text.slice(start, end),
       start,
       end,
-      parts: usual ? new Set([...own, ...makeupOf(usual).parts]) : own,
+      parts: new Set([...own, ...nearPartsOf(known, own), ...(usual ? makeupOf(usual).parts : [])]),
       shortIds: shortIdsOf(sighting, words),
+      wholeIds: known.food?.wholes.map(({ id }) => id) ?? [],
       isDish: known.isDish,
-      isKnownAlready: isPointedAt(from, words),
+      isMade: makeupOf(known).named.size === 0,
+      isMadeHere: isMadeHere(sighting, words),
     };
   });
   const named = new Set(seen.flatMap(({ from, to }) => range(from, to)));

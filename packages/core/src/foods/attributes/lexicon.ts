@@ -2,6 +2,7 @@ import { type Food, foodNamed, keyOf } from "../vocabulary";
 import { namesIn } from "./attribute";
 import { DISHES } from "./tables/dishes";
 import { MADE } from "./tables/made";
+import { REGIONAL } from "./tables/regional";
 import { LOOKALIKES, SOURCES } from "./tables/sources";
 import { STAND_IN_WORDS } from "./tables/stand-ins";
 
@@ -40,7 +41,7 @@ const find = (lexicon: Lexicon, key: string): Known | undefined => {
  */
 const readTables = (): Lexicon => {
   const lexicon: Lexicon = { byKey: new Map(), byFood: new Map() };
-  for (const table of [LOOKALIKES, STAND_IN_WORDS, DISHES, MADE, SOURCES]) {
+  for (const table of [LOOKALIKES, STAND_IN_WORDS, DISHES, REGIONAL, MADE, SOURCES]) {
     for (const row of table.replaceAll(",\n", ",").trim().split("\n")) {
       const [entries = "", madeWith = ""] = row.split(": ");
       for (const entry of namesIn(entries)) {

@@ -15,11 +15,11 @@ export type Makeup = {
 export const partNamed = (name: string): Part =>
   isContent(name) || name === UNKNOWN ? name : knownNamed(name).id;
 
-const kinOf = ({ id, food }: Known): Part[] =>
+export const kinOf = ({ id, food }: Known): Part[] =>
   food ? lineageOf(food).map((above) => above.id) : [id];
 
 /** The foods within a name of several words, longest first: "walnut" and "oil". */
-const foodsWithin = (name: string, whole: Known): Known[] => {
+export const foodsWithin = (name: string, whole: Known): Known[] => {
   const words = name.split(" ").map(keyOf);
   const within: Known[] = [];
   for (let from = 0; from < words.length; from++) {

@@ -1,8 +1,9 @@
 import { isSmallWord } from "../language/nouns";
-import { allFoods, keyOf, LONGEST_NAME_WORDS } from "../vocabulary";
+import { LONGEST_NAME_WORDS } from "../vocabulary";
 import { wordSet } from "../word-set";
-import { allWithRows, type Known, knownAs } from "./lexicon";
-import { isAmong, isNumber, joinedAt, type Word } from "./phrase-words";
+import { type Known, knownAs } from "./lexicon";
+import { isAmong, isNumber, joinedAt, joinedBefore, type Word } from "./phrase-words";
+import { knownButMisspelt } from "./slips";
 
 /** A known name over the words `from` to `to`, both included. */
 export type Sighting = { known: Known; from: number; to: number };
@@ -14,33 +15,18 @@ const ALSO_UNITS = wordSet("gram grams cup cups pound pounds");
 export const longestFrom = (words: Word[], from: number): Sighting | undefined => {
   const first = words[from];
   if (!first || (isNumber(words[from - 1]) && isAmong(first, ALSO_UNITS))) return undefined;
-  const keys: string[] = [];
+  const [keys, plains]: [string[], string[]] = [[], []];
   let longest: Sighting | undefined;
   for (let to = from; to < from + LONGEST_NAME_WORDS; to++) {
     const word = to === from ? first : joinedAt(words, to);
     if (!word || (to === from && isSmallWord(word.plain))) break;
     keys.push(word.key);
-    const known = isSmallWord(word.plain) ? undefined : knownAs(keys);
+    plains.push(word.plain);
+    // Spelled apart, "cous cous" would lose an "s" from each half.
+    const known = isSmallWord(word.plain) ? undefined : (knownAs(keys) ?? knownAs(plains));
     if (known) longest = { known, from, to };
   }
   return longest;
-};
-
-const withSingleLetters = (word: string): string => word.replace(/(.)\1+/g, "$1");
-
-const SHORTEST_MISSPELT = 6;
-
-let bySingleLetters: Map<string, Known | undefined> | undefined;
-
-/** The food that a word names but for a doubled letter: "wallnut", "mozarella". */
-export const knownButMisspelt = (key: string): Known | undefined => {
-  bySingleLetters ??= new Map(
-    [...allFoods(), ...allWithRows()]
-      .flatMap(({ names }) => names.map(keyOf))
-      .filter((name) => name.length >= SHORTEST_MISSPELT)
-      .map((name) => [withSingleLetters(name), knownAs([name])]),
-  );
-  return key.length < SHORTEST_MISSPELT ? undefined : bySingleLetters.get(withSingleLetters(key));
 };
 
 const SHORTEST_HALF = 3;
@@ -48,8 +34,10 @@ const LONGEST_COMPOUND = 24;
 const ADJECTIVE_ENDING = /(?:y|ed)$/;
 
 /** The foods in a word that no table lists: "prawnburger", "almondy", "wallnut". */
-const foodsInWord = ({ key }: Word): Known[] => {
-  const misspelt = knownButMisspelt(key);
+const foodsInWord = ({ key }: Word, before: Word | undefined): Known[] => {
+  const misspelt =
+    knownButMisspelt(key) ??
+    (before && key.length > SHORTEST_HALF * 2 ? knownButMisspelt(before.key + key) : undefined);
   if (misspelt) return [misspelt];
   const stem = key.replace(ADJECTIVE_ENDING, "");
   const flavour = stem === key ? undefined : knownAs([stem]);
@@ -75,7 +63,9 @@ export const sightingsIn = (words: Word[]): Sighting[] => {
       sightings.push(longest);
       reached = longest.to;
     } else if (at > reached) {
-      sightings.push(...foodsInWord(word).map((known) => ({ known, from: at, to: at })));
+      sightings.push(
+        ...foodsInWord(word, joinedBefore(words, at)).map((known) => ({ known, from: at, to: at })),
+      );
     }
   });
   return sightings;

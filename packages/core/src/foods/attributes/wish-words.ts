@@ -1,13 +1,13 @@
 // A wish or a request as words, with the foods, groups and diets in it picked out.
-import { allFoods, keyOf } from "../vocabulary";
+import { keyOf } from "../vocabulary";
 import { wordSet } from "../word-set";
-import type { Part } from "./contents";
+import { isContent, type Part } from "./contents";
 import { type FoodGroup, groupCalled, groupLeftOutBy, groupWords } from "./groups";
 import { type Known, knownAs, knownNamed } from "./lexicon";
 import { makeupOf } from "./makeup";
 import { isAmong, joinedAt, joinedBefore, type Word, wordsIn } from "./phrase-words";
-import { knownButMisspelt, longestFrom } from "./sightings";
-import { isSlipOf } from "./slips";
+import { longestFrom } from "./sightings";
+import { isSlipOf, knownButMisspelt } from "./slips";
 import { OTHER_IN_THE_PLURAL, VEGETABLE_ENDINGS } from "./tables/context-words";
 
 /** Something that a cook can rule out. A dish is a food that is made of others. */
@@ -15,26 +15,29 @@ export type Avoidable = {
   name: string;
   kind: FoodGroup["kind"] | "food" | "dish";
   covers: Part[];
-  /** The one food of the same name, where that is narrower: the milk, and not all dairy. */
-  narrower?: Avoidable;
+  /** The one food that is meant in "hold the milk". A word such as "nuts" has no narrower sense. */
+  oneFood?: { name: string; id: Part };
 };
 
 /** `thing` is what the word names, or with `leavesOut` what it rules out by itself: "coeliac". */
 export type WishWord = Pick<Word, "plain" | "start" | "end" | "gap"> & {
   thing?: Avoidable;
   leavesOut?: boolean;
+  isPlural: boolean;
 };
 
 const spelled = (words: Word[]): string => words.map(({ plain }) => plain).join(" ");
 
 const asFood = (known: Known, name: string): Avoidable => {
   const isMade = known.isDish || known.food?.shelf === "grain";
-  return { name, kind: isMade ? "dish" : "food", covers: [known.id] };
+  const { id } = known;
+  return { name, kind: isMade ? "dish" : "food", covers: [id], oneFood: { name, id } };
 };
 
 const asGroup = (group: FoodGroup, own: Word[]): Avoidable => {
-  const food = group.name === "dairy" ? knownAs(own.map(({ key }) => key)) : undefined;
-  return food?.food ? { ...group, narrower: asFood(food, spelled(own)) } : group;
+  const isWider = group.kind === "family" && !group.covers.some(isContent);
+  const known = isWider || group.name === "dairy" ? knownAs(own.map(({ key }) => key)) : undefined;
+  return known?.food ? { ...group, oneFood: { name: spelled(own), id: known.id } } : group;
 };
 
 const BEFORE_VEGETABLES = wordSet(
@@ -90,24 +93,15 @@ const thingAt = (words: Word[], from: number): Found | undefined => {
 };
 
 const SHORTEST_GROUP_SLIP = 6;
-const SHORTEST_FOOD_SLIP = 7;
-
-let foodWords: string[] | undefined;
 
 /** An unknown word that is one slip from a group or a food is taken for it: "vegitarian", "mushroms". */
 const mended = (word: Word): Word => {
-  const { key, plain } = word;
-  if (key.length < SHORTEST_GROUP_SLIP - 1 || knownAs([key]) || groupCalled([key])) return word;
-  if (groupLeftOutBy(plain) || groupCalled([word.single])) return word;
-  foodWords ??= allFoods().flatMap(({ names, shelf }) =>
-    shelf === "tool" ? [] : names.filter((name) => !name.includes(" ")).map(keyOf),
-  );
-  const near = (names: string[], shortest: number): string | undefined =>
-    names.find((name) => name.length >= shortest && isSlipOf(key, name));
+  const { key, plain, single } = word;
+  if (knownAs([key]) || groupCalled([key]) || groupCalled([single]) || groupLeftOutBy(plain))
+    return word;
   const meant =
-    near(groupWords(), SHORTEST_GROUP_SLIP) ??
-    knownButMisspelt(key)?.names[0] ??
-    near(foodWords, SHORTEST_FOOD_SLIP);
+    groupWords().find((name) => name.length >= SHORTEST_GROUP_SLIP && isSlipOf(key, name)) ??
+    knownButMisspelt(key)?.names[0];
   if (!meant) return word;
   const isPlural = plain !== word.single && !meant.endsWith("s") && !groupLeftOutBy(meant);
   return { ...word, plain: isPlural ? `${meant}s` : meant, single: meant, key: keyOf(meant) };
@@ -119,7 +113,8 @@ export const wishWordsOf = (text: string): WishWord[] => {
   for (let at = 0; at < words.length; at++) {
     const { plain = "", start = 0, gap = "" } = words[at] ?? {};
     const { to = at, ...found } = thingAt(words, at) ?? {};
-    read.push({ plain, start, gap, end: words[to]?.end ?? start, ...found });
+    const isPlural = words[to]?.plain !== words[to]?.single;
+    read.push({ plain, start, gap, isPlural, end: words[to]?.end ?? start, ...found });
     at = to;
   }
   return read;

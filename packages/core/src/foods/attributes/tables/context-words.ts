@@ -55,3 +55,16 @@ export const OTHER_IN_THE_PLURAL: Record<string, string> = { peppers: "bell pepp
 
 /** Before another food these only count it: "4 rashers turkey bacon", "2 ribs of celery". */
 export const COUNTING_WORDS = wordSet("rasher rib loaf roll");
+
+/** In a step these are the recipe's own, with or without "the". */
+export const ALWAYS_MADE_HERE = wordSet("dough batter");
+
+/** A dish that is known by one of these is never taken for the recipe's own: "the satay". */
+export const NEVER_ON_TRUST = [
+  "#tree nuts",
+  "#peanuts",
+  "#sesame",
+  "#fish",
+  "#crustaceans",
+  "#molluscs",
+];

@@ -28,7 +28,7 @@ gulab jamun, jalebi, malpua: wheat, milk, ghee
 bircher, overnight oat: oat, milk, yogurt
 dough, batter, sandwich, sarnie, butty, roll, wrap, panini, dumpling, fritter, pretzel bite, burrito, fajita, empanada, samosa, spring roll,
   banh mi, panzanella, fattoush, tabbouleh/tabouli, ribollita, pappa al pomodoro, gazpacho, salmorejo, upma, manakish, knish: wheat
-toastie, grilled cheese, quesadilla, pizza, calzone, stromboli, pizzetta, rarebit, khachapuri, gozleme, borek/burek, tiropita,
+toastie, grilled cheese, quesadilla, pizza, margherita, calzone, stromboli, pizzetta, rarebit, khachapuri, gozleme, borek/burek, tiropita,
   chimichanga, lasagne bake, pasta bake, cauliflower cheese, macaroni and cheese, fondue, cacio e pepe: wheat, cheese
 `;
 
@@ -56,7 +56,7 @@ schnitzel, cordon bleu, katsu, tonkatsu, katsudon, milanese, piccata: meat, whea
 saltimbocca: veal, prosciutto, wine
 cassoulet, feijoada, fabada, cocido, choucroute, bigos, pozole, al pastor, cochinita, sisig, lumpia, vindaloo, souvlaki,
   caldo verde, coddle, hoppin john, full english, fry up, pigs in blankets, devils on horseback, bun cha, larb/laab, lechon kawali,
-  tamale, menudo, mofongo, tourtiere, samgyeopsal, bossam, tonkotsu, moo shu, adobo: pork
+  tamale, menudo, mofongo, tourtiere, samgyeopsal, bossam, tonkotsu, moo shu: pork
 blt, club sandwich, cubano, muffuletta, sausage roll, toad in the hole, scotch egg, pork pie, corn dog, currywurst, egg roll: pork, wheat, egg
 cacciatore, chasseur, fricassee, paprikash, yakitori, karaage, oyakodon, tinga, cock a leekie, doro wat, yassa, coronation chicken: chicken
 satay/sate, gado gado, kare kare, maafe/mafe, groundnut stew, suya, bang bang, rojak, nasi lemak, ketoprak, som tam, thai peanut: peanut
@@ -87,17 +87,17 @@ french onion soup: onion, beef, bread, cheese
 vichyssoise, cream soup: cream
 potato salad, egg salad, russian salad, olivier salad, slaw, devilled egg: mayonnaise
 ratatouille, caponata: aubergine, tomato, onion, bell pepper
-mojito, margarita, martini, daiquiri, negroni, spritz, mimosa, bellini, caipirinha, pina colada, bloody mary, cosmopolitan,
+mojito, margarita, martini, daiquiri, negroni, mimosa, bellini, caipirinha, pina colada, bloody mary, cosmopolitan,
   manhattan, julep, toddy, mai tai, moscow mule, gimlet, sidecar, glogg, gluhwein, flambe, kir: alcohol
 rib, terrine: pork
 wing, thigh, breast: chicken
 cutlet, escalope, tenderloin, shank, loin: meat
 brittle, nutty: nut
-buttery, buttered: butter
+buttery: butter
 eggy: egg
 garlicky: garlic
 lemony: lemon
-soup, stew, curry, salad, casserole, smoothie, taco, pilaf, pudding, dessert: -
+adobo, patty, soup, stew, curry, salad, casserole, smoothie, taco, pilaf, pudding, dessert: -
 `;
 
 export const DISHES = BAKING + MAINS;

@@ -67,7 +67,9 @@ bamba, kuli kuli, pb2: peanut
 kitkat, twix, malteser, whopper, mars bar, milky way, pocky: milk, wheat, barley, chocolate, soya
 chocolate, chocolate chip, milk chocolate, white chocolate, white chocolate chip, drinking chocolate, chocolate milk,
   couverture, candy melt, smartie, crunchie, rolo, aero, galaxy, cadbury, hershey, lindt, mini egg, creme egg, chocolate egg, easter egg: milk, cocoa, soya, chocolate, ?
-dark chocolate, dark chocolate chip, unsweetened chocolate: cocoa, soya, chocolate, ?
+dark chocolate, unsweetened chocolate: cocoa, soya, ?
+dark chocolate chip: dark chocolate
+buttered: butter
 ganache, chocolate truffle: cream, chocolate
 caramel, toffee, butterscotch, fudge, dulce de leche, cajeta, manjar, buttercream, icing, brigadeiro: butter, milk, sugar
 royal icing, meringue, meringue nest, meringue powder, marshmallow fluff/marshmallow creme: egg, sugar
@@ -169,7 +171,7 @@ ajvar, pimento, piquillo, roasted red pepper: bell pepper
 sofrito, mirepoix, holy trinity: onion, celery, carrot
 passata, canned tomato, baked bean: tomato
 duxelles: mushroom, shallot, butter
-stock, stock cube, vegetable stock cube: celery, onion, ?
+stock, stock cube, vegetable stock cube: celery, ?
 chicken stock cube: chicken, stock cube
 beef stock cube: beef, stock cube
 fish stock cube: fish, stock cube
@@ -208,7 +210,7 @@ chorizo: pork, paprika, garlic
 mortadella: pork, pistachio
 lap cheong, char siu, chashu: pork, soy sauce
 pate, liver parfait: pork, liver, butter
-mince, burger, hamburger, patty, burger patty, jerky, steak: beef
+mince, burger, hamburger, burger patty, jerky, steak: beef
 meatball, meatloaf, polpette, albondiga, frikadelle, rissole: beef, pork, breadcrumb, egg
 kofta, merguez, doner, gyro, seekh: lamb, beef
 boerewors: beef, pork

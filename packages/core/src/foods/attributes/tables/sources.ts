@@ -123,5 +123,6 @@ ribeye, stewing beef, ground beef, short rib: beef
 lamb rump: lamb
 prosciutto, black forest ham: ham
 devon cream, devon custard: cream
-wafer thin, hamper, nutshell, nutrition, buttercup, butterfly: -
+pleasant, peasant, unicorn, abundance, founder, special, tandoor, thermador, surgeon,
+  wafer thin, hamper, nutshell, nutrition, buttercup, butterfly: -
 `;
