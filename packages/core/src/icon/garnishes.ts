@@ -1,16 +1,12 @@
+import { findVisibleFoods, isDissolved } from "../foods";
 import type { RecipeBody } from "../schemas";
-import { glossary } from "./glossary";
-import { type Look, listLooks } from "./looks";
+import { type Look, lookOf } from "./looks";
 
-export const findLooks = glossary(listLooks);
-
-/** Chicken stock puts no chicken on the plate. */
-const DISSOLVED =
-  /\b(oil|stock|broth|bouillon|powder|paste|pur[eé]e|sauce|vinegar|flour|starch|milk|extract|syrup|fat|dried)\b/i;
+export const findLooks = (text: string): Look[] => findVisibleFoods(text).map(lookOf);
 
 /** How an ingredient shows on the finished dish, if it does. */
 export const garnishLook = (name: string): Look | undefined =>
-  DISSOLVED.test(name) ? undefined : findLooks(name).findLast(({ role }) => role !== "hidden");
+  isDissolved(name) ? undefined : findLooks(name).findLast(({ role }) => role !== "hidden");
 
 /** The ingredients that can be seen on the finished dish, those that go on last coming first. */
 export const garnishesOf = ({ ingredients, steps }: RecipeBody): string[] => {

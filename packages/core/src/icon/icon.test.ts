@@ -1,16 +1,19 @@
 import { randomUUID } from "node:crypto";
 import fc from "fast-check";
 import { wordsOf } from "../foods";
+import { DISHES } from "../foods/language/tables/dishes";
+import { VISIBLE_FOODS } from "../foods/language/tables/visible-foods";
 import { buildBody, sortText } from "../sorting";
 import { drawIcon, garnishesOf } from ".";
 import { findLooks } from "./garnishes";
-import { listKinds } from "./kinds";
-import { listLooks } from "./looks";
+import { lookOf } from "./looks";
 import { readDish } from "./read-dish";
 
 const read = (title: string, garnishes: string[] = []) => readDish({ title, garnishes });
 const shapeOf = (food: string) => findLooks(food)[0].shape;
-const phrasesOf = (table: [string, unknown][]) => table.flatMap(([words]) => words.split(", "));
+const DISH_ROWS = Object.values(DISHES);
+const DISH_PHRASES = DISH_ROWS.flatMap(([names]) => names.split(", "));
+const FOOD_PHRASES = Object.values(VISIBLE_FOODS).flatMap((names) => names.split(", "));
 
 /** Our own elements, whose attributes hold only numbers, paths and colours. No text between them. */
 const ONLY_SHAPES =
@@ -57,7 +60,9 @@ describe("the foods", () => {
   test.each(["Chickpea tagine", "Vegan pizza", "Bean chilli", "Leek quiche"])(
     "%s gets no meat",
     (title) => {
-      const meats = listLooks().flatMap(([, look]) => (look.role === "meat" ? [look.shape] : []));
+      const meats = Object.keys(VISIBLE_FOODS)
+        .map(lookOf)
+        .flatMap((look) => (look.role === "meat" ? [look.shape] : []));
       expect(read(title).pieces.filter((piece) => meats.includes(piece))).toEqual([]);
     },
   );
@@ -81,8 +86,8 @@ Steps:
 
 describe("the tables", () => {
   test.each([
-    ["dishes", phrasesOf(listKinds())],
-    ["foods", phrasesOf(listLooks())],
+    ["dishes", DISH_PHRASES],
+    ["foods", FOOD_PHRASES],
   ])("no phrase among the %s hides another, or is too long to be found", (_, phrases) => {
     const keys = phrases.map((phrase) => wordsOf(phrase).join(" "));
     expect(keys.filter((key, place) => keys.indexOf(key) !== place)).toEqual([]);
@@ -90,17 +95,17 @@ describe("the tables", () => {
   });
 
   test("every usual food is one that can be drawn", () => {
-    const usual = listKinds().flatMap(([, kind]) => kind.usual.split(", ").filter(Boolean));
+    const usual = DISH_ROWS.flatMap(([, foods]) => foods.split(", ").filter(Boolean));
     expect(usual.filter((food) => !findLooks(food)[0]?.shape)).toEqual([]);
   });
 });
 
 describe("the picture", () => {
   test("every dish draws as plain shapes, and each kind differs from the rest", () => {
-    for (const title of phrasesOf(listKinds())) {
+    for (const title of DISH_PHRASES) {
       expect(drawIcon({ title, garnishes: [] })).toMatch(ONLY_SHAPES);
     }
-    const kinds = listKinds().map(([words]) =>
+    const kinds = DISH_ROWS.map(([words]) =>
       drawIcon({ title: words.split(", ")[0], garnishes: [] }),
     );
     expect(new Set(kinds).size).toBe(kinds.length);
@@ -115,7 +120,7 @@ describe("the picture", () => {
 
   test("any words give plain shapes, and the same ones each time", () => {
     const word = fc.oneof(
-      fc.constantFrom(...phrasesOf(listKinds()), ...phrasesOf(listLooks()), "with", "constructor"),
+      fc.constantFrom(...DISH_PHRASES, ...FOOD_PHRASES, "with", "constructor"),
       fc.string({ unit: "binary" }),
     );
     const text = fc.array(word, { maxLength: 5 }).map((words) => words.join(" "));

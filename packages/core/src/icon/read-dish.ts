@@ -1,20 +1,18 @@
+import { findDishKinds } from "../foods";
 import type { IconRequest } from "../protocol";
 import type { Dish } from "./dish";
 import { findLooks, garnishLook } from "./garnishes";
-import { glossary } from "./glossary";
-import { COVERED_DISH, type Kind, listKinds, PLATEFUL } from "./kinds";
+import { COVERED_DISH, KINDS, type Kind, PLATEFUL } from "./kinds";
 import type { Look } from "./looks";
 import type { Shape } from "./svg";
 
 const MOST_PIECES = 4;
 const MOST_SPRINKLES = 2;
 
-const findKinds = glossary(listKinds);
-
 /** In English the dish is the last noun before its trimmings: "taco salad with rice" is a salad. */
 const kindOf = (title: string): Kind | undefined => {
   for (const part of title.split(/\b(?:with|in|over)\b|[(:]/i)) {
-    const kinds = findKinds(part);
+    const kinds = findDishKinds(part).map((id) => KINDS[id]);
     const kind =
       kinds.findLast(({ rank }) => rank === "dish") ??
       kinds.find(({ rank }) => rank === "main food") ??

@@ -1,3 +1,4 @@
+export * from "./appearance";
 export {
   ALL_DESCRIPTORS,
   type Descriptor,
@@ -8,6 +9,7 @@ export {
 export { plural, singular, wordForCount } from "./inflect";
 export * from "./loose-names";
 export * from "./nouns";
+export { GARNISH_OF_ANY_DISH } from "./tables/dishes";
 export * as PHRASES from "./tables/phrases";
 export { tagSentence } from "./tag-sentence";
 export * from "./tags";
