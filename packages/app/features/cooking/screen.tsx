@@ -1,4 +1,5 @@
 import { stepText } from "@recipe-writer/core/recipe";
+import { stepAtServings } from "@recipe-writer/core/scaling";
 import type { Recipe } from "@recipe-writer/core/schemas";
 import { Button, EmptyState, IconButton, ProgressBar, ScreenStrip, Text } from "@recipe-writer/ui";
 import { ChefHat, RotateCcw } from "@recipe-writer/ui/icons";
@@ -45,7 +46,9 @@ const Steps = ({ recipe }: { recipe: Recipe }): ReactElement => {
     const next = recipe.steps[number - 1 + by];
     if (!next) return;
     goTo(number + by);
-    AccessibilityInfo.announceForAccessibility(`Step ${number + by}. ${stepText(next, units)}`);
+    AccessibilityInfo.announceForAccessibility(
+      `Step ${number + by}. ${stepText(stepAtServings(next, recipe), units)}`,
+    );
   };
   const isLast = number === count;
   const leave = (): void => {

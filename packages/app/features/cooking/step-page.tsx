@@ -1,12 +1,9 @@
-import { stepText } from "@recipe-writer/core/recipe";
 import type { Recipe, Step } from "@recipe-writer/core/schemas";
 import { Card, Text } from "@recipe-writer/ui";
-import { useAtomValue } from "jotai";
 import type { ReactElement } from "react";
 import { useWindowDimensions } from "react-native";
-import { settingsAtom } from "../../atoms/settings";
-import { OtherServingsHint } from "../scaling/other-servings-hint";
 import { servingsInWords } from "../scaling/servings-in-words";
+import { StepText } from "../scaling/step-text";
 import { useStepLines } from "../scaling/use-step-lines";
 import { TimerChips } from "./timer-chips";
 
@@ -17,17 +14,18 @@ const TALL_SCREEN = 700;
 type StepPageProps = { recipe: Recipe; step: Step; stepNumber: number };
 
 export const StepPage = ({ recipe, step, stepNumber }: StepPageProps): ReactElement => {
-  const { units } = useAtomValue(settingsAtom);
   const lines = useStepLines(recipe.ingredients, step);
   const hasRoom =
     useWindowDimensions().height >= TALL_SCREEN && step.text.length <= SHORT_STEP_CHARS;
 
   return (
     <>
-      <Text className={hasRoom ? "text-3xl leading-10" : "text-2xl leading-8"}>
-        {stepText(step, units)}
-      </Text>
-      <OtherServingsHint large step={step} servings={recipe.servings} />
+      <StepText
+        step={step}
+        ingredients={recipe.ingredients}
+        servings={recipe.servings}
+        className={hasRoom ? "text-3xl leading-10" : "text-2xl leading-8"}
+      />
       <TimerChips recipe={recipe} step={step} stepNumber={stepNumber} />
       {lines.length > 0 && (
         <Card className="gap-2">

@@ -1,5 +1,5 @@
 import { formatIngredient } from "@recipe-writer/core/lines";
-import { type Editable, outlineOf, stepText } from "@recipe-writer/core/recipe";
+import { type Editable, outlineOf } from "@recipe-writer/core/recipe";
 import { Deferred, Text } from "@recipe-writer/ui";
 import { useAtomValue } from "jotai";
 import type { ReactElement, ReactNode } from "react";
@@ -8,6 +8,7 @@ import { settingsAtom } from "../../atoms/settings";
 import { Flags, RuleFlags, RuleSummary } from "../diets";
 import { StepNumber } from "../recipe-lines/step-number";
 import { StepAmounts } from "../scaling/step-amounts";
+import { StepText } from "../scaling/step-text";
 import { ToBuyBadge } from "../to-buy/to-buy-badge";
 import { Section } from "./section";
 import { useStepFlags } from "./use-step-flags";
@@ -58,7 +59,6 @@ const Steps = ({
   servings,
   editing,
 }: SectionProps<"steps" | "emptyHeadings" | "ingredients" | "servings">): ReactElement => {
-  const { units } = useAtomValue(settingsAtom);
   const flagsOn = useStepFlags(ingredients);
   const rows = outlineOf({ steps, emptyHeadings }, "steps").map(({ key, heading, line }) => ({
     key,
@@ -67,7 +67,7 @@ const Steps = ({
       <>
         <StepNumber place={steps.indexOf(line)} />
         <View className="flex-1 gap-1.5">
-          <Text>{stepText(line, units)}</Text>
+          <StepText step={line} ingredients={ingredients} servings={servings} />
           <Flags flags={flagsOn(line)} />
           <StepAmounts step={line} ingredients={ingredients} servings={servings} />
         </View>

@@ -2,7 +2,7 @@ import type { RecipeBody } from "@recipe-writer/core/schemas";
 import { formatRoughTime, totalMinutes } from "@recipe-writer/core/total-time";
 import { Icon, Text } from "@recipe-writer/ui";
 import { ChevronDown, ChevronUp } from "@recipe-writer/ui/icons";
-import { type ReactElement, useState } from "react";
+import { type ReactElement, useDeferredValue, useState } from "react";
 import { EditableLine } from "../edit/editable-line";
 
 /** About two lines on a phone. A longer summary is folded, so that the ingredients stay in sight. */
@@ -13,7 +13,9 @@ type RecipeSummaryProps = { recipe: RecipeBody; editing: boolean };
 /** How long it takes and what it is, in the two lines under the title. */
 export const RecipeSummary = ({ recipe, editing }: RecipeSummaryProps): ReactElement | null => {
   const [isUnfolded, setUnfolded] = useState(false);
-  const minutes = editing ? undefined : totalMinutes(recipe);
+  // Reading every step for its times waits a frame.
+  const timed = useDeferredValue<RecipeBody | null>(recipe, null);
+  const minutes = timed && !editing ? totalMinutes(timed) : undefined;
   const time = minutes === undefined ? "" : formatRoughTime(minutes);
   const summary = recipe.summary || (editing ? "Add a summary" : "");
   if (!time && !summary) return null;

@@ -33,19 +33,17 @@ const styles = (colours: HandoutColours): Markup => html`
   li { padding: 2pt 0; break-inside: avoid }
   li p { display: flex }
   li b { color: ${colours.accent}; flex: none; min-width: 20pt }
-  small { display: block; margin-left: 20pt }
-  small, footer, .summary { color: ${colours.muted} }
+  footer, .summary { color: ${colours.muted} }
   footer { margin-top: 16pt; font-size: 9pt }
   .facts { margin-top: 7pt; font-weight: 600 }
   .mark { display: inline-block; margin-left: 8pt; padding: 2pt 7pt; border-radius: 5pt; font-size: 10pt;
     color: ${colours.markText}; background: ${colours.markGround} }
 `;
 
-const line = ({ group, number, text, caution }: HandoutLine): Markup => html`
+const line = ({ group, number, text }: HandoutLine): Markup => html`
   <li>
     ${group && html`<h3>${group}</h3>`}
     <p>${number && html`<b>${number}</b>`}<span>${text}</span></p>
-    ${caution && html`<small>${caution}</small>`}
   </li>`;
 
 const section = ({ heading, lines }: HandoutSection): Markup => html`

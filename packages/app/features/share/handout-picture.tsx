@@ -20,7 +20,7 @@ const Section = ({ heading, lines, colours }: SectionProps): ReactElement => (
         {heading}
       </Ink>
     </View>
-    {lines.map(({ group, number, text, caution }, place) => (
+    {lines.map(({ group, number, text }, place) => (
       <View key={place} className="gap-1">
         {group ? (
           <Ink colour={colours.text} className="pt-1 font-semibold text-base">
@@ -33,16 +33,9 @@ const Section = ({ heading, lines, colours }: SectionProps): ReactElement => (
               {number}
             </Ink>
           ) : null}
-          <View className="flex-1">
-            <Ink colour={colours.text} className="text-base">
-              {text}
-            </Ink>
-            {caution ? (
-              <Ink colour={colours.muted} className="text-sm">
-                {caution}
-              </Ink>
-            ) : null}
-          </View>
+          <Ink colour={colours.text} className="flex-1 text-base">
+            {text}
+          </Ink>
         </View>
       </View>
     ))}

@@ -1,5 +1,5 @@
-import { otherServingsOf } from "@recipe-writer/core/scaling";
-import type { Recipe, Step, UnitSystem } from "@recipe-writer/core/schemas";
+import { stepAtServings } from "@recipe-writer/core/scaling";
+import type { Recipe, UnitSystem } from "@recipe-writer/core/schemas";
 import { type ListedLine, SECTION_NAMES } from "@recipe-writer/core/sorting";
 import { describeState, standingOf, testedState } from "@recipe-writer/core/tested";
 import type { PALETTES } from "@recipe-writer/ui";
@@ -7,7 +7,7 @@ import { pngAddress } from "../icon/png-address";
 import { SECTION_HEADINGS, shownLines } from "../recipe-lines/shown-lines";
 import { STANDING_TONES } from "../tested/looks";
 
-export type HandoutLine = ListedLine & { number?: string; caution?: string };
+export type HandoutLine = ListedLine & { number?: string };
 
 export type HandoutSection = { heading: string; lines: HandoutLine[] };
 
@@ -31,19 +31,12 @@ export type Handout = {
 /** Paper outlives the year, so dates are worded as if from another one. */
 const LONG_AGO = new Date(0);
 
-const cautionOn = (step: Step | undefined, servings: number): string | undefined => {
-  const writtenFor = step && otherServingsOf(step, servings);
-  return writtenFor === undefined
-    ? undefined
-    : `This step's amounts serve ${writtenFor}. For ${servings}, go by the ingredients.`;
-};
-
 const sectionsOf = (recipe: Recipe, units: UnitSystem): HandoutSection[] => {
-  const shown = shownLines(recipe, units);
+  const scaledSteps = recipe.steps.map((step) => stepAtServings(step, recipe));
+  const shown = shownLines({ ...recipe, steps: scaledSteps }, units);
   const steps = shown.steps.map((line, place) => ({
     ...line,
     number: `${place + 1}.`,
-    caution: cautionOn(recipe.steps[place], recipe.servings),
   }));
   return SECTION_NAMES.map((section) => ({
     heading: SECTION_HEADINGS[section],

@@ -35,18 +35,31 @@ describe("at other servings", () => {
     expect([saved.servings, shown(saved)[0]]).toEqual([8, "600 g rice"]);
   });
 
-  test("a step that keeps an amount written for eight is still for eight", () => {
-    const forTwo = scale(withLine("100 g butter", 8, "Rub 100 g butter in for 2 minutes."), 2);
-    const typed = shown(forTwo, "steps")[0].replace("butter", "cold butter");
-    const edited = retype(forTwo, "steps", 0, typed);
-    expect(edited.steps[0].asWritten).toMatchObject({ servings: 8 });
-    expect(shown(scale(edited, 8), "steps")).toEqual(["Rub 100 g cold butter in for 2 minutes."]);
-  });
+  describe("a step for eight, set to two,", () => {
+    const step = "Rub 110 g butter into 3 eggs for 2 minutes.";
+    const forTwo = scale(withLine("110 g butter\n3 eggs", 8, step), 2);
+    const forEight = (typed) => shown(scale(retype(forTwo, "steps", 0, typed), 8), "steps")[0];
 
-  test("a step whose amount was retyped is for the servings on screen", () => {
-    const forTwo = scale(withLine("100 g butter", 8, "Rub 100 g butter in for 2 minutes."), 2);
-    const edited = retype(forTwo, "steps", 0, "Rub 30 g butter in for 2 minutes.");
-    expect(scale(edited, 8).steps[0].asWritten).toMatchObject({ servings: 2 });
+    test("is edited with the figures for two", () => {
+      expect(shown(forTwo, "steps")).toEqual(["Rub 28 g butter into 1 egg for 2 minutes."]);
+    });
+
+    test.each([
+      "Gently rub 28 g butter into 1 egg for 5 minutes.",
+      "Gently rub 110 g butter into 3 eggs for 5 minutes.",
+    ])("is still for eight after “%s”", (typed) => {
+      expect(forEight(typed)).toBe("Gently rub 110 g butter into 3 eggs for 5 minutes.");
+    });
+
+    test.each([
+      ["Rub 50 g butter into 1 egg.", "Rub 200 g butter into 4 eggs."],
+      ["Rub 128 g butter in.", "Rub 510 g butter in."],
+      ["Rub 28 g butter in, with 10 ml milk.", "Rub 110 g butter in, with 40 ml milk."],
+      [step, "Rub 440 g butter into 12 eggs for 2 minutes."],
+    ])("is for two once an amount is typed: “%s”", (typed, scaled) => {
+      expect(shown(retype(forTwo, "steps", 0, typed), "steps")).toEqual([typed]);
+      expect(forEight(typed)).toBe(scaled);
+    });
   });
 
   test("a deleted line comes back in its place, after other servings and other edits", () => {

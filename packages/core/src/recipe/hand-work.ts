@@ -19,25 +19,18 @@ export class EditConflict extends Error {}
 
 const assertUntouched = (recipe: Recipe, base: Editable, edit: LineEdit): void => {
   const written = (body: Editable): string | undefined =>
-    lineText(withWrittenSteps(scaleBody(body, base.servings)), edit);
+    withWrittenSteps(body).steps.find(({ id }) => id === edit.key)?.text ??
+    lineText(scaleBody(body, base.servings), edit);
   const now = written(recipe);
   const isAlreadyDeleted = now === undefined && edit.text.trim() === "";
   if (now !== written(base) && !isAlreadyDeleted) throw new EditConflict();
 };
 
-/** The body as the cook saw it while typing: at those servings, and with that step's wording. */
-const asSeen = <Body extends Editable>(body: Body, base: Editable, { key }: LineEdit): Body => {
-  const scaled = scaleBody(body, base.servings);
-  const { text, asWritten } = base.steps.find(({ id }) => id === key) ?? {};
-  if (!text) return scaled;
-  const steps = scaled.steps.map((step) => (step.id === key ? { ...step, text, asWritten } : step));
-  return { ...scaled, steps };
-};
-
 const perform = <Body extends Editable>(body: Body, work: HandWork, newId: NewId): Body => {
   if (work.type === "moved") return moveLine(body, work.line, work.by);
   if (work.type === "linePutBack") return putBackLine(body, work.line, work.from);
-  const seen = asSeen(body, work.base, work.edit);
+  // Amounts were typed for the servings that were on screen then.
+  const seen = scaleBody(body, work.base.servings);
   const edited = editBody(seen, work.edit, newId);
   return edited === seen ? body : scaleBody(edited, body.servings);
 };

@@ -1,11 +1,13 @@
 import { formatIngredient, readIngredientLine } from "../lines";
+import { stepAtServings } from "../scaling";
 import type { Ingredient, NewId, Step, UnitSystem } from "../schemas";
 import { relink, type Section } from "../sorting";
 import { oneLine } from "./one-line";
 import { type Editable, type OutlinedSection, outlineOf, type Row, withOutline } from "./outline";
-import { typedIngredient, type View } from "./typed-ingredient";
+import { typedIngredient } from "./typed-ingredient";
 import { stepText, typedStep } from "./typed-step";
 import { entriesOf, readEntry } from "./typed-text";
+import type { View } from "./view";
 
 export type ListSection = Section;
 
@@ -21,12 +23,14 @@ export type LineEdit = LineRef & { text: string; units?: UnitSystem };
 
 type AnyRow = Row<Ingredient | Step>;
 
-const rowText = ({ heading, line }: AnyRow, units?: UnitSystem): string => {
+const rowText = ({ heading, line }: AnyRow, { body, units }: View): string => {
   if (!line) return `${heading}:`;
-  return "scalable" in line ? formatIngredient(line, units) : stepText(line, units);
+  return "scalable" in line
+    ? formatIngredient(line, units)
+    : stepText(stepAtServings(line, body), units);
 };
 
-/** The line as the editor shows it; undefined for one that is new or gone. */
+/** The line as the editor shows it, at the present servings; undefined for one that is new or gone. */
 export const lineText = (
   body: Editable,
   { section, key }: LineRef,
@@ -35,7 +39,7 @@ export const lineText = (
   if (section === "title" || section === "summary") return body[section];
   if (section === "tools") return body.tools.find((tool) => tool === key);
   const row = outlineOf(body, section).find((one) => one.key === key);
-  return row && rowText(row, units);
+  return row && rowText(row, { body, units });
 };
 
 const readIngredients = (
@@ -50,10 +54,11 @@ const readIngredients = (
 
 /** The first line that was typed takes over the old one's id, and whatever we do not read again. */
 const readRows = (
-  { text, units }: LineEdit,
+  text: string,
   section: OutlinedSection,
   old: AnyRow | undefined,
-  { servings, newId }: { servings: number; newId: NewId },
+  view: View,
+  newId: NewId,
 ): AnyRow[] => {
   const unused = old?.line ? [old.line] : [];
   const over = (): { id: string } => unused.pop() ?? { id: newId() };
@@ -64,8 +69,8 @@ const readRows = (
     const headings = heading ? [{ heading }] : [];
     if (!rest) return headings;
     return section === "steps"
-      ? [...headings, { line: typedStep(rest, over(), units) }]
-      : [...headings, ...readIngredients(rest, over, { servings, units })];
+      ? [...headings, { line: typedStep(rest, over(), view) }]
+      : [...headings, ...readIngredients(rest, over, view)];
   });
 };
 
@@ -77,8 +82,9 @@ const editOutline = <Body extends Editable>(
 ): Body => {
   const rows = outlineOf(body, section);
   const old = rows.find(({ key }) => key === edit.key);
-  const typed = readRows(edit, section, old, { servings: body.servings, newId });
-  const shown = (some: AnyRow[]): string => some.map((row) => rowText(row, edit.units)).join("\n");
+  const view = { body, units: edit.units };
+  const typed = readRows(edit.text, section, old, view, newId);
+  const shown = (some: AnyRow[]): string => some.map((row) => rowText(row, view)).join("\n");
   if (shown(typed) === shown(old ? [old] : [])) return body;
 
   const edited = old ? rows.flatMap((row) => (row === old ? typed : [row])) : [...rows, ...typed];

@@ -1,9 +1,7 @@
 import { formatIngredient, nameForCount } from "../lines";
 import { scaleBody } from "../scaling";
-import type { Ingredient, IngredientFields, UnitSystem } from "../schemas";
-
-/** What the cook was looking at while typing. */
-export type View = { servings: number; units?: UnitSystem };
+import type { Ingredient, IngredientFields } from "../schemas";
+import type { View } from "./view";
 
 const UNREAD = {
   quantity: undefined,
@@ -46,7 +44,7 @@ const onOldAmount = (typed: Ingredient, old: Ingredient, servings: number): Ingr
 export const typedIngredient = (
   fields: IngredientFields,
   over: Ingredient | { id: string },
-  { servings, units }: View,
+  { body: { servings }, units }: View,
 ): Ingredient => {
   const typed = { ...over, ...UNREAD, ...fields };
   const text = formatIngredient(fields);

@@ -182,7 +182,9 @@ test("a shared file holds no text that the recipe's screen does not show, and re
   assertForAll((played) =>
     play(played, ({ file }) => {
       const sections = ["ingredients", "tools", "steps"];
-      const screen = [file.title, file.summary, ...sections.flatMap((one) => linesOf(file, one))];
+      const lines = sections.flatMap((one) => linesOf(file, one));
+      // A scaled step shows its written figures too, struck out.
+      const screen = [file.title, file.summary, ...lines, ...file.steps.map((step) => step.text)];
       const text = writeRecipeFile(sharedCopy({ ...file, fromAnotherApp: "private" }));
       const received = receivedCopy(readRecipeFile(text), newId());
 
