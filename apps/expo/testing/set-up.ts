@@ -4,6 +4,7 @@ import "react-native-gesture-handler/jestSetup";
 import "@shopify/flash-list/jestSetup";
 import { afterAll, beforeEach, jest } from "@jest/globals";
 import { disk } from "@recipe-writer/app/device/testing/disk";
+import { legacyFileSystem } from "@recipe-writer/app/device/testing/file-system";
 import {
   createMMKV,
   expoModules,
@@ -64,6 +65,7 @@ jest.doMock("react-native/Libraries/ReactNative/RendererProxy", () => ({
   // No view here has a native tag, and a capture needs one.
   findNodeHandle: (view: unknown) => (view ? 1 : null),
 }));
+jest.doMock("expo-file-system/legacy", () => legacyFileSystem);
 jest.doMock("react-native-mmkv", () => ({ createMMKV }));
 jest.doMock("react-native-worklets", () => require("react-native-worklets/src/mock"));
 jest.doMock(

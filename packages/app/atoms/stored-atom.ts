@@ -2,6 +2,8 @@ import { atom, type SetStateAction, type WritableAtom } from "jotai";
 import { atomWithLazy } from "jotai/utils";
 import { createMMKV } from "react-native-mmkv";
 import { z } from "zod";
+import { onStoredElsewhere } from "../device/other-tabs";
+import { appStore } from "./store";
 
 const storage = createMMKV({ id: "recipe-writer" });
 
@@ -25,6 +27,8 @@ const setAside = (key: string, text: string): void => {
   setTimeout(() => unreadableListener?.(key));
 };
 
+type Loaded<Value> = { text?: string; value: Value };
+
 type StoredAtomOptions<Value> = {
   /** Also names the value to the cook, should it be unreadable. */
   key: string;
@@ -42,7 +46,7 @@ export const storedAtom = <Value>({
 }: StoredAtomOptions<Value>): WritableAtom<Value, [SetStateAction<Value>], void> => {
   const envelope = z.object({ version: z.literal(version), value: schema });
 
-  const load = (): { text?: string; value: Value } => {
+  const load = (): Loaded<Value> => {
     const text = storage.getString(key);
     if (text === undefined) return { value: initial };
     try {
@@ -54,12 +58,15 @@ export const storedAtom = <Value>({
   };
 
   const loaded = atomWithLazy(load);
+  const latest = (known: Loaded<Value>): Loaded<Value> =>
+    storage.getString(key) === known.text ? known : load();
+  onStoredElsewhere(() => appStore.set(loaded, latest));
 
   return atom(
     (get) => get(loaded).value,
     (get, set, update) => {
-      // A second browser tab may have written since this one read.
-      const current = storage.getString(key) === get(loaded).text ? get(loaded) : load();
+      // Word of another tab's write may still be on its way.
+      const current = latest(get(loaded));
       const value = update instanceof Function ? update(current.value) : update;
       const text = JSON.stringify({ version, value });
       try {

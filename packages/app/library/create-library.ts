@@ -1,5 +1,4 @@
-import { readsTheSame } from "@recipe-writer/core/diff";
-import { RecipeFileError, readRecipeFile } from "@recipe-writer/core/files";
+import { RecipeFileError } from "@recipe-writer/core/files";
 import {
   applyAction,
   createRecipe,
@@ -7,22 +6,27 @@ import {
   editBody,
   type Origin,
   type RecipeAction,
-  receivedCopy,
 } from "@recipe-writer/core/recipe";
-import type { NewId, Recipe, RecipeBody } from "@recipe-writer/core/schemas";
+import type { Recipe, RecipeBody } from "@recipe-writer/core/schemas";
 import type { Cache } from "../device/cache/contract";
-import type { RecipeFolders } from "../device/recipe-folder/contract";
-import { filesOfRecipe, type RecipeFile } from "./catalog";
-import { RecipeGone } from "./errors";
+import { type RecipeFolders, UnreadFile } from "../device/recipe-folder/contract";
+import { createCloudBases } from "./cloud-bases";
+import { deleteRecipe } from "./delete-recipe";
+import { deliverWaiting } from "./deliver";
+import { CloudUnavailable, RecipeGone } from "./errors";
 import type { Place } from "./file-index";
-import { moveRecipes } from "./move-recipes";
+import { type Found, findRecipe, mayExist } from "./find-recipe";
+import { receiveFile } from "./receive-file";
+import { createRecipeFiles, toStored } from "./recipe-files";
 import { saveRecipe } from "./save-recipe";
-import { CloudUnavailable, createShelf } from "./shelf";
 import { createSurvey, type LibraryState } from "./survey";
+import { switchStorage } from "./switch-storage";
+import type { Surroundings, Workings } from "./workings";
 
 export type Library = {
   state(): LibraryState;
   subscribe(listener: () => void): () => void;
+  /** Also hands the cloud drive whatever was saved while it was away. */
   rescan(): Promise<void>;
   readRecipe(id: string): Promise<Recipe>;
   /** The same id twice gives one file. */
@@ -33,125 +37,109 @@ export type Library = {
   switchStorage(target: Place): Promise<void>;
 };
 
-export type LibraryParts = {
+export type LibraryParts = Surroundings & {
   folders: RecipeFolders;
   cache: Cache;
-  storage: { get(): Place; set(place: Place): void };
   /** The recipe as it is on screen, which is all there is while its cloud drive is away. */
   lastSeen(id: string): Recipe | undefined;
-  onSaved(recipe: Recipe): void;
-  onNotice(message: string): void;
-  newId: NewId;
 };
 
-const explain = (cause: unknown): Error =>
-  cause instanceof RecipeFileError
+const explain = (cause: unknown): never => {
+  throw cause instanceof RecipeFileError || cause instanceof UnreadFile
     ? new Error(`Couldn't open the recipe file. ${cause.message}`)
-    : (cause as Error);
+    : cause;
+};
 
-export const createLibrary = (parts: LibraryParts): Library => {
-  const { folders, storage, newId, onNotice } = parts;
-  const survey = createSurvey(folders, parts.cache, () => storage.get() === "cloud");
-  const { index, state, unreachable, rescan } = survey;
-  const shelf = createShelf(folders, index);
+export const createLibrary = ({ folders, cache, lastSeen, ...rest }: LibraryParts): Library => {
+  const { storage, newId } = rest;
+  const survey = createSurvey(folders, cache, () => storage.get() === "cloud");
+  // These may linger on a screen, from where a late save must not bring them back.
+  const deleted = new Set<string>();
+  const library: Workings = {
+    ...rest,
+    onSaved: (recipe) => {
+      deleted.delete(recipe.id);
+      rest.onSaved(recipe);
+    },
+    survey,
+    files: createRecipeFiles(folders, survey.index),
+    bases: createCloudBases(folders.bases),
+  };
 
-  const filesOf = (id: string): RecipeFile[] => filesOfRecipe(index.files(), id);
-
-  // Writes take turns, so that each starts from the last one's file.
+  // Writes take turns, those of other tabs too, so that each starts from the last one's file.
   let lastWrite: Promise<unknown> = survey.restored;
   const inTurn = <Result>(work: () => Promise<Result>): Promise<Result> => {
-    const result = lastWrite.then(work).catch((cause: unknown) => Promise.reject(explain(cause)));
+    const result = lastWrite.then(() => folders.exclusively(work)).catch(explain);
     lastWrite = result.catch(() => undefined);
     return result;
   };
 
-  const readIndexed = async (id: string): Promise<Recipe | undefined> => {
-    const [file] = filesOf(id);
-    const recipe = file && (await shelf.read(file));
-    return recipe && recipe.id === file.listing.id ? { ...recipe, id } : undefined;
+  const load = async (id: string): Promise<Found> => {
+    const found = await findRecipe(library, id).catch((error: unknown) => {
+      if (!(error instanceof CloudUnavailable)) throw error;
+      if (deleted.has(id)) return undefined;
+      const seen = lastSeen(id);
+      if (!seen) throw error;
+      return { ...toStored(seen), files: [] };
+    });
+    if (!found) throw new RecipeGone();
+    return found;
   };
 
-  /** Always from the file: what changed outside the app wins over what is on screen. */
-  const load = async (id: string): Promise<Recipe> => {
+  const existing = async (id: string, title: string): Promise<Recipe | undefined> => {
+    if (!(await mayExist(library, { id, title }))) return undefined;
+    return load(id).then(
+      ({ recipe }) => recipe,
+      () => undefined,
+    );
+  };
+
+  const updateRecipe = async (id: string, action: RecipeAction): Promise<Recipe> => {
+    const before = await load(id);
+    const { recipe } = before;
     try {
-      const recipe = (await readIndexed(id)) ?? (await rescan().then(() => readIndexed(id)));
-      if (recipe) return recipe;
-      if (unreachable().includes("cloud")) throw new CloudUnavailable();
-      throw new RecipeGone();
+      const next = applyAction(recipe, action, new Date(), newId);
+      if (next !== recipe) return await saveRecipe(library, next, before);
     } catch (error) {
-      const seen = error instanceof CloudUnavailable && parts.lastSeen(id);
-      if (seen) return seen;
-      throw error;
+      if (!(error instanceof EditConflict && action.type === "edited")) throw error;
+      const mine = editBody(action.base, action.edit, newId);
+      await saveRecipe(library, createRecipe(mine, { ...recipe, id: newId(), now: new Date() }));
+      library.onNotice(
+        "That line also changed outside the app. Your version is a second recipe in the Library",
+      );
     }
-  };
-
-  const save = async (recipe: Recipe): Promise<Recipe> => {
-    const { fellBack } = await saveRecipe(shelf, storage.get(), recipe, filesOf(recipe.id));
-    parts.onSaved(recipe);
-    if (fellBack) onNotice("Your cloud drive isn't available, so this was saved on the device");
+    library.onSaved(recipe);
     return recipe;
   };
 
-  const existing = async (id: string): Promise<Recipe | undefined> => {
-    await survey.scannedOnce();
-    return filesOf(id).length > 0 ? load(id) : undefined;
-  };
-
   return {
-    state,
+    state: survey.state,
     subscribe: survey.subscribe,
-    rescan: () => rescan(),
-    readRecipe: (id) =>
-      lastWrite.then(() => load(id)).catch((cause: unknown) => Promise.reject(explain(cause))),
+    rescan: async () => {
+      await lastWrite.then(() => survey.rescan());
+      const waits = storage.get() === "cloud" && survey.index.holdsAny("device");
+      if (waits) await inTurn(() => survey.rescan().then(() => deliverWaiting(library)));
+    },
+    readRecipe: (id) => lastWrite.then(async () => (await load(id)).recipe).catch(explain),
     addRecipe: (body, { id, ...origin }) =>
       inTurn(
         async () =>
-          (id && (await existing(id))) ||
-          save(createRecipe(body, { ...origin, id: id ?? newId(), now: new Date() })),
+          (id && (await existing(id, body.title))) ||
+          saveRecipe(
+            library,
+            createRecipe(body, { ...origin, id: id ?? newId(), now: new Date() }),
+          ),
       ),
-    updateRecipe: (id, action) =>
-      inTurn(async () => {
-        const recipe = await load(id);
-        try {
-          const next = applyAction(recipe, action, new Date(), newId);
-          if (next !== recipe) return await save(next);
-        } catch (error) {
-          if (!(error instanceof EditConflict && action.type === "edited")) throw error;
-          const mine = editBody(action.base, action.edit, newId);
-          await save(createRecipe(mine, { ...recipe, id: newId(), now: new Date() }));
-          onNotice(
-            "That line also changed outside the app. Your version is a second recipe in the Library",
-          );
-        }
-        parts.onSaved(recipe);
-        return recipe;
-      }),
+    updateRecipe: (id, action) => inTurn(() => updateRecipe(id, action)),
     deleteRecipe: (id) =>
       inTurn(async () => {
-        for (const file of filesOf(id)) await shelf.remove(file);
+        await deleteRecipe(library, id);
+        deleted.add(id);
       }),
-    receiveRecipeFile: (text) =>
-      inTurn(async () => {
-        const received = readRecipeFile(text);
-        const own = await existing(received.id);
-        const bringsNothingNew =
-          own && readsTheSame(own, received) && (own.tested || !received.tested);
-        return bringsNothingNew ? own : save(receivedCopy(received, own ? newId() : received.id));
-      }),
+    receiveRecipeFile: (text) => inTurn(() => receiveFile(library, text, existing)),
     switchStorage: async (target) => {
       if (target === "cloud" && !(await folders.chooseCloud())) throw new CloudUnavailable();
-      return inTurn(async () => {
-        try {
-          await rescan(target === "cloud" || storage.get() === "cloud");
-          if (unreachable().includes(target)) throw new Error("That folder can't be reached");
-          const leftBehind =
-            unreachable().length + state().skipped.filter(({ place }) => place !== target).length;
-          await moveRecipes(shelf, state(), target, () => storage.set(target));
-          if (leftBehind > 0) onNotice("Files that couldn't be read were left where they are");
-        } finally {
-          await rescan();
-        }
-      });
+      return inTurn(() => switchStorage(library, target));
     },
   };
 };

@@ -1,9 +1,10 @@
 import { checkFileSize, RecipeFileError, readRecipeFile } from "@recipe-writer/core/files";
 import type { Recipe, Settings } from "@recipe-writer/core/schemas";
+import pLimit from "p-limit";
 import type { Cache } from "../device/cache/contract";
-import type { FolderEntry, RecipeFolder } from "../device/recipe-folder/contract";
+import { type FolderEntry, type RecipeFolder, UnreadFile } from "../device/recipe-folder/contract";
 import { fingerprint } from "./fingerprint";
-import { type Listing, listingOf } from "./listing";
+import { LISTING_VERSION, type Listing, listingOf } from "./listing";
 
 export type Place = Settings["storage"];
 export type FileAt = { place: Place; name: string };
@@ -14,6 +15,7 @@ export type IndexedFile = FolderEntry &
 
 export type FileIndex = {
   files(): IndexedFile[];
+  holdsAny(place: Place): boolean;
   put(file: IndexedFile): void;
   drop(file: FileAt): void;
   /** Fills the index from the cache. */
@@ -22,24 +24,31 @@ export type FileIndex = {
   scan(place: Place, folder: RecipeFolder | undefined): Promise<void>;
 };
 
-// Raise the number when a Listing, or how it is worked out, changes.
-const CACHE_KEY = "library-index-2";
+const CACHE_KEY = `library-index-${LISTING_VERSION}`;
 const CACHE_DELAY_MS = 1_000;
 const FIRST_BATCH = 24;
 const LARGEST_BATCH = 200;
+// Few enough that the read behind a tap does not queue behind a whole batch.
+const READS_AT_ONCE = 12;
+// A time that matches no file's, which makes the next scan try again.
+const NEVER = -1;
 
 const keyOf = ({ place, name }: FileAt): string => `${place}/${name}`;
+
+export const contentOf = (text: string): string => `${text.length}-${fingerprint(text)}`;
+
+export const mayBeReadLater = ({ modifiedAt }: IndexedFile): boolean => modifiedAt === NEVER;
 
 export const indexed = (
   place: Place,
   entry: FolderEntry,
   text: string,
   recipe: Recipe,
-): IndexedFile => ({
+): Extract<IndexedFile, { listing: Listing }> => ({
   ...entry,
   place,
   listing: listingOf(recipe),
-  content: `${text.length}-${fingerprint(text)}`,
+  content: contentOf(text),
 });
 
 export const isUnchanged = (
@@ -58,8 +67,8 @@ const inspect = async (
     return indexed(place, entry, text, readRecipeFile(text));
   } catch (error) {
     if (error instanceof RecipeFileError) return { ...entry, place, problem: error.message };
-    // The file itself may be fine, so a time that matches none makes the next scan try again.
-    return { ...entry, modifiedAt: -1, place, problem: "It couldn't be read just now" };
+    const problem = error instanceof UnreadFile ? error.message : "It couldn't be read just now";
+    return { ...entry, modifiedAt: NEVER, place, problem };
   }
 };
 
@@ -79,6 +88,7 @@ export const createFileIndex = (cache: Cache, onChange: () => void): FileIndex =
 
   return {
     files: () => [...known.values()],
+    holdsAny: (place) => [...known.values()].some((file) => file.place === place),
     put: (file) => {
       known.set(keyOf(file), file);
       changed();
@@ -112,9 +122,10 @@ export const createFileIndex = (cache: Cache, onChange: () => void): FileIndex =
       const unread = entries
         .filter((entry) => !isUnchanged(before.get(keyOf({ place, name: entry.name })), entry))
         .sort((a, b) => b.modifiedAt - a.modifiedAt);
+      const limit = pLimit(READS_AT_ONCE);
       for (let size = FIRST_BATCH; folder && unread.length > 0; size = LARGEST_BATCH) {
         const batch = await Promise.all(
-          unread.splice(0, size).map((entry) => inspect(place, folder, entry)),
+          unread.splice(0, size).map((entry) => limit(inspect, place, folder, entry)),
         );
         for (const file of batch) if (isUntouched(keyOf(file))) known.set(keyOf(file), file);
         changed();

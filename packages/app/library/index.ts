@@ -4,11 +4,11 @@ import { type UseQueryOptions, type UseQueryResult, useQuery } from "@tanstack/r
 import { randomUUID } from "expo-crypto";
 import { useFocusEffect } from "expo-router";
 import { useCallback, useState } from "react";
+import { queryClient } from "../atoms/query-client";
 import { changeSettings, settingsAtom } from "../atoms/settings";
 import { appStore } from "../atoms/store";
 import { cache } from "../device/cache";
 import { recipeFolders } from "../device/recipe-folder";
-import { queryClient } from "../provider/query-client";
 import { createLibrary } from "./create-library";
 import type { LibraryState } from "./survey";
 

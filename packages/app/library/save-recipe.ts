@@ -1,56 +1,52 @@
-import { RecipeFileError, slugOf } from "@recipe-writer/core/files";
+import { RecipeFileError } from "@recipe-writer/core/files";
 import type { Recipe } from "@recipe-writer/core/schemas";
-import type { RecipeFile } from "./catalog";
-import type { IndexedFile, Place } from "./file-index";
-import { CloudUnavailable, type Shelf } from "./shelf";
+import { deliverWaiting } from "./deliver";
+import { CloudUnavailable } from "./errors";
+import type { Found } from "./find-recipe";
+import { toStored } from "./recipe-files";
+import type { Workings } from "./workings";
 
-/** `files` are the recipe's own file and its exact copies; none for a new recipe. */
-const store = async (
-  shelf: Shelf,
-  place: Place,
-  recipe: Recipe,
-  files: RecipeFile[],
-): Promise<void> => {
-  const [own, ...copies] = files;
-  // Its own file is written first, so a crash before the move leaves two equal files, not rivals.
-  const saved: IndexedFile = await (own
-    ? shelf.write(own.place, recipe, own.name)
-    : shelf.write(place, recipe));
-  const moves = own && (own.place !== place || slugOf(own.listing.title) !== slugOf(recipe.title));
+/** Says whether the recipe now waits on the device for the cloud drive. */
+const store = async (library: Workings, recipe: Recipe, before?: Found): Promise<boolean> => {
+  const { files, bases, storage } = library;
+  const stored = toStored(recipe);
+  const place = before ? before.files[0]?.place : storage.get();
 
-  // The recipe is safe by now, so tidying up may fail quietly.
+  if (place === "device") {
+    await files.write("device", stored, before?.files);
+    return storage.get() === "cloud";
+  }
   try {
-    for (const copy of copies) await shelf.removeIfUnchanged(copy);
-    if (!moves) return;
-    await shelf.write(place, recipe);
-    await shelf.removeIfUnchanged(saved);
-  } catch {}
+    if (!place) throw new CloudUnavailable();
+    await files.write("cloud", stored, before?.files);
+    return false;
+  } catch (error) {
+    if (!(error instanceof CloudUnavailable)) throw error;
+    await bases.set(recipe.id, before?.text);
+    await files.write("device", stored);
+    return true;
+  }
 };
 
-/** Saves to `place`, or to the device when the cloud drive is away. Says whether it had to. */
+/** Saves over the version `before`, or as a new recipe. The device stands in for an absent drive. */
 export const saveRecipe = async (
-  shelf: Shelf,
-  place: Place,
+  library: Workings,
   recipe: Recipe,
-  files: RecipeFile[] = [],
-): Promise<{ fellBack: boolean }> => {
-  try {
-    await store(shelf, place, recipe, files);
-    return { fellBack: false };
-  } catch (cause) {
-    if (cause instanceof CloudUnavailable) {
-      await saveRecipe(
-        shelf,
-        "device",
-        recipe,
-        files.filter((file) => file.place === "device"),
-      );
-      return { fellBack: true };
-    }
+  before?: Found,
+): Promise<Recipe> => {
+  const waits = await store(library, recipe, before).catch((cause: unknown) => {
     const reason =
       cause instanceof RecipeFileError
         ? cause.message
         : "Free some space on this device and try again";
     throw new Error(`Couldn't save the recipe. ${reason}`, { cause });
+  });
+  library.onSaved(recipe);
+  if (!waits) return recipe;
+
+  await library.survey.rescan();
+  if (!(await deliverWaiting(library)).includes(recipe.id)) {
+    library.onNotice("Your cloud drive isn't available, so this was saved on the device");
   }
+  return recipe;
 };

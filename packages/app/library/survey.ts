@@ -1,10 +1,10 @@
 import type { Cache } from "../device/cache/contract";
 import type { RecipeFolders } from "../device/recipe-folder/contract";
-import { type Catalog, catalogOf } from "./catalog";
+import { type Catalog, contentsOf } from "./catalog";
+import { CloudUnavailable } from "./errors";
 import { createFileIndex, type FileIndex, type Place } from "./file-index";
-import { CloudUnavailable } from "./shelf";
 
-export type LibraryState = Catalog & {
+export type LibraryState = Omit<Catalog, "filesById"> & {
   /** Until the first scan ends, the recipes are the index's guess. */
   scanned: boolean;
   unreachable: Place[];
@@ -16,10 +16,11 @@ export type Survey = {
   /** Settles once the index holds what its cache did. */
   restored: Promise<void>;
   state(): LibraryState;
-  unreachable(): Place[];
   subscribe(listener: () => void): () => void;
   /** Scans take turns. */
   rescan(withCloud?: boolean): Promise<void>;
+  /** Quick while the recipes are in the cloud drive, since few then lie on the device. */
+  rescanDevice(): Promise<void>;
   scannedOnce(): Promise<void>;
 };
 
@@ -66,15 +67,15 @@ export const createSurvey = (
     index,
     restored,
     state: () => {
-      current ??= { ...catalogOf(index.files()), ...scan };
+      current ??= { ...contentsOf(index.files()), ...scan };
       return current;
     },
-    unreachable: () => scan.unreachable,
     subscribe: (listener) => {
       listeners.add(listener);
       return () => listeners.delete(listener);
     },
     rescan,
     scannedOnce: () => firstScan ?? rescan(),
+    rescanDevice: () => index.scan("device", folders.device).catch(() => undefined),
   };
 };

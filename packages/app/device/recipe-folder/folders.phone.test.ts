@@ -90,6 +90,13 @@ describe.each([device, cloud])("the $volume folder", ({ volume, at, first, reope
     expect(await contentsOf(folder)).toEqual({ "My Pie #2.RECIPE": "from elsewhere" });
   });
 
+  test("refuses a file that is not UTF-8", async () => {
+    const folder = await first();
+    fs.mkdirSync(at(), { recursive: true });
+    fs.writeFileSync(at(SOUP), "crème", "latin1");
+    await expect(folder.read(SOUP)).rejects.toThrow("not UTF-8");
+  });
+
   test("never shows half a file to a read during saves", async () => {
     const folder = await first();
     const versions = ["first ".repeat(50), "second", "third ".repeat(20)];
@@ -170,6 +177,25 @@ describe.each([device, cloud])("the $volume folder", ({ volume, at, first, reope
       expect(await (await reopen()).read(SOUP)).toBe("edited on a laptop");
     }
   });
+});
+
+test("a scan of 1,000 files gives way to the screen, and to a save", async () => {
+  const folder = await device.first();
+  fs.mkdirSync(device.at(), { recursive: true });
+  for (let n = 0; n < 1_000; n++) fs.writeFileSync(device.at(`${n}.recipe`), "");
+  const lookUps = jest.spyOn(fs, "existsSync");
+  const betweenFrames: number[] = [];
+  const frames = setInterval(() => {
+    betweenFrames.push(lookUps.mock.calls.length);
+    lookUps.mockClear();
+  });
+
+  const scan = folder.list();
+  expect(await Promise.race([scan, folder.write(SOUP, "saved")])).toMatchObject({ name: SOUP });
+  expect(await scan).toHaveLength(1_000);
+  clearInterval(frames);
+  expect(Math.max(...betweenFrames, lookUps.mock.calls.length)).toBeLessThan(100);
+  lookUps.mockRestore();
 });
 
 describe("a cloud folder that vanishes", () => {

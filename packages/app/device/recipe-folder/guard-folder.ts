@@ -1,11 +1,16 @@
 import pLimit from "p-limit";
 import type { RecipeFolder } from "./contract";
 
+type FolderOf<Listed> = Omit<RecipeFolder, "list"> & { list(): Promise<Listed> };
+
 /**
  * Makes a folder whose saves take several steps look whole from outside. Calls run one at a time,
  * and `recover` clears up an unfinished save first: at launch, and after any save that fails.
  */
-export const guardFolder = (folder: RecipeFolder, recover: () => Promise<void>): RecipeFolder => {
+export const guardFolder = <Listed>(
+  folder: FolderOf<Listed>,
+  recover: () => Promise<void>,
+): FolderOf<Listed> => {
   const oneAtATime = pLimit(1);
   let settled = false;
 

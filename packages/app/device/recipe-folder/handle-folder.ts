@@ -1,5 +1,6 @@
 import { isRecipeFileName } from "@recipe-writer/core/files";
 import type { FolderEntry, RecipeFolder } from "./contract";
+import { decodeFile } from "./decode-file";
 
 type MovableFile = FileSystemFileHandle & {
   move(directory: FileSystemDirectoryHandle, name: string): Promise<void>;
@@ -70,7 +71,7 @@ export const createHandleFolder = (
   stat: async (name) => (await open()).getFileHandle(name).then(describe).catch(ignoreMissing),
   read: async (name) => {
     const handle = await (await open()).getFileHandle(name);
-    return (await handle.getFile()).text();
+    return decodeFile(await (await handle.getFile()).arrayBuffer());
   },
   write: async (name, text) => {
     const directory = await open();

@@ -1,6 +1,6 @@
 import { isRecipeFileName } from "@recipe-writer/core/files";
 import { CloudStorage, CloudStorageProvider, CloudStorageScope } from "react-native-cloud-storage";
-import type { FolderEntry, RecipeFolder } from "./contract";
+import { type FolderEntry, type RecipeFolder, UnreadFile } from "./contract";
 
 const POLL_MS = 250;
 const POLLS = 20;
@@ -27,7 +27,7 @@ const isThere = async (name: string): Promise<boolean> => {
   if (await icloud.exists(name)) return true;
   if (!(await icloud.exists(placeholderOf(name)))) return false;
   if (await download(name)) return true;
-  throw new Error("This recipe is still downloading from iCloud");
+  throw new UnreadFile("It is still downloading from iCloud");
 };
 
 const describe = async (name: string): Promise<FolderEntry> => {
@@ -52,7 +52,10 @@ const folder: RecipeFolder = {
   stat: async (name) => ((await isThere(name)) ? describe(name) : undefined),
   read: async (name) => {
     await isThere(name);
-    return icloud.readFile(name);
+    // Foundation decodes strictly, and the library gives one error for that and for a failed read.
+    return icloud.readFile(name).catch((cause: unknown) => {
+      throw new UnreadFile("It couldn't be read, or its text is not UTF-8", { cause });
+    });
   },
   // The library writes with Foundation's `atomically: true`.
   write: async (name, text) => {

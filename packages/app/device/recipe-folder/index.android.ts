@@ -27,6 +27,7 @@ const openPicked = async (): Promise<RecipeFolder | undefined> => {
 /** The cloud folder is any that the cook picks. Android keeps the grant across restarts. */
 export const recipeFolders = {
   device: createLocalFolder(new Directory(Paths.document, "recipes")),
+  bases: createLocalFolder(new Directory(Paths.document, "cloud-bases")),
   openCloud: () => openPicked().catch(() => undefined),
   chooseCloud: async () => {
     // Closing the picker rejects.
@@ -34,4 +35,5 @@ export const recipeFolders = {
     if (picked) await choices.write(CHOICE, picked.uri);
     return picked !== undefined;
   },
+  exclusively: (work) => work(),
 } satisfies RecipeFolders;

@@ -1,5 +1,5 @@
 import { get, set } from "idb-keyval";
-import type { RecipeFolders } from "./contract";
+import type { RecipeFolder, RecipeFolders } from "./contract";
 import { createHandleFolder } from "./handle-folder";
 
 type Access = { mode: "readwrite" };
@@ -27,13 +27,17 @@ const isReachable = async (directory: PickedDirectory): Promise<boolean> => {
     );
 };
 
-let siteDirectory: FileSystemDirectoryHandle | undefined;
-const siteFolder = createHandleFolder(async () => {
-  siteDirectory ??= await (await navigator.storage.getDirectory()).getDirectoryHandle("recipes", {
-    create: true,
+const createSiteFolder = (name: string): RecipeFolder => {
+  let directory: FileSystemDirectoryHandle | undefined;
+  return createHandleFolder(async () => {
+    directory ??= await (await navigator.storage.getDirectory()).getDirectoryHandle(name, {
+      create: true,
+    });
+    return directory;
   });
-  return siteDirectory;
-});
+};
+
+const siteFolder = createSiteFolder("recipes");
 let hasAskedToPersist = false;
 
 /** The device folder is private to the site. The cloud folder is any that a drive keeps in sync. */
@@ -47,6 +51,7 @@ export const recipeFolders = {
       return siteFolder.write(name, text);
     },
   },
+  bases: createSiteFolder("cloud-bases"),
   openCloud: async () => {
     const directory = await get<PickedDirectory>(CLOUD_KEY);
     if (!directory || !(await isReachable(directory))) return undefined;
@@ -59,4 +64,5 @@ export const recipeFolders = {
     if (directory) await set(CLOUD_KEY, directory);
     return directory !== undefined;
   },
+  exclusively: (work) => navigator.locks.request("recipe-folders", work),
 } satisfies RecipeFolders;

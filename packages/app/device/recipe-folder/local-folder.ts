@@ -1,9 +1,13 @@
 import { isRecipeFileName } from "@recipe-writer/core/files";
 import { Directory, File } from "expo-file-system";
+import { readDirectoryAsync } from "expo-file-system/legacy";
 import type { FolderEntry, RecipeFolder } from "./contract";
+import { decodeFile } from "./decode-file";
 import { guardFolder } from "./guard-folder";
 
 const DRAFT = ".draft";
+// Asking for a file's size holds the JavaScript thread, so a scan lets a frame through this often.
+const FILES_A_FRAME = 32;
 
 const describe = (file: File): FolderEntry => {
   const { size = 0, modificationTime = 0 } = file.info();
@@ -30,14 +34,16 @@ export const createLocalFolder = (directory: Directory): RecipeFolder => {
     }
   };
 
-  return guardFolder(
+  const folder = guardFolder(
     {
+      // The library's newer listing is synchronous, and makes a native object of every file.
       list: async () =>
-        (directory.exists ? filesIn(directory) : [])
-          .filter((file) => isRecipeFileName(file.name))
-          .map(describe),
-      stat: async (name) => (fileAt(name).exists ? describe(fileAt(name)) : undefined),
-      read: (name) => fileAt(name).text(),
+        (directory.exists ? await readDirectoryAsync(directory.uri) : []).filter(isRecipeFileName),
+      stat: async (name) => {
+        const file = fileAt(name);
+        return file.exists ? describe(file) : undefined;
+      },
+      read: (name) => fileAt(name).bytes().then(decodeFile),
       write: async (name, text) => {
         staging.create({ intermediates: true, idempotent: true });
         const file = new File(staging, name + DRAFT);
@@ -52,4 +58,17 @@ export const createLocalFolder = (directory: Directory): RecipeFolder => {
     },
     recover,
   );
+
+  return {
+    ...folder,
+    list: async () => {
+      const names = await folder.list();
+      const entries: (FolderEntry | undefined)[] = [];
+      for (const name of names) {
+        entries.push(await folder.stat(name));
+        if (entries.length % FILES_A_FRAME === 0) await new Promise((next) => setTimeout(next));
+      }
+      return entries.filter((entry) => entry !== undefined);
+    },
+  };
 };

@@ -1,7 +1,9 @@
 import { isRecipeFileName } from "@recipe-writer/core/files";
 import { requireNativeModule } from "expo";
 import { Directory, File, FileMode } from "expo-file-system";
-import type { FolderEntry, RecipeFolder } from "./contract";
+import type { FolderEntry } from "./contract";
+import { decodeFile } from "./decode-file";
+import type { InPlaceFolder } from "./journalled-folder";
 
 type Document = FolderEntry & { uri: string };
 
@@ -24,7 +26,7 @@ const overwrite = async (file: File, text: string): Promise<void> => {
 };
 
 /** A folder from Android's picker. It cannot rename, so its writes are not whole by themselves. */
-export const createPickedFolder = (treeUri: string): RecipeFolder => {
+export const createPickedFolder = (treeUri: string): InPlaceFolder => {
   let lastListed = new Map<string, Document>();
 
   const listDocuments = async (): Promise<Map<string, Document>> => {
@@ -39,6 +41,9 @@ export const createPickedFolder = (treeUri: string): RecipeFolder => {
     if (!document) throw new Error(`${name} is not in the cloud folder`);
     return document;
   };
+  // Listing again for each read would make a rescan quadratic.
+  const readBytes = async (name: string): Promise<Uint8Array> =>
+    new File((lastListed.get(name) ?? (await findExisting(name))).uri).bytes();
 
   return {
     list: async () =>
@@ -49,8 +54,8 @@ export const createPickedFolder = (treeUri: string): RecipeFolder => {
       const document = await find(name);
       return document && toEntry(document);
     },
-    // Listing again for each read would make a rescan quadratic.
-    read: async (name) => new File((lastListed.get(name) ?? (await findExisting(name))).uri).text(),
+    readBytes,
+    read: (name) => readBytes(name).then(decodeFile),
     write: async (name, text) => {
       const existing = await find(name);
       // With any other type, Android adds that type's extension to the name.

@@ -30,7 +30,7 @@ export const CloudStorageCloudKit = {
   fileExists: async (name: string, scope: string) => fs.existsSync(inDocuments(name, scope)),
   listFiles: async (name: string, scope: string) => fs.readdirSync(inDocuments(name, scope)),
   readFile: async (name: string, scope: string) =>
-    fs.readFileSync(inDocuments(name, scope), "utf8"),
+    new TextDecoder("utf-8", { fatal: true }).decode(fs.readFileSync(inDocuments(name, scope))),
   statFile: async (name: string, scope: string) => {
     const { size, mtimeMs, birthtimeMs } = fs.statSync(inDocuments(name, scope));
     return { size, mtimeMs, birthtimeMs, isFile: true, isDirectory: false };

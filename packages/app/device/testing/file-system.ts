@@ -64,6 +64,11 @@ class FileSystemFile extends NativePath {
     return fs.readFileSync(this.path, "utf8");
   }
 
+  async bytes() {
+    disk.reach(this.path);
+    return new Uint8Array(fs.readFileSync(this.path));
+  }
+
   /** Not atomic, and on a document it does not truncate. */
   async write(text: string) {
     if (!this.exists) this.refuseDocuments();
@@ -120,6 +125,13 @@ class FileSystemDirectory extends NativePath {
     }));
   }
 }
+
+export const legacyFileSystem = {
+  readDirectoryAsync: async (uri: string) => {
+    disk.reach(pathOf(uri));
+    return fs.readdirSync(pathOf(uri));
+  },
+};
 
 export const FileSystem = {
   FileSystemFile,

@@ -35,7 +35,9 @@ export const StorageCard = (): ReactElement => {
         </View>
       ) : (
         <Text variant="small" tone="muted">
-          Each recipe is one file. Switching moves them all.
+          {storage === "device"
+            ? "Each recipe is one file. Switching moves them all to your cloud drive."
+            : "Each recipe is one file. Switching copies them here, and your cloud drive keeps its own."}
         </Text>
       )}
       {move.isError && (

@@ -1,10 +1,12 @@
 import { randomUUID } from "node:crypto";
 import { existsSync, mkdirSync, mkdtempSync } from "node:fs";
-import { readdir, readFile, rename, rm, stat, writeFile } from "node:fs/promises";
+import { readdir, readFile, rename, rm, stat, utimes, writeFile } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { isRecipeFileName } from "@recipe-writer/core/files";
 import { buildBody, sortText } from "@recipe-writer/core/sorting";
+import pLimit from "p-limit";
+import { decodeFile } from "../../device/recipe-folder/decode-file";
 import { createLibrary } from "../create-library";
 
 export const soup = (title = "Leek soup") =>
@@ -16,25 +18,37 @@ export const soup = (title = "Leek soup") =>
     randomUUID,
   );
 
-/** A library over two real folders. `before` runs ahead of every file operation, and may throw. */
-export const createDisk = () => {
+// Each write gets a second of its own, as a person's would, however fast a test runs.
+let clock = 1_700_000_000;
+
+/**
+ * One device's library over real folders. `before` runs ahead of every file operation, and may throw.
+ * Give a second device the first one's `path("cloud")`.
+ */
+export const createDisk = (sharedCloud?: string) => {
   const root = mkdtempSync(join(tmpdir(), "recipe-library-"));
   const cached = new Map<string, string>();
+  const exclusively = pLimit(1);
+  const hasCloud = () => !disk.isCloudAway && existsSync(disk.path("cloud"));
   const disk = {
     storage: "device",
+    isCloudAway: false,
     notices: [] as string[],
     before: (_operation: string, _place: string) => {},
-    path: (place: string, name = "") => join(root, place, name),
+    path: (place: string, name = "") =>
+      join((place === "cloud" && sharedCloud) || join(root, place), name),
     names: async (place: string) => (await readdir(disk.path(place))).sort(),
     remove: () => rm(root, { recursive: true }),
-    /** Starts the app again: only the files and the cache remain. */
+    /** Starts the app again, or in another tab: only the files and the cache are shared. */
     launch: () => {
       const seen = new Map();
-      return createLibrary({
+      const library = createLibrary({
         folders: {
           device: folder("device"),
-          openCloud: async () => (existsSync(disk.path("cloud")) ? folder("cloud") : undefined),
-          chooseCloud: async () => existsSync(disk.path("cloud")),
+          bases: folder("bases"),
+          openCloud: async () => (hasCloud() ? folder("cloud") : undefined),
+          chooseCloud: async () => hasCloud(),
+          exclusively,
         },
         cache: {
           get: async (key) => cached.get(key),
@@ -49,6 +63,8 @@ export const createDisk = () => {
         onNotice: (message) => disk.notices.push(message),
         newId: randomUUID,
       });
+      const readRecipe = async (id: string) => seen.set(id, await library.readRecipe(id)).get(id);
+      return { ...library, readRecipe };
     },
     cached,
   };
@@ -62,10 +78,12 @@ export const createDisk = () => {
       list: async () =>
         Promise.all((await disk.names(place)).filter(isRecipeFileName).map(describe)),
       stat: (name: string) => describe(name).catch(() => undefined),
-      read: (name: string) => readFile(disk.path(place, name), "utf8"),
+      read: (name: string) => readFile(disk.path(place, name)).then(decodeFile),
       write: async (name: string, text: string) => {
-        await writeFile(disk.path(place, ".draft"), text);
-        await rename(disk.path(place, ".draft"), disk.path(place, name));
+        const draft = disk.path(place, ".draft");
+        await writeFile(draft, text);
+        await utimes(draft, clock, clock++);
+        await rename(draft, disk.path(place, name));
         return describe(name);
       },
       remove: (name: string) => rm(disk.path(place, name), { force: true }),
@@ -80,6 +98,6 @@ export const createDisk = () => {
     return Object.fromEntries(watched);
   };
 
-  for (const place of ["device", "cloud"]) mkdirSync(disk.path(place));
+  for (const place of ["device", "bases", "cloud"]) mkdirSync(join(root, place));
   return disk;
 };

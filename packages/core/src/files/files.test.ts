@@ -47,15 +47,38 @@ test.each([
   ["empty", "", "damaged"],
   ["another kind of JSON", "[1, 2]", "not a recipe"],
   ["newer", JSON.stringify({ schemaVersion: 2 }), "newer version"],
-  ["out of range", JSON.stringify({ ...friedRice(), servings: 51 }), '"servings"'],
+  ["another program's", '{"name": "x"}', "not a recipe"],
   ["nested", `${"[".repeat(100_000)}${"]".repeat(100_000)}`, "levels deep"],
   ["huge", " ".repeat(5_000_001), "over 5 MB"],
 ])("a file that is %s is refused with the cause", (_, text, cause) => {
   expect(() => readRecipeFile(text)).toThrow(cause);
 });
 
+test.each([
+  ["steps.0.text", "a".repeat(10_001), "The text of step 1 is longer than 10,000 characters"],
+  ["servings", 51, "The number of servings is over 50"],
+  ["servings", 0, "The number of servings must be at least 1"],
+  ["servings", 2.5, "The number of servings must be a whole number"],
+  ["ingredients.1.quantity", "two", "The amount of ingredient 2 must be a number"],
+  ["ingredients.1.name", undefined, "The name of ingredient 2 is missing"],
+  ["tools", Array(101).fill("pan"), "The list of tools is longer than 100 lines"],
+  ["tools", [""], "Tool 1 is empty"],
+  [
+    "steps.0.timers",
+    [{ label: "", seconds: 90_000 }],
+    "The length in seconds of timer 1 of step 1 is over 86,400",
+  ],
+  ["createdAt", "May", "The date of writing is not in a form that the app can read"],
+])("a hand edit of %s is refused in plain words (%#)", (path, value, message) => {
+  const recipe = JSON.parse(writeRecipeFile(friedRice()));
+  const keys = path.split(".");
+  const last = keys.pop();
+  keys.reduce((part, key) => part[key], recipe)[last] = value;
+  expect(() => readRecipeFile(JSON.stringify(recipe))).toThrow(new Error(message));
+});
+
 test("a recipe that could not be read back is not written", () => {
-  expect(() => writeRecipeFile({ ...friedRice(), title: "" })).toThrow('"title"');
+  expect(() => writeRecipeFile({ ...friedRice(), title: "" })).toThrow("The title is empty");
   expect(() => writeRecipeFile({ ...friedRice(), extra: "豆".repeat(2_000_000) })).toThrow(
     "over 5 MB",
   );

@@ -1,5 +1,5 @@
-import type { z } from "zod";
 import { LIMITS, RECIPE_SCHEMA_VERSION, type Recipe, recipeSchema } from "../schemas";
+import { describeFault } from "./describe-fault";
 
 /** A text that is not a recipe file, or a recipe that cannot be one. The message says why. */
 export class RecipeFileError extends Error {}
@@ -15,12 +15,11 @@ export const nestsTooDeep = (json: unknown): boolean => {
   return level.length > 0;
 };
 
-const firstFault = ({ issues: [issue] }: z.ZodError): RecipeFileError =>
-  new RecipeFileError(
-    issue?.path.length
-      ? `Its "${issue.path.join(".")}" is not valid. ${issue.message}`
-      : "It is not a recipe",
-  );
+const checked = (json: unknown): Recipe => {
+  const { data, error } = recipeSchema.safeParse(json, { reportInput: true });
+  if (error) throw new RecipeFileError(describeFault(error));
+  return data;
+};
 
 export const checkFileSize = (size: number): void => {
   if (size > LIMITS.fileBytes) throw new RecipeFileError(`It is over ${LIMITS.fileBytes / 1e6} MB`);
@@ -47,17 +46,16 @@ export const readRecipeFile = (text: string): Recipe => {
   ) {
     throw new RecipeFileError("It was made by a newer version of Recipe Writer");
   }
-  const { data, error } = recipeSchema.safeParse(json);
-  if (error) throw firstFault(error);
-  return data;
+  if (!isContainer(json) || !("title" in json || "steps" in json)) {
+    throw new RecipeFileError("It is not a recipe");
+  }
+  return checked(json);
 };
 
 /** Refuses whatever `readRecipeFile` would, so that no save leaves a file that cannot be opened. */
 export const writeRecipeFile = (recipe: Recipe): string => {
-  const { data, error } = recipeSchema.safeParse(recipe);
-  if (error) throw firstFault(error);
   // The icon goes last, out of the way of someone reading the file.
-  const { iconPng, ...readable } = data;
+  const { iconPng, ...readable } = checked(recipe);
   const text = `${JSON.stringify({ ...readable, iconPng }, null, 2)}\n`;
   // Counted as the most bytes that the text could take: up to three for a character beyond ASCII.
   checkFileSize(text.length + 2 * text.replace(/[ -~\n]+/g, "").length);

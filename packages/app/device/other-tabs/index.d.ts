@@ -1,0 +1,3 @@
+import type { OnStoredElsewhere } from "./contract";
+
+export declare const onStoredElsewhere: OnStoredElsewhere;

@@ -1,0 +1,4 @@
+import type { OnStoredElsewhere } from "./contract";
+
+export const onStoredElsewhere: OnStoredElsewhere = (listener) =>
+  window.addEventListener("storage", listener);
