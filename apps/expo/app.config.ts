@@ -85,7 +85,8 @@ const plugins: ExpoConfig["plugins"] = [
       android: {
         // ML Kit's Prompt API needs Android 8.
         minSdkVersion: 26,
-        usesCleartextTraffic: process.env.EXPO_PUBLIC_API_URL?.startsWith("http:") ?? false,
+        // For a cook's own model at http://192.168…. Android cannot allow a range of addresses.
+        usesCleartextTraffic: true,
       },
     },
   ],

@@ -33,7 +33,7 @@ const projectFor = (platform) => {
     rootDir: root,
     roots: ["<rootDir>/packages", "<rootDir>/apps/expo"],
     testMatch: ["**/*.phone.test.ts?(x)"],
-    resolver: `${__dirname}/testing/resolver.js`,
+    resolver: "react-native-reanimated/jest/resolver",
     transform: {
       ...assets,
       "/node_modules/.*\\.m?[jt]sx?$": [scripts[0], babel],

@@ -117,16 +117,21 @@ test("a recipe is shared as a picture and as a file", async () => {
   ]);
 });
 
-test("an own key stays in the keychain, writes the recipe, and the phone draws its icon", async () => {
+test("an own key outlasts a restart in the keychain alone, and its recipe gets an icon", async () => {
   const key = "sk-only-in-the-keychain";
+  const before = await launch();
+  await before.tap("Settings");
+  await before.tap("Own key", "radio");
+  await before.tap("Other", "radio");
+  await before.type("OpenAI-compatible address", servers.model);
+  await before.type("Model", "scripted");
+  await before.type("Key", key);
+  await before.tap("Test");
+  await before.see(/^Key saved/);
+  await kill();
+
   const app = await launch();
   await app.tap("Settings");
-  await app.tap("Own key", "radio");
-  await app.tap("Other", "radio");
-  await app.type("OpenAI-compatible address", servers.model);
-  await app.type("Model", "scripted");
-  await app.type("Key", key);
-  await app.tap("Test");
   await app.see(/^Key saved/);
   await app.tap("Go back");
 
@@ -135,6 +140,8 @@ test("an own key stays in the keychain, writes the recipe, and the phone draws i
   const host = await app.screen.findByTestId("rasterise-host", { includeHiddenElements: true });
   await app.happen(host.props.onLayout);
   await app.waitFor(() => expect(storedRecipes()).toMatchObject([{ iconPng: STAND_IN_PNG }]));
+
+  expect(phone.preferences.get("quotas") ?? "").not.toMatch(/"usedToday":[1-9]/);
 
   const files = fs
     .readdirSync(disk.root, { recursive: true, encoding: "utf8" })

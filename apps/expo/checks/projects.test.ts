@@ -161,11 +161,15 @@ describe("the Android project", () => {
     );
   });
 
-  test("may use plain HTTP in a development build only", () => {
-    expect(application().$["android:usesCleartextTraffic"]).toBe("false");
-    expect(read("android/app/src/debug/AndroidManifest.xml")).toContain(
-      'android:usesCleartextTraffic="true"',
-    );
+  test("may reach a model on the local network over plain HTTP, in a release too", () => {
+    expect(application().$["android:usesCleartextTraffic"]).toBe("true");
+  });
+
+  test("keeps ML Kit whole in a minified release", () => {
+    const ofModule = (name: string) =>
+      readFileSync(join(APP_DIR, "modules/system-model/android", name), "utf8");
+    const [, rules] = /consumerProguardFiles '(.+)'/.exec(ofModule("build.gradle"));
+    expect(ofModule(rules)).toContain("-keep class com.google.mlkit.** { *; }");
   });
 
   test("backs the recipes up", () => {

@@ -1,1 +1,1 @@
-// Stands in for style sheets, which Jest cannot compile, and for what the bundles leave out.
+// Stands in for style sheets, which Jest cannot compile.
