@@ -4,7 +4,7 @@ import { randomUUID } from "expo-crypto";
 import { useEffect } from "react";
 import { appStore } from "../atoms/store";
 import { kitchenAtom } from "../features/inventory/kitchen-atom";
-import { shownLines } from "../features/recipe/shown-lines";
+import { shownLines } from "../features/recipe-lines/shown-lines";
 
 const AFTER_FIRST_PAINT_MS = 400;
 

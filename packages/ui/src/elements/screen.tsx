@@ -15,6 +15,8 @@ export const ScreenStrip = createContext<ReactNode>(null);
 
 export type ScreenProps = {
   title: string;
+  /** Stands in the title's place, as tabs do. The title is then only read out. */
+  titleControl?: ReactNode;
   onBack?: () => void;
   /** Icon buttons at the right of the header. */
   actions?: ReactNode;
@@ -28,6 +30,7 @@ export type ScreenProps = {
 
 export const Screen = ({
   title,
+  titleControl,
   onBack,
   actions,
   footer,
@@ -62,10 +65,11 @@ export const Screen = ({
             variant={onBack ? "heading" : "title"}
             aria-level={1}
             numberOfLines={1}
-            className="flex-1"
+            className={titleControl ? "absolute h-px w-px overflow-hidden" : "flex-1"}
           >
             {title}
           </Text>
+          {titleControl ? <View className="flex-1 pr-1">{titleControl}</View> : null}
           {actions}
         </View>
         {scroll ? (

@@ -10,6 +10,8 @@ type SegmentsProps<Value> = {
   onChange: (value: Value) => void;
   /** Tabs switch what is shown; a choice sets a value. */
   kind?: "tabs" | "choice";
+  /** For a header, where each takes only the room that its label needs. */
+  compact?: boolean;
   className?: string;
 };
 
@@ -19,6 +21,7 @@ export const Segments = <Value extends string>({
   value,
   onChange,
   kind = "choice",
+  compact = false,
   className,
 }: SegmentsProps<Value>): ReactElement => (
   <View
@@ -36,11 +39,13 @@ export const Segments = <Value extends string>({
             : { role: "radio", "aria-checked": chosen })}
           onPress={() => onChange(option.value)}
           className={classes(
-            "min-h-11 flex-1 items-center justify-center rounded-md border px-2 active:opacity-70",
+            "min-h-11 items-center justify-center rounded-md border active:opacity-70",
+            compact ? "shrink grow px-1" : "flex-1 px-2",
             chosen ? "border-border bg-card" : "border-transparent",
           )}
         >
           <Text
+            variant={compact ? "small" : "body"}
             tone={chosen ? "default" : "muted"}
             className={classes("text-center", chosen && "font-semibold")}
           >

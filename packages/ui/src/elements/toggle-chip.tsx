@@ -7,7 +7,7 @@ import { Text } from "./text";
 
 type ToggleChipProps = {
   label: string;
-  icon: Glyph;
+  icon?: Glyph;
   checked: boolean;
   onChange: (checked: boolean) => void;
 };
@@ -20,11 +20,11 @@ export const ToggleChip = ({ label, icon, checked, onChange }: ToggleChipProps):
       aria-checked={checked}
       onPress={() => onChange(!checked)}
       className={classes(
-        "min-h-12 flex-row items-center gap-1.5 rounded-lg border px-3 active:opacity-70",
+        "min-h-11 min-w-11 flex-row items-center justify-center gap-1 rounded-lg border px-2 active:opacity-70",
         checked ? "border-primary bg-primary" : "border-border bg-card",
       )}
     >
-      <Icon as={checked ? Check : icon} tone={tone} size={18} />
+      {icon && <Icon as={checked ? Check : icon} tone={tone} size={16} />}
       <Text variant="small" tone={tone} className="font-semibold">
         {label}
       </Text>

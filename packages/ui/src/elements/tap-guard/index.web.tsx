@@ -6,6 +6,12 @@ const TEXT = "input, textarea, [dir=auto]";
 
 let shield: HTMLElement | undefined;
 
+let pressedAt = { clientX: 0, clientY: 0 };
+
+const notePress = ({ clientX, clientY }: PointerEvent): void => {
+  pressedAt = { clientX, clientY };
+};
+
 export const allowSecondTap = (): void => shield?.remove();
 
 const swallow = (event: Event): void => {
@@ -20,6 +26,9 @@ const coverSpot = ({ target, detail, clientX, clientY }: MouseEvent): void => {
   if (target.closest(TEXT) && !target.closest(CONTROL)) return;
 
   const { withinMs, withinPx } = SECOND_TAP;
+  // A mouse ends a swipe with a click too.
+  if (Math.hypot(clientX - pressedAt.clientX, clientY - pressedAt.clientY) > withinPx) return;
+
   const cover = document.createElement("div");
   cover.style.cssText = `position: fixed; z-index: 2147483647; pointer-events: auto; cursor: pointer;
     left: ${clientX - withinPx}px; top: ${clientY - withinPx}px; padding: ${withinPx}px;
@@ -37,7 +46,11 @@ const coverSpot = ({ target, detail, clientX, clientY }: MouseEvent): void => {
 export const TapGuard = ({ children }: { children: ReactNode }): ReactNode => {
   useEffect(() => {
     document.addEventListener("click", coverSpot, true);
-    return () => document.removeEventListener("click", coverSpot, true);
+    document.addEventListener("pointerdown", notePress, true);
+    return () => {
+      document.removeEventListener("click", coverSpot, true);
+      document.removeEventListener("pointerdown", notePress, true);
+    };
   }, []);
   return children;
 };

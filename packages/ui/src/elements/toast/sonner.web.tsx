@@ -1,4 +1,5 @@
 import type { ReactElement } from "react";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Toaster } from "sonner";
 import { usePalette } from "../../theme/use-palette";
 import { useToastClearance } from "./clearance";
@@ -7,7 +8,7 @@ export { toast } from "sonner";
 
 export const Toasts = (): ReactElement => {
   const palette = usePalette();
-  const bottom = useToastClearance();
+  const bottom = useSafeAreaInsets().bottom + useToastClearance();
   return (
     <Toaster
       theme="system"
