@@ -6,6 +6,7 @@ import {
   type ItemForm,
   itemFormSchema,
   type KitchenItem,
+  lotsText,
 } from "@recipe-writer/core/inventory";
 import {
   Button,
@@ -15,6 +16,7 @@ import {
   Notice,
   Segments,
   SwitchRow,
+  Text,
 } from "@recipe-writer/ui";
 import { type ReactElement, type Ref, useImperativeHandle, useRef, useState } from "react";
 import { Controller, useForm } from "react-hook-form";
@@ -80,7 +82,12 @@ const ItemFields = ({ item, onClose, ref }: ItemFieldsProps): ReactElement => {
           className: "flex-1",
         })}
       </View>
-      {textField("note", { label: "Note" })}
+      {item.besides && (
+        <Text variant="small" tone="muted">
+          There is also {lotsText(item.besides)}. A new quantity replaces both.
+        </Text>
+      )}
+      {textField("note", { label: "Note", placeholder: "use by 9 Feb" })}
       <Controller
         control={control}
         name="kind"

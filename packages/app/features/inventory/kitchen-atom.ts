@@ -4,8 +4,9 @@ import {
   type Kitchen,
   kitchenSchema,
   type Stamp,
+  undoChange,
 } from "@recipe-writer/core/inventory";
-import { showError } from "@recipe-writer/ui";
+import { showError, showToast } from "@recipe-writer/ui";
 import { randomUUID } from "expo-crypto";
 import { appStore } from "../../atoms/store";
 import { storedAtom } from "../../atoms/stored-atom";
@@ -30,12 +31,29 @@ export const storeChange = <Result extends { kitchen: Kitchen }>(
 };
 
 /** The same for a tap that has no place of its own to show a failure. Says whether it was stored. */
-export const changeKitchen = (change: (kitchen: Kitchen) => Kitchen): boolean => {
+export const changeKitchen = (change: (kitchen: Kitchen, stamp: Stamp) => Kitchen): boolean => {
   try {
-    appStore.set(kitchenAtom, change);
+    storeChange((kitchen, stamp) => ({ kitchen: change(kitchen, stamp) }));
     return true;
   } catch (error) {
     showError(error);
     return false;
   }
+};
+
+/** The same for a change to several items at once, with a toast that can undo it. */
+export const changeWithUndo = (
+  message: string,
+  change: (kitchen: Kitchen, stamp: Stamp) => Kitchen,
+  onUndo?: () => void,
+): boolean => {
+  let undo = (kitchen: Kitchen): Kitchen => kitchen;
+  const isStored = changeKitchen((before, stamp) => {
+    const after = change(before, stamp);
+    undo = (kitchen) => undoChange(kitchen, before, after);
+    return after;
+  });
+  if (isStored)
+    showToast(message, { label: "Undo", onPress: () => changeKitchen(undo) && onUndo?.() });
+  return isStored;
 };

@@ -1,49 +1,62 @@
-import type { KitchenItem } from "@recipe-writer/core/inventory";
-import { Button, EmptyState, SearchField } from "@recipe-writer/ui";
-import { Refrigerator, Search } from "@recipe-writer/ui/icons";
+import { itemsInDoubt, itemsToUseSoon, type KitchenItem } from "@recipe-writer/core/inventory";
+import { Button, EmptyState, IconButton, SearchField } from "@recipe-writer/ui";
+import { Search, ShoppingCart } from "@recipe-writer/ui/icons";
+import { router } from "expo-router";
 import { useAtomValue } from "jotai";
 import { type ReactElement, useDeferredValue, useState } from "react";
 import { ScrollView } from "react-native";
 import { Page } from "../page";
 import { AddField } from "./add-field";
+import { clockAtom } from "./clock-atom";
+import { EmptyKitchen } from "./empty-kitchen";
 import { ItemDialog } from "./item-dialog";
 import { ItemList } from "./item-list";
 import { kitchenRows } from "./kitchen-rows";
+import { OldItems } from "./old-items";
 import { sortedItemsAtom } from "./use-inventory";
 
 const KitchenPage = ({ onEdit }: { onEdit: (item: KitchenItem) => void }): ReactElement => {
   const items = useAtomValue(sortedItemsAtom);
+  const now = useAtomValue(clockAtom);
   const [query, setQuery] = useState("");
   const searched = useDeferredValue(query);
-  const rows = kitchenRows(items, searched);
+  const rows = kitchenRows(items, searched, itemsToUseSoon({ items }, now));
   const clearSearch = (): void => setQuery("");
 
   return (
-    <Page title="Kitchen" scroll={false} footer={<AddField onAdded={clearSearch} />}>
-      {items.length > 0 && (
-        <SearchField
-          label="Search your kitchen"
-          className="px-4 py-1"
-          value={query}
-          onChangeText={setQuery}
+    <Page
+      title="Kitchen"
+      scroll={false}
+      actions={
+        <IconButton
+          label="Shopping list"
+          icon={ShoppingCart}
+          onPress={() => router.navigate("/shopping")}
         />
-      )}
-      {rows.length > 0 ? (
-        <ItemList rows={rows} onEdit={onEdit} />
+      }
+      footer={<AddField onAdded={clearSearch} />}
+    >
+      {items.length === 0 ? (
+        <EmptyKitchen />
       ) : (
-        <ScrollView contentContainerClassName="grow" keyboardShouldPersistTaps="handled">
-          {items.length === 0 ? (
-            <EmptyState
-              icon={Refrigerator}
-              title="Your kitchen is empty. Add what you have."
-              detail="Recipes will then list only what is left to buy."
-            />
+        <>
+          <SearchField
+            label="Search your kitchen"
+            className="px-4 py-1"
+            value={query}
+            onChangeText={setQuery}
+          />
+          <OldItems items={itemsInDoubt({ items }, now)} now={now} />
+          {rows.length > 0 ? (
+            <ItemList rows={rows} now={now} onEdit={onEdit} />
           ) : (
-            <EmptyState icon={Search} title={`Nothing matches “${searched.trim()}”`}>
-              <Button label="Clear search" variant="outline" onPress={clearSearch} />
-            </EmptyState>
+            <ScrollView contentContainerClassName="grow" keyboardShouldPersistTaps="handled">
+              <EmptyState icon={Search} title={`Nothing matches “${searched.trim()}”`}>
+                <Button label="Clear search" variant="outline" onPress={clearSearch} />
+              </EmptyState>
+            </ScrollView>
           )}
-        </ScrollView>
+        </>
       )}
     </Page>
   );

@@ -1,52 +1,70 @@
+import type { KitchenItem } from "@recipe-writer/core/inventory";
 import { Text } from "@recipe-writer/ui";
-import { type ReactElement, type ReactNode, useState } from "react";
+import { type ReactElement, type ReactNode, useRef, useState } from "react";
 import { View } from "react-native";
-import { GestureDetector, usePanGesture } from "react-native-gesture-handler";
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
+import { usePanGesture } from "react-native-gesture-handler";
+import Animated, {
+  type SharedValue,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from "react-native-reanimated";
+import { deleteItem } from "./delete-item";
 
 const STARTS_AT = 16;
 const DELETES_AT = 110;
 const RETURN_MS = 150;
 
-type SwipeToDeleteProps = {
-  onDelete: () => void;
-  /** In a browser, letting go also presses what was dragged, unless that is disabled meanwhile. */
-  children: (isDragged: boolean) => ReactNode;
+type Swipe = {
+  gesture: ReturnType<typeof usePanGesture>;
+  offset: SharedValue<number>;
+  draggedId?: string;
+  /** Says what lies under the finger, as it comes down. */
+  touch: (item: KitchenItem) => void;
 };
 
-/** The gesture library's Swipeable takes several times as long to mount, which a long list feels. */
-export const SwipeToDelete = ({ onDelete, children }: SwipeToDeleteProps): ReactElement => {
-  const [isDragged, setDragged] = useState(false);
+/** One gesture for a whole list. A gesture and an animated view in each row took longer than the rest. */
+export const useSwipeToDelete = (): Swipe => {
+  const touched = useRef<KitchenItem>(undefined);
+  const [draggedId, setDraggedId] = useState<string>();
   const offset = useSharedValue(0);
-  const follow = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
 
-  const swipe = usePanGesture({
+  const gesture = usePanGesture({
     runOnJS: true,
     activeOffsetX: -STARTS_AT,
     failOffsetY: [-STARTS_AT, STARTS_AT],
-    onActivate: () => setDragged(true),
+    onActivate: () => setDraggedId(touched.current?.id),
     onUpdate: ({ translationX }) => offset.set(Math.min(0, translationX)),
     onDeactivate: ({ translationX, canceled }) => {
-      const deletes = !canceled && translationX <= -DELETES_AT;
-      if (deletes) onDelete();
-      // The list hands a deleted row's view to another item, which must not slide in.
-      offset.set(deletes ? 0 : withTiming(0, { duration: RETURN_MS }));
-      setTimeout(() => setDragged(false), RETURN_MS);
+      const deleted = !canceled && translationX <= -DELETES_AT ? touched.current : undefined;
+      if (deleted) deleteItem(deleted);
+      offset.set(deleted ? 0 : withTiming(0, { duration: RETURN_MS }));
+      setTimeout(() => setDraggedId(undefined), RETURN_MS);
+    },
+    onFinalize: () => {
+      touched.current = undefined;
     },
   });
 
+  const touch = (item: KitchenItem): void => {
+    touched.current = item;
+  };
+  return { gesture, offset, draggedId, touch };
+};
+
+type SlidingRowProps = { offset: SharedValue<number>; children: ReactNode };
+
+/** Covers the dragged row with a picture of it that follows the finger. */
+export const SlidingRow = ({ offset, children }: SlidingRowProps): ReactElement => {
+  const follow = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
   return (
-    <GestureDetector gesture={swipe} touchAction="pan-y">
-      <View collapsable={false} className="overflow-hidden">
-        {isDragged && (
-          <View aria-hidden className="absolute inset-0 items-end justify-center bg-danger px-4">
-            <Text variant="label" tone="danger">
-              Delete
-            </Text>
-          </View>
-        )}
-        <Animated.View style={follow}>{children(isDragged)}</Animated.View>
+    <View aria-hidden className="pointer-events-none absolute inset-0 overflow-hidden bg-danger">
+      <View className="absolute inset-0 items-end justify-center px-4">
+        <Text variant="label" tone="danger">
+          Delete
+        </Text>
       </View>
-    </GestureDetector>
+      <Animated.View style={follow}>{children}</Animated.View>
+    </View>
   );
 };

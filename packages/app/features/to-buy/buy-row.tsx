@@ -1,79 +1,109 @@
+import { lotsText, type Tick } from "@recipe-writer/core/inventory";
 import type { UnitSystem } from "@recipe-writer/core/schemas";
-import {
-  amountText,
-  isOpen,
-  nameText,
-  type Row,
-  rowText,
-  shortText,
-  type Tick,
-} from "@recipe-writer/core/to-buy";
+import { amountText, isOpen, nameText, type Row, shortText } from "@recipe-writer/core/to-buy";
 import { Badge, CheckRow, classes, Icon, Text } from "@recipe-writer/ui";
 import { Check } from "@recipe-writer/ui/icons";
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
+import { Flags, useRuleFlags } from "../diets";
 import { RowAside } from "./row-aside";
-import type { VisitActions } from "./visit-actions";
+import { untickOne } from "./ticking";
 
-type RowLabelProps = { row: Row; units: UnitSystem; done: boolean };
+type Wording = {
+  amount: string;
+  name: string;
+  optional?: boolean;
+  remark?: string;
+  flags?: string[];
+};
 
-const RowLabel = ({ row, units, done }: RowLabelProps): ReactElement => {
-  const amount = amountText(row, units);
+const wordingOf = (row: Row, units: UnitSystem): Wording => ({
+  amount: amountText(row, units),
+  name: nameText(row),
+  optional: row.optional,
+  remark: row.status === "short" ? `Running short: ${shortText(row, units)}` : undefined,
+});
+
+const spoken = ({ amount, name, optional, remark, flags = [] }: Wording): string =>
+  [`${amount} ${name}`.trim(), optional && "optional", remark, ...flags].filter(Boolean).join(", ");
+
+const RowLabel = ({ wording, done }: { wording: Wording; done: boolean }): ReactElement => {
+  const { amount, name, optional, remark, flags = [] } = wording;
   const tone = done ? "muted" : "default";
   return (
     <>
       <View className="flex-row flex-wrap items-center gap-x-2">
         <Text tone={tone} className={classes("shrink", done && "line-through")}>
           {amount ? <Text variant="label" tone={tone}>{`${amount} `}</Text> : null}
-          {nameText(row)}
+          {name}
         </Text>
-        {row.optional && <Badge label="Optional" className="self-center" />}
+        {optional && <Badge label="Optional" className="self-center" />}
+        <Flags flags={flags} />
       </View>
-      {row.status === "short" && (
+      {remark ? (
         <Text variant="small" tone="muted">
-          Running short: {shortText(row, units)}
+          {remark}
         </Text>
-      )}
+      ) : null}
     </>
   );
 };
 
-const spokenLabel = (row: Row, units: UnitSystem): string =>
-  [
-    rowText(row, units),
-    row.optional && "optional",
-    row.status === "short" && `running short: ${shortText(row, units)}`,
-  ]
-    .filter(Boolean)
-    .join(", ");
-
-type BuyRowProps = { current: Row; tick?: Tick; units: UnitSystem; actions: VisitActions };
+export type BuyRowProps = {
+  /** With a tick, the row as it stood when it was ticked, if that was during this look at the list. */
+  row?: Row;
+  tick?: Tick;
+  units: UnitSystem;
+  onTick: (row: Row) => void;
+  onReply: () => void;
+  trailing?: ReactNode;
+  children?: ReactNode;
+};
 
 /** A ticked row goes on reading as it did when it was ticked. */
-export const BuyRow = ({ current, tick, units, actions }: BuyRowProps): ReactElement => {
-  const ticked = tick !== undefined;
-  const row = tick?.row ?? current;
+export const BuyRow = ({
+  row,
+  tick,
+  units,
+  onTick,
+  onReply,
+  trailing,
+  children,
+}: BuyRowProps): ReactElement => {
+  const wording = {
+    flags: useRuleFlags((tick ?? row)?.name ?? ""),
+    amount: "",
+    name: "",
+    ...(row && wordingOf(row, units)),
+    ...(tick && { amount: lotsText(tick.amounts, units), name: tick.name }),
+  };
+  const toggle = (): void => (tick ? untickOne(tick) : row && onTick(row));
 
   return (
     <View>
-      {isOpen(row) ? (
-        <CheckRow
-          label={spokenLabel(row, units)}
-          checked={ticked}
-          onChange={() => actions.toggle(row.key, tick)}
-        >
-          <RowLabel row={row} units={units} done={ticked} />
-        </CheckRow>
-      ) : (
-        // Settled by an answer or by another row's tick, so there is nothing here to untick.
-        <View className="min-h-12 flex-row items-center gap-3 py-1.5">
-          <Icon as={Check} tone="accent" size={24} />
-          <View className="flex-1">
-            <RowLabel row={row} units={units} done />
+      <View className="flex-row items-center">
+        {tick || (row && isOpen(row)) ? (
+          <CheckRow
+            label={spoken(wording)}
+            checked={tick !== undefined}
+            className="min-h-11 flex-1 py-1"
+            onChange={toggle}
+          >
+            <RowLabel wording={wording} done={tick !== undefined} />
+          </CheckRow>
+        ) : (
+          // Settled by an answer or by another row's tick, so there is nothing here to untick.
+          <View className="min-h-11 flex-1 flex-row items-center gap-3 py-1">
+            <Icon as={Check} tone="accent" size={24} />
+            <View className="flex-1">
+              <RowLabel wording={wording} done />
+            </View>
           </View>
-        </View>
-      )}
-      <RowAside row={row} spent={ticked} onReply={actions.hold} />
+        )}
+        {trailing}
+      </View>
+      {children}
+      {row && <RowAside row={row} units={units} spent={tick !== undefined} onReply={onReply} />}
     </View>
   );
 };

@@ -5,10 +5,11 @@ import { Button, Icon, Text } from "@recipe-writer/ui";
 import { ChevronDown, ChevronUp } from "@recipe-writer/ui/icons";
 import { type ReactElement, useState } from "react";
 import { Pressable, View } from "react-native";
+import { RuleFlags } from "../diets";
 import { changeKitchen } from "../inventory/kitchen-atom";
 import { RowAside } from "./row-aside";
 
-const HadRow = ({ row, units }: { row: Row; units: UnitSystem }): ReactElement => {
+export const HadRow = ({ row, units }: { row: Row; units: UnitSystem }): ReactElement => {
   const items = row.status === "have" ? row.matches.map(({ item }) => item) : [];
   const ids = items.map(({ id }) => id);
   return (
@@ -16,6 +17,7 @@ const HadRow = ({ row, units }: { row: Row; units: UnitSystem }): ReactElement =
       <View className="min-h-12 flex-row flex-wrap items-center justify-end gap-x-2 py-1">
         <View className="grow basis-28">
           <Text>{rowText(row, units)}</Text>
+          <RuleFlags text={[row.name, ...items.map(({ name }) => name)].join(", ")} />
           <Text variant="small" tone="muted">
             {items.length > 0
               ? `You have ${items.map((item) => itemText(item, units)).join(" and ")}`
@@ -32,10 +34,26 @@ const HadRow = ({ row, units }: { row: Row; units: UnitSystem }): ReactElement =
           />
         )}
       </View>
-      <RowAside row={row} />
+      <RowAside row={row} units={units} />
     </View>
   );
 };
+
+type FoldProps = { label: string; isOpen: boolean; onChange: (isOpen: boolean) => void };
+
+export const Fold = ({ label, isOpen, onChange }: FoldProps): ReactElement => (
+  <Pressable
+    role="button"
+    aria-expanded={isOpen}
+    onPress={() => onChange(!isOpen)}
+    className="min-h-12 flex-row items-center justify-between gap-3 active:opacity-70"
+  >
+    <Text variant="label" className="shrink">
+      {label}
+    </Text>
+    <Icon as={isOpen ? ChevronUp : ChevronDown} tone="muted" />
+  </Pressable>
+);
 
 /** The rows that the kitchen covers, folded away, each with what it matched. */
 export const InYourKitchen = ({
@@ -45,21 +63,11 @@ export const InYourKitchen = ({
   rows: Row[];
   units: UnitSystem;
 }): ReactElement => {
-  const [unfolded, setUnfolded] = useState(false);
+  const [isOpen, setOpen] = useState(false);
   return (
     <View className="-mb-2 border-border border-t pt-1">
-      <Pressable
-        role="button"
-        aria-expanded={unfolded}
-        onPress={() => setUnfolded(!unfolded)}
-        className="min-h-12 flex-row items-center justify-between gap-3 active:opacity-70"
-      >
-        <Text variant="label" className="shrink">
-          In your kitchen ({rows.length})
-        </Text>
-        <Icon as={unfolded ? ChevronUp : ChevronDown} tone="muted" />
-      </Pressable>
-      {unfolded && rows.map((row) => <HadRow key={row.key} row={row} units={units} />)}
+      <Fold label={`In your kitchen (${rows.length})`} isOpen={isOpen} onChange={setOpen} />
+      {isOpen && rows.map((row) => <HadRow key={row.key} row={row} units={units} />)}
     </View>
   );
 };

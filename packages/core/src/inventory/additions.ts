@@ -1,46 +1,32 @@
 import { Failure } from "../protocol";
 import { LIMITS } from "../schemas";
-import { type Amount, withoutDust } from "../units";
+import { withoutDust } from "../units";
 import type { Entry } from "./entries";
-import { type Kitchen, type KitchenItem, keysOf, type Stamp } from "./kitchen";
-import { mergeStock, type Outcome, quantityIn, stockOf } from "./stock";
-
-/** The record of one addition, which is all that taking it back needs. */
-export type Addition = {
-  /** Absent when the item is new. */
-  before?: KitchenItem;
-  after: KitchenItem;
-  amount: Amount;
-  outcome: Outcome;
-};
+import { type Addition, type Kitchen, type KitchenItem, keysOf, type Stamp } from "./kitchen";
+import { type Lot, quantityIn, sumLots } from "./lots";
+import { lotsOf, mergeInto, stockOf, withLots } from "./stock";
 
 export type Added = { kitchen: Kitchen; additions: Addition[] };
 
 /** Typed quantities are what the cook has; bought ones are only what a recipe asked for. */
 type Source = "typed" | "bought";
 
-export const mergeInto = (before: KitchenItem, added: KitchenItem): Addition => {
-  const { stock, outcome } = mergeStock(before, added);
-  const after = { ...before, ...stock, note: added.note ?? before.note, needed: undefined };
-  return { before, after, amount: { quantity: added.quantity, unit: added.unit }, outcome };
-};
+/** An entry that a tick makes. */
+export type Purchase = Entry & Pick<KitchenItem, "boughtFor">;
 
 export const slotOf = ({ kind, normName, form }: KitchenItem): string =>
   `${kind} ${normName} ${form}`;
 
-/** Adds each entry, merging it with an item of the same `normName` and form. */
-export const addEntries = (
-  kitchen: Kitchen,
-  entries: Entry[],
-  source: Source,
-  { now, newId }: Stamp,
-): Added => {
+/** Adds each item, merging it with one of the same `normName` and form. */
+export const addItems = (kitchen: Kitchen, added: KitchenItem[], source: Source): Added => {
   const items = [...kitchen.items];
-  const places = new Map(items.map((item, at) => [slotOf(item), at]));
+  const names = new Set(added.map(({ normName }) => normName));
+  const places = new Map<string, number>();
+  items.forEach((item, at) => {
+    if (names.has(item.normName)) places.set(slotOf(item), at);
+  });
 
-  const additions = entries.map((entry): Addition => {
-    const countedAt = source === "typed" && entry.quantity !== undefined ? now : undefined;
-    const item: KitchenItem = { ...entry, ...keysOf(entry), id: newId(), addedAt: now, countedAt };
+  const additions = added.map((item): Addition => {
     // A typed entry's kind is a guess, which yields to the kind that the cook has corrected.
     const otherKind = { ...item, kind: item.kind === "tool" ? "ingredient" : "tool" } as const;
     const at =
@@ -50,10 +36,11 @@ export const addEntries = (
     const before = items[at];
     const addition: Addition = before
       ? mergeInto(before, item)
-      : { after: item, amount: { quantity: item.quantity, unit: item.unit }, outcome: "set" };
-    items[at] = addition.after;
-    places.set(slotOf(addition.after), at);
-    return addition;
+      : { added: item, after: item, outcome: "set" };
+    const after = before ? { ...addition.after, ...keysOf(addition.after) } : item;
+    items[at] = after;
+    places.set(slotOf(after), at);
+    return { ...addition, after };
   });
 
   if (items.length > Math.max(LIMITS.kitchenItems, kitchen.items.length)) {
@@ -63,17 +50,42 @@ export const addEntries = (
   return { kitchen: { ...kitchen, items }, additions };
 };
 
-const without = (item: KitchenItem, addition: Addition): KitchenItem | undefined => {
-  const { before, after, amount, outcome } = addition;
+export const addEntries = (
+  kitchen: Kitchen,
+  entries: Purchase[],
+  source: Source,
+  { now, newId }: Stamp,
+): Added => {
+  const items = entries.map((entry): KitchenItem => {
+    const countedAt = source === "typed" && entry.quantity !== undefined ? now : undefined;
+    return { ...entry, ...keysOf(entry), id: newId(), addedAt: now, countedAt };
+  });
+  return addItems(kitchen, items, source);
+};
+
+const lessOf = (lots: Lot[], taken: Lot): Lot[] =>
+  lots.map((lot) =>
+    sumLots(lot, taken)
+      ? { ...lot, quantity: withoutDust(lot.quantity - (quantityIn(taken, lot.unit) ?? 0)) }
+      : lot,
+  );
+
+const amountsIn = (item: KitchenItem): string => JSON.stringify([lotsOf(item), item.boughtFor]);
+
+const without = (
+  item: KitchenItem,
+  { before, added, after }: Addition,
+): KitchenItem | undefined => {
   // The cook has counted it since, and that count is not ours to change.
   if (item.countedAt !== after.countedAt) return item;
-  if (item.quantity === after.quantity && item.unit === after.unit) {
-    return before && { ...item, ...stockOf(before), note: before.note, needed: before.needed };
+  if (amountsIn(item) === amountsIn(after)) {
+    const restored = before && { ...item, ...stockOf(before) };
+    // That it has run out since stays true.
+    return restored && { ...restored, ...keysOf(restored), needed: item.needed ?? before.needed };
   }
-  const share = outcome === "kept" ? 0 : (quantityIn(amount, item.unit) ?? 0);
-  if (item.quantity === undefined || share === 0) return item;
-  const left = Math.max(0, withoutDust(item.quantity - share));
-  return left > 0 || item.countedAt ? { ...item, quantity: left } : undefined;
+  if (item.quantity === undefined) return item;
+  const rest = withLots(item, lotsOf(added).reduce(lessOf, lotsOf(item)));
+  return rest.quantity || before ? rest : undefined;
 };
 
 /** Takes back exactly these additions, whatever else has been added since. */

@@ -34,7 +34,13 @@ describe("adding", () => {
     ["1 kg rice", "250 g Rice", "rice (1.25 kg)", "You now have rice (1.25 kg)"],
     ["eggs", "6 eggs", "eggs (6)", "You now have eggs (6)"],
     ["6 eggs", "eggs", "eggs (6)", "You already have eggs (6)"],
-    ["300 g onions", "2 onions", "onions (300 g)", "The units differ, so onions stays at 300 g."],
+    [
+      "300 g onions",
+      "2 onions",
+      "onions (300 g + 2)",
+      "The units differ, so onions is kept as 300 g + 2.",
+    ],
+    ["6 eggs", "0 eggs", "eggs (0)", "Marked eggs as run out"],
   ])("%s and %s are one item", (held, typed, item, message) => {
     const { kitchen, additions } = addEntries(
       kitchenOf([held]),
@@ -86,9 +92,9 @@ describe("editing", () => {
     ]);
   });
 
-  test("a merge that would lose a quantity is refused", () => {
+  test("a merge loses no quantity", () => {
     const kitchen = kitchenOf(["2 onyons", "300 g onions"]);
-    expect(() => edit(kitchen, { name: "onions" })).toThrow("You already have onions (300 g)");
+    expect(shown(edit(kitchen, { name: "onions" }))).toEqual(["onions (300 g + 2)"]);
   });
 
   test("undoing a delete merges with what was added since", () => {
@@ -114,6 +120,11 @@ test("a kitchen stored as version 1 opens, with its keys renewed by today's rule
   const { version, value } = JSON.parse(stored);
   expect(version).toBe(KITCHEN_VERSION);
   const kitchen = kitchenSchema.parse(value);
+  const storedFields = value.items.map(({ normName, foodKey, ...fields }) => fields);
+  expect(kitchen).toMatchObject({
+    items: storedFields,
+    answers: [{ need: "scallions", use: true }],
+  });
   const recipe = recipeOf(["3 green chillies", "1 tsp cumin", "2 scallions"], ["Wok"]);
   expect(toBuyRows(recipe, kitchen).map(({ status }) => status)).toEqual([
     "short",

@@ -1,28 +1,11 @@
-import { isOnlyTraits, isPlural, listedFood } from "../foods";
+import { isOnlyTraits, listedFood, nameByAmount } from "../foods";
 import type { IngredientFields } from "../schemas";
-import { findUnit } from "../units";
 import { impliedKind } from "./implied-kind";
 
 export type Named = Pick<IngredientFields, "name" | "quantity" | "unit" | "note" | "noteLeads">;
 
-const PEPPER = /^(?:(?:large|medium|small|fresh) )?pepper(s?)$/i;
 /** "Extra parmesan" is parmesan, though extra dark chocolate is not dark chocolate. */
 const MORE_OF = /^(?:extra|additional|more) ((\S+).*)/i;
-/** By the teaspoon, these vegetables are spices. */
-const SPICES = new Map([
-  ["fennel", "fennel seeds"],
-  ["red pepper", "ground red pepper"],
-]);
-
-/** What an amount makes of a name: two peppers are not pepper, and a litre of apple is juice. */
-const nameByAmount = ({ name, quantity, unit }: Named): string | undefined => {
-  const pepper = PEPPER.exec(name);
-  if (pepper && (pepper[1] || (quantity && !unit))) return `bell pepper${pepper[1]}`;
-  const measure = findUnit(unit)?.name ?? "";
-  if (measure === "tsp") return SPICES.get(name.toLowerCase());
-  const isPoured = /^(?:l|ml|carton|bottle)$/.test(measure) && !isPlural(name);
-  return isPoured && listedFood(`${name} juice`) ? `${name} juice` : undefined;
-};
 
 const withoutMore = (name: string): string => {
   const [, food, firstWord = ""] = MORE_OF.exec(name) ?? [];
@@ -35,7 +18,7 @@ const withoutMore = (name: string): string => {
  */
 export const purchaseName = (fields: Named): string => {
   const plain = { ...fields, name: withoutMore(fields.name) };
-  const name = nameByAmount(plain) ?? plain.name;
+  const name = nameByAmount(plain.name, plain) ?? plain.name;
   const kind = impliedKind({ ...fields, name });
   return kind ? `${kind} ${name}` : name;
 };

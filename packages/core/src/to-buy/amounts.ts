@@ -1,38 +1,42 @@
-import { quantityIn, sumAmounts } from "../inventory";
+import { describeName, isAnimal, isRaw } from "../foods";
+import { type Lot, lotOf, quantityIn } from "../inventory";
 import type { IngredientFields } from "../schemas";
-import { type Amount, findMeasures, findUnit, measureAtStart, withoutDust } from "../units";
+import { findUnit, measureAtStart } from "../units";
 
 const EXTRA = /\bplus (?:about |another |an extra |an additional )?(.*)/i;
 
+/** "1 onion (150 g)" is one onion, where "1 chicken (2 kg)" is no small one. */
+const isSizeAGuide = ({ name, unit }: IngredientFields): boolean => {
+  const { food } = describeName(name);
+  return !unit && isRaw(name) && !(food && isAnimal(food));
+};
+
 /** The line's own amount, and the "1 tbsp" of "plus 1 tbsp to finish". */
-export const amountsOf = ({ quantity, quantityMax, unit, note }: IngredientFields): Amount[] => {
+export const amountsOf = (line: IngredientFields): Lot[] => {
+  const { quantity, note } = line;
   if (!quantity) return [];
-  const own = { quantity, quantityMax, unit };
+  const lot = lotOf({ ...line, quantity });
+  const own = lot.each && isSizeAGuide(line) ? { ...lot, each: undefined } : lot;
   const rest = note && EXTRA.exec(note)?.[1];
   const extra = rest && measureAtStart(rest);
   return extra ? [own, { quantity: extra.quantity, unit: findUnit(extra.unit)?.name }] : [own];
 };
 
-/** The "400 g" of "1 tin (400 g)". */
-export const packSizeOf = ({ unit, note }: IngredientFields): Amount | undefined =>
-  note && findUnit(unit)?.kind === "pack"
-    ? findMeasures(note).find((measure) => findUnit(measure.unit)?.size)
-    : undefined;
-
-export const upperEnd = ({ quantity, quantityMax, unit }: Amount): Amount => ({
-  quantity: quantityMax ?? quantity,
-  unit,
-});
-
-const sumRanges = (first: Amount, second: Amount): Amount | undefined => {
-  const sum = sumAmounts(first, second);
-  if (!sum || !(first.quantityMax || second.quantityMax)) return sum;
-  const top = (amount: Amount): number => quantityIn(upperEnd(amount), sum.unit) ?? 0;
-  return { ...sum, quantityMax: withoutDust(top(first) + top(second)) };
+/** No shop sells half a tin, and a list for the shop asks for whole onions. */
+export const roundedUp = (lot: Lot): Lot => {
+  if (findUnit(lot.unit)?.size) return lot;
+  const quantity = Math.ceil(lot.quantity);
+  const top = Math.ceil(lot.quantityMax ?? 0);
+  return { ...lot, quantity, quantityMax: top > quantity ? top : undefined };
 };
 
-/** Adds to the amount that it compares with, or else stands beside the others. */
-export const addAmount = (amounts: Amount[], added: Amount): Amount[] => {
-  const sums = amounts.map((amount) => sumRanges(amount, added));
-  return sums.some(Boolean) ? amounts.map((amount, at) => sums[at] ?? amount) : [...amounts, added];
+const FINER_UNITS = new Map([
+  ["kg", "g"],
+  ["l", "ml"],
+]);
+
+/** Short of a kilo by half, one buys 500 g. */
+export const inPlainUnit = (lot: Lot): Lot => {
+  const unit = lot.quantity < 1 ? FINER_UNITS.get(findUnit(lot.unit)?.name ?? "") : undefined;
+  return unit ? { quantity: quantityIn(lot, unit) ?? 0, unit } : lot;
 };

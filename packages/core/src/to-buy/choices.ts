@@ -1,4 +1,4 @@
-import { alternativesOf, describeName, normName } from "../foods";
+import { alternativesOf, describeName, isOtherState, normName } from "../foods";
 import { purchaseName } from "../inventory";
 import { readIngredientLine } from "../lines";
 import { type IngredientFields, LIMITS } from "../schemas";
@@ -10,7 +10,6 @@ const OFFER =
   /(?:^|[,;(] ?)(?:or (?:you can |you could )?(?:use |try |substitute |sub )?|(?:can )?(?:substitute|sub) )(?:with )?([^,;()]+)/i;
 const CONDITION =
   /(?:^| )(?:if|for|instead|as|to|works?|will|more|less|half|both|none|similar)\b.*/i;
-const OTHER_STATE = /^(?:dried|frozen|canned|tinned|ground)$/i;
 
 /** The "pecans" of "(or 50 g pecans)". "Or more to taste" and "or grated" offer no other food. */
 const offerIn = (name: string, note: string): string | undefined => {
@@ -19,7 +18,7 @@ const offerIn = (name: string, note: string): string | undefined => {
   // Milk alone is not "milk plus 1 tbsp vinegar".
   if (!only || others.length > 0) return undefined;
   const offer = only.name;
-  if (OTHER_STATE.test(offer)) return `${offer} ${name.replace(/^fresh /i, "")}`;
+  if (isOtherState(offer)) return `${offer} ${name.replace(/^fresh /i, "")}`;
   const { food, foodKey } = describeName(offer);
   const isUnlistedFood = found.startsWith("(") && foodKey !== "" && !/\d/.test(written);
   return food || isUnlistedFood ? offer : undefined;

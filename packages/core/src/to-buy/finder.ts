@@ -1,9 +1,18 @@
-import { describeName, kinKeys, traitsAllow } from "../foods";
+import {
+  type Described,
+  describeAmountOf,
+  describeName,
+  formsAsked,
+  freezesWell,
+  isCutUp,
+  isFit,
+  isPartOf,
+  isTrueStandIn,
+  kinKeys,
+  traitsAllow,
+} from "../foods";
 import {
   answerKey,
-  formsAsked,
-  isFit,
-  isRunOut,
   type Kitchen,
   type KitchenItem,
   purchaseName,
@@ -11,73 +20,155 @@ import {
 } from "../inventory";
 import { findUnit } from "../units";
 import type { Choice } from "./choices";
-import { describeAmountOf } from "./implied";
 import type { Need } from "./needs";
 
-/** Something in the kitchen that might do for a need, and the question that settles it. */
-export type Kin = { item: KitchenItem; question: Question };
-
-export type Found = {
-  need: Need;
-  /** Items with the same `normName` and kind, in a form that the recipe asks for. */
-  same: KitchenItem[];
-  accepted: Kin[];
-  declined: Kin[];
-  /** The nearest kin that the cook has not been asked about. */
-  offer?: Kin;
+/** An item that may serve for a need. */
+export type Match = {
+  item: KitchenItem;
+  /** The question that lets it stand in, if it does not match by name. */
+  standIn?: Question;
+  /** Another name for the same thing, or the whole of a plain part: a Yes given in advance. */
+  isSettled?: boolean;
+  /** The need's name, where the item only gives it: yolks, for eggs. */
+  part?: string;
 };
 
-/** The items under each of these keys. One pass, with no work for the many that no one wants. */
-const itemsBy = (
+export type Kin = Match & { standIn: Question };
+
+export type Kindred = { accepted: Kin[]; declined: Kin[]; unasked: Kin[] };
+
+/** What one kitchen holds for any need. It remembers, so a thousand recipes ask little of it. */
+export type Finder = {
+  /** Items with the same `normName` and kind, in a form that the recipe asks for. */
+  same(need: Need): Match[];
+  /** All other items that might do, nearest first, by what the cook has said of them. */
+  kindred(need: Need): Kindred;
+};
+
+const groupBy = (
   items: KitchenItem[],
   field: "normName" | "foodKey",
-  keys: string[],
 ): Map<string, KitchenItem[]> => {
-  const groups = new Map<string, KitchenItem[]>(keys.map((key) => [key, []]));
-  for (const item of items) groups.get(item[field])?.push(item);
+  const groups = new Map<string, KitchenItem[]>();
+  for (const item of items) {
+    const group = groups.get(item[field]);
+    if (group) group.push(item);
+    else groups.set(item[field], [item]);
+  }
   return groups;
 };
 
-/** Whatever a tick would store is among these, so that a ticked row is always met. */
-const formsFor = ({ forms, amounts }: Need, { name }: Choice): string[] => [
-  ...forms,
-  ...formsAsked([name, ...amounts.map(({ unit }) => findUnit(unit)?.name)].join()),
-];
+const described = new WeakMap<KitchenItem, Described>();
 
-/** What a kitchen holds for each need, in the same order. */
-export const findAll = ({ items, answers }: Kitchen, needs: Need[]): Found[] => {
-  const names = needs.flatMap(({ choices }) => choices.map(({ normName }) => normName));
-  const byName = itemsBy(items, "normName", names);
-  const searches = needs.map((need) => {
-    const { kind, choices, amounts } = need;
-    const same = choices.flatMap((choice) =>
-      (byName.get(choice.normName) ?? []).filter(
-        (item) => item.kind === kind && isFit(item.form, formsFor(need, choice)),
-      ),
-    );
-    const lacking = (same.every(isRunOut) ? choices : []).map((choice) => {
-      const needed = describeAmountOf(choice.name, amounts[0]);
-      return { choice, needed, kin: [...kinKeys(needed)] };
-    });
-    return { need, same, lacking };
-  });
-  const kinWanted = searches.flatMap(({ lacking }) => lacking.flatMap(({ kin }) => kin));
-  const byFood = itemsBy(items, "foodKey", kinWanted);
-  const said = new Map(answers.map((answer) => [answer.key, answer.use]));
+export const describeItem = (item: KitchenItem): Described => {
+  let description = described.get(item);
+  if (!description) {
+    const name = purchaseName(item);
+    const plain = describeName(name);
+    const isTinned = findUnit(item.unit)?.name === "can" && item.form !== "";
+    description = { ...plain, name, traits: isTinned ? [...plain.traits, "canned"] : plain.traits };
+    described.set(item, description);
+  }
+  return description;
+};
 
-  return searches.map(({ need, same, lacking }) => {
-    const { kind } = need;
-    const found: Found = { need, same, accepted: [], declined: [] };
-    for (const { choice, needed, kin: keys } of lacking) {
-      for (const item of keys.flatMap((key) => byFood.get(key) ?? [])) {
-        const form = (item.normName === choice.normName && item.form) || undefined;
-        const use = said.get(answerKey(kind, choice.normName, item.normName, form));
-        if (use === undefined && (found.offer || isRunOut(item))) continue;
-        const kin = { item, question: { kind, need: choice.name, have: purchaseName(item), form } };
-        if (use !== undefined) found[use ? "accepted" : "declined"].push(kin);
-        else if (traitsAllow(needed, describeName(kin.question.have))) found.offer = kin;
-      }
-    }
+/** Whatever a tick would store is among the forms asked, so that a ticked row is always met. */
+const fits = (item: KitchenItem, { forms, amounts }: Need, { name }: Choice): boolean => {
+  if (item.form === "") return true;
+  const named = formsAsked([name, ...amounts.map(({ unit }) => findUnit(unit)?.name)].join());
+  const { food } = describeItem(item);
+  const thawed = food && freezesWell(food) && !named.includes("fresh") ? ["frozen"] : [];
+  return isFit(item.form, [...forms, ...named, ...thawed]);
+};
+
+type Candidate = Kin & { key: string };
+
+const createFinder = ({ items, answers }: Kitchen): Finder => {
+  const [byName, byFood] = [groupBy(items, "normName"), groupBy(items, "foodKey")];
+  const said = new Map(answers.map((answer) => [answer.key, answer]));
+  const known = new Map<string, Candidate[]>();
+
+  const search = ({ kind, amounts }: Need, choice: Choice): Candidate[] => {
+    const needed = { ...describeAmountOf(choice.name, amounts[0]), name: choice.name };
+    const isImplied = needed.traits !== describeName(choice.name).traits;
+    const unit = findUnit(amounts[0]?.unit)?.name;
+    return [...kinKeys(needed)]
+      .flatMap((key) => byFood.get(key) ?? [])
+      .flatMap((item) => {
+        const held = describeItem(item);
+        if (!traitsAllow(needed, held)) return [];
+        const standIn: Question = {
+          kind,
+          need: choice.name,
+          have: held.name,
+          form: item.form || undefined,
+          needForm:
+            (isImplied &&
+              (item.form || needed.food?.shelf === "herb") &&
+              needed.traits.join(" ")) ||
+            undefined,
+        };
+        const isPart = needed.food && held.food && isPartOf(needed.food, held.food);
+        return {
+          item,
+          standIn,
+          key: answerKey(standIn, choice.normName, item.normName),
+          isSettled: item.kind === kind && isTrueStandIn(needed, held, unit),
+          part: isPart ? choice.name : undefined,
+        };
+      });
+  };
+
+  const candidates = (need: Need, choice: Choice): Candidate[] => {
+    const key = `${need.kind}|${choice.name}|${need.amounts[0] && (need.amounts[0].unit ?? "")}`;
+    const found = known.get(key) ?? search(need, choice);
+    known.set(key, found);
     return found;
-  });
+  };
+
+  const isSame = (item: KitchenItem, need: Need, choice: Choice): boolean =>
+    item.normName === choice.normName && item.kind === need.kind && fits(item, need, choice);
+
+  return {
+    same: (need) => {
+      const matches: Match[] = [];
+      for (const choice of need.choices) {
+        for (const item of byName.get(choice.normName) ?? []) {
+          if (isSame(item, need, choice)) matches.push({ item });
+        }
+      }
+      return matches;
+    },
+    kindred: (need) => {
+      const kindred: Kindred = { accepted: [], declined: [], unasked: [] };
+      for (const choice of need.choices) {
+        for (const candidate of candidates(need, choice)) {
+          const { item } = candidate;
+          if (need.choices.some((other) => isSame(item, need, other))) continue;
+          const answer = said.get(candidate.key);
+          const isCut = item.form !== "" && isCutUp(item.form) && !fits(item, need, choice);
+          const kin: Kin =
+            item.form === ""
+              ? candidate
+              : {
+                  ...candidate,
+                  isSettled: candidate.isSettled && fits(item, need, choice),
+                  standIn: { ...candidate.standIn, ...(isCut && { recipeIds: need.recipeIds }) },
+                };
+          const holds = !isCut || need.recipeIds.every((id) => answer?.recipeIds?.includes(id));
+          if (answer && holds) kindred[answer.use ? "accepted" : "declined"].push(kin);
+          else kindred[kin.isSettled ? "accepted" : "unasked"].push(kin);
+        }
+      }
+      return kindred;
+    },
+  };
+};
+
+const finders = new WeakMap<Kitchen, Finder>();
+
+export const finderOf = (kitchen: Kitchen): Finder => {
+  const finder = finders.get(kitchen) ?? createFinder(kitchen);
+  finders.set(kitchen, finder);
+  return finder;
 };

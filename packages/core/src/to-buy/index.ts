@@ -1,13 +1,28 @@
-export { isOpen, type Match, type Row, toBuyRows } from "./rows";
-export { OPEN_SECTIONS } from "./sections";
-export { amountText, listAsText, nameText, questionText, rowText, shortText } from "./text";
+export { aisleFor } from "./aisle";
+export { roundedUp } from "./amounts";
+export { addTick, buy } from "./buy";
+export type { Kin, Match } from "./finder";
 export {
-  holdRows,
-  NEW_VISIT,
-  placeRows,
-  type Shopping,
-  type Tick,
-  tickRows,
-  untickRows,
-  type Visit,
-} from "./visit";
+  coveredRows,
+  type Held,
+  hasLapsed,
+  type Line,
+  linesOf,
+  recipeSections,
+  type Section,
+  ticksFor,
+} from "./lines";
+export { joinNeeds, type Need, type NeedSource, needsOf } from "./needs";
+export { answer, stopUsing } from "./replies";
+export { isOpen, type OpenRow, type Row, rowsOf, toBuyRows } from "./rows";
+export { canCook, createTally, packNeeds, type Tally, tallyOf } from "./tally";
+export {
+  amountText,
+  listAsText,
+  nameText,
+  questionText,
+  rowText,
+  shortText,
+  tallyText,
+} from "./text";
+export { confirmUses, type Use, usesOf } from "./used-up";

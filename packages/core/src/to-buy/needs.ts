@@ -1,9 +1,8 @@
-import { isTapWater } from "../foods";
-import { formsAsked } from "../inventory";
+import { formsAsked, isTapWater } from "../foods";
+import { addLot, type Lot } from "../inventory";
 import { isOptional, nameForCount } from "../lines";
 import type { Ingredient, ItemKind, RecipeBody } from "../schemas";
-import type { Amount } from "../units";
-import { addAmount, amountsOf, packSizeOf } from "./amounts";
+import { amountsOf } from "./amounts";
 import { type Choice, choicesOf, labelOf } from "./choices";
 import { partsOf } from "./parts";
 import { withFruitShared } from "./shared-fruit";
@@ -18,14 +17,13 @@ export type Need = {
   /** What the notes of all its lines ask for, such as "diced". */
   forms: string[];
   /** Summed where units compare, so no two of these do. */
-  amounts: Amount[];
-  /** The size of each tin or packet, where the recipe gives one. */
-  packSize?: Amount;
+  amounts: Lot[];
   optional: boolean;
   ingredientIds: string[];
+  recipeIds: string[];
 };
 
-export type NeedSource = Pick<RecipeBody, "ingredients" | "tools">;
+export type NeedSource = Pick<RecipeBody, "ingredients" | "tools"> & { id?: string };
 
 /** "1 carrot" and "2 carrots" make "3 carrots", and so does scaling. */
 const inNumber = (need: Need): Need => {
@@ -34,20 +32,21 @@ const inNumber = (need: Need): Need => {
   return top === undefined ? need : { ...need, name: nameForCount(need.name, top) };
 };
 
-const join = (first: Need, second: Need): Need => ({
-  ...first,
-  forms: first.forms.filter((form) => second.forms.includes(form)),
-  amounts: second.amounts.reduce(addAmount, first.amounts),
-  // Tins of two sizes have no one size, and a wrong one would mislead in the shop.
-  packSize: first.packSize?.quantity === second.packSize?.quantity ? first.packSize : undefined,
-  optional: first.optional && second.optional,
-  ingredientIds: [...first.ingredientIds, ...second.ingredientIds],
-});
+/** Two needs of one food, from one recipe or from two. */
+export const joinNeeds = (first: Need, second: Need): Need =>
+  inNumber({
+    ...first,
+    forms: first.forms.filter((form) => second.forms.includes(form)),
+    amounts: second.amounts.reduce(addLot, first.amounts),
+    optional: first.optional && second.optional,
+    ingredientIds: [...first.ingredientIds, ...second.ingredientIds],
+    recipeIds: [...new Set([...first.recipeIds, ...second.recipeIds])],
+  });
 
-const keyOf = (kind: ItemKind, choices: Choice[]): string =>
+export const keyOf = (kind: ItemKind, choices: Choice[]): string =>
   [kind, ...choices.map(({ normName }) => normName).sort()].join(" ");
 
-const ingredientNeeds = (line: Ingredient): Need[] =>
+const ingredientNeeds = (line: Ingredient, recipeIds: string[]): Need[] =>
   partsOf(line).flatMap((part) => {
     const choices = choicesOf(part);
     if (choices.every(({ name }) => isTapWater(name))) return [];
@@ -57,17 +56,17 @@ const ingredientNeeds = (line: Ingredient): Need[] =>
       name: labelOf(part.name, choices),
       choices,
       forms: formsAsked("", part.note),
-      amounts: amountsOf(part).reduce(addAmount, []),
-      packSize: packSizeOf(part),
+      amounts: amountsOf(part).reduce(addLot, []),
       optional: isOptional(part),
       ingredientIds: [line.id],
+      recipeIds,
     };
-    return line.asWritten ? inNumber(need) : need;
+    return line.asWritten || need.amounts[0]?.quantity !== part.quantity ? inNumber(need) : need;
   });
 
 const TOOL_REMARK = /^(.+?)((?: ?\(| for |, (?!.* or )).*)$/;
 
-const toolNeed = (tool: string): Need => {
+const toolNeed = (tool: string, recipeIds: string[]): Need => {
   const [, name = tool, note] = TOOL_REMARK.exec(tool) ?? [];
   const choices = choicesOf({ name, note: note?.trim() });
   return {
@@ -79,15 +78,17 @@ const toolNeed = (tool: string): Need => {
     amounts: [],
     optional: isOptional({ note }),
     ingredientIds: [],
+    recipeIds,
   };
 };
 
-const readNeeds = ({ ingredients, tools }: NeedSource): Need[] => {
+const readNeeds = ({ id, ingredients, tools }: NeedSource): Need[] => {
   const needs = new Map<string, Need>();
-  const lines = withFruitShared(ingredients);
-  for (const need of [...lines.flatMap(ingredientNeeds), ...tools.map(toolNeed)]) {
+  const recipeIds = id ? [id] : [];
+  const foods = withFruitShared(ingredients).flatMap((line) => ingredientNeeds(line, recipeIds));
+  for (const need of [...foods, ...tools.map((tool) => toolNeed(tool, recipeIds))]) {
     const earlier = needs.get(need.key);
-    needs.set(need.key, earlier ? inNumber(join(earlier, need)) : need);
+    needs.set(need.key, earlier ? joinNeeds(earlier, need) : need);
   }
   return [...needs.values()];
 };

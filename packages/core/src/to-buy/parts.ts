@@ -1,12 +1,10 @@
-import { describeName, isOnlyTraits, kinKeys, listedFood } from "../foods";
+import { describeName, isOfItself, isOnlyTraits, kinKeys, listedFood, SOLD_WITH } from "../foods";
 import { readIngredientLine } from "../lines";
 import type { IngredientFields } from "../schemas";
 
 const AND = /,? (?:and|&) |, /i;
 const AMOUNT = String.raw`(?=about |an? |half |[\d¼-¾⅐-⅞])`;
-/** Tuna "packed in oil" comes with its oil, where raisins "plumped in rum" need the rum. */
-const AS_SOLD =
-  "(?:packed|canned|tinned|jarred|bottled|preserved|pickled|cured|smoked|stored|flavou?red|infused|stuffed|filled|used|served|replaced|substituted)";
+const AS_SOLD = `(?:${[...SOLD_WITH].join("|")})`;
 /** What may bring in a further food. It does only if a food's name follows. */
 const JOIN = new RegExp(
   [
@@ -22,7 +20,6 @@ const JOIN = new RegExp(
 /** What follows one of these is a choice, an example or a recipe, and not needed as well. */
 const NOT_NEEDED =
   /\b(?:or|use|substitute|such as|like|e\.g|made|make|mix|mixture|combination|cut)\b/i;
-const OF_ITSELF = /^(?:juices?|zest|syrup|brine|fat|leaves|seeds|ribs|bones)$/i;
 const MOST_JOINS = 8;
 
 const isPlainWord = (name: string): boolean => !name.includes(" ") && !isOnlyTraits(name);
@@ -39,8 +36,7 @@ const splitName = (line: IngredientFields): IngredientFields[] => {
 /** The yolk of "2 eggs plus 1 yolk" is only more egg, and "herbs, dill and mint" names its kinds. */
 const isOtherFood = (line: IngredientFields, other: IngredientFields): boolean => {
   const [own, described] = [describeName(line.name), describeName(other.name)];
-  if (!described.food || described.food.shelf === "tool" || OF_ITSELF.test(other.name))
-    return false;
+  if (!described.food || described.food.shelf === "tool" || isOfItself(other.name)) return false;
   if (kinKeys(described).has(own.foodKey) || /\bfrom\b|cent /i.test(other.name)) return false;
   if (other.quantity !== undefined) return true;
   return isOnlyTraits(described.traits.join(" ")) && !kinKeys(own).has(described.foodKey);

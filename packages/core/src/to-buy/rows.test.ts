@@ -1,12 +1,20 @@
 import { forgetAnswer, type Kitchen, markNeeded, rememberAnswer } from "../inventory";
-import type { Kin } from "./finder";
-import { listAsText, questionText, type Row, rowText, toBuyRows } from "./index";
-import { kitchenOf, recipeOf } from "./testing";
+import {
+  linesOf,
+  listAsText,
+  questionText,
+  type Row,
+  recipeSections,
+  rowText,
+  stopUsing,
+  toBuyRows,
+} from "./index";
+import { kitchenOf, NOW, recipeOf, verdictOn } from "./testing";
 
 const rowsFor = (lines: string[], kitchen: Kitchen = kitchenOf([]), tools: string[] = []) =>
   toBuyRows(recipeOf(lines, tools), kitchen);
 const read = (rows: Row[]) => rows.map((row) => `${row.status}: ${rowText(row)}`);
-const offerOf = ([row]: Row[]) => (row?.status === "missing" ? row.offer : undefined);
+const offerOf = ([row]: Row[]) => (row?.status === "ask" ? row.doubt : undefined);
 
 describe("one row per food", () => {
   test.each([
@@ -22,6 +30,12 @@ describe("one row per food", () => {
     [["3 limes, zested", "juice of 2 limes", "1 lime, sliced"], "4 limes"],
     [["juice of 1 lemon", "zest and juice of 1 lemon"], "2 lemons"],
     [["2 eggs plus 1 yolk"], "3 eggs"],
+    [["1 egg + 1 yolk"], "2 eggs"],
+    [["1 onion (150 g)", "2 onions"], "3 onions"],
+    [
+      ["1 tin (400 g) tomatoes", "1 tin (200 g) tomatoes"],
+      "1 tin (400 g) + 1 tin (200 g) tinned tomatoes",
+    ],
     [["4 potatoes, peeled, and cut into chips"], "4 potatoes"],
     [["50 g walnuts (or pecans)"], "50 g walnuts or pecans"],
   ])("%j", (lines, shown) => {
@@ -61,7 +75,7 @@ describe("running short", () => {
   test.each([
     ["0.5 kg flour", "600 g flour", "short"],
     ["453 g flour", "1 lb flour", "have"],
-    ["10 g flour", "2 cups flour", "have"],
+    ["10 g flour", "2 cups flour", "ask"],
     ["flour", "5 kg flour", "have"],
     ["0 g flour", "2 cups flour", "missing"],
     ["2 limes", "2-3 limes", "have"],
@@ -82,40 +96,91 @@ describe("running short", () => {
   });
 });
 
-describe("kin", () => {
-  const kitchen = kitchenOf(["spring onion"]);
-  const offer = offerOf(rowsFor(["2 scallions"], kitchen)) as Kin;
+describe("another name for the same thing, or a plain part", () => {
+  test.each([
+    ["2 scallions", "spring onions"],
+    ["200 g feta cheese", "feta"],
+    ["1 tsp ground turmeric", "turmeric"],
+    ["1 tsp oregano", "dried oregano"],
+    ["200 g all-purpose flour", "flour"],
+    ["3 egg yolks", "6 eggs"],
+    ["500 ml chicken stock", "chicken stock cubes"],
+    ["200 g peas", "peas (in the freezer)"],
+  ])("%s is met by %s unasked", (need, have) => {
+    expect(verdictOn(need, [have])).toBe("have");
+  });
+
+  test.each([
+    ["1 bunch cilantro", "coriander"],
+    ["1 tsp ground cloves", "cloves"],
+    ["1 cinnamon stick", "cinnamon"],
+    ["2 tbsp oil", "coconut oil"],
+    ["100 ml double cream", "cream"],
+    ["500 ml orange juice", "oranges"],
+    ["2 tuna steaks", "tuna"],
+    ["100 g cheddar", "grated cheddar cheese"],
+  ])("%s beside %s asks", (need, have) => {
+    expect(verdictOn(need, [have])).toBe("ask");
+  });
+
+  test("the row says what stands in, and that can be taken back and given again", () => {
+    const kitchen = kitchenOf(["spring onions"]);
+    const [{ matches }] = rowsFor(["2 scallions"], kitchen);
+    expect(matches).toMatchObject([{ item: { name: "spring onions" }, isSettled: true }]);
+    const refused = stopUsing(kitchen, matches[0]);
+    const [row] = rowsFor(["2 scallions"], refused);
+    expect(row).toMatchObject({ status: "missing", declined: { item: { name: "spring onions" } } });
+    expect(rowsFor(["2 scallions"], forgetAnswer(refused, row.declined.standIn))).toMatchObject([
+      { status: "have" },
+    ]);
+  });
+
+  test("parts share their whole, and the whole can run short", () => {
+    const eggs = kitchenOf(["3 eggs"]);
+    expect(read(rowsFor(["3 egg yolks", "3 egg whites"], eggs))).toEqual([
+      "have: 3 egg yolks",
+      "have: 3 egg whites",
+    ]);
+    expect(read(rowsFor(["2 eggs", "3 egg yolks"], eggs))).toEqual([
+      "have: 2 eggs",
+      "short: 2 egg yolks",
+    ]);
+  });
+});
+
+describe("looser kin", () => {
+  const kitchen = kitchenOf(["penne"]);
+  const offer = offerOf(rowsFor(["200 g pasta"], kitchen));
 
   test("stays listed, and asks", () => {
-    expect(questionText(offer)).toBe("You have spring onion. Use those?");
-    const oil = offerOf(rowsFor(["2 tbsp oil"], kitchenOf(["olive oil"]))) as Kin;
-    expect(questionText(oil)).toBe("You have olive oil. Use that?");
-  });
-
-  test("a yes holds for other recipes and later purchases, until it is taken back", () => {
-    const agreed = rememberAnswer(kitchen, offer.question, true);
-    const restocked = kitchenOf(["Spring Onions"], { ...agreed, items: [] });
-    expect(rowsFor(["1 scallion, sliced"], restocked)).toMatchObject([{ status: "have" }]);
-    expect(rowsFor(["2 scallions"], { ...agreed, items: [] })).toMatchObject([
-      { status: "missing" },
-    ]);
-    expect(offerOf(rowsFor(["2 scallions"], forgetAnswer(agreed, offer.question)))).toEqual(offer);
-  });
-
-  test("a no moves on to the next kin", () => {
-    const refused = rememberAnswer(kitchen, offer.question, false);
-    expect(offerOf(rowsFor(["2 scallions"], refused))).toBeUndefined();
-    expect(offerOf(rowsFor(["2 scallions"], kitchenOf(["green onions"], refused)))?.item.name).toBe(
-      "green onions",
+    expect(questionText(rowsFor(["200 g pasta"], kitchen)[0], NOW)).toBe(
+      "You have penne. Use that?",
     );
   });
 
-  test("a stand-in can run short too", () => {
-    const eggs = kitchenOf(["2 eggs"]);
-    const { question } = offerOf(rowsFor(["6 egg yolks"], eggs)) as Kin;
-    expect(read(rowsFor(["6 egg yolks"], rememberAnswer(eggs, question, true)))).toEqual([
-      "short: 4 egg yolks",
+  test("a yes holds for other recipes and later purchases, until it is taken back", () => {
+    const agreed = rememberAnswer(kitchen, offer.standIn, true);
+    const restocked = kitchenOf(["Penne"], { ...agreed, items: [] });
+    expect(rowsFor(["2 cups pasta"], restocked)).toMatchObject([{ status: "have" }]);
+    expect(rowsFor(["200 g pasta"], { ...agreed, items: [] })).toMatchObject([
+      { status: "missing" },
     ]);
+    expect(offerOf(rowsFor(["200 g pasta"], stopUsing(agreed, offer)))).toEqual(offer);
+  });
+
+  test("a no moves on to the next kin", () => {
+    const refused = rememberAnswer(kitchen, offer.standIn, false);
+    expect(offerOf(rowsFor(["200 g pasta"], refused))).toBeUndefined();
+    expect(offerOf(rowsFor(["200 g pasta"], kitchenOf(["fusilli"], refused)))?.item.name).toBe(
+      "fusilli",
+    );
+  });
+
+  test("a yes to dried thyme by the spoon is none for a bunch", () => {
+    const dried = kitchenOf(["dried thyme"]);
+    const agreed = rememberAnswer(dried, offerOf(rowsFor(["2 tbsp thyme"], dried)).standIn, true);
+    expect(read(rowsFor(["1 tbsp thyme"], agreed))).toEqual(["have: 1 tbsp thyme"]);
+    expect(read(rowsFor(["1 bunch thyme"], agreed))).toEqual(["missing: 1 bunch thyme"]);
   });
 });
 
@@ -134,14 +199,14 @@ test("a tool matches only a tool, and anything else of that name is a question",
   ).toMatchObject([
     { status: "have" },
     { status: "have" },
-    { status: "missing", offer: { item: { name: "spider" } } },
+    { status: "ask", doubt: { item: { name: "spider" } } },
   ]);
 });
 
 test("the list as text holds only what is to buy, in the cook's units", () => {
   const lines = ["8 oz flour", "250 ml milk", "6 eggs", "chives (optional)"];
   const rows = rowsFor(lines, kitchenOf(["milk", "2 eggs"]), ["whisk"]);
-  expect(listAsText("Pancakes", rows, "metric")).toBe(
+  expect(listAsText("To buy for Pancakes", recipeSections(linesOf(rows, [])), "metric")).toBe(
     "To buy for Pancakes\n\n- 225 g flour\n- chives (optional)\n\nRunning short:\n- 4 eggs (have 2, need 6)\n\nTools:\n- whisk",
   );
 });

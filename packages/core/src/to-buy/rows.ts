@@ -1,90 +1,169 @@
 import { isTapWater } from "../foods";
-import { isRunOut, type Kitchen, type KitchenItem, type Question, quantityIn } from "../inventory";
-import { type Amount, withoutDust } from "../units";
-import { type Found, findAll, type Kin } from "./finder";
+import {
+  contentOf,
+  isLowerBound,
+  isOld,
+  isRunOut,
+  type Kitchen,
+  type KitchenItem,
+  type Lot,
+  lotsOf,
+  quantityIn,
+  shareOf,
+} from "../inventory";
+import { findUnit, withoutDust } from "../units";
+import { inPlainUnit, roundedUp } from "./amounts";
+import { type Finder, finderOf, type Kin, type Match } from "./finder";
+import { type Drawn, draw, drawAll, type Ledger } from "./ledger";
 import { type Need, type NeedSource, needsOf } from "./needs";
 
-export type Match = {
-  item: KitchenItem;
-  /** The answer that lets this item stand in, if it does not match by name. */
-  standIn?: Question;
-};
+/** What only the cook can settle: whether kin will do, there is enough, or it is still good. */
+export type Doubt = ({ about: "kin" } & Kin) | ({ about: "amount" | "age" } & Match);
 
-type Standing =
-  /** `runOut` is the item that would match, had the cook not said that it is used up. */
-  | { status: "missing"; runOut?: KitchenItem; offer?: Kin; declined?: Kin }
-  | ({ status: "short"; have: Amount; need: Amount; shortfall: Amount } & Match)
+export type Standing =
+  /** `runOut` would match, had the cook not said that it is used up. */
+  | { status: "missing"; toBuy: Lot[]; runOut?: Match; declined?: Kin }
+  /** `isJudged` where it is the cook's No, and not a count, that says so. */
+  | { status: "short"; toBuy: Lot[]; match: Match; have: Lot[]; isJudged: boolean }
+  | { status: "ask"; toBuy: Lot[]; doubt: Doubt }
   /** `matches` is empty where the line accepts tap water. */
-  | { status: "have"; matches: Match[] };
+  | { status: "have"; matches: Match[]; judged?: KitchenItem };
 
 export type Row = Need & Standing;
+export type OpenRow = Exclude<Row, { status: "have" }>;
 
-/** 453 g is not short of a pound. */
-const NEAR_ENOUGH = 0.995;
+export const isOpen = (row: Row): row is OpenRow => row.status !== "have";
 
-/** What earlier rows have left of each counted item, in the item's unit. */
-type Left = Map<string, number>;
+const isUncounted = ({ item }: Match): boolean =>
+  item.quantity === undefined && item.boughtFor === undefined;
 
-/** The need's amount in the item's unit, if the cook counted the item and the units compare. */
-const claimOn = (item: KitchenItem, need: Need): { amount: Amount; taken: number } | undefined => {
-  if (!item.countedAt) return undefined;
-  for (const amount of need.amounts) {
-    const taken = quantityIn(amount, item.unit);
-    if (taken !== undefined) return { amount, taken };
-  }
-  return undefined;
+const covers = (larger: Lot[], smaller: Lot[]): boolean =>
+  smaller.every((amount) =>
+    larger.some((lot) => (shareOf(amount, lot) ?? Infinity) <= lot.quantity),
+  );
+
+/** A Yes holds for a need that is no greater, and a No for one that is no smaller. */
+const verdictOn = ({ key, amounts }: Need, { verdicts }: KitchenItem): boolean | undefined =>
+  verdicts?.find(
+    (said) =>
+      said.need === key &&
+      (said.enough ? covers(said.amounts, amounts) : covers(amounts, said.amounts)),
+  )?.enough;
+
+const lackOf = (amounts: Lot[], { lacking }: Drawn): Lot[] =>
+  amounts.flatMap((amount, at) => {
+    const share = lacking[at] ?? 1;
+    if (share === 0 || share === 1) return share ? amount : [];
+    const lack = {
+      ...amount,
+      quantity: withoutDust(amount.quantity * share),
+      quantityMax: undefined,
+    };
+    return amount.each || findUnit(amount.unit)?.kind === "pack"
+      ? roundedUp(lack)
+      : inPlainUnit(lack);
+  });
+
+/** What there is for a need, in the unit that it is kept in, or else all that the item holds. */
+const haveOf = ({ amounts: [amount, ...others] }: Need, drawn: Drawn, { item }: Match): Lot[] => {
+  if (!amount || others.length > 0 || !drawn.counted) return lotsOf(item);
+  const met = {
+    ...amount,
+    quantityMax: undefined,
+    quantity: amount.quantity * (1 - (drawn.lacking[0] ?? 1)),
+  };
+  const { unit } = contentOf(drawn.counted);
+  const quantity = quantityIn(contentOf(met), unit);
+  return [
+    quantity === undefined
+      ? { ...met, quantity: withoutDust(met.quantity) }
+      : { quantity: withoutDust(quantity), unit },
+  ];
 };
 
-const drawOn = (matches: Match[], first: Match, need: Need, left: Left): Standing => {
-  const heldOf = (item: KitchenItem): number => left.get(item.id) ?? item.quantity ?? 0;
-  const isEnough = ({ item }: Match): boolean =>
-    heldOf(item) >= (claimOn(item, need)?.taken ?? -Infinity) * NEAR_ENOUGH;
+const drawOn = (need: Need, matches: Match[], first: Match, ledger: Ledger): Standing => {
+  const uncounted = matches.find(isUncounted);
+  // What is known by name alone takes the whole need, so counted kin is left for other rows.
+  if (uncounted && (uncounted === first || need.choices.length > 1))
+    return { status: "have", matches: [uncounted] };
+  const drawn = draw(ledger, need.amounts, matches);
+  if (!drawn.lacking.some(Boolean)) return { status: "have", matches };
+  if (uncounted)
+    return {
+      status: "have",
+      matches: [uncounted, ...matches.filter((other) => other !== uncounted)],
+    };
 
-  const match = matches.find(isEnough) ?? first;
-  const { item } = match;
-  const claim = claimOn(item, need);
-  const held = heldOf(item);
-  if (!claim || isEnough(match)) {
-    if (claim) left.set(item.id, held - claim.taken);
-    return { status: "have", matches: [match, ...matches.filter((other) => other !== match)] };
+  const toBuy = lackOf(need.amounts, drawn);
+  const unsure = drawn.unsure ?? matches.find(({ item }) => isLowerBound(item));
+  const isEnough = unsure && verdictOn(need, unsure.item);
+  if (unsure && isEnough === undefined)
+    return { status: "ask", toBuy, doubt: { about: "amount", ...unsure } };
+  if (unsure && isEnough) {
+    drawAll(ledger, matches);
+    return { status: "have", matches, judged: unsure.item };
   }
-
-  left.set(item.id, 0);
-  const { unit, quantity = 0 } = claim.amount;
-  const lacking = quantity - (quantityIn({ quantity: held, unit: item.unit }, unit) ?? 0);
+  const match = unsure ?? first;
   return {
     status: "short",
-    ...match,
-    have: { quantity: Math.max(0, withoutDust(held)), unit: item.unit },
-    need: { quantity, unit },
-    shortfall: { quantity: withoutDust(lacking), unit },
+    toBuy,
+    match,
+    have: haveOf(need, drawn, match),
+    isJudged: unsure !== undefined,
   };
 };
 
-const standingOf = ({ need, same, accepted, declined, offer }: Found, left: Left): Standing => {
+const standingOf = (need: Need, finder: Finder, ledger: Ledger, now: number): Standing => {
   if (need.choices.length > 1 && need.choices.some(({ name }) => isTapWater(name))) {
     return { status: "have", matches: [] };
   }
-  const all: Match[] = [
-    ...same.map((item) => ({ item })),
-    ...accepted.map(({ item, question }) => ({ item, standIn: question })),
+  const isAtHand = ({ item }: Match): boolean => !isRunOut(item) && !isOld(item, now);
+  const same = finder.same(need);
+  const plain = same.find((match) => isUncounted(match) && isAtHand(match));
+  if (plain) return { status: "have", matches: [plain] };
+
+  const { accepted, declined, unasked } = finder.kindred(need);
+  const all = [
+    ...same,
+    ...accepted.filter(({ part }) => !part),
+    ...accepted.filter(({ part }) => part),
   ];
-  const matches = all.filter(({ item }) => !isRunOut(item));
-  return matches[0]
-    ? drawOn(matches, matches[0], need, left)
-    : { status: "missing", runOut: all[0]?.item, offer, declined: declined[0] };
-};
-
-/** Each thing that a recipe calls for, in its order, and how the kitchen stands for it. */
-export const toBuyRows = (recipe: NeedSource, kitchen: Kitchen): Row[] => {
-  const left: Left = new Map();
-  const rows: Row[] = [];
-  // "Butter" draws on the butter first, since "butter or margarine" has somewhere else to go.
-  const inTurn = [...findAll(kitchen, needsOf(recipe)).entries()].sort(
-    ([, a], [, b]) => a.need.choices.length - b.need.choices.length,
+  // Two choices can lead to one item, which must not be spent twice.
+  const matches = all.filter(
+    (match, at) => isAtHand(match) && all.findIndex(({ item }) => item === match.item) === at,
   );
-  for (const [place, found] of inTurn) rows[place] = { ...found.need, ...standingOf(found, left) };
-  return rows;
+  if (matches[0]) return drawOn(need, matches, matches[0], ledger);
+
+  const toBuy = need.amounts;
+  const old = all.find(({ item }) => !isRunOut(item));
+  if (old) return { status: "ask", toBuy, doubt: { about: "age", ...old } };
+  const offer = unasked.find(isAtHand);
+  if (offer) return { status: "ask", toBuy, doubt: { about: "kin", ...offer } };
+  return { status: "missing", toBuy, runOut: all[0], declined: declined.find(isAtHand) };
 };
 
-export const isOpen = (row: Row): boolean => row.status !== "have";
+/** How the kitchen stands for each need. The ledger is left with what they take of it. */
+export const standingsOf = (
+  needs: Need[],
+  kitchen: Kitchen,
+  now: number,
+  ledger: Ledger = new Map(),
+): Standing[] => {
+  const finder = finderOf(kitchen);
+  const standings: Standing[] = [];
+  // "Butter" draws on the butter first, since "butter or margarine" has somewhere else to go.
+  for (const hasChoice of [false, true]) {
+    needs.forEach((need, at) => {
+      if (need.choices.length > 1 === hasChoice)
+        standings[at] = standingOf(need, finder, ledger, now);
+    });
+  }
+  return standings;
+};
+
+export const rowsOf = (needs: Need[], kitchen: Kitchen, now: number): Row[] =>
+  standingsOf(needs, kitchen, now).map((standing, at) => ({ ...(needs[at] as Need), ...standing }));
+
+/** Each thing that a recipe calls for, in its order, and how the kitchen stands for it at that time. */
+export const toBuyRows = (recipe: NeedSource, kitchen: Kitchen, now = 0): Row[] =>
+  rowsOf(needsOf(recipe), kitchen, now);

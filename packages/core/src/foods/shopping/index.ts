@@ -1,4 +1,17 @@
 // How a food is bought, weighed and kept.
 export { AISLES, type Aisle, aisleOf } from "./aisles";
-export { COMMON_STAPLES, isStaple, isUsuallyPacked, keepsDays } from "./keeping";
+export { formHeld, formsAsked, isCutUnit, isCutUp, isFit } from "./forms";
+export {
+  describeAmountOf,
+  type Goods,
+  goodsOf,
+  isPlainlyFood,
+  isSeasoning,
+  isSpoon,
+  nameByAmount,
+  wholeSoldFor,
+} from "./goods";
+export { COMMON_STAPLES, freezesWell, isStaple, isUsuallyPacked, keepsDays } from "./keeping";
+export { isOfItself, isOtherState, onlyPartTaken, SOLD_WITH } from "./line-words";
 export { countedIn, roughGrams } from "./rough-grams";
+export { type Described, isPartOf, isTrueStandIn } from "./stand-ins";

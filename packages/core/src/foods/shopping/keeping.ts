@@ -1,5 +1,6 @@
 import { foodAttribute } from "../attributes/attribute";
 import type { Food } from "../vocabulary";
+import { aisleOf } from "./aisles";
 
 const MONTHS = Number.POSITIVE_INFINITY;
 
@@ -98,6 +99,9 @@ const packed = foodAttribute<boolean>([
 
 /** Produce and fish that comes in a tin or a jar without anyone saying so. */
 export const isUsuallyPacked = (food: Food): boolean => packed(food) ?? false;
+
+/** Whether a food serves as well from the freezer. Chicken does, and strawberries do not. */
+export const freezesWell = (food: Food): boolean => aisleOf(food) !== "Fruit and veg";
 
 /** What an empty kitchen offers to tick. */
 export const COMMON_STAPLES =

@@ -1,0 +1,1 @@
+export { ShoppingScreen as default } from "@recipe-writer/app/features/shopping/screen";

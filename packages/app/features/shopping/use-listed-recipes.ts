@@ -1,0 +1,47 @@
+import type { Recipe } from "@recipe-writer/core/schemas";
+import { type Listed, removeRecipes } from "@recipe-writer/core/shopping";
+import { type UseQueryResult, useQueries } from "@tanstack/react-query";
+import { useEffect } from "react";
+import { changeList } from "../../atoms/shopping-list";
+import { RecipeGone, recipeQuery } from "../../library";
+
+export type ListedRecipes = {
+  recipes: Recipe[];
+  /** Those whose files cannot be read just now, so that the list lacks what they need. */
+  unread: Listed[];
+  isLoading: boolean;
+};
+
+type Reading = Recipe | "loading" | "gone" | "unread";
+
+const readingOf = ({ data, error }: UseQueryResult<Recipe>): Reading => {
+  if (error instanceof RecipeGone) return "gone";
+  return data ?? (error ? "unread" : "loading");
+};
+
+const combine = (results: UseQueryResult<Recipe>[]): Reading[] => results.map(readingOf);
+
+/** The listed recipes as their files have them now. One that was deleted leaves the list. */
+export const useListedRecipes = (listed: Listed[]): ListedRecipes => {
+  const readings = useQueries({
+    // A recipe that was read a moment ago may have been deleted since.
+    queries: listed.map(({ id }) => ({ ...recipeQuery(id), refetchOnMount: "always" as const })),
+    combine,
+  });
+  const gone = listed.filter((_, at) => readings[at] === "gone");
+  useEffect(() => {
+    if (gone.length > 0)
+      changeList((list) =>
+        removeRecipes(
+          list,
+          gone.map(({ id }) => id),
+        ),
+      );
+  }, [gone]);
+
+  return {
+    recipes: readings.filter((reading) => typeof reading !== "string"),
+    unread: listed.filter((_, at) => readings[at] === "unread"),
+    isLoading: readings.includes("loading"),
+  };
+};
