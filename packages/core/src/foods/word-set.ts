@@ -35,3 +35,7 @@ export const spacingsOf = (word: string): string[] =>
 
 /** Regex source for any one of a list with commas. */
 export const anyOf = (list: string): string => `(?:${list.trim().split(/,\s*/).join("|")})`;
+
+/** The first halves of a table's hyphenated words. */
+export const firstHalves = (entries: readonly { word: string }[]): ReadonlySet<string> =>
+  new Set(entries.flatMap(({ word }) => word.split("-").slice(0, -1)));

@@ -61,6 +61,8 @@ const CASES = {
     ["2lb 3oz swede", 2.1875, "lb", "swede", "2 lb 3 oz swede"],
     ["4 small or 2 large leeks", 4, none, "leeks"],
     ["1 large or 2-3 small onions, sliced", 1, none, "onions"],
+    ["1 US cup (240 ml) milk", 1, "US cup", "milk"],
+    ["2 metric cups rice", 2, "metric cup", "rice"],
     ["1 cup plus 2 tbsp spelt flour", 1, "cup", "spelt flour"],
     ["50 g ghee or 3 tbsp oil", 50, "g", "ghee", "50 g ghee, or 3 tbsp oil"],
   ],
@@ -201,6 +203,11 @@ test.each([
 
 test.each(["", " \t", "-", "200 g", "2"])("%j names nothing", (line) => {
   expect(readIngredientLine(line)).toEqual([]);
+});
+
+test("a line that no recipe can hold is left whole, unread", () => {
+  const line = "1 g ".repeat(47_500);
+  expect(readIngredientLine(line)).toEqual([{ name: line, scalable: false }]);
 });
 
 test("any text is read without a throw, and no unknown word is lost", () => {

@@ -1,4 +1,4 @@
-import type { IngredientFields } from "../schemas";
+import { type IngredientFields, LIMITS } from "../schemas";
 import { findUnit, measureAtStart } from "../units";
 import { readDescriptors } from "./descriptors";
 import type { Draft, Stage } from "./draft";
@@ -62,6 +62,8 @@ const toFields = ({
   scalable: quantity !== undefined,
 });
 
+const LONGEST_LINE_CHARS = LIMITS.nameChars + LIMITS.stepChars;
+
 const isOnlyAnAmount = (line: string): boolean => {
   const measure = measureAtStart(line);
   return measure?.text === line && (!measure.unit || findUnit(measure.unit)?.size !== undefined);
@@ -72,6 +74,8 @@ const isOnlyAnAmount = (line: string): boolean => {
  * none for a line that names nothing ("", "200 g"). Any other is kept, at worst whole as its name.
  */
 export const readIngredientLine = (text: string): IngredientFields[] => {
+  // No recipe can hold it, so it is left whole for the schema to refuse.
+  if (text.length > LONGEST_LINE_CHARS) return [{ name: text, scalable: false }];
   const line = tidy(text);
   return line && !isOnlyAnAmount(line) ? readDrafts(line, MOST_IN_A_LINE).map(toFields) : [];
 };

@@ -1,11 +1,11 @@
 import { PHRASES } from "../foods";
 import { findUnit, measureAtStart, ouncesAtStart, unitAtStart, unitForCount } from "../units";
 import { atStart, BRACKETED, type Draft, moveBefore, type Stage, skip } from "./draft";
-import { UNIT_QUALIFIER } from "./words";
+import { UNIT_ORIGIN, UNIT_QUALIFIER } from "./words";
 
 const BRACKET = atStart(BRACKETED);
 const TIMES = atStart(String.raw`[x×](?: |(?=\d))`);
-const QUALIFIERS = atStart(`(?:${UNIT_QUALIFIER},? ){0,2}`);
+const QUALIFIERS = atStart(`(?:(?:${UNIT_QUALIFIER}|${UNIT_ORIGIN}),? ){0,2}`);
 const NAME_LIKE_UNIT = atStart(PHRASES.NOT_A_UNIT);
 const NAME_FOLLOWS = atStart(String.raw`(?:${BRACKETED},? ?)?[^,;:()\[\]–—-]`);
 const ALTERNATIVE = atStart(" ?/ ?| (?=[\\d¼-¾⅐-⅞])|[-–]");
@@ -58,7 +58,9 @@ export const readPlainUnit: Stage = (draft) => {
   // A tin stays a tin and a packet a packet: only abbreviations are spelled out.
   const written = found.text.toLowerCase().replace(".", "");
   const word = size !== undefined || /^p[ck]/.test(written) ? name : written;
-  const unit = qualifiers.toLowerCase() + (isLoose || word === name ? word : unitForCount(word, 1));
+  const unit =
+    qualifiers.replace(/\b(?!U\.?[SK]\b)[A-Z]\w*/g, (each) => each.toLowerCase()) +
+    (isLoose || word === name ? word : unitForCount(word, 1));
   return { ...draft, unit, rest: rest.replace(/^[,:–-] /, "") };
 };
 

@@ -14,6 +14,11 @@ export const SIZE =
 /** How full or how big a unit is: "heaped tsp", "thin slices". */
 export const UNIT_QUALIFIER = `(?:${SIZE}|${descriptorPattern("fullness", "build")})`;
 
+/** Whose measure it is: "US cup". */
+export const UNIT_ORIGIN = anyOf(
+  String.raw`u\.?s\.?, uk, metric, imperial, american, australian, aus`,
+);
+
 export const ADVERB = descriptorPattern("manner");
 export const PREPARATION = descriptorPattern("task");
 export const PROCESS = descriptorPattern("process");

@@ -97,5 +97,10 @@ const mergeNeighbours = (text: string, durations: Duration[]): Duration[] => {
   return merged;
 };
 
+const MAY_HOLD_A_TIME = new RegExp(UNIT, "i");
+
 export const findDurations = (text: string): Duration[] =>
-  mergeNeighbours(text, [...text.matchAll(DURATION)].flatMap(toDuration));
+  // Most lines hold no time, and are spared the long pattern.
+  MAY_HOLD_A_TIME.test(text)
+    ? mergeNeighbours(text, [...text.matchAll(DURATION)].flatMap(toDuration))
+    : [];

@@ -24,6 +24,7 @@ const wordValue = (word: string): number =>
 
 /** The value of a text that `NUMBER` or `NUMBER_WORD` matched. */
 export const readNumber = (text: string): number => {
+  if (/^\d+$/.test(text)) return Number(text);
   if (/^[a-z]/i.test(text)) {
     const words = text.toLowerCase().split(/[ -]/);
     return words.reduce((sum, word) => sum + wordValue(word), 0);

@@ -1,4 +1,4 @@
-import { markedWords, spacingsOf } from "../word-set";
+import { firstHalves, markedWords, spacingsOf } from "../word-set";
 import { DESCRIPTORS } from "./tables/descriptors";
 
 /**
@@ -71,6 +71,10 @@ const BY_WORD = new Map(
 
 /** The descriptor that a lower-case word is, however it is spaced: "low-fat", "low fat", "lowfat". */
 export const descriptorNamed = (word: string): Descriptor | undefined => BY_WORD.get(word);
+
+const FIRST_HALVES = firstHalves(ALL_DESCRIPTORS);
+
+export const opensDescriptor = (word: string): boolean => FIRST_HALVES.has(word);
 
 /** Regex source for every descriptor of these kinds, for a reader that works on letters. */
 export const descriptorPattern = (...kinds: DescriptorKind[]): string =>

@@ -31,7 +31,8 @@ export type Setting = {
   food?: FoodTag;
 };
 
-export const nounOf = (tag: Tag | undefined): string => wordsOf(tag?.text ?? "").at(-1) ?? "";
+export const nounOf = (tag: Tag | undefined): string =>
+  tag?.kind === "word" ? tag.lemma : (wordsOf(tag?.text ?? "").at(-1) ?? "");
 
 const MOST_PHRASE_TAGS = 6;
 

@@ -3,6 +3,7 @@ import {
   findUnit,
   type Measure,
   measureAtStart,
+  NUMBER_WORD,
   ouncesAtStart,
   unitAtStart,
 } from "../../units";
@@ -12,8 +13,14 @@ import type { Figure } from "./tags";
 
 export type FoundFigure = Figure & { start: number; end: number };
 
-const MAY_OPEN_A_FIGURE =
-  /(?<![a-wyzà-ž\d'’]|[^\d]x|\d[.,/])(?:[\d¼-¾⅐-⅞]|\.\d|(?:an?|half|quarter|dozen|one|two|t[hwe]\w+|f[oi]\w+|s[ie]\w+|e[il]\w+|nine\w*|cup|tablespoon|tbsp|tsp|pint|pound|ounce)\b)/gi;
+/** A figure, and how many characters it takes. */
+type Read = Figure & { length: number };
+
+/** Not inside a word or a number, though "9x13" holds two. */
+const MAY_OPEN_A_FIGURE = new RegExp(
+  String.raw`(?<![a-wyzà-ž\d'’]|\Dx|\d[.,/])(?:[\d¼-¾⅐-⅞]|\.\d|${NUMBER_WORD}|(?:an?|half|quarter|dozen|cup|tablespoon|teaspoon|tbsp|tsp|pint|pound|ounce)\b)`,
+  "gi",
+);
 const LONGEST_FIGURE_CHARS = 80;
 const LOOSE_COUNT = /^(?:an?( couple(?: of)?)?)(?= )/i;
 const QUALIFIERS = new RegExp(
@@ -81,7 +88,7 @@ const remainderAtStart = (text: string, unit: string | undefined): Measure | und
   return findUnit(unit)?.name === "lb" ? ouncesAtStart(text) : undefined;
 };
 
-const figureAtStart = (text: string): (Figure & { length: number }) | undefined => {
+const figureAtStart = (text: string): Read | undefined => {
   const written = countAtStart(text);
   const count = written ?? looseCountAtStart(text);
   if (!count) return undefined;
@@ -107,7 +114,7 @@ const figureAtStart = (text: string): (Figure & { length: number }) | undefined 
 };
 
 /** "400 g tin of tomatoes" is one tin, and not 400 g. */
-const asOnePack = (text: string): (Figure & { length: number }) | undefined => {
+const asOnePack = (text: string): Read | undefined => {
   const figure = /^\d/.test(text) ? figureAtStart(`1 ${text}`) : undefined;
   if (!figure?.packSize || findUnit(figure.unit)?.kind !== "pack") return undefined;
   const isSeveral = /s$/i.test(figure.unit ?? "");
@@ -117,7 +124,7 @@ const asOnePack = (text: string): (Figure & { length: number }) | undefined => {
 const BEFORE_A_BARE_UNIT = /\b(?:another|remaining|other|last|the) $/i;
 
 /** "The remaining tablespoon of oil" is one tablespoon. */
-const asOneUnit = (text: string): (Figure & { length: number }) | undefined => {
+const asOneUnit = (text: string): Read | undefined => {
   const figure = figureAtStart(`1 ${text}`);
   const isOne = isWeightOrVolume(figure?.unit) && /^[a-z]+[^s] of /i.test(text);
   return figure && isOne ? { ...figure, isImplied: true, length: figure.length - 2 } : undefined;
@@ -130,10 +137,10 @@ export const findFigures = (text: string): FoundFigure[] => {
     if (start < end) return [];
     const ahead = text.slice(start, start + LONGEST_FIGURE_CHARS);
     const isAfterDeterminer = BEFORE_A_BARE_UNIT.test(text.slice(Math.max(0, start - 12), start));
-    const { length, ...figure } = (isAfterDeterminer ? asOneUnit(ahead) : undefined) ??
-      asOnePack(ahead) ??
-      figureAtStart(ahead) ?? { length: 0 };
-    if (!("quantity" in figure)) return [];
+    const read =
+      (isAfterDeterminer && asOneUnit(ahead)) || asOnePack(ahead) || figureAtStart(ahead);
+    if (!read) return [];
+    const { length, ...figure } = read;
     end = start + length;
     return [{ ...figure, start, end }];
   });

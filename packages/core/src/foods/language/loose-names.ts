@@ -42,6 +42,8 @@ const TAKEN_IN = new Map(
   }),
 );
 
+export const isCollective = (word: string): boolean => TAKEN_IN.has(word);
+
 /** Whether a singular word takes in this food among others, as "the spices" do cumin. */
 export const takesIn = (word: string, food: Food, listed: Words): boolean => {
   const isDriedHerb = food.shelf === "herb" && listed.includes("dried");

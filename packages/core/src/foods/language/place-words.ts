@@ -1,4 +1,3 @@
-import { foldText } from "../words";
 import { descriptorNamed } from "./descriptors";
 import { isSmallWord } from "./nouns";
 import {
@@ -6,12 +5,16 @@ import {
   DETERMINERS,
   LEADS_TO_VERB,
   NEGATIONS,
+  OPENS_A_CLAUSE,
   PRONOUNS,
 } from "./tables/small-words";
-import { isThing, isWord, isWordIn, type Span, type Tag, tagsAfter, tagsBefore } from "./tags";
+import { isThing, isWord, isWordIn, type Span, type Tag, tagsBefore } from "./tags";
 import { readVerb, type Verb, type VerbForm } from "./verbs";
 
-/** A word's neighbours in its clause. `previous` has been placed already, and `next` has not. */
+/**
+ * A word's neighbours in its clause. `previous` has been placed already, and `next` has not. It
+ * `opensSentence` if no verb or food has come before it.
+ */
 type Place = { previous?: Tag; next?: Tag; opensSentence: boolean; earlier: Tag[] };
 
 const isArticle = (tag: Tag | undefined): boolean =>
@@ -23,8 +26,15 @@ const opensNounPhrase = (tag: Tag | undefined): boolean =>
 const isManner = (tag: Tag | undefined): boolean =>
   tag?.kind === "descriptor" ? tag.descriptor.kind === "manner" : /..ly$/.test(tag?.text ?? "");
 
-const opensClause = ({ previous }: Place): boolean =>
-  previous === undefined || isWordIn(previous, LEADS_TO_VERB) || isManner(previous);
+/** "In a bowl whisk the eggs" lacks its comma. */
+const followsItsPlace = ({ previous, next, opensSentence, earlier }: Place): boolean =>
+  opensSentence && previous?.kind === "tool" && next !== undefined && isWord(earlier.at(-1), "in");
+
+const opensClause = (place: Place): boolean =>
+  place.previous === undefined ||
+  isWordIn(place.previous, LEADS_TO_VERB) ||
+  isManner(place.previous) ||
+  followsItsPlace(place);
 
 /** "Bring to the boil" boils, though "the boil" is a noun. */
 const isBroughtTo = (verb: Verb, { earlier }: Place): boolean =>
@@ -56,7 +66,7 @@ const actsOnWhatFollows = (verb: Verb, isFood: boolean, place: Place): boolean =
 };
 
 const isVerbHere = (tag: Tag, verb: Verb, form: VerbForm, place: Place): boolean => {
-  if (form === "past") return !isThing(tag) && !descriptorNamed(foldText(tag.text));
+  if (form === "past") return !isThing(tag) && !descriptorNamed(tag.text.toLowerCase());
   if (form === "ing") return !isThing(tag) && !isInNounPhrase(place, form) && !describes(place);
   if (form === "third") return !verb.isAmbiguous && !isThing(tag) && isSubject(place.previous);
   if (verb.isAmbiguous) return actsOnWhatFollows(verb, tag.kind === "food", place);
@@ -93,36 +103,45 @@ const isNegatedAfter = (earlier: Tag[]): boolean =>
     NEGATIONS,
   );
 
-const placeWord = (tag: Tag, place: Place): Tag => {
-  const isNegated = isNegatedAfter(place.earlier);
-  if (tag.kind === "verb") return { ...tag, isNegated };
+const placeWord = (tags: Tag[], at: number, tag: Tag, opensSentence: boolean): Tag => {
+  if (tag.kind === "verb")
+    return { ...tag, isNegated: isNegatedAfter(tagsBefore(tags, at, "clause")) };
   if (tag.kind !== "word" && !isThing(tag)) return tag;
-  const word = tag.kind === "word" ? tag.word : foldText(tag.text);
+  const word = tag.kind === "word" ? tag.word : tag.text.toLowerCase();
   const read = readVerb(word);
-  if (read && isVerbHere(tag, read.verb, read.form, place)) {
+  const next = tags[at + 1]?.clause === tag.clause ? tags[at + 1] : undefined;
+  const earlier = read ? tagsBefore(tags, at, "clause") : [];
+  if (
+    read &&
+    isVerbHere(tag, read.verb, read.form, { previous: earlier[0], next, opensSentence, earlier })
+  ) {
     if (tag.kind === "food" && read.verb.takesOwnFood) return { ...tag, verb: read.verb };
-    return { ...spanOf(tag), kind: "verb", ...read, isNegated };
+    return { ...spanOf(tag), kind: "verb", ...read, isNegated: isNegatedAfter(earlier) };
   }
   const descriptor = tag.kind === "word" && (descriptorNamed(word) ?? descriptorNamed(tag.lemma));
+  if (!descriptor || (descriptor.kind === "noun" && !isThing(next))) return tag;
   const verb = read?.form === "base" ? undefined : read?.verb;
-  if (!descriptor || (descriptor.kind === "noun" && !isThing(place.next))) return tag;
   return { ...spanOf(tag), kind: "descriptor", descriptor, verb };
 };
 
-/** Tells verbs and descriptors from nouns by where they stand, and opens a clause at each new verb. */
-export const placeWords = (laid: Tag[]): Tag[] => {
-  const tags = [...laid];
-  laid.forEach((tag, at) => {
-    const earlier = tagsBefore(tags, at, "clause");
-    const opensSentence = tagsBefore(tags, at, "sentence").every(isManner);
-    const [next] = tagsAfter(tags, at, "clause");
-    tags[at] = placeWord(tag, { previous: earlier[0], next, opensSentence, earlier });
-  });
+const openClausesAtVerbs = (tags: Tag[]): void => {
   let opened = 0;
-  return tags.map((tag, at) => {
-    const joinsVerb = isWord(tag, "and", "or", "but") && tags[at + 1]?.kind === "verb";
-    const opens = joinsVerb || isWord(tag, "then", "until", "till", "while", "once", "when");
-    if (opens && tags[at - 1]?.clause === tag.clause) opened += 1;
-    return { ...tag, clause: tag.clause + opened };
+  tags.forEach((tag, at) => {
+    const joinsVerb = tags[at + 1]?.kind === "verb" && isWord(tag, "and", "or", "but");
+    const opens = joinsVerb || isWordIn(tag, OPENS_A_CLAUSE);
+    if (opens && tags[at - 1]?.clause === tag.clause + opened) opened += 1;
+    tag.clause += opened;
   });
+};
+
+/** Tells verbs and descriptors from nouns by where they stand, and opens a clause at each new verb. */
+export const placeWords = (tags: Tag[]): Tag[] => {
+  let lastBegun = -1;
+  tags.forEach((tag, at) => {
+    const placed = placeWord(tags, at, tag, tag.sentence > lastBegun);
+    if (placed.kind === "verb" || placed.kind === "food") lastBegun = tag.sentence;
+    tags[at] = placed;
+  });
+  openClausesAtVerbs(tags);
+  return tags;
 };

@@ -114,17 +114,25 @@ export const bySentence = (tags: readonly Tag[]): Tag[][] => {
 /** No rule looks further, which keeps tagging linear in the length of the text. */
 const REACH = 24;
 
+type Within = "sentence" | "clause";
+
+const walk = (tags: readonly Tag[], at: number, way: 1 | -1, within: Within): Tag[] => {
+  const met: Tag[] = [];
+  for (
+    let tag = tags[at + way];
+    tag && met.length < REACH;
+    tag = tags[at + way * (met.length + 1)]
+  ) {
+    if (tag[within] !== tags[at]?.[within]) break;
+    met.push(tag);
+  }
+  return met;
+};
+
 /** The tags of the same sentence or clause that follow the one at `at`. */
-export const tagsAfter = (tags: readonly Tag[], at: number, within: "sentence" | "clause"): Tag[] =>
-  tags.slice(at + 1, at + 1 + REACH).filter((tag) => tag[within] === tags[at]?.[within]);
+export const tagsAfter = (tags: readonly Tag[], at: number, within: Within): Tag[] =>
+  walk(tags, at, 1, within);
 
 /** The same for those before it, nearest first. */
-export const tagsBefore = (
-  tags: readonly Tag[],
-  at: number,
-  within: "sentence" | "clause",
-): Tag[] =>
-  tags
-    .slice(Math.max(0, at - REACH), at)
-    .filter((tag) => tag[within] === tags[at]?.[within])
-    .reverse();
+export const tagsBefore = (tags: readonly Tag[], at: number, within: Within): Tag[] =>
+  walk(tags, at, -1, within);

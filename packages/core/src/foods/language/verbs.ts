@@ -1,4 +1,4 @@
-import { markedWords, pairsOf, spacingsOf } from "../word-set";
+import { firstHalves, markedWords, pairsOf, spacingsOf } from "../word-set";
 import { IRREGULAR_PASTS, VERBS } from "./tables/verbs";
 
 // biome-ignore format: a list of words reads best as a paragraph
@@ -47,6 +47,10 @@ const BASE_OF_PAST = new Map(pairsOf(IRREGULAR_PASTS));
 
 /** The verb with just this base form, which is folded: "saute", "stir-fry" or "stir fry". */
 export const verbNamed = (word: string): Verb | undefined => BY_WORD.get(word);
+
+const FIRST_HALVES = firstHalves(ALL_VERBS);
+
+export const opensVerb = (word: string): boolean => FIRST_HALVES.has(word);
 
 const ENDINGS: [RegExp, VerbForm][] = [
   [/ing$/, "ing"],

@@ -10,7 +10,7 @@ export const SINGULARS_IN_S = wordSet(`
 export const IRREGULAR_WORDS = `
   goose:geese foot:feet cactus:cacti octopus:octopi fungus:fungi gateau:gateaux nopal:nopales
   frijol:frijoles chicharron:chicharrones pie:pies tie:ties brie:bries sloe:sloes aloe:aloes roe:roes
-  mache:maches
+  mache:maches eddoe:eddoes
 `;
 
 /** Endings that take "es", though they end in a vowel. */
@@ -22,7 +22,7 @@ export const MAY_TAKE_ES = wordSet(`
 /** Endings whose "e" is their own: a cookie is no "cooky". */
 export const KEEP_E = wordSet(`
   cookie brownie blondie smoothie veggie hoagie toastie krispie smartie twinkie whoopie potpie porkpie
-  mincepie brioche quiche ganache ceviche cloche leche mousse fougasse wrasse baisse
+  mincepie tattie marie brioche quiche ganache ceviche cloche leche mousse fougasse wrasse baisse
 `);
 export const F_TO_VES = wordSet("leaf loaf half calf knife");
 
@@ -31,5 +31,5 @@ export const UNCHANGING = wordSet(`
   fish salmon trout cod tuna mackerel haddock bream bass carp plaice squid shrimp scampi garlic ginger
   spinach celery broccoli broccolini kale chard rhubarb lemongrass okra corn choy rice bread toast
   butter milk pork beef bacon venison parsley coriander basil thyme rosemary anise cinnamon gnocchi
-  ravioli tortellini biscotti amaretti
+  ravioli tortellini biscotti amaretti mint huitlacoche fraiche conchiglie trofie
 `);

@@ -23,3 +23,5 @@ export const LEADS_TO_VERB = wordSet(`
 export const NEGATIONS = wordSet("not dont never without avoid no doesnt shouldnt mustnt");
 
 export const ESTIMATES = wordSet("about approx approximately around");
+
+export const OPENS_A_CLAUSE = wordSet("then until till while once when");
