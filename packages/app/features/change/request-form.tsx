@@ -12,6 +12,10 @@ import type { Change } from "./use-change";
 
 type RequestFormProps = { form: UseFormReturn<{ request: string }>; change: Change };
 
+/** What a failure says beyond the notice's own title. */
+const reasonIn = ({ message }: Error): string =>
+  message.replace(FAILURE_MESSAGES.change_failed, "").replace(/^\. /, "");
+
 export const RequestForm = ({ form, change }: RequestFormProps): ReactElement => {
   const { blocked } = useAiGate("change");
   const { isSending, sendError } = change;
@@ -64,11 +68,7 @@ export const RequestForm = ({ form, change }: RequestFormProps): ReactElement =>
         <Notice
           tone="danger"
           title={FAILURE_MESSAGES.change_failed}
-          detail={
-            sendError.message === FAILURE_MESSAGES.change_failed
-              ? "Your recipe is as it was."
-              : sendError.message
-          }
+          detail={reasonIn(sendError) || "Your recipe is as it was."}
         >
           <Button label="Retry" variant="outline" size="small" onPress={send} />
         </Notice>

@@ -23,7 +23,8 @@ export const StillRuledOut = ({
   const listed = breaches.filter(({ place }) => place === "ingredient");
   // A step that only uses a flagged ingredient adds nothing to that flag.
   const shown = breaches.filter(
-    ({ place, rule }) => place === "ingredient" || !listed.some((line) => line.rule === rule),
+    ({ place, rule }) =>
+      place === "ingredient" || (place === "step" && !listed.some((line) => line.rule === rule)),
   );
   const texts = [...new Set(shown.map(({ text }) => text))];
   if (texts.length === 0) return null;

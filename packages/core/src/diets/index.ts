@@ -14,4 +14,11 @@ export {
   withoutRules,
 } from "./in-force";
 export { readRules } from "./read-rules";
-export { ALLERGEN_NAMES, DIET_NAMES, isSameRule, type Rule, ruleNamed } from "./rule";
+export {
+  ALLERGEN_NAMES,
+  DIET_NAMES,
+  distinctRules,
+  isSameRule,
+  type Rule,
+  ruleNamed,
+} from "./rule";

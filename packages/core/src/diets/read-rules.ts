@@ -81,6 +81,7 @@ const PARTED_START = closing(`(?:leave|take|cut|keep|substitute|sub)${FILLED}`);
 const PARTED_END = opening("(?:out|off|with (?:\\w+ )?@)");
 const METHOD = opening(ABOUT_THE_METHOD);
 const WANTING = closing("(?:use|using|add|for|with|to|try)(?: \\w+){0,2}");
+const USING = closing("(?:use|using|add)(?: up)?(?: the| some| my)?");
 const CLAIMING = /^(?:no|non|without|free from)$/;
 const LEAD_OUT = opening(`(?:(?:products?|protein) )?${AFTER}`);
 const FREE = opening("free");
@@ -191,10 +192,20 @@ const phraseBefore = (tokens: Token[], list: number[]): Phrase | undefined => {
   return { foods, from, to, nearness, isClaim: CLAIMING.test(spell(tokens.slice(from, list[0]))) };
 };
 
+/** "Use vegan mayo" and "swap the butter for vegan butter" put nobody on a diet. */
+const describesOneFood = (tokens: Token[], at: number, earlier: Phrase[]): boolean => {
+  const isSwap = earlier.some(({ nearness }) => nearness === "itself");
+  return (
+    tokens[at]?.thing?.kind === "diet" &&
+    tokens[at + 1]?.thing !== undefined &&
+    lengthBefore(isSwap ? WANTING : USING, tokens, at) > 0
+  );
+};
+
 const phrasesIn = (tokens: Token[]): Phrase[] => {
   const phrases: Phrase[] = [];
   for (let at = 0; at < tokens.length; at++) {
-    if (tokens[at]?.leavesOut && !isDenied(tokens, at)) {
+    if (tokens[at]?.leavesOut && !isDenied(tokens, at) && !describesOneFood(tokens, at, phrases)) {
       phrases.push({ foods: [at], from: at, to: at, isClaim: true });
     }
     if (!isFood(tokens[at])) continue;
@@ -241,6 +252,12 @@ const ruleOf = (thing: Avoidable, nearness: Nearness | undefined, asked: Token[]
     : rule;
 };
 
+/** "Swap the fresh basil for dried basil" and "the fish for salmon" rule nothing out. */
+const isSwappedForItsLike = ({ oneFood, covers }: Avoidable, asked: Token[]): boolean =>
+  asked.some(({ thing }) =>
+    oneFood ? thing?.oneFood?.id === oneFood.id : covers.some((part) => thing?.parts?.has(part)),
+  );
+
 /** Every rule that a text states, in order, with where it stands. */
 export const ruleReadingsOf = remember(RECENT_LINES, (text): RuleReading[] => {
   const tokens = tokensOf(text).map((token, at, all) => {
@@ -257,6 +274,7 @@ export const ruleReadingsOf = remember(RECENT_LINES, (text): RuleReading[] => {
     const [start = 0, end = 0] = [tokens[from]?.start, tokens[to]?.end];
     return foods
       .flatMap((at) => tokens[at]?.thing ?? [])
+      .filter((thing) => nearness !== "itself" || !isSwappedForItsLike(thing, asked))
       .map((thing) => ({ rule: ruleOf(thing, nearness, asked), start, end, isClaim }));
   });
 });

@@ -1,5 +1,6 @@
 import { diffArrays } from "diff";
 import { formatIngredient } from "../lines";
+import { stepAtServings } from "../scaling";
 import type { RecipeBody, UnitSystem } from "../schemas";
 import { showTemperatures } from "../units";
 
@@ -26,8 +27,11 @@ const SECTIONS: Record<string, LinesOf> = {
   Ingredients: ({ ingredients }, units) =>
     withHeadings(ingredients, (line) => formatIngredient(line, units)),
   Tools: ({ tools }) => tools,
-  Steps: ({ steps }, units) =>
-    withHeadings(steps, ({ text }) => (units ? showTemperatures(text, units) : text)),
+  Steps: (body, units) =>
+    withHeadings(body.steps, (step) => {
+      const { text } = stepAtServings(step, body);
+      return units ? showTemperatures(text, units) : text;
+    }),
 };
 
 /** Whether a cook would read the same words in both. Ids and links do not count. */

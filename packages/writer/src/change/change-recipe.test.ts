@@ -92,7 +92,6 @@ test("a removed food that the model keeps is taken out, and its step asked for a
 });
 
 test.each([
-  ["the removed food stays in a step", "without the pork", bodyToText(recipe)],
   ["the reply is no recipe", "spicier", "I would add some chilli."],
   ["the request is not about cooking", "tell me a joke", "NOT FOOD"],
   ["the reply never ends", "spicier", { text: bodyToText(recipe), finishReason: "length" }],
@@ -102,6 +101,34 @@ test.each([
     code: "change_failed",
     message: "Change couldn't be applied",
   });
+});
+
+test("a change is refused, by name, when the removed food stays in a step", async () => {
+  scripted.server.queue("change", bodyToText(recipe));
+  await expect(change("without the pork")).rejects.toMatchObject({
+    code: "change_failed",
+    message: "Change couldn't be applied. The pork wouldn't come out",
+  });
+});
+
+const fried = (food) => `Serves 2
+Ingredients:
+- 300 g ${food}
+- 1 tbsp olive oil
+Tools:
+- frying pan
+Steps:
+1. Fry the ${food} in the olive oil for 15 minutes.`;
+
+test("a change that brings chicken in gets its safe temperature", async () => {
+  scripted.server.queue("change", fried("chicken thighs"));
+  expect(bodyToText(await change("another way", bodyOf(fried("tofu"))))).toContain("74°C");
+});
+
+test("the cook's own way with chicken is left alone", async () => {
+  const own = fried("chicken thighs");
+  scripted.server.queue("change", `${own}\n2. Season with salt.`);
+  expect(bodyToText(await change("another way", bodyOf(own)))).not.toContain("74°C");
 });
 
 test("a fault that the recipe already had does not fail a change, and is left alone", async () => {
@@ -151,7 +178,10 @@ test("a recipe far longer than any cook's is refused before it is worked on", as
 });
 
 test("faults in dozens of steps are not patched one by one", async () => {
-  const fries = Array.from({ length: 30 }, (_, at) => `${at + 4}. Fry the pork for ${at + 1} min.`);
+  const fries = Array.from(
+    { length: 30 },
+    (_, at) => `${at + 4}. Fry the pork and cabbage for ${at + 1} min.`,
+  );
   const porky = bodyOf([bodyToText(recipe), ...fries].join("\n"));
   scripted.server.queue("change", bodyToText(porky));
   expect(bodyToText(await change("no pork", porky))).not.toMatch(/pork/i);

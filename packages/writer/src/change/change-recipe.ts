@@ -1,4 +1,3 @@
-import { type Fault, findFaults, mendBody } from "@recipe-writer/core/checks";
 import { type ChangeRequest, Failure } from "@recipe-writer/core/protocol";
 import { scaleBody } from "@recipe-writer/core/scaling";
 import type { NewId, RecipeBody } from "@recipe-writer/core/schemas";
@@ -6,83 +5,80 @@ import { bodyToText, buildBody } from "@recipe-writer/core/sorting";
 import { type ChatModel, Overrun } from "../chat/model";
 import { readReply } from "../chat/read-lines";
 import { isRefusal } from "../not-food";
-import { verdictOn } from "../repair/problem";
-import { type Draft, repairDraft } from "../repair/repair";
 import { sortReply } from "../write/written-body";
+import { type Demands, demandsOf } from "./demands";
+import { createJudge } from "./judge";
 import { keepUnchanged } from "./keep-unchanged";
-import { changePrompt } from "./prompt";
-import { enforceRemoval, takeRemoval } from "./removal";
+import { changePrompt, withRules } from "./prompt";
+import { planRemoval, ruleProblems } from "./removal";
+import type { Problem } from "./repair/problem";
+import { type Commission, repairAttempt } from "./repair/repair";
 import { rewordSteps } from "./reword";
 import { takeServings } from "./servings";
 
 type Context = { signal: AbortSignal; newId: NewId };
 
-/** Three times a very long recipe. Checking one at the limits of a file takes many seconds. */
-const RECIPE_CHARS = 20_000;
+/** Each is three times a very long recipe. Past them, the checks alone would take seconds. */
+const MOST = { chars: 20_000, lines: 100 } as const;
 
-const faultKey = ({ kind, subject = "" }: Fault): string => `${kind} ${subject.toLowerCase()}`;
+const isTooLong = (recipe: RecipeBody): boolean =>
+  Math.max(recipe.ingredients.length, recipe.steps.length) > MOST.lines ||
+  bodyToText(recipe).length > MOST.chars;
 
-const startDraft = (original: RecipeBody, request: string, newId: NewId): Draft => {
-  const removal = takeRemoval(request, original);
-  const inherited = new Set(findFaults(original).map(faultKey));
-  const introduced = (body: RecipeBody): Fault[] =>
-    findFaults(body).filter((fault) => !inherited.has(faultKey(fault)));
-  const asked =
-    removal.names.length > 0
-      ? `${request}. No step may mention ${removal.names.join(" or ")}.`
-      : request;
-  return {
-    newId,
-    prompt: changePrompt(removal, asked),
-    askAgain: (problems) => changePrompt(removal, `${asked} Avoid these faults: ${problems}`),
-    read: (text) => keepUnchanged(original, buildBody(sortReply(text), original, newId)),
-    judge: (drafted) => {
-      const { body: trimmed, problems } = enforceRemoval(original, drafted, removal);
-      // These come first and alone: to the other checks they are foods to be put back on the list.
-      if (problems.length > 0) return { body: trimmed, problems };
-      // Lines that the change left alone are the cook's, and are not mended for no reason.
-      const body = introduced(trimmed).length > 0 ? mendBody(trimmed, newId) : trimmed;
-      return verdictOn(body, introduced(body));
-    },
-  };
+const refuseOn = (problems: Problem[]): void => {
+  const blocking = problems.filter((problem) => problem.blocking);
+  const [first] = blocking;
+  if (!first) return;
+  const { code = "change_failed", message } =
+    blocking.find(({ refusal }) => refusal)?.refusal ?? {};
+  throw new Failure(code, { message, cause: new Error(first.message) });
 };
 
 const askForChange = async (
   model: ChatModel,
-  original: RecipeBody,
   request: string,
+  demands: Demands,
   { signal, newId }: Context,
 ): Promise<RecipeBody> => {
-  const draft = startDraft(original, request, newId);
-  const text = await readReply(model, { ...draft.prompt, signal });
+  const { original } = demands;
+  const removal = planRemoval(demands);
+  const asked = withRules(request, removal, demands.standing);
+  const commission: Commission = {
+    newId,
+    prompt: changePrompt(removal, asked),
+    askAgain: (problems) => changePrompt(removal, `${asked} Avoid these faults: ${problems}`),
+    read: (text) => keepUnchanged(original, buildBody(sortReply(text), original, newId)),
+    judge: createJudge(demands, newId),
+  };
+  const text = await readReply(model, { ...commission.prompt, signal });
   if (isRefusal(text)) throw new Failure("change_failed");
-  const { body, problems } = await repairDraft(
-    model,
-    draft,
-    { text, body: draft.read(text) },
-    signal,
-  );
-  const refusal = problems.find(({ blocking }) => blocking);
-  if (refusal) throw new Failure("change_failed", { cause: new Error(refusal.message) });
+  const attempt = { text, body: commission.read(text) };
+  const { body, problems } = await repairAttempt(model, commission, attempt, signal);
+  refuseOn(problems);
   return body;
 };
 
 /**
  * The recipe as changed. Code rescales it and takes out what is plainly unwanted; the model does the
- * rest. It fails only on faults that the change brought in, and unchanged lines keep their ids.
+ * rest. What the request rules out is gone, and nothing new breaks a saved rule, or it is refused.
+ * It fails only on faults that the change brought in, and unchanged lines keep their ids.
  */
 export const changeRecipe = async (
   model: ChatModel,
-  { request, recipe }: ChangeRequest,
+  { request, recipe, ...names }: ChangeRequest,
   context: Context,
 ): Promise<RecipeBody> => {
-  if (bodyToText(recipe).length > RECIPE_CHARS) {
+  if (isTooLong(recipe)) {
     throw new Failure("too_large", { message: "This recipe is too long for AI to change" });
   }
   const { servings, rest } = takeServings(request, recipe.servings);
   try {
-    const scaled = await rewordSteps(model, scaleBody(recipe, servings), context.signal);
-    return rest ? await askForChange(model, scaled, rest, context) : scaled;
+    const plain = scaleBody(recipe, servings);
+    const reworded = await rewordSteps(model, plain, context.signal);
+    const isFaithful = ruleProblems(reworded, demandsOf("", names, plain)).length === 0;
+    const scaled = isFaithful ? reworded : plain;
+    if (!rest) return scaled;
+    return await askForChange(model, rest, demandsOf(rest, names, scaled), context);
   } catch (cause) {
     throw cause instanceof Overrun ? new Failure("change_failed", { cause }) : cause;
   }

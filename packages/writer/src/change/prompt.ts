@@ -1,3 +1,4 @@
+import type { Rule } from "@recipe-writer/core/diets";
 import { oneLine } from "@recipe-writer/core/recipe";
 import { bodyToText } from "@recipe-writer/core/sorting";
 import { grammarOf, literal } from "../gbnf";
@@ -60,6 +61,21 @@ const pinnedRoot = (recipe: string, { leftIn }: Removal): string =>
       return leftIn(step).length > 0 ? "(number text)?" : `number ${literal(step)}`;
     })
     .join(" ");
+
+/** The request, with what code has made of it. The prompt only asks; the judge enforces. */
+export const withRules = (
+  request: string,
+  { gone, toReplace }: Removal,
+  standing: Rule[],
+): string => {
+  const notes = [
+    standing.length > 0 &&
+      `Anything that you add must be ${standing.map(({ claim }) => claim).join(", ")}.`,
+    toReplace.length > 0 && `Replace or leave out: ${toReplace.join(", ")}.`,
+    gone.length > 0 && `No step may mention ${gone.join(" or ")}.`,
+  ].filter(Boolean);
+  return notes.length > 0 ? `${request.replace(/[.!?]+$/, "")}. ${notes.join(" ")}` : request;
+};
 
 const ROOM_TO_GROW_TOKENS = 400;
 

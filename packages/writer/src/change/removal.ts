@@ -1,120 +1,132 @@
-import { findFoods, type Mention } from "@recipe-writer/core/foods";
-import type { RecipeBody } from "@recipe-writer/core/schemas";
-import { createLinker, relink } from "@recipe-writer/core/sorting";
-import type { Problem, Verdict } from "../repair/problem";
+import { breachesInBody, breachesOf, type Rule } from "@recipe-writer/core/diets";
+import { describeName, normName } from "@recipe-writer/core/foods";
+import { formatIngredient } from "@recipe-writer/core/lines";
+import { createLinker } from "@recipe-writer/core/links";
+import { FAILURE_MESSAGES } from "@recipe-writer/core/protocol";
+import type { Ingredient, RecipeBody } from "@recipe-writer/core/schemas";
+import { relink } from "@recipe-writer/core/sorting";
+import type { Demands } from "./demands";
+import type { Problem, Verdict } from "./repair/problem";
+import { droppedFrom, linesOf, unwantedIn, withoutTraces } from "./take-out";
+import type { FindUnwanted } from "./without-foods";
 
-const LEAD = "^(?:(?:and|but|also|then|please|can you|could you|i have|i've got) )*";
-const TAKEN_OUT = [
-  /\b(?:without|instead of|in place of|allergic to) (.+)$/i,
-  new RegExp(
-    `${LEAD}(?:no|remove|omit|skip|drop|hold|leave out|take out|i don['’]t (?:have|like|eat)) (.+)$`,
-    "i",
-  ),
-  new RegExp(`${LEAD}(?:replace|swap) (.+?) (?:with|for) `, "i"),
-];
-const PUT_IN = [
-  new RegExp(`${LEAD}(?:use |with |make it with )?(.+?) (?:instead|in place of)\\b`, "i"),
-  new RegExp(`${LEAD}(?:replace|swap) .+? (?:with|for) (.+)$`, "i"),
-];
-const GOING_WITHOUT =
-  /\b(?:make it|without|no|remove|omit|skip|drop|hold|leave out|take out)\b|[,.!]/gi;
-const AROUND_FOODS = /\b(?:the|any|all|and|or|please)\b|\s/gi;
+/** A line is not at fault for its remarks: "cornflour, to coat the pork" is cornflour. */
+const breaks = (rules: Rule[], line: Ingredient): boolean =>
+  breachesOf(rules, formatIngredient(line)).length > 0 && breachesOf(rules, line.name).length > 0;
 
-/** The foods of a phrase that is nothing but foods. "The seeds from the tomatoes" is more. */
-const onlyFoods = (phrase: string): Mention[] => {
-  const foods = findFoods(phrase);
-  const rest = foods.reduce((left, { name }) => left.replace(name, ""), phrase);
-  return rest.replace(AROUND_FOODS, "") === "" ? foods : [];
-};
+/** What holds a dish together. Such a line needs another in its place, which only a model can choose. */
+const STRUCTURAL = ["#gluten", "wheat", "#milk", "#lactose", "#egg"];
 
+const canBeDropped = (line: Ingredient, { asked }: Demands): boolean =>
+  breaks(asked, line) &&
+  !breaks(
+    asked.filter(
+      ({ kind, covers }) => kind === "diet" || covers.some((part) => STRUCTURAL.includes(part)),
+    ),
+    line,
+  );
+
+/** How the model is set to work on what must go. */
 export type Removal = {
-  /** What the model starts from: without those foods' lines, unless others are to take their place. */
+  /** What it starts from: without the lines that can simply go. */
   body: RecipeBody;
-  names: string[];
-  substitutes: Mention[];
-  /** The request asks for nothing but to go without them. */
+  /** The foods that are gone from that list, as the steps name them. */
+  gone: string[];
+  /** The lines that are left for it to replace. */
+  toReplace: string[];
+  /** Nothing is asked but to re-word the steps that name what is gone. */
   isAll: boolean;
-  /** The removed foods that a text still speaks of. */
-  leftIn(text: string): Mention[];
+  leftIn: FindUnwanted;
 };
 
-const foodsCaughtBy = (patterns: RegExp[], request: string): Mention[] =>
-  request
-    .split(/[,;.!?]| but /i)
-    .flatMap((clause) =>
-      patterns.flatMap((pattern) => onlyFoods(pattern.exec(clause.trim())?.[1] ?? "")),
+export const planRemoval = (demands: Demands): Removal => {
+  const { original, asked, otherFoods, asksNothingElse } = demands;
+  // A stock or a fat has work to do, so the model is first given the chance to put another in.
+  const goes = (line: Ingredient): boolean =>
+    otherFoods.length === 0 &&
+    canBeDropped(line, demands) &&
+    describeName(line.name).food?.shelf !== "pantry";
+  const ingredients = original.ingredients.filter((line) => !goes(line));
+  const toReplace = ingredients.filter((line) => breaks(asked, line)).map(({ name }) => name);
+  const dropped = droppedFrom(original, ingredients);
+  const hasDropped = ingredients.length < original.ingredients.length;
+  const isAll = asksNothingElse && hasDropped && toReplace.length === 0;
+  const body = isAll
+    ? withoutTraces({ ...original, ingredients }, demands)
+    : { ...original, ingredients };
+  const leftIn = unwantedIn(demands, dropped, [body.title, ...linesOf(ingredients)]);
+  const named = body.steps.flatMap(({ text }) => (toReplace.length > 0 ? dropped : leftIn)(text));
+  return { body, gone: [...new Set(named)], toReplace, isAll, leftIn };
+};
+
+const redo = (message: string, refusal?: Problem["refusal"]): Problem => ({
+  message,
+  refusal,
+  blocking: true,
+  remedy: "rewrite",
+});
+
+const wouldStay = (food: string): Problem["refusal"] => ({
+  code: "change_failed",
+  message: `${FAILURE_MESSAGES.change_failed}. The ${food.toLowerCase()} wouldn't come out`,
+});
+
+/** What breaks a standing rule and did not before. A step's "the nuts" is the list's walnuts. */
+const broughtIn = (body: RecipeBody, { standing, inherited }: Demands): Problem[] =>
+  breachesInBody(standing, body)
+    .filter(
+      ({ rule, food }) =>
+        !inherited.some((old) => old.rule === rule && normName(old.food).endsWith(normName(food))),
+    )
+    .map(({ rule, food }) =>
+      redo(`Use no ${food}: the recipe must be ${rule.claim}.`, {
+        code: "ruled_out",
+        message: `That would add ${food.toLowerCase()}, against your rule “${rule.label}”`,
+      }),
     );
 
-/** What a request plainly takes out of a recipe: "without the pork", "swap the feta for tofu". */
-export const takeRemoval = (request: string, body: RecipeBody): Removal => {
-  const foods = foodsCaughtBy(TAKEN_OUT, request);
-  const substitutes = foodsCaughtBy(PUT_IN, request);
-  const lines = foods.flatMap(createLinker(body.ingredients).meaning);
-  const keys = new Set(
-    [...foods, ...lines.flatMap(({ name }) => findFoods(name))].map(({ normName }) => normName),
-  );
-  for (const { normName } of substitutes) keys.delete(normName);
-  const namesOthers = findFoods(request).length > foods.length;
-  return {
-    body: namesOthers
-      ? body
-      : { ...body, ingredients: body.ingredients.filter((line) => !lines.includes(line)) },
-    names: [...new Set(foods.map(({ name }) => name))],
-    substitutes,
-    isAll:
-      lines.length > 0 && !namesOthers && onlyFoods(request.replace(GOING_WITHOUT, "")).length > 0,
-    leftIn: (text) => findFoods(text).filter(({ normName }) => keys.has(normName)),
-  };
-};
+/** Every way in which a recipe breaks what was asked or a standing rule. */
+export const ruleProblems = (body: RecipeBody, demands: Demands): Problem[] => [
+  ...breachesInBody(demands.asked, body).map(({ food, place, index, text }) =>
+    place === "step"
+      ? stepProblem(index, text, food)
+      : redo(`The recipe must not have ${food}.`, wouldStay(food)),
+  ),
+  ...broughtIn(body, demands),
+];
 
-const withoutFoods = (title: string, foods: Mention[]): string => {
-  if (foods.length === 0) return title;
-  const left = foods
-    .reduceRight((text, { start, end }) => `${text.slice(0, start)}\n${text.slice(end)}`, title)
-    .replace(/\n(?:,| and| &) |(?:,| and| &| with) \n|\n/g, "")
-    .replace(/ +/g, " ")
-    .trim();
-  return left ? left.charAt(0).toUpperCase() + left.slice(1) : title;
+const stepProblem = (index: number, text: string, food: string): Problem => ({
+  message: `Step ${index + 1} must not mention ${food}, which is gone.`,
+  refusal: wouldStay(food),
+  blocking: true,
+  remedy: "step",
+  subject: text,
+});
+
+/** "Tofu or tempeh" asks for either. */
+const lackingSubstitute = (body: RecipeBody, { substitutes }: Demands): Problem[] => {
+  const { meaning } = createLinker(body.ingredients);
+  const [first] = substitutes;
+  const isLacking = first && substitutes.every((food) => meaning(food).length === 0);
+  return isLacking ? [redo(`The recipe must use ${first.name}.`)] : [];
 };
 
 /**
- * Takes a food that the request or the model dropped out of the list, the title and the summary.
- * Steps that still use it need wording, so they come back as problems. "The milk" is not such a
- * use if it can now mean the oat milk that replaced it.
+ * Takes out of a model's recipe what the request rules out and what the model itself dropped. What
+ * needs wording, or another food in its place, comes back as a problem.
  */
-export const enforceRemoval = (
-  original: RecipeBody,
-  changed: RecipeBody,
-  { leftIn, substitutes }: Removal,
-): Verdict => {
-  const ingredients = changed.ingredients.filter(({ name }) => leftIn(name).length === 0);
-  const [before, after] = [createLinker(original.ingredients), createLinker(ingredients)];
-  const goneIn = (text: string): Mention[] =>
-    findFoods(text).filter(
-      (food) =>
-        after.meaning(food).length === 0 &&
-        (before.meaning(food).length > 0 || leftIn(food.name).length > 0),
-    );
-  const problems = changed.steps.flatMap(({ text }, at): Problem[] =>
-    goneIn(text)
-      .slice(0, 1)
-      .map(({ name }) => ({
-        message: `Step ${at + 1} must not mention ${name}, which is gone.`,
-        blocking: true,
-        remedy: "step",
-        subject: text,
-      })),
-  );
-  const lacking = substitutes.filter((food) => after.meaning(food).length === 0);
-  // "Tofu or tempeh" asks for either.
-  if (lacking.length > 0 && lacking.length === substitutes.length) {
-    problems.push({
-      message: `The recipe must use ${lacking[0]?.name}.`,
-      blocking: true,
-      remedy: "rewrite",
-    });
+export const enforceRemoval = (changed: RecipeBody, demands: Demands): Verdict => {
+  const ingredients = changed.ingredients.filter((line) => !canBeDropped(line, demands));
+  const unreplaced = ingredients.filter((line) => breaks(demands.asked, line));
+  if (unreplaced.length > 0) {
+    const problems = unreplaced.map(({ name }) => redo(`Replace the ${name}.`, wouldStay(name)));
+    return { body: changed, problems };
   }
-  const title = withoutFoods(changed.title, goneIn(changed.title));
-  const summary = goneIn(changed.summary).length > 0 ? "" : changed.summary;
-  return { body: relink({ ...changed, title, summary, ingredients }), problems };
+  const body = relink(withoutTraces({ ...changed, ingredients }, demands));
+  const dropped = droppedFrom(demands.original, body.ingredients);
+  const stillUsed = body.steps.flatMap(({ text }, at) =>
+    dropped(text).map((food) => stepProblem(at, text, food)),
+  );
+  const all = [...ruleProblems(body, demands), ...stillUsed, ...lackingSubstitute(body, demands)];
+  return { body, problems: [...new Map(all.map((each) => [each.message, each])).values()] };
 };

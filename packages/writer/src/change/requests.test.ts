@@ -1,5 +1,6 @@
 import { bodyOf } from "../testing/harness";
-import { takeRemoval } from "./removal";
+import { demandsOf } from "./demands";
+import { planRemoval } from "./removal";
 import { takeServings } from "./servings";
 
 test.each([
@@ -57,8 +58,10 @@ test.each([
   ["no more than one onion", []],
   ["without an oven", []],
 ])("%j takes out %j", (request, names) => {
-  const { leftIn } = takeRemoval(request, recipe);
-  const gone = recipe.ingredients.filter(({ name }) => leftIn(name).length > 0);
+  const { body, toReplace } = planRemoval(demandsOf(request, {}, recipe));
+  const gone = recipe.ingredients.filter(
+    (line) => !body.ingredients.includes(line) || toReplace.includes(line.name),
+  );
   expect(gone.map(({ name }) => name)).toEqual(names);
 });
 
@@ -69,5 +72,5 @@ test.each([
   ["use tofu instead of pork", false],
   ["no garlic", false],
 ])("%j asks only to go without: %s", (request, isAll) => {
-  expect(takeRemoval(request, recipe).isAll).toBe(isAll);
+  expect(planRemoval(demandsOf(request, {}, recipe)).isAll).toBe(isAll);
 });

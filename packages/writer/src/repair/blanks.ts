@@ -2,9 +2,8 @@ import { normName } from "@recipe-writer/core/foods";
 import { readIngredientLine } from "@recipe-writer/core/lines";
 import { oneLine } from "@recipe-writer/core/recipe";
 import type { NewId, RecipeBody } from "@recipe-writer/core/schemas";
-import { literal } from "../gbnf";
+import { literal, STEP_RULE } from "../gbnf";
 import { NUMBERED_STEP } from "../prompt";
-import { STEP_RULE } from "../write/prompt";
 import type { Problem, Remedy } from "./problem";
 
 /** One line that a repair asks for. */

@@ -95,10 +95,14 @@ const isPointedAt = (from: number, words: Word[]): boolean => {
   return false;
 };
 
+const BOUGHT_WORDS = wordSet("some with bought made ready");
+
 const isMadeHere = ({ known, from, to }: Sighting, words: Word[]): boolean => {
   const last = words[to]?.single ?? "";
   if (NEVER_ON_TRUST.some((part) => makeupOf(known).parts.has(part))) return false;
-  if (known.isDish) return ALWAYS_MADE_HERE.has(last) || isPointedAt(from, words);
+  const isBought = isAmong(words[from - 1], BOUGHT_WORDS) || isNumber(words[from - 2]);
+  if (known.isDish)
+    return (from === to && ALWAYS_MADE_HERE.has(last) && !isBought) || isPointedAt(from, words);
   return from === to && isMadeThing(last) && !known.food?.wholes.length && isPointedAt(from, words);
 };
 
@@ -158,12 +162,17 @@ const read = remember(RECENT_LINES * 4, (text): Reading => {
     const [start = 0, end = 0] = [words[from]?.start, words[to]?.end];
     const usual = offersTheUsual(words, from) && from < to && knownAs([words[to]?.key ?? ""]);
     const own = partsWithout(makeupOf(known).parts, gone.get(sighting) ?? []);
+    const isAltered = own.size < makeupOf(known).parts.size;
     return {
       id: known.id,
       name: text.slice(start, end),
       start,
       end,
-      parts: new Set([...own, ...nearPartsOf(known, own), ...(usual ? makeupOf(usual).parts : [])]),
+      parts: new Set([
+        ...own,
+        ...(isAltered ? [] : nearPartsOf(known, own)),
+        ...(usual ? makeupOf(usual).parts : []),
+      ]),
       shortIds: shortIdsOf(sighting, words),
       wholeIds: known.food?.wholes.map(({ id }) => id) ?? [],
       isDish: known.isDish,

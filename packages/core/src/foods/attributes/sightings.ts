@@ -9,7 +9,15 @@ import { knownButMisspelt } from "./slips";
 export type Sighting = { known: Known; from: number; to: number };
 
 /** After a number these measure: "200 gram flour" is wheat flour, and "1 cup cake flour" no cupcake. */
-const ALSO_UNITS = wordSet("gram grams cup cups pound pounds");
+const ALSO_UNITS = wordSet("g gram grams cup cups pound pounds");
+
+const SHORTEST_HALF = 3;
+
+/** A name of one word is not made of a scrap and a word: "50 g oats" is no goat. */
+const isChanceJoin = ({ names }: Known, words: string[]): boolean =>
+  words.length > 1 &&
+  words.some((word) => word.length < SHORTEST_HALF) &&
+  !names.some((name) => name.includes(" "));
 
 /** The longest name that starts at a word. Spacing does not count, but "be an" is no bean. */
 export const longestFrom = (words: Word[], from: number): Sighting | undefined => {
@@ -24,12 +32,11 @@ export const longestFrom = (words: Word[], from: number): Sighting | undefined =
     plains.push(word.plain);
     // Spelled apart, "cous cous" would lose an "s" from each half.
     const known = isSmallWord(word.plain) ? undefined : (knownAs(keys) ?? knownAs(plains));
-    if (known) longest = { known, from, to };
+    if (known && !isChanceJoin(known, plains)) longest = { known, from, to };
   }
   return longest;
 };
 
-const SHORTEST_HALF = 3;
 const LONGEST_COMPOUND = 24;
 const ADJECTIVE_ENDING = /(?:y|ed)$/;
 

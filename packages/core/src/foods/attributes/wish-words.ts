@@ -15,6 +15,8 @@ export type Avoidable = {
   name: string;
   kind: FoodGroup["kind"] | "food" | "dish";
   covers: Part[];
+  /** What a single food has in it. */
+  parts?: ReadonlySet<Part>;
   /** The one food that is meant in "hold the milk". A word such as "nuts" has no narrower sense. */
   oneFood?: { name: string; id: Part };
 };
@@ -31,7 +33,13 @@ const spelled = (words: Word[]): string => words.map(({ plain }) => plain).join(
 const asFood = (known: Known, name: string): Avoidable => {
   const isMade = known.isDish || known.food?.shelf === "grain";
   const { id } = known;
-  return { name, kind: isMade ? "dish" : "food", covers: [id], oneFood: { name, id } };
+  return {
+    name,
+    kind: isMade ? "dish" : "food",
+    covers: [id],
+    parts: makeupOf(known).parts,
+    oneFood: { name, id },
+  };
 };
 
 const asGroup = (group: FoodGroup, own: Word[]): Avoidable => {
