@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { RasteriseHost } from "../device/rasterise";
 import { RunningTimers } from "../features/cooking/running-timers";
 import { IncomingShares } from "../features/share/incoming-shares";
+import { UsedUpDialog } from "../features/used-up/used-up-dialog";
 import { WritingJobs } from "../features/writing/writing-jobs";
 import { LibraryWatcher } from "../library/watcher";
 import { DamagedStorageWarning } from "./damaged-storage-warning";
@@ -18,6 +19,7 @@ export const Background = (): ReactElement => (
     <DamagedStorageWarning />
     <IncomingShares />
     <NotificationTaps />
+    <UsedUpDialog />
     <RasteriseHost />
   </>
 );
