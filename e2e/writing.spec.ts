@@ -58,6 +58,8 @@ test("check 3: a tapped card shows its stages, then opens as a saved recipe", as
 });
 
 test("a line stays where it first showed", async ({ page, model, context }) => {
+  // Tall enough that nothing has to scroll to be followed.
+  await page.setViewportSize({ width: 390, height: 1400 });
   await startHeldWrite(page, model);
   const rice = draft(page, "Ingredients").getByText("200 g rice");
   const first = await rice.boundingBox();

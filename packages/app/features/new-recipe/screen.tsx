@@ -1,5 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import type { KitchenItem } from "@recipe-writer/core/inventory";
+import { itemsToUseSoon, type KitchenItem } from "@recipe-writer/core/inventory";
 import { type SuggestRequest, suggestRequestSchema } from "@recipe-writer/core/protocol";
 import { LIMITS } from "@recipe-writer/core/schemas";
 import { Button, SwitchRow } from "@recipe-writer/ui";
@@ -62,7 +62,7 @@ export const NewRecipeScreen = (): ReactElement => {
   const askFor = (query: string): void => {
     if (blocked) return;
     Keyboard.dismiss();
-    const useSoon: string[] = [];
+    const useSoon = usesKitchen ? namesOf(itemsToUseSoon({ items }, Date.now())) : [];
     ask({ query, useInventory: usesKitchen, kitchen: namesOf(items), useSoon, waivedRules });
     router.navigate("/suggestions");
   };
