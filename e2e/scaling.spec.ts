@@ -45,7 +45,6 @@ test("a step that names an amount is re-worded once, after the last tap", async 
   await openRecipe(page, eggRice(BOIL));
   await tap(page, "More servings", 2);
   await expect(shown(page, "Boil 400 g rice for 12 minutes.")).toBeVisible();
-  await expect(page.getByText("This step's amounts are for")).toBeHidden();
   expect(model.requests).toHaveLength(1);
 
   await tap(page, "Fewer servings", 2);
@@ -68,12 +67,26 @@ test("a failed re-wording leaves the scaling, and can be tried again", async ({
   await expect(shown(page, "Boil 400 g rice for 12 minutes.")).toBeVisible();
 });
 
-test("offline, the step says which servings its words are for", async ({ page, context }) => {
-  await openRecipe(page, eggRice(BOIL));
+test("offline, each amount in a step is marked with the right figure", async ({
+  page,
+  context,
+}) => {
+  const step = "Bring 400 ml water to the boil in a 2 litre pan, and add 50 g of the rice.";
+  const right = "Bring 600 ml water to the boil in a 2 litre pan, and add 75 g of the rice.";
+  await openRecipe(page, eggRice(step));
   await context.setOffline(true);
   await tap(page, "More servings");
   await expect(shown(page, "300 g rice")).toBeVisible();
-  await expect(shown(page, /^This step's amounts are for 2 servings\. For 3,/)).toBeVisible();
+  const marked = page.getByRole("group", { name: right }).filter({ visible: true });
+  await expect(marked).toContainText("Bring 400 ml 600 ml water");
+  await expect(marked.getByText("400 ml", { exact: true }).last()).toHaveCSS(
+    "text-decoration-line",
+    "line-through",
+  );
+
+  await page.getByRole("button", { name: "Cook", exact: true }).click();
+  await expect(page.getByText("Step 1 of 2")).toBeVisible();
+  await expect(marked.last()).toBeVisible();
 });
 
 test("a tap that cannot be saved says so and changes nothing", async ({ page }) => {
@@ -86,4 +99,14 @@ test("a tap that cannot be saved says so and changes nothing", async ({ page }) 
   await setDiskFull(page, false);
   await tap(page, "More servings");
   await expect(shown(page, "3 servings")).toBeVisible();
+});
+
+test("a re-wording that misses one of two amounts is not taken", async ({ page, model }) => {
+  await openRecipe(page, eggRice("Boil 200 g rice in 400 ml water."));
+  model.queue("reword", "1. Boil 400 g rice in 400 ml water.");
+  await tap(page, "More servings", 2);
+  await expect.poll(() => model.requests).toHaveLength(1);
+  await expect(page.getByText("Updating steps")).toBeHidden();
+  await expect(page.getByRole("group", { name: "Boil 400 g rice in 800 ml water." })).toBeVisible();
+  expect((await storedRecipes(page))[0].steps[0].text).toBe("Boil 200 g rice in 400 ml water.");
 });

@@ -1,7 +1,7 @@
 import { describeName, listedFood } from "./describe";
+import { FLAVOURS, PRODUCTS } from "./language/tables/traits";
 import type { Shelf } from "./tables";
 import { isPiece, isTrait } from "./traits";
-import { wordSet } from "./word-set";
 import { isPlural, wordsOf } from "./words";
 
 const BETWEEN_CHOICES = /,? (?:and\/or|or) |, | ?\/ ?(?=\D)/i;
@@ -19,15 +19,6 @@ const RAW_SHELVES = new Set<Shelf | undefined>([
   "meat",
   "seafood",
 ]);
-/** Things made from a food, and named after it. */
-const PRODUCTS = wordSet(`
-  oil jam jelly preserve marmalade curd chutney stock broth milk juice zest flour sauce syrup vinegar
-  extract essence paste butter puree powder liqueur brandy cordial tea soup yogurt yoghurt fat seed
-  spice seasoning salt wine meal sausage burger meatball mince chop biscuit cookie cracker cake
-  muffin bread bun roll pie
-`);
-/** Not raw, but as often a flavour as a food. */
-const FLAVOURS = wordSet("chocolate coffee vanilla caramel toffee cheese rice wheat");
 const SHARED_STATE = /^(dried|ground|minced|smoked|pickled|candied|canned|tinned) /i;
 
 /** A food as it grows, and not a product made from one. */

@@ -48,3 +48,12 @@ test.each([
 ])("the choices in %s", (name, choices) => {
   expect(alternativesOf(name)).toEqual(choices);
 });
+
+test.each([
+  ["Add 50 g oats", "oats"],
+  ["200 gram flour", "flour"],
+  ["200 g gram flour", "gram flour"],
+  ["2 T-bone steaks", "T-bone steaks"],
+])("a unit is no part of the food in %j", (text, name) => {
+  expect(findFoods(text).map((food) => food.name)).toEqual([name]);
+});

@@ -1,4 +1,5 @@
 import { RECENT_LINES, RECENT_WORDS, remember } from "../remember";
+import { findUnit } from "../units";
 import { normName } from "./norm-name";
 import type { Shelf } from "./tables";
 import { type Food, foodNamed, LONGEST_NAME_WORDS, respell } from "./vocabulary";
@@ -46,14 +47,21 @@ const longestAt = (tokens: Token[], from: number): { food: Food; to: number } | 
   return longest;
 };
 
+/** The "g" of "50 g oats" opens no goat, and the "gram" of "200 gram flour" no gram flour. */
+const isMeasure = ({ word, start }: Token, text: string): boolean =>
+  /[\d¼-¾⅐-⅞]/.test(text.charAt(start - 2)) &&
+  findUnit(word)?.size !== undefined &&
+  text.charAt(start + word.length) !== "-";
+
 /** One pass finds foods and tools, so that a rice cooker is not also rice. */
 export const mentionsAmong = (tokens: Token[], text: string): Mention[] => {
   const mentions: Mention[] = [];
   let taken = -1;
-  tokens.forEach(({ start }, at) => {
-    const match = at > taken ? longestAt(tokens, at) : undefined;
+  tokens.forEach((token, at) => {
+    const match = at > taken && !isMeasure(token, text) ? longestAt(tokens, at) : undefined;
     if (!match) return;
     taken = match.to;
+    const { start } = token;
     const end = tokens[taken]?.end ?? start;
     const name = text.slice(start, end);
     const { food } = match;

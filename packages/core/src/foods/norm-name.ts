@@ -1,38 +1,11 @@
 import { ALL_DESCRIPTORS, descriptorNamed } from "./language/descriptors";
 import { singular } from "./language/inflect";
+import { ADJECTIVE_PHRASES, SET_PHRASE } from "./language/tables/neutral-phrases";
 import { foldText, nameWords } from "./words";
 
 /** What a cook can do to a food but not undo: beef serves for diced beef, and not the reverse. */
 export const FORMS: ReadonlySet<string> = new Set(
   ALL_DESCRIPTORS.filter(({ isForm }) => isForm).map(({ word }) => word),
-);
-
-const ADJECTIVE_PHRASES = new RegExp(
-  `\\b(${[
-    "(good|best|high|top) quality",
-    "(medium|large|small|good) sized?",
-    "extra large|free range|room temperature|day old|(ice|fridge) cold",
-    "but( not \\w+)?",
-    "soft(?= (unsalted |salted )?butter$)",
-    "hot(?= (\\w+ )?(stock|broth|milk)$)",
-  ].join("|")}) `,
-  "g",
-);
-
-/** The few names in which one of those words does name another product. */
-const SET_PHRASE = new RegExp(
-  [
-    "^fresh pasta",
-    "^fresh (yeast|cheese|chorizo|ham|tuna|anchovy|sardine|turmeric)$",
-    "^fresh (white )?bread ?crumb$",
-    "^(chopped|diced|peeled) (plum )?tomato$",
-    "^toasted (sesame (seed )?oil|rice)",
-    "^medium (grain|dry|sherry|curry|oatmeal)",
-    "^sliced (chicken|turkey|beef|pork)",
-    "^firm (\\w+ )?tofu",
-    "^boiling (chicken|fowl|onion|potato|bacon)$",
-    "^cold (brew|cut|pressed)",
-  ].join("|"),
 );
 
 const withoutAdjectives = (words: string[]): string[] =>
