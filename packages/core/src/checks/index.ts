@@ -1,7 +1,4 @@
-export { addDonenessCues } from "./doneness";
 export type { DishContext, Fault, FaultKind } from "./fault";
-export { findFaults } from "./find-faults";
-export { isHouseholdProduct } from "./household";
 export { judgeIngredients, judgeLine, type LineVerdict, type WrittenLine } from "./judge-line";
-export { mendBody } from "./mend";
-export { settle } from "./settle";
+export { isHouseholdProduct } from "./rules";
+export { addDonenessCues, findFaults, mendBody, settle } from "./settle";

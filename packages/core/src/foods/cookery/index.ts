@@ -1,2 +1,18 @@
 // What a food needs in cooking, and what dishes are made of.
-export {};
+export {
+  type CookingTime,
+  CUT_TIMES,
+  type Cut,
+  cookingTimeOf,
+  cutOf,
+  ROASTING_MINUTES_PER_KG,
+  SAFE_HEATS,
+  type SafeHeat,
+} from "./cooking";
+export { dishIs, dishSays, essentialsOf, findDishKind, otherFormsOf, sourcesOf } from "./dishes";
+export { findHouseholdProducts, findPoisonousPlants } from "./hazards";
+export { formedFrom, gesturesIn, makingsOf } from "./made-from";
+export { type CookingPart, playsPart } from "./parts";
+export { endsText, type Phrase } from "./phrases";
+export { leastGramsOf, mostGramsOf } from "./portions";
+export { findWording, says } from "./wording";

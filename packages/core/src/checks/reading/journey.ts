@@ -1,0 +1,105 @@
+import { does, gesturesIn, playsPart, says, tagsOf } from "../../foods";
+import { type Heat, isInWater } from "./heat";
+import type { Line } from "./line";
+import { doesAny, type Move } from "./moves";
+
+/** What becomes of one ingredient. */
+export type Journey = {
+  /** The moves that name it, in any words. */
+  named: Move[];
+  /** The heat that reaches it. */
+  heats: Heat[];
+  /** Those, and the heat that it may be waiting beside. */
+  possibleHeats: Heat[];
+};
+
+/**
+ * - held: the cook has it in hand, to cut or to season, or has just lifted it out
+ * - in: it has gone into the dish
+ * - beside: it has, but the cook has turned to another pan
+ * - left: it was held, and the cook has gone on without it
+ */
+type Place = "held" | "in" | "beside" | "left";
+
+/** Oil and salt go with anything, so they turn no one's attention. */
+const namesAnother = ({ lines }: Move, line: Line): boolean =>
+  lines.some(
+    (other) =>
+      other !== line &&
+      !other.isWater &&
+      other.food?.shelf !== "spice" &&
+      !playsPart(other.food, "fat"),
+  );
+
+const liftsOut = (move: Move): boolean => doesAny(move, "drains") || says(move.text, "liftedOut");
+
+const placeWhenNamed = (move: Move, place: Place | undefined, heat: Heat | undefined): Place => {
+  if (heat || doesAny(move, "adds", "mixes", "tops") || tagsOf(move.tags, "verb").length === 0)
+    return "in";
+  if (liftsOut(move) || place === "left") return "held";
+  return place === "in" || doesAny(move, "removes", "shapes", "coats") ? "in" : "held";
+};
+
+/** "Boil the rice" is another pot, and so is "fry the onion" while the chicken is still in its bowl. */
+const turnsAway = (move: Move, heat: Heat | undefined, isCooking: boolean): boolean =>
+  says(move.text, "elsewhere") ||
+  (heat?.object?.kind === "food" &&
+    !playsPart(heat.object.food, "fat") &&
+    (!isCooking || isInWater(heat) || playsPart(heat.object.food, "main")));
+
+/** Follows an ingredient in and out of the pan. `isOnlyMeat` lets "the patties" mean it. */
+export const follow = (
+  line: Line,
+  moves: Move[],
+  heatOf: Map<Move, Heat>,
+  isOnlyMeat: boolean,
+): Journey => {
+  const journey: Journey = { named: [], heats: [], possibleHeats: [] };
+  let place: Place | undefined;
+  let waitedBeside: Heat[] = [];
+  const isMeant = (move: Move): boolean => {
+    const namesNoFood = tagsOf(move.tags, "food").length === 0;
+    if (move.lines.includes(line) || (isOnlyMeat && says(move.text, "theMeat"))) return true;
+    if (place === "in" || place === "held") return false;
+    return (
+      says(move.text, "everything") ||
+      gesturesIn(move.text)(line.food) ||
+      (place !== undefined && namesNoFood && says(move.text, "putBack"))
+    );
+  };
+
+  for (const move of moves) {
+    const heat = heatOf.get(move);
+    if (isMeant(move)) {
+      journey.named.push(move);
+      // What it is added to was cooked without it.
+      if (doesAny(move, "adds")) waitedBeside = [];
+      // So was what it tops, though no step took it out.
+      if (doesAny(move, "tops") && says(move.text, "toppedWith") && !namesAnother(move, line))
+        journey.heats.splice(1);
+      place = placeWhenNamed(move, place, heat);
+    } else if (place === "held") {
+      // "Pour over the bread" pours what is in hand.
+      const isPoured = tagsOf(move.tags, "verb").some((tag) => does(tag, "adds") && !tag.object);
+      if (isPoured || (doesAny(move, "adds") && !namesAnother(move, line))) place = "in";
+      else if (namesAnother(move, line) && (heat || doesAny(move, "adds")))
+        place = heat || journey.heats.length > 0 ? "left" : "beside";
+    } else if (place === "in") {
+      if (turnsAway(move, heat, journey.heats.length > 0)) place = "beside";
+      else if (!heat && liftsOut(move) && !namesAnother(move, line) && !doesAny(move, "drains"))
+        place = "held";
+    }
+    if (!heat || (heat.method === "warm" && heat.object && !move.lines.includes(line))) continue;
+    if (place === "beside") waitedBeside.push(heat);
+    else if (place === "in" || place === "held") journey.heats.push(heat);
+  }
+  journey.possibleHeats = [...journey.heats, ...waitedBeside];
+  return journey;
+};
+
+/** All of the time, unless some of it is left to the cook's judgment. */
+export const minutesOf = (heats: Heat[]): number | undefined =>
+  heats.some(({ minutes }) => minutes === undefined) ? undefined : timedMinutes(heats);
+
+export const timedMinutes = (heats: Heat[]): number =>
+  heats.reduce((sum, { minutes = 0 }) => sum + minutes, 0);

@@ -1,0 +1,142 @@
+import { written } from "../testing";
+
+test.each([
+  [
+    "Frittata",
+    "4 eggs; 1 onion",
+    "Fry the onion for 5 minutes. Beat the eggs and pour them over. Serve.",
+  ],
+  ["Pork rice", "200 g ground pork; 200 g rice", "Boil the rice for 12 minutes. Stir in the pork."],
+  [
+    "Chicken soup",
+    "400 g chicken; 1 l stock",
+    "Simmer the stock for 40 minutes, then add the chicken.",
+  ],
+  [
+    "Chicken curry",
+    "400 g chicken; 1 onion",
+    "Dice the chicken. Fry the onion for 15 minutes. Serve.",
+  ],
+  [
+    "Potato salad",
+    "400 g potatoes; 2 tbsp mayonnaise",
+    "Dice the potatoes and toss with the mayonnaise.",
+  ],
+  [
+    "Shortbread",
+    "150 g flour; 100 g butter",
+    "Rub the butter into the flour. Press into a tin and slice.",
+  ],
+  ["Cod with lemon", "2 cod fillets; 1 lemon", "Squeeze the lemon over the cod and serve."],
+])("%s is refused while its main food stays raw", (title, list, step) => {
+  expect(written(title, list, step).faults).toContainEqual(
+    expect.objectContaining({ kind: "uncooked_food", blocking: true, fromStep: 0 }),
+  );
+});
+
+test.each([
+  [
+    "Carbonara",
+    "200 g spaghetti; 2 eggs",
+    "Boil the spaghetti for 10 minutes and drain. Toss with the eggs.",
+  ],
+  [
+    "Chocolate mousse",
+    "100 g chocolate; 2 eggs",
+    "Melt the chocolate. Whisk the eggs and fold in.",
+  ],
+  ["Ceviche", "200 g sea bass; 3 limes", "Dice the sea bass and steep in the lime juice."],
+  ["Tuna salad", "1 can tuna; 1 can chickpeas", "Toss the tuna and chickpeas."],
+  [
+    "Fried rice",
+    "300 g cooked rice; 2 eggs",
+    "Scramble the eggs. Add the rice and fry for 3 minutes.",
+  ],
+  ["Mash", "400 g potatoes", "Peel the potatoes. Put in a pan of water. Boil for 20 minutes."],
+  [
+    "Rice",
+    "150 g rice; 300 ml water",
+    "Bring the rice and water to the boil. Cover and leave for 15 minutes.",
+  ],
+  ["Noodles", "200 g egg noodles", "Cook the noodles as the packet says."],
+  [
+    "Falafel",
+    "200 g dried chickpeas",
+    "Soak the chickpeas overnight. Blitz, shape and deep-fry for 4 minutes.",
+  ],
+])("%s is left alone", (title, list, step) => {
+  expect(written(title, list, step)).toMatchObject({ steps: [step], faults: [] });
+});
+
+test.each([
+  [
+    "Egg fried rice",
+    "150 g rice; 2 eggs",
+    "Scramble the eggs.",
+    "Add the rice and fry for 4 minutes.",
+    /^Boil the rice .*15 minutes/,
+  ],
+  [
+    "Leek pasta",
+    "200 g penne; 2 leeks",
+    "Fry the leeks for 8 minutes.",
+    "Toss with the penne.",
+    /^Boil the penne .*10 minutes/,
+  ],
+  [
+    "Bean salad",
+    "200 g dried kidney beans",
+    "Soak the beans overnight.",
+    "Toss the beans and serve.",
+    /^Boil the .*beans hard .*10 minutes, then simmer/,
+  ],
+  [
+    "Bean stew",
+    "200 g dried kidney beans; 1 onion",
+    "Fry the onion.",
+    "Add the beans and simmer for 5 minutes.",
+    /^Soak .* Boil the .*beans hard/,
+  ],
+])("%s gets the boiling that it lacks", (title, list, first, second, added) => {
+  expect(written(title, list, first, second)).toMatchObject({
+    steps: [first, expect.stringMatching(added), second],
+    faults: [],
+  });
+});
+
+test("a slow cooker does not make dried kidney beans safe", () => {
+  const { steps } = written(
+    "Chilli",
+    "200 g dried kidney beans; 500 ml stock",
+    "Put the beans and stock in the slow cooker. Cook on low for 8 hours.",
+  );
+  expect(steps[0]).toMatch(/Boil the .*beans hard/);
+});
+
+test("beans that are only warmed through are called tinned", () => {
+  expect(written("Beans", "400 g kidney beans", "Simmer the beans for 5 minutes.").list).toEqual([
+    "400 g kidney beans, tinned or cooked",
+  ]);
+});
+
+test.each([
+  ["400 g potatoes", "Boil the potatoes for 3 minutes.", "for 15 minutes"],
+  ["200 g spaghetti", "Boil the spaghetti for 2 minutes.", "for 10 minutes"],
+  [
+    "200 g green lentils; 700 ml stock",
+    "Simmer the lentils in the stock for 10 minutes.",
+    "for 25 minutes",
+  ],
+  [
+    "400 g stewing beef; 500 ml stock",
+    "Simmer the beef in the stock for 20 minutes.",
+    "for 100 minutes",
+  ],
+  ["1.5 kg whole chicken", "Roast the chicken at 200°C for 30 minutes.", "for 80 minutes"],
+  ["4 chicken drumsticks", "Bake the drumsticks at 200°C for 10 minutes.", "for 30 minutes"],
+])("with %s, %j is given longer", (list, step, time) => {
+  expect(written("Dish", list, step)).toMatchObject({
+    steps: [expect.stringContaining(time)],
+    faults: [],
+  });
+});

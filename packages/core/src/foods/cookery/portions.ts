@@ -1,0 +1,35 @@
+import { foodAttribute } from "../attributes/attribute";
+import type { Food } from "../vocabulary";
+
+/** The most grams that one person could be served. */
+export const mostGramsOf: (food: Food) => number | undefined = foodAttribute<number>([
+  [0.5, "saffron"],
+  [3, "nutmeg, mace, cayenne, clove, asafoetida, baking soda"],
+  [
+    6,
+    "chilli flake, turmeric, pepper, white pepper, cardamom, allspice, star anise, bay leaf, almond extract",
+  ],
+  [12, "salt, baking powder, yeast, vanilla, stock cube"],
+  [18, "@spice"],
+  [45, "garlic, ginger, fish sauce, worcestershire, sesame oil, mustard"],
+  [
+    100,
+    "oil, butter, lard, vinegar, soy sauce, miso, tomato paste, curry paste, cocoa, cornstarch",
+  ],
+  [150, "@herb, sugar, honey, maple syrup, golden syrup, chilli"],
+  [250, "egg, rice, lentil, dal, couscous, quinoa, oat, @nut"],
+  [350, "pasta, noodle, flour, cheese, lemon, lime"],
+  [500, "@grain, onion"],
+  [750, "@meat, @seafood, @fruit"],
+  [900, "stock, milk"],
+  [
+    1200,
+    "whole chicken, whole duck, whole turkey, goose, pork rib, mussel, clam, crab, lobster, melon, watermelon",
+  ],
+]);
+
+/** The least that is worth listing, where a slip of the unit is likelier: "2 g chicken breast". */
+export const leastGramsOf: (food: Food) => number | undefined = foodAttribute<number>([
+  [10, "meat, mince, fish"],
+  [5, "rice, pasta, noodle, lentil, couscous, quinoa, potato"],
+]);
