@@ -1,5 +1,6 @@
 import type { Rule } from "../reading";
 import { overSeasoned, repeatedLines, unlikelyAmounts } from "./amounts";
+import { strandedFoods } from "./assembly";
 import { beansOfNoState, uncookedFoods } from "./cooking";
 import { wrongDish } from "./dish";
 import { missingCues, servedRare, unsafeHeats } from "./doneness";
@@ -66,6 +67,7 @@ export const ALL_RULES: Rule[] = [
     missingCues,
     uncookedFoods,
     beansOfNoState,
+    strandedFoods,
     unrisenDough,
     missingCooking,
     ovenHeat,

@@ -115,6 +115,9 @@ export const withoutRenamed = (unnamed: Line[], { body, linker }: Reading): Line
     .filter((word) => word.length > 3 && !says(word, "meatProduct"));
   const isRenamed = (line: Line): boolean =>
     loose.some((food) => isOtherName(line, food)) ||
+    lineless.some(({ name }) =>
+      makingsOf(name).some((word) => wordsOf(line.item.name).includes(word)),
+    ) ||
     stems.some((stem) => wordsOf(line.item.name).at(-1)?.includes(stem));
   return unnamed.filter((line) => line.food && !isRenamed(line));
 };

@@ -1,4 +1,4 @@
-import { isStaple, playsPart, says } from "../../foods";
+import { isStaple, playsPart, says, wordsOf } from "../../foods";
 import { createLinker, type FoodUse, findFoodUses } from "../../links";
 import type { Finding } from "../edits";
 import { isInWater, type Line, type Reading, type Rule } from "../reading";
@@ -13,10 +13,20 @@ import {
 
 type StepUse = FoodUse & { step: number };
 
+/** "Scandinavian stuffing: replace the…" is another version of the dish, and no step of this one. */
+const isVariation = (step: string, dish: string): boolean => {
+  const [label = "", rest] = step.split(": ", 2);
+  const isNamedLikeTheDish =
+    wordsOf(label).length > 2 &&
+    wordsOf(label).includes(wordsOf(dish).at(-1) ?? "") &&
+    !says(label, "partHeading");
+  return rest !== undefined && label.length < 80 && (says(step, "variation") || isNamedLikeTheDish);
+};
+
 /** What is scattered on in the last step is a garnish. Any earlier, it is cooked with the rest. */
-const usesIn = ({ body: { steps } }: Reading): StepUse[] =>
+const usesIn = ({ body: { steps }, dish }: Reading): StepUse[] =>
   steps.flatMap(({ text }, step) =>
-    findFoodUses(text).map((use): StepUse => {
+    (isVariation(text, dish) ? [] : findFoodUses(text)).map((use): StepUse => {
       const scattered = step === steps.length - 1 ? "served" : "cooked";
       return { ...use, step, role: use.role === "scattered" ? scattered : use.role };
     }),

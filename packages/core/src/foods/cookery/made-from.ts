@@ -96,6 +96,7 @@ const GESTURES: [said: string, foods: string][] = [
     "spice, masala, seasoning, the rub/seed",
     "@spice, oregano, thyme, mixed herb, italian seasoning",
   ],
+  ["add/with/the seasoning", "@pantry, @drink"],
   ["the fish/seafood/shellfish/fillet", "@seafood"],
   ["fruit, citrus, berry", "@fruit"],
   ["nut, seed", "@nut"],

@@ -36,6 +36,10 @@ const WORDING = {
     remove the meat/chicken/beef/pork/lamb/piece`,
   toppedWith: "top/finish/garnish with",
   withItsLeaves: "leaf and all, with/including/and the/its/their? leaf, the leaf",
+  sameVessel: "same, the pan/pot/skillet/wok/bowl/saucepan/dish/oven",
+  broughtTogether:
+    "toss/mix/combine/stir together, combine both/all, return, reserved, alongside, on the side, assemble",
+  variation: "replace, swap, substitute, variation",
   putBack: "return, back, them, the slice/piece/cube/chunk/wedge/half/round/strip",
   soaked: "soak, soaked, soaking",
   risen: "rise, risen, rising, doubled, double, prove, proof, puffy, bubbly",
