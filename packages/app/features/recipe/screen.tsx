@@ -1,35 +1,61 @@
 import type { Recipe } from "@recipe-writer/core/schemas";
-import { Button, ConfirmDialog, IconButton, showError, showToast, Text } from "@recipe-writer/ui";
-import { Check, ChefHat, Pencil, Share2, Trash2, WandSparkles } from "@recipe-writer/ui/icons";
+import { Button, Deferred, IconButton, Text } from "@recipe-writer/ui";
+import { Check, ChefHat, Pencil, Share2, WandSparkles } from "@recipe-writer/ui/icons";
 import { router } from "expo-router";
 import { type ReactElement, useState } from "react";
-import { View } from "react-native";
-import { deleteRecipe } from "../../library";
+import { useWindowDimensions, View } from "react-native";
 import { EditedRecipe } from "../edit/line-form";
 import { OtherIdeasButton } from "../ideas/ideas-links";
-import { goBack, Page } from "../page";
+import { Page } from "../page";
 import { RecipeRoute } from "../recipe-route";
 import { ShareDialog } from "../share/share-dialog";
 import { TestedMark } from "../tested/tested-mark";
+import { DeleteButton } from "./delete-button";
 import { RecipeChange } from "./recipe-change";
 import { RecipeHeader } from "./recipe-header";
-import { RecipeTabs } from "./recipe-tabs";
+import { RecipePanes, RecipeTabs, type Tab } from "./recipe-tabs";
 
-const remove = async ({ id, title }: Recipe): Promise<void> => {
-  await deleteRecipe(id);
-  goBack();
-  showToast(`Deleted “${title}”`);
-};
+const SIDE_BY_SIDE_WIDTH = 768;
+/** What the top bar needs to hold the tabs. With large text they go above the list instead. */
+const TABS_IN_BAR_WIDTH = 320;
+
+/** What is seldom needed comes after the steps. */
+const RecipeEnd = ({
+  id,
+  title,
+  sourceUrl,
+}: Pick<Recipe, "id" | "title" | "sourceUrl">): ReactElement => (
+  <>
+    {sourceUrl ? (
+      <Text selectable variant="small" tone="muted">
+        From {sourceUrl}
+      </Text>
+    ) : null}
+    <View className="flex-row flex-wrap justify-center gap-2">
+      <OtherIdeasButton recipeId={id} />
+      <DeleteButton id={id} title={title} />
+    </View>
+  </>
+);
 
 const RecipeDetail = ({ recipe }: { recipe: Recipe }): ReactElement => {
-  const [overlay, setOverlay] = useState<"change" | "share" | "delete">();
+  const { id, title, sourceUrl } = recipe;
+  const [overlay, setOverlay] = useState<"change" | "share">();
   const [editing, setEditing] = useState(false);
+  const [tab, setTab] = useState<Tab>("recipe");
   const close = (): void => setOverlay(undefined);
+
+  const { width, fontScale } = useWindowDimensions();
+  const isWide = width >= SIDE_BY_SIDE_WIDTH;
+  const fitsInBar = width >= TABS_IN_BAR_WIDTH * fontScale;
+  const tabs = !isWide && !editing && <RecipeTabs recipe={recipe} tab={tab} onChange={setTab} />;
+  const onPhone = editing ? "recipe" : tab;
 
   return (
     <EditedRecipe value={recipe}>
       <Page
         title={editing ? "Tap a line" : "Recipe"}
+        titleControl={fitsInBar && tabs}
         wide
         actions={
           <>
@@ -40,7 +66,6 @@ const RecipeDetail = ({ recipe }: { recipe: Recipe }): ReactElement => {
               onPress={() => setEditing(!editing)}
             />
             <IconButton label="Share" icon={Share2} onPress={() => setOverlay("share")} />
-            <IconButton label="Delete" icon={Trash2} onPress={() => setOverlay("delete")} />
           </>
         }
         footer={
@@ -57,33 +82,23 @@ const RecipeDetail = ({ recipe }: { recipe: Recipe }): ReactElement => {
               icon={ChefHat}
               className="grow-[2]"
               disabled={recipe.steps.length === 0}
-              onPress={() => router.push(`/cook/${recipe.id}`)}
+              onPress={() => router.push(`/cook/${id}`)}
             />
           </View>
         }
       >
-        <View className="gap-2">
+        <View className="gap-3 pt-1">
           <RecipeHeader recipe={recipe} editing={editing} />
           <TestedMark recipe={recipe} />
-          <RecipeTabs recipe={recipe} editing={editing} />
+          {!fitsInBar && tabs}
+          <RecipePanes recipe={recipe} shows={isWide ? "both" : onPhone} editing={editing} />
         </View>
-        <OtherIdeasButton recipeId={recipe.id} />
-        {recipe.sourceUrl ? (
-          <Text selectable variant="small" tone="muted">
-            From {recipe.sourceUrl}
-          </Text>
-        ) : null}
+        <Deferred>
+          <RecipeEnd {...{ id, title, sourceUrl }} />
+        </Deferred>
       </Page>
       <RecipeChange recipe={recipe} open={overlay === "change"} onClose={close} />
       <ShareDialog recipe={recipe} open={overlay === "share"} onClose={close} />
-      <ConfirmDialog
-        title="Delete this recipe?"
-        detail={`The file of “${recipe.title}” will be removed. This can't be undone.`}
-        confirmLabel="Delete"
-        open={overlay === "delete"}
-        onConfirm={() => remove(recipe).catch(showError)}
-        onClose={close}
-      />
     </EditedRecipe>
   );
 };
