@@ -180,7 +180,7 @@ test("a running timer shows on other screens, and leads back to its step", async
   await expect(page.getByRole("timer")).toHaveText(/^(10:00|9:\d\d)$/);
 
   await page.goto("/kitchen");
-  await button(page, "Back to cooking Lentil soup: 10 min, step 2").click();
+  await button(page, /Step 2, Lentil soup$/).click();
   await expect(stepHeading(page, 2)).toBeVisible();
   await expect(page.getByRole("timer")).toHaveCount(1);
   await button(page, "Next").click();

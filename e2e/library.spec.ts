@@ -1,4 +1,5 @@
 import { writeRecipeFile } from "@recipe-writer/core/files";
+import { seedKitchen } from "./support/kitchen";
 import { openRecipe, readFiles, recipeFrom, seedRecipes, writeFiles } from "./support/recipes";
 import { expect, test } from "./support/test";
 
@@ -38,6 +39,47 @@ test("search finds titles and ingredients, and the filter finds what is tested",
   await search.fill("");
   await page.getByRole("checkbox", { name: "Tested" }).click();
   await expect(tiles).toHaveText([/Crème brûlée.*Tested/]);
+});
+
+const cooked = (day: number, cooking = {}) => {
+  const at = new Date(2027, 0, day).toISOString();
+  return {
+    tested: true,
+    testedAt: at,
+    cookings: [{ at, servings: 2, afterRevisions: 0, ...cooking }],
+  };
+};
+
+test("what tonight: tiles count what is to buy, and the Library filters, sorts and finds notes", async ({
+  page,
+}) => {
+  const added = (day: number) => ({ createdAt: new Date(2026, 0, day).toISOString() });
+  await seedKitchen(page, ["lentils", "rice"]);
+  await seedRecipes(
+    page,
+    dish("Dal", "lentils", { ...added(1), ...cooked(2, { verdict: "worked", note: "Add lemon" }) }),
+    dish("Pilaf", "rice", { ...added(2), ...cooked(1, { verdict: "failed" }) }),
+    dish("Roast", "lamb", added(3)),
+  );
+  await page.goto("/");
+  const tiles = page.getByRole("button", { name: /Serves 2/ });
+  const toggle = (name: string) => page.getByRole("checkbox", { name }).click();
+  await expect(tiles).toHaveText([/Roast.*1 to buy/, /Pilaf.*Didn't work/, /Dal.*Worked/]);
+
+  await toggle("Can cook now");
+  await expect(tiles).toHaveText([/Pilaf/, /Dal/]);
+  await toggle("Worked");
+  await expect(tiles).toHaveText([/Dal/]);
+  await toggle("Worked");
+  await toggle("Can cook now");
+
+  await page.getByRole("button", { name: "Sort" }).click();
+  await page.getByRole("radio", { name: "Fewest to buy" }).click();
+  await expect(tiles).toHaveText([/Pilaf/, /Dal/, /Roast/]);
+  await page.getByRole("radio", { name: "Last cooked" }).click();
+  await expect(tiles).toHaveText([/Dal/, /Pilaf/, /Roast/]);
+  await page.getByLabel("Search recipes").fill("lemons");
+  await expect(tiles).toHaveText([/Dal/]);
 });
 
 test("a covered Library is out of the keyboard's reach, and keeps its place", async ({ page }) => {

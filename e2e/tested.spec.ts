@@ -194,7 +194,7 @@ test("a note goes to Change from Cooking mode, and the result is not the tested 
   await expect(page.getByLabel("What would you like to change?")).toHaveValue("make it fresher");
   await button(page, "Send").click();
   await button(page, "Accept").click();
-  await expect(shown(page, /^Needs changes · Tested .*, changed since$/)).toBeVisible();
+  await expect(button(page, /^Needs changes · Tested .*, changed since/)).toBeVisible();
 });
 
 test("a recipe with no steps cannot be marked", async ({ page }) => {

@@ -1,10 +1,11 @@
 import { wordsOf } from "@recipe-writer/core/foods";
 import type { Recipe } from "@recipe-writer/core/schemas";
 import { type TestedState, testedState, verdictOf } from "@recipe-writer/core/tested";
+import { packNeeds } from "@recipe-writer/core/to-buy";
 import { searchTextOf } from "./search";
 
 /** Raise it when a Listing, or how it is worked out, changes: the stored index is then rebuilt. */
-export const LISTING_VERSION = 3;
+export const LISTING_VERSION = 4;
 
 /** What the Library needs to show and find a recipe without opening its file. */
 export type Listing = Pick<Recipe, "id" | "title" | "servings"> & {
@@ -14,6 +15,8 @@ export type Listing = Pick<Recipe, "id" | "title" | "servings"> & {
   tested: TestedState;
   hasIcon: boolean;
   searchText: string;
+  /** What it takes, packed for counting against the kitchen. */
+  needs: string;
 };
 
 export const listingOf = (recipe: Recipe): Listing => ({
@@ -33,6 +36,7 @@ export const listingOf = (recipe: Recipe): Listing => ({
     ...recipe.ingredients.map(({ name }) => name),
     ...(recipe.cookings ?? []).map(({ note }) => note ?? ""),
   ]),
+  needs: packNeeds(recipe),
 });
 
 export const byLastCooked = (a: Listing, b: Listing): number =>

@@ -13,6 +13,7 @@ import { RecipeRoute } from "../recipe-route";
 import { LastTime } from "../tested/last-time";
 import { MarkTestedButton } from "../tested/mark-tested-button";
 import { useMarking } from "../tested/use-marking";
+import { offerUsedUp } from "../used-up/offer";
 import { NoAlarmsNotice } from "./no-alarms-notice";
 import { StepPage } from "./step-page";
 import { SwipeArea } from "./swipe-area";
@@ -54,6 +55,7 @@ const Steps = ({ recipe }: { recipe: Recipe }): ReactElement => {
   const leave = (): void => {
     finish();
     goBack();
+    offerUsedUp(recipe);
   };
 
   const footer = (

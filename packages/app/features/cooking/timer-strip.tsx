@@ -5,13 +5,12 @@ import { router, useIsFocused } from "expo-router";
 import { useAtomValue } from "jotai";
 import type { ReactElement } from "react";
 import { Pressable, View } from "react-native";
-import { type CookTimer, describeTimer, endOf, stepHref, timersAtom } from "./timer-store";
+import { type CookTimer, endOf, stepHref, timersAtom } from "./timer-store";
 import { useSecondsLeft } from "./use-seconds-left";
 
 const Countdown = ({ timer }: { timer: CookTimer }): ReactElement => (
   <Pressable
     role="button"
-    aria-label={`Back to cooking ${timer.recipeTitle}: ${describeTimer(timer)}`}
     onPress={() => router.navigate(stepHref(timer))}
     className="min-h-11 grow basis-32 flex-row items-center gap-2 rounded-lg bg-accent px-3 active:opacity-70"
   >

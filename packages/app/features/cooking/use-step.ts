@@ -4,6 +4,7 @@ import { useEffect, useState } from "react";
 import { z } from "zod";
 import { appStore } from "../../atoms/store";
 import { storedAtom } from "../../atoms/stored-atom";
+import { startCooking } from "../used-up/offer";
 
 /** Long enough for a dough to rise overnight. After that, Cook begins a new cooking. */
 const RESUMES_FOR_MS = 18 * 60 * 60 * 1000;
@@ -54,6 +55,10 @@ type CookingStep = { number: number; goTo(number: number): void; finish(): void 
 export const useStep = (recipe: Recipe): CookingStep => {
   const asked = Number.parseInt(useLocalSearchParams<{ step?: string }>().step ?? "", 10);
   const [number, setNumber] = useState(() => asked || resumedStep(recipe));
+  const [isNewCooking] = useState(number === 1 && !asked);
+  useEffect(() => {
+    if (isNewCooking) startCooking(recipe.id);
+  }, [isNewCooking, recipe.id]);
 
   useEffect(() => {
     if (!asked) return;

@@ -1,48 +1,45 @@
-import { Button, EmptyState, SearchField, Text, ToggleChip, WIDE_SCREEN } from "@recipe-writer/ui";
-import { BadgeCheck, BookOpen, Search } from "@recipe-writer/ui/icons";
+import { Button, Text, WIDE_SCREEN } from "@recipe-writer/ui";
+import { BookOpen } from "@recipe-writer/ui/icons";
 import { FlashList } from "@shopify/flash-list";
 import { router } from "expo-router";
 import { type ReactElement, useDeferredValue, useState } from "react";
 import { useWindowDimensions, View } from "react-native";
 import type { Listing } from "../../library/listing";
-import { searchRecipes } from "../../library/search";
+import { FilterChips, SearchAndSort } from "./browse-controls";
+import { type Browsing, browse, EVERYTHING, type Order, type TallyOf } from "./browsing";
+import { KitchenWatcher } from "./kitchen-watcher";
+import { NothingFound } from "./nothing-found";
 import { RecipeTile, TILE_FRAME } from "./recipe-tile";
 
 const TILE_WIDTH = 144;
 const MOST_COLUMNS = 5;
 const GRID_PADDING = 10;
 
+const ORDER_WORDS: Record<Order, string> = {
+  newest: "",
+  fewestToBuy: ", fewest to buy",
+  lastCooked: ", last cooked",
+};
+
 export const RecipeBrowser = ({ recipes }: { recipes: Listing[] }): ReactElement => {
-  const [query, setQuery] = useState("");
-  const [testedOnly, setTestedOnly] = useState(false);
+  const [browsing, setBrowsing] = useState(EVERYTHING);
+  const change = (part: Partial<Browsing>): void => setBrowsing((rest) => ({ ...rest, ...part }));
   const { width, fontScale } = useWindowDimensions();
   const gridWidth = Math.min(width, WIDE_SCREEN) - 2 * GRID_PADDING;
   const fitting = Math.floor(gridWidth / (TILE_WIDTH * fontScale));
   const columns = Math.max(1, Math.min(MOST_COLUMNS, fitting));
   const iconSize = Math.floor(gridWidth / columns) - TILE_FRAME;
 
-  const settledQuery = useDeferredValue(query);
-  const shown = searchRecipes(recipes, settledQuery).filter(
-    ({ tested }) => !testedOnly || tested.kind !== "untested",
-  );
+  const [kitchen, setKitchen] = useState<{ tallyOf: TallyOf }>();
+  const { query, filters, order } = browsing;
+  // A typed letter shows before its results do.
+  const settled = { query: useDeferredValue(query), filters, order };
+  const shown = browse(recipes, settled, kitchen?.tallyOf);
 
   return (
     <>
-      <SearchField
-        label="Search recipes"
-        placeholder="Dish or ingredient"
-        value={query}
-        onChangeText={setQuery}
-        className="px-4 pb-2"
-        trailing={
-          <ToggleChip
-            label="Tested"
-            icon={BadgeCheck}
-            checked={testedOnly}
-            onChange={setTestedOnly}
-          />
-        }
-      />
+      <SearchAndSort query={query} order={order} onChange={change} />
+      <KitchenWatcher recipes={recipes} onChange={setKitchen} />
       <FlashList
         data={shown}
         numColumns={columns}
@@ -53,34 +50,23 @@ export const RecipeBrowser = ({ recipes }: { recipes: Listing[] }): ReactElement
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingHorizontal: GRID_PADDING, paddingBottom: GRID_PADDING }}
         ListHeaderComponent={
-          <View className="flex-row flex-wrap items-center justify-between pl-1.5">
-            <Text role="status" variant="small" tone="muted">
-              {shown.length === 1 ? "1 recipe" : `${shown.length} recipes`}
-            </Text>
-            <Button
-              label="Import sample"
-              icon={BookOpen}
-              variant="ghost"
-              size="small"
-              onPress={() => router.push("/samples")}
-            />
-          </View>
+          <>
+            <FilterChips filters={filters} onChange={change} />
+            <View className="flex-row flex-wrap items-center justify-between pl-1.5">
+              <Text role="status" variant="small" tone="muted">
+                {`${shown.length} ${shown.length === 1 ? "recipe" : "recipes"}${ORDER_WORDS[order]}`}
+              </Text>
+              <Button
+                label="Import sample"
+                icon={BookOpen}
+                variant="ghost"
+                size="small"
+                onPress={() => router.push("/samples")}
+              />
+            </View>
+          </>
         }
-        ListEmptyComponent={
-          query.trim() ? (
-            <EmptyState
-              icon={Search}
-              title="Nothing matches"
-              detail="Try fewer words, or an ingredient."
-            />
-          ) : (
-            <EmptyState
-              icon={BadgeCheck}
-              title="Nothing tested yet"
-              detail="When you have cooked a recipe, open it and tap Mark as tested."
-            />
-          )
-        }
+        ListEmptyComponent={<NothingFound browsing={settled} onChange={change} />}
       />
     </>
   );

@@ -1,4 +1,4 @@
-import { PressableCard, Text } from "@recipe-writer/ui";
+import { PressableCard, Text, useAfterPaint } from "@recipe-writer/ui";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { View } from "react-native";
@@ -6,6 +6,7 @@ import { useRecipe } from "../../library";
 import type { Listing } from "../../library/listing";
 import { DishIcon } from "../icon/dish-icon";
 import { TestedBadge } from "../tested/tested-badge";
+import { ToBuyCount } from "../to-buy/to-buy-count";
 
 /** What a tile takes around its icon: margin, border and padding on both sides. */
 export const TILE_FRAME = 30;
@@ -22,20 +23,25 @@ const TileIcon = ({ listing, iconSize }: TileProps): ReactElement => {
   );
 };
 
+/** The count needs the kitchen and the food tables, which the Library's first frame does without. */
+const LateCount = ({ needs }: { needs: string }): ReactElement =>
+  useAfterPaint() ? <ToBuyCount needs={needs} /> : <Text variant="small"> </Text>;
+
 export const RecipeTile = ({ listing, iconSize }: TileProps): ReactElement => {
-  const { id, title, servings, tested } = listing;
+  const { id, title, servings, tested, needs } = listing;
   return (
     <PressableCard className="m-1.5 flex-1 gap-1 p-2" onPress={() => router.push(`/recipe/${id}`)}>
       <TileIcon listing={listing} iconSize={iconSize} />
       <Text variant="label" numberOfLines={3} className="px-1 pt-1 leading-5">
         {title}
       </Text>
-      <View className="mt-auto flex-row flex-wrap items-center justify-between gap-1 px-1">
-        <Text variant="small" tone="muted" className="leading-6">
+      <View className="px-1">
+        <Text variant="small" tone="muted">
           Serves {servings}
         </Text>
-        <TestedBadge state={tested} />
+        <LateCount needs={needs} />
       </View>
+      <TestedBadge state={tested} />
     </PressableCard>
   );
 };

@@ -5,6 +5,7 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import { useLibrary } from "../../library";
 import { LastIdeasLink } from "../ideas/ideas-links";
+import { ShoppingListButton } from "../shopping/shopping-list-button";
 import { WritingBanner } from "../writing/writing-banner";
 import { EmptyLibrary } from "./empty-library";
 import { FolderNotices } from "./folder-notices";
@@ -20,7 +21,10 @@ export const LibraryScreen = (): ReactElement => {
       wide
       scroll={!hasRecipes}
       actions={
-        <IconButton label="Settings" icon={Settings} onPress={() => router.push("/settings")} />
+        <>
+          <ShoppingListButton />
+          <IconButton label="Settings" icon={Settings} onPress={() => router.push("/settings")} />
+        </>
       }
       footer={
         <View className="flex-row flex-wrap gap-2">

@@ -14,7 +14,7 @@ type RecipeTabsProps = { recipe: Recipe; tab: Tab; onChange: (tab: Tab) => void 
 
 export const RecipeTabs = ({ recipe, tab, onChange }: RecipeTabsProps): ReactElement => {
   // New amounts show first, and the count follows.
-  const { count } = useToBuy(useDeferredValue(recipe));
+  const { tabLabel } = useToBuy(useDeferredValue(recipe));
   return (
     <Segments
       compact
@@ -24,7 +24,7 @@ export const RecipeTabs = ({ recipe, tab, onChange }: RecipeTabsProps): ReactEle
       onChange={onChange}
       options={[
         { value: "recipe", label: "Recipe" },
-        { value: "to-buy", label: `To buy (${count})` },
+        { value: "to-buy", label: tabLabel },
       ]}
     />
   );

@@ -87,7 +87,7 @@ const RecipeDetail = ({ recipe }: { recipe: Recipe }): ReactElement => {
           </View>
         }
       >
-        <View className="gap-3 pt-1">
+        <View className="gap-2.5">
           <RecipeHeader recipe={recipe} editing={editing} />
           <TestedMark recipe={recipe} />
           {!fitsInBar && tabs}

@@ -9,7 +9,13 @@ type NoteToFix = { recipeId: string; note: string };
 /** Waits here for the recipe's screen, which opens Change with it. A note is kept out of the address. */
 export const noteToFixAtom = atom<NoteToFix | undefined>(undefined);
 
-export const FixFromNote = ({ recipeId, note }: NoteToFix): ReactElement => {
+type FixFromNoteProps = NoteToFix & { variant?: "outline" | "ghost" };
+
+export const FixFromNote = ({
+  recipeId,
+  note,
+  variant = "outline",
+}: FixFromNoteProps): ReactElement => {
   const ask = useSetAtom(noteToFixAtom);
   const href = `/recipe/${recipeId}` as const;
   const isOnRecipe = usePathname() === href;
@@ -19,7 +25,7 @@ export const FixFromNote = ({ recipeId, note }: NoteToFix): ReactElement => {
       label="Fix it from my note"
       icon={WandSparkles}
       size="small"
-      variant="outline"
+      variant={variant}
       className="grow"
       onPress={() => {
         ask({ recipeId, note });

@@ -1,10 +1,11 @@
 import type { Recipe } from "@recipe-writer/core/schemas";
 import { describeState, type KnownCooking, testedState } from "@recipe-writer/core/tested";
-import { Button, Card, Text } from "@recipe-writer/ui";
+import { Button, Card, Deferred, Text } from "@recipe-writer/ui";
 import { Pencil } from "@recipe-writer/ui/icons";
 import { router } from "expo-router";
 import { type ReactElement, useState } from "react";
 import { View } from "react-native";
+import { UsedUpButton } from "../used-up/used-up-button";
 import { CookingNote } from "./cooking-note";
 import { lookOf } from "./looks";
 import { Stamp } from "./stamp";
@@ -51,6 +52,9 @@ export const JustMarked = ({ recipe, cooking, onUndo, onClose }: JustMarkedProps
         isWriting={isWriting}
         onWriting={setWriting}
       />
+      <Deferred>
+        <UsedUpButton recipe={recipe} />
+      </Deferred>
       {!isWriting && (
         <View className="flex-row flex-wrap gap-2">
           <Button label="Undo" size="small" variant="ghost" className="grow" onPress={onUndo} />

@@ -5,6 +5,8 @@ import {
   describeTimesCooked,
   standingOf,
   testedState,
+  VERDICT_WORDS,
+  verdictOf,
 } from "@recipe-writer/core/tested";
 import { Button, classes, GROUNDS, Icon, Text } from "@recipe-writer/ui";
 import { router } from "expo-router";
@@ -27,7 +29,9 @@ export const TestedMark = ({ recipe }: { recipe: Recipe }): ReactElement => {
 
   const state = testedState(recipe);
   const { tone, icon } = lookOf(state);
-  const words = describeState(state);
+  // The verdict heads the mark on a line of its own, where one line would break anywhere.
+  const verdict = verdictOf(state);
+  const words = describeState(state.kind === "untested" ? state : { ...state, verdict: undefined });
   const times = describeTimesCooked(recipe);
   const more = state.kind === "changed" ? "See what changed" : "History";
   const note = recipe.cookings?.at(-1)?.note;
@@ -38,16 +42,21 @@ export const TestedMark = ({ recipe }: { recipe: Recipe }): ReactElement => {
       <View className="flex-row flex-wrap items-center gap-x-1">
         <Pressable
           role="button"
-          aria-label={[words, times, more].filter(Boolean).join(". ")}
+          aria-label={[describeState(state), times, more].filter(Boolean).join(". ")}
           onPress={() => router.push(`/history/${recipe.id}`)}
           style={{ flexBasis: WORDS_WIDTH * fontScale }}
-          className="min-h-11 grow-[99] flex-row items-center gap-2 pl-2 active:opacity-70"
+          className="min-h-11 grow-[99] flex-row items-center gap-1.5 pl-1.5 active:opacity-70"
         >
-          <Icon as={icon} tone={tone} />
+          <Icon as={icon} tone={tone} size={18} />
           <View className="flex-1">
             <Text variant="small" tone={tone} className="font-semibold">
-              {words}
+              {verdict ? VERDICT_WORDS[verdict] : words}
             </Text>
+            {verdict && (
+              <Text tone={tone} className="text-xs">
+                {words}
+              </Text>
+            )}
             <Text tone={tone} className="text-xs">
               {times ? `${times} · ` : ""}
               <Text tone={tone} className="text-xs underline">
@@ -57,7 +66,13 @@ export const TestedMark = ({ recipe }: { recipe: Recipe }): ReactElement => {
           </View>
         </Pressable>
         {canBeMarked(recipe) && (
-          <Button label={label} size="small" variant="outline" className="grow" onPress={mark} />
+          <Button
+            label={label}
+            size="small"
+            variant="outline"
+            className="grow px-2"
+            onPress={mark}
+          />
         )}
       </View>
       {note ? (
@@ -65,7 +80,7 @@ export const TestedMark = ({ recipe }: { recipe: Recipe }): ReactElement => {
           “{note}”
         </Text>
       ) : null}
-      {note && awaitsFix ? <FixFromNote recipeId={recipe.id} note={note} /> : null}
+      {note && awaitsFix ? <FixFromNote recipeId={recipe.id} note={note} variant="ghost" /> : null}
     </View>
   );
 };

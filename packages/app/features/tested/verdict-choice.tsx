@@ -7,7 +7,8 @@ import { haptics } from "../../device/haptics";
 import { updateRecipe } from "../../library";
 import { VERDICT_LOOKS } from "./looks";
 
-const CHOICE_WIDTH = 68;
+/** Up to this text size the three share one row. */
+const ONE_ROW_SCALE = 1.2;
 
 const OUTLINES: Record<Verdict, string> = {
   worked: "border-success-foreground",
@@ -19,14 +20,18 @@ type VerdictChoiceProps = { recipeId: string; cooking: KnownCooking };
 
 /** How one cooking went. A tap on the chosen verdict takes it back. */
 export const VerdictChoice = ({ recipeId, cooking }: VerdictChoiceProps): ReactElement => {
-  const flexBasis = CHOICE_WIDTH * useWindowDimensions().fontScale;
+  const wraps = useWindowDimensions().fontScale > ONE_ROW_SCALE;
   const judge = (verdict: Verdict | undefined): void => {
     haptics.tick();
     updateRecipe(recipeId, { type: "judged", cooking, verdict }).catch(showError);
   };
 
   return (
-    <View role="radiogroup" aria-label="How did it go?" className="flex-row flex-wrap gap-2">
+    <View
+      role="radiogroup"
+      aria-label="How did it go?"
+      className={classes("flex-row gap-1.5", wraps && "flex-wrap")}
+    >
       {VERDICTS.map((verdict) => {
         const isChosen = cooking.verdict === verdict;
         const { tone, icon } = VERDICT_LOOKS[verdict];
@@ -36,12 +41,11 @@ export const VerdictChoice = ({ recipeId, cooking }: VerdictChoiceProps): ReactE
             role="radio"
             aria-checked={isChosen}
             onPress={() => judge(isChosen ? undefined : verdict)}
-            style={{ flexBasis }}
             className={classes(
-              "grow items-center gap-1 rounded-lg active:opacity-70",
+              "shrink grow items-center gap-1 rounded-lg active:opacity-70",
               isChosen
-                ? [GROUNDS[tone], OUTLINES[verdict], "border-2 px-0 py-[7px]"]
-                : "border border-border bg-card px-px py-2",
+                ? [GROUNDS[tone], OUTLINES[verdict], "border-2 px-px py-[7px]"]
+                : "border border-border bg-card px-0.5 py-2",
             )}
           >
             <Icon as={icon} tone={isChosen ? tone : "muted"} />
