@@ -25,7 +25,7 @@ const DISLIKE =
 
 /** Words that come before what is ruled out. */
 export const BEFORE = anyOf(`
-  ${CANNOT} (?:(?:really|ever|even|much|to|be|allowed|supposed|want) )*${TAKING}, not with,
+  ${CANNOT} (?:(?:really|ever|even|much|to|be|allowed|supposed|want) )*${TAKING}, not with, (?:that|which) (?:isnt|arent),
   ${ALLERGY} (?:to|too|of|with|for|:), ${DISLIKE}, no, non, nor, neither, zero, not, none of, without, w / o,
   sans, minus, nothing (?:with|containing|that has|that contains|made with|made from), anything but,
   anything except, everything but, except, apart from, other than, free (?:from|of), avoids?, avoiding,
@@ -75,7 +75,7 @@ export const FILLER =
 /** What turns a rule round: "I'm not vegetarian", "it needn't be nut-free", "don't skip the cheese". */
 export const DENIAL =
   anyOf(`not, non, no, isnt, arent, aint, dont, doesnt, neednt, never, nobody, no one, noone,
-  nothing, none, neither, cant, cannot, wasnt, used to, ex, former, formerly`);
+  nothing, none, neither, cant, cannot, wasnt, used to, why, ex, former, formerly`);
 
 export const WITHIN_DENIAL =
   anyOf(`a, an, be, is, are, am, have, has, to, need, needs, for, it, of, us, here, that, thats,

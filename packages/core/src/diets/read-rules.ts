@@ -4,6 +4,7 @@ import {
   isSmallWord,
   type Nearness,
   nearPart,
+  WIDER_BESIDE,
   type WishWord,
   wishWordsOf,
   withSingleLetters,
@@ -24,7 +25,7 @@ import {
   TAKING_OUT,
   WITHIN_DENIAL,
 } from "./phrases";
-import { distinctRules, type Rule, ruleFor } from "./rule";
+import { distinctRules, type Rule, ruleFor, ruleNamed } from "./rule";
 
 /** A rule, and the characters of the text that gave it. */
 export type RuleReading = { rule: Rule; start: number; end: number; isClaim: boolean };
@@ -173,6 +174,8 @@ const leadInTo = (tokens: Token[], list: number[]): { length: number; nearness?:
   const replacing = lengthBefore(REPLACING_LEAD_IN, tokens, first) || between(SWAP_START, SWAP_END);
   if (replacing > 0) return { length: replacing, nearness: "itself" };
 
+  if (tokens[first - 1]?.text === "low" && isAllergen(tokens[first])) return { length: 1 };
+
   const length = lengthBefore(LEAD_IN, tokens, first);
   const isOneFood =
     tokens[first - 1]?.text === "the" && lengthBefore(ALLERGIC, tokens, first) === 0;
@@ -279,6 +282,15 @@ export const ruleReadingsOf = remember(RECENT_LINES, (text): RuleReading[] => {
   });
 });
 
+/** Whoever eats "no meat or fish" eats no prawns. */
+const withWiderSenses = (rules: Rule[]): Rule[] =>
+  rules.map((rule) => {
+    const wider = WIDER_BESIDE.find(
+      ({ name, beside }) => name === rule.name && rules.some((other) => other.name === beside),
+    );
+    return wider ? ruleNamed(wider.means) : rule;
+  });
+
 /** The rules in a wish or a request for a change, as people type them. */
 export const readRules = (text: string): Rule[] =>
-  distinctRules(ruleReadingsOf(text).map(({ rule }) => rule));
+  distinctRules(withWiderSenses(ruleReadingsOf(text).map(({ rule }) => rule)));

@@ -52,7 +52,7 @@ const isAdjective: Test = (sighting, words) => {
 };
 
 const LIKENESS =
-  /\b(?:resembl\w+|looks? like|(?:consistency|size|texture|thickness) of)(?: (?:a|an|fine|coarse|rough|thick|thin|small|large|wet|damp))* $/;
+  /\b(?:resembl\w+|looks? like|(?:consistency|size|thickness) of)(?: (?:a|an|fine|coarse|rough|thick|thin|small|large|wet|damp))* $/;
 const LIKENESS_WORDS = 5;
 const LIKENESS_ENDINGS = wordSet("size sized shaped colored coloured");
 

@@ -7,12 +7,13 @@ import { namesIn } from "./attribute";
 import { type Claim, claimsAmong } from "./claims";
 import { type Content, contentsAmong, nearPart, type Part, UNKNOWN } from "./contents";
 import { isFigureOfSpeech } from "./figures-of-speech";
-import { type Known, knownAs } from "./lexicon";
+import { type Known, knownAs, knownNamed } from "./lexicon";
 import { foodsWithin, kinOf, makeupOf, partNamed, partsWithout, replacedBy } from "./makeup";
 import { isAmong, isNumber, joinedAt, joinedBefore, type Word, wordsIn } from "./phrase-words";
 import { isAfterOr, isImitated, offersTheUsual, reachOf, type Scene, takenBy } from "./reach";
 import { type Sighting, sightingsIn } from "./sightings";
 import {
+  ADDING_WORDS,
   ALWAYS_MADE_HERE,
   NEVER_ON_TRUST,
   NEVER_SHORTENED,
@@ -82,6 +83,18 @@ const replacedOutright = ({ known, to }: Sighting, words: Word[]): Part[] =>
   REPLACER_WORDS.has(joinedAt(words, to + 1)?.key ?? "")
     ? [...makeupOf(known).parts].filter(isImitated)
     : [];
+
+/** What the very words say beyond the food's makeup: wood ear mushrooms are mushrooms. */
+const addedByWords = ({ known, from, to }: Sighting, words: Word[]): Part[] => {
+  const before = joinedBefore(words, from)?.plain;
+  const added = ADDING_WORDS.filter(
+    ({ word, food }) => word === before && kinOf(known).includes(partNamed(food)),
+  ).flatMap(({ adds }) => [...makeupOf(knownNamed(adds)).parts]);
+  const last = from < to && !known.madeWith ? knownAs([words[to]?.key ?? ""]) : undefined;
+  return last?.food && last.food.shelf === known.food?.shelf && !last.madeWith
+    ? [...added, last.id]
+    : added;
+};
 
 const POINTERS = wordSet("the each your this these those remaining");
 const POINTER_REACH = 3;
@@ -161,8 +174,9 @@ const read = remember(RECENT_LINES * 4, (text): Reading => {
     const { known, from, to } = sighting;
     const [start = 0, end = 0] = [words[from]?.start, words[to]?.end];
     const usual = offersTheUsual(words, from) && from < to && knownAs([words[to]?.key ?? ""]);
-    const own = partsWithout(makeupOf(known).parts, gone.get(sighting) ?? []);
-    const isAltered = own.size < makeupOf(known).parts.size;
+    const whole = new Set([...makeupOf(known).parts, ...addedByWords(sighting, words)]);
+    const own = partsWithout(whole, gone.get(sighting) ?? []);
+    const isAltered = own.size < whole.size;
     return {
       id: known.id,
       name: text.slice(start, end),

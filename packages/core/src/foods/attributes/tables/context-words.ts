@@ -68,3 +68,10 @@ export const NEVER_ON_TRUST = [
   "#crustaceans",
   "#molluscs",
 ];
+
+/** A word before a food, or any of its kinds, that adds to it: fresh pasta is made with egg. */
+export const ADDING_WORDS = [
+  { word: "fresh", food: "pasta", adds: "egg" },
+  { word: "creamy", food: "dressing", adds: "cream" },
+  { word: "creamed", food: "greens", adds: "cream" },
+];

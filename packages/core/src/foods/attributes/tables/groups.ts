@@ -106,3 +106,6 @@ export const SHORTHANDS: Record<string, string> = {
   meat: "meatfree",
   alcohol: "teetotal, teetotaller, nonalcoholic, alcoholfree, mocktail",
 };
+
+/** Words that take in more beside another. */
+export const WIDER_BESIDE = [{ name: "fish", beside: "meat", means: "seafood" }];

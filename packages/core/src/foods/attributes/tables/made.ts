@@ -24,7 +24,7 @@ bread, breadcrumb, breaded, crumbed, crouton, bread roll, bun, bap, bagel, focac
   mandarin pancake, chinese pancake, strudel pastry, rye cracker, oyster cracker: wheat
 burger bun, hot dog bun, simit, kaak, sesame bagel: wheat, sesame
 naan, kulcha, paratha, soda bread, english muffin, crumpet, pikelet, milk bread, shokupan, garlic bread,
-  ritz cracker, roti canai, parotta: wheat, butter, milk
+  ritz/ritz cracker, roti canai, parotta: wheat, butter, milk
 brioche, brioche bun, croissant, pain au chocolat, pain aux raisins, danish pastry, panettone, pandoro, hot cross bun,
   teacake, cornbread, banana bread, cinnamon roll, concha, babka, kouign amann, choux, pate sucree, pate sablee,
   sweet pastry, yorkshire pudding, popover, blini, malt loaf, barmbrack, bara brith, kugelhopf: wheat, butter, egg, milk

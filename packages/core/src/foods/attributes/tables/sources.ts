@@ -19,7 +19,7 @@ egg, duck egg, quail egg, century egg, salted duck egg, goose egg, hen egg, albu
 milk, cream, butter, yogurt, cheese, dairy, casein/caseinate, lactose, lactalbumin, whey, buttermilk, kefir, curd,
   quark, skyr, labneh, khoya, smetana, crema, creme, sour cream, creme fraiche, clotted cream, half and half,
   malai, kaymak, smen, niter kibbeh, makhan, chhena/chenna, ayran, doogh, chaas, filmjolk, amasi, kashk, jameed,
-  matsoni, tvorog/twarog, leche, latte, beurre, panna, yakult, elmlea, lurpak, kerrygold, lactaid, milkfat/butterfat: #milk
+  matsoni, tvorog/twarog, leche, latte, beurre, panna, yog, froyo, yakult, elmlea, lurpak, kerrygold, lactaid, milkfat/butterfat: #milk
 goat milk, sheep milk, buffalo milk, ewe milk, camel milk, evaporated milk, condensed milk, powdered milk: #milk, milk
 goat cheese, sheep cheese, ewe cheese, buffalo mozzarella, fromage frais, ricotta, mascarpone, cottage cheese,
   paneer, burrata, ricotta salata, stracciatella, stracchino, robiola, caciocavallo, provola, montasio, piave,
@@ -28,12 +28,13 @@ goat cheese, sheep cheese, ewe cheese, buffalo mozzarella, fromage frais, ricott
   limburger, leerdammer, maasdam, caerphilly, cheshire, lancashire, red fox, yarg, cabrales, mahon, idiazabal,
   queso, panela cheese, asadero, requeson, catupiry, kasseri, graviera, mizithra, manouri, anari, akkawi, nabulsi,
   shanklish, sulguni, kashkaval, bryndza, oscypek, brunost/gjetost, fromage, formaggio, cacio, cheesy, cheese curd,
-  cheez: #milk, cheese
+  cheez, chz: #milk, cheese
 parmesan, grana padano, pecorino, gorgonzola, roquefort, gruyere, comte, manchego, vacherin, reblochon: #milk, #rennet, cheese
 rennet: #rennet
 honey, honeycomb, manuka, royal jelly, beeswax, bee pollen, propolis, honeyed: #honey, honey
 gelatin: #gelatine, #pork
-isinglass: #gelatine, #fish
+beef gelatin/bovine gelatin: #gelatine, #beef
+isinglass, fish gelatin: #gelatine, #fish
 carmine/cochineal, shellac, cricket, mealworm, grasshopper/chapulin, locust: #insects
 
 meat, offal, liver, kidney, giblet, game meat, rabbit, hare, venison, elk, reindeer, kangaroo, horse meat, bison,
@@ -107,6 +108,10 @@ rice bran oil, rice bran, flat rice noodle, rice milk: rice
 gluten free flour, raisin, currant, prune, dried cranberry, dried fig, dried cherry, hemp milk, tandoori masala,
   fenugreek: -
 scotch bonnet: chilli
+olive oil: -
+cream sherry: sherry
+cream ale: ale
+cream style corn: corn
 manzanilla olive, nicoise olive: olive
 pickled ginger: ginger
 coleslaw mix: cabbage, carrot
