@@ -34,7 +34,9 @@ const ask = async (page: Page, request: string) => {
   await page.getByRole("textbox", { name: "What would you like to change?" }).fill(request);
 };
 
-test("We don't eat keeps diets, allergens and named foods, and flags a recipe", async ({ page }) => {
+test("We don't eat keeps diets, allergens and named foods, and flags a recipe", async ({
+  page,
+}) => {
   await page.goto("/settings");
   await chip(page, "Nuts").click();
   const field = page.getByRole("textbox", { name: "Any other food" });
@@ -123,8 +125,10 @@ test("an imported draft is flagged, and saved as it came", async ({ page }) => {
   await seedSettings(page, { rules: ["vegetarian"] });
   await page.goto("/add-from-web");
   await button(page, "Paste text instead").click();
-  await page.getByRole("textbox", { name: /Recipe text/ }).fill(adding("2 anchovies", "Add the anchovies."));
-  await button(page, "Sort it").click();
+  await page
+    .getByRole("textbox", { name: /Recipe text/ })
+    .fill(adding("2 anchovies", "Add the anchovies."));
+  await button(page, "Sort text").click();
   await expect(page.getByText("Not vegetarian").first()).toBeVisible();
   await button(page, "Save").click();
   await expect.poll(async () => JSON.stringify(await storedRecipes(page))).toContain("anchovies");

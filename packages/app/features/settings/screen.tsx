@@ -1,5 +1,5 @@
 import type { Settings } from "@recipe-writer/core/schemas";
-import { Card, Segments, showError, Text } from "@recipe-writer/ui";
+import { Card, Deferred, Segments, showError, Text } from "@recipe-writer/ui";
 import { useAtomValue } from "jotai";
 import type { ReactElement } from "react";
 import { changeSettings, settingsAtom } from "../../atoms/settings";
@@ -50,24 +50,26 @@ export const SettingsScreen = (): ReactElement => {
           Changes how amounts are shown, never the recipes themselves.
         </Text>
       </Card>
-      <StorageCard />
-      <Card>
-        <Text variant="heading">AI source</Text>
-        <Segments
-          label="AI source"
-          options={AI_SOURCES}
-          value={settings.aiSource}
-          onChange={(aiSource) => chooseSetting({ aiSource })}
-        />
-        {settings.aiSource === "ownKey" ? (
-          <OwnKeyForm />
-        ) : (
-          <Text variant="small" tone="muted">
-            Needs no account, and has the daily limits below.
-          </Text>
-        )}
-      </Card>
-      <QuotaCard />
+      <Deferred>
+        <StorageCard />
+        <Card>
+          <Text variant="heading">AI source</Text>
+          <Segments
+            label="AI source"
+            options={AI_SOURCES}
+            value={settings.aiSource}
+            onChange={(aiSource) => chooseSetting({ aiSource })}
+          />
+          {settings.aiSource === "ownKey" ? (
+            <OwnKeyForm />
+          ) : (
+            <Text variant="small" tone="muted">
+              Needs no account, and has the daily limits below.
+            </Text>
+          )}
+        </Card>
+        <QuotaCard />
+      </Deferred>
     </Page>
   );
 };

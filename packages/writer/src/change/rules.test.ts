@@ -205,7 +205,7 @@ describe("a model that insists, over the whole table", () => {
     alcohol vegetarian vegan`
       .split(/\s+/)
       .map(ruleNamed);
-  const PLAIN = RICE.replace("Vegan fried", "Fried")
+  const PLAIN = RICE.replace("Vegan fried rice", "Rice bowl")
     .replace("\n- 20 g walnuts", "")
     .replace(", peas and walnuts", " and peas");
   const PLACES = [
@@ -214,7 +214,7 @@ describe("a model that insists, over the whole table", () => {
     (food) => `${PLAIN}\n2. Stir the peas and serve with some ${food}.`,
     (food) => PLAIN.replace("100 g peas", `100 g peas, or some ${food}`),
     (food) =>
-      PLAIN.replace("Tools:", `- 50 g ${food}\nTools:`).replace("Fried rice", `Rice with ${food}`),
+      PLAIN.replace("Tools:", `- 50 g ${food}\nTools:`).replace("Rice bowl", `Rice with ${food}`),
   ];
   const cases = [...new Set([...allFoods(), ...allWithRows()].map(({ names }) => names[0]))]
     .map((food) => ({

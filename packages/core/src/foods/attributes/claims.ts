@@ -41,12 +41,16 @@ const freeOf: Reader = (words, at) => {
 };
 
 const MOST_JOINED = 4;
+const BEFORE_CLAIMS = wordSet("a and is are it naturally");
 
 /** The first of "gluten and dairy free" or "egg- and nut-free". */
 const joinedToFreeOf = (words: Word[], at: number, more = MOST_JOINED): Claim | undefined => {
   const next = words[at + 1];
   const isHanging = /^[\u2010\u2011-][ ,/]/.test(next?.gap ?? "");
-  if (!next || more === 0 || !(isHanging || isAmong(words[at], ONLY_IN_CLAIMS))) return undefined;
+  // The "nut" of "pine nut, gluten-free pasta" ends a name, and opens no claim.
+  const before = joinedBefore(words, at);
+  const opens = isAmong(words[at], ONLY_IN_CLAIMS) && (!before || isAmong(before, BEFORE_CLAIMS));
+  if (!next || more === 0 || next.gap.includes("(") || !(isHanging || opens)) return undefined;
   if (next.isJoined && next.plain !== "and") return undefined;
   const after = at + (next.plain === "and" ? 2 : 1);
   const rest = freeOf(words, after) ?? joinedToFreeOf(words, after, more - 1);

@@ -44,6 +44,8 @@ const holds = ({ known }: Sighting, { absent }: Claim): boolean =>
  */
 const reachAhead = (claim: Claim, { words, starting, inner, claims }: Scene): Sighting[] => {
   const reached: Sighting[] = [];
+  // "Gluten-free flour" is a listed name, and its claim is spent on it.
+  const isSpent = starting.has(claim.from);
   let skipsNext = false;
   for (let at = claim.to + 1; at <= claim.to + REACH; at++) {
     const word = words[at];
@@ -51,7 +53,7 @@ const reachAhead = (claim: Claim, { words, starting, inner, claims }: Scene): Si
     const listsClaims = reached.length === 0 && claims.has(at) && !isAfterOr(words, at);
     if (!word || (!word.isJoined && !listsClaims)) break;
     if (word.plain === "and" && !isInner) {
-      if (reached.some((sighting) => holds(sighting, claim))) break;
+      if (isSpent || reached.some((sighting) => holds(sighting, claim))) break;
       skipsNext = reached.length > 0;
     } else if (!isInner && !starting.has(at) && (isSmallWord(word.plain) || isNumber(word))) break;
     for (const sighting of starting.get(at) ?? []) {
@@ -113,7 +115,12 @@ const isCloseTo = (claim: Claim, { from, to }: Sighting, words: Word[]): boolean
 
 /** What a claim takes from a food. It never takes nuts from a nut: "nut-free peanut sauce" has peanuts. */
 export const takenBy = (claim: Claim, sighting: Sighting, words: Word[]): Part[] => {
-  const { named } = makeupOf(sighting.known);
+  const { parts, named: usual } = makeupOf(sighting.known);
+  const said = words
+    .slice(sighting.from, sighting.to + 1)
+    .flatMap(({ key }) => knownAs([key]) ?? []);
+  const saidParts = said.flatMap((known) => [...makeupOf(known).named]);
+  const named = new Set([...usual, ...saidParts.filter((part) => parts.has(part))]);
   const isImitation = (part: Part): boolean =>
     FREELY_IMITATED.has(part) || (CLOSELY_IMITATED.has(part) && isCloseTo(claim, sighting, words));
   // "Halal" says how an animal was killed, and makes no imitation of bacon.

@@ -1,4 +1,4 @@
-import { addDonenessCues, type Fault, type FaultKind } from "@recipe-writer/core/checks";
+import type { Fault, FaultKind } from "@recipe-writer/core/checks";
 import type { FailureInfo } from "@recipe-writer/core/protocol";
 import type { RecipeBody } from "@recipe-writer/core/schemas";
 
@@ -33,14 +33,10 @@ const isUsedTwice = ({ kind, subject }: Fault, { ingredients, steps }: RecipeBod
   );
 };
 
-/** Adds the safety cues that a recipe lacks. Whatever `faultsOf` then finds is a problem. */
-export const verdictOn = (mended: RecipeBody, faultsOf: (body: RecipeBody) => Fault[]): Verdict => {
-  const body = addDonenessCues(mended, faultsOf(mended));
-  const problems = faultsOf(body)
+export const problemsOf = (faults: Fault[], body: RecipeBody): Problem[] =>
+  faults
     .filter((fault) => !isUsedTwice(fault, body))
     .map(({ kind, ...fault }) => ({ ...fault, remedy: REMEDIES[kind] ?? "rewrite" }));
-  return { body, problems };
-};
 
 const BLOCKING_WEIGHT = 1_000;
 
