@@ -11,11 +11,14 @@
       #root {
         height: 100%;
       }
+      /* An open dialog sets these two inherited values on the body, which would restyle the page. */
       body {
         overflow: hidden;
+        --removed-body-scroll-bar-size: 0px;
       }
       #root {
         display: flex;
+        pointer-events: auto;
       }
     </style>
   </head>

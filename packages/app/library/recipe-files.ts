@@ -49,6 +49,13 @@ const freeName = async (folder: RecipeFolder, recipe: Recipe): Promise<string> =
 };
 
 export const createRecipeFiles = (folders: RecipeFolders, index: FileIndex): RecipeFiles => {
+  // Each screen reads its recipe's file anew, and mostly finds it as it was.
+  let last: Stored | undefined;
+  const parse = (text: string): Recipe => {
+    if (last?.text !== text) last = { text, recipe: withDerivedSteps(readRecipeFile(text)) };
+    return last.recipe;
+  };
+
   const at = async <Result>(
     place: Place,
     work: (folder: RecipeFolder) => Promise<Result>,
@@ -108,7 +115,7 @@ export const createRecipeFiles = (folders: RecipeFolders, index: FileIndex): Rec
     read: async (file, id) => {
       const text = await readText(file);
       if (text === undefined) return undefined;
-      const recipe = withDerivedSteps(readRecipeFile(text));
+      const recipe = parse(text);
       if (recipe.id !== file.listing.id) return undefined;
       return recipe.id === id ? { recipe, text } : toStored({ ...recipe, id });
     },
