@@ -133,6 +133,16 @@ describe("while the drive is away", () => {
     expect(await phone.titles()).toEqual([]);
   });
 
+  test("from the middle of a scan on, no file is blamed", async () => {
+    await laptop.add("Stew");
+    phone.disk.before = (operation, place) => {
+      phone.disk.isCloudAway ||= operation === "read";
+      if (place === "cloud" && phone.disk.isCloudAway) throw new Error("No such drive");
+    };
+    await phone.rescan();
+    expect(phone.state()).toMatchObject({ unreachable: ["cloud"], skipped: [] });
+  });
+
   test("a switch to the device is refused, with the reason", async () => {
     await whileAway(() => expect(phone.switchStorage("device")).rejects.toThrow("isn't available"));
     expect([phone.disk.storage, await phone.titles()]).toEqual(["cloud", ["Soup"]]);

@@ -1,37 +1,36 @@
 import { type Catalog, catalogOf, type RecipeFile, rivalId, skippedFileOf } from "./catalog";
+import { CloudUnavailable } from "./errors";
 import { contentOf, mayBeReadLater } from "./file-index";
 import { mergeVersions } from "./merge-versions";
 import { type Stored, toStored } from "./recipe-files";
 import type { Workings } from "./workings";
 
-/** The cloud's version keeps the id, since other devices know it by that. */
-const keepBoth = async (library: Workings, mine: Stored, cloud: Catalog): Promise<void> => {
-  const id = rivalId(mine.recipe.id, contentOf(mine.text));
-  if (!cloud.filesById.has(id)) await library.files.copy("cloud", toStored({ ...mine.recipe, id }));
-  library.onNotice(
-    `“${mine.recipe.title}” also changed in your cloud drive. Both versions are in the Library`,
-  );
-};
+/** What the cloud drive must take, if anything, and the recipe that then has the id there. */
+type Delivery = { write?: Stored; over?: RecipeFile[]; result: Stored; isConflict?: boolean };
 
-const joinVersions = async (library: Workings, mine: Stored, cloud: Catalog): Promise<void> => {
-  const { files, bases } = library;
+const planDelivery = async (library: Workings, mine: Stored, cloud: Catalog): Promise<Delivery> => {
   const { id } = mine.recipe;
   const over = cloud.filesById.get(id);
   if (!over) {
     const unread = skippedFileOf(cloud.skipped, id);
     if (unread && mayBeReadLater(unread)) throw new Error(unread.problem);
-    return files.copy("cloud", mine);
+    return { write: mine, result: mine };
   }
 
-  const theirs = await files.read(over[0], id);
+  const theirs = await library.files.read(over[0], id);
   if (!theirs) throw new Error(`${over[0].name} has just moved`);
-  if (theirs.text === mine.text) return;
-  const base = await bases.get(id);
+  if (theirs.text === mine.text) return { result: mine };
+  const base = await library.bases.get(id);
   const merged = mergeVersions({ base, mine: mine.recipe, theirs: theirs.recipe });
-  if (!merged) await keepBoth(library, mine, cloud);
-  const result = merged ? toStored(merged) : theirs;
-  if (result.text !== theirs.text) await files.copy("cloud", result, over);
-  if (result.text !== mine.text) library.onSaved(result.recipe);
+  if (merged) {
+    const result = toStored(merged);
+    return result.text === theirs.text ? { result } : { write: result, over, result };
+  }
+
+  // The cloud's version keeps the id, since other devices know it by that.
+  const apart = toStored({ ...mine.recipe, id: rivalId(id, contentOf(mine.text)) });
+  const write = cloud.filesById.has(apart.recipe.id) ? undefined : apart;
+  return { write, result: theirs, isConflict: true };
 };
 
 /** Brings the device's version of a recipe into the cloud drive, and leaves its files as they are. */
@@ -40,10 +39,27 @@ export const deliver = async (
   [id, [file]]: [string, [RecipeFile, ...RecipeFile[]]],
   cloud: Catalog,
 ): Promise<void> => {
-  const mine = await library.files.read(file, id);
+  const { files, bases } = library;
+  const mine = await files.read(file, id);
   if (!mine) throw new Error(`${file.name} has just moved`);
-  await joinVersions(library, mine, cloud);
-  await library.bases.set(id, mine.text);
+  const { write, over, result, isConflict } = await planDelivery(library, mine, cloud);
+
+  const written = write && (await files.write("cloud", write, over));
+  // Noted at once: should the drive go now, this write must not pass for another device's.
+  await bases.set(id, mine.text);
+  try {
+    if (written) await files.verify(written, !over);
+  } catch (error) {
+    if (!(error instanceof CloudUnavailable)) await bases.set(id, undefined);
+    throw error;
+  }
+
+  if (result.text !== mine.text) library.onSaved(result.recipe);
+  if (isConflict) {
+    library.onNotice(
+      `“${mine.recipe.title}” also changed in your cloud drive. Both versions are in the Library`,
+    );
+  }
 };
 
 /** Clears a delivered recipe off the device. */

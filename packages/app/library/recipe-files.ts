@@ -34,8 +34,8 @@ export type RecipeFiles = {
   read(file: RecipeFile, id: string): Promise<Stored | undefined>;
   /** `over` are the recipe's own file and its exact copies. With none, it gets a name that is free. */
   write(place: Place, stored: Stored, over?: RecipeFile[]): Promise<RecipeFile>;
-  /** Writes, and reads it back before it counts. */
-  copy(place: Place, stored: Stored, over?: RecipeFile[]): Promise<void>;
+  /** Reads a file back. One that differs from what was written is removed, if it was `isNew`. */
+  verify(file: RecipeFile, isNew: boolean): Promise<void>;
   isNameTaken(place: Place, recipe: Pick<Recipe, "id" | "title">): Promise<boolean>;
   remove(file: FileAt): Promise<void>;
   /** Leaves a file that has changed since it was indexed, as that change exists nowhere else. */
@@ -120,11 +120,10 @@ export const createRecipeFiles = (folders: RecipeFolders, index: FileIndex): Rec
       return recipe.id === id ? { recipe, text } : toStored({ ...recipe, id });
     },
     write,
-    copy: async (place, stored, over) => {
-      const copied = await write(place, stored, over);
-      if (contentOf((await readText(copied)) ?? "") === copied.content) return;
-      if (!over) await remove(copied);
-      throw new Error(`The copy of ${copied.name} did not match`);
+    verify: async (file, isNew) => {
+      if (contentOf((await readText(file)) ?? "") === file.content) return;
+      if (isNew) await remove(file);
+      throw new Error(`The copy of ${file.name} did not match`);
     },
     isNameTaken: (place, recipe) =>
       at(place, async (folder) => Boolean(await folder.stat(recipeFileName(recipe)))),

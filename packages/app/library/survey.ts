@@ -2,7 +2,7 @@ import type { Cache } from "../device/cache/contract";
 import type { RecipeFolders } from "../device/recipe-folder/contract";
 import { type Catalog, contentsOf } from "./catalog";
 import { CloudUnavailable } from "./errors";
-import { createFileIndex, type FileIndex, type Place } from "./file-index";
+import { createFileIndex, type FileIndex, mayBeReadLater, type Place } from "./file-index";
 
 export type LibraryState = Omit<Catalog, "filesById"> & {
   /** Until the first scan ends, the recipes are the index's guess. */
@@ -47,6 +47,8 @@ export const createSurvey = (
       const cloud = withCloud ? await folders.openCloud() : undefined;
       if (withCloud && !cloud) throw new CloudUnavailable();
       await index.scan("cloud", cloud);
+      // Files that fail because the drive went midway are not at fault.
+      if (cloud && index.files().some(mayBeReadLater)) await cloud.list();
     } catch {
       unreachable.push("cloud");
       await index.scan("cloud", undefined);

@@ -31,7 +31,7 @@ const leaveCloud = async (library: Workings): Promise<void> => {
       const stored = await files.read(file, id);
       if (!stored) throw new Error(`${file.name} has just moved`);
       await bases.set(id, stored.text);
-      await files.copy("device", stored);
+      await files.verify(await files.write("device", stored), true);
     }
   } catch (cause) {
     // The copies made so far go again, so that none outlives its recipe in the cloud drive.
