@@ -7,25 +7,60 @@ const button = (page: Page, name: string | RegExp) =>
 const field = (page: Page) => page.getByLabel("Add to your kitchen");
 const heading = (page: Page, name: string) => page.getByRole("heading", { name });
 
-const openKitchen = async (page: Page, names: string[]) => {
-  await seedKitchen(page, names);
+const openKitchen = async (page: Page, names: string[], daysAgo = 0) => {
+  await seedKitchen(page, names, daysAgo);
   await page.goto("/kitchen");
 };
 
-test("typed items and a pasted list are read, grouped, merged and kept", async ({ page }) => {
+test("typed items are read, shelved, merged and kept", async ({ page }) => {
   await page.goto("/kitchen");
   await expect(page.getByText("Your kitchen is empty. Add what you have.")).toBeVisible();
   await field(page).pressSequentially("2 peach\n");
   await expect(field(page)).toHaveValue("");
   await expect(field(page)).toBeFocused();
-  await field(page).fill("- 3 peaches\n- Red lentils 500g\n- frying pan");
-  await button(page, "Add").click();
+  await field(page).pressSequentially("3 peaches\nRed lentils 500g\nfrying pan\n");
 
   await page.reload();
-  await expect(heading(page, "Ingredients (2)")).toBeVisible();
-  await expect(heading(page, "Tools (1)")).toBeVisible();
+  await expect(page.getByRole("heading", { level: 2 })).toHaveText([
+    "Fruit and veg (1)",
+    "Pasta, rice and grains (1)",
+    "Tools (1)",
+  ]);
   await expect(button(page, "Edit peach (5)")).toBeVisible();
   await expect(button(page, "Edit Red lentils (500 g)")).toBeVisible();
+});
+
+test("an empty kitchen offers staples to tick", async ({ page }) => {
+  await page.goto("/kitchen");
+  await page.getByRole("checkbox", { name: "salt" }).click();
+  await page.getByRole("checkbox", { name: "olive oil" }).click();
+  await button(page, "Stock 2 ticked").click();
+  expect(await storedKitchen(page)).toEqual(["salt", "olive oil"]);
+});
+
+test("what to use soon comes first, and what has run out can go on the shopping list", async ({
+  page,
+}) => {
+  await openKitchen(page, ["rice", "spinach", "0 eggs"], 4);
+  await expect(page.getByRole("heading", { level: 2 })).toHaveText([
+    "Use soon (1)",
+    "Pasta, rice and grains (1)",
+    "Run out (1)",
+  ]);
+  await button(page, "Put eggs on the shopping list").click();
+  await button(page, "Shopping list").click();
+  await expect(page.getByRole("checkbox", { name: "eggs" })).toBeVisible();
+});
+
+test("old perishables are reviewed together, with Undo", async ({ page }) => {
+  await openKitchen(page, ["rice", "spinach", "milk"], 12);
+  await button(page, "Review").click();
+  await page.getByRole("checkbox", { name: "milk" }).click();
+  await button(page, "Keep 1, mark 1 run out").click();
+  await expect(button(page, "Edit spinach, run out")).toBeVisible();
+  await expect(button(page, "Review")).toBeHidden();
+  await button(page, "Undo").click();
+  await expect(page.getByText("2 things may be past their best")).toBeVisible();
 });
 
 test("quantity, unit and kind can be corrected", async ({ page }) => {
@@ -73,7 +108,7 @@ test("two foods that also name one can be taken apart", async ({ page }) => {
 test("a swipe or the button deletes, and Undo brings the item back", async ({ page }) => {
   await openKitchen(page, ["6 eggs", "milk", "rice"]);
   await button(page, "Delete eggs").click();
-  await expect(heading(page, "Ingredients (2)")).toBeVisible();
+  await expect(heading(page, "Dairy, eggs and chilled (1)")).toBeVisible();
   await button(page, "Undo").click();
   await expect(button(page, "Edit eggs (6)")).toBeVisible();
 
@@ -100,7 +135,7 @@ test("search finds an item by another of its names", async ({ page }) => {
   await expect(button(page, /^Edit/).filter({ visible: true })).toHaveText(["spring onions"]);
   await page.getByLabel("Search your kitchen").fill("tofu");
   await button(page, "Clear search").click();
-  await expect(heading(page, "Ingredients (2)")).toBeVisible();
+  await expect(button(page, "Edit milk")).toBeVisible();
 });
 
 test("what cannot be stored stays in the field", async ({ page }) => {

@@ -1,9 +1,8 @@
 import type { Page } from "@playwright/test";
 import { fillStorage, seedKitchen, storedKitchen } from "./support/kitchen";
 import { openRecipe, recipeFrom } from "./support/recipes";
+import { tapTwice } from "./support/taps";
 import { expect, test } from "./support/test";
-
-const DOUBLE_TAP_MS = 350;
 
 const button = (page: Page, name: string | RegExp) => page.getByRole("button", { name });
 const row = (page: Page, name: string | RegExp) => page.getByRole("checkbox", { name });
@@ -35,24 +34,26 @@ test("check 6: only flour is listed, and ticking it adds flour to the kitchen", 
   await expect(button(page, "Edit flour (200 g)")).toBeVisible();
 });
 
-test("a double tap adds once, no row moves, and unticking restores the stock", async ({ page }) => {
-  await openList(page, ["2 eggs", "spring onion"], ["2 scallions", "1 lemon", "6 eggs"], ["whisk"]);
+test("a double tap adds once, no row moves, and unticking after a restart restores the stock", async ({
+  page,
+}) => {
+  await openList(page, ["2 eggs", "penne"], ["200 g pasta", "1 lemon", "6 eggs"], ["whisk"]);
   const places = () =>
     Promise.all(["lemon", "eggs", "whisk"].map((name) => row(page, name).boundingBox()));
   await row(page, "whisk").scrollIntoViewIfNeeded();
   const before = await places();
   await expect(row(page, "eggs")).toContainText("Running short: have 2, need 6");
 
-  await row(page, "scallions").click();
-  await row(page, "eggs").dblclick();
+  await row(page, "pasta").click();
+  await tapTwice(row(page, "eggs"));
   await expect(row(page, "eggs")).toBeChecked();
-  expect(await storedKitchen(page)).toEqual(["eggs (6)", "spring onion", "scallions (2)"]);
+  expect(await storedKitchen(page)).toEqual(["eggs (6)", "penne", "pasta (200 g)"]);
   expect(await places()).toEqual(before);
 
-  await page.waitForTimeout(DOUBLE_TAP_MS);
+  await restart(page);
   await row(page, "eggs").click();
   await expect(row(page, "eggs")).not.toBeChecked();
-  expect(await storedKitchen(page)).toEqual(["eggs (2)", "spring onion", "scallions (2)"]);
+  expect(await storedKitchen(page)).toEqual(["eggs (2)", "penne", "pasta (200 g)"]);
 });
 
 test("Bought everything can be undone, and leaves an earlier tick", async ({ page }) => {
@@ -66,8 +67,9 @@ test("Bought everything can be undone, and leaves an earlier tick", async ({ pag
 });
 
 test("one tap settles kin for good, and it can be taken back", async ({ page }) => {
-  await openList(page, ["spring onions"], ["2 scallions"]);
-  await expect(page.getByText("You have spring onions. Use those?")).toBeVisible();
+  await openList(page, ["penne"], ["200 g pasta"]);
+  await expect(page.getByText("You have penne. Use that?")).toBeVisible();
+  await expect(page.getByText("1 question")).toBeVisible();
   await button(page, /^Yes/).click();
   await restart(page);
   await expect(tab(page)).toHaveText("To buy (0)");
@@ -76,19 +78,43 @@ test("one tap settles kin for good, and it can be taken back", async ({ page }) 
   await button(page, /^Stop using/).click();
   await button(page, /^No,/).click();
   await restart(page);
-  await expect(page.getByText("Not using spring onions.")).toBeVisible();
+  await expect(page.getByText("Not using penne.")).toBeVisible();
   await button(page, /^Ask again/).click();
-  await expect(page.getByText("Use those?")).toBeVisible();
+  await expect(page.getByText("Use that?")).toBeVisible();
 });
 
-test("Need it anyway lists an item, and says when its quantity stays", async ({ page }) => {
-  await openList(page, ["300 g Onions"], ["2 onions"]);
+test("a synonym stands in unasked, and can be taken back", async ({ page }) => {
+  await openList(page, ["spring onions"], ["2 scallions"]);
   await button(page, "In your kitchen (1)").click();
-  await expect(page.getByText("You have Onions (300 g)")).toBeVisible();
+  await expect(page.getByText("Using spring onions.")).toBeVisible();
+  await button(page, /^Stop using/).click();
+  await expect(row(page, "2 scallions")).toBeVisible();
+});
+
+test("where units differ it asks, and a tick says that the quantity stays", async ({ page }) => {
+  await openList(page, ["1 potato"], ["1 kg potatoes"]);
+  await expect(page.getByText("You have 1 potato. Is that enough?")).toBeVisible();
+  await button(page, /^No,/).click();
+  await row(page, "have 1, need 1 kg").click();
+  await expect(page.getByText("The units differ, so potato is kept as 1 + 1 kg.")).toBeVisible();
+});
+
+test("Need it anyway lists an item, which then starts from nothing", async ({ page }) => {
+  await openList(page, ["4 Eggs"], ["4 eggs"]);
+  await button(page, "In your kitchen (1)").click();
+  await expect(page.getByText("You have Eggs (4)")).toBeVisible();
   await button(page, "Need it anyway").click();
-  await row(page, "2 onions").click();
-  await expect(page.getByText("The units differ, so Onions stays at 300 g.")).toBeVisible();
-  expect(await storedKitchen(page)).toEqual(["Onions (300 g)"]);
+  await row(page, "4 eggs").click();
+  expect(await storedKitchen(page)).toEqual(["Eggs (4)"]);
+});
+
+test("an old perishable asks whether it is still there", async ({ page }) => {
+  await seedKitchen(page, ["200 g spinach"], 9);
+  await openRecipe(page, recipeFrom("Supper\nIngredients:\n100 g spinach\nSteps:\nWilt it."));
+  await tab(page).click();
+  await expect(page.getByText("Your spinach is from 9 days ago. Still have it?")).toBeVisible();
+  await button(page, /^Yes/).click();
+  await expect(tab(page)).toHaveText("To buy (0)");
 });
 
 test("a tick made offline is there once after reconnecting and restarting", async ({

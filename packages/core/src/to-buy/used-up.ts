@@ -103,9 +103,8 @@ export const usesOf = (recipe: NeedSource, kitchen: Kitchen): Use[] => {
 const afterUse = (item: KitchenItem, { left, taken }: Use, isTicked: boolean): KitchenItem => {
   if (!isTicked) {
     // Its quantity stays as the cook gave it, but no longer vouches for the next recipe.
-    return taken.length > 0
-      ? { ...item, used: taken.reduce(addLot, item.used ?? []), verdicts: undefined }
-      : item;
+    const used = taken.reduce(addLot, item.used ?? []);
+    return used.length > 0 ? { ...item, used, verdicts: undefined } : item;
   }
   if (left) return withLots(item, left);
   return item.quantity === undefined
