@@ -31,9 +31,10 @@ const CROSS = /[❌✗✘🚫]\ufe0f?/gu;
 const STRUCK = /~~[^~]{1,300}~~/g;
 const STRUCK_THROUGHOUT = /^(~~?)([^~]{1,300})\1/;
 const NUMBER =
-  /^(?:\d{1,3}(?:\.\)|[.):])(?: |$|(?=\p{L}))|\(\d{1,3}\) (?=\p{Lu}\p{Ll})|\d\ufe0f?\u20e3 ?)/u;
+  /^(?:\d{1,3}(?:\.\)|[.):])(?: |$|(?=\p{L}))|\(\d{1,3}\) (?=\p{Lu}\p{Ll})|\d\ufe0f?\u20e3 ?|[a-h]\) |[a-bd-h]\. (?=\p{Lu}))/u;
 const LINK = /!?\[([^[\]]{0,300})\]\([^()\s]{0,2000}(?: "[^"]{0,200}")?\)/g;
 const WIKI_LINK = /!?\[\[(?:[^[\]|]{1,200}\|)?([^[\]|]{1,200})\]\]/g;
+const WIKI_MARK = / ?\[edit(?: \| edit source| source)?\]|(?<=\S)\[\d{1,2}\](?!\()/g;
 const EMPHASIS = /(^|[ (])[*_]([^*_ ](?:[^*_]{0,300}[^*_ ])?)[*_](?=$|[ .,:;!?)])/g;
 const BOLD_THROUGHOUT = /^(\*\*|__)[^*_]+\1:?$/;
 const PICTOGRAPHS = /^(?:[\u2300-\u23ff\u2600-\u27bf\u2b50\u{1f300}-\u{1faff}]\ufe0f?\u200d? ?)+/u;
@@ -44,6 +45,7 @@ const linkWords = (link: string, words: string): string => (link.startsWith("!")
 
 const withoutEmphasis = (text: string): string =>
   text
+    .replace(WIKI_MARK, "")
     .replace(WIKI_LINK, linkWords)
     .replace(LINK, linkWords)
     .replace(/\*\*|__|`/g, "")

@@ -1,6 +1,6 @@
 import { isFact, type Part, readHeading, readServings } from "./headings";
-import { describeLine, namesFood, type Shape } from "./line";
-import { stripMarkup } from "./markup";
+import { namesFood, type Shape } from "./line";
+import { readLine } from "./read-line";
 
 export type LineClass = {
   /** Without its markup and list marker. */
@@ -14,7 +14,7 @@ export type LineClass = {
 
 /** What the sorter sees in one line by itself, for finding a recipe among other text. */
 export const classifyLine = (raw: string): LineClass => {
-  const { text, shape } = describeLine(stripMarkup(raw), false);
+  const { text, shape } = readLine(raw);
   const heading = readHeading(text);
   const fact = isFact(text);
   return {

@@ -2,7 +2,7 @@ import { wordsOf } from "../foods";
 import type { IngredientFields } from "../schemas";
 import { canonicalUnit } from "../units";
 import type { SortedRecipe } from "./sorted-recipe";
-import { createListSorter } from "./sorter";
+import { sortWhole } from "./sorter";
 
 const JOINING_WORDS = /^(?:a|an|and|of|the)$/;
 
@@ -24,7 +24,7 @@ const sameIngredient = (ours: IngredientFields, theirs: IngredientFields | undef
   sameWords(`${ours.name} ${ours.note ?? ""}`, `${theirs.name} ${theirs.note ?? ""}`);
 
 /** Words and numbers in order. "1.5" and "1/5" differ, but a closing full stop does not count. */
-const methodOf = ({ steps }: SortedRecipe): string =>
+const methodOf = ({ steps }: Pick<SortedRecipe, "steps">): string =>
   String(
     steps.flatMap(({ text }) => text.toLowerCase().match(/\p{L}+|\p{N}+(?:[.,/]\d+)?/gu) ?? []),
   );
@@ -34,9 +34,7 @@ const methodOf = ({ steps }: SortedRecipe): string =>
  * step from step, in its own way; it may not lose, add or reorder a line, or alter an amount.
  */
 export const isFaithful = (text: string, sorted: SortedRecipe): boolean => {
-  const sorter = createListSorter();
-  sorter.push(text);
-  const written = sorter.end();
+  const written = sortWhole(text);
   return (
     written.ingredients.length === sorted.ingredients.length &&
     written.ingredients.every((item, at) => sameIngredient(item, sorted.ingredients[at])) &&

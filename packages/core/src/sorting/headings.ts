@@ -22,7 +22,7 @@ const PART_NAMES: [Part, string][] = [
   ],
   [
     "ingredients",
-    `(?:main |list of )?ingredients?(?: list| needed| required| used| ${NEEDED})?|${NEEDED}|shopping list|ingr[eé]dient(?:s|es|i)|zutaten`,
+    `(?:main |list of )?ingredients?(?: list| needed| required| used| ${NEEDED})?|(?:[^:.,]{1,40} )?${NEEDED}|shopping list|ingr[eé]dient(?:s|es|i)|zutaten`,
   ],
   [
     "steps",
@@ -30,7 +30,7 @@ const PART_NAMES: [Part, string][] = [
   ],
   [
     "notes",
-    "(?:\\p{L}+'s |recipe notes (?:and|&) |top |pro |optional |helpful )?(?:notes?|tips?|variations?|substitutions?|storage|serving suggestions?)(?: (?:and|&) \\p{L}+| for [^:.]{1,30})?",
+    "(?:\\p{L}+'s |recipe notes (?:and|&) |top |pro |optional |helpful )?(?:notes?|tips?|variations?|substitutions?|storage|serving suggestions?)(?:, \\p{L}+)*(?:,? (?:and|&) \\p{L}+| for [^:.]{1,30})?|edit|update|p\\.?s\\.?",
   ],
   [
     "clutter",
@@ -48,25 +48,33 @@ const HEADINGS = PART_NAMES.map(([part, names]): [Part, RegExp] => [
 
 const COUNT = `(\\d{1,3}|${NUMBER_WORD})\\b`;
 const ROUGH_COUNT = `(?:about |around |up to )?${COUNT}`;
-const HEAD_COUNT = `${COUNT}(?: ?(?:[–-]|to) ?\\d{1,3})? (?:servings?|portions?|people|persons)\\b(?! (?:of )?\\p{L})`;
+const HEAD_COUNT = `${COUNT}(?: ?(?:[–-]|to|or) ?\\d{1,3})? (?:\\p{L}+ )?(?:servings?|portions?|people|persons|helpings|adults)\\b(?! (?!as |with |or |if |but |so |and )\\p{L})`;
 /** "Makes 2 cups" says nothing of how many it feeds. */
 const BULK = "(?:cups?|ml|l|lit(?:re|er)s?|k?g|oz|lbs?|pints?|quarts?|dozen)\\b";
 const SERVINGS = [
   `\\b(?:serves|servings?|portions|feeds|yields?|makes):? ?${ROUGH_COUNT}(?![.,/]\\d| ?${BULK})`,
   `\\b${HEAD_COUNT}`,
   `^ingredients \\(?for ${COUNT}`,
+  `(?:\\benough |^\\(?|\\()for ${COUNT}(?: ?[–-] ?\\d{1,3})?(?:[.,!)]|$)`,
 ].map((pattern) => new RegExp(pattern, "iu"));
 
 const STAGE =
   "(?:prep(?:aration)?|cook(?:ing)?|bak(?:e|ing)|rest(?:ing)?|chill(?:ing)?|total|active)";
+const CREDIT =
+  "(?:author|source|credit|via|from):|(?:recipe )?(?:(?:slightly |loosely )?(?:based on|adapted from)|inspired by|courtesy of|taken from|original(?: recipe|ly)\\b)|recipe (?:by|from)\\b|https?://\\S+$";
+const IS_CREDIT = new RegExp(`^\\(?(?:${CREDIT})`, "i");
 const FACT = new RegExp(
   `^\\(?(?:${[
     `${STAGE} time\\b`,
     `${STAGE}: ?${ROUGH_COUNT}`,
-    `(?:time|ready in|calories|servings?|serving size|serves|portions|feeds|yields?|makes):? ?${ROUGH_COUNT}`,
-    "(?:course|cuisine|difficulty|author|source|keywords?|category|servings|yield):",
+    `${STAGE} \\d[\\d –-]{0,8}(?:min|h(?:ou)?r)\\w*(?: \\d+ ?min\\w*)?(?:$| ?[|•·]|, (?:plus|${STAGE}))`,
+    "oven(?: temp\\w*)?:? \\d",
+    "categor(?:y|ies)\\b",
+    "(?:the )?recipe(?: \\([^()]*\\))?:?$",
+    `(?:(?:no\\.|number) of servings|time|ready in|calories|servings?|serving size|serves|portions|feeds|yields?|makes):? ?${ROUGH_COUNT}`,
+    "(?:course|cuisine|difficulty|keywords?|servings|yield):",
+    CREDIT,
     `(?:for )?${HEAD_COUNT}`,
-    "https?://\\S+$",
   ].join("|")})`,
   "iu",
 );
@@ -96,6 +104,9 @@ export const readServings = (text: string): number | undefined => {
 
 /** A line about the recipe rather than of it: "Serves 4", "Prep time: 10 min". */
 export const isFact = (text: string): boolean => text.length <= 120 && FACT.test(text);
+
+/** Where the recipe came from: "Adapted from …". */
+export const isCredit = (text: string): boolean => text.length <= 300 && IS_CREDIT.test(text);
 
 /** "Title: …" and "Summary: …", where the text says outright what a line is. */
 export const readField = (text: string): ["title" | "summary", string] | undefined => {

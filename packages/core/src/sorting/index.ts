@@ -4,6 +4,7 @@ export { classifyLine, type LineClass } from "./classify-line";
 export { HEAT_VERB } from "./cooking-words";
 export { isFaithful } from "./faithful";
 export { bodyToText, type ListedLine, layOutRecipe, type RecipeLines } from "./lay-out";
+export { type LeftOutLine, type PutBack, putBack, type SortedPaste, sortPaste } from "./paste";
 export { toolsInProse } from "./prose";
 export { sentenceAround } from "./sentence";
 export { SECTION_NAMES, type Section, type SortedRecipe } from "./sorted-recipe";

@@ -1,7 +1,7 @@
 import { formatIngredient } from "../lines";
+import { tidySpacing } from "../markup";
 import type { RecipeBody } from "../schemas";
 import { classifyLine } from "./classify-line";
-import { tidySpacing } from "./markup";
 
 export type ListedLine = { text: string; group?: string };
 

@@ -1,30 +1,42 @@
+import { tagSentence, tagsOf } from "../foods";
+import type { Sourced } from "./ledger";
 import {
+  asLabel,
   countWords,
   endsSentence,
   isChatter,
+  isCountedFood,
   isProse,
+  isTool,
   type Line,
-  labelText,
   namesFood,
 } from "./line";
+import { isAssistantTalk } from "./talk";
 
 const LONGEST_TITLE = 150;
 
 type Known = { title: boolean; listFollows: boolean };
 
-export type Lead = { title?: string; remarks: string[]; rest: Line[] };
+export type Lead = {
+  title?: Sourced;
+  /** What stands above the recipe. Only its sentences describe the dish. */
+  above: { line: Line; describes: boolean }[];
+  rest: Line[];
+};
 
 const isTitleCase = (text: string): boolean => !/ \p{Ll}\p{L}{3}|\d ?\p{Ll}/u.test(text);
-
-const isCountedFood = (line: Line | undefined): boolean =>
-  line?.shape === "measured" && namesFood(line.text);
 
 /** Two measured foods in a row are a list, heading or not. */
 export const endsInList = (lines: Line[]): boolean =>
   lines.length >= 2 && lines.slice(-2).every(isCountedFood) && !canBeTitle(lines.at(-2));
 
+/** A sentence that gives amounts is the recipe itself, however it opens. */
+const measuresFoods = (line: Line): boolean =>
+  isProse(line) && tagsOf(tagSentence(line.text), "amount").filter(({ of }) => of).length >= 2;
+
 const canBeTitle = (line: Line | undefined): boolean => {
   if (!line || line.marker || line.text === "" || line.text.length > LONGEST_TITLE) return false;
+  if (measuresFoods(line) || /https?:/.test(line.text)) return false;
   if (line.prominent) return !/^for the /i.test(line.text);
   // "7 Layer Dip" and "15 Bean Soup" are dishes; "2 eggs" is not.
   if (line.shape === "measured") return isTitleCase(line.text) && countWords(line.text) >= 4;
@@ -54,41 +66,48 @@ const belongsToList = (line: Line): boolean =>
   line.marker === "bullet" ||
   line.shape === "label" ||
   (line.shape === "phrase" &&
-    !isChatter(line.text) &&
+    !isChatter(line) &&
+    !isTool(line) &&
     (namesFood(line.text) || endsInAmount(line) || !/[\d.!?]/.test(line.text)));
 
 /** Where the recipe starts among lines that no heading introduced. */
 const findStart = (lines: Line[], from: number): number => {
-  const opens = (line: Line): boolean => line.shape === "measured" || line.marker !== undefined;
+  const opens = (line: Line): boolean =>
+    (line.shape === "measured" && !isTool(line)) || line.marker !== undefined;
   const first = (test: (line: Line, index: number) => boolean): number =>
     lines.findIndex((line, index) => index >= from && test(line, index));
   const candidates = [
     first(opens),
     first((line, index) => endsInAmount(line) && endsInAmount(lines[index + 1])),
     first((line) => line.shape === "instruction"),
+    first(measuresFoods),
   ];
   let start = candidates.find((index) => index >= 0) ?? lines.length;
   while (start > from && belongsToList(lines[start - 1] as Line)) start -= 1;
   return start;
 };
 
+/** "Here's the stew that Gran made every Sunday, …" says more than hello. */
+const tellsStory = ({ text }: Line): boolean => countWords(text) >= 12 && !isAssistantTalk(text);
+
 /**
  * Reads what stands above the first heading. Unless that heading opens the ingredients, the recipe
  * may start among these lines; those come back as `rest`.
  */
 export const readLead = (all: Line[], known: Known): Lead => {
-  const lines = all.filter(({ text }) => !isChatter(text));
+  const lines = all.filter((line) => !isChatter(line));
   const title = known.title ? undefined : findTitle(lines, known);
   const from = title ? lines.indexOf(title) + 1 : 0;
   const start = known.listFollows ? lines.length : findStart(lines, from);
   const describes = (line: Line): boolean =>
-    line !== title && !line.text.endsWith(":") && (isProse(line) || endsSentence(line.text));
+    !line.text.endsWith(":") && !isChatter(line) && (isProse(line) || endsSentence(line.text));
+  const end = lines[start] ? all.indexOf(lines[start]) : all.length;
   return {
-    title: title && labelText(title),
-    remarks: lines
-      .slice(0, start)
-      .filter(describes)
-      .map(({ text }) => text),
+    title: title && asLabel(title),
+    above: all
+      .slice(0, end)
+      .filter((line) => line !== title && (!isChatter(line) || tellsStory(line)))
+      .map((line) => ({ line, describes: describes(line) })),
     rest: lines.slice(start),
   };
 };

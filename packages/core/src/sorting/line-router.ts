@@ -1,115 +1,145 @@
+import { tagSentence } from "../foods";
+import { tidySpacing } from "../markup";
 import { LIMITS } from "../schemas";
-import { measureAtStart } from "../units";
-import type { Draft } from "./draft";
-import { type Heading, isFact, readField, readHeading, readServings, readYield } from "./headings";
+import {
+  type Heading,
+  isCredit,
+  isFact,
+  readField,
+  readHeading,
+  readServings,
+  readYield,
+} from "./headings";
 import { splitIngredients } from "./inline-list";
-import { describeLine, endsSentence, isMeasured, type Line, namesFood } from "./line";
-import { type PlainLine, stripMarkup, tidySpacing } from "./markup";
+import { addRemark, type Ledger, place } from "./ledger";
+import { countWords, endsSentence, type Line, namesFood } from "./line";
 import type { Outline } from "./outline";
+import { readLine } from "./read-line";
 
-const RULE = /^(?:[-_*=—] ?){3,}$/;
 const PART_OF_DISH = /^(for the [^:,.]{1,40}): ?(.+)$/i;
 const BRACKETED = /^\[(.{2,200})\]$/;
+const SUBJECT = /^subject: (?:(?:re|fwd?): ?)*(.+)/i;
 const HOW_TO = /^how to /i;
+const LINK_ADDRESS = /\]\((https?:[^()\s]{1,300})\)/;
+/** "Bake: 25 minutes" gives a time above the list, and is a step in the method. */
+const STAGE_AND_TIME =
+  /^(?!prep|total|active|time|serv|yield|makes|portions|feeds)\p{L}+:? ?(?:about )?\d/iu;
 
-/** "100 g", but not "4 cloves", which may be the spice. */
-const isOnlyAmount = ({ text, marker }: PlainLine): boolean =>
-  !marker && measureAtStart(text)?.text === text && !namesFood(text);
-
-/** Returns a function that takes raw lines, acts on headings and facts, and passes on the rest. */
-export const createLineRouter = (draft: Draft, outline: Outline): ((raw: string) => void) => {
-  let afterBlank = false;
-  /** "Step 2" on a line of its own numbers the next one. */
-  let numbering: PlainLine | undefined;
-  /** Copying from a web page can leave an amount on the line above its food. */
-  let amount = "";
-
-  const addItems = (texts: string[]): void => {
+/** Returns a function that takes lines, acts on headings and facts, and passes on the rest. */
+export const createLineRouter = (ledger: Ledger, outline: Outline): ((line: Line) => void) => {
+  const addItems = (texts: string[], from: Line): void => {
     for (const text of texts) {
-      const line = describeLine(stripMarkup(`- ${text.replace(/\.$/, "")}`), false);
+      const line = readLine(`- ${text.replace(/\.$/, "")}`, { ...from, afterBlank: false });
       outline.add({ ...line, shape: line.shape === "measured" ? "measured" : "phrase" });
     }
   };
 
-  const takeAside = ({ part, inline }: Heading, line: Line): boolean => {
-    if (!outline.standsApart(line)) {
+  const open = ({ part, group }: Heading, line: Line): void => {
+    outline.open(part, group ? { text: group, sources: line.sources } : undefined);
+    if (part !== "clutter") place(ledger, line);
+  };
+
+  const takeAside = (heading: Heading, line: Line): boolean => {
+    const { part, inline } = heading;
+    if (!outline.standsApart(line) && (part === "notes" || line.marker)) {
       outline.add(inline ? line : { ...line, shape: "label" });
     } else if (inline) {
-      if (part === "notes") draft.remarks.push(line.text);
-    } else if (outline.part()) outline.open(part);
+      if (part === "notes") addRemark(ledger, line);
+    } else if (outline.part()) open(heading, line);
     return true;
   };
 
   const takeHeading = (heading: Heading, line: Line): boolean => {
-    const { part, group, inline } = heading;
+    const { part, inline } = heading;
     if (part === "notes" || part === "clutter") return takeAside(heading, line);
-    const open = outline.part();
-    if (open === undefined && HOW_TO.test(line.text) && !line.text.endsWith(":")) return false;
-    if (open === "steps" && inline && (part === "steps" || line.marker)) return false;
-    outline.open(part, group);
+    const current = outline.part();
+    if (
+      current === undefined &&
+      HOW_TO.test(line.text) &&
+      !line.text.endsWith(":") &&
+      !/ (?:it|them|this)$/i.test(line.text)
+    )
+      return false;
+    if (current === "steps" && inline && (part === "steps" || line.marker)) return false;
+    open(heading, line);
     if (!inline) return true;
-    if (part === "steps") outline.add(describeLine(stripMarkup(inline), false));
-    else addItems(part === "ingredients" ? splitIngredients(inline) : [inline]);
+    if (part === "steps") outline.add(readLine(inline, { ...line, afterBlank: false }));
+    else addItems(part === "ingredients" ? splitIngredients(inline) : [inline], line);
+    return true;
+  };
+
+  const isStep = (line: Line): boolean => {
+    const current = outline.part();
+    const isStage = STAGE_AND_TIME.test(line.text);
+    if (current === "ingredients")
+      return (
+        isStage &&
+        (!line.text.includes(":") || tagSentence(line.text).some(({ kind }) => kind === "heat"))
+      );
+    if (current !== "steps") return false;
+    return (
+      isStage ||
+      (!outline.standsApart(line) && (line.marker !== undefined || endsSentence(line.text)))
+    );
+  };
+
+  const takeCredit = (line: Line): boolean => {
+    if (!isCredit(line.text) || line.marker === "number") return false;
+    const address = LINK_ADDRESS.exec(line.raw)?.[1];
+    addRemark(ledger, address ? { ...line, text: `${line.text} (${address})` } : line, true);
     return true;
   };
 
   const takeFact = (line: Line): boolean => {
-    const open = outline.part();
     // "4 portions (150 g each) salmon" is an ingredient.
     if (line.shape === "measured" && namesFood(line.text)) return false;
     const fact = isFact(line.text);
-    if (fact || open === undefined) draft.servings ??= readServings(line.text);
-    const isStep =
-      open === "steps" && !outline.standsApart(line) && (line.marker || endsSentence(line.text));
+    if (fact || outline.part() === undefined) ledger.servings ??= readServings(line.text);
+    if (!fact || isStep(line)) return false;
+    const count = readYield(line.text);
+    const saysOnlyServings =
+      count === ledger.servings &&
+      countWords(line.text) <= (/^makes|^yield/i.test(line.text) ? 2 : 3);
+    if (saysOnlyServings) place(ledger, line);
     // Too many to be the servings, so the cook reads it in the summary.
-    if (fact && !isStep && readYield(line.text) > LIMITS.maxServings) draft.remarks.push(line.text);
-    return fact && !isStep;
-  };
-
-  const takeField = ({ text }: Line): boolean => {
-    const field = outline.part() === undefined ? readField(text) : undefined;
-    if (field?.[0] === "title") draft.title ??= field[1];
-    else if (field) draft.remarks.push(field[1]);
-    return field !== undefined;
-  };
-
-  const takePartOfDish = ({ text }: Line): boolean => {
-    const [, group, items] = (outline.part() === "ingredients" && PART_OF_DISH.exec(text)) || [];
-    if (!items || endsSentence(items)) return false;
-    outline.open("ingredients", group);
-    addItems(splitIngredients(items));
+    else addRemark(ledger, line, count <= LIMITS.maxServings);
     return true;
   };
 
-  const route = (line: Line): void => {
-    if (takeField(line) || takeFact(line)) return;
-    const heading = readHeading(line.text);
-    if (heading?.part === "ingredients") draft.servings ??= readServings(line.text);
-    if ((heading && takeHeading(heading, line)) || takePartOfDish(line)) return;
-    outline.add(line);
+  const takeField = (line: Line): boolean => {
+    const subject = outline.part() === undefined && SUBJECT.exec(line.text)?.[1];
+    if (subject) {
+      ledger.subject ??= { ...line, text: subject };
+      return true;
+    }
+    const [field, text] = (outline.part() === undefined && readField(line.text)) || [];
+    if (field === "title" && ledger.title === undefined) {
+      ledger.title = text;
+      place(ledger, line);
+    } else if (text) addRemark(ledger, { ...line, text }, field === "title");
+    return field !== undefined;
   };
 
-  return (raw) => {
-    const bracketed = outline.part() && BRACKETED.exec(tidySpacing(raw))?.[1];
+  const takePartOfDish = (line: Line): boolean => {
+    const [, group, items] =
+      (outline.part() === "ingredients" && PART_OF_DISH.exec(line.text)) || [];
+    if (!items || endsSentence(items)) return false;
+    open({ part: "ingredients", group }, line);
+    addItems(splitIngredients(items), line);
+    return true;
+  };
+
+  return (line) => {
+    const bracketed = outline.part() && BRACKETED.exec(tidySpacing(line.raw))?.[1];
     // A rule ends the group above it, like a sub-heading with no words.
-    if (bracketed || RULE.test(tidySpacing(raw))) {
-      const text = bracketed ?? "";
-      outline.add({ text, shape: "label", prominent: false, namesStep: false, afterBlank });
-      afterBlank = true;
+    if (bracketed || line.isRule) {
+      outline.add({ ...line, text: bracketed ?? "", shape: "label", marker: undefined });
       return;
     }
-    const plain = stripMarkup(raw);
-    if (outline.part() === "ingredients" && isOnlyAmount(plain)) amount = `${plain.text} `;
-    else if (/\p{L}/u.test(plain.text)) {
-      const carried = numbering && { marker: "number" as const, namesStep: numbering.namesStep };
-      const standsAlone = isMeasured(plain.text) || readHeading(plain.text);
-      const text = standsAlone ? plain.text : amount + plain.text;
-      if (amount && standsAlone) addItems([amount]);
-      route(describeLine({ ...plain, ...carried, text }, afterBlank));
-      amount = "";
-      afterBlank = false;
-      numbering = undefined;
-    } else if (plain.marker === "number") numbering = plain;
-    else afterBlank = true;
+    if (!/\p{L}/u.test(line.text) || takeField(line) || takeCredit(line) || takeFact(line)) return;
+    const heading = readHeading(line.text);
+    if (heading?.part === "ingredients") ledger.servings ??= readServings(line.text);
+    if ((heading && takeHeading(heading, line)) || takePartOfDish(line)) return;
+    outline.add(line);
   };
 };

@@ -1,12 +1,15 @@
-import { findFoods, findTools } from "../foods";
 import {
-  COMPONENT_WORDS,
-  OBJECT_WORDS,
-  STEP_OPENERS,
-  STEP_VERBS,
-  VERBS_THAT_NAME_FOOD,
-} from "./cooking-words";
-import type { PlainLine } from "./markup";
+  findFoods,
+  findTools,
+  foldText,
+  isDishPart,
+  tagSentence,
+  verbNamed,
+  wordSet,
+} from "../foods";
+import type { MarkedLine } from "../markup";
+import type { Sourced } from "./ledger";
+import { isPleasantry, withoutAssent } from "./talk";
 
 /** What a line looks like by itself. Where it stands decides what it is. */
 export type Shape =
@@ -21,7 +24,17 @@ export type Shape =
   /** "Salt and pepper", or a title */
   | "phrase";
 
-export type Line = PlainLine & { shape: Shape; afterBlank: boolean };
+type PlainLine = MarkedLine &
+  Sourced & {
+    raw: string;
+    /** "Step 2", which only a method says. */
+    namesStep: boolean;
+    /** "---" */
+    isRule: boolean;
+    afterBlank: boolean;
+  };
+
+export type Line = PlainLine & { shape: Shape };
 
 const AMOUNT_FIRST = /^(?:about |approx\.? |[~(])?[.,]?[\d¼-¾⅐-⅞]/i;
 const COUNTS_NO_FOOD =
@@ -31,10 +44,16 @@ const AMOUNT_IN_WORDS =
 const TIME_OF_DAY = /^\d{1,2}(?::\d\d)? ?[ap]\.?m\b|^\d{1,2}:\d\d\b/i;
 const PURPOSE = /^(?:for (?:the )?|to (?!taste|your ))\p{L}[^,.:\d]*$/iu;
 const TO_TASTE = /^to (?:your )?taste/i;
-const ASSISTANT =
-  /^(?:(?:sure|certainly|absolutely|of course|great (?:choice|idea))[,.!]|let me know|would you like|do you want|feel free to (?:ask|reach|let)|i['’]d be (?:happy|glad))/i;
-const PLEASANTRY =
-  /^(?:ok(?:ay)?[,.!]|here(?:['’]s| is| are| you go)\b|(?:i )?hope (?:you|this|that)|happy (?:cooking|baking)|bon app[eé]tit)/i;
+/** What follows a verb and not an adjective: "Brown the beef", but "brown sugar". */
+const OBJECT_WORDS = wordSet(`
+  a all an each both it in into on onto over some the them together until up with your everything
+`);
+/** Words that may stand before a step's verb: "In a bowl, whisk…". */
+const STEP_OPENERS = wordSet(`
+  after afterwards as at before by finally first firstly for from halfway if immediately in inside
+  into just lastly meanwhile next now on once over right second then to using when while whilst with
+  working you
+`);
 const LONGEST_LABEL_CHARS = 60;
 
 /** Brackets hold asides, which say nothing of what kind of line this is. */
@@ -60,10 +79,8 @@ export const isMeasured = (text: string): boolean =>
   !COUNTS_NO_FOOD.test(text) &&
   !TIME_OF_DAY.test(text);
 
-/** A chat model talking to its user, which no recipe does. */
-export const isAssistantTalk = (text: string): boolean => ASSISTANT.test(text);
-
-export const isChatter = (text: string): boolean => isAssistantTalk(text) || PLEASANTRY.test(text);
+export const isChatter = ({ text, shape }: Line): boolean =>
+  isPleasantry(text) && (shape !== "instruction" || withoutAssent(text) === text);
 
 export const isShortEnoughToHead = (text: string): boolean =>
   text.length <= LONGEST_LABEL_CHARS && countWords(text) <= 7;
@@ -73,12 +90,15 @@ const isVerbAt = (words: string[], index: number): boolean => {
   const next = words[index + 1] ?? "";
   // "Slice of bread", "Spray of oil"
   if (next === "of") return false;
-  return STEP_VERBS.has(word) || (VERBS_THAT_NAME_FOOD.has(word) && OBJECT_WORDS.has(next));
+  const verb = verbNamed(foldText(word));
+  return verb !== undefined && (!verb.isAmbiguous || OBJECT_WORDS.has(next));
 };
+
+export const mayOpenStep = (word: string): boolean => STEP_OPENERS.has(word) || isVerbAt([word], 0);
 
 /** "Cream butter and sugar." is a step; "Brown sugar." and "Salt to taste." are not. */
 const opensWithFoodVerb = (text: string, [first = "", second = "", ...rest]: string[]): boolean =>
-  VERBS_THAT_NAME_FOOD.has(first) &&
+  verbNamed(foldText(first)) !== undefined &&
   (endsSentence(text) || (rest.includes("the") && !/^\S+,|\bfor\b/.test(text))) &&
   !/^(?:|and|or|for|to|of|from|as)$/.test(second) &&
   !findFoods(text).some(({ start, name }) => start === 0 && name.length > first.length);
@@ -95,7 +115,10 @@ const opensWithVerb = (text: string): boolean => {
 const givesInstruction = (text: string): boolean => {
   const afterLeadIn =
     /^(?:[^:,]{1,40}:|(?:the|a|an|about|up) [^:,]{1,40},) (.+)/i.exec(text)?.[1] ?? "";
-  return opensWithVerb(text) || (countWords(afterLeadIn) >= 3 && opensWithVerb(afterLeadIn));
+  return (
+    opensWithVerb(withoutAssent(text)) ||
+    (countWords(afterLeadIn) >= 3 && opensWithVerb(afterLeadIn))
+  );
 };
 
 const isLabel = ({ text, marker, prominent }: PlainLine): boolean => {
@@ -110,7 +133,7 @@ const isLabel = ({ text, marker, prominent }: PlainLine): boolean => {
   const [first = ""] = words;
   return (
     (PURPOSE.test(text) && (words.includes("the") || !namesFood(text))) ||
-    (words.length === 1 && COMPONENT_WORDS.has(first)) ||
+    (words.length === 1 && isDishPart(first)) ||
     (words.length === 2 && words[1] === "ingredients")
   );
 };
@@ -142,13 +165,25 @@ export const soundsLikeAction = (text: string): boolean => {
   return isVerbAt(words, 0) || second === "the" || (words.length === 1 && first.endsWith("ing"));
 };
 
-export const describeLine = (plain: PlainLine, afterBlank: boolean): Line => ({
-  ...plain,
-  afterBlank,
-  shape: shapeOf(plain),
-});
+export const describeLine = (plain: PlainLine): Line => ({ ...plain, shape: shapeOf(plain) });
+
+export const isCountedFood = (line: Line | undefined): boolean =>
+  line?.shape === "measured" && namesFood(line.text);
+
+/** "20 cm round tin" names a tool and nothing more. */
+export const isTool = ({ text, shape }: Line): boolean => {
+  if ((shape !== "measured" && shape !== "phrase") || countWords(text) > 8) return false;
+  const kinds = tagSentence(text).map(({ kind }) => kind);
+  const isOther = kinds.some((kind) => kind === "food" || kind === "heat" || kind === "time");
+  return !isOther && (kinds.includes("tool") || findTools(text).length > 0 || kinds.includes("size"));
+};
 
 export const isProse = ({ shape }: Line): boolean =>
   shape === "instruction" || shape === "sentence";
 
-export const labelText = ({ text }: Line): string => text.replace(/[ :]{1,3}$/, "");
+export const opensWithFood = (text: string): boolean => namesFood(text.split(" ", 4).join(" "));
+
+export const asLabel = ({ text, sources }: Sourced): Sourced => ({
+  text: text.replace(/[ :]{1,3}$/, ""),
+  sources,
+});

@@ -1,15 +1,17 @@
 import { findFoods } from "../foods";
+import type { Sourced } from "./ledger";
 import {
+  asLabel,
   countWords,
   endsSentence,
-  isAssistantTalk,
   isChatter,
   isProse,
   type Line,
-  labelText,
   namesFood,
+  opensWithFood,
   soundsLikeAction,
 } from "./line";
+import { isAssistantTalk } from "./talk";
 
 export type ListReader = {
   /** Returns the lines that open the method, once it is clear that the list is over. */
@@ -21,11 +23,9 @@ export type ListReader = {
 };
 
 type ListOutput = {
-  item(text: string, group: string | undefined): void;
-  remark(text: string): void;
+  item(line: Line, group: Sourced | undefined): void;
+  remark(line: Line): void;
 };
-
-const opensWithFood = (text: string): boolean => namesFood(text.split(" ", 4).join(" "));
 
 /** "Rosemary, a few sprigs, or more if you like it." */
 const isFoodWithNote = (text: string): boolean =>
@@ -33,12 +33,16 @@ const isFoodWithNote = (text: string): boolean =>
     ({ start, end }) => start === 0 && /^(?:,| \()/.test(text.slice(end, end + 2)),
   );
 
-const IS_SAID = /\b(?:I|we|you|it|this|is|are|can|will|should)\b/i;
+const IS_SAID =
+  /\b(?:I|we|you|it|this|these|they|is|are|was|were|can|will|would|should|must|do|don['’]t|works?|makes?|gives?|needs?|keeps?|goes|has|have)\b/i;
+
+/** "Any firm white fish works here." has a verb, which an item lacks until its note. */
+const isSaid = (text: string): boolean => IS_SAID.test(text.split(/[(,:]| [-–—] /)[0] ?? "");
 
 const isItem = ({ shape, text }: Line): boolean => {
   if (shape === "instruction") return !endsSentence(text) && opensWithFood(text);
-  if (shape === "sentence") return !IS_SAID.test(text.split(/[(,]/)[0] ?? "");
-  return shape !== "label";
+  if (shape === "sentence") return !isSaid(text) && (!endsSentence(text) || opensWithFood(text));
+  return shape !== "label" && !(endsSentence(text) && isSaid(text));
 };
 
 const opensMethod = ({ shape, text }: Line): boolean => {
@@ -52,11 +56,21 @@ const opensMethod = ({ shape, text }: Line): boolean => {
  * Reads ingredients or tools. A line that may be a sub-heading, a remark or the first step is held
  * back until a later one settles it.
  */
-export const createListReader = (output: ListOutput, openingGroup?: string): ListReader => {
+export const createListReader = (output: ListOutput, openingGroup?: Sourced): ListReader => {
   let group = openingGroup;
   let held: Line[] = [];
   let instructions = 0;
   let last: Line | undefined;
+
+  /** After a close list with no full stops, "Eggs in a bowl, quick whisk." needs no verb to be a step. */
+  const opensParagraph = (line: Line | undefined): boolean =>
+    line?.afterBlank === true &&
+    !line.marker &&
+    endsSentence(line.text) &&
+    countWords(line.text) >= 4 &&
+    last !== undefined &&
+    !last.afterBlank &&
+    !endsSentence(last.text);
 
   const release = (): Line[] => {
     const lines = held;
@@ -70,15 +84,15 @@ export const createListReader = (output: ListOutput, openingGroup?: string): Lis
       const following = lines[index + 1] ?? next;
       const headsBullets =
         line.shape === "phrase" && !line.marker && following?.marker === "bullet";
-      if (line.shape === "label" || headsBullets) group = labelText(line);
-      else if (isItem(line) || line.marker) output.item(line.text, group);
-      else output.remark(line.text);
+      if (line.shape === "label" || headsBullets) group = asLabel(line);
+      else if (isItem(line) || line.marker) output.item(line, group);
+      else output.remark(line);
     });
   };
 
   const finish = (): Line[] => {
     const lines = release();
-    const first = lines.findIndex(opensMethod);
+    const first = lines.findIndex((line) => opensMethod(line) || opensParagraph(line));
     list(first < 0 ? lines : lines.slice(0, first));
     return first < 0 ? [] : lines.slice(first);
   };
@@ -89,7 +103,8 @@ export const createListReader = (output: ListOutput, openingGroup?: string): Lis
     const inStep = line.marker !== undefined && line.marker === (last ?? line).marker;
     if (isProse(line))
       return inStep && line.marker === "bullet" && isItem(line) && !line.afterBlank;
-    if (opensMethod(line) || instructions > 0) return false;
+    if (opensParagraph(line) || (opensParagraph(held[0]) && endsSentence(line.text))) return false;
+    if (opensMethod(line) || instructions > 0 || !isItem(line)) return false;
     // Steps in another language hold no verb that we know, but they do end in full stops.
     const sentences = held.slice(-3).filter(({ text }) => endsSentence(text)).length;
     if (sentences >= (countWords(line.text) >= 5 ? 1 : 2) && !namesFood(line.text)) return false;
@@ -102,14 +117,14 @@ export const createListReader = (output: ListOutput, openingGroup?: string): Lis
       // Once the method may have begun, its own reader tells a sign-off from a step.
       const mayBeStep =
         held.slice(-1).some(isProse) && !isAssistantTalk(line.text) && !line.afterBlank;
-      if (isChatter(line.text) && !mayBeStep) return undefined;
+      if (isChatter(line) && !mayBeStep) return undefined;
       const startsNumbering =
         line.marker === "number" && last !== undefined && last.marker !== "number";
       if (line.namesStep || (startsNumbering && line.shape !== "measured"))
         return [...finish(), line];
       if (isSurelyItem(line)) {
         list(release(), line);
-        output.item(line.text, group);
+        output.item(line, group);
         last = line;
         return undefined;
       }

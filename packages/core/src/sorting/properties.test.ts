@@ -1,7 +1,7 @@
 import fc from "fast-check";
 import { findFaults, mendBody } from "../checks";
 import { LIMITS, recipeBodySchema } from "../schemas";
-import { createSorter, sortText } from ".";
+import { createSorter, SECTION_NAMES, sortText } from ".";
 import { bodyFrom } from "./testing";
 
 const RUNS = { seed: 3, numRuns: 300 };
@@ -48,17 +48,17 @@ test("the result is the same however the text is chunked", () => {
   );
 });
 
-test("a line that has been shown never moves or changes", () => {
+test("a line that has been shown never moves or changes while text arrives", () => {
   fc.assert(
     fc.property(anyText, anySizes, (text, sizes) => {
       const sorter = createSorter();
-      const whole = sortText(text);
+      let shown = sorter.current();
       for (const chunk of chunksOf(text, sizes)) {
         sorter.push(chunk);
-        for (const part of ["ingredients", "tools", "steps"] as const) {
-          const soFar = sorter.current()[part];
-          expect(whole[part].slice(0, soFar.length)).toEqual(soFar);
+        for (const part of SECTION_NAMES) {
+          expect(sorter.current()[part].slice(0, shown[part].length)).toEqual(shown[part]);
         }
+        shown = sorter.current();
       }
     }),
     { ...RUNS, numRuns: 100 },

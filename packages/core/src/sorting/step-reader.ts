@@ -1,14 +1,14 @@
-import { LIMITS } from "../schemas";
+import type { Sourced } from "./ledger";
 import {
+  asLabel,
   countWords,
   endsSentence,
-  isAssistantTalk,
   isChatter,
   isShortEnoughToHead,
   type Line,
-  labelText,
   namesFood,
 } from "./line";
+import { isAssistantTalk, withoutOffer } from "./talk";
 
 export type StepReader = {
   add(line: Line): void;
@@ -18,24 +18,12 @@ export type StepReader = {
 };
 
 type StepOutput = {
-  step(text: string, group: string | undefined): void;
-  ingredient(text: string, group: string | undefined): void;
-  remark(text: string): void;
+  step(line: Sourced, group: Sourced | undefined): void;
+  ingredient(line: Line, group: Sourced | undefined): void;
+  remark(line: Line): void;
 };
 
-const SHORTEST_WRAPPED_CHARS = 40;
-
 const isUnfinished = ({ text }: Line): boolean => !endsSentence(text);
-
-/** Text from a PDF or an email breaks in mid-sentence. */
-const continues = (open: Line, line: Line): boolean =>
-  !line.marker &&
-  !line.afterBlank &&
-  line.shape !== "label" &&
-  open.text.length < LIMITS.stepChars &&
-  (open.marker !== undefined || open.text.length >= SHORTEST_WRAPPED_CHARS) &&
-  /^\P{Ll}/u.test(open.text) &&
-  /^[\p{Ll}\d(]/u.test(line.text);
 
 /** "Shaping", above a full sentence. "Preheat oven to 180" is a step. */
 const heads = (open: Line, line: Line): boolean =>
@@ -51,8 +39,8 @@ const isIngredient = (line: Line): boolean =>
   countWords(line.text) <= 10 &&
   namesFood(line.text);
 
-/** Reads the method. A line with no full stop waits for the next, which may finish it. */
-export const createStepReader = (output: StepOutput, openingGroup?: string): StepReader => {
+/** Reads the method. A line with no full stop waits for the next, which it may head. */
+export const createStepReader = (output: StepOutput, openingGroup?: Sourced): StepReader => {
   let group = openingGroup;
   let open: Line | undefined;
   let last: Line | undefined;
@@ -63,7 +51,7 @@ export const createStepReader = (output: StepOutput, openingGroup?: string): Ste
   let atGroupStart = false;
 
   const write = (line: Line): void => {
-    output.step(line.text, group);
+    output.step({ ...line, text: withoutOffer(line.text) }, group);
     atGroupStart = false;
   };
 
@@ -73,7 +61,7 @@ export const createStepReader = (output: StepOutput, openingGroup?: string): Ste
   };
 
   const startGroup = (label: Line): void => {
-    group = labelText(label);
+    group = asLabel(label);
     atGroupStart = true;
   };
 
@@ -83,11 +71,11 @@ export const createStepReader = (output: StepOutput, openingGroup?: string): Ste
     (last.marker !== undefined || line.prominent || (line.afterBlank && !spaced));
 
   const place = (line: Line): void => {
-    if (open && heads(open, line) && !continues(open, line)) startGroup(open);
+    if (open && heads(open, line)) startGroup(open);
     else writeOpen();
     open = undefined;
     if (line.shape === "label") startGroup(line);
-    else if (atGroupStart && isIngredient(line)) output.ingredient(line.text, group);
+    else if (atGroupStart && isIngredient(line)) output.ingredient(line, group);
     else if (isUnfinished(line)) open = line;
     else write(line);
   };
@@ -96,12 +84,7 @@ export const createStepReader = (output: StepOutput, openingGroup?: string): Ste
 
   return {
     add: (line) => {
-      if (isAssistantTalk(line.text) || (standsApart(line) && isChatter(line.text))) return;
-      if (open && trailing.length === 0 && continues(open, line)) {
-        open = { ...open, text: `${open.text} ${line.text}` };
-        if (endsSentence(line.text)) writeOpen();
-        return;
-      }
+      if (isAssistantTalk(line.text) || (standsApart(line) && isChatter(line))) return;
       const offList = last?.marker && !line.marker && (line.afterBlank || trailing.length > 0);
       if (offList && line.shape !== "label") {
         trailing.push(line);
@@ -116,9 +99,9 @@ export const createStepReader = (output: StepOutput, openingGroup?: string): Ste
     close: () => {
       writeOpen();
       for (const line of releaseTrailing()) {
-        if (/^enjoy\b/i.test(line.text)) continue;
+        if (/^enjoy\b/i.test(line.text) && countWords(line.text) < 8) continue;
         if (line.shape === "instruction") write(line);
-        else output.remark(line.text);
+        else output.remark(line);
       }
     },
     standsApart,

@@ -1,0 +1,24 @@
+import type { Line } from "../line";
+import { pairAmounts, readStepNumbers } from "./amounts";
+import { readFrontMatter } from "./front-matter";
+import { withoutFurniture } from "./furniture";
+import { splitRunOns } from "./run-ons";
+import { readTables } from "./tables";
+import { unwrap } from "./wrapping";
+
+const STAGES = [
+  readFrontMatter,
+  readTables,
+  splitRunOns,
+  withoutFurniture,
+  readStepNumbers,
+  unwrap,
+  pairAmounts,
+];
+
+/**
+ * Undoes what copying did to a text, so that each line is one ingredient, step or heading again.
+ * A line that needs nothing comes back as the same object.
+ */
+export const restoreLines = (lines: Line[]): Line[] =>
+  STAGES.reduce((all, stage) => stage(all), lines);

@@ -1,0 +1,37 @@
+import type { Line } from "../line";
+import { readLine } from "../read-line";
+
+const NEXT_HEADING =
+  /(?<=[\p{Ll}\d.!)\p{So}]) (?=(?:Ingredients|INGREDIENTS|Method|METHOD|Directions|DIRECTIONS|Instructions|INSTRUCTIONS|Steps):)(?<!\p{Lu}\p{Ll}{1,12} (?=I[Nn][Gg]\w+:$)|\b(?:dry|wet|the|for) )/u;
+const NEXT_BULLET = /(?<=\S) (?=[•▢] ?[\p{L}\d¼-¾])/u;
+const NEXT_NUMBER = /(?<=[\p{L}.!:)]) (?=(?:\d{1,2}[.)]|Step \d{1,2}[:.]) \p{L})/u;
+
+/** Only numbers that count up from 1 part steps: "gas 4. Grease" does not. */
+const splitAtNumbers = (text: string): string[] => {
+  const steps: string[] = [];
+  let next = 1;
+  for (const piece of text.split(NEXT_NUMBER)) {
+    const opens = Number(/^(?:Step )?(\d+)[.):]/.exec(piece)?.[1]) === next;
+    if (opens) next += 1;
+    steps.push(opens || steps.length === 0 ? piece : `${steps.pop()} ${piece}`);
+  }
+  return next > 2 ? steps : [text];
+};
+
+/** A caption or a message that lost its line breaks: "Ingredients: • … • … Method: 1. … 2. …". */
+export const splitRunOns = (lines: Line[]): Line[] =>
+  lines.flatMap((line) => {
+    const parts = line.raw
+      .trim()
+      .split(NEXT_HEADING)
+      .flatMap((part) =>
+        part.split("•").length + part.split("▢").length > 3 && /^[•▢]|: [•▢]/.test(part)
+          ? part.split(NEXT_BULLET)
+          : part,
+      )
+      .flatMap(splitAtNumbers);
+    if (parts.length < 2) return [line];
+    return parts.map((part, at) =>
+      readLine(part, { ...line, afterBlank: at === 0 && line.afterBlank }),
+    );
+  });
