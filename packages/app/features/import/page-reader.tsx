@@ -6,16 +6,20 @@ import { randomUUID } from "expo-crypto";
 import type { ReactElement } from "react";
 import { fetchPageText } from "../../ai";
 import { useOnline } from "../../device/connection";
-import { type Draft, readDraft } from "./draft";
+import { type ImportDraft, readDraft } from "./draft";
 import { DraftReview } from "./draft-review";
 import { ImportPage, OfflineNotice } from "./parts";
 
 const SKELETON_WIDTHS = ["w-2/3", "w-1/2", "w-3/4", "w-2/5", "w-full"];
 
-const readPage = async (url: string, signal: AbortSignal): Promise<Draft> => {
-  const { draft } = readDraft(await fetchPageText(url, signal), randomUUID);
+const readPage = async (
+  url: string,
+  signal: AbortSignal,
+): Promise<{ text: string; draft: ImportDraft }> => {
+  const text = await fetchPageText(url, signal);
+  const { draft } = readDraft(text, randomUUID);
   if (!draft) throw new Failure("unreadable_page");
-  return draft;
+  return { text, draft };
 };
 
 type PageReaderProps = {
@@ -40,7 +44,10 @@ export const PageReader = ({
     gcTime: 0,
   });
 
-  if (page.data) return <DraftReview draft={page.data} sourceUrl={url} onEdit={onEdit} />;
+  if (page.data) {
+    const { text, draft } = page.data;
+    return <DraftReview draft={draft} sourceUrl={url} onEdit={() => onEdit(text)} />;
+  }
 
   const address = (
     <Text variant="small" tone="muted" numberOfLines={2}>

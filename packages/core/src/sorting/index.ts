@@ -1,11 +1,8 @@
-export { createLinker, type FoodUse, findFoodUses } from "../links";
 export { buildBody, relink } from "./build-body";
 export { classifyLine, type LineClass } from "./classify-line";
-export { HEAT_VERB } from "./cooking-words";
 export { isFaithful } from "./faithful";
 export { bodyToText, type ListedLine, layOutRecipe, type RecipeLines } from "./lay-out";
 export { type LeftOutLine, type PutBack, putBack, type SortedPaste, sortPaste } from "./paste";
 export { toolsInProse } from "./prose";
-export { sentenceAround } from "./sentence";
 export { SECTION_NAMES, type Section, type SortedRecipe } from "./sorted-recipe";
 export { createSorter, sortText } from "./sorter";

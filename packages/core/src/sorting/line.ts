@@ -175,7 +175,9 @@ export const isTool = ({ text, shape }: Line): boolean => {
   if ((shape !== "measured" && shape !== "phrase") || countWords(text) > 8) return false;
   const kinds = tagSentence(text).map(({ kind }) => kind);
   const isOther = kinds.some((kind) => kind === "food" || kind === "heat" || kind === "time");
-  return !isOther && (kinds.includes("tool") || findTools(text).length > 0 || kinds.includes("size"));
+  return (
+    !isOther && (kinds.includes("tool") || findTools(text).length > 0 || kinds.includes("size"))
+  );
 };
 
 export const isProse = ({ shape }: Line): boolean =>

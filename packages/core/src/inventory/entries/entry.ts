@@ -1,11 +1,9 @@
-import { describeName, guessKind, listedFood } from "../../foods";
-import { isFoodInVessel, nameUnder, opensWithPair } from "../../foods/listing";
+import { describeName, guessKind, isCutUnit, listedFood } from "../../foods";
+import { isFoodInVessel, nameUnder, opensWithPair, packedState } from "../../foods/listing";
 import { readIngredientLine, splitNote } from "../../lines";
 import { Failure } from "../../protocol";
 import { type IngredientFields, type ItemKind, LIMITS } from "../../schemas";
 import { type Amount, findMeasures, findUnit } from "../../units";
-import { isCutUnit } from "../form";
-import { impliedKind } from "../implied-kind";
 import type { Setting } from "./headings";
 import type { ListItem } from "./item";
 import { BARE_STATUS, readStatus } from "./lack";
@@ -65,7 +63,7 @@ const nameIn = (name: string, { food, keptAs }: Setting): string => {
   const named = (food && nameUnder(food, name)) || name;
   const isHerb = describeName(named).food?.shelf === "herb";
   const isPacked = keptAs === "tinned" || (keptAs === "dried" && isHerb);
-  const state = isPacked ? impliedKind({ name: named, unit: "tin" }) : undefined;
+  const state = isPacked ? packedState(named, "tinned") : undefined;
   return state ? `${state} ${named}` : named;
 };
 

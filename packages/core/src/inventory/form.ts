@@ -1,1 +1,0 @@
-export { isCutUnit } from "../foods";
