@@ -42,6 +42,16 @@ const partsOfTitle = (title: string): string[] =>
     .replace(/ ?(?:[(|:]| [-–—] ).*/, "")
     .split(BEFORE_A_SIDE);
 
+/** "No-bake brownies" are not held to the brownie's base, but a mug cake is held to the mug cake's. */
+const baseOf = (title: string, { ingredients }: RecipeBody): Base | undefined => {
+  const base = baseFor({ title, foods: ingredients.map(({ name }) => name) });
+  const own = `${base?.technique} ${base?.title} ${base?.steps}`.toLowerCase();
+  const isUsual = findDishKind(title, "otherMethod").every(({ text }) =>
+    own.includes(text.toLowerCase()),
+  );
+  return isUsual && !dishSays(title, "unbaked") ? base : undefined;
+};
+
 export const readRecipe = (body: RecipeBody, asked?: string): Reading => {
   const lines = body.ingredients.map(readLine);
   const lineOf = new Map(lines.map((line) => [line.item, line]));
@@ -54,15 +64,13 @@ export const readRecipe = (body: RecipeBody, asked?: string): Reading => {
   const journeys = new Map<Line, Journey>();
   const title = asked ?? body.title;
   const [dish = "", ...sides] = partsOfTitle(title);
-  const isUsual =
-    asked !== undefined && !dishSays(title, "otherMethod") && !dishSays(title, "unbaked");
 
   return {
     body,
     asked,
     dish,
     sides: sides.join(", "),
-    base: isUsual ? baseFor({ title, foods: body.ingredients.map(({ name }) => name) }) : undefined,
+    base: asked === undefined ? undefined : baseOf(asked, body),
     lines,
     sentences: [...new Set(moves.map(({ sentence }) => sentence))],
     moves,

@@ -11,6 +11,8 @@ export type Journey = {
   heats: Heat[];
   /** Those, and the heat that it may be waiting beside. */
   possibleHeats: Heat[];
+  /** The cook took it out, went on, and never came back to it. */
+  isLeftOut: boolean;
 };
 
 /**
@@ -31,7 +33,15 @@ const namesAnother = ({ lines }: Move, line: Line): boolean =>
       !playsPart(other.food, "fat"),
   );
 
-const liftsOut = (move: Move): boolean => doesAny(move, "drains") || says(move.text, "liftedOut");
+/** "The chops" and "into patties", but not "chop the onion into pieces". */
+const namesTheMeat = ({ tags, text }: Move): boolean =>
+  says(text, "thePieces") ||
+  tags.some((tag) => tag.kind !== "verb" && tag.kind !== "tool" && says(tag.text, "theMeat"));
+
+const liftsOut = (move: Move): boolean =>
+  doesAny(move, "drains") ||
+  says(move.text, "liftedOut") ||
+  (says(move.text, "aside") && !says(move.text, "pushed"));
 
 const placeWhenNamed = (move: Move, place: Place | undefined, heat: Heat | undefined): Place => {
   if (heat || doesAny(move, "adds", "mixes", "tops") || tagsOf(move.tags, "verb").length === 0)
@@ -54,12 +64,12 @@ export const follow = (
   heatOf: Map<Move, Heat>,
   isOnlyMeat: boolean,
 ): Journey => {
-  const journey: Journey = { named: [], heats: [], possibleHeats: [] };
+  const journey: Pick<Journey, "named" | "heats"> = { named: [], heats: [] };
   let place: Place | undefined;
   let waitedBeside: Heat[] = [];
   const isMeant = (move: Move): boolean => {
     const namesNoFood = tagsOf(move.tags, "food").length === 0;
-    if (move.lines.includes(line) || (isOnlyMeat && says(move.text, "theMeat"))) return true;
+    if (move.lines.includes(line) || (isOnlyMeat && namesTheMeat(move))) return true;
     if (place === "in" || place === "held") return false;
     return (
       says(move.text, "everything") ||
@@ -82,7 +92,7 @@ export const follow = (
       // "Pour over the bread" pours what is in hand.
       const isPoured = tagsOf(move.tags, "verb").some((tag) => does(tag, "adds") && !tag.object);
       if (isPoured || (doesAny(move, "adds") && !namesAnother(move, line))) place = "in";
-      else if (namesAnother(move, line) && (heat || doesAny(move, "adds")))
+      else if (namesAnother(move, line) && (heat?.object || doesAny(move, "adds")))
         place = heat || journey.heats.length > 0 ? "left" : "beside";
     } else if (place === "in") {
       if (turnsAway(move, heat, journey.heats.length > 0)) place = "beside";
@@ -93,8 +103,11 @@ export const follow = (
     if (place === "beside") waitedBeside.push(heat);
     else if (place === "in" || place === "held") journey.heats.push(heat);
   }
-  journey.possibleHeats = [...journey.heats, ...waitedBeside];
-  return journey;
+  return {
+    ...journey,
+    possibleHeats: [...journey.heats, ...waitedBeside],
+    isLeftOut: place === "left",
+  };
 };
 
 /** All of the time, unless some of it is left to the cook's judgment. */

@@ -76,7 +76,10 @@ export const readLine = (item: Ingredient): Line => {
     !food.parents.some((each) => riskOf(each) === riskOf(food)) &&
     (findUnit(unit)?.name === "slice" || says(described, "coldCut"));
   const isReady =
-    descriptors.some((each) => each.isReady || each.isImitation) ||
+    descriptors.some(
+      (each) =>
+        each.isImitation || (each.isReady && !(each.isPreserved && playsPart(food, "curedRaw"))),
+    ) ||
     says(`${described} ${unit}`, "tinned") ||
     says(described, "readyMade") ||
     isColdCut ||

@@ -78,7 +78,8 @@ const excessOf = (line: Line, reading: Reading): number => {
   if (grams === undefined) return quantity / servings / MOST.pieces;
   // No one buys a part of a chicken or of a cabbage.
   if (quantity <= 1 && kind !== "mass" && kind !== "volume") return 0;
-  const least = (kind === "mass" && food && leastGramsOf(food)) || 0;
+  const least =
+    ((kind === "mass" || (kind === "volume" && line.risk)) && food && leastGramsOf(food)) || 0;
   return Math.max(
     grams / servings / ((food && mostGramsOf(food)) ?? MOST.grams),
     (least * reading.body.servings) / grams,

@@ -1,30 +1,30 @@
-import { isMadeThing, isWord, playsPart, says, tagsOf, wordsOf } from "../../foods";
-import { type Finding, insertAt } from "../edits";
-import { doesAny, isInWater, type Line, type Move, type Reading, type Rule } from "../reading";
+import { isAnimal, isMadeThing, isWord, playsPart, says, tagsOf, wordsOf } from "../../foods";
+import { type Edit, type Finding, insertAt } from "../edits";
+import { doesAny, type Line, type Move, playing, type Reading, type Rule } from "../reading";
 import { namesakesOf } from "./dish";
 
 /** What is made in one pan or bowl, before the cook starts on another. */
-type Stage = { moves: Move[]; lines: Line[] };
+type Stage = { moves: Move[]; lines: Line[]; isForStarch: boolean };
 
 const isSubstantial = ({ food, isWater }: Line): boolean =>
   !isWater && food?.shelf !== "spice" && !playsPart(food, "fat");
 
+const boilsStarch = (move: Move, { heats }: Reading): boolean =>
+  heats.some(
+    (heat) => heat.move === move && playsPart(heat.object?.food, "starch") && heat.method !== "fry",
+  );
+
 /** "Heat the oil in a wok", "Meanwhile…" and "Boil the rice" each start on something new. */
-const startsAfresh = (move: Move, { heats }: Reading): boolean => {
-  const heat = heats.find((each) => each.move === move);
+const startsAfresh = (move: Move, reading: Reading): boolean => {
   const inANewVessel = move.tags.some(
     (tag, at) =>
       tag.kind === "tool" &&
       move.tags.slice(Math.max(0, at - 4), at).some((each) => isWord(each, "in")) &&
       !says(move.text, "sameVessel"),
   );
-  const boilsStarch =
-    heat !== undefined &&
-    playsPart(heat.object?.food, "starch") &&
-    (isInWater(heat) || says(move.sentence.text, "byThePacket"));
   return (
     says(move.text, "elsewhere") ||
-    boilsStarch ||
+    boilsStarch(move, reading) ||
     (inANewVessel && move.lines.length > 0 && !doesAny(move, "removes", "serves", "shapes"))
   );
 };
@@ -37,7 +37,8 @@ const onlyNamesTheDish = (move: Move, { dish }: Reading): boolean =>
 const stagesOf = (reading: Reading): Stage[] => {
   const stages: Stage[] = [];
   for (const move of reading.moves) {
-    if (stages.length === 0 || startsAfresh(move, reading)) stages.push({ moves: [], lines: [] });
+    if (stages.length === 0 || startsAfresh(move, reading))
+      stages.push({ moves: [], lines: [], isForStarch: boilsStarch(move, reading) });
     stages.at(-1)?.moves.push(move);
     if (!onlyNamesTheDish(move, reading))
       stages.at(-1)?.lines.push(...move.lines.filter(isSubstantial));
@@ -85,6 +86,43 @@ const reachesBack = (move: Move, reading: Reading): boolean => {
   return isMade || says(move.text, "broughtTogether") || (hasNoObject && move.lines.length === 0);
 };
 
+/** On the hob, a forgotten part has one place: in the pan, at the end. */
+const addedLast = (text: string, after: Move[], { heats }: Reading): Edit[] | undefined => {
+  const last = heats.at(-1)?.move;
+  if (
+    !last ||
+    after.includes(last) ||
+    heats.some(({ method }) => method === "oven" || method === "grill")
+  )
+    return undefined;
+  return [insertAt(last.step, last.sentence.end, ` ${text}`)];
+};
+
+const stranded = (
+  { item: { name } }: Line,
+  more: Pick<Finding, "blocking" | "fromStep" | "edits">,
+): Finding[] => [
+  {
+    kind: "unused_ingredient",
+    message: `No step brings the ${name} together with the rest.`,
+    subject: name,
+    ...more,
+  },
+];
+
+/** Noodles that are boiled late and then added, or served under something, join what was made before them. */
+const fetches = ({ moves, lines, isForStarch }: Stage, earlier: Stage, reading: Reading): boolean =>
+  lines.length === 0 ||
+  lines.some((line) => earlier.lines.includes(line)) ||
+  moves.some(
+    (move) =>
+      reachesBack(move, reading) ||
+      (isForStarch &&
+        doesAny(move, "serves", "adds", "mixes") &&
+        playing(move.lines, "starch").length > 0 &&
+        !onlyNamesTheDish(move, reading)),
+  );
+
 /** Rice that is boiled and never fried with the rest, or a sauce that stays in its bowl. */
 export const strandedFoods: Rule = (reading) => {
   const stages = stagesOf(reading).filter(
@@ -92,44 +130,54 @@ export const strandedFoods: Rule = (reading) => {
   );
   const namesakes = namesakesOf(reading);
   return stages.slice(0, -1).flatMap((stage, at): Finding[] => {
-    const later = stages.slice(at + 1);
-    const isFetched = later.some(
-      ({ moves, lines }) =>
-        lines.length === 0 ||
-        lines.some((line) => stage.lines.includes(line)) ||
-        moves.some((move) => reachesBack(move, reading)),
-    );
+    const { moves, lines } = stage;
+    const isSauce =
+      lines.length > 1 &&
+      lines.every(({ food }) => food?.shelf === "pantry" || playsPart(food, "inASauce")) &&
+      !reading.heats.some(({ move }) => moves.includes(move));
     const line =
-      stage.lines.find((each) => namesakes.includes(each)) ??
-      stage.lines.find(({ food }) => playsPart(food, "main"));
+      lines.find((each) => namesakes.includes(each)) ??
+      playing(lines, "main").find(({ risk }) => risk !== "egg") ??
+      (isSauce ? lines[0] : undefined);
     const isSide = line && !namesakes.includes(line) && playsPart(line.food, "rice");
-    const last = reading.heats.at(-1);
-    if (isFetched || !line || isSide || !last) return [];
-    const { name } = line.item;
-    // On the hob there is one place for a boiled starch: in the pan, at the end.
-    const isSure =
-      playsPart(line.food, "starch") &&
-      stage.lines.every((each) => each === line) &&
-      !stage.moves.includes(last.move) &&
-      reading.heats.every(({ method }) => method !== "oven");
-    const { step, end } = last.move.sentence;
-    return [
-      {
-        kind: "unused_ingredient",
-        message: `No step brings the ${name} together with the rest.`,
-        blocking: namesakes.includes(line),
-        subject: name,
-        fromStep: (stage.moves.at(-1)?.step ?? 0) + 1,
-        edits: isSure
-          ? [
-              insertAt(
-                step,
-                end,
-                ` Add the cooked ${name}, and stir over the heat for 2 minutes, until hot.`,
-              ),
-            ]
-          : undefined,
-      },
-    ];
+    if (!line || isSide || stages.slice(at + 1).some((later) => fetches(later, stage, reading)))
+      return [];
+    const isStarch = playsPart(line.food, "starch") && lines.every((each) => each === line);
+    const text = isSauce
+      ? `Stir in the ${line.item.name} mixture, and cook for 1 minute.`
+      : `Add the cooked ${line.item.name}, and stir over the heat for 2 minutes, until hot.`;
+    return stranded(line, {
+      blocking: namesakes.includes(line),
+      fromStep: (moves.at(-1)?.step ?? 0) + 1,
+      edits: isSauce || isStarch ? addedLast(text, moves, reading) : undefined,
+    });
   });
 };
+
+/** Beef that is browned and set aside, and never put back. */
+export const forgottenMeat: Rule = (reading) =>
+  playing(reading.lines, "main").flatMap((line) => {
+    const { isLeftOut, heats, named } = reading.journeyOf(line);
+    const last = [named.at(-1), heats.at(-1)?.move].map((move) =>
+      move ? reading.moves.indexOf(move) : 0,
+    );
+    const since = reading.moves.slice(Math.max(...last) + 1);
+    if (
+      !line.food ||
+      !isAnimal(line.food) ||
+      !isLeftOut ||
+      heats.length === 0 ||
+      since.some((move) => reachesBack(move, reading))
+    )
+      return [];
+    const text = `Return the ${line.item.name} to the pan, and heat through for 2 minutes.`;
+    return stranded(line, {
+      blocking: namesakesOf(reading).includes(line),
+      fromStep: since[0]?.step,
+      edits: addedLast(
+        text,
+        heats.map(({ move }) => move),
+        reading,
+      ),
+    });
+  });

@@ -43,7 +43,7 @@ test.each([
   [
     "Chocolate mousse",
     "100 g chocolate; 2 eggs",
-    "Melt the chocolate. Whisk the eggs and fold in.",
+    "Melt the chocolate. Whisk the eggs and fold in. Chill.",
   ],
   ["Ceviche", "200 g sea bass; 3 limes", "Dice the sea bass and steep in the lime juice."],
   ["Tuna salad", "1 can tuna; 1 can chickpeas", "Toss the tuna and chickpeas."],
@@ -91,7 +91,7 @@ test.each([
     /^Boil the .*beans hard .*10 minutes, then simmer/,
   ],
   [
-    "Bean stew",
+    "Beans and onions",
     "200 g dried kidney beans; 1 onion",
     "Fry the onion.",
     "Add the beans and simmer for 5 minutes.",
@@ -139,4 +139,31 @@ test.each([
     steps: [expect.stringContaining(time)],
     faults: [],
   });
+});
+
+test.each([
+  [
+    "Couscous salad",
+    "150 g couscous; 1 cucumber",
+    "Toss the couscous with the cucumber.",
+    /^Cover the couscous with boiling water/,
+  ],
+  [
+    "Pasta bake",
+    "200 g penne; 200 g passata",
+    "Mix the penne and passata. Bake at 200°C for 15 minutes.",
+    /^Boil the penne/,
+  ],
+])("%s is not left dry", (title, list, step, added) => {
+  expect(written(title, list, step)).toMatchObject({
+    steps: [expect.stringMatching(added), step],
+    faults: [],
+  });
+});
+
+test.each([
+  ["2 salmon fillets", "Bake the salmon at 200°C for 60 minutes.", "for 15 minutes"],
+  ["200 g prawns", "Fry the prawns for 25 minutes.", "for 4 minutes"],
+])("with %s, %j is cut short", (list, step, time) => {
+  expect(written("Dish", list, step).steps).toEqual([expect.stringContaining(time)]);
 });

@@ -1,129 +1,32 @@
-import {
-  type CookingTime,
-  CUT_TIMES,
-  type Cut,
-  cookingTimeOf,
-  cutOf,
-  dishIs,
-  dishSays,
-  playsPart,
-  ROASTING_MINUTES_PER_KG,
-  SAFE_HEATS,
-  says,
-} from "../../foods";
+import { type CookingTime, CUT_TIMES, mostMinutesOf, playsPart, says, tagsOf } from "../../foods";
 import type { Edit, Finding } from "../edits";
 import {
   doesAny,
   gramsIn,
   type Heat,
-  isInWater,
   isLiquid,
   type Line,
+  type Move,
   minutesOf,
   playing,
   type Reading,
   type Rule,
   timedMinutes,
 } from "../reading";
+import { isDried, timeFor } from "./cooking-time";
 
 /** An oven's dry air cooks this much more slowly than a pan or a pot. */
-const OVEN_SLOWNESS = 1.4;
-/** Sold whole, a bird is at least this heavy. */
-const WHOLE_BIRD_GRAMS = 1200;
+const OVEN_SLOWNESS = { flesh: 1.4, plant: 2.2 };
+/** The least ml of liquid in which a gram of pasta, rice or lentils cooks. */
+const LEAST_LIQUID = 1.2;
+const HARD_BOIL_MINUTES = 10;
 
-const saidOf = (line: Line, { journeyOf }: Reading): string =>
-  [line.described, ...journeyOf(line).named.map(({ text }) => text)].join(". ");
-
-const isCutUp = (line: Line, reading: Reading): boolean => {
-  const { named, heats } = reading.journeyOf(line);
-  const raw = named.filter(
-    ({ step, start }) =>
-      !heats[0] ||
-      step < heats[0].move.step ||
-      (step === heats[0].move.step && start <= heats[0].move.start),
-  );
-  return (
-    line.descriptors.some(({ isCut }) => isCut) ||
-    [line.described, ...raw.map(({ text }) => text)].some((text) => says(text, "cutSmall"))
-  );
-};
-
-export const cutOfLine = (line: Line, reading: Reading): Cut => {
-  const { food, item, grams = 0, described, risk } = line;
-  const cut = (food && cutOf(food)) ?? "portion";
-  // "1 chicken" is a whole one, and "400 g chicken" is not.
-  const isWhole =
-    cut === "whole" ||
-    (food?.kinds.some((kind) => cutOf(kind) === "whole") &&
-      (item.unit ? grams >= WHOLE_BIRD_GRAMS : item.quantity === 1));
-  if (isWhole) return says(saidOf(line, reading), "jointed") ? "boned" : "whole";
-  if (risk === "mince" || cut === "small")
-    return says(`${reading.dish}. ${saidOf(line, reading)}`, "shapedThick") ? "portion" : "small";
-  if (says(described, "onTheBone")) return "boned";
-  return isCutUp(line, reading) ? "small" : cut;
-};
-
-const isDried = (line: Line, reading: Reading): boolean =>
-  says(line.described, "dried") ||
-  reading.journeyOf(line).named.some(({ sentence }) => says(sentence.text, "soaked"));
-
-/** How long a line must cook, if it is not eaten as it comes. Beans and chickpeas are tinned unless they say not. */
-const timeFor = (line: Line, reading: Reading): CookingTime | undefined => {
-  const { food, risk, described, grams } = line;
-  const { dish } = reading;
-  if (!food || line.isReady || dishIs(dish, "unbaked")) return undefined;
-  const own = cookingTimeOf(food);
-  if (risk === "egg")
-    return dishSays(`${dish} ${reading.sides}`, "rawEgg") ||
-      food.wholes.length > 0 ||
-      playing(reading.lines, "starch").length > 0
-      ? undefined
-      : own;
-  if (risk && risk !== "poultry" && dishSays(dish, "rawFlesh")) return undefined;
-  if (SAFE_HEATS.has(risk)) {
-    const cut = cutOfLine(line, reading);
-    if (cut !== "whole") return own ?? CUT_TIMES[cut];
-    const roasted = 20 + (ROASTING_MINUTES_PER_KG * (grams ?? WHOLE_BIRD_GRAMS)) / 1000;
-    return [CUT_TIMES.whole[0], Math.max(CUT_TIMES.whole[1], roasted)];
-  }
-  if (risk) return own && !says(saidOf(line, reading), "cutFine") ? own : [0, 0];
-  if (playsPart(food, "usuallyTinned") && !isDried(line, reading)) return undefined;
-  if (playsPart(food, "starch") && says(described, "leftOver")) return undefined;
-  const isQuick =
-    food.shelf === "vegetable"
-      ? says(saidOf(line, reading), "cutFine")
-      : says(described, "quickCooking");
-  const isGround =
-    food.shelf === "pulse" &&
-    !playsPart(food, "toxicBean") &&
-    reading.moves.some((move) => doesAny(move, "grinds")) &&
-    !reading.heats.some(isInWater);
-  return own && (isQuick || isGround) ? [0, own[1]] : own;
-};
-
-const needsWater = ({ food }: Line, [least]: CookingTime): boolean =>
-  least > 0 && (playsPart(food, "starch") || food?.shelf === "pulse");
-
-/** "Cook the rice" says enough, but "add the rice and cook for 2 minutes" only fries it. */
-const boils = (heat: Heat, line: Line): boolean =>
-  heat.isWet ||
-  (heat.method === "any" && heat.move.lines.includes(line) && heat.object !== undefined);
-
-/** Pasta, rice and dried beans that a step takes for cooked have one mend: boil them first. */
-const boiledFirst = (line: Line, [, usual]: CookingTime, reading: Reading): Edit[] | undefined => {
-  const { named } = reading.journeyOf(line);
-  const first = named.find(
+/** Says a thing before the sentence that first puts a food to use. */
+const beforeItsUse = (line: Line, text: string, { journeyOf }: Reading): Edit[] | undefined => {
+  const first = journeyOf(line).named.find(
     (move) => !doesAny(move, "washes", "soaks", "drains", "trims", "readies"),
   );
-  if (!first || (playsPart(line.food, "rice") && reading.base?.needs?.liquidToRice))
-    return undefined;
-  const { name } = line.item;
-  const isSoaked = named.some(({ sentence }) => says(sentence.text, "soaked"));
-  const isPulse = playsPart(line.food, "usuallyTinned");
-  const soak = isPulse && !isSoaked ? `Soak the ${name} overnight, and drain. ` : "";
-  const text = isPulse
-    ? `${soak}Boil the ${name} hard in fresh water for 10 minutes, then simmer for ${usual - 10} minutes, until soft. Drain.`
-    : `Boil the ${name} in plenty of water for ${usual} minutes, until tender. Drain.`;
+  if (!first) return undefined;
   const { step, start } = first.sentence;
   return [
     start === 0
@@ -132,16 +35,37 @@ const boiledFirst = (line: Line, [, usual]: CookingTime, reading: Reading): Edit
   ];
 };
 
-/** Lengthens the main spell of cooking, so that all of it comes to `minutes`. */
-const lengthened = (heats: Heat[], minutes: number): Edit[] | undefined => {
+/** Pasta, rice and dried beans that a step takes for cooked have one mend: boil them first. */
+const boiledFirst = (line: Line, minutes: number, reading: Reading): Edit[] | undefined => {
+  const { name } = line.item;
+  if (playsPart(line.food, "rice") && reading.base?.needs?.liquidToRice) return undefined;
+  if (!playsPart(line.food, "usuallyTinned"))
+    return beforeItsUse(
+      line,
+      `Boil the ${name} in plenty of water for ${minutes} minutes, until tender. Drain.`,
+      reading,
+    );
+  const isSoaked = reading
+    .journeyOf(line)
+    .named.some(({ sentence }) => says(sentence.text, "soaked"));
+  const boil = `Boil the ${name} hard in fresh water for ${HARD_BOIL_MINUTES} minutes, then simmer for ${minutes - HARD_BOIL_MINUTES} minutes, until soft. Drain.`;
+  return beforeItsUse(
+    line,
+    isSoaked ? boil : `Soak the ${name} overnight, and drain. ${boil}`,
+    reading,
+  );
+};
+
+/** Changes the main spell of cooking, so that all of it comes to `minutes`. */
+const retimed = (heats: Heat[], minutes: number): Edit[] | undefined => {
   const timed = heats.filter(({ time }) => time);
   const slow = timed.filter((heat) => heat.isWet || heat.method === "oven");
   // Nothing is fried for an hour.
   const [main] = (slow.length > 0 || minutes > CUT_TIMES.boned[1] ? slow : timed).sort(
     (one, other) => (other.minutes ?? 0) - (one.minutes ?? 0),
   );
-  if (!main?.time) return undefined;
-  const each = (minutes - timedMinutes(heats) + (main.minutes ?? 0)) / main.times;
+  const each = (minutes - timedMinutes(heats) + (main?.minutes ?? 0)) / (main?.times ?? 1);
+  if (!main?.time || each <= 0) return undefined;
   const round = each > 12 ? Math.ceil(each / 5) * 5 : Math.ceil(each);
   return [
     {
@@ -154,22 +78,42 @@ const lengthened = (heats: Heat[], minutes: number): Edit[] | undefined => {
   ];
 };
 
+/** Whether a move has water of its own, as "boil the rice" and "cook the pasta" do. */
+const hasOwnWater = ({ move, method, object }: Heat, line: Line): boolean =>
+  move.lines.includes(line) &&
+  object !== undefined &&
+  method !== "fry" &&
+  method !== "oven" &&
+  !move.lines.some(isLiquid);
+
+/** The heat in which a starch or a pulse has liquid enough to swell. */
+const boilingOf = (line: Line, { journeyOf, lines, moves }: Reading): Heat[] => {
+  const liquids = lines.filter((each) => isLiquid(each) || playsPart(each.food, "juicy"));
+  const hasEnough =
+    liquids.some(({ grams }) => !grams) ||
+    gramsIn(liquids) >=
+      LEAST_LIQUID * (line.grams ?? 0) * (playing(liquids, "pulp").length > 0 ? 1.5 : 1) ||
+    moves.some((move) => says(move.text, "water") && !move.lines.some(isLiquid));
+  const { possibleHeats } = journeyOf(line);
+  return possibleHeats.some((heat) => hasOwnWater(heat, line))
+    ? possibleHeats
+    : possibleHeats.filter(({ isWet }) => isWet && hasEnough);
+};
+
 const checkCooking = (line: Line, time: CookingTime, reading: Reading): Finding[] => {
-  const { named, heats, possibleHeats } = reading.journeyOf(line);
-  const { name, quantity, note = "" } = line.item;
-  const isBoiled = needsWater(line, time);
-  const cooking = isBoiled ? possibleHeats.filter((heat) => boils(heat, line)) : possibleHeats;
-  const isLeftToTheCook = isBoiled && (quantity === undefined || says(note, "servedBeside"));
+  const { named, possibleHeats } = reading.journeyOf(line);
+  const {
+    item: { name },
+    food,
+    risk,
+  } = line;
   // A line that no step names is an unused one.
-  if (
-    !named[0] ||
-    isLeftToTheCook ||
-    named.some(({ sentence }) => says(sentence.text, "byThePacket"))
-  )
-    return [];
+  if (!named[0] || named.some(({ sentence }) => says(sentence.text, "byThePacket"))) return [];
+  const isBoiled = time[0] > 0 && (playsPart(food, "starch") || food?.shelf === "pulse");
+  const cooking = isBoiled ? boilingOf(line, reading) : possibleHeats;
   const fault = { blocking: true, subject: name, fromStep: named[0].step };
   if (cooking.length === 0) {
-    const edits = isBoiled ? boiledFirst(line, time, reading) : undefined;
+    const edits = isBoiled ? boiledFirst(line, time[1], reading) : undefined;
     return [
       {
         kind: "uncooked_food",
@@ -179,26 +123,23 @@ const checkCooking = (line: Line, time: CookingTime, reading: Reading): Finding[
       },
     ];
   }
-  const isSlowCooked =
-    playsPart(line.food, "toxicBean") &&
+  const isRoasted =
+    cooking.every(({ method }) => method === "oven") &&
+    time[0] < CUT_TIMES.boned[0] &&
+    !reading.usesTool("notAnOven");
+  const [least = 0, usual = 0] = time.map(
+    (each) => each * (isRoasted ? OVEN_SLOWNESS[risk ? "flesh" : "plant"] : 1),
+  );
+  // A slow cooker never gets hot enough to make a dried bean safe.
+  const staysToxic =
+    playsPart(food, "toxicBean") &&
     reading.usesTool("slowCooker") &&
     !cooking.some(({ method }) => method === "boil");
-  const isRoasted =
-    cooking.every(({ method }) => method === "oven") && time[0] < CUT_TIMES.boned[0];
-  const [least = 0, usual = 0] = time.map((each) => (isRoasted ? each * OVEN_SLOWNESS : each));
-  const minutes = minutesOf(cooking);
-  if (!isSlowCooked && (minutes === undefined || minutes >= least || reading.usesTool("ownClock")))
+  if (!staysToxic && ((minutesOf(cooking) ?? least) >= least || reading.usesTool("ownClock")))
     return [];
-  const hasWaterEnough =
-    gramsIn(reading.lines.filter(isLiquid)) >= 2 * (line.grams ?? 0) ||
-    cooking.some(({ move }) => move.lines.includes(line) || says(move.sentence.text, "water"));
-  const needsOwnPot = isBoiled && (!hasWaterEnough || playsPart(line.food, "usuallyTinned"));
-  const edits =
-    (needsOwnPot ? boiledFirst(line, time, reading) : undefined) ??
-    lengthened(
-      heats.filter((heat) => cooking.includes(heat)),
-      usual,
-    );
+  const edits = playsPart(food, "usuallyTinned")
+    ? boiledFirst(line, time[1], reading)
+    : retimed(cooking, usual);
   return [
     {
       kind: "too_short",
@@ -213,41 +154,109 @@ const checkCooking = (line: Line, time: CookingTime, reading: Reading): Finding[
 export const uncookedFoods: Rule = (reading) =>
   reading.lines.flatMap((line) => {
     const time = timeFor(line, reading);
-    const isForIt =
-      line.risk !== undefined &&
-      dishIs(reading.dish, "accompaniment") &&
-      reading.heats.length === 0;
-    return time && !isForIt && !says(line.item.note ?? "", "forTheTin")
-      ? checkCooking(line, time, reading)
-      : [];
+    return time ? checkCooking(line, time, reading) : [];
+  });
+
+const SOAKING_MINUTES = 8;
+
+/** Couscous and rice noodles need no cooking, but they do need hot water. */
+export const unsoakedGrains: Rule = (reading) =>
+  playing(reading.lines, "steepedGrain").flatMap((line): Finding[] => {
+    const { named, possibleHeats } = reading.journeyOf(line);
+    const { name, quantity } = line.item;
+    const wets = (move: Move): boolean =>
+      move.lines.some(isLiquid) ||
+      (["water", "soaked", "byThePacket"] as const).some((wording) => says(move.text, wording));
+    const isWetted =
+      reading.moves.some(
+        (move) => wets(move) && named.some(({ step }) => Math.abs(step - move.step) <= 1),
+      ) || possibleHeats.some((heat) => heat.isWet || hasOwnWater(heat, line));
+    if (!named[0] || isWetted || !quantity || line.isReady || says(line.described, "quickCooking"))
+      return [];
+    const text = `Cover the ${name} with boiling water and leave for ${SOAKING_MINUTES} minutes, until tender. Drain.`;
+    return [
+      {
+        kind: "uncooked_food",
+        message: `No step soaks the ${name}.`,
+        blocking: true,
+        subject: name,
+        fromStep: named[0].step,
+        edits: beforeItsUse(line, text, reading),
+      },
+    ];
+  });
+
+/** An hour in the oven ruins a fillet of fish. In a slow oven or a pie, it need not. */
+export const overcookedFoods: Rule = ({ lines, journeyOf, moves, usesTool }) =>
+  lines.flatMap((line): Finding[] => {
+    const [usual = 0, most] = (line.food && mostMinutesOf(line.food)) ?? [];
+    const { heats } = journeyOf(line);
+    const spell = heats.find(
+      ({ time, times }) =>
+        most !== undefined && time !== undefined && (time.seconds * times) / 60 > most,
+    );
+    const isSlow =
+      usesTool("notAnOven") ||
+      moves.some(({ tags }) =>
+        tagsOf(tags, "heat").some(({ celsius }) => celsius > 90 && celsius < 150),
+      );
+    const isAlone = spell?.move.sentence.lines.every(
+      (other) => other === line || !playsPart(other.food, "main"),
+    );
+    if (
+      !spell ||
+      isSlow ||
+      !isAlone ||
+      line.isReady ||
+      playing(lines, "main").some(
+        (other) => other !== line && journeyOf(other).heats.includes(spell),
+      ) ||
+      playing(lines, "readyDough").length > 0 ||
+      says(line.described, "wholeFish")
+    )
+      return [];
+    const { name } = line.item;
+    const edits = retimed([spell], usual);
+    return [
+      {
+        kind: "wrong_technique",
+        message: `The ${name} needs only about ${usual} minutes.`,
+        blocking: false,
+        subject: name,
+        fromStep: spell.move.step,
+        edits,
+      },
+    ];
   });
 
 /** Plain "kidney beans" that are only warmed through had better not be dried ones. */
 export const beansOfNoState: Rule = (reading) =>
-  playing(reading.lines, "toxicBean")
-    .filter(
-      (line) => !line.isReady && !isDried(line, reading) && !says(line.item.note ?? "", "tinned"),
+  playing(reading.lines, "toxicBean").flatMap((line): Finding[] => {
+    const { item } = line;
+    const { name, note = "", noteLeads } = item;
+    const isBoiled = reading
+      .journeyOf(line)
+      .heats.some(({ method, minutes = 0 }) => method === "boil" && minutes >= HARD_BOIL_MINUTES);
+    if (
+      line.isReady ||
+      isDried(line, reading) ||
+      says(note, "tinned") ||
+      isBoiled ||
+      !item.quantity
     )
-    .filter(
-      (line) =>
-        !reading
-          .journeyOf(line)
-          .heats.some(({ method, minutes = 0 }) => method === "boil" && minutes >= 10),
-    )
-    .map(({ item }) => ({
-      kind: "hazard",
-      message: `The ${item.name} must be tinned or cooked, since dried ones would poison.`,
-      blocking: false,
-      subject: item.name,
-      edits: [
-        {
-          kind: "changeLine",
-          item,
-          fields: {
-            note: [item.note, "tinned or cooked"]
-              .filter(Boolean)
-              .join(item.noteLeads && !item.note?.includes(";") ? "; " : ", "),
-          },
-        },
-      ],
-    }));
+      return [];
+    const fields = {
+      note: [note, "tinned or cooked"]
+        .filter(Boolean)
+        .join(noteLeads && !note.includes(";") ? "; " : ", "),
+    };
+    return [
+      {
+        kind: "hazard",
+        message: `The ${name} must be tinned or cooked, since dried ones would poison.`,
+        blocking: false,
+        subject: name,
+        edits: [{ kind: "changeLine", item, fields }],
+      },
+    ];
+  });

@@ -10,12 +10,14 @@ import {
   type Mention,
   otherFormsOf,
   playsPart,
+  says,
   sourcesOf,
   tagSentence,
   wordsOf,
 } from "../../foods";
 import type { Finding } from "../edits";
 import type { Line, Reading, Rule } from "../reading";
+import { playing } from "../reading";
 
 /** A food that a title asks for. Any one of these meets it. */
 type Need = { any: Mention[]; isSide: boolean };
@@ -118,4 +120,29 @@ export const wrongDish: Rule = (reading) => {
       };
     }),
   );
+};
+
+/** A cake, unless it is a fish cake. */
+export const isPudding = ({ body: { title }, dish }: Reading): boolean =>
+  dishIs(dish, "sweet") &&
+  !says(title, "savoury") &&
+  !findFoods(title).some(
+    ({ food }) => playsPart(food, "savoury") || playsPart(food, "clashesWithSweet"),
+  );
+
+/** Bacon in a granola was only copied from the kitchen list. */
+export const clashingFoods: Rule = (reading) => {
+  const { dish, lines, moves } = reading;
+  if (!isPudding(reading)) return [];
+  return playing(lines, "clashesWithSweet").map((line): Finding => {
+    const { item } = line;
+    const isUsed = moves.some((move) => move.lines.includes(line));
+    return {
+      kind: "wrong_dish",
+      message: `There is no ${item.name} in ${dish}.`,
+      blocking: true,
+      subject: item.name,
+      edits: isUsed ? undefined : [{ kind: "dropLine", item }],
+    };
+  });
 };

@@ -26,7 +26,7 @@ import {
   type Rule,
   timedMinutes,
 } from "../reading";
-import { cutOfLine } from "./cooking";
+import { cutOfLine } from "./cooking-time";
 
 type Meat = Line & { safe: SafeHeat; line: Line };
 

@@ -41,6 +41,11 @@ test.each([
     `Marinate the chicken in the soy sauce overnight at room temperature. ${GRILL}`,
   ],
   [
+    "Pork balls",
+    "300 g pork mince",
+    "Shape half of the pork into balls and fry for 12 minutes. Serve with the remaining pork on top.",
+  ],
+  [
     "Rice salad",
     "150 g rice",
     "Boil the rice for 12 minutes and drain. Leave on the counter overnight.",

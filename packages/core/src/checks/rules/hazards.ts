@@ -1,4 +1,4 @@
-import { dishSays, findWording, playsPart, says, tagsOf } from "../../foods";
+import { dishSays, findWording, isAnimal, playsPart, SAFE_HEATS, says, tagsOf } from "../../foods";
 import { DAY_SECONDS } from "../../units";
 import type { Finding } from "../edits";
 import {
@@ -166,3 +166,27 @@ export const inTheMicrowave: Rule = ({ heats }) =>
     .map((sentence) =>
       hazard(sentence, "microwave", "Neither foil nor an egg in its shell may go in a microwave."),
     );
+
+/** Part of the mince goes in the pan, and "the rest" is sprinkled on top. */
+export const rawRemainder: Rule = ({ lines, moves, heats, dish, journeyOf }) =>
+  lines.flatMap((line) => {
+    const [first, ...later] = journeyOf(line).named;
+    const lastHeat = Math.max(...heats.map(({ move }) => moves.indexOf(move)));
+    const rest = later.find((move) => moves.indexOf(move) > lastHeat && says(move.text, "theRest"));
+    const isShared =
+      first &&
+      (says(first.text, "aShare") ||
+        tagsOf(first.tags, "amount").some(({ of }) => of && isAnimal(of.food)));
+    if (!SAFE_HEATS.has(line.risk) || !rest || !isShared || dishSays(dish, "rawFlesh")) return [];
+    const namesIt = tagsOf(rest.tags, "food").some(
+      ({ food, start }) =>
+        isAnimal(food) && says(rest.text.slice(0, start - rest.start).slice(-24), "theRest"),
+    );
+    return namesIt
+      ? hazard(
+          rest,
+          line.item.name,
+          `The rest of the ${line.item.name} is still raw, and cannot be served.`,
+        )
+      : [];
+  });

@@ -1,23 +1,24 @@
 import type { Rule } from "../reading";
 import { overSeasoned, repeatedLines, unlikelyAmounts } from "./amounts";
-import { strandedFoods } from "./assembly";
-import { beansOfNoState, uncookedFoods } from "./cooking";
-import { wrongDish } from "./dish";
+import { forgottenMeat, strandedFoods } from "./assembly";
+import { beansOfNoState, overcookedFoods, uncookedFoods, unsoakedGrains } from "./cooking";
+import { clashingFoods, wrongDish } from "./dish";
 import { missingCues, servedRare, unsafeHeats } from "./doneness";
-import { inTheMicrowave, keptWithoutAir, leftWarm, rawMarinade } from "./hazards";
+import { inTheMicrowave, keptWithoutAir, leftWarm, rawMarinade, rawRemainder } from "./hazards";
 import { householdProducts, misplacedTools, poisonousPlants } from "./not-food";
+import { bakingTime, impossibleHeats, missingOvenHeat } from "./oven";
 import {
   dryBatter,
+  dryPot,
   liquidForRice,
-  missingCooking,
   missingRaising,
-  ovenHeat,
-  soupWithoutLiquid,
-  unrisenDough,
-} from "./technique";
+  runnyBatter,
+  unsweetened,
+} from "./proportions";
+import { missingCooking, unrisenDough, unsetPudding } from "./stages";
 import { chatter, cutOffSteps, emptySections, loopingSteps } from "./text";
 import { unlistedFoods } from "./unlisted";
-import { unusedLines } from "./unused";
+import { unpouredWater, unusedLines } from "./unused";
 
 export { isHouseholdProduct } from "./not-food";
 
@@ -26,6 +27,7 @@ export const LINE_RULES: Rule[] = [
   householdProducts,
   poisonousPlants,
   misplacedTools,
+  clashingFoods,
   repeatedLines,
   unlikelyAmounts,
 ];
@@ -34,9 +36,10 @@ export const LINE_RULES: Rule[] = [
 export const LIST_RULES: Rule[] = [
   wrongDish,
   missingRaising,
+  unsweetened,
   dryBatter,
   liquidForRice,
-  soupWithoutLiquid,
+  dryPot,
 ];
 
 /** What can be known of a step as soon as it is written. */
@@ -46,6 +49,7 @@ export const STEP_RULES: Rule[] = [
   loopingSteps,
   householdProducts,
   poisonousPlants,
+  impossibleHeats,
   unsafeHeats,
   keptWithoutAir,
   leftWarm,
@@ -61,15 +65,23 @@ export const ALL_RULES: Rule[] = [
     ...STEP_RULES,
     servedRare,
     rawMarinade,
+    rawRemainder,
     ...LIST_RULES,
     unusedLines,
+    unpouredWater,
     overSeasoned,
+    runnyBatter,
+    bakingTime,
     missingCues,
     uncookedFoods,
+    unsoakedGrains,
+    overcookedFoods,
     beansOfNoState,
     strandedFoods,
+    forgottenMeat,
     unrisenDough,
+    unsetPudding,
     missingCooking,
-    ovenHeat,
+    missingOvenHeat,
   ]),
 ];

@@ -9,7 +9,7 @@ test.each([
     "2 tsp baking powder",
   ],
   ["Pea pilaf", "200 g basmati rice; 100 g peas", "400 ml water"],
-  ["Leek soup", "3 leeks; 20 g butter", "500 ml water"],
+  ["Leek soup", "3 leeks; 20 g butter", "350 ml water"],
 ])("the list for %s is given what its technique needs", (title, list, mend) => {
   expect(judgeIngredients(recipe(list), { title })).toMatchObject([{ blocking: true, mend }]);
 });
@@ -89,3 +89,46 @@ describe("the oven", () => {
     expect(written("Dish", APPLES, step)).toMatchObject({ steps: [step], faults: [] });
   });
 });
+
+test("a batter that is drowned gets less milk", () => {
+  const { list } = written(
+    "Pancakes",
+    "150 g self-raising flour; 1 egg; 900 ml milk",
+    "Whisk the flour, egg and milk. Fry for 2 minutes a side.",
+  );
+  expect(Number.parseInt(list[2], 10)).toBeLessThan(300);
+});
+
+test("a sweet bake is given sugar, and loses its bacon", () => {
+  expect(
+    judgeIngredients(recipe("200 g flour; 140 g butter"), { title: "Shortbread" }),
+  ).toMatchObject([{ mend: expect.stringMatching(/g sugar$/) }]);
+  const granola = written(
+    "Almond granola",
+    "200 g oats; 50 g almonds; 3 tbsp honey; 100 g bacon",
+    "Mix the oats, almonds and honey. Bake at 160°C for 25 minutes.",
+  );
+  expect(granola).toMatchObject({ list: { length: 3 }, faults: [] });
+});
+
+test("a panna cotta has to set", () => {
+  const { refusals } = written(
+    "Panna cotta",
+    "300 ml cream; 40 g sugar; 1 tsp gelatine",
+    "Warm the cream, sugar and gelatine. Pour into glasses and serve.",
+  );
+  expect(refusals).toEqual(["wrong_technique"]);
+});
+
+test.each(["Bake at 180°C.", "Bake at 180°C for 2 hours."])(
+  "shortbread takes its base's time in place of %j",
+  (step) => {
+    const { steps } = written(
+      "Shortbread",
+      "200 g flour; 140 g butter; 60 g sugar",
+      "Rub together the flour, butter and sugar.",
+      step,
+    );
+    expect(steps[1]).toMatch(/^Bake at 180°C for (about )?[12]\d minutes\.$/);
+  },
+);

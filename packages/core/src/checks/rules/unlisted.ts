@@ -2,6 +2,7 @@ import { isStaple, playsPart, says, wordsOf } from "../../foods";
 import { createLinker, type FoodUse, findFoodUses } from "../../links";
 import type { Finding } from "../edits";
 import { isInWater, type Line, type Reading, type Rule } from "../reading";
+import { isPudding } from "./dish";
 import {
   canBeMade,
   createMadeTest,
@@ -10,6 +11,7 @@ import {
   unnamedLines,
   withoutCovered,
 } from "./other-names";
+import { isFloury } from "./yardstick";
 
 type StepUse = FoodUse & { step: number };
 
@@ -103,8 +105,7 @@ const sureLine = (uses: FoodUse[], { lines }: Reading): string | undefined => {
   if (playsPart(food, "seasoning")) return `${name}, to taste`;
   if (isOnly("served") && !playsPart(food, "oil")) return `${name}, to serve`;
   // In a bake, the fat and the sugar have to be measured.
-  const isBake = lines.some((line) => playsPart(line.food, "flour") && (line.grams ?? 0) > 50);
-  if (playsPart(food, "oil") || (playsPart(food, "fat") && !isBake)) return name;
+  if (playsPart(food, "oil") || (playsPart(food, "fat") && !isFloury(lines))) return name;
   if (playsPart(food, "stock")) return `${name}, as needed`;
   const isFlavouring =
     food.shelf === "herb" ||
@@ -112,6 +113,10 @@ const sureLine = (uses: FoodUse[], { lines }: Reading): string | undefined => {
     (isStaple(food) && !playsPart(food, "structure"));
   return isFlavouring ? `${name}, to taste` : undefined;
 };
+
+/** Listing the fish sauce would not put a sponge right. */
+const isForeign = ({ role, food }: FoodUse, reading: Reading): boolean =>
+  role === "cooked" && playsPart(food, "clashesWithSweet") && isPudding(reading);
 
 /** A food spoils the recipe only when it is plainly cooked with, and can be neither a line of the list nor made by a step. */
 export const unlistedFoods: Rule = (reading) => {
@@ -123,11 +128,12 @@ export const unlistedFoods: Rule = (reading) => {
     (playsPart(use.food, "main") || !unnamed.some((line) => mayStandFor(line, use)));
   return findUnmatched(reading).unlisted.flatMap((uses) =>
     uses.slice(0, 1).map(({ name, step }): Finding => {
-      const text = sureLine(uses, reading);
+      const isStray = uses.some((use) => isForeign(use, reading));
+      const text = isStray ? undefined : sureLine(uses, reading);
       return {
         kind: "unlisted_food",
         message: `Step ${step + 1} uses ${name.toLowerCase()}, which is not among the ingredients.`,
-        blocking: uses.some(isPlainlyLacking),
+        blocking: isStray || uses.some(isPlainlyLacking),
         subject: name,
         fromStep: step,
         edits: text ? [{ kind: "addLine", text }] : undefined,

@@ -1,4 +1,4 @@
-import { playsPart } from "../../foods";
+import { playsPart, says } from "../../foods";
 import { type Edit, type Finding, insertAt } from "../edits";
 import {
   doesAny,
@@ -12,21 +12,17 @@ import {
 import { namesakesOf } from "./dish";
 import { withoutRenamed } from "./other-names";
 import { findUnmatched } from "./unlisted";
+import { flourIn, isFloury } from "./yardstick";
 
 /** A line past this share of the dish's weight is what the dish is made of. */
 const MAIN_SHARE = 0.3;
 /** With more than this share of its lines unused, a recipe has lost a stage. */
 const STRAY_SHARE = 0.34;
-/** Less flour than this thickens or dusts, and bakes nothing. */
-const BAKING_GRAMS = 25;
-
-const flourOf = ({ lines }: Reading): Line | undefined =>
-  playing(lines, "flour").find(({ grams = 0 }) => grams >= BAKING_GRAMS);
 
 /** Whether the dish would be another, or would fail, without the line. */
 const createCoreTest = (reading: Reading, used: Line[]): ((line: Line) => boolean) => {
   const namesakes = namesakesOf(reading);
-  const isBake = flourOf(reading) !== undefined;
+  const isBake = isFloury(reading.lines);
   return (line) =>
     namesakes.includes(line) ||
     (line.grams ?? 0) > gramsIn(reading.lines) * MAIN_SHARE ||
@@ -37,8 +33,7 @@ const createCoreTest = (reading: Reading, used: Line[]): ((line: Line) => boolea
 
 /** A raising agent, and a loaf's salt, only ever go in with the flour. */
 const mixedIntoFlour = (line: Line, reading: Reading): Edit[] | undefined => {
-  const flour = flourOf(reading);
-  const first = flour && reading.sentences.find(({ lines }) => lines.includes(flour));
+  const first = reading.sentences.find(({ lines }) => flourIn(lines) > 0);
   const isYeasted = playing(reading.lines, "yeast").length > 0;
   const belongs = isYeasted
     ? playsPart(line.food, "salt") ||
@@ -83,4 +78,38 @@ export const unusedLines: Rule = (reading) => {
       edits: mixedIntoFlour(line, reading) ?? (blocking ? undefined : withoutStray(line, reading)),
     };
   });
+};
+
+/** Less water than this is a splash. */
+const LEAST_WATER_ML = 100;
+
+/** Water needs no step while it is only for boiling pasta. A stew's has to go in. */
+export const unpouredWater: Rule = ({ lines, moves, heats }) => {
+  const water = lines.find(({ isWater, grams = 0 }) => isWater && grams >= LEAST_WATER_ML);
+  const isPoured = moves.some(
+    (move) =>
+      move.lines.some(isLiquid) || says(move.text, "water") || says(move.text, "unnamedLiquid"),
+  );
+  if (
+    !water ||
+    isPoured ||
+    moves.length === 0 ||
+    playing(lines, "starch").length > 0 ||
+    heats.some(({ method }) => method === "boil" || method === "steam")
+  )
+    return [];
+  const pot = heats.find(
+    ({ method, move }) =>
+      method === "simmer" || (method === "any" && says(move.sentence.text, "covered")),
+  )?.move.sentence;
+  return [
+    {
+      kind: "unused_ingredient",
+      message: "No step uses the water.",
+      blocking: true,
+      subject: water.item.name,
+      fromStep: 0,
+      edits: pot && [insertAt(pot.step, pot.start, "Add the water. ")],
+    },
+  ];
 };

@@ -1,12 +1,20 @@
 import { listedFood } from "../describe";
-import { cookingTimeOf, cutOf, essentialsOf, gesturesIn, leastGramsOf, mostGramsOf } from ".";
+import {
+  cookingTimeOf,
+  cutOf,
+  essentialsOf,
+  gesturesIn,
+  leastGramsOf,
+  mostGramsOf,
+  mostMinutesOf,
+} from ".";
 import { ALL_PARTS, playsPart } from "./parts";
 import { phraseFinder } from "./phrases";
 
 test("every name in the tables is a known food", () => {
   const oven = listedFood("oven");
   expect(ALL_PARTS.filter((part) => playsPart(oven, part))).toEqual(["cooker", "oven"]);
-  for (const attribute of [cookingTimeOf, cutOf, mostGramsOf, leastGramsOf])
+  for (const attribute of [cookingTimeOf, cutOf, mostMinutesOf, mostGramsOf, leastGramsOf])
     expect(attribute(oven)).toBeUndefined();
   const everyGesture =
     "remaining ingredients, juice, crumbs, the chops, herbs, add the sauce, eggs, dry mix, wet mix, aromatics, spears, spices, the fish, fruit, nuts, sweeten, season, fry";

@@ -11,7 +11,7 @@ export const cookingTimeOf: (food: Food) => CookingTime | undefined = foodAttrib
 >([
   [
     [0, 0],
-    "flour, self raising flour, wholemeal flour, pastry, pizza dough, egg, elderberry, fiddlehead, morel",
+    "flour, self raising flour, wholemeal flour, pastry, pizza dough, egg, bacon, elderberry, fiddlehead, morel",
   ],
   [[1, 4], "noodle, gnocchi, ravioli, tortellini, angel hair"],
   [[4, 10], "aubergine, plantain, polenta, lasagne"],
@@ -30,8 +30,17 @@ export const cookingTimeOf: (food: Food) => CookingTime | undefined = foodAttrib
   [undefined, "aquafaba, rice noodle, glass noodle, shirataki"],
 ]);
 
+/** For a food that long cooking ruins: the minutes that it needs, and the most that it stands. */
+export const mostMinutesOf: (food: Food) => readonly [usual: number, most: number] | undefined =
+  foodAttribute<readonly [number, number]>([
+    [[4, 14], "prawn, scallop"],
+    [[10, 24], "pasta"],
+    [[15, 35], "fish"],
+    [[25, 55], "chicken breast"],
+  ]);
+
 /** How thick a piece of flesh is, which decides how long heat takes to reach its middle. */
-export type Cut = "whole" | "boned" | "portion" | "small";
+export type Cut = "whole" | "loaf" | "boned" | "portion" | "small";
 
 export const cutOf: (food: Food) => Cut | undefined = foodAttribute<Cut>([
   [
@@ -52,6 +61,7 @@ export const cutOf: (food: Food) => Cut | undefined = foodAttribute<Cut>([
 
 export const CUT_TIMES: Record<Cut, CookingTime> = {
   whole: [45, 80],
+  loaf: [35, 55],
   boned: [18, 30],
   portion: [7, 14],
   small: [3, 7],

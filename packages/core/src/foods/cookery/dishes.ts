@@ -159,6 +159,14 @@ const DISH_KINDS = {
   /** Fills a tin, and feeds more than sit down to it. */
   baked:
     "cake, loaf, bread, cookie, biscuit, brownie, muffin, cupcake, bar, bun, roll, pie, tart, cheesecake, scone",
+  /** Sweet, unless its name holds a savoury food. */
+  sweet: `cake, cupcake, brownie, blondie, cookie, shortbread, flapjack, granola, crumble, cobbler, cheesecake, sponge,
+    mousse, meringue, pavlova, trifle, tiramisu, fudge, sorbet, ice cream, panna cotta, rice pudding, fool, posset`,
+  fromThePot:
+    "soup, chowder, bisque, broth, stew, curry, dal/dhal/daal/dahl, porridge, tagine, goulash, chilli, congee",
+  set: "mousse, cheesecake, panna cotta, jelly, posset, tiramisu, sorbet, ice cream, granita, semifreddo, fudge",
+  ovenDish:
+    "bake, baked, gratin, pie, lasagna/lasagne, crumble, tart, quiche, dauphinoise, moussaka, granola",
   /** Its salt, sugar, soda or fat is poured away. */
   steeped: `brine, brined, cure, cured, pickle, pickled, preserved, fermented, gravlax, corned, confit, kimchi,
     sauerkraut, salt baked/crusted, pretzel, bagel, playdough`,
@@ -172,7 +180,7 @@ const DISH_KINDS = {
   unbaked:
     "no bake/cook, nobake, raw, fridge, icebox, refrigerator, overnight oat, dough, pastry, crust, batter, starter, mix",
   /** Made some other way than its base. */
-  otherMethod: `microwave, mug, air fryer/fried, slow cooker, crockpot, crock pot, instant pot, pressure cooker, stovetop,
+  otherMethod: `microwave, air fryer/fried, slow cooker, crockpot, crock pot, instant pot, pressure cooker, stovetop,
     skillet, steamed, fried, grilled, no yeast, yeast free, unleavened, flourless, quick, cheat, leftover, keto, instant`,
 };
 

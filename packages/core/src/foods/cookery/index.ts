@@ -5,6 +5,7 @@ export {
   type Cut,
   cookingTimeOf,
   cutOf,
+  mostMinutesOf,
   ROASTING_MINUTES_PER_KG,
   SAFE_HEATS,
   type SafeHeat,

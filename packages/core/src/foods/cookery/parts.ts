@@ -50,6 +50,22 @@ const PARTS = {
     tahini, mayonnaise, aquafaba, sourdough starter, chocolate, nutella`,
   /** Its weight is not all liquid. */
   pulp: "passata, canned tomato, tomato sauce, marinara",
+  /** Gives off liquid enough to cook in. */
+  juicy: "tomato, yogurt, sour cream, creme fraiche, salsa, cucumber, melon, watermelon",
+  sweet: `${SWEETENER}, chocolate, white chocolate, chocolate chip, white chocolate chip, nutella, jam, marmalade, caramel,
+    dulce de leche, marzipan, date, dried fruit, banana, cake mix, ice cream, biscuit, marshmallow, icing`,
+  /** It has no place in a pudding. */
+  clashesWithSweet: `@meat, @seafood, onion, spring onion, shallot, leek, garlic, celery, cabbage, broccoli, cauliflower, kale,
+    mushroom, bell pepper, aubergine, canned tomato, tomato paste, stock, stock cube, fish sauce, oyster sauce,
+    worcestershire, mustard, ketchup, curry paste, pasta, olive, caper`,
+  inASauce: "cornstarch, garlic, ginger, chilli, citrus, @drink",
+  /** Drinks up what it is cooked in. */
+  thirsty: "lentil, dal, split pea, oat, barley, polenta",
+  setting: "gelatin, agar",
+  /** Softened in hot water, and not boiled. */
+  steepedGrain: "couscous, bulgur, rice noodle, glass noodle",
+  /** Sold cured or smoked, and still raw. */
+  curedRaw: "bacon, gammon, ham hock",
   /** What a bake stands or falls by. */
   structure: `${FLOUR}, ${FAT}, -cooking spray, sugar, egg, milk, plant milk, buttermilk, yogurt, baking powder, baking soda,
     yeast, cocoa`,

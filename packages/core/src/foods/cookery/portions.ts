@@ -9,6 +9,7 @@ export const mostGramsOf: (food: Food) => number | undefined = foodAttribute<num
     6,
     "chilli flake, turmeric, pepper, white pepper, cardamom, allspice, star anise, bay leaf, almond extract",
   ],
+  [8, "chilli powder, cinnamon, ground ginger, mixed spice, five spice"],
   [12, "salt, baking powder, yeast, vanilla, stock cube"],
   [18, "@spice"],
   [45, "garlic, ginger, fish sauce, worcestershire, sesame oil, mustard"],

@@ -23,6 +23,7 @@ const WORDING = {
 
   // In and out of the pan
   water: "water",
+  unnamedLiquid: "liquid, wet/remaining/other/all ingredient, everything, ice, bain marie",
   toTheBoil: "to a/the? gentle/rolling/low/full? boil/simmer",
   /** It adds no time on the heat. */
   checked: "cook it/them longer, check that",
@@ -32,7 +33,9 @@ const WORDING = {
   baked: "bake, baking, oven",
   ovenSet: `hot/moderate/low/warm/slow/medium/cool oven, highest/hottest/maximum/lowest setting/temperature/heat,
     as hot/high as, broil, broiler, coals, or grill/fry/broil/barbecue, grill/fry it/them? or`,
-  liftedOut: `aside, lift/take/scoop it/them? out, on/to/onto a plate, remove to/from/and/with/it/them,
+  aside: "aside",
+  pushed: "push, move, slide",
+  liftedOut: ` lift/take/scoop it/them? out, on/to/onto a plate, remove to/from/and/with/it/them,
     remove the meat/chicken/beef/pork/lamb/piece`,
   toppedWith: "top/finish/garnish with",
   withItsLeaves: "leaf and all, with/including/and the/its/their? leaf, the leaf",
@@ -58,8 +61,8 @@ const WORDING = {
   elsewhere:
     "meanwhile, separate/another/second/different small/large/frying? pan/saucepan/pot/skillet",
   /** What a step may call the one meat of a dish. */
-  theMeat: `meat, bird, patty, burger, meatball, meatloaf, loaf, kofta, kebab, skewer, cutlet, chop, joint, piece,
-    thigh, breast, wing, leg, dumpling, mince`,
+  theMeat: `meat, bird, patty, burger, meatball, meatloaf, loaf, kofta, kebab, skewer, cutlet, chop, joint, thigh, breast, wing, leg, dumpling, mince`,
+  thePieces: "the piece",
   everything: "everything, it all, ingredient, mixture, filling",
 
   // Lines
@@ -84,7 +87,12 @@ const WORDING = {
   forTheTin: "dusting, rolling, surface, greasing",
   servedBeside: "serve, serving, garnish, topping, optional",
   madeSauce: "sauce, salsa, butterscotch, toffee, chutney, relish",
-  soup: "soup, chowder, bisque, broth",
+  savoury:
+    "savoury, savory, cheese, cheesy, cheddar, feta, parmesan, salty, spicy, rice cake, corn cake",
+  loaf: "meatloaf, loaf, terrine",
+  wholeFish: "whole, side",
+  churned: "churn, ice cream maker/machine",
+  pizzaOven: "pizza/wood/outdoor fired? oven",
   /** The line says what it is for, and needs no step. */
   ownUse:
     "to serve/taste/garnish/finish/decorate/top/dust/drizzle/grease, for, optional, garnish, as needed",
@@ -103,6 +111,8 @@ const WORDING = {
   forMonths: "month, year, winter, indefinitely",
   madeSafe: "pressure can/canner/canning, ferment/fermented/fermenting/fermentation, burp, airlock",
   marinade: "marinade, marinating liquid/juice",
+  theRest: "remaining, rest of",
+  aShare: "half of? the, some/most/third of the",
   keptBack: "reserve, aside, keep back, divide, save",
   untouched: "fresh/unused/clean marinade, not touched",
   inShell: "in the/their/its shell, whole egg, unpeeled",
