@@ -1,3 +1,4 @@
+export { ALLERGEN_NAMES, DIET_NAMES } from "../foods";
 export {
   type BodyBreach,
   type Breach,
@@ -15,8 +16,6 @@ export {
 } from "./in-force";
 export { readRules } from "./read-rules";
 export {
-  ALLERGEN_NAMES,
-  DIET_NAMES,
   distinctRules,
   isSameRule,
   type Rule,

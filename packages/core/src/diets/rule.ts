@@ -17,15 +17,6 @@ export type Rule = {
   spares?: readonly string[];
 };
 
-export const DIET_NAMES = ["vegetarian", "vegan", "pescatarian", "halal", "kosher"] as const;
-
-/** The fourteen of UK and EU labels, as Settings offers them. "Nuts" takes in peanuts. */
-// biome-ignore format: a list of words reads best as a paragraph
-export const ALLERGEN_NAMES = [
-  "nuts", "peanuts", "dairy", "egg", "gluten", "soya", "sesame", "fish", "crustaceans", "molluscs",
-  "celery", "mustard", "lupin", "sulphites",
-] as const;
-
 export const ruleFor = ({ name, kind, covers }: Avoidable): Rule =>
   kind === "diet"
     ? {

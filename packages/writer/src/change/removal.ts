@@ -1,5 +1,5 @@
 import { breachesInBody, breachesOf, type Rule } from "@recipe-writer/core/diets";
-import { describeName, normName } from "@recipe-writer/core/foods";
+import { describeName, normName, STRUCTURAL_PARTS } from "@recipe-writer/core/foods";
 import { formatIngredient } from "@recipe-writer/core/lines";
 import { createLinker } from "@recipe-writer/core/links";
 import { FAILURE_MESSAGES } from "@recipe-writer/core/protocol";
@@ -14,14 +14,13 @@ import type { FindUnwanted } from "./without-foods";
 const breaks = (rules: Rule[], line: Ingredient): boolean =>
   breachesOf(rules, formatIngredient(line)).length > 0 && breachesOf(rules, line.name).length > 0;
 
-/** What holds a dish together. Such a line needs another in its place, which only a model can choose. */
-const STRUCTURAL = ["#gluten", "wheat", "#milk", "#lactose", "#egg"];
-
+/** Flour or a diet's meat needs another food in its place, which only a model can choose. */
 const canBeDropped = (line: Ingredient, { asked }: Demands): boolean =>
   breaks(asked, line) &&
   !breaks(
     asked.filter(
-      ({ kind, covers }) => kind === "diet" || covers.some((part) => STRUCTURAL.includes(part)),
+      ({ kind, covers }) =>
+        kind === "diet" || covers.some((part) => STRUCTURAL_PARTS.includes(part)),
     ),
     line,
   );

@@ -91,7 +91,11 @@ const isPieceOfCheese: Test = ({ from, known }, words) =>
   isPieceOf(known.id, knownAs([joinedBefore(words, from)?.key ?? ""])?.food?.shelf ?? "tool") &&
   !makeupOf(known).parts.has("#meat");
 
+/** "Good for a nut allergy" has no nuts. */
+const namesAnAllergy: Test = ({ to }, words) =>
+  /^(?:allerg|intoleran)/.test(joinedAt(words, to + 1)?.plain ?? "");
+
 export const isFigureOfSpeech: Test = (...place) =>
-  [namesATool, isVerb, isAdjective, isLikeness, onlyCounts, isPieceOfCheese].some((test) =>
-    test(...place),
+  [namesATool, namesAnAllergy, isVerb, isAdjective, isLikeness, onlyCounts, isPieceOfCheese].some(
+    (test) => test(...place),
   );

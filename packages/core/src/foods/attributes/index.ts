@@ -13,5 +13,5 @@ export { contentsOf, foodsNamedIn, isWhollyKnown, type NamedFood } from "./foods
 export { allWithRows } from "./lexicon";
 export { isAnimal, type Risk, riskOf } from "./risk";
 export { isSlipOf, withSingleLetters } from "./slips";
-export { WIDER_BESIDE } from "./tables/groups";
+export { ALLERGEN_NAMES, DIET_NAMES, STRUCTURAL_PARTS, WIDER_BESIDE } from "./tables/groups";
 export { type Avoidable, avoidableNamed, type WishWord, wishWordsOf } from "./wish-words";

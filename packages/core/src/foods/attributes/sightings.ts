@@ -1,9 +1,10 @@
 import { isSmallWord } from "../language/nouns";
 import { LONGEST_NAME_WORDS } from "../vocabulary";
 import { wordSet } from "../word-set";
-import { type Known, knownAs } from "./lexicon";
+import { type Known, knownAs, knownNamed } from "./lexicon";
 import { isAmong, isNumber, joinedAt, joinedBefore, type Word } from "./phrase-words";
 import { knownButMisspelt } from "./slips";
+import { TELLING_ENDINGS, TELLING_WORDS } from "./tables/context-words";
 
 /** A known name over the words `from` to `to`, both included. */
 export type Sighting = { known: Known; from: number; to: number };
@@ -38,7 +39,6 @@ export const longestFrom = (words: Word[], from: number): Sighting | undefined =
 };
 
 const LONGEST_COMPOUND = 24;
-const ADJECTIVE_ENDING = /(?:y|ed)$/;
 
 /** The foods in a word that no table lists: "prawnburger", "almondy", "wallnut". */
 const foodsInWord = ({ key }: Word, before: Word | undefined): Known[] => {
@@ -46,15 +46,18 @@ const foodsInWord = ({ key }: Word, before: Word | undefined): Known[] => {
     knownButMisspelt(key) ??
     (before && key.length > SHORTEST_HALF * 2 ? knownButMisspelt(before.key + key) : undefined);
   if (misspelt) return [misspelt];
-  const stem = key.replace(ADJECTIVE_ENDING, "");
-  const flavour = stem === key ? undefined : knownAs([stem]);
-  if (flavour?.food?.shelf === "nut") return [flavour];
-  if (key.length > LONGEST_COMPOUND) return [];
-  for (let cut = key.length - SHORTEST_HALF; cut >= SHORTEST_HALF; cut--) {
+  for (
+    let cut = Math.min(key.length, LONGEST_COMPOUND) - SHORTEST_HALF;
+    cut >= SHORTEST_HALF;
+    cut--
+  ) {
     const [first, second] = [knownAs([key.slice(0, cut)]), knownAs([key.slice(cut)])];
     if (first && second) return [first, second];
   }
-  return [];
+  const told =
+    TELLING_WORDS.find((name) => key.includes(name)) ??
+    TELLING_ENDINGS.find((name) => key.endsWith(name));
+  return told ? [knownNamed(told)] : [];
 };
 
 /**

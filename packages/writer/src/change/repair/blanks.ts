@@ -17,7 +17,7 @@ export type Blank = {
 };
 
 const QUANTITY_RULE = '[1-9] [0-9]{0,3} ("/" [2-8])?';
-const UNITS = ["g", "ml", "tsp", "tbsp", "cup", "cups", "oz", "lb", "cloves", "slices", "sprigs"];
+const UNITS = ["g", "ml", "tsp", "tbsp", "cup", "cups", "oz", "lb"];
 
 const anyOf = (texts: string[]): string => `(${texts.map(literal).join(" | ")})`;
 

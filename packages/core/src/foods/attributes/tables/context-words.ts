@@ -75,3 +75,10 @@ export const ADDING_WORDS = [
   { word: "creamy", food: "dressing", adds: "cream" },
   { word: "creamed", food: "greens", adds: "cream" },
 ];
+
+/** An unknown word that ends in one of these is one: "oarfish", "cobnut", "mettwurst". */
+export const TELLING_ENDINGS = "fish nut wurst bread milk cheese flour noodle sausage".split(" ");
+
+/** An unknown word that holds one of these anywhere has it: "almondy", "hazelnutella". */
+export const TELLING_WORDS = `almond walnut hazelnut pistachio cashew peanut pecan macadamia sesame
+  prawn shrimp lobster`.split(/\s+/);

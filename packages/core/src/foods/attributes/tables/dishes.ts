@@ -54,13 +54,15 @@ carbonara: pasta, egg, guanciale, pecorino
 amatriciana, gricia: pasta, guanciale, pecorino
 puttanesca, nicoise, pissaladiere, janssons temptation: anchovy, olive
 bolognese/bolognese sauce/bolognaise, ragu/ragout, spag bol, sloppy joe, picadillo, con carne,
-  chilli con carne, cottage pie: beef, onion, tomato, celery
+  chilli con carne: beef, onion, tomato, celery
 moussaka, pastitsio: lamb, beef, bechamel, egg, cheese
-shepherds pie, hotpot, irish stew, scotch broth, rogan josh, keema, nihari, haleem, kleftiko,
+hotpot, irish stew, scotch broth, rogan josh, keema, nihari, haleem, kleftiko,
   navarin, mansaf, harira, cawl, kibbeh, lahmacun, shawarma, kebab, kabob, bobotie: lamb
 risotto, gratin, dauphinoise, parmigiana, aligot, saganaki, caprese, greek salad, nachos, enchilada,
   pupusa, elote, esquites, poutine, chile relleno, pao de queijo, mash, mashed potato, colcannon,
   champ, duchess potato: cheese, butter
+shepherds pie: lamb, mash
+cottage pie: beef, mash
 tartiflette, cobb salad, wedge salad: bacon, cheese
 stroganoff, beef wellington, wellington, cheeseburger, cheesesteak, reuben, salisbury steak: beef,
   wheat, cream

@@ -109,3 +109,15 @@ export const SHORTHANDS: Record<string, string> = {
 
 /** Words that take in more beside another. */
 export const WIDER_BESIDE = [{ name: "fish", beside: "meat", means: "seafood" }];
+
+export const DIET_NAMES = DIETS.map(({ name }) => name);
+
+/** The fourteen of UK and EU labels, as Settings offers them. "Nuts" takes in peanuts. */
+// biome-ignore format: a list of words reads best as a paragraph
+export const ALLERGEN_NAMES = [
+  "nuts", "peanuts", "dairy", "egg", "gluten", "soya", "sesame", "fish", "crustaceans", "molluscs",
+  "celery", "mustard", "lupin", "sulphites",
+] as const;
+
+/** What holds a dish together, so that it needs something else in its place. */
+export const STRUCTURAL_PARTS = ["#gluten", "wheat", "#milk", "#lactose", "#egg"];

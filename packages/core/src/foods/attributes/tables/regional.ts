@@ -16,6 +16,9 @@ barnsley chop, scrag end, cabrito, chevon, kid goat, agnello, kuzu eti, pinnekjo
   awarma: #meat, meat
 fryer chicken, silkie, supreme of chicken, confit de canard, gesier, turducken,
   peking duck: poultry
+emu, donkey, sheep, animal fat, soup bone, stock bone, sausage casing, natural casing: #meat, meat
+capelin, conger, grenadier, scad, burbot, cusk, dentex, sheepshead, pangas: fish
+crab substitute: crab stick
 lardy cake, hot water crust: lard, wheat
 alici, acciughe, anchois, merluza, dorada, lubina, loup de mer, rouget, rascasse, cabillaud, saumon,
   thon, salmone, atun, mojama, ventresca, sardinha, matjes, surstromming, sable fish, whitefish,
@@ -51,6 +54,7 @@ dudh/doodh, makkhan, basundi, mattha, kumis, laban, leben, viili, ymer, ryazhenk
   curd cheese, eagle brand, nido, coffeemate, reddi wip, squirty cream, half n half, chobani, fage,
   actimel, activia, danone, yoplait, anchor butter, clover spread, flora buttery, land o lakes,
   beurre manie: #milk
+petit suisse, faisselle, picodon, salers, fontal, sainte maure: cheese
 cornetto, haagen dazs, ben and jerry, viennetta, choc ice, soft serve, spumoni, cassata: ice cream
 `;
 
@@ -60,6 +64,7 @@ gianduiotto/gianduiotti, nocilla, nutino, hanuta, toffifee, mozartkugel, cremino
 almendra, mandorla/mandorle, mandelmassa, marzapane, massepain, mazapan, pasta reale,
   horchata de almendra, ghoriba, sohan, tant pour tant, jordan almond, badami, bitter almond, noyau,
   crema di mandorle, nougat de montelimar, mandelbrot, kourabiedes, panellet, sharbat badam: almond
+apricot kernel: almond
 avellana, haselnuss, nocciole, findik: hazelnut
 noix, noce/noci, nuez/nueces, nuss, ceviz, walnuss, churchkhela, potica, melomakarona,
   karydopita: walnut, #tree nuts
@@ -95,6 +100,7 @@ tsampa, talbina, bere meal, barleycup, postum, malta drink, orzotto: barley
 `;
 
 const OTHERS = `
+soia, mukimame: soya
 doufu, dubu, tahu, tokwa, tau kwa, tau pok, taho, douhua, koyadofu, ganmodoki, atsuage, fuzhu, furu,
   nam yue, cheonggukjang, tamari soy, kinema, nutrela, meal maker, sojaschnetzel, soja, alpro: soya
 kikkoman, toyo, kecap, kecap asin, si ew, nuoc tuong, usukuchi, koikuchi, shiro shoyu: soy sauce

@@ -147,6 +147,6 @@ ribeye, stewing beef, ground beef, short rib: beef
 lamb rump: lamb
 prosciutto, black forest ham: ham
 devon cream, devon custard: cream
-pleasant, peasant, unicorn, abundance, founder, special, tandoor, thermador, surgeon, wafer thin,
+pleasant, peasant, selfish, standoffish, unicorn, abundance, founder, special, tandoor, thermador, surgeon, wafer thin,
   hamper, nutshell, nutrition, buttercup, butterfly: -
 `;
