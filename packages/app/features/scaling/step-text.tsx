@@ -12,6 +12,9 @@ type StepTextProps = Pick<RecipeBody, "ingredients" | "servings"> & {
   className?: string;
 };
 
+/** A number must not end a line without its unit. */
+const unbroken = (amount: string): string => amount.replace(" ", "\u00a0");
+
 /** A step's words. An amount written for other servings is struck out, beside the right one. */
 export const StepText = ({ step, className, ...scale }: StepTextProps): ReactElement => {
   const { units } = useAtomValue(settingsAtom);
@@ -32,7 +35,7 @@ export const StepText = ({ step, className, ...scale }: StepTextProps): ReactEle
               <Span className="line-through">{was}</Span>{" "}
             </Span>
           )}
-          {was ? <Span className="font-bold">{text}</Span> : shown(text)}
+          {was ? <Span className="font-bold">{unbroken(text)}</Span> : shown(text)}
         </Fragment>
       ))}
     </Text>

@@ -7,7 +7,7 @@ import { ADVERB, END, PREPARATION, PROCESS, SIZE, UNIT_QUALIFIER } from "./words
 const DIMENSION = `${NUMBER}[ -]?(?:inch|in\\.?|cm|mm|["”])(?:[ -](?:thick|long|wide))?(?: (?:cubes?|cubed|pieces?|slices?|dice|chunks?))?`;
 const SHAPE = `${descriptorPattern("build")}(?= ${PHRASES.SIZED_BY_BUILD})`;
 /** The "or 2 large" of "4 small or 2 large leeks". */
-const OTHER_COUNT = `or (?:${NUMBER}|${NUMBER_WORD})(?:${RANGE_JOIN}${NUMBER})?(?: ${SIZE})?`;
+const OTHER_COUNT = `or (?:${NUMBER}|${NUMBER_WORD})(?:${RANGE_JOIN}${NUMBER})? ${SIZE}`;
 
 const ASIDE = atStart(
   `${BRACKETED}|(?:${SIZE}|${DIMENSION}|${SHAPE}|${OTHER_COUNT}|${descriptorPattern("fullness")}|optional)${END}`,

@@ -1,5 +1,5 @@
 import type { Ingredient, UnitSystem } from "../schemas";
-import { findMeasures, findUnit, formatAmount } from "../units";
+import { findMeasures, findUnit, formatAmount, quantityAtStart } from "../units";
 import { atStart } from "./draft";
 import { nameForCount } from "./inflect";
 import { appendRemark, joinNote, splitNote } from "./note";
@@ -10,13 +10,19 @@ type Shown = Pick<Ingredient, "name"> & Partial<Ingredient>;
 
 const OPENINGS = atStart(`(?:${OPENING}(?: |$)){0,2}`);
 
+/** The count that the name follows: in "4 small or 1 large leek", the second. */
+const countOf = ({ quantity = 0, quantityMax, ...line }: Partial<Ingredient>): number => {
+  const { lead } = splitNote(line);
+  const other = quantityAtStart(/ or (.*)/.exec(lead)?.[1] ?? "");
+  return other?.quantityMax ?? other?.quantity ?? quantityMax ?? quantity;
+};
+
 /** A name keeps its spelling until scaling takes its count across one. */
-const shownName = ({ name, quantity = 0, quantityMax, unit, asWritten }: Shown): string => {
+const shownName = (line: Shown): string => {
+  const { name, unit, noteLeads, asWritten } = line;
   if (unit || !asWritten) return name;
-  const count = quantityMax ?? quantity;
-  const isPlural = count > 1;
-  const wasPlural = (asWritten.quantityMax ?? asWritten.quantity) > 1;
-  return isPlural === wasPlural ? name : nameForCount(name, count);
+  const count = countOf(line);
+  return count > 1 === countOf({ noteLeads, ...asWritten }) > 1 ? name : nameForCount(name, count);
 };
 
 /** The writer's own "(5 oz)" beats our conversion, and "1 lb plus 4 oz" must not be half converted. */

@@ -7,14 +7,14 @@ import { readName, readUnitAfterName } from "./name";
 import { joinNote } from "./note";
 import { readOpening, readQuantity } from "./quantity";
 import { tidy } from "./tidy";
-import { readOunces, readSecondMeasure, readUnit } from "./unit";
+import { readSecondMeasure, readSmallerPart, readUnit } from "./unit";
 
 const inTurn =
   (...stages: Stage[]): Stage =>
   (start) =>
     stages.reduce((draft, stage) => stage(draft), start);
 
-const readAmount = inTurn(readOpening, readQuantity, readUnit, readOunces, readSecondMeasure);
+const readAmount = inTurn(readOpening, readQuantity, readUnit, readSmallerPart, readSecondMeasure);
 const readFood = inTurn(readDescriptors, readName, readUnitAfterName);
 
 const draftOf = (rest: string): Draft => ({ rest, before: [], after: [] });
@@ -59,7 +59,8 @@ const toFields = ({
   ...(quantityMax !== undefined && { quantityMax }),
   ...(unit !== undefined && { unit }),
   ...joinNote(before, after),
-  scalable: quantity !== undefined,
+  // "1 tbsp butter per pancake" holds for any number of pancakes.
+  scalable: quantity !== undefined && !after[0]?.startsWith("per "),
 });
 
 const LONGEST_LINE_CHARS = LIMITS.nameChars + LIMITS.stepChars;

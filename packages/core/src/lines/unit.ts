@@ -1,5 +1,5 @@
 import { PHRASES } from "../foods";
-import { findUnit, measureAtStart, ouncesAtStart, unitAtStart, unitForCount } from "../units";
+import { findUnit, measureAtStart, smallerPartAtStart, unitAtStart, unitForCount } from "../units";
 import { atStart, BRACKETED, type Draft, moveBefore, type Stage, skip } from "./draft";
 import { UNIT_ORIGIN, UNIT_QUALIFIER } from "./words";
 
@@ -72,11 +72,13 @@ const withCountInPack: Stage = (draft) => {
 };
 
 /** "1 lb 4 oz" is one weight. */
-export const readOunces: Stage = (draft) => {
-  const ounces =
-    draft.unit === "lb" && !draft.quantityMax ? ouncesAtStart(` ${draft.rest}`) : undefined;
-  const rest = ounces && skip(` ${draft.rest}`, ounces.text);
-  return rest ? { ...draft, quantity: (draft.quantity ?? 0) + ounces.quantity, rest } : draft;
+export const readSmallerPart: Stage = (draft) => {
+  const text = ` ${draft.rest}`;
+  const part = draft.quantityMax ? undefined : smallerPartAtStart(text, draft.unit);
+  const rest = part && skip(text, part.text);
+  return rest && draft.quantity
+    ? { ...draft, quantity: draft.quantity + part.quantity, rest }
+    : draft;
 };
 
 export const readUnit: Stage = (draft) => {

@@ -36,7 +36,7 @@ export const APPROXIMATELY = anyOf(
 
 /** Where a remark begins even though no comma marks it. */
 export const REMARK_START = anyOf(String.raw`for, plus, such as, like, e\.g\.?, preferably, ideally,
-  optional, divided, about, approx(?:\.|imately)?, weighing, each, (?:at )?room temp(?:erature)?,
+  optional, divided, about, approx(?:\.|imately)?, weighing, each, per, (?:at )?room temp(?:erature)?,
   (?:or (?:more |less )?)?(?:to taste|(?:as|if) (?:needed|required|desired|necessary)), or (?:more|less|so),
   if, to (?:serve|garnish|decorate|finish|cover|coat|dust|season|glaze|top|drizzle|sprinkle|grease|fry|brush|make|thin),
   (?:mixed|dissolved|blended|combined|soaked) (?:with|in)`);

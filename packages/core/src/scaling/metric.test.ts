@@ -10,6 +10,8 @@ test.each([
   ["3 pounds potatoes", "1.35 kg potatoes"],
   ["8 oz cream cheese", "225 g cream cheese"],
   ["1 (14 oz) can tomatoes", "1 (400 g) can tomatoes"],
+  ["1 15-ounce can black beans", "1 × 425 g can black beans"],
+  ["2 oz vodka", "60 ml vodka"],
   ["1 stick butter", "115 g butter"],
   ["1 cup (250 ml) stock", "250 ml stock"],
   ["Add a cup of rice and 2 tbsp oil.", "Add 190 g of rice and 2 tbsp oil."],

@@ -48,6 +48,9 @@ const converted = (amount: Amount, food: Food | undefined): Amount => {
           : Math.round(inches * size);
     return { ...mapAmount(amount, toLength), unit: isThin ? "mm" : "cm" };
   }
+  // An ounce of vodka is a fluid one.
+  if (findUnit(amount.unit)?.name === "oz" && food?.shelf === "drink" && isPoured(food))
+    return converted({ ...amount, unit: "fl oz" }, food);
   const grams =
     kind === "mass"
       ? size
@@ -104,7 +107,12 @@ const swapAt = (text: string, tags: readonly Tag[], at: number): Swap | undefine
   const { packSize, start, end } = tag;
   if (packSize && isCustomary(packSize.unit)) {
     const size = formatAmount(converted(packSize, undefined));
-    return swapOf(text, start, end, tag.text.replace(packSize.text, size));
+    return swapOf(
+      text,
+      start,
+      end,
+      tag.text.replace(packSize.text, size).replace(/^([\d/]+) (?=\d)/, "$1 × "),
+    );
   }
   const food = tag.kind === "amount" ? tag.of?.food : undefined;
   const unit = unitAt(tags, at, tag, text);

@@ -23,6 +23,11 @@ test.each([
   ["dinner with 2 eggs for 3 people", 3],
   ["soup for 4 hungry adults and no onions", 4],
   ["risotto for 2 with mushrooms", 2],
+  ["we are 5 tonight", 5],
+  ["a couple and two kids", 4],
+  ["for 2 couples", 4],
+  ["cooking for myself", 1],
+  ["instead of 4 people make it for 2", 2],
   ["me and 3 friends", 4],
 ])("%j asks for %i", (text, servings) => {
   expect(servingsAskedFor(text)).toBe(servings);

@@ -8,8 +8,8 @@ export {
   type Measure,
   type Mention,
   measureAtStart,
-  ouncesAtStart,
   quantityAtStart,
+  smallerPartAtStart,
   unitAtStart,
 } from "./measure";
 export { NUMBER, NUMBER_WORD, RANGE_JOIN, readNumber, withoutDust } from "./numbers";

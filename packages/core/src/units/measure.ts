@@ -1,5 +1,5 @@
-import { NUMBER, NUMBER_WORD, RANGE_JOIN, readNumber } from "./numbers";
-import { type Unit, unitSpelled } from "./table";
+import { NUMBER, NUMBER_WORD, RANGE_JOIN, readNumber, withoutDust } from "./numbers";
+import { findUnit, type Unit, unitSpelled } from "./table";
 
 /** An amount as a recipe stores it. No unit means a count. */
 export type Amount = { quantity?: number; quantityMax?: number; unit?: string };
@@ -80,11 +80,17 @@ export const measureAtStart = (text: string): Measure | undefined => {
   return unit ? { ...number, unit, text: number.text + gap + unit } : number;
 };
 
-/** The " 4 oz" that goes on from a weight in pounds, as a part of a pound. */
-export const ouncesAtStart = (text: string): Measure | undefined => {
-  const ounces = text.startsWith(" ") ? measureAtStart(text.slice(1)) : undefined;
-  const isPart = ounces && unitSpelled(ounces.unit ?? "")?.name === "oz" && ounces.quantity < 16;
-  return isPart ? { quantity: ounces.quantity / 16, text: ` ${ounces.text}` } : undefined;
+const PART_UNITS: Record<string, string | undefined> = { lb: "oz", kg: "g", l: "ml" };
+
+/** The " 4 oz" of "1 lb 4 oz" or the " 200 g" of "1 kg 200 g", as a part of the larger unit. */
+export const smallerPartAtStart = (text: string, unit: string | undefined): Measure | undefined => {
+  const whole = findUnit(unit);
+  const part = text.startsWith(" ") ? measureAtStart(text.slice(1)) : undefined;
+  const smaller = findUnit(part?.unit);
+  if (!part || !whole?.size || !smaller?.size || PART_UNITS[whole.name] !== smaller.name)
+    return undefined;
+  const quantity = withoutDust((part.quantity * smaller.size) / whole.size);
+  return quantity < 1 ? { quantity, text: ` ${part.text}` } : undefined;
 };
 
 /** Every number in running text, with its unit if it has one. */

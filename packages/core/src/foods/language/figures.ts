@@ -4,7 +4,7 @@ import {
   type Measure,
   measureAtStart,
   NUMBER_WORD,
-  ouncesAtStart,
+  smallerPartAtStart,
   unitAtStart,
 } from "../../units";
 import { findFoods, findTools } from "../mentions";
@@ -68,8 +68,10 @@ const unitAfterNumber = (text: string): UnitWords | undefined => {
 const isWeightOrVolume = (unit: string | undefined): boolean =>
   ["mass", "volume"].includes(findUnit(unit)?.kind ?? "");
 
+type PackSize = { packSize: Measure; length: number };
+
 /** The size after a count: " x 400 g", " (14 oz)", " 6-ounce", with any twin: "400g/14oz". */
-const packSizeAtStart = (text: string): { packSize: Measure; length: number } | undefined => {
+const packSizeAtStart = (text: string): PackSize | undefined => {
   const join = BEFORE_A_PACK_SIZE.exec(text)?.[0] ?? "";
   const packSize = join ? measureAtStart(text.slice(join.length)) : undefined;
   if (!packSize || !isWeightOrVolume(packSize.unit)) return undefined;
@@ -81,11 +83,22 @@ const packSizeAtStart = (text: string): { packSize: Measure; length: number } | 
   };
 };
 
+/** The size after a pack, "a can (400 ml)", or after pieces that say so: "2 slices (30 g each)". */
+const sizeAfterUnit = (text: string, unit: string | undefined): PackSize | undefined => {
+  const [whole, size = "", each] = /^ \(([^()]{1,16}?)( each)?\)/.exec(text) ?? [];
+  const packSize = measureAtStart(size);
+  const kind = findUnit(unit)?.kind;
+  const isOfOne = kind === "pack" || (kind === "piece" && each);
+  return whole && isOfOne && packSize && isWeightOrVolume(packSize.unit)
+    ? { packSize, length: whole.length }
+    : undefined;
+};
+
 /** The end of "a cup and a half" or of "1 lb 4 oz". */
 const remainderAtStart = (text: string, unit: string | undefined): Measure | undefined => {
   const half = AND_A_HALF.exec(text)?.[0];
   if (half) return { quantity: 0.5, text: half };
-  return findUnit(unit)?.name === "lb" ? ouncesAtStart(text) : undefined;
+  return smallerPartAtStart(text, unit);
 };
 
 const figureAtStart = (text: string): Read | undefined => {
@@ -103,13 +116,14 @@ const figureAtStart = (text: string): Read | undefined => {
     return undefined;
   }
   const more = unit && remainderAtStart(text.slice(end), unit.unit);
+  const trailing = sized ? undefined : sizeAfterUnit(text.slice(end), unit?.unit);
   return {
     ...range,
     ...unit,
-    ...(sized && { packSize: sized.packSize }),
+    packSize: (sized ?? trailing)?.packSize,
     quantity: range.quantity + (more?.quantity ?? 0),
     isImplied: !written,
-    length: end + (more?.text.length ?? 0),
+    length: end + (more?.text.length ?? trailing?.length ?? 0),
   };
 };
 

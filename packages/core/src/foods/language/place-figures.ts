@@ -118,14 +118,28 @@ const isForEachPiece: Rule = ({ after, before, earlier }) => {
 };
 
 /** "Ladle ¼ cup of batter into the pan" makes one pancake of many. "Reserve 1 cup of it" does not. */
-const isOneScoop: Rule = ({ figure, noun, before }) => {
+const isOneScoop: Rule = ({ figure, noun, before, after }) => {
   if (!PORTIONED.has(noun) || before.some((tag) => does(tag, "removes") || does(tag, "mixes")))
     return false;
   const isSpoonful = /^(?:tsp|tbsp)$/.test(findUnit(figure.unit)?.name ?? "");
-  return isSpoonful || SPOONED_OUT.has(noun) || before.some((tag) => does(tag, "portions"));
+  const isPutBy = after.some((tag) => SERVING_WARE.has(nounOf(tag)));
+  return (
+    isSpoonful || (SPOONED_OUT.has(noun) && !isPutBy) || before.some((tag) => does(tag, "portions"))
+  );
 };
 
-const countsNoKnownFood: Rule = (setting) => !isMeasured(setting) && !setting.food;
+/** The 2 of "the juice of 1 lemon and the zest of 2". */
+const leavesOutItsFood: Rule = ({ before, phrase, earlier }) =>
+  isWord(before[0], "of") &&
+  phrase.length === 0 &&
+  earlier.some((tag) => tag.kind === "amount" && !tag.unit);
+
+/** "Half a tin of water" is an amount, though water is no listed food. */
+const fillsAPack: Rule = (setting) =>
+  setting.unitKind === "pack" && saysOf(setting) && !setting.figure.isImplied;
+
+const countsNoKnownFood: Rule = (setting) =>
+  !isMeasured(setting) && !setting.food && !leavesOutItsFood(setting) && !fillsAPack(setting);
 
 type Reading = "size" | "number" | "unknown" | AmountTag["role"];
 

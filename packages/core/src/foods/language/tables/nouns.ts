@@ -28,7 +28,9 @@ export const SHAPED = wordSet(`ball patty burger meatball kofta kebab skewer cak
   muffin cupcake scone`);
 
 /** What one person is served in. */
-export const SERVING_WARE = wordSet("bowl plate glass ramekin cup mug jar dish container");
+export const SERVING_WARE = wordSet(
+  "bowl plate glass ramekin cup mug jug jar dish container case liner",
+);
 
 /** A measure before one of these is its size: a 2 litre dish, a 12-hole tin. */
 export const VESSELS = wordSet(`pan saucepan skillet tin dish tray sheet pot bowl basin jug mold
