@@ -3,7 +3,6 @@ export { scaleBody } from "./scale-body";
 export { findServingsAsked, servingsAskedFor } from "./servings-asked";
 export {
   applyRewording,
-  otherServingsOf,
   stepAtServings,
   stepPieces,
   stepsToReword,

@@ -1,7 +1,8 @@
 import * as fc from "fast-check";
 import { formatIngredient, readIngredientLine } from "../lines";
 import { recipeBodySchema } from "../schemas";
-import { applyRewording, otherServingsOf, scaleBody, stepsToReword, withWrittenSteps } from ".";
+import { applyRewording, scaleBody, stepsToReword, withWrittenSteps } from ".";
+import { otherServingsOf } from "./steps";
 
 const idOf = (count) => `${String(count).padStart(8, "0")}-0000-4000-8000-000000000000`;
 
