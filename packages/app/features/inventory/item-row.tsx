@@ -25,10 +25,10 @@ export type ItemRowProps = {
 
 export const ItemRow = ({ item, units, now, isDragged, onEdit }: ItemRowProps): ReactElement => {
   const isOut = isRunOut(item);
-  const doubt = !isOut && isOld(item, now) && `Still have it? It is ${ageText(item, now)}`;
+  const doubt = !isOut && isOld(item, now) && `Still good? (${ageText(item, now)})`;
   const remark = isOut
     ? undefined
-    : [item.note, item.used && "cooked with since"].filter(Boolean).join(", ");
+    : [item.note, item.used && item.quantity && "some used since"].filter(Boolean).join(", ");
   const stock = isOut ? "" : stockText(item, units);
 
   return (

@@ -11,7 +11,7 @@ import { Button, EmptyState, IconButton, Notice, Spinner, Text } from "@recipe-w
 import { Refrigerator, ShoppingCart } from "@recipe-writer/ui/icons";
 import { router } from "expo-router";
 import { useAtomValue } from "jotai";
-import { type ReactElement, useMemo } from "react";
+import { type ReactElement, useMemo, useState } from "react";
 import { ScrollView, View } from "react-native";
 import { settingsAtom } from "../../atoms/settings";
 import { shoppingListAtom } from "../../atoms/shopping-list";
@@ -21,7 +21,7 @@ import { ShareListButton } from "../to-buy/list-buttons";
 import { useHeldRows } from "../to-buy/use-held-rows";
 import { finishShopping, tickRow } from "./actions";
 import { AddExtra } from "./add-extra";
-import { AisleList } from "./aisle-list";
+import { AisleList, type Folded } from "./aisle-list";
 import { ListedRecipes } from "./listed-recipes";
 import { shoppingAtomFor } from "./shopping-atom";
 import { useListedRecipes } from "./use-listed-recipes";
@@ -44,7 +44,9 @@ export const ShoppingScreen = (): ReactElement => {
   const { list, rows, ticks } = shopping;
   const [held, hold, release] = useHeldRows();
   const sections = aisleSections(rows, ticks, held);
-  const hasOpenRows = rows.some(isOpen);
+  const [unfolded, setUnfolded] = useState<Folded[]>([]);
+  const inSight = sections.filter(({ title }) => title !== "Tools" || unfolded.includes("Tools"));
+  const hasOpenRows = inSight.some(({ lines }) => lines.some(({ row }) => row && isOpen(row)));
   const isEmpty = list.recipes.length + list.extras.length + ticks.length === 0;
 
   const holdRows = (): void => hold(appStore.get(shoppingAtom).rows);
@@ -84,7 +86,7 @@ export const ShoppingScreen = (): ReactElement => {
           />
           <ShareListButton
             disabled={!hasOpenRows}
-            textOf={() => listAsText("Shopping list", sections, units)}
+            textOf={() => listAsText("Shopping list", inSight, units)}
           />
         </>
       }
@@ -101,7 +103,7 @@ export const ShoppingScreen = (): ReactElement => {
               tone={hasOpenRows ? "muted" : "accent"}
               className="flex-1"
             >
-              {tallyText(tallyOf(rows, rows)) || "Nothing left to get"}
+              {tallyText({ ...tallyOf(rows, rows), tools: 0 }) || "Nothing left to get"}
             </Text>
             <Button
               label="Done shopping"
@@ -119,6 +121,8 @@ export const ShoppingScreen = (): ReactElement => {
               rows,
               sections.flatMap(({ lines }) => lines),
             )}
+            unfolded={unfolded}
+            onFold={setUnfolded}
             held={held}
             list={list}
             recipes={recipes}

@@ -34,9 +34,9 @@ const confirm = (recipe: Recipe, ticked: ReadonlySet<string>): void => {
 };
 
 const outcomeText = ({ item, left }: Use, isTicked: boolean, units: UnitSystem): string => {
-  if (!isTicked) return left ? `Stays at ${stockText(item, units)}` : "Some is left";
+  if (!isTicked) return stockText(item, units);
   if (!left)
-    return item.quantity === undefined ? "None left" : `${stockText(item, units)} → none left`;
+    return item.quantity === undefined ? "none left" : `${stockText(item, units)} → none left`;
   const rest = lotsText(left, item.countedAt ? undefined : units);
   return `${stockText(item, units)} → ${isLowerBound(item) ? "at least " : ""}${rest} left`;
 };
@@ -57,17 +57,19 @@ const Uses = ({ recipe }: { recipe: Recipe }): ReactElement => {
           return (
             <CheckRow
               key={id}
-              label={`${name}: ${outcome}`}
+              label={outcome ? `${name}: ${outcome}` : name}
               checked={ticked.includes(id)}
-              className="py-0.5"
+              className="min-h-11 py-1"
               onChange={(checked) =>
                 setTicked(checked ? [...ticked, id] : ticked.filter((other) => other !== id))
               }
             >
-              <Text>{name}</Text>
-              <Text variant="small" tone="muted">
-                {outcome}
-              </Text>
+              <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+                <Text className="shrink">{name}</Text>
+                <Text variant="small" tone="muted">
+                  {outcome}
+                </Text>
+              </View>
             </CheckRow>
           );
         })}

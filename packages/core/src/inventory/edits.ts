@@ -72,5 +72,6 @@ export const undoChange = (kitchen: Kitchen, before: Kitchen, after: Kitchen): K
     return item === after.items[at] ? (before.items[at] ?? item) : item;
   });
   const settled = before.ticks.filter((tick) => !after.ticks.includes(tick));
-  return { ...restored, ticks: [...settled, ...kitchen.ticks] };
+  const others = kitchen.ticks.filter(({ id }) => !settled.some((tick) => tick.id === id));
+  return { ...restored, ticks: [...settled, ...others] };
 };

@@ -19,10 +19,27 @@ export {
   type Stamp,
   type Tick,
 } from "./kitchen";
-export { addLot, contentOf, type Lot, lotOf, quantityIn, shareOf, upperEnd } from "./lots";
+export {
+  addLot,
+  contentOf,
+  isMeasured,
+  type Lot,
+  lotOf,
+  quantityIn,
+  shareOf,
+  upperEnd,
+} from "./lots";
 export { lastingNote } from "./notes";
 export { purchaseName } from "./purchase-name";
 export { searchItems, sortItems } from "./search";
-export { isJarOf, isLowerBound, isSomePack, lotsOf, ONE_PACK, withLots } from "./stock";
+export {
+  isJarOf,
+  isLowerBound,
+  isRunningLow,
+  isSomePack,
+  lotsOf,
+  ONE_PACK,
+  withLots,
+} from "./stock";
 export { additionsText, ageText, itemText, keptText, lotsText, stockText } from "./text";
 export { settleTicks, settleTicksOf, untick } from "./ticks";

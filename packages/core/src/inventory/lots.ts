@@ -2,7 +2,7 @@ import { z } from "zod";
 import { countedIn } from "../foods";
 import { packSizeOf } from "../lines";
 import { type IngredientFields, maybe, quantitySchema } from "../schemas";
-import { type Amount, convertQuantity, withoutDust } from "../units";
+import { type Amount, convertQuantity, findUnit, withoutDust } from "../units";
 
 const sizeSchema = z.object({ quantity: quantitySchema, unit: maybe(z.string()) });
 
@@ -53,6 +53,9 @@ export const upperEnd = ({ quantityMax, ...lot }: Lot): Lot => ({
   quantity: quantityMax ?? lot.quantity,
 });
 
+/** Whether a lot is weighed or poured. Its `each`, if any, is then only what one cup or spoon weighs. */
+export const isMeasured = ({ unit }: Lot): boolean => findUnit(unit)?.size !== undefined;
+
 /** Tins of two sizes have no one size, and a wrong one would mislead in the shop. */
 const isSameSize = (one: Lot, other: Lot): boolean =>
   one.each && other.each
@@ -62,10 +65,13 @@ const isSameSize = (one: Lot, other: Lot): boolean =>
 /** In the first lot's unit, unless the other reads better: 0.5 kg and 250 g make 750 g. */
 export const sumLots = (first: Lot, second: Lot): Lot | undefined => {
   const added = quantityIn(second, first.unit);
-  if (added === undefined || !isSameSize(first, second)) return undefined;
-  const sum = { ...first, quantity: withoutDust(first.quantity + added) };
+  const isAlike =
+    isSameSize(first, second) && (!first.each || first.unit === second.unit || !isMeasured(first));
+  if (added === undefined || !(isAlike || isMeasured(first))) return undefined;
+  const { each: _, ...plain } = first;
+  const sum = { ...(isAlike ? first : plain), quantity: withoutDust(first.quantity + added) };
   const other = quantityIn(sum, second.unit) ?? 0;
-  const lot = sum.quantity < 1 && other >= 1 ? { ...second, quantity: other } : sum;
+  const lot = sum.quantity < 1 && other >= 1 ? { quantity: other, unit: second.unit } : sum;
   if (!first.quantityMax && !second.quantityMax) return lot;
   const top = (part: Lot): number => quantityIn(upperEnd(part), lot.unit) ?? 0;
   return { ...lot, quantityMax: withoutDust(top(first) + top(second)) };

@@ -1,4 +1,4 @@
-import { describeName, isSeasoning, isSpoon } from "../foods";
+import { describeName, isSeasoning, isSpoon, saysRunningLow } from "../foods";
 import { isOld } from "./freshness";
 import { type Addition, isRunOut, type KitchenItem } from "./kitchen";
 import { addLot, contentOf, type Lot, lotOf, shareOf, sumLots } from "./lots";
@@ -46,6 +46,10 @@ export const isSomePack = (item: KitchenItem): boolean =>
     ? item.boughtFor !== undefined
     : !item.countedAt && item.quantity > 0 && isSpoon(item.unit) && isJarOf(item.name, item as Lot);
 
+/** Whether an item that was never counted says in its note that little is left. */
+export const isRunningLow = ({ quantity, note }: KitchenItem): boolean =>
+  quantity === undefined && note !== undefined && saysRunningLow(note);
+
 export const ONE_PACK: Lot = { quantity: 1, unit: "pack" };
 
 const MOST_SPOONFULS: Lot = { quantity: 8, unit: "tbsp" };
@@ -86,6 +90,7 @@ const isCookedAway = (item: KitchenItem): boolean =>
 /** Whether what is added takes the place of the stock, and does not join it. */
 const startsAfresh = (held: KitchenItem, added: KitchenItem): boolean => {
   if (isRunOut(held) || isRunOut(added) || isSomePack(held) || isCookedAway(held)) return true;
+  if (isRunningLow(held)) return true;
   // Whoever buys spinach again, with the old in doubt, has thrown the old away.
   if (isOld(held, Date.parse(added.addedAt)) && !(held.countedAt && added.countedAt)) return true;
   const [own, other] = [lotsOf(held)[0], lotsOf(added)[0]];

@@ -2,14 +2,14 @@ import type { UnitSystem } from "../schemas";
 import { formatAmount } from "../units";
 import { DAY_MS, goodUntil, stockedTime } from "./freshness";
 import type { Addition, KitchenItem } from "./kitchen";
-import type { Lot } from "./lots";
+import { isMeasured, type Lot } from "./lots";
 
 /** "2 tbsp + 60 g", "2 tins (400 g)", "4 (150 g each)". */
 export const lotsText = (lots: Lot[], system?: UnitSystem): string =>
   lots
     .map(({ each, ...amount }) => {
       const text = formatAmount(amount, system);
-      if (!each) return text;
+      if (!each || isMeasured(amount)) return text;
       const size = formatAmount(each, system);
       return each.unit
         ? `${text} (${size}${amount.unit || amount.quantity === 1 ? "" : " each"})`

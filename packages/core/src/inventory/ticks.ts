@@ -42,6 +42,11 @@ export const settleTicks = (kitchen: Kitchen, isSettled: (tick: Tick) => boolean
   ticks: kitchen.ticks.filter((tick) => !isSettled(tick)),
 });
 
-/** What has been cooked with cannot be taken back to the shop. */
-export const settleTicksOf = (kitchen: Kitchen, itemIds: string[]): Kitchen =>
-  settleTicks(kitchen, (tick) => itemIdsOf(tick).some((id) => itemIds.includes(id)));
+/** What has been cooked with cannot be taken back. The cook's own extra, which no recipe wants, stays ticked. */
+export const settleTicksOf = (kitchen: Kitchen, itemIds: string[]): Kitchen => ({
+  ...kitchen,
+  ticks: kitchen.ticks.flatMap((tick) => {
+    if (!itemIdsOf(tick).some((id) => itemIds.includes(id))) return tick;
+    return tick.recipeIds.length === 0 ? { ...tick, additions: [] } : [];
+  }),
+});

@@ -2,6 +2,7 @@ import { countedIn, normName, wholeSoldFor } from "../foods";
 import {
   addEntries,
   isJarOf,
+  isMeasured,
   isRunOut,
   type Kitchen,
   type KitchenItem,
@@ -62,7 +63,10 @@ const purchasesFor = (row: OpenRow, kitchen: Kitchen): Purchase[] => {
     return [{ ...thing, boughtFor }];
   }
   return amounts.map(({ quantity, unit, each }) => {
-    const size = each && (each.unit ? `${lotsText([each])} each` : `of ${each.quantity}`);
+    const size =
+      each &&
+      !isMeasured({ quantity, unit }) &&
+      (each.unit ? `${lotsText([each])} each` : `of ${each.quantity}`);
     return {
       ...thing,
       quantity,

@@ -1,25 +1,17 @@
 import {
-  type Described,
-  describeAmountOf,
-  describeName,
   formsAsked,
   freezesWell,
   isCutUp,
   isFit,
   isPartOf,
   isTrueStandIn,
-  kinKeys,
   traitsAllow,
 } from "../foods";
-import {
-  answerKey,
-  type Kitchen,
-  type KitchenItem,
-  purchaseName,
-  type Question,
-} from "../inventory";
+import { answerKey, type Kitchen, type KitchenItem, type Question } from "../inventory";
+import type { ItemKind } from "../schemas";
 import { findUnit } from "../units";
 import type { Choice } from "./choices";
+import { describeChoice, describeItem, type Wanted } from "./described";
 import type { Need } from "./needs";
 
 /** An item that may serve for a need. */
@@ -58,20 +50,6 @@ const groupBy = (
   return groups;
 };
 
-const described = new WeakMap<KitchenItem, Described>();
-
-export const describeItem = (item: KitchenItem): Described => {
-  let description = described.get(item);
-  if (!description) {
-    const name = purchaseName(item);
-    const plain = describeName(name);
-    const isTinned = findUnit(item.unit)?.name === "can" && item.form !== "";
-    description = { ...plain, name, traits: isTinned ? [...plain.traits, "canned"] : plain.traits };
-    described.set(item, description);
-  }
-  return description;
-};
-
 /** Whatever a tick would store is among the forms asked, so that a ticked row is always met. */
 const fits = (item: KitchenItem, { forms, amounts }: Need, { name }: Choice): boolean => {
   if (item.form === "") return true;
@@ -86,43 +64,36 @@ type Candidate = Kin & { key: string };
 const createFinder = ({ items, answers }: Kitchen): Finder => {
   const [byName, byFood] = [groupBy(items, "normName"), groupBy(items, "foodKey")];
   const said = new Map(answers.map((answer) => [answer.key, answer]));
-  const known = new Map<string, Candidate[]>();
+  const known = new Map<Wanted, Candidate[]>();
 
-  const search = ({ kind, amounts }: Need, choice: Choice): Candidate[] => {
-    const needed = { ...describeAmountOf(choice.name, amounts[0]), name: choice.name };
-    const isImplied = needed.traits !== describeName(choice.name).traits;
-    const unit = findUnit(amounts[0]?.unit)?.name;
-    return [...kinKeys(needed)]
+  const search = (kind: ItemKind, choice: Choice, wanted: Wanted): Candidate[] =>
+    wanted.kin
       .flatMap((key) => byFood.get(key) ?? [])
       .flatMap((item) => {
         const held = describeItem(item);
-        if (!traitsAllow(needed, held)) return [];
-        const standIn: Question = {
+        if (!traitsAllow(wanted, held)) return [];
+        const needForm = item.form || wanted.food?.shelf === "herb" ? wanted.implied : undefined;
+        const standIn = {
           kind,
           need: choice.name,
           have: held.name,
           form: item.form || undefined,
-          needForm:
-            (isImplied &&
-              (item.form || needed.food?.shelf === "herb") &&
-              needed.traits.join(" ")) ||
-            undefined,
+          needForm,
         };
-        const isPart = needed.food && held.food && isPartOf(needed.food, held.food);
+        const isPart = wanted.food && held.food && isPartOf(wanted.food, held.food);
         return {
           item,
           standIn,
           key: answerKey(standIn, choice.normName, item.normName),
-          isSettled: item.kind === kind && isTrueStandIn(needed, held, unit),
+          isSettled: item.kind === kind && isTrueStandIn(wanted, held, wanted.unit),
           part: isPart ? choice.name : undefined,
         };
       });
-  };
 
   const candidates = (need: Need, choice: Choice): Candidate[] => {
-    const key = `${need.kind}|${choice.name}|${need.amounts[0] && (need.amounts[0].unit ?? "")}`;
-    const found = known.get(key) ?? search(need, choice);
-    known.set(key, found);
+    const wanted = describeChoice(need, choice);
+    const found = known.get(wanted) ?? search(need.kind, choice, wanted);
+    known.set(wanted, found);
     return found;
   };
 

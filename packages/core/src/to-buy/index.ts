@@ -1,6 +1,7 @@
 export { aisleFor } from "./aisle";
 export { roundedUp } from "./amounts";
 export { addTick, buy } from "./buy";
+export { describeChoice } from "./described";
 export type { Kin, Match } from "./finder";
 export {
   coveredRows,

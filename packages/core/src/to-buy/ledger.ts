@@ -1,6 +1,7 @@
 import {
   isJarOf,
   isLowerBound,
+  isRunningLow,
   isSomePack,
   type KitchenItem,
   type Lot,
@@ -26,15 +27,23 @@ export type Account = {
 /** The accounts of each item that a list has drawn on. An item that was never counted has none. */
 export type Ledger = Map<KitchenItem, Account[]>;
 
+const LAST_OF_A_PACK: Lot = { quantity: 0.05, unit: "pack" };
 /** 453 g is not short of a pound. */
 const NEAR_ENOUGH = 0.005;
+
+const isVague = (item: KitchenItem): boolean => isSomePack(item) || isRunningLow(item);
+
+const lotsToDrawOn = (item: KitchenItem): Lot[] => {
+  if (isRunningLow(item)) return [LAST_OF_A_PACK];
+  return isSomePack(item) ? [ONE_PACK] : lotsOf(item);
+};
 
 const accountsOf = (ledger: Ledger, item: KitchenItem): Account[] => {
   const accounts =
     ledger.get(item) ??
-    (isSomePack(item) ? [ONE_PACK] : lotsOf(item)).map((lot) => {
+    lotsToDrawOn(item).map((lot) => {
       const used = (item.used ?? []).reduce((sum, one) => sum + (shareOf(one, lot) ?? 0), 0);
-      const isRough = used > 0 || isSomePack(item);
+      const isRough = used > 0 || isVague(item);
       return { lot, held: Math.max(0, lot.quantity - used), taken: 0, parts: new Map(), isRough };
     });
   ledger.set(item, accounts);
@@ -56,7 +65,7 @@ const take = ({ match: { part }, account }: Source, quantity: number): void => {
 
 /** Only a count of a part compares with its whole: 3 yolks take 3 eggs, but 50 g of yolk is not 50 g of egg. */
 const exactShare = (amount: Lot, { match, account: { lot } }: Source): number | undefined =>
-  isSomePack(match.item) || (match.part && amount.unit) ? undefined : shareOf(amount, lot);
+  isVague(match.item) || (match.part && amount.unit) ? undefined : shareOf(amount, lot);
 
 const likelyShare = (amount: Lot, source: Source): number | undefined => {
   const { match, account } = source;

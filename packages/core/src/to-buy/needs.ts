@@ -1,4 +1,4 @@
-import { formsAsked, isTapWater } from "../foods";
+import { describeName, formsAsked, isFromSpiceRack, isSpoon, isTapWater } from "../foods";
 import { addLot, type Lot } from "../inventory";
 import { isOptional, nameForCount } from "../lines";
 import type { Ingredient, ItemKind, RecipeBody } from "../schemas";
@@ -32,10 +32,13 @@ const inNumber = (need: Need): Need => {
   return top === undefined ? need : { ...need, name: nameForCount(need.name, top) };
 };
 
+const wantsFresh = ({ name }: Need): boolean => describeName(name).traits.includes("fresh");
+
 /** Two needs of one food, from one recipe or from two. */
 export const joinNeeds = (first: Need, second: Need): Need =>
   inNumber({
-    ...first,
+    ...(wantsFresh(second) && !wantsFresh(first) ? second : first),
+    key: first.key,
     forms: first.forms.filter((form) => second.forms.includes(form)),
     amounts: second.amounts.reduce(addLot, first.amounts),
     optional: first.optional && second.optional,
@@ -43,15 +46,21 @@ export const joinNeeds = (first: Need, second: Need): Need =>
     recipeIds: [...new Set([...first.recipeIds, ...second.recipeIds])],
   });
 
-export const keyOf = (kind: ItemKind, choices: Choice[]): string =>
-  [kind, ...choices.map(({ normName }) => normName).sort()].join(" ");
+export const keyOf = (kind: ItemKind, choices: Choice[], unit?: string): string => {
+  const state = isFromSpiceRack(choices[0]?.name ?? "", unit) ? ["tsp"] : [];
+  return [kind, ...choices.map(({ normName }) => normName).sort(), ...state].join(" ");
+};
+
+/** The amount that says most of what is needed: a bunch, beside a spoonful. */
+export const leadAmount = ({ amounts }: Need): Lot | undefined =>
+  amounts.length > 1 ? (amounts.find(({ unit }) => !isSpoon(unit)) ?? amounts[0]) : amounts[0];
 
 const ingredientNeeds = (line: Ingredient, recipeIds: string[]): Need[] =>
   partsOf(line).flatMap((part) => {
     const choices = choicesOf(part);
     if (choices.every(({ name }) => isTapWater(name))) return [];
     const need: Need = {
-      key: keyOf("ingredient", choices),
+      key: keyOf("ingredient", choices, part.unit),
       kind: "ingredient",
       name: labelOf(part.name, choices),
       choices,

@@ -12,12 +12,29 @@ const isRight = ({ kind, need, have, buy }: Pair) => {
   return verdict === "have" || (verdict === "ask" && !NEVER_ASKED.includes(kind));
 };
 
-// Both files are model-labelled.
-describe.each(["pairs.jsonl", "more-pairs.jsonl"])("%s", (file) => {
-  const pairs: Pair[] = readFileSync(new URL(`fixtures/${file}`, import.meta.url), "utf8")
+const pairsIn = (file: string): Pair[] =>
+  readFileSync(new URL(`fixtures/${file}`, import.meta.url), "utf8")
     .trim()
     .split("\n")
     .map((line) => JSON.parse(line));
+
+// All three files are model-labelled.
+test("pairs with amounts: no lack is hidden, and what is plainly there is not asked about", () => {
+  const wrong = pairsIn("amounts.jsonl").filter(
+    ({ need, have, buy }) => buy === (verdictOn(need, have) === "have"),
+  );
+  expect(wrong).toEqual([]);
+});
+
+test("under a tenth of what the cook owns ends in a question", () => {
+  const owned = pairsIn("pairs.jsonl").filter(({ buy }) => !buy);
+  expect(owned.filter(({ need, have }) => verdictOn(need, have) === "ask").length).toBeLessThan(
+    owned.length / 10,
+  );
+});
+
+describe.each(["pairs.jsonl", "more-pairs.jsonl"])("%s", (file) => {
+  const pairs = pairsIn(file);
 
   test("nothing that the cook lacks is hidden", () => {
     expect(pairs.filter(({ need, have, buy }) => buy && verdictOn(need, have) === "have")).toEqual(

@@ -1,7 +1,8 @@
 import { describeName, type Food, isSpoon, roughGrams } from "../foods";
 import { contentOf, type Lot } from "../inventory";
 import { findUnit } from "../units";
-import { describeItem, type Match } from "./finder";
+import { describeItem } from "./described";
+import type { Match } from "./finder";
 
 /** How far out a rough weight may be. The tables' packs are small ones already. */
 const SLACK = { mass: 1, volume: 1.1, pack: 1.25, length: 1.4, piece: 1.4 };

@@ -1,5 +1,7 @@
 import { forgetAnswer, type Kitchen, markNeeded, rememberAnswer } from "../inventory";
+import { buildBody, sortText } from "../sorting";
 import {
+  isOpen,
   linesOf,
   listAsText,
   questionText,
@@ -9,7 +11,7 @@ import {
   stopUsing,
   toBuyRows,
 } from "./index";
-import { kitchenOf, NOW, recipeOf, verdictOn } from "./testing";
+import { kitchenOf, NOW, recipeOf, STAMP, verdictOn } from "./testing";
 
 const rowsFor = (lines: string[], kitchen: Kitchen = kitchenOf([]), tools: string[] = []) =>
   toBuyRows(recipeOf(lines, tools), kitchen);
@@ -30,6 +32,7 @@ describe("one row per food", () => {
     [["3 limes, zested", "juice of 2 limes", "1 lime, sliced"], "4 limes"],
     [["juice of 1 lemon", "zest and juice of 1 lemon"], "2 lemons"],
     [["2 eggs plus 1 yolk"], "3 eggs"],
+    [["4 small or 2 large leeks"], "4 leeks"],
     [["1 egg + 1 yolk"], "2 eggs"],
     [["1 onion (150 g)", "2 onions"], "3 onions"],
     [
@@ -201,6 +204,17 @@ test("a tool matches only a tool, and anything else of that name is a question",
     { status: "have" },
     { status: "ask", doubt: { item: { name: "spider" } } },
   ]);
+});
+
+test("of two tools that a recipe offers, either will do", () => {
+  const text =
+    "Soup\nIngredients:\n2 leeks\nTools:\nfood processor or blender\nSteps:\nBlend the leeks in a food processor or blender.";
+  const body = buildBody(sortText(text), { title: "Soup" }, STAMP.newId);
+  expect(read(toBuyRows(body, kitchenOf(["leeks"])))).toEqual([
+    "have: 2 leeks",
+    "missing: food processor or blender",
+  ]);
+  expect(toBuyRows(body, kitchenOf(["leeks", "blender"])).filter(isOpen)).toEqual([]);
 });
 
 test("the list as text holds only what is to buy, in the cook's units", () => {

@@ -3,6 +3,7 @@ import {
   contentOf,
   isLowerBound,
   isOld,
+  isRunningLow,
   isRunOut,
   type Kitchen,
   type KitchenItem,
@@ -35,7 +36,7 @@ export type OpenRow = Exclude<Row, { status: "have" }>;
 export const isOpen = (row: Row): row is OpenRow => row.status !== "have";
 
 const isUncounted = ({ item }: Match): boolean =>
-  item.quantity === undefined && item.boughtFor === undefined;
+  item.quantity === undefined && item.boughtFor === undefined && !isRunningLow(item);
 
 const covers = (larger: Lot[], smaller: Lot[]): boolean =>
   smaller.every((amount) =>

@@ -46,12 +46,11 @@ const MOST_REMEMBERED = 20_000;
 
 const readNames = remember(
   MOST_REMEMBERED,
-  (text): Pick<Need, "key" | "kind" | "name" | "choices" | "optional"> => {
+  (text): Pick<Need, "kind" | "name" | "choices" | "optional"> => {
     const [marks = "", ...names] = text.split(BETWEEN_NAMES);
     const kind = marks.includes("!") ? "tool" : "ingredient";
     const choices = names.map((name) => ({ name, normName: normName(name) }));
     return {
-      key: keyOf(kind, choices),
       kind,
       name: names.join(" or "),
       choices,
@@ -64,9 +63,9 @@ const unpackNeeds = remember(MOST_REMEMBERED, (packed): Need[] => {
   const [id, ...needs]: [string, ...PackedNeed[]] = JSON.parse(packed);
   const recipeIds = id ? [id] : [];
   return needs.map(([names, forms, ...amounts]) => {
-    const { key, kind, name, choices, optional } = readNames(names);
+    const { kind, name, choices, optional } = readNames(names);
     return {
-      key,
+      key: keyOf(kind, choices, amounts[0]?.[1] ?? undefined),
       kind,
       name,
       choices,

@@ -3,6 +3,7 @@ import {
   ageText,
   contentOf,
   isLowerBound,
+  isRunningLow,
   isSomePack,
   type KitchenItem,
   lotsText,
@@ -60,6 +61,7 @@ const kinQuestion = ({ item, standIn }: Kin): string => {
 
 const stockSentence = (item: KitchenItem, system?: UnitSystem): string => {
   if (item.used) return `You have cooked with your ${item.name}.`;
+  if (isRunningLow(item)) return `You have ${item.name} (${item.note}).`;
   if (isSomePack(item)) return `You bought some ${item.name}.`;
   const stock = stockText(item, system);
   const name = item.unit || item.besides ? item.name : nameForCount(item.name, item.quantity ?? 0);
@@ -89,10 +91,11 @@ export const questionText = (
 const counted = (count: number, one: string, several: string): string[] =>
   count === 0 ? [] : [`${count} ${count === 1 ? one : several}`];
 
-/** "3 things to get, 1 question", or nothing where nothing is open. */
+/** "3 things to get, 1 tool, 1 question", or nothing where nothing is open. */
 export const tallyText = ({ toBuy, tools, questions }: Tally): string =>
   [
-    ...counted(toBuy + tools, "thing to get", "things to get"),
+    ...counted(toBuy, "thing to get", "things to get"),
+    ...counted(tools, "tool", "tools"),
     ...counted(questions, "question", "questions"),
   ].join(", ");
 

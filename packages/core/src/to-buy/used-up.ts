@@ -11,7 +11,9 @@ import {
   withLots,
 } from "../inventory";
 import { withoutDust } from "../units";
-import { describeItem, type Match } from "./finder";
+import { inPlainUnit } from "./amounts";
+import { describeItem } from "./described";
+import type { Match } from "./finder";
 import { type Account, drawAll, type Ledger, takenFrom } from "./ledger";
 import { type Need, type NeedSource, needsOf } from "./needs";
 import { type Standing, standingsOf } from "./rows";
@@ -54,7 +56,7 @@ const leftIn = (item: KitchenItem, accounts: Account[]): Lot[] =>
     const quantity = held - takenFrom(account);
     if (quantity <= lot.quantity * DUST) return [];
     const left = readable(item, { ...lot, quantity });
-    return { ...left, quantity: withoutDust(left.quantity) };
+    return inPlainUnit({ ...left, quantity: withoutDust(left.quantity) });
   });
 
 const describeUse = (item: KitchenItem, needs: Need[], accounts: Account[] = []): Use => {
@@ -67,8 +69,9 @@ const describeUse = (item: KitchenItem, needs: Need[], accounts: Account[] = [])
   );
   const isPerishable = (item.keeps ?? Infinity) <= PERISHABLE_DAYS;
   const { food } = describeItem(item);
-  // Of a bag of rice that was ticked for one recipe, most is left.
-  const isSure = isKnown && (left.length > 0 || !isLowerBound(item));
+  // A lemon or a tin that was ticked for one recipe is gone, but most of a bag of rice is left.
+  const isBoughtToMeasure = item.keeps !== undefined || item.aisle === "Tins and jars";
+  const isSure = isKnown && (left.length > 0 || !isLowerBound(item) || isBoughtToMeasure);
   return {
     item,
     left: isKnown && left.length > 0 ? left : undefined,

@@ -65,6 +65,13 @@ const SPOONS = wordSet("tsp tbsp dessertspoon pinch dash drop splash spoonful");
 export const isSpoon = (unit: string | undefined): boolean =>
   SPOONS.has(findUnit(unit)?.name ?? "");
 
+/** A teaspoon of thyme comes from the spice rack, and a bunch from the greengrocer. */
+export const isFromSpiceRack = (name: string, unit: string | undefined): boolean => {
+  if (unit === undefined || findUnit(unit)?.name !== "tsp") return false;
+  const { food, traits } = describeName(name);
+  return food?.shelf === "herb" && traits.length === 0;
+};
+
 /** A name, with what its amount implies: "1 chicken" is whole, and a bunch of thyme is fresh. */
 export const describeAmountOf = (name: string, amount: Amount | undefined): Description => {
   const plain = describeName(name);

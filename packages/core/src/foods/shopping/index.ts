@@ -5,6 +5,7 @@ export {
   describeAmountOf,
   type Goods,
   goodsOf,
+  isFromSpiceRack,
   isPlainlyFood,
   isSeasoning,
   isSpoon,
@@ -12,6 +13,6 @@ export {
   wholeSoldFor,
 } from "./goods";
 export { COMMON_STAPLES, freezesWell, isStaple, isUsuallyPacked, keepsDays } from "./keeping";
-export { isOfItself, isOtherState, onlyPartTaken, SOLD_WITH } from "./line-words";
+export { isOfItself, isOtherState, onlyPartTaken, SOLD_WITH, saysRunningLow } from "./line-words";
 export { countedIn, roughGrams } from "./rough-grams";
 export { type Described, isPartOf, isTrueStandIn } from "./stand-ins";

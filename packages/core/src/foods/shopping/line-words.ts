@@ -17,6 +17,12 @@ const OF_ITSELF = wordSet("juice zest syrup brine fat leaf seed rib bone");
 /** The "juice" of "1 tin peaches, with the juice" is no further food. */
 export const isOfItself = (name: string): boolean => OF_ITSELF.has(wordsOf(name).join(" "));
 
+const RUNNING_LOW =
+  /\b(?:low|(?:almost|nearly) (?:empty|out|gone|finished)|(?:a )?(?:bit|little|drop|splash) left|not much|last)\b(?![ -](?:fat|salt|sodium|week|month|night|\w+day))/i;
+
+/** Whether a kitchen note says that little is left. */
+export const saysRunningLow = (note: string): boolean => RUNNING_LOW.test(note);
+
 const TAKEN = new Map<string, "zest" | "juice">([
   ["zest", "zest"],
   ["zested", "zest"],

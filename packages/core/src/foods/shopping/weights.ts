@@ -56,6 +56,10 @@ const ONE: AttributeRow<number>[] = [
   [300, "aubergine, cucumber, mango, pomegranate, grapefruit, broccoli, artichoke, kohlrabi, tofu"],
   [400, "lettuce, lamb shank, pork tenderloin, daikon, papaya, lobster"],
   [500, "stock, chicken stock, vegetable stock, beef stock, fish stock"],
+  // What no one counts but by the pack: "spaghetti x3".
+  [200, "butter, cream, cream cheese"],
+  [400, "canned tomato, coconut milk, baked bean, passata"],
+  [500, "long pasta, rice, oat, flour, milk, plant milk"],
   [600, "cauliflower, celeriac, swede, bread, romanesco, coconut"],
   [900, "cabbage, napa cabbage, winter squash, pineapple, melon, marrow"],
   [1500, "chicken, duck, pumpkin, rabbit, lamb shoulder"],
@@ -117,11 +121,11 @@ const PACK: AttributeRow<number>[] = [
   [35, "@spice, vanilla, almond extract, food coloring, anchovy"],
   [
     100,
-    "@leaf, @nut, chocolate, stock cube, cured ham, smoked salmon, baking powder, baking soda, caper",
+    "rocket, watercress, salad leaf, @nut, chocolate, stock cube, cured ham, smoked salmon, baking powder, baking soda, caper",
   ],
   [
     150,
-    "@dairy, @seafood, berry, ham, hot sauce, tomato paste, soy sauce, fish sauce, cocoa, mustard",
+    "@leaf, spinach, @dairy, @seafood, berry, ham, hot sauce, tomato paste, soy sauce, fish sauce, cocoa, mustard",
   ],
   [250, "@vegetable, @fruit, @meat, @pantry, @grain, @drink, butter, margarine, salt, cream"],
   [330, "egg, beer, tofu, pastry, vinegar, honey"],
