@@ -63,7 +63,10 @@ export const breachesOf = (
   rules: readonly Rule[],
   text: string,
   context: readonly string[] = [],
-): Breach[] => (rules.length === 0 ? [] : breachesBeside(rules, text, metIn(context)));
+): Breach[] => {
+  if (rules.length === 0) return [];
+  return breachesBeside(rules, text, metIn(context));
+};
 
 /** A breach, and the line of a recipe that holds it. `index` counts within its list. */
 export type BodyBreach = Breach & {

@@ -15,9 +15,9 @@ const TAKING =
   drinks, include, including, contain, containing, put, put in, fancy, enjoy, take, need, allowed,
   care for, keen on, fond of, into, a fan of, a big fan of, fans of, big on, good with, ok with, be near`);
 
-const ALLERGY =
+export const ALLERGY =
   anyOf(`allergic, allergy, allergies, intolerant, intolerance, intolerances, sensitive,
-  sensitivity, sensitivities, anaphylactic, anaphylaxis, aversion, reaction, reacts?, reacts? badly`);
+  sensitivity, sensitivities, anaphylactic, anaphylaxis, epipen, aversion, reaction, reacts?, reacts? badly`);
 
 const DISLIKE =
   anyOf(`hates?, hated, dislikes?, loathes?, detests?, despises?, sick of, tired of, bored of,
@@ -25,9 +25,9 @@ const DISLIKE =
 
 /** Words that come before what is ruled out. */
 export const BEFORE = anyOf(`
-  ${CANNOT} (?:(?:really|ever|even|much|to|be|allowed|supposed|want) )*${TAKING}, not with, (?:that|which) (?:isnt|arent),
+  ${CANNOT} (?:(?:really|ever|even|much|to|be|allowed|supposed|want|can|will|here) )*${TAKING}, not with, (?:that|which) (?:isnt|arent),
   ${ALLERGY} (?:to|too|of|with|for|:), ${DISLIKE}, no, non, nor, neither, zero, not, none of, without, w / o,
-  sans, minus, nothing (?:with|containing|that has|that contains|made with|made from), anything but,
+  sans, minus, nothing, nothing (?:with|containing|that has|that contains|made with|made from), anything but,
   anything except, everything but, except, apart from, other than, free (?:from|of), avoids?, avoiding,
   excludes?, excluding, steer clear of, (?:stay|staying|keep|keeping) (?:away from|off), (?:im|am|is|are|hes|shes|were) off,
   (?:gave|given|giving|give) up, (?:cut|cutting|leave|leaving|left|take|taking) out, never, ban, banned :, forbidden :
@@ -54,7 +54,8 @@ export const SWAP = anyOf("replace, replacing, swap, swop, switch, change, excha
 /** Words that come after what is ruled out. */
 export const AFTER = anyOf(`
   free(?! range), less(?= \\.| ,|$), ${ALLERGY}(?! (?:to|too) ), hater, haters, ban, phobic,
-  (?:is|are) (?:out|off|banned|forbidden|not allowed|not ok|not okay|a no|a problem|an issue|gross|disgusting|dangerous),
+  safe(?! to), (?:is|are) (?:both |all |strictly )?(?:out|off|banned|forbidden|not allowed|not ok|not okay|a no|a problem|an issue|gross|disgusting|dangerous|deadly|fatal),
+  (?:will|would|could|can) kill,
   (?:isnt|arent) (?:allowed|ok|okay|an option), not allowed,
   (?:makes?|gives?) \\w+(?: \\w+)? (?:ill|sick|unwell|hives|a rash|bloated|itch),
   (?:dont|doesnt|do not|does not) agree with, upsets?
@@ -84,7 +85,8 @@ export const WITHIN_DENIAL =
 /** What shows that the last food of a list is not part of it: "no pork, chicken is fine". */
 export const APPROVAL =
   anyOf(`(?:is|are|would be|will be) (?:fine|ok|okay|good|great|alright|allowed|nice|welcome),
-  fine, ok, okay, instead, only, for, on, in, with, tonight, night, would, dinner, lunch, supper, breakfast, dish, recipe`);
+  fine, ok, okay, instead, only, for (?:dinner|lunch|breakfast|supper|tea|one|two|three|four|\\d+), (?:on|with) @,
+  tonight, night, would, dinner, lunch, supper, breakfast, dish, recipe`);
 
 /** Words of these phrases that are often mistyped. */
 export const OFTEN_MISTYPED = [

@@ -1,24 +1,17 @@
 import { RECENT_LINES, remember } from "../../remember";
 import { descriptorNamed } from "../language/descriptors";
-import { isMadeThing, isSmallWord } from "../language/nouns";
+import { isSmallWord } from "../language/nouns";
 import { isPiece } from "../traits";
-import { wordSet } from "../word-set";
-import { namesIn } from "./attribute";
 import { type Claim, claimsAmong } from "./claims";
 import { type Content, contentsAmong, nearPart, type Part, UNKNOWN } from "./contents";
 import { isFigureOfSpeech } from "./figures-of-speech";
 import { type Known, knownAs, knownNamed } from "./lexicon";
 import { foodsWithin, kinOf, makeupOf, partNamed, partsWithout, replacedBy } from "./makeup";
-import { isAmong, isNumber, joinedAt, joinedBefore, type Word, wordsIn } from "./phrase-words";
+import { isNumber, joinedAt, joinedBefore, type Word, wordsIn } from "./phrase-words";
+import { isMadeHere, shortIdsOf } from "./pointing-back";
 import { isAfterOr, isImitated, offersTheUsual, reachOf, type Scene, takenBy } from "./reach";
 import { type Sighting, sightingsIn } from "./sightings";
-import {
-  ADDING_WORDS,
-  ALWAYS_MADE_HERE,
-  NEVER_ON_TRUST,
-  NEVER_SHORTENED,
-  REPLACER_WORDS,
-} from "./tables/context-words";
+import { ADDING_WORDS, REPLACER_WORDS } from "./tables/context-words";
 
 /** A food that a text names, with what it has in it once the words around it are weighed. */
 export type NamedFood = {
@@ -96,38 +89,6 @@ const addedByWords = ({ known, from, to }: Sighting, words: Word[]): Part[] => {
     : added;
 };
 
-const POINTERS = wordSet("the each your this these those remaining");
-const POINTER_REACH = 3;
-
-const isPointedAt = (from: number, words: Word[]): boolean => {
-  for (let at = from; at > from - POINTER_REACH; at--) {
-    const before = joinedBefore(words, at);
-    if (isAmong(before, POINTERS)) return true;
-    if (!before || isSmallWord(before.plain)) break;
-  }
-  return false;
-};
-
-const BOUGHT_WORDS = wordSet("some with bought made ready");
-
-const isMadeHere = ({ known, from, to }: Sighting, words: Word[]): boolean => {
-  const last = words[to]?.single ?? "";
-  if (NEVER_ON_TRUST.some((part) => makeupOf(known).parts.has(part))) return false;
-  const isBought = isAmong(words[from - 1], BOUGHT_WORDS) || isNumber(words[from - 2]);
-  if (known.isDish)
-    return (from === to && ALWAYS_MADE_HERE.has(last) && !isBought) || isPointedAt(from, words);
-  return from === to && isMadeThing(last) && !known.food?.wholes.length && isPointedAt(from, words);
-};
-
-const shortIdsOf = ({ known, from, to }: Sighting, words: Word[]): Part[] => {
-  const kin = makeupOf(known).parts;
-  if (namesIn(NEVER_SHORTENED).some((name) => kin.has(partNamed(name)))) return [known.id];
-  const endings = words
-    .slice(from, to + 1)
-    .flatMap((_, cut, own) => knownAs(own.slice(cut).map(({ key }) => key))?.id ?? []);
-  return [known.id, ...endings, ...(known.food?.parents ?? []).map(({ id }) => id)];
-};
-
 const nearPartsOf = (known: Known, parts: ReadonlySet<Part>): Part[] => {
   const kin = kinOf(known);
   const said = known.names.flatMap((name) => foodsWithin(name, known)).flatMap(kinOf);
@@ -138,6 +99,9 @@ const nearPartsOf = (known: Known, parts: ReadonlySet<Part>): Part[] => {
     return said.includes(id) ? nearPart("by name", id) : [];
   });
 };
+
+const range = (from: number, to: number): number[] =>
+  Array.from({ length: to - from + 1 }, (_, step) => from + step);
 
 type Reading = { foods: NamedFood[]; strangeWords: string[] };
 
@@ -200,9 +164,6 @@ const read = remember(RECENT_LINES * 4, (text): Reading => {
   );
   return { foods, strangeWords: strange.map(({ plain }) => plain) };
 });
-
-const range = (from: number, to: number): number[] =>
-  Array.from({ length: to - from + 1 }, (_, step) => from + step);
 
 /**
  * The foods that any text names, be it a name, a line, a title or a step. Every side of "a or b"

@@ -33,15 +33,15 @@ export const DIETS = [
 
 /** The fourteen that UK and EU labels must declare, and the wider words that people use for them. */
 export const ALLERGENS = [
-  { name: "nuts", words: "nut, all nuts", covers: "#tree nuts, #peanuts" },
+  { name: "nuts", words: "nut, all nuts, nutty", covers: "#tree nuts, #peanuts" },
   { name: "peanuts", words: "groundnut, monkey nut", covers: "#peanuts" },
   { name: "tree nuts", words: "treenut", covers: "#tree nuts" },
   { name: "dairy", words: "milk, cows milk, milk protein, casein, diary, dary", covers: "#milk" },
-  { name: "egg", words: "eggs", covers: "#egg" },
+  { name: "egg", words: "eggy", covers: "#egg" },
   { name: "gluten", words: "glutin, glutten", covers: "#gluten" },
   { name: "soya", words: "soy, soybean, soya bean", covers: "#soya" },
   { name: "sesame", words: "sesame seed, seseme", covers: "#sesame" },
-  { name: "fish", words: "finfish", covers: "#fish" },
+  { name: "fish", words: "finfish, fishy", covers: "#fish" },
   { name: "shellfish", words: "shell fish", covers: "#crustaceans, #molluscs" },
   { name: "crustaceans", words: "crustacea", covers: "#crustaceans" },
   { name: "molluscs", words: "mollusk", covers: "#molluscs" },
@@ -55,7 +55,7 @@ export const ALLERGENS = [
 ] as const;
 
 export const FAMILIES = [
-  { name: "meat", words: "meats", covers: "#meat" },
+  { name: "meat", words: "meaty", covers: "#meat" },
   {
     name: "red meat",
     words: "mammal",
