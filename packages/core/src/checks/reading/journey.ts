@@ -1,4 +1,4 @@
-import { does, gesturesIn, playsPart, says, tagsOf } from "../../foods";
+import { does, gesturesAt, playsPart, says, tagsOf } from "../../foods";
 import { type Heat, isInWater } from "./heat";
 import type { Line } from "./line";
 import { doesAny, type Move } from "./moves";
@@ -67,14 +67,20 @@ export const follow = (
   const journey: Pick<Journey, "named" | "heats"> = { named: [], heats: [] };
   let place: Place | undefined;
   let waitedBeside: Heat[] = [];
+  // "The mixture" cannot mean a food that a later step is the first to bring in.
+  const entry = moves.find(({ lines }) => lines.includes(line));
+  const opensAt =
+    entry && doesAny(entry, "adds", "mixes", "tops", "heats") && !says(entry.text, "alreadyThere")
+      ? entry.place
+      : 0;
   const isMeant = (move: Move): boolean => {
-    const namesNoFood = tagsOf(move.tags, "food").length === 0;
+    if (move.place < opensAt) return false;
     if (move.lines.includes(line) || (isOnlyMeat && namesTheMeat(move))) return true;
     if (place === "in" || place === "held") return false;
     return (
       says(move.text, "everything") ||
-      gesturesIn(move.text)(line.food) ||
-      (place !== undefined && namesNoFood && says(move.text, "putBack"))
+      gesturesAt(move.text, line.food) ||
+      (place !== undefined && says(move.text, "putBack") && tagsOf(move.tags, "food").length === 0)
     );
   };
 

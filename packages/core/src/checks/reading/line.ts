@@ -3,8 +3,10 @@ import {
   type CookingPart,
   type Descriptor,
   describeName,
+  descriptorNamed,
   type Food,
   findFoods,
+  foldText,
   isAnimal,
   isTapWater,
   isUsuallyPacked,
@@ -14,8 +16,6 @@ import {
   riskOf,
   roughGrams,
   says,
-  tagSentence,
-  tagsOf,
 } from "../../foods";
 import type { Ingredient } from "../../schemas";
 import { findUnit } from "../../units";
@@ -68,9 +68,9 @@ export const readLine = (item: Ingredient): Line => {
   const food = isWater ? undefined : foodOf(name);
   const described = `${note.split(AFTER_THE_STATE, 1)[0]} ${name}`.trim();
   // Word by word, since "cooked chicken" is one food to the tables.
-  const descriptors = described
+  const descriptors = foldText(described)
     .split(/[\s,;()]+/)
-    .flatMap((word) => tagsOf(tagSentence(word), "descriptor").map(({ descriptor }) => descriptor));
+    .flatMap((word) => descriptorNamed(word) ?? []);
   const isColdCut =
     food?.shelf === "meat" &&
     !food.parents.some((each) => riskOf(each) === riskOf(food)) &&

@@ -22,7 +22,7 @@ export type Passage = {
 };
 
 /** One thing that the cook does: "Add the rice" and then "and simmer for 10 minutes". */
-export type Move = Passage & { sentence: Passage };
+export type Move = Passage & { sentence: Passage; place: number };
 
 export const doesAny = ({ tags }: Passage, ...actions: Action[]): boolean =>
   tags.some((tag) => actions.some((action) => does(tag, action)));
@@ -54,21 +54,23 @@ const splitAtOrders = (tags: Tag[]): Tag[][] => {
 };
 
 export const readMoves = (steps: Step[], linesIn: (text: string, step: Step) => Line[]): Move[] =>
-  steps.flatMap((step, at) => {
-    const passageOf = (tags: Tag[], following: Tag[] | undefined): Omit<Passage, "lines"> => {
-      const start = tags[0]?.start ?? 0;
-      const text = step.text.slice(start, following?.[0]?.start).replace(/[\s("“]+$/, "");
-      return { step: at, start, end: start + text.length, text, tags };
-    };
-    return wholeSentences(step.text).flatMap((tags, place, sentences) => {
-      const next = sentences[place + 1];
-      const moves = splitAtOrders(tags)
-        .map((own, turn, all) => passageOf(own, all[turn + 1] ?? next))
-        .map((move) => ({ ...move, lines: linesIn(move.text, step) }));
-      const sentence = {
-        ...passageOf(tags, next),
-        lines: [...new Set(moves.flatMap(({ lines }) => lines))],
+  steps
+    .flatMap((step, at) => {
+      const passageOf = (tags: Tag[], following: Tag[] | undefined): Omit<Passage, "lines"> => {
+        const start = tags[0]?.start ?? 0;
+        const text = step.text.slice(start, following?.[0]?.start).replace(/[\s("“]+$/, "");
+        return { step: at, start, end: start + text.length, text, tags };
       };
-      return moves.map((move) => ({ ...move, sentence }));
-    });
-  });
+      return wholeSentences(step.text).flatMap((tags, place, sentences) => {
+        const next = sentences[place + 1];
+        const moves = splitAtOrders(tags)
+          .map((own, turn, all) => passageOf(own, all[turn + 1] ?? next))
+          .map((move) => ({ ...move, lines: linesIn(move.text, step) }));
+        const sentence = {
+          ...passageOf(tags, next),
+          lines: [...new Set(moves.flatMap(({ lines }) => lines))],
+        };
+        return moves.map((move) => ({ ...move, sentence }));
+      });
+    })
+    .map((move, place) => ({ ...move, place }));

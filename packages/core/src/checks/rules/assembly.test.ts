@@ -69,3 +69,18 @@ test.each([
 ])("%s comes together", (title, list, steps) => {
   expect(written(title, list, ...steps)).toMatchObject({ steps, faults: [] });
 });
+
+test.each([
+  "Simmer for 20 minutes, until the potatoes are tender.",
+  "Simmer for 20 minutes. Serve the leek and potato soup hot.",
+])("%j adds no potatoes", (step) => {
+  const { faults } = written(
+    "Leek and potato soup",
+    "2 leeks; 300 g potatoes; 600 ml stock",
+    "Put the leeks and stock in a pan.",
+    step,
+  );
+  expect(faults).toContainEqual(
+    expect.objectContaining({ message: "No step adds the potatoes.", blocking: true }),
+  );
+});

@@ -2,6 +2,7 @@ import { isAnimal, isMadeThing, isWord, playsPart, says, tagsOf, wordsOf } from 
 import { type Edit, type Finding, insertAt } from "../edits";
 import { doesAny, type Line, type Move, playing, type Reading, type Rule } from "../reading";
 import { namesakesOf } from "./dish";
+import { withoutCovered } from "./other-names";
 
 /** What is made in one pan or bowl, before the cook starts on another. */
 type Stage = { moves: Move[]; lines: Line[]; isForStarch: boolean };
@@ -158,9 +159,7 @@ export const strandedFoods: Rule = (reading) => {
 export const forgottenMeat: Rule = (reading) =>
   playing(reading.lines, "main").flatMap((line) => {
     const { isLeftOut, heats, named } = reading.journeyOf(line);
-    const last = [named.at(-1), heats.at(-1)?.move].map((move) =>
-      move ? reading.moves.indexOf(move) : 0,
-    );
+    const last = [named.at(-1), heats.at(-1)?.move].map((move) => (move ? move.place : 0));
     const since = reading.moves.slice(Math.max(...last) + 1);
     if (
       !line.food ||
@@ -181,3 +180,31 @@ export const forgottenMeat: Rule = (reading) =>
       ),
     });
   });
+
+/** "Simmer until the potatoes are tender" adds no potatoes, and nor does "serve your potato soup". */
+export const neverAdded: Rule = (reading) => {
+  const { lines, moves, linker } = reading;
+  const adds = (move: Move, line: Line): boolean => {
+    const until = move.tags.find((tag) => isWord(tag, "until", "till"));
+    const order = until ? move.text.slice(0, until.start - move.start) : move.text;
+    return (
+      !onlyNamesTheDish(move, reading) &&
+      (!until || linker.usedBy({ text: order }).includes(line.item))
+    );
+  };
+  const namesakes = namesakesOf(reading);
+  const idle = lines.filter((line) => {
+    const named =
+      namesakes.includes(line) || playsPart(line.food, "main")
+        ? moves.filter((move) => move.lines.includes(line))
+        : [];
+    return named.length > 0 && !named.some((move) => adds(move, line));
+  });
+  return withoutCovered(idle, reading).map(({ item: { name } }) => ({
+    kind: "unused_ingredient",
+    message: `No step adds the ${name}.`,
+    blocking: true,
+    subject: name,
+    fromStep: 0,
+  }));
+};

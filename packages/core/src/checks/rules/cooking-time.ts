@@ -19,10 +19,10 @@ const WHOLE_BIRD_GRAMS = 1200;
 /** All that the line and the steps say of a food, up to its first heat. */
 const saidOfRaw = (line: Line, { journeyOf, moves }: Reading): string => {
   const { named, heats } = journeyOf(line);
-  const first = heats[0] ? moves.indexOf(heats[0].move) : moves.length;
+  const first = heats[0] ? heats[0].move.place : moves.length;
   return [
     line.described,
-    ...named.filter((move) => moves.indexOf(move) <= first).map(({ text }) => text),
+    ...named.filter((move) => move.place <= first).map(({ text }) => text),
   ].join(". ");
 };
 

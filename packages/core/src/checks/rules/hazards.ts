@@ -124,7 +124,7 @@ export const rawMarinade: Rule = ({ lines, moves, heats, journeyOf }) => {
     named.find((move) => doesAny(move, "soaks", "adds", "coats") || spoken.includes(move)) ??
     lastCooked;
   const isKeptBack =
-    moves.slice(0, moves.indexOf(soaks)).some(({ text }) => says(text, "keptBack")) ||
+    moves.slice(0, soaks.place).some(({ text }) => says(text, "keptBack")) ||
     spoken.some(({ text }) => says(text, "untouched"));
   const isCooked = spoken.some((move) =>
     heats.some(
@@ -136,9 +136,9 @@ export const rawMarinade: Rule = ({ lines, moves, heats, journeyOf }) => {
     ),
   );
   const isServed = (move: (typeof moves)[number]): boolean =>
-    moves.indexOf(move) > moves.indexOf(lastCooked) &&
+    move.place > lastCooked.place &&
     !says(move.text, "leftOut") &&
-    !heats.some((heat) => moves.indexOf(heat.move) >= moves.indexOf(move));
+    !heats.some((heat) => heat.move.place >= move.place);
   return isKeptBack || isCooked
     ? []
     : spoken
@@ -168,16 +168,16 @@ export const inTheMicrowave: Rule = ({ heats }) =>
     );
 
 /** Part of the mince goes in the pan, and "the rest" is sprinkled on top. */
-export const rawRemainder: Rule = ({ lines, moves, heats, dish, journeyOf }) =>
+export const rawRemainder: Rule = ({ lines, heats, dish, journeyOf }) =>
   lines.flatMap((line) => {
-    const [first, ...later] = journeyOf(line).named;
-    const lastHeat = Math.max(...heats.map(({ move }) => moves.indexOf(move)));
-    const rest = later.find((move) => moves.indexOf(move) > lastHeat && says(move.text, "theRest"));
+    const [first, ...later] = SAFE_HEATS.has(line.risk) ? journeyOf(line).named : [];
+    const lastHeat = Math.max(...heats.map(({ move }) => move.place));
+    const rest = later.find((move) => move.place > lastHeat && says(move.text, "theRest"));
     const isShared =
       first &&
       (says(first.text, "aShare") ||
         tagsOf(first.tags, "amount").some(({ of }) => of && isAnimal(of.food)));
-    if (!SAFE_HEATS.has(line.risk) || !rest || !isShared || dishSays(dish, "rawFlesh")) return [];
+    if (!rest || !isShared || dishSays(dish, "rawFlesh")) return [];
     const namesIt = tagsOf(rest.tags, "food").some(
       ({ food, start }) =>
         isAnimal(food) && says(rest.text.slice(0, start - rest.start).slice(-24), "theRest"),

@@ -1,6 +1,6 @@
 import type { Rule } from "../reading";
 import { overSeasoned, repeatedLines, unlikelyAmounts } from "./amounts";
-import { forgottenMeat, strandedFoods } from "./assembly";
+import { forgottenMeat, neverAdded, strandedFoods } from "./assembly";
 import { beansOfNoState, overcookedFoods, uncookedFoods, unsoakedGrains } from "./cooking";
 import { clashingFoods, wrongDish } from "./dish";
 import { missingCues, servedRare, unsafeHeats } from "./doneness";
@@ -79,6 +79,7 @@ export const ALL_RULES: Rule[] = [
     beansOfNoState,
     strandedFoods,
     forgottenMeat,
+    neverAdded,
     unrisenDough,
     unsetPudding,
     missingCooking,

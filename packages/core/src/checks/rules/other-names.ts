@@ -3,7 +3,7 @@ import {
   findFoods,
   findWording,
   formedFrom,
-  gesturesIn,
+  gesturesAt,
   isAnimal,
   isOnlyTraits,
   type Mention,
@@ -82,7 +82,6 @@ const PART_OF_DISH = /\bthe (?!dry |wet |other )(\w+) ingredient\b/g;
 /** Leaves out the lines that say their own use, or that a step takes in with others. */
 export const withoutCovered = (unnamed: Line[], { body }: Reading): Line[] => {
   if (unnamed.length === 0) return [];
-  const gestures = body.steps.map(({ text }) => gesturesIn(text));
   const said = body.steps.flatMap(({ text }) => wordsOf(text)).join(" ");
   const parts = Array.from(said.matchAll(PART_OF_DISH), ([, part = ""]) => part);
   const isUngrouped = body.ingredients.every(({ group }) => !group);
@@ -92,7 +91,7 @@ export const withoutCovered = (unnamed: Line[], { body }: Reading): Line[] => {
       !(
         says(note, "ownUse") ||
         says(group, "servedBeside") ||
-        gestures.some((takesIn) => takesIn(food)) ||
+        body.steps.some(({ text }) => gesturesAt(text, food)) ||
         parts.some((part) => isUngrouped || wordsOf(group).includes(part))
       ),
   );

@@ -63,7 +63,7 @@ export const missingOvenHeat: Rule = (reading) => {
   const example = exampleFor(reading);
   const celsius = (example && settingsIn(example)[0]?.celsius) ?? CELSIUS.usual;
   const waits = moves
-    .slice(0, moves.indexOf(bake.move))
+    .slice(0, bake.move.place)
     .some(({ tags }) => tagsOf(tags, "time").some(({ seconds }) => seconds >= LIT_AHEAD_SECONDS));
   const { step, start } = waits ? bake.move.sentence : { step: 0, start: 0 };
   return lacking(

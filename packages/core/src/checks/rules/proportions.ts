@@ -123,8 +123,7 @@ export const liquidForRice: Rule = (reading) => {
   if (!least || !most || !rice?.grams || liquids.some(({ grams }) => !grams) || addsWater(reading))
     return [];
   const [cooked] = journeyOf(rice).heats;
-  if (cooked && moves.slice(moves.indexOf(cooked.move)).some((move) => doesAny(move, "drains")))
-    return [];
+  if (cooked && moves.slice(cooked.move.place).some((move) => doesAny(move, "drains"))) return [];
   const main = largest(liquids.filter(({ food }) => !playsPart(food, "pulp")));
   const [ml, right] = [gramsIn(liquids), rice.grams * Math.sqrt(least * most)];
   if (ml >= rice.grams * least && (main?.grams ?? 0) <= rice.grams * most) return [];

@@ -75,15 +75,19 @@ export const cutOffSteps: Rule = (reading) => {
   const { steps } = reading.body;
   const isFinished = ({ text }: Step): boolean => FINISHED.test(text.slice(-ENDING_CHARS));
   const isPunctuated = steps.filter(isFinished).length * 2 >= steps.length - 1;
-  return steps.flatMap(({ text }, at): Finding[] => {
+  return steps.flatMap((step, at): Finding[] => {
+    const { text } = step;
     const runsOn = /^\p{Ll}/u.test(steps[at + 1]?.text ?? "") && /^\p{Lu}/u.test(text);
     const isBlank = says(text, "placeholder") || tagSentence(text).length === 0;
-    const isCut =
-      !runsOn &&
-      (dangles(text) || (isPunctuated && at === steps.length - 1 && stopsInAWord(text, reading)));
-    if (!isBlank && !isCut) return [];
+    const isOpen = isPunctuated && at === steps.length - 1 && !isFinished(step);
+    const isCut = !runsOn && (dangles(text) || (isOpen && stopsInAWord(text, reading)));
+    // A reply that runs out of room stops in its last step, though it may only have lost its full stop.
+    const trailsOff = isOpen && at > 1 && !says(text.slice(-ENDING_CHARS), "closing");
+    if (!isBlank && !isCut && !trailsOff) return [];
     const message = `Step ${at + 1} ${isBlank ? "does not say what to do" : "stops in the middle of a sentence"}.`;
-    return [{ kind: "cut_off_step", message, blocking: true, ...aboutStep(reading, at) }];
+    return [
+      { kind: "cut_off_step", message, blocking: isBlank || isCut, ...aboutStep(reading, at) },
+    ];
   });
 };
 
@@ -97,12 +101,18 @@ const shareInCommon = (ours: Set<string>, theirs: Set<string>): number =>
   [...ours].filter((word) => theirs.has(word)).length / Math.max(ours.size, theirs.size);
 
 /** Folding, layering and resting come round again, and so does "the next batch". */
-const mayComeAgain = (sentences: Passage[]): boolean =>
-  sentences.some(({ text }) => says(text, "again")) ||
-  (sentences.some((each) =>
-    doesAny(each, "shapes", "waits", "cools", "coats", "tops", "portions", "turns"),
-  ) &&
-    !sentences.some((each) => doesAny(each, "heats") || says(each.text, "served")));
+const mayComeAgain = (sentences: Passage[]): boolean => {
+  const text = sentences.map((each) => each.text).join(" ");
+  const isRound =
+    says(text, "again") ||
+    sentences.some(
+      (each) => doesAny(each, "shapes", "coats") && doesAny(each, "waits", "cools", "adds"),
+    );
+  return (
+    !says(text, "closing") &&
+    (says(text, "nextBatch") || (isRound && !sentences.some((each) => doesAny(each, "heats"))))
+  );
+};
 
 /** A small model that has lost its way says a step again, word for word or nearly. */
 export const loopingSteps: Rule = (reading) => {

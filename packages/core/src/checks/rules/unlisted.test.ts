@@ -15,7 +15,7 @@ describe("unlisted foods", () => {
     ["1 tsp baking soda", "Sift in the baking powder.", "baking powder"],
     ["2 eggs", "Beat the eggs, then stir in cold milk.", "milk"],
     ["2 eggs", "Add the eggs, cream and stir.", "cream"],
-    ["2 eggs", "Fry the garlic, then serve with the eggs.", "garlic"],
+    ["2 eggs", "Fry the mushrooms, then serve with the eggs.", "mushrooms"],
     ["2 eggs", "Cook until soft, then stir in the spinach.", "spinach"],
     ["2 eggs", "Crack the eggs into the milk.", "milk"],
   ])("with %s, %j is refused", (list, step, subject) => {
@@ -155,6 +155,8 @@ test.each([
   ["50 g peanut butter", "Melt the butter with the peanut butter.", "butter"],
   ["1 tbsp olive oil", "Warm the olive oil. Add the sesame oil.", "sesame oil, to taste"],
   ["2 eggs", "Fry the eggs. Pour in the soy sauce.", "soy sauce, to taste"],
+  ["2 carrots", "Fry the onion and carrots.", "1 onion"],
+  ["2 leeks", "Fry the garlic and leeks.", "1 clove garlic"],
   ["2 leeks", "Simmer the leeks in hot chicken or vegetable stock.", "chicken stock, as needed"],
 ])("with %s, %j lists the staple, and nothing else", (list, step, added) => {
   const body = mend(recipe(list, step));

@@ -1,4 +1,5 @@
-import { isStaple, playsPart, says, wordsOf } from "../../foods";
+import { isStaple, playsPart, says, usualAmountOf, wordsOf } from "../../foods";
+import { formatIngredient, nameForCount } from "../../lines";
 import { createLinker, type FoodUse, findFoodUses } from "../../links";
 import type { Finding } from "../edits";
 import { isInWater, type Line, type Reading, type Rule } from "../reading";
@@ -94,7 +95,7 @@ export const findUnmatched = (reading: Reading): { unlisted: StepUse[][]; unused
 };
 
 /** The line for an unlisted food, if its one use gives an amount or a cook needs none. */
-const sureLine = (uses: FoodUse[], { lines }: Reading): string | undefined => {
+const sureLine = (uses: FoodUse[], { body, lines }: Reading): string | undefined => {
   const [use, ...later] = uses;
   if (!use || later.some(({ measured }) => measured)) return undefined;
   const { food, measured } = use;
@@ -107,6 +108,11 @@ const sureLine = (uses: FoodUse[], { lines }: Reading): string | undefined => {
   // In a bake, the fat and the sugar have to be measured.
   if (playsPart(food, "oil") || (playsPart(food, "fat") && !isFloury(lines))) return name;
   if (playsPart(food, "stock")) return `${name}, as needed`;
+  const [forFour, unit] = usualAmountOf(food) ?? [];
+  if (forFour) {
+    const quantity = Math.max(1, Math.round((forFour * body.servings) / 4));
+    return formatIngredient({ quantity, unit, name: unit ? name : nameForCount(name, quantity) });
+  }
   const isFlavouring =
     food.shelf === "herb" ||
     playsPart(food, "acid") ||

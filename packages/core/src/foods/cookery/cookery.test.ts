@@ -3,10 +3,11 @@ import {
   cookingTimeOf,
   cutOf,
   essentialsOf,
-  gesturesIn,
+  gesturesAt,
   leastGramsOf,
   mostGramsOf,
   mostMinutesOf,
+  usualAmountOf,
 } from ".";
 import { ALL_PARTS, playsPart } from "./parts";
 import { phraseFinder } from "./phrases";
@@ -14,11 +15,18 @@ import { phraseFinder } from "./phrases";
 test("every name in the tables is a known food", () => {
   const oven = listedFood("oven");
   expect(ALL_PARTS.filter((part) => playsPart(oven, part))).toEqual(["cooker", "oven"]);
-  for (const attribute of [cookingTimeOf, cutOf, mostMinutesOf, mostGramsOf, leastGramsOf])
+  for (const attribute of [
+    cookingTimeOf,
+    cutOf,
+    mostMinutesOf,
+    usualAmountOf,
+    mostGramsOf,
+    leastGramsOf,
+  ])
     expect(attribute(oven)).toBeUndefined();
   const everyGesture =
     "remaining ingredients, juice, crumbs, the chops, herbs, add the sauce, eggs, dry mix, wet mix, aromatics, spears, spices, the fish, fruit, nuts, sweeten, season, fry";
-  expect(gesturesIn(everyGesture)(oven)).toBe(false);
+  expect(gesturesAt(everyGesture, oven)).toBe(false);
 });
 
 test("a kind inherits its part, unless it is left out", () => {

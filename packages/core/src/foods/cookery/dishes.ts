@@ -1,6 +1,6 @@
 import { namesIn } from "../attributes/attribute";
 import { findFoods, type Mention } from "../mentions";
-import { endsText, phraseFinder, phraseTable } from "./phrases";
+import { endsText, phraseTable, rowFinder } from "./phrases";
 
 /** What a dish cannot be made without, where its name does not say. Of "a/b", either will do. */
 const ESSENTIALS: [dishes: string, foods: string][] = [
@@ -124,11 +124,11 @@ const foodsOf = (choices: string): Mention[] => findFoods(choices.replaceAll("/"
 
 /** Reads rows by the name that a text ends in: "jambalaya biscuits" are biscuits, and no jambalaya. */
 const byEnding = (rows: [string, string][]): ((text: string) => Mention[][]) => {
-  const finders = rows.map(([names, foods]) => ({ find: phraseFinder(names), foods }));
+  const find = rowFinder(rows);
   return (text) =>
-    finders
-      .filter(({ find }) => find(text).some((name) => endsText(text, name)))
-      .flatMap(({ foods }) => namesIn(foods).map(foodsOf));
+    find(text)
+      .filter(({ phrases }) => phrases.some((name) => endsText(text, name)))
+      .flatMap(({ value }) => namesIn(value).map(foodsOf));
 };
 
 /** Each entry is a need of the dish, which any one of its foods meets. */

@@ -12,8 +12,8 @@ export {
 } from "./cooking";
 export { dishIs, dishSays, essentialsOf, findDishKind, otherFormsOf, sourcesOf } from "./dishes";
 export { findHouseholdProducts, findPoisonousPlants } from "./hazards";
-export { formedFrom, gesturesIn, makingsOf } from "./made-from";
+export { formedFrom, gesturesAt, makingsOf } from "./made-from";
 export { type CookingPart, playsPart } from "./parts";
 export { endsText, type Phrase } from "./phrases";
-export { leastGramsOf, mostGramsOf } from "./portions";
+export { leastGramsOf, mostGramsOf, usualAmountOf } from "./portions";
 export { findWording, says } from "./wording";

@@ -2,7 +2,7 @@ import type { Food } from "../vocabulary";
 import { wordTable } from "../word-set";
 import { wordsOf } from "../words";
 import { foodGroup } from "./parts";
-import { phraseFinder } from "./phrases";
+import { phraseFinder, rowFinder } from "./phrases";
 
 /** On the left, what a step may speak of once the list holds one of the words on the right. */
 const MADE_FROM = wordTable(`
@@ -108,13 +108,8 @@ const GESTURES: [said: string, foods: string][] = [
   ["fry, saute, sear, brown, roast, grease, greased, oiled", "oil, cooking spray"],
 ];
 
-const gestures = GESTURES.map(([said, foods]) => ({
-  find: phraseFinder(said),
-  takesIn: foodGroup(foods),
-}));
+const findGestures = rowFinder(GESTURES.map(([said, foods]) => [said, foodGroup(foods)]));
 
-/** A test of whether a text may take a food in without naming it. */
-export const gesturesIn = (text: string): ((food: Food | undefined) => boolean) => {
-  const made = gestures.filter(({ find }) => find(text).length > 0);
-  return (food) => made.some(({ takesIn }) => takesIn(food));
-};
+/** Whether a text may take a food in without naming it. */
+export const gesturesAt = (text: string, food: Food | undefined): boolean =>
+  findGestures(text).some(({ value: takesIn }) => takesIn(food));

@@ -34,3 +34,13 @@ export const leastGramsOf: (food: Food) => number | undefined = foodAttribute<nu
   [10, "meat, mince, fish"],
   [5, "rice, pasta, noodle, lentil, couscous, quinoa, potato"],
 ]);
+
+/** What a cook reaches for without measuring: how much of it four servings take, and in what unit. */
+export const usualAmountOf: (food: Food) => readonly [quantity: number, unit: string] | undefined =
+  foodAttribute<readonly [number, string] | undefined>([
+    [[1, ""], "onion, carrot, bell pepper, chilli, bay leaf"],
+    [[2, ""], "shallot, spring onion, tomato"],
+    [[2, "cloves"], "garlic"],
+    [[1, "stick"], "celery"],
+    [[10, "g"], "ginger"],
+  ]);

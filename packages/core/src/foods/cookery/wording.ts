@@ -43,6 +43,7 @@ const WORDING = {
   broughtTogether:
     "toss/mix/combine/stir together, combine both/all, return, reserved, alongside, on the side, assemble",
   variation: "replace, swap, substitute, variation",
+  alreadyThere: "cooked, browned, return, reserved, until, over the, onto the, to the",
   putBack: "return, back, them, the slice/piece/cube/chunk/wedge/half/round/strip",
   soaked: "soak, soaked, soaking",
   risen: "rise, risen, rising, doubled, double, prove, proof, puffy, bubbly",
@@ -127,9 +128,10 @@ const WORDING = {
   chatter: `let me know, i/we hope, hope you/this, would you like, if youd like a/me/more/another, feel free to ask,
     bon appetit, happy cooking/baking/eating, enjoy your, i can also/help, as an ai, any other? question`,
   placeholder:
-    "todo, tbd, tbc, lorem ipsum, placeholder, insert step/instruction, step/instruction go/goes here, xxx",
-  again: `again, another, next, second, third, half, quarter, remaining, rest of, batch, other side, more, layer,
-    stretch, fold, each`,
+    "is/not used in this recipe, not among/in/on the ingredient/list, not listed, todo, tbd, tbc, lorem ipsum, placeholder, insert step/instruction, step/instruction go/goes here, xxx",
+  nextBatch: "again, another, next, second, batch, other side",
+  again: "third, half, quarter, some of, layer, stretch, fold, turn, dip, baste",
+  closing: "serve, serving, enjoy, eat, garnish, store",
   /** No sentence ends on one of these. */
   unfinished:
     "a, an, and, at, for, from, into, is, of, onto, or, the, then, to, until, with, your, about",
