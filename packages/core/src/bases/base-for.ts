@@ -1,4 +1,4 @@
-import { describeName, findFoods, isProtein, namedDish, type Role, rolesOf } from "../foods";
+import { findFoods, isProtein, listedFood, namedDish, type Role, rolesOf, wordsOf } from "../foods";
 import type { Base } from "./base";
 import { BASES } from "./shelf";
 import { GENERAL } from "./shelf/general";
@@ -13,7 +13,12 @@ type Dish = {
 };
 
 const rolesIn = (text: string): Role[] =>
-  findFoods(text).flatMap(({ name }) => rolesOf(describeName(name).food));
+  // A made food such as banana bread plays no part, but a word of its name may.
+  findFoods(text).flatMap(({ name, food }) =>
+    rolesOf(food).length > 0
+      ? rolesOf(food)
+      : wordsOf(name).flatMap((word) => rolesOf(listedFood(word))),
+  );
 
 /** Meat and fish set a dish's times, so they count most, for and against. */
 const likeness = ({ takes: [main = [], ...others] }: Base, roles: Role[]): number => {

@@ -17,6 +17,8 @@ export type Offer = {
   /** The dish, as a card's title ends: "pilaf". */
   as: string;
   meals: Meal[];
+  /** It is offered only to a cook who has this. */
+  appliance?: string;
   /** Where it is at home, if not everywhere. */
   cuisines?: Cuisine[];
 };

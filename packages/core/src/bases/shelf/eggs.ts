@@ -45,7 +45,7 @@ export const EGGS: Base[] = [
     technique: "scramble",
     title: "Scrambled eggs with chervil",
     own: ["chervil"],
-    takes: [["herb", "ham", "greens"], ["egg"], ["softCheese"]],
+    takes: [["softHerb", "ham", "greens"], ["egg"], ["softCheese"]],
     offer: { as: "scrambled eggs", meals: ["breakfast"], cuisines: ["european"] },
     minutes: 10,
     serves: 2,

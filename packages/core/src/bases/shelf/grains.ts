@@ -78,7 +78,7 @@ export const GRAINS: Base[] = [
     technique: "grain salad",
     title: "Bulgur and radish salad",
     own: ["bulgur", "radishes"],
-    takes: [["grain"], ["saladVegetable"], ["bean", "crumblyCheese", "herb"]],
+    takes: [["grain"], ["saladVegetable"], ["bean", "crumblyCheese", "softHerb", "dressing"]],
     offer: { as: "salad", meals: ["lunch", "packed"], cuisines: ["middleEastern", "european"] },
     minutes: 25,
     serves: 4,

@@ -3,7 +3,6 @@ import { BREADS } from "./breads";
 import { CAKES } from "./cakes";
 import { COLD } from "./cold";
 import { EGGS } from "./eggs";
-import { GENERAL } from "./general";
 import { GRAINS } from "./grains";
 import { OVEN } from "./oven";
 import { PANS } from "./pans";
@@ -24,5 +23,4 @@ export const BASES: readonly Base[] = [
   BREADS,
   CAKES,
   PUDDINGS,
-  GENERAL,
 ].flat();

@@ -83,7 +83,7 @@ export const OVEN: Base[] = [
     takes: [
       ["roastingVegetable", "root"],
       ["bean", "tofu", "roastingVegetable"],
-      ["spice", "herb"],
+      ["spice", "herb", "dressing"],
     ],
     offer: { as: "traybake", meals: ["dinner", "side"] },
     minutes: 45,
@@ -122,7 +122,7 @@ export const OVEN: Base[] = [
       ["spice", "herb"],
       ["root", "roastingVegetable"],
     ],
-    offer: { as: "in the air fryer", meals: ["dinner"] },
+    offer: { as: "air fryer", appliance: "air fryer", meals: ["dinner"] },
     minutes: 30,
     serves: 4,
     ingredients:
@@ -141,7 +141,7 @@ export const OVEN: Base[] = [
       ["fish", "prawn"],
       ["spice", "citrus", "herb"],
     ],
-    offer: { as: "in the air fryer", meals: ["lunch", "dinner"] },
+    offer: { as: "air fryer", appliance: "air fryer", meals: ["lunch", "dinner"] },
     minutes: 15,
     serves: 4,
     ingredients: "4 hake fillets; 1 tbsp olive oil; 1 tsp marjoram; 1/2 tsp salt",
@@ -159,7 +159,7 @@ export const OVEN: Base[] = [
       ["root", "roastingVegetable", "tofu"],
       ["spice", "herb"],
     ],
-    offer: { as: "in the air fryer", meals: ["dinner", "side", "snack"] },
+    offer: { as: "air fryer", appliance: "air fryer", meals: ["dinner", "side", "snack"] },
     minutes: 25,
     serves: 4,
     ingredients: "700 g swede, in 2 cm cubes; 2 tbsp olive oil; 1 tsp marjoram; 1/2 tsp salt",
@@ -250,7 +250,7 @@ export const OVEN: Base[] = [
     steps: `
       Heat the oven to 200°C. Melt the butter in a frying pan over medium heat. Fry the turkey and fennel for 10 minutes.
       Stir in the flour, stock and salt, and simmer for 5 minutes, until thick. Tip into a pie dish.
-      Cover with the pastry, trim and cut a slit. Bake for 30 minutes, until golden and the turkey is cooked through.`,
+      Lay the pastry on top and cut a slit. Bake for 30 minutes, until the pastry is golden and the turkey is cooked through.`,
   },
   {
     technique: "savoury tart",

@@ -5,7 +5,7 @@ export const POTS: Base[] = [
     technique: "stew",
     title: "Venison and swede stew",
     own: ["venison", "swede"],
-    takes: [["stewingMeat"], ["root"], ["soupVegetable", "herb"]],
+    takes: [["stewingMeat"], ["root"], ["soupVegetable", "herb", "potHerb"]],
     offer: { as: "stew", meals: ["dinner"], cuisines: ["european"] },
     minutes: 150,
     needs: { leastMinutes: 45 },
@@ -25,7 +25,7 @@ export const POTS: Base[] = [
     takes: [
       ["poultry", "sausage"],
       ["soupVegetable", "root"],
-      ["bean", "herb"],
+      ["bean", "herb", "potHerb"],
     ],
     offer: { as: "casserole", meals: ["dinner"], cuisines: ["european"] },
     minutes: 55,
@@ -46,7 +46,7 @@ export const POTS: Base[] = [
     takes: [
       ["bean", "roastingVegetable"],
       ["roastingVegetable", "root"],
-      ["greens", "spice"],
+      ["greens", "spice", "potHerb"],
     ],
     offer: { as: "stew", meals: ["dinner"] },
     minutes: 40,

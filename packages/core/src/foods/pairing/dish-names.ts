@@ -87,7 +87,7 @@ flatbread: flatbread, chapati, roti, naan, paratha, pita
 quick bread: soda bread, damper, cornbread, corn bread
 scones: scone, rock cake
 loaf cake, eggless cake: loaf, loaf cake, pound cake, drizzle cake, madeira cake, carrot cake, banana cake, gingerbread, parkin,
-  @softFruit bread, @bakingFruit bread, pumpkin bread, zucchini bread, courgette bread, tea bread
+  banana bread, @softFruit bread, @bakingFruit bread, pumpkin bread, zucchini bread, courgette bread, tea bread
 cake, loaf cake, eggless cake: cake, sponge, torte, gateau, sticky toffee pudding
 muffins, eggless cake: muffin, cupcake, fairy cake
 brownies, eggless cake: brownie, blondie

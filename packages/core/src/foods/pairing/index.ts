@@ -3,6 +3,7 @@
 export { classicFoods } from "./classics";
 export { type Cuisine, cuisinesOf } from "./cuisines";
 export { type NamedDish, namedDish, type Technique } from "./dishes";
-export { type Meal, readOccasion } from "./occasions";
-export { isCarrier, isProtein, type Role, rolesOf } from "./roles";
-export { standInsFor } from "./stand-ins";
+export { type Meal, type Occasion, readOccasion } from "./occasions";
+export { PORTION_SERVES, portionOf } from "./portions";
+export { isCarrier, isFlavouring, isProtein, type Role, rolesOf } from "./roles";
+export { flavourInBatter, standInsFor } from "./stand-ins";

@@ -32,10 +32,26 @@ const CARRIERS = [
   "wrap",
 ] as const;
 
+/** What is added by the spoon or the handful, and never takes a main food's weight. */
+const FLAVOURINGS = [
+  "citrus",
+  "cocoa",
+  "sweetSpice",
+  "nut",
+  "bakingNut",
+  "potHerb",
+  "dressing",
+  "herb",
+  "softHerb",
+  "spice",
+  "chilli",
+] as const;
+
 /** A part that a food can play in a dish. Foods with one role cook alike, so one can take another's place. */
 export type Role =
   | (typeof PROTEINS)[number]
   | (typeof CARRIERS)[number]
+  | (typeof FLAVOURINGS)[number]
   | "bean"
   | "lentil"
   | "greens"
@@ -51,14 +67,7 @@ export type Role =
   | "softCheese"
   | "bakingFruit"
   | "softFruit"
-  | "driedFruit"
-  | "citrus"
-  | "cocoa"
-  | "sweetSpice"
-  | "nut"
-  | "herb"
-  | "spice"
-  | "chilli";
+  | "driedFruit";
 
 const rolesByKind = foodAttribute<Role[]>([
   [["poultry", "bird"], "chicken, turkey, duck"],
@@ -139,12 +148,19 @@ const rolesByKind = foodAttribute<Role[]>([
   [["citrus"], "lemon, lime, orange"],
   [["cocoa"], "cocoa, chocolate, chocolate chip"],
   [["sweetSpice"], "cinnamon, cardamom, nutmeg, vanilla, ground ginger, mixed spice"],
-  [["nut"], "nut, pine nut, sesame seed, pumpkin seed, sunflower seed, desiccated coconut"],
-  [["herb"], "herb, bay leaf, thai basil, herbes de provence, italian seasoning, pesto"],
+  [["nut", "bakingNut"], "nut, pumpkin seed, sunflower seed, desiccated coconut"],
+  [["nut"], "peanut, cashew, pine nut, sesame seed"],
+  [["potHerb"], "bay leaf"],
+  [["dressing"], "tahini, mustard"],
+  [
+    ["herb", "softHerb"],
+    "basil, parsley, coriander, mint, dill, chive, chervil, thai basil, pesto",
+  ],
+  [["herb"], "herb, herbes de provence, italian seasoning"],
   [
     ["spice"],
     `cumin, paprika, smoked paprika, turmeric, ground coriander, curry powder, garam masala, sumac,
-    zaatar, ras el hanout, five spice, cajun seasoning, harissa, mustard, tahini, miso`,
+    zaatar, ras el hanout, five spice, cajun seasoning, harissa`,
   ],
   [["chilli", "spice"], "chilli flake, chilli, chilli powder, cayenne"],
   [["chilli"], "ginger, fish sauce, oyster sauce, hoisin, gochujang, sriracha"],
@@ -156,3 +172,6 @@ export const rolesOf = (food: Food | undefined): readonly Role[] =>
 export const isProtein = (role: Role): boolean => PROTEINS.some((protein) => protein === role);
 
 export const isCarrier = (role: Role): boolean => CARRIERS.some((carrier) => carrier === role);
+
+export const isFlavouring = (role: Role): boolean =>
+  FLAVOURINGS.some((flavouring) => flavouring === role);

@@ -1,0 +1,161 @@
+import { BASES, type Base, keepsRules } from "../bases";
+import type { Rule } from "../diets";
+import {
+  type Cuisine,
+  cuisinesOf,
+  describeName,
+  isCarrier,
+  isProtein,
+  isStaple,
+  keepsDays,
+  type Role,
+  wordsOf,
+} from "../foods";
+import { isSameFood, itemsNamedIn, type Provision } from "./provisions";
+import { lacksFor } from "./supplies";
+import type { Wish } from "./wish";
+
+/** A dish for a model to put into words: a technique, and a few foods that suit it and each other. */
+export type Idea = { base: Base; as: string; foods: Provision[] };
+
+export type Choice = {
+  wish: Wish;
+  provisions: readonly Provision[];
+  rules: readonly Rule[];
+  /** Names of what will not keep. */
+  useSoon: readonly string[];
+  /** Titles that the cook has already been shown. */
+  seen: readonly string[];
+  random: () => number;
+};
+
+const QUICK_MINUTES = 30;
+const PERISHABLE_DAYS = 7;
+
+/** What moves a food or an idea up or down. Chance is small enough to break only near ties. */
+const WEIGHT = {
+  wished: 20,
+  useSoon: 2,
+  perishable: 0.4,
+  onAnotherCard: -3,
+  seenBefore: -1,
+  filled: 0.5,
+  lack: -1.5,
+  lackedStaple: -0.5,
+  sameDish: -4,
+  chance: 1.5,
+};
+
+const suitsWish = ({ offer, technique, minutes, tools }: Base, wish: Wish): boolean => {
+  if (!offer || (wish.isQuick && minutes > QUICK_MINUTES)) return false;
+  if (wish.cuisine && !offer.cuisines?.includes(wish.cuisine)) return false;
+  if (wish.dish) return wish.dish.techniques.includes(technique);
+  const hasTool = ({ name }: Provision): boolean => tools.some((tool) => isSameFood(tool, name));
+  const meals = wish.meal ? [wish.meal] : wish.foods.length > 0 ? offer.meals : ["lunch", "dinner"];
+  return wish.tools.every(hasTool) && offer.meals.some((meal) => meals.includes(meal));
+};
+
+/** Where every one of these is at home; undefined is everywhere. */
+const sharedHomes = (homes: Cuisine[] | undefined, { food }: Provision): Cuisine[] | undefined => {
+  const own = food && cuisinesOf(food);
+  return own && homes ? homes.filter((home) => own.includes(home)) : (own ?? homes);
+};
+
+const isMeatOrFish = ({ roles }: Provision): boolean => roles.some(isProtein);
+
+/** The best food for each of a base's places. None, if its main food cannot be had. */
+const fill = (base: Base, ranked: readonly Provision[]): Provision[] => {
+  const foods: Provision[] = [];
+  let homes = base.offer?.cuisines;
+  const fits = (roles: Role[], one: Provision): boolean =>
+    one.roles.some((role) => roles.includes(role)) &&
+    !foods.includes(one) &&
+    !(isMeatOrFish(one) && foods.some(isMeatOrFish)) &&
+    sharedHomes(homes, one)?.length !== 0;
+  for (const [place, roles] of base.takes.entries()) {
+    const best = ranked.find((one) => fits(roles, one));
+    if (!best && place === 0) return [];
+    if (!best) continue;
+    foods.push(best);
+    homes = sharedHomes(homes, best);
+  }
+  return foods;
+};
+
+/** Up to `count` ideas that keep the wish and the rules, each as unlike the others as the kitchen allows. */
+export const chooseIdeas = (choice: Choice, count: number): Idea[] => {
+  const { wish, provisions, rules, random } = choice;
+  const wished = wish.foods.map((food) => itemsNamedIn(food.name, provisions)[0] ?? food);
+  const foods = [...new Set([...wished, ...provisions])].filter(({ roles }) => roles.length > 0);
+  if (foods.length === 0) return [];
+  const useSoon = new Set(choice.useSoon);
+  const worth = new Map(
+    foods.map((one) => {
+      const days = (one.food && keepsDays(one.food)) ?? Infinity;
+      const urgency = useSoon.has(one.name)
+        ? WEIGHT.useSoon
+        : days <= PERISHABLE_DAYS
+          ? WEIGHT.perishable
+          : 0;
+      return [one, urgency + (wished.includes(one) ? WEIGHT.wished : 0) + random() * WEIGHT.chance];
+    }),
+  );
+  const worthOf = (one: Provision): number => worth.get(one) ?? 0;
+  const mark = (used: Provision[], by: number): void => {
+    for (const one of used) worth.set(one, worthOf(one) + by);
+  };
+  for (const title of choice.seen) mark(itemsNamedIn(title, foods), WEIGHT.seenBefore);
+
+  const seenWords = choice.seen.map((title) => wordsOf(title));
+  const appeal = (base: Base): number => {
+    const lacks = lacksFor(base, provisions).map((name) => describeName(name).food);
+    const cost = lacks.map((food) => (food && isStaple(food) ? WEIGHT.lackedStaple : WEIGHT.lack));
+    const dishWord = wordsOf(base.offer?.as ?? "").at(-1) ?? "";
+    const timesSeen = seenWords.filter((words) => words.includes(dishWord)).length;
+    return sum(cost) + timesSeen * WEIGHT.seenBefore + random() * WEIGHT.chance;
+  };
+  const hasAppliance = (base: Base): boolean =>
+    !base.offer?.appliance ||
+    [...wish.tools, ...provisions].some(({ name }) =>
+      isSameFood(name, base.offer?.appliance ?? ""),
+    );
+  const bases = BASES.filter(
+    (base) => suitsWish(base, wish) && hasAppliance(base) && keepsRules(base, rules),
+  ).map((base) => ({
+    base,
+    appeal: appeal(base),
+  }));
+
+  const ideas: Idea[] = [];
+  const isNew = (base: Base, filled: Provision[]): boolean =>
+    !ideas.some(
+      (idea) =>
+        idea.as === base.offer?.as &&
+        filled.filter(isNamedInTitle).every((one) => idea.foods.includes(one)),
+    );
+  while (ideas.length < count) {
+    const ranked = foods.toSorted((a, b) => worthOf(b) - worthOf(a));
+    const [best] = bases
+      .map(({ base, appeal }) => ({ base, appeal, foods: fill(base, ranked) }))
+      .filter(({ base, foods }) => foods.length > 0 && isNew(base, foods))
+      .filter(({ foods }) => wished.length === 0 || wished.some((one) => foods.includes(one)))
+      .map(({ base, appeal, foods }) => {
+        const repeats = ideas.filter((idea) => idea.base.technique === base.technique).length;
+        const score =
+          appeal +
+          sum(foods.map((one) => worthOf(one) + WEIGHT.filled)) +
+          repeats * WEIGHT.sameDish;
+        return { score, idea: { base, as: base.offer?.as ?? "", foods } };
+      })
+      .sort((a, b) => b.score - a.score);
+    if (!best) break;
+    ideas.push(best.idea);
+    mark(best.idea.foods, WEIGHT.onAnotherCard);
+  }
+  return ideas;
+};
+
+const isNamedInTitle = ({ roles }: Provision, place: number): boolean =>
+  (place < 2 && !roles.some(isCarrier)) || place === 0;
+
+const sum = (values: number[]): number => values.reduce((total, value) => total + value, 0);

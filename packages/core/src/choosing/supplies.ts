@@ -1,0 +1,27 @@
+import { type Base, groundworkOf } from "../bases";
+import { describeName, isCarrier, isStaple, isTapWater, kinKeys, lineageOf } from "../foods";
+import { isSameFood, type Provision, provisionNamed } from "./provisions";
+
+/** Any oil, sugar or stock in the cupboard does for the base's. */
+const isLikeStaple = (name: string, { food }: Provision): boolean => {
+  const needed = describeName(name).food;
+  if (!food || !needed || !isStaple(food)) return false;
+  return lineageOf(food).some((kind) => lineageOf(needed).includes(kind));
+};
+
+export const supplyOf = (name: string, provisions: readonly Provision[]): Provision | undefined => {
+  const kin = kinKeys(describeName(name));
+  return (
+    provisions.find(({ foodKey }) => kin.has(foodKey)) ??
+    provisions.find((provision) => isLikeStaple(name, provision))
+  );
+};
+
+/** What the cook lacks of a base's groundwork. */
+export const lacksFor = (base: Base, provisions: readonly Provision[]): string[] =>
+  groundworkOf(base).filter((name) => !isTapWater(name) && !supplyOf(name, provisions));
+
+/** Whether a dish's food takes the place of this one: basmati, where the base has pudding rice. */
+export const takesPlaceOf = (food: Provision, name: string): boolean =>
+  isSameFood(food.name, name) ||
+  provisionNamed(name).roles.some((role) => isCarrier(role) && food.roles.includes(role));

@@ -1,0 +1,62 @@
+import { BASES } from "../bases";
+import { withoutRules } from "../diets";
+import {
+  classicFoods,
+  findFoods,
+  findTools,
+  isFlavouring,
+  type NamedDish,
+  namedDish,
+  type Occasion,
+  readOccasion,
+  wordsOf,
+} from "../foods";
+import { type Provision, provisionNamed } from "./provisions";
+
+/** What a cook asked for, apart from rules and servings. */
+export type Wish = Occasion & {
+  dish?: NamedDish;
+  /** Whether the dish is one recipe, such as pad thai, and not a kind, such as soup. */
+  namesRecipe: boolean;
+  foods: Provision[];
+  tools: Provision[];
+};
+
+export const isKindOfDish = ({ words }: NamedDish): boolean =>
+  BASES.some(({ offer }) => words.every((word) => wordsOf(offer?.as ?? "").includes(word)));
+
+/** The foods of a title or a wish. "Tomato soup" names tomatoes, and "guacamole" only the dish. */
+export const foodsOfDish = (text: string): Provision[] => {
+  const dishWords = namedDish(text)?.words ?? [];
+  return findFoods(text).flatMap(({ name }) => {
+    const food = provisionNamed(name);
+    const isDishItself = !food.roles.some((role) => role !== "bread" && !isFlavouring(role));
+    if (!dishWords.includes(wordsOf(name).at(-1) ?? "") || !isDishItself) return food;
+    return findFoods(name.replace(/\S+$/, "")).map((part) => provisionNamed(part.name));
+  });
+};
+
+export const readWish = (query: string): Wish => {
+  const text = withoutRules(query);
+  const foods = foodsOfDish(text);
+  const tools = findTools(text).map(({ name }) => provisionNamed(name));
+  const foodWords = foods.flatMap(({ name }) => wordsOf(name));
+  const dish = namedDish(text);
+  // "A pudding" is only a course, and "the penne" only a food.
+  const isDish = dish?.words.some(
+    (word) => readOccasion(word).saysMore && !foodWords.includes(word),
+  );
+  const named = new Set([
+    ...foodWords,
+    ...tools.flatMap(({ name }) => wordsOf(name)),
+    ...(isDish ? (dish?.words ?? []) : []),
+  ]);
+  const rest = wordsOf(text).filter((word) => !named.has(word));
+  return {
+    ...readOccasion(rest.join(" ")),
+    dish: isDish ? dish : undefined,
+    namesRecipe: classicFoods(text).length > 0 || (!!isDish && !!dish && !isKindOfDish(dish)),
+    foods,
+    tools,
+  };
+};
