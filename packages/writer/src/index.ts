@@ -6,6 +6,6 @@ export { PROVIDERS, type Provider } from "./chat/providers";
 export { testKey } from "./chat/test-key";
 export { suggestDishes } from "./suggest/suggest-dishes";
 export { warmUpPrompts } from "./warm-up";
-export { writePrompt } from "./write/prompt";
+export { questionFor } from "./write/prompt";
 export { writeRecipe } from "./write/write-recipe";
 export { bodyFromWritten } from "./write/written-body";

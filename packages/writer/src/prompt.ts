@@ -1,3 +1,4 @@
+import type { Rule } from "@recipe-writer/core/diets";
 import { oneLine } from "@recipe-writer/core/recipe";
 import type { ChatMessage, ChatRequest } from "./chat/model";
 
@@ -33,3 +34,6 @@ export const conversation = (system: string, ...turns: string[]): ChatMessage[] 
     (content, turn): ChatMessage => ({ role: turn % 2 ? "assistant" : "user", content }),
   ),
 ];
+
+export const dietOf = (rules: readonly Rule[]): string =>
+  rules.map(({ label }) => label.toLowerCase()).join(", ");

@@ -13,7 +13,7 @@ const CANDIDATES: readonly Candidate[] = [
   { name: "hf:Qwen/Qwen3-4B-GGUF:Q4_K_M", memoryGb: 7 },
   {
     name: "ibm-granite/granite-3.3-2b-instruct",
-    memoryGb: 5,
+    memoryGb: 6,
     caveat: "This is a small model: read its recipes through before you cook.",
   },
 ];

@@ -6,8 +6,13 @@ const dispatcher = new Agent().compose(interceptors.redirect({ maxRedirections: 
 /** Node's own `fetch` puts each word of a reply through web streams, at over twice the cost. */
 export const leanFetch: Fetch = async (url, init) => {
   const headers = { ...init.headers, "User-Agent": "RecipeWriter" };
-  const { statusCode: status, body } = await request(url, { ...init, headers, dispatcher });
+  const {
+    statusCode: status,
+    headers: sent,
+    body,
+  } = await request(url, { ...init, headers, dispatcher });
   const chunks = body[Symbol.asyncIterator]();
   const reader = { read: () => chunks.next(), cancel: async () => body.destroy() };
-  return { status, text: () => body.text(), body: { getReader: () => reader } };
+  const get = (name: string): string | null => sent[name.toLowerCase()]?.toString() ?? null;
+  return { status, headers: { get }, body: { getReader: () => reader } };
 };

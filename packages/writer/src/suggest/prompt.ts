@@ -1,42 +1,91 @@
+import type { Idea, Provision } from "@recipe-writer/core/choosing";
+import type { Rule } from "@recipe-writer/core/diets";
+import { findFoods, isCarrier, isFlavouring } from "@recipe-writer/core/foods";
 import { SUGGESTION_COUNT } from "@recipe-writer/core/schemas";
 import { grammarOf, numbered } from "../gbnf";
 import { NOT_FOOD, orRefusal } from "../not-food";
-import { conversation, type Prompt, question } from "../prompt";
+import { conversation, dietOf, type Prompt, question } from "../prompt";
 
-const SYSTEM = `You suggest real, simple dishes to home cooks: five clearly different ones, each on a line with a short description. If a dish is wanted, give five versions of it. If a kitchen is listed, build every dish around things from it. If what is wanted is not food or drink, reply only: ${NOT_FOOD}`;
+const SYSTEM = `You suggest real, simple dishes to home cooks, each on a line with a short description. If ideas are numbered, name each in turn, and mention no food that it does not list. Otherwise give five clearly different dishes, or five versions of the dish that is wanted. If what is wanted is not food or drink, reply only: ${NOT_FOOD}`;
 
-type Wish = { query: string; kitchen: string[]; avoid: string[] };
+/** With `ideas`, the model only words them. Without, it thinks of dishes for the wish. */
+export type CardsWanted = {
+  wish: string;
+  rules: readonly Rule[];
+  ideas: readonly Idea[];
+  kitchen: string[];
+  avoid: string[];
+  banned: string[];
+};
 
-const ask = ({ query, kitchen, avoid }: Wish): string =>
-  question("suggest", {
-    "Not these": avoid.join("; "),
-    Kitchen: kitchen.join(", "),
-    Wanted: query,
-  });
+const withIdeas = (ideas: string[]): string =>
+  [question("suggest", {}), ...ideas.map((idea, at) => `${at + 1}. ${idea}`)].join("\n");
+
+/** The main foods are for the title, and a flavouring for the description. Rice in a pilaf goes without saying. */
+const inWords = ({ as, foods }: Idea): string => {
+  const plainly = (some: Provision[]): string =>
+    some.map(({ name }) => findFoods(name).at(-1)?.name ?? name).join(", ");
+  const named = foods.filter(({ roles }, place) => place === 0 || !roles.some(isCarrier));
+  const flavours = named.filter(({ roles }, place) => place > 0 && roles.some(isFlavouring));
+  const mains = plainly(named.filter((one) => !flavours.includes(one)));
+  return flavours.length > 0 ? `${as}: ${mains} (${plainly(flavours)})` : `${as}: ${mains}`;
+};
 
 const EXAMPLES = [
-  ask({ query: "a bicycle", kitchen: [], avoid: [] }),
+  question("suggest", { Wanted: "a bicycle" }),
   NOT_FOOD,
-  ask({ query: "why is my phone slow", kitchen: [], avoid: [] }),
+  question("suggest", { Wanted: "why is my phone slow" }),
   NOT_FOOD,
-  ask({ query: "flapjacks", kitchen: [], avoid: [] }),
+  question("suggest", { Wanted: "flapjacks" }),
   `1. Classic flapjacks: Chewy oat bars with golden syrup.
 2. Apricot flapjacks: Soft and fruity, with a little cinnamon.
-3. Chocolate flapjacks: Topped with a layer of dark chocolate.
+3. Chocolate flapjacks: Topped with dark chocolate.
 4. Ginger flapjacks: Warm and sticky, with stem ginger.
-5. Seeded flapjacks: Crunchy with pumpkin seeds and honey.`,
+5. Seeded flapjacks: Crunchy with pumpkin seeds.`,
+  withIdeas([
+    "soup: carrots, red lentils (cumin)",
+    "pan-fried: trout, asparagus",
+    "tomato pasta: courgettes (basil)",
+    "air fryer: turkey thighs (paprika)",
+    "fried rice: mushrooms, bacon",
+  ]),
+  `1. Carrot and red lentil soup: Smooth and warming, with cumin.
+2. Pan-fried trout with asparagus: Golden fillets and tender spears.
+3. Courgette and tomato pasta: A simple sauce, fresh with basil.
+4. Air fryer turkey thighs: Rubbed with paprika and cooked until crisp.
+5. Mushroom and bacon fried rice: Savoury, and all from one wok.`,
 ];
 
 /** A line or two to spare, in case the model repeats a title. It is stopped at the fifth. */
 const MOST_LINES = SUGGESTION_COUNT + 3;
 
-export const suggestPrompt = (wish: Wish): Prompt => ({
-  messages: conversation(SYSTEM, ...EXAMPLES, ask(wish)),
-  maxTokens: 400,
-  temperature: 0.7,
-  grammar: grammarOf({
-    root: orRefusal("dishes", wish.query),
-    dishes: numbered("dish", MOST_LINES, MOST_LINES),
-    dish: String.raw`[^\n:*]{3,70} ": " [^\n.]{8,160} "."`,
-  }),
-});
+export const suggestPrompt = ({
+  wish,
+  rules,
+  ideas,
+  kitchen,
+  avoid,
+  banned,
+}: CardsWanted): Prompt => {
+  const asked =
+    ideas.length > 0
+      ? withIdeas(ideas.map(inWords))
+      : question("suggest", {
+          "Not these": avoid.join("; "),
+          "Use some of these, where they belong": kitchen.join(", "),
+          Diet: dietOf(rules),
+          Wanted: wish,
+        });
+  const lines = ideas.length || MOST_LINES;
+  return {
+    messages: conversation(SYSTEM, ...EXAMPLES, asked),
+    maxTokens: 400,
+    temperature: ideas.length > 0 ? 0.3 : 0.7,
+    banned,
+    grammar: grammarOf({
+      root: orRefusal("dishes", ideas.length > 0 ? "" : wish),
+      dishes: numbered("dish", lines, lines),
+      dish: String.raw`[^\n:*]{3,70} ": " [^\n.]{8,160} "."`,
+    }),
+  };
+};

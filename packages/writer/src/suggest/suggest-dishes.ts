@@ -1,15 +1,21 @@
+import { chooseIdeas, readProvisions, readWish } from "@recipe-writer/core/choosing";
+import { rulesInForce } from "@recipe-writer/core/diets";
 import { wordsOf } from "@recipe-writer/core/foods";
 import { Failure, type SuggestRequest } from "@recipe-writer/core/protocol";
 import { SUGGESTION_COUNT, type Suggestion } from "@recipe-writer/core/schemas";
 import { type ChatModel, Overrun } from "../chat/model";
 import { readLines } from "../chat/read-lines";
-import { pickKitchen } from "../kitchen";
-import { isRefusal, refuseHouseholdProduct } from "../not-food";
-import { suggestPrompt } from "./prompt";
-import { readSuggestion } from "./read-suggestion";
+import { refuseHouseholdProduct } from "../not-food";
+import { questionFor } from "../write/prompt";
+import { breachesOnCard, withClaims, withFacts } from "./finish-card";
+import { type CardsWanted, suggestPrompt } from "./prompt";
+import { readCards } from "./read-cards";
 
 const ATTEMPTS = 2;
+/** A card that breaks a rule ends its reply, since the next would copy it. This many such are free. */
+const MOST_RESTARTS = 3;
 const AVOIDED_IN_PROMPT = 10;
+const KITCHEN_IN_PROMPT = 8;
 
 /** "Spinach and egg bake" is "Egg & Spinach Bake". */
 const dishKey = (title: string): string =>
@@ -18,46 +24,79 @@ const dishKey = (title: string): string =>
     .sort()
     .join(" ") || title.toLowerCase();
 
-/** Exactly five distinct dishes. A reply with fewer is followed by one more, to make them up. */
+/** Exactly five new dishes that keep the cook's rules. A reply with fewer is followed by one more. */
 export const suggestDishes = async (
   model: ChatModel,
-  { query, inventory, avoid = [] }: SuggestRequest,
+  request: SuggestRequest,
   signal: AbortSignal,
   onCard?: (card: Suggestion) => void,
 ): Promise<Suggestion[]> => {
+  const { query, avoid = [], useSoon = [] } = request;
   refuseHouseholdProduct(query);
-  const kitchen = pickKitchen(inventory, query);
-  if (query === "" && kitchen.length === 0) throw new Failure("not_food");
+  const rules = rulesInForce(request, query);
+  const provisions = readProvisions(request.inventory, rules);
+  if (query === "" && readProvisions(request.inventory, []).length === 0)
+    throw new Failure("not_food");
+  const wish = readWish(query);
+  const cards: Suggestion[] = [];
+  const taken = new Set(avoid.map(dishKey));
+  const banned: string[] = [];
 
-  const avoided = new Set(avoid.map(dishKey));
-  const fresh = new Map<string, Suggestion>();
-  const seenBefore = new Map<string, Suggestion>();
-  for (let attempt = 0; attempt < ATTEMPTS; attempt++) {
-    const titles = [
-      ...avoid.slice(-AVOIDED_IN_PROMPT),
-      ...[...fresh.values()].map(({ title }) => title),
-    ];
+  const cardsWanted = (): CardsWanted => {
+    const seen = [...avoid, ...cards.map(({ title }) => title)];
+    const count = SUGGESTION_COUNT - cards.length;
+    const ideas = chooseIdeas(
+      { wish, provisions, rules, useSoon, seen, random: Math.random },
+      count,
+    );
+    const suited = ideas.length > 0 ? ideas.flatMap(({ foods }) => foods) : provisions;
+    const kitchen = [...new Set(suited)]
+      .filter((one) => provisions.includes(one))
+      .map(({ name }) => name);
+    return {
+      wish: query,
+      rules,
+      ideas:
+        ideas.length === count && !wish.saysMore && !wish.namesRecipe && provisions.length > 0
+          ? ideas
+          : [],
+      kitchen: kitchen.slice(0, KITCHEN_IN_PROMPT),
+      avoid: seen.slice(-AVOIDED_IN_PROMPT),
+      banned,
+    };
+  };
+
+  /** Takes cards from one reply. Says whether it was cut off at a card that breaks a rule. */
+  const ask = async (mayRestart: boolean): Promise<boolean> => {
+    const wanted = cardsWanted();
+    for await (const written of readCards(readLines(model, { ...suggestPrompt(wanted), signal }))) {
+      const claimed = withClaims(rules, written);
+      const breaches = breachesOnCard(rules, claimed);
+      banned.push(...breaches.map(({ food }) => food.toLowerCase()));
+      if (breaches.length > 0 && mayRestart) return true;
+      if (breaches.length > 0 || taken.has(dishKey(claimed.title))) continue;
+      taken.add(dishKey(claimed.title));
+      const card = withFacts(claimed, wanted, provisions);
+      cards.push(card);
+      onCard?.(card);
+      if (cards.length === SUGGESTION_COUNT) break;
+    }
+    return false;
+  };
+
+  let restarts = 0;
+  for (
+    let attempt = 0;
+    attempt < ATTEMPTS + restarts && cards.length < SUGGESTION_COUNT;
+    attempt++
+  ) {
     try {
-      for await (const line of readLines(model, {
-        ...suggestPrompt({ query, kitchen, avoid: titles }),
-        signal,
-      })) {
-        if (isRefusal(line)) throw new Failure("not_food");
-        const dish = readSuggestion(line);
-        if (!dish) continue;
-        const key = dishKey(dish.title);
-        const pile = avoided.has(key) ? seenBefore : fresh;
-        if (pile.has(key)) continue;
-        pile.set(key, dish);
-        if (pile === fresh) onCard?.(dish);
-        if (fresh.size === SUGGESTION_COUNT) return [...fresh.values()];
-      }
+      if (await ask(restarts < MOST_RESTARTS)) restarts++;
     } catch (error) {
       if (!(error instanceof Overrun)) throw error;
     }
-    // A card that the cook has seen before is better than another wait, or an error.
-    const dishes = [...fresh.values(), ...seenBefore.values()];
-    if (dishes.length >= SUGGESTION_COUNT) return dishes.slice(0, SUGGESTION_COUNT);
   }
-  throw new Failure("too_few_suggestions");
+  if (cards.length < SUGGESTION_COUNT) throw new Failure("too_few_suggestions");
+  model.readAhead?.(cards.map((card) => questionFor({ ...request, ...card })));
+  return cards;
 };

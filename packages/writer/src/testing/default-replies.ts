@@ -1,4 +1,4 @@
-import { findFaults } from "@recipe-writer/core/checks";
+import { judgeIngredients } from "@recipe-writer/core/checks";
 import { findFoods } from "@recipe-writer/core/foods";
 import { buildBody, sortText } from "@recipe-writer/core/sorting";
 import type { PromptKind } from "../prompt";
@@ -20,7 +20,16 @@ const STYLES = [
 ];
 
 const suggestions = (question: string) => {
-  const kitchen = field(question, "Kitchen").split(", ").slice(0, 2).join(" and ");
+  const ideas = Array.from(question.matchAll(/^(\d\.) (.*): (.*)$/gm));
+  const worded = ideas.map(([, number, as, foods = ""]) => {
+    const title = `${foods.replace(/ \(.*/, "").split(", ").slice(0, 2).join(" and ")} ${as}`;
+    return `${number} ${title.charAt(0).toUpperCase()}${title.slice(1)}: Ready in half an hour, in one pan.`;
+  });
+  if (worded.length > 0) return worded.join("\n");
+  const kitchen = field(question, "Use some of these, where they belong")
+    .split(", ")
+    .slice(0, 2)
+    .join(" and ");
   const dish = field(question, "Wanted") || `${kitchen} skillet`;
   const seen = field(question, "Not these");
   return STYLES.map((style) => `${style} ${dish}`)
@@ -50,9 +59,12 @@ const riceBowl = (extras: string[]) =>
   ].join("\n");
 
 /** The recipe that the scripted model writes: a rice bowl, with whatever the title calls for. */
-export const scriptedRecipe = (title: string) => {
-  const body = buildBody(sortText(riceBowl([])), { title }, () => crypto.randomUUID());
-  return riceBowl(findFaults(body, { title }).map(({ subject = "" }) => subject));
+export const scriptedRecipe = (title: string, extras: string[] = []) => {
+  const body = buildBody(sortText(riceBowl(extras)), { title }, () => crypto.randomUUID());
+  const lacking = judgeIngredients(body, { title }).map(
+    ({ mend, subject = "" }) => mend ?? subject,
+  );
+  return riceBowl([...extras, ...lacking]);
 };
 
 const withoutFood = (line: string, food: string) => {
@@ -105,7 +117,11 @@ const repaired = (question: string) => {
 
 const REPLIES: Record<PromptKind | "other", (question: string) => string> = {
   suggest: suggestions,
-  write: (question) => scriptedRecipe(field(question, "Dish")),
+  write: (question) =>
+    scriptedRecipe(
+      field(question, "Dish"),
+      Array.from(question.matchAll(/List the (.*?) too/g), ([, food = ""]) => food),
+    ),
   repair: repaired,
   change: changed,
   reword: reworded,

@@ -14,5 +14,5 @@ export const collect = async <Item>(items: AsyncIterable<Item>, into: Item[] = [
 export const textAfter = (events: WriteEvent[]) =>
   events.reduce((text, event) => {
     if (event.type === "line") return `${text}${event.text}\n`;
-    return event.type === "replace" ? event.text : text;
+    return event.type === "replace" ? `${event.text}\n` : text;
   }, "");

@@ -4,6 +4,7 @@ import type { AddressInfo } from "node:net";
 import { json } from "node:stream/consumers";
 import { setTimeout as sleep } from "node:timers/promises";
 import type { ChatMessage } from "../chat/model";
+import { GO_ON } from "../chat/request-body";
 import { OPENINGS, type PromptKind } from "../prompt";
 import { defaultReply } from "./default-replies";
 
@@ -25,7 +26,7 @@ export type ScriptedReply = {
 
 export type ScriptedRequest = {
   kind: ScriptedKind;
-  /** The last message: what was asked. */
+  /** What was asked. */
   question: string;
   body: { messages: ChatMessage[] } & Record<string, unknown>;
   headers: IncomingMessage["headers"];
@@ -63,7 +64,9 @@ export const startScriptedModel = async (options: ScriptedModelOptions = {}) => 
 
   const complete = async (incoming: IncomingMessage, response: ServerResponse) => {
     const body = (await json(incoming)) as ScriptedRequest["body"];
-    const question = body.messages.at(-1)?.content ?? "";
+    const question =
+      body.messages.findLast(({ role, content }) => role === "user" && content !== GO_ON)
+        ?.content ?? "";
     const kind = kindOf(question);
     const request = { kind, question, body, headers: incoming.headers, abandoned: false } as const;
     const record: ScriptedRequest = { ...request };

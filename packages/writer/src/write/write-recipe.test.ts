@@ -44,30 +44,31 @@ test("the title and summary are the card's, whatever the model adds", async () =
 });
 
 test("a line is sent as soon as it ends", async () => {
-  scripted.server.queue("write", { text: SOUND, holdAfterLines: 1 });
+  scripted.server.queue("write", { text: SOUND, holdAfterLines: 3 });
   const stream = events();
-  expect((await stream.next()).value).toEqual({ type: "line", text: "Serves 2" });
+  for (const text of ["Serves 2", "Ingredients:", "- 4 eggs"]) {
+    expect((await stream.next()).value).toEqual({ type: "line", text });
+  }
   await stream.return(undefined);
 });
 
-test.each([
-  "Chicken fried rice",
-  "Guacamole",
-  "Red lentil dal",
-  "Baked salmon with lemon",
-  "Apple crumble",
-])("the scripted model's %s needs no repair", async (title) => {
-  expect(findFaults(await write({ ...card, title }), { title })).toEqual([]);
-  expect(kinds()).toEqual(["write"]);
-});
+test.each(["Chicken fried rice", "Spinach and feta omelette"])(
+  "the scripted model's %s needs no repair",
+  async (title) => {
+    expect(findFaults(await write({ ...card, title }), { title })).toEqual([]);
+    expect(kinds()).toEqual(["write"]);
+  },
+);
 
 test("steps headed Method are steps", async () => {
   scripted.server.queue("write", SOUND.replace("Steps:", "**Method**"));
   expect((await write()).steps).toHaveLength(2);
 });
 
-describe("repair", () => {
-  const BUTTERED = SOUND.replace("Pour in the eggs", "Melt the butter, pour in the eggs");
+describe("a faulty line", () => {
+  const questions = () => scripted.server.requests.map(({ question }) => question);
+  const begun = () => scripted.server.requests.at(-1).body.messages.at(-2).content;
+  const shown = (sent) => sent.flatMap(({ text }) => text ?? []).join("\n");
 
   test("what is certain is mended without the model", async () => {
     scripted.server.queue("write", `${SOUND} Season with salt.`);
@@ -75,114 +76,120 @@ describe("repair", () => {
     expect(kinds()).toEqual(["write"]);
   });
 
-  test("an unlisted food is asked for as one line", async () => {
-    scripted.server.queue("write", BUTTERED);
-    scripted.server.queue("repair", "- 20 g butter");
-    const body = await write();
-    expect(lines(body)).toEqual(["4 eggs", "100 g spinach", "1 tbsp olive oil", "20 g butter"]);
-    expect(body.steps[1].ingredientIds).toContain(body.ingredients[3].id);
-    expect(scripted.server.requests[1].question).toMatch(/\n- <amount.*> butter$/);
+  test("is never shown, and the model goes on from the line before", async () => {
+    const rest = SOUND.slice(SOUND.indexOf("- 100 g"));
+    scripted.server.queue("write", SOUND.replace("100 g spinach", "90 kg spinach"), rest);
+    const sent = await collect(events());
+    expect(shown(sent)).toBe(SOUND);
+    expect(begun()).toBe("Serves 2\nIngredients:\n- 4 eggs");
+    expect(questions()[1]).toMatch(/Note: .*90 kg spinach/);
   });
 
-  test("an unlikely amount is replaced where it stands, and keeps its note", async () => {
-    scripted.server.queue("write", SOUND.replace("4 eggs", "400 eggs, beaten"));
-    scripted.server.queue("repair", "- 4 eggs");
-    expect(lines(await write())[0]).toBe("4 eggs, beaten");
+  test("a model that is asked to go on may start from the top instead", async () => {
+    scripted.server.queue("write", SOUND.replace("3 minutes, until set.", ""), `Sure!\n${SOUND}`);
+    expect(textAfter(await collect(events())).trim()).toBe(SOUND);
   });
 
-  test("a cut-off step is asked for by its number", async () => {
-    scripted.server.queue("write", SOUND.replace("3 minutes, until set.", ""));
-    scripted.server.queue("repair", "2. Pour in the eggs and cook until set.");
-    expect((await write()).steps[1].text).toBe("Pour in the eggs and cook until set.");
-  });
-
-  test("an unused ingredient is written into a step", async () => {
+  test("a stray ingredient is dropped, and no step is invented for it", async () => {
     scripted.server.queue("write", SOUND.replace("Tools:", "- 1 tsp paprika\nTools:"));
-    scripted.server.queue(
-      "repair",
-      "The best time for the paprika is just before step 2: Stir in the paprika.\n2. Relax.",
-    );
-    expect((await write()).steps.map(({ text }) => text)).toEqual([
-      "Wilt the spinach in the olive oil for 2 minutes. Stir in the paprika.",
-      "Pour in the eggs and cook for 3 minutes, until set.",
-    ]);
-  });
-
-  test("unused meat is never slipped into a step, where it could stay raw", async () => {
-    scripted.server.queue("write", SOUND.replace("Tools:", "- 200 g ground pork\nTools:"));
-    scripted.server.queue(
-      "repair",
-      "The best time for the ground pork is just after step 2: Add the ground pork.",
-    );
-    expect((await write()).steps.map(({ text }) => text).join()).not.toMatch(/pork/);
-    expect(scripted.server.requests[1].question).toMatch(/afresh.*No step uses the ground pork/);
-  });
-
-  test("an ingredient listed for each of its two uses is left alone", async () => {
-    const twice = SOUND.replace("- 4 eggs", "- 1 tbsp olive oil\n- 4 eggs");
-    scripted.server.queue("write", `${twice} Drizzle with olive oil.`);
-    expect(lines(await write())).toHaveLength(4);
+    expect(textAfter(await collect(events())).trim()).toBe(SOUND);
     expect(kinds()).toEqual(["write"]);
   });
 
-  test("a model may answer with the whole recipe instead", async () => {
-    scripted.server.queue("write", BUTTERED);
-    scripted.server.queue("repair", `Here it is:\n${SOUND}`);
-    expect((await write()).steps[1].text).not.toMatch(/butter/);
-  });
-
-  test("a line that mends nothing is not taken", async () => {
-    scripted.server.queue("write", BUTTERED);
-    scripted.server.queue("repair", "1. Have a rest.\n- 9 lemons\n- 20 g butter\n7. Serve.");
-    const body = await write();
-    expect(body.ingredients).toHaveLength(4);
-    expect(body.steps[0].text).toMatch(/^Wilt/);
-  });
-
-  test("a recipe with no steps is written afresh", async () => {
-    scripted.server.queue("write", SOUND.split("\nSteps:")[0]);
-    scripted.server.queue("repair", SOUND);
+  test("a recipe with no steps goes on from its list", async () => {
+    scripted.server.queue("write", ...SOUND.split(/\n(?=Steps:)/));
     expect((await write()).steps).toHaveLength(2);
   });
 
-  test("a blocking fault that survives its one repair refuses the recipe, and says why", async () => {
-    scripted.server.queue("write", BUTTERED);
-    scripted.server.queue("repair", "Sorry.");
+  test.each([
+    [
+      "the same again",
+      SOUND.replace("Pour in the eggs and cook for 3 minutes, until set.", "TODO."),
+    ],
+    ["nothing", "Sorry."],
+    ["an error", { status: 500 }],
+  ])("that is answered with %s is never saved", async (_, reply) => {
+    const broken = SOUND.replace("Pour in the eggs and cook for 3 minutes, until set.", "TODO.");
+    scripted.server.queue("write", broken, ...Array(6).fill(reply));
     const sent = [];
-    await expect(collect(events(), sent)).rejects.toMatchObject({
-      code: "unsound_recipe",
-      message: expect.stringMatching(/butter/),
-    });
-    expect(sent.every(({ type }) => type === "line")).toBe(true);
-    expect(kinds()).toEqual(["write", "repair"]);
+    await expect(collect(events(), sent)).rejects.toThrow();
+    expect(shown(sent)).not.toContain("TODO");
+    expect(sent.map(({ type }) => type)).not.toContain("end");
   });
 
-  test.each([["Sorry."], [{ status: 500 }], ["Ingredients:\n- 1 egg"]])(
-    "an unused ingredient prompts a repair, and a useless one (%j) loses nothing",
-    async (reply) => {
-      scripted.server.queue("write", SOUND.replace("Tools:", "- 1 tsp paprika\nTools:"));
-      scripted.server.queue("repair", reply);
-      expect(lines(await write())).toHaveLength(4);
-      expect(kinds()).toEqual(["write", "repair"]);
-    },
-  );
+  test("the example's own food does not leak into the dish", async () => {
+    scripted.server.queue("write", SOUND.replace("Tools:", "- 80 g chard\nTools:"), SOUND);
+    expect(shown(await collect(events()))).not.toContain("chard");
+    expect(questions()[1]).toContain("Leave out chard.");
+  });
+
+  test("a line of the example that a copying model loses is put back", async () => {
+    const soup = `Serves 4\nIngredients:\n- 2 tbsp olive oil\n- 2 cloves garlic, chopped\n- 700 g carrots\n- 800 ml vegetable stock\nTools:\n- saucepan`;
+    const method =
+      "Tools:\n- saucepan\nSteps:\n1. Fry the onion and garlic in the oil for 5 minutes.\n2. Add the carrots, stock and salt, simmer for 20 minutes and blend.";
+    scripted.server.queue("write", soup, method);
+    expect(lines(await write({ ...card, title: "Carrot soup" }))).toContain("1 onion, chopped");
+  });
+
+  test("a kitchen item that the card promised is asked for", async () => {
+    const withFeta = SOUND.replace("Tools:", "- 50 g feta\nTools:").replace(
+      "the eggs",
+      "the eggs and feta",
+    );
+    scripted.server.queue("write", SOUND, withFeta);
+    expect(lines(await write({ ...card, uses: ["feta"] }))).toContain("50 g feta");
+  });
 });
 
-describe("the kitchen", () => {
-  test("household products never reach the model, and the rest and the units do", async () => {
-    const inventory = ["eggs", "Bleach", "dish soap", "wok"];
-    await write({ ...card, inventory, useInventory: true, units: "imperial" });
-    const [{ body, question }] = scripted.server.requests;
-    expect(JSON.stringify(body)).not.toMatch(/bleach|soap/i);
-    expect(question).toMatch(/Cook mainly from: eggs, wok\nUnits: US/);
+describe("what the model is shown", () => {
+  const asked = async (request) => {
+    scripted.server.queue("write", SOUND);
+    const body = await write({ ...card, ...request });
+    const [{ body: sent, question }] = scripted.server.requests;
+    return { body, question, example: sent.messages[2].content, all: JSON.stringify(sent) };
+  };
+
+  test("is the card's foods and the base's groundwork, and none of the rest of the kitchen", async () => {
+    const inventory = [
+      "bacon",
+      "Bleach",
+      "eggs",
+      "chickpeas",
+      "spinach",
+      "skillet",
+      "wok",
+      "rapeseed oil",
+    ];
+    const { question, all } = await asked({ inventory, useInventory: true, uses: ["spinach"] });
+    expect(question).toContain("Made with: eggs, salt, rapeseed oil, 80 g spinach");
+    expect(question).toContain("I have: skillet");
+    expect(all).not.toMatch(/bleach|bacon|chickpeas|wok/i);
   });
 
-  test("a recipe that cooks with bleach is never saved", async () => {
-    const bleached = `${SOUND.replace("Tools:", "- 1 tbsp bleach\nTools:")} Add the bleach.`;
-    scripted.server.queue("write", bleached);
-    scripted.server.queue("repair", bleached);
-    await expect(write()).rejects.toMatchObject({ code: "unsound_recipe" });
+  test("is an example at the household's servings, unless the wish gives others", async () => {
+    const { body, example } = await asked({ servings: 5, query: "eggs for 3" });
+    expect(example).toMatch(/^Serves 3\nIngredients:\n- 6 eggs/);
+    expect(body.servings).toBe(3);
+    expect(lines(body)[0]).toBe("6 eggs");
   });
+
+  test("is in the cook's units", async () => {
+    expect((await asked({ units: "imperial" })).example).toMatch(/oz chard/);
+  });
+});
+
+test("a metric cook gets no cups", async () => {
+  scripted.server.queue(
+    "write",
+    SOUND.replace("Tools:", "- 1/4 cup milk\nTools:").replace("the eggs", "the eggs and milk"),
+  );
+  expect(lines(await write())).toContain("60 ml milk");
+});
+
+test("a recipe that cooks with bleach is never saved", async () => {
+  const bleached = `${SOUND.replace("Tools:", "- 1 tbsp bleach\nTools:")} Add the bleach.`;
+  scripted.server.queue("write", ...Array(6).fill(bleached));
+  await expect(write()).rejects.toMatchObject({ code: "unsound_recipe" });
 });
 
 describe("a write that cannot finish", () => {
@@ -204,25 +211,24 @@ describe("a write that cannot finish", () => {
 
   test("a recipe that ran out of tokens is not saved, though it reads as whole", async () => {
     const truncated = { text: `${SOUND}\n3. Fold`, finishReason: "length" };
-    scripted.server.queue("write", truncated);
-    scripted.server.queue("repair", truncated);
+    scripted.server.queue("write", ...Array(6).fill(truncated));
     await expect(write()).rejects.toMatchObject({ code: "unsound_recipe" });
   });
 
   test("a model that loops is stopped and asked afresh", async () => {
     const loop = Array.from({ length: 500 }, (_, at) => `${at + 3}. Stir well.`).join("\n");
     scripted.server.queue("write", `${SOUND}\n${loop}`);
-    scripted.server.queue("repair", SOUND);
+    scripted.server.queue("write", SOUND);
     const sent = await collect(events());
-    expect(sent.length).toBeLessThan(20);
+    expect(sent.length).toBeLessThan(30);
     expect(bodyFromWritten(textAfter(sent), card, newId).steps).toHaveLength(2);
   });
 
   test("cancelling ends a silent model's write", async () => {
-    scripted.server.queue("write", { text: SOUND, holdAfterLines: 1 });
+    scripted.server.queue("write", { text: SOUND, holdAfterLines: 3 });
     const stop = new AbortController();
     const stream = events(card, stop.signal);
-    await stream.next();
+    for (let line = 0; line < 3; line++) await stream.next();
     const waiting = stream.next();
     stop.abort();
     await expect(waiting).rejects.toMatchObject({ code: "cancelled" });

@@ -1,44 +1,105 @@
-import { findFaults, mendBody } from "@recipe-writer/core/checks";
-import {
-  FAILURE_MESSAGES,
-  Failure,
-  type WriteEvent,
-  type WriteRequest,
-} from "@recipe-writer/core/protocol";
-import type { NewId } from "@recipe-writer/core/schemas";
-import { buildBody } from "@recipe-writer/core/sorting";
+import { settle } from "@recipe-writer/core/checks";
+import { isSameFood } from "@recipe-writer/core/choosing";
+import { breachesInBody, breachesOf } from "@recipe-writer/core/diets";
+import type { WriteEvent, WriteRequest } from "@recipe-writer/core/protocol";
+import { scaleBody } from "@recipe-writer/core/scaling";
+import type { RecipeBody } from "@recipe-writer/core/schemas";
+import { relink } from "@recipe-writer/core/sorting";
 import { type ChatModel, Overrun } from "../chat/model";
-import { readLines } from "../chat/read-lines";
-import { isRefusal, refuseHouseholdProduct } from "../not-food";
-import { verdictOn } from "../repair/problem";
-import { type Draft, repairDraft } from "../repair/repair";
-import { rewritePrompt, writePrompt } from "./prompt";
-import { sortReply, writtenText } from "./written-body";
+import { refuseHouseholdProduct } from "../not-food";
+import { type Brief, briefOf } from "./brief";
+import { ruleOnEntry, ruleOnList } from "./gate";
+import { writePrompt } from "./prompt";
+import { readEntries } from "./read-entries";
+import { createPatience, ruledOut, type Setback, setbackOf, unsound } from "./setbacks";
+import {
+  blankSheet,
+  bodyOfSheet,
+  countedIds,
+  createDisplay,
+  type Sheet,
+  textOfSheet,
+} from "./sheet";
+import { writtenText } from "./written-body";
 
-/** Only text leaves a write, so its ids need be distinct and no more. */
-const countedIds = (): NewId => {
-  let count = 0;
-  return () => `00000000-0000-4000-8000-${String(count++).padStart(12, "0")}`;
+type Write = {
+  model: ChatModel;
+  brief: Brief;
+  signal: AbortSignal;
+  show(text: string): WriteEvent[];
+  isWorthAsking(setback: Setback): boolean;
 };
 
-const startDraft = (request: WriteRequest): Draft => {
-  const { title } = request;
+/** One reply, shown line by line, up to its end or to the first reason to ask again. */
+async function* attempt(
+  write: Write,
+  earlier: Setback[],
+): AsyncGenerator<WriteEvent, { sheet: Sheet; setback?: Setback }> {
+  const { model, brief, signal, show, isWorthAsking } = write;
+  let sheet = earlier.at(-1)?.kept ?? blankSheet(brief.servings);
+  let isListJudged = sheet.steps.length > 0;
+  if (earlier.length > 0) yield* show(textOfSheet(sheet));
+  const entries = readEntries(model, { ...writePrompt(brief, earlier), signal }, () => {
+    sheet = blankSheet(brief.servings);
+    isListJudged = false;
+  });
+  try {
+    for await (const entry of entries) {
+      sheet = { ...sheet, servings: entry.servings ?? sheet.servings };
+      const endsList: boolean =
+        !isListJudged && entry.section !== "ingredients" && sheet.ingredients.length > 0;
+      isListJudged ||= endsList;
+      const ruling = ruleOnEntry(brief, sheet, entry);
+      const setback = [...(endsList ? ruleOnList(brief, sheet) : []), ...ruling.setbacks].find(
+        isWorthAsking,
+      );
+      if (setback) return { sheet, setback };
+      sheet = ruling.sheet;
+      yield* show(textOfSheet(sheet));
+    }
+    return { sheet };
+  } catch (error) {
+    if (!(error instanceof Overrun)) throw error;
+    const failure = unsound("The recipe ran on and never finished.");
+    const setback = {
+      key: "overrun",
+      failure,
+      kept: blankSheet(brief.servings),
+      advice: "Keep it short.",
+    };
+    return { sheet, setback: [setback].find(isWorthAsking) };
+  }
+}
+
+/** A finished sheet after every sure mend, and what is still wrong with it. */
+const review = (brief: Brief, sheet: Sheet): { body: RecipeBody; setbacks: Setback[] } => {
   const newId = countedIds();
-  return {
-    newId,
-    prompt: writePrompt(request),
-    askAgain: (faults) => rewritePrompt(request, faults),
-    read: (text) => buildBody(sortReply(text), { title }, newId),
-    judge: (drafted) => {
-      const body = mendBody(drafted, newId);
-      return verdictOn(body, findFaults(body, { title }));
-    },
-  };
+  const { body, faults } = settle(relink(bodyOfSheet(sheet, brief.title, newId)), brief, newId);
+  const blank = blankSheet(brief.servings);
+  const breaches = breachesInBody(brief.rules, body).map((breach) => ({
+    key: `ruled out ${breach.food.toLowerCase()}`,
+    failure: ruledOut(breach),
+    kept: blank,
+    advice: `Leave out ${breach.food}.`,
+  }));
+  const flaws = faults.map((fault) => {
+    const kept =
+      fault.fromStep === undefined
+        ? blank
+        : { ...sheet, steps: sheet.steps.slice(0, fault.fromStep) };
+    const main = brief.plan.foods.find(({ name }) => !isSameFood(name, fault.subject ?? ""));
+    // Told only that a food is unused, a small model writes the same steps again.
+    const isForgotten = fault.kind === "unused_ingredient" && main;
+    const advice = isForgotten ? `Add the ${fault.subject} with the ${main.name}.` : fault.message;
+    return { ...setbackOf(fault, kept), advice, needsLine: true };
+  });
+  return { body, setbacks: [...breaches, ...flaws] };
 };
 
 /**
- * Sends each line as the model ends it, then checks the recipe. If it had to be mended, `replace`
- * carries the whole of it. `end` follows only a recipe that holds together; otherwise this throws.
+ * Sends each line once it has been judged, and asks the model again from any line that fails.
+ * `replace` carries the whole recipe when an earlier line has changed. `end` follows only a recipe
+ * that keeps the cook's rules and holds together; otherwise this throws.
  */
 export async function* writeRecipe(
   model: ChatModel,
@@ -46,35 +107,36 @@ export async function* writeRecipe(
   signal: AbortSignal,
 ): AsyncGenerator<WriteEvent> {
   refuseHouseholdProduct(request.title);
-  const draft = startDraft(request);
-  const lines: string[] = [];
-  let overran = false;
+  const brief = briefOf(request);
+  const { title, description, rules } = brief;
+  const breach = [...breachesOf(rules, title), ...breachesOf(rules, description, [title])].find(
+    ({ isDish }) => !isDish,
+  );
+  if (breach) throw ruledOut(breach);
+
+  const write = { model, brief, signal, show: createDisplay(), isWorthAsking: createPatience() };
+  const earlier: Setback[] = [];
+  let best: { body: RecipeBody; flaws: number } | undefined;
   try {
-    for await (const text of readLines(model, { ...draft.prompt, signal })) {
-      if (isRefusal(text)) throw new Failure("not_food");
-      lines.push(text);
-      yield { type: "line", text };
+    for (;;) {
+      let { sheet, setback } = yield* attempt(write, earlier);
+      if (!setback) {
+        const { body, setbacks } = review(brief, sheet);
+        const isFit = setbacks.every(({ failure }) => !failure);
+        if (isFit && setbacks.length < (best?.flaws ?? Infinity))
+          best = { body, flaws: setbacks.length };
+        setback = setbacks.find(write.isWorthAsking);
+      }
+      if (!setback) break;
+      earlier.push(setback);
     }
   } catch (error) {
-    if (!(error instanceof Overrun)) throw error;
-    overran = true;
+    // A try at polishing that goes wrong costs a fit recipe nothing.
+    if (!best || signal.aborted) throw error;
   }
-
-  const text = lines.join("\n");
-  const written = draft.read(text);
-  const { body, problems } = await repairDraft(
-    model,
-    draft,
-    { text, body: written, overran },
-    signal,
+  if (!best) throw unsound("");
+  yield* write.show(
+    writtenText(brief.isServingsFixed ? scaleBody(best.body, brief.servings) : best.body),
   );
-  const refusal = problems.find(({ blocking }) => blocking);
-  if (refusal) {
-    throw new Failure("unsound_recipe", {
-      message: `${FAILURE_MESSAGES.unsound_recipe}. ${refusal.message}`,
-    });
-  }
-  const mended = writtenText(body);
-  if (mended !== writtenText(written)) yield { type: "replace", text: mended };
   yield { type: "end" };
 }

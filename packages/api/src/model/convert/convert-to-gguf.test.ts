@@ -2,7 +2,14 @@ import { mkdtemp, readdir, readFile, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { readGgufFileInfo } from "node-llama-cpp";
-import { HEAD_SIZE, tinyLlamaFiles, WIDTH, weightAt, writeFolder } from "../testing/tiny-llama";
+import {
+  HEAD_SIZE,
+  tinyGraniteFiles,
+  tinyLlamaFiles,
+  WIDTH,
+  weightAt,
+  writeFolder,
+} from "../testing/tiny-llama";
 import { convertToGguf } from "./convert-to-gguf";
 import { Q8_0 } from "./quantise";
 
@@ -65,6 +72,23 @@ test("llama.cpp's reader finds each tensor, with the rows of queries interleaved
       weightAt(rotatedFrom * WIDTH),
       2,
     );
+  }
+});
+
+test("Granite's shards become one file, with its scales and its layers at 4 bits", async () => {
+  const path = await convert(tinyGraniteFiles());
+  const [{ metadata, tensorInfo }, bytes] = await Promise.all([
+    readGgufFileInfo(path),
+    readFile(path),
+  ]);
+  expect(metadata.granite).toMatchObject({ logit_scale: 8, embedding_scale: 12 });
+  expect(tensorInfo).toHaveLength(11);
+  const { fileOffset } = tensorInfo.find(({ name }) => name === "blk.0.attn_v.weight");
+  const block = bytes.subarray(Number(fileOffset));
+  const scale = halfToNumber(block.readUInt16LE(0) & 0x7fff) * (block[1] & 0x80 ? -1 : 1);
+  for (let at = 0; at < 32; at++) {
+    const level = (block[2 + (at % 16)] >> (at < 16 ? 0 : 4)) & 15;
+    expect(Math.abs((level - 8) * scale - weightAt(at))).toBeLessThanOrEqual(Math.abs(scale));
   }
 });
 

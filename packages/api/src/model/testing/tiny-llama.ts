@@ -37,10 +37,10 @@ const SHAPES: Record<string, number[]> = {
   ),
 };
 
-const safetensors = () => {
+const safetensors = (shapes = Object.entries(SHAPES)) => {
   const index: Record<string, unknown> = { __metadata__: { format: "pt" } };
   let end = 0;
-  const data = Object.entries(SHAPES).map(([name, shape]) => {
+  const data = shapes.map(([name, shape]) => {
     const weights = Float32Array.from({ length: shape.reduce((a, b) => a * b) }, (_, at) =>
       weightAt(at),
     );
@@ -88,6 +88,29 @@ export const tinyLlamaFiles = (config: object = {}): Record<string, string | Buf
   }),
   "model.safetensors": safetensors(),
 });
+
+/** The same model as a Granite, in two shards. */
+export const tinyGraniteFiles = () => {
+  const { "model.safetensors": _, ...files } = tinyLlamaFiles({
+    model_type: "granite",
+    attention_multiplier: 0.015625,
+    embedding_multiplier: 12,
+    residual_multiplier: 0.22,
+    logits_scaling: 8,
+  });
+  const shapes = Object.entries(SHAPES);
+  const weightMap = shapes.map(([name], at) => [name, `${at < 5 ? "one" : "two"}.safetensors`]);
+  return {
+    ...files,
+    "tokenizer.json": JSON.stringify({
+      ...JSON.parse(String(files["tokenizer.json"])),
+      pre_tokenizer: { type: "ByteLevel" },
+    }),
+    "model.safetensors.index.json": JSON.stringify({ weight_map: Object.fromEntries(weightMap) }),
+    "one.safetensors": safetensors(shapes.slice(0, 5)),
+    "two.safetensors": safetensors(shapes.slice(5)),
+  };
+};
 
 export const writeFolder = async (folder: string, files: Record<string, string | Buffer>) => {
   await mkdir(folder, { recursive: true });

@@ -1,0 +1,125 @@
+import { namesOwnFood, withStandIns } from "@recipe-writer/core/bases";
+import { judgeIngredients, judgeLine } from "@recipe-writer/core/checks";
+import { isSameFood, supplyOf, takesPlaceOf } from "@recipe-writer/core/choosing";
+import { breachesOf } from "@recipe-writer/core/diets";
+import { isTapWater } from "@recipe-writer/core/foods";
+import { readIngredientLine } from "@recipe-writer/core/lines";
+import { createLinker } from "@recipe-writer/core/links";
+import { inMetric } from "@recipe-writer/core/scaling";
+import type { Brief } from "./brief";
+import type { Entry } from "./read-entries";
+import { ruledOut, type Setback, setbackOf } from "./setbacks";
+import { bodyOfSheet, type Sheet, withEntry } from "./sheet";
+
+/** The sheet as it goes on if the model is not asked again, and the reasons to ask. */
+export type Ruling = { sheet: Sheet; setbacks: Setback[] };
+
+const breachesIn = (
+  { rules, title }: Brief,
+  sheet: Sheet,
+  { section, text, group = "" }: Entry,
+): Setback[] => {
+  // A step's "flour" is the list's gluten-free flour, but an ingredient answers for itself.
+  const context = [title, ...sheet.ingredients.map((line) => line.text)];
+  return [
+    ...breachesOf(rules, text, section === "ingredients" ? [] : context),
+    ...breachesOf(rules, group, context),
+  ].map((breach) => {
+    const food = breach.food.toLowerCase();
+    const standIn = withStandIns(food, rules);
+    const hasStandIn = standIn !== food && section === "ingredients";
+    return {
+      key: `ruled out ${food}`,
+      failure: ruledOut(breach),
+      kept: sheet,
+      ...(hasStandIn
+        ? { advice: `Use ${standIn}.`, nextFood: standIn }
+        : { advice: `Leave out ${food}.`, banned: food }),
+    };
+  });
+};
+
+const leaksIn = ({ unwanted }: Brief, sheet: Sheet, { section, text }: Entry): Setback[] =>
+  unwanted
+    .filter((food) => section !== "tools" && namesOwnFood({ own: [food] }, text))
+    .map((food) => ({
+      key: `leak ${food}`,
+      kept: sheet,
+      advice: `Leave out ${food}.`,
+      banned: food,
+      needsLine: section === "steps",
+    }));
+
+/** Judges a line as it ends, before anyone sees it. */
+export const ruleOnEntry = (brief: Brief, sheet: Sheet, written: Entry): Ruling => {
+  const entry = brief.units === "metric" ? { ...written, text: inMetric(written.text) } : written;
+  const unwanted = [...breachesIn(brief, sheet, entry), ...leaksIn(brief, sheet, entry)];
+  if (unwanted.length > 0) return { sheet, setbacks: unwanted };
+  const judged = judgeLine(bodyOfSheet(sheet, brief.title), entry, brief);
+  if (judged.verdict === "drop") return { sheet, setbacks: [] };
+  const mended =
+    judged.verdict === "mend"
+      ? { ...entry, text: judged.text, section: judged.section ?? entry.section }
+      : entry;
+  const setbacks =
+    judged.verdict === "again" ? [{ ...setbackOf(judged.fault, sheet), needsLine: true }] : [];
+  return { sheet: withEntry(sheet, mended), setbacks };
+};
+
+/** So many lines of the example's groundwork, word for word, shows that the model is copying it. */
+const COPIED_LINES = 3;
+
+/** A model that copies the example may lose a line of it, such as a stew's tomatoes. */
+const lostLines = (
+  { plan, example }: Brief,
+  sheet: Sheet,
+  isListed: (food: string) => boolean,
+): string[] => {
+  const groundwork = example.ingredients
+    .map(({ text }) => text)
+    .filter((text) => !namesOwnFood(plan.base, text));
+  const openingOf = (text: string): string | undefined => text.split(",")[0];
+  const written = sheet.ingredients.map(({ text }) => openingOf(text));
+  const copied = groundwork.filter((text) => written.includes(openingOf(text)));
+  if (!plan.isLikeBase || copied.length < COPIED_LINES) return [];
+  return groundwork.filter((text) =>
+    readIngredientLine(text).every(
+      ({ name }) =>
+        !isTapWater(name) &&
+        !isListed(name) &&
+        !plan.foods.some((food) => takesPlaceOf(food, name)) &&
+        !isListed(supplyOf(name, plan.kitchen)?.name ?? name),
+    ),
+  );
+};
+
+/** Judges the list of ingredients once it is whole, before any step is written from it. */
+export const ruleOnList = (brief: Brief, sheet: Sheet): Setback[] => {
+  const body = bodyOfSheet(sheet, brief.title);
+  const linker = createLinker(body.ingredients);
+  const isListed = (name: string): boolean =>
+    linker.meaning({ name }).length > 0 ||
+    body.ingredients.some((line) => isSameFood(line.name, name));
+  const kept = { ...sheet, tools: [] };
+  const lost = lostLines(brief, sheet, isListed).map((text) => ({ text }));
+  return [
+    ...(lost.length > 0
+      ? [{ key: "lost lines", kept: { ...kept, ingredients: [...kept.ingredients, ...lost] } }]
+      : []),
+    ...brief.plan.uses
+      .filter((food) => !isListed(food))
+      .map((food) => ({
+        key: `missing ${food}`,
+        kept,
+        advice: `List the ${food} too.`,
+        nextFood: food,
+      })),
+    ...judgeIngredients(body, brief).map((fault) => {
+      const mend = fault.mend && withStandIns(fault.mend, brief.rules);
+      if (!mend || breachesOf(brief.rules, mend).length > 0)
+        return { ...setbackOf(fault, kept), needsLine: true };
+      // The model is asked on only so that its steps use the new line.
+      return { key: `mend ${mend}`, kept: withEntry(kept, { section: "ingredients", text: mend }) };
+    }),
+  ];
+};

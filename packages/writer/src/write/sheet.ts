@@ -1,0 +1,52 @@
+import { readIngredientLine } from "@recipe-writer/core/lines";
+import type { WriteEvent } from "@recipe-writer/core/protocol";
+import type { NewId, RecipeBody } from "@recipe-writer/core/schemas";
+import { layOutRecipe, type RecipeLines } from "@recipe-writer/core/sorting";
+import type { Entry } from "./read-entries";
+
+/** The lines of a recipe that have been let through so far. */
+export type Sheet = RecipeLines & { servings: number };
+
+export const blankSheet = (servings: number): Sheet => ({
+  servings,
+  ingredients: [],
+  tools: [],
+  steps: [],
+});
+
+export const withEntry = (sheet: Sheet, { section, text, group }: Entry): Sheet =>
+  section === "tools"
+    ? { ...sheet, tools: [...sheet.tools, text] }
+    : { ...sheet, [section]: [...sheet[section], { text, group }] };
+
+/** Only text leaves a write, so its ids need be distinct and no more. */
+export const countedIds = (): NewId => {
+  let count = 0;
+  return () => `00000000-0000-4000-8000-${String(count++).padStart(12, "0")}`;
+};
+
+/** A sheet as the checks take it. Its steps are not yet linked to its ingredients. */
+export const bodyOfSheet = (sheet: Sheet, title: string, newId = countedIds()): RecipeBody => ({
+  title,
+  summary: "",
+  servings: sheet.servings,
+  ingredients: sheet.ingredients.flatMap(({ text, group }) =>
+    readIngredientLine(text).map((fields) => ({ id: newId(), ...fields, group })),
+  ),
+  tools: sheet.tools,
+  steps: sheet.steps.map((step) => ({ id: newId(), ...step, ingredientIds: [], timers: [] })),
+});
+
+export const textOfSheet = (sheet: Sheet): string => layOutRecipe(sheet);
+
+/** Gives the events that bring a reader up to a text: its new lines, or all of it if an old one changed. */
+export const createDisplay = (): ((text: string) => WriteEvent[]) => {
+  let shown = "";
+  return (text) => {
+    const before = shown;
+    shown = `${text}\n`;
+    if (!shown.startsWith(before)) return [{ type: "replace", text }];
+    const added = shown.slice(before.length).split("\n").slice(0, -1);
+    return added.map((line) => ({ type: "line", text: line }));
+  };
+};
