@@ -51,7 +51,7 @@ for (const { width, colorScheme, textScale } of SETUPS) {
     page,
     model,
   }, info) => {
-    test.slow();
+    test.setTimeout(300_000);
     await page.setViewportSize({ width, height: width === 320 ? 640 : 844 });
     await page.emulateMedia({ colorScheme, reducedMotion: "reduce" });
     await tour(page, model, async (name) => {

@@ -24,6 +24,8 @@ export const tour = async (
   await see("library-empty", "No recipes yet");
   await tap("Kitchen");
   await see("kitchen-empty", "Your kitchen is empty");
+  await page.goto("/shopping");
+  await see("shopping-empty", "Nothing on your list");
 
   await seedKitchen(page, ["2 eggs", "spinach", "scallions", "olive oil", "rice 1 kg", "saucepan"]);
   await seedRecipes(page, recipeFrom(SAMPLES[1] ?? "", { title: LONG_TITLE, tested: true }));
@@ -32,6 +34,10 @@ export const tour = async (
   await see("kitchen", "scallions");
   await tap(/^Edit eggs/);
   await see("kitchen-item", "Quantity");
+  await tap("Close");
+  await page.getByLabel("Add to your kitchen").fill("# Fridge\n- 6 eggs\n- jam\nTo buy: milk");
+  await tap("Add");
+  await see("kitchen-review", "Edit text");
 
   await page.goto("/new");
   await page.getByRole("switch", { name: "Use my kitchen" }).click();
@@ -45,11 +51,12 @@ export const tour = async (
   await see("recipe", "Not tested, written by AI");
 
   const toBuy = page.getByRole("tab", { name: /To buy/ });
-  if (await toBuy.isVisible()) {
-    await toBuy.click();
-    await see("to-buy", "Running short");
-    await page.getByRole("tab", { name: "Recipe" }).click();
-  }
+  const hasTabs = await toBuy.isVisible();
+  if (hasTabs) await toBuy.click();
+  await see("to-buy", "Running short");
+  await tap("Add to shopping list");
+  if (hasTabs) await page.getByRole("tab", { name: "Recipe" }).click();
+
   await tap("Mark as tested");
   await see("just-marked", "You cooked it");
   await page.getByRole("radio", { name: "Needs changes" }).click();
@@ -61,6 +68,9 @@ export const tour = async (
   await tap("Did you change anything?");
   await see("correction", "Tap each line");
   await tap("Done");
+  await tap("Used these up?");
+  await see("used-up", "Update kitchen");
+  await tap("Skip");
   await tap("Done");
   await see("needs-changes", "Cooked once");
   await tap("Edit");
@@ -89,14 +99,34 @@ export const tour = async (
 
   await page.goto("/");
   await see("library", "1 file was skipped");
+  await tap("Sort");
+  await page.getByRole("radio", { name: "Fewest to buy" }).click();
+  await page.getByRole("checkbox", { name: "Tested" }).click();
+  await see("library-sorted", "recipes, fewest to buy");
+  await page.getByRole("checkbox", { name: "Can cook now" }).click();
+  await see("library-nothing", "Nothing to cook without shopping");
+  await tap("Shopping list");
+  await page.getByRole("checkbox").first().click();
+  await see("shopping", "Done shopping");
+
+  await page.goto("/settings");
+  await page.getByRole("checkbox", { name: "Dairy" }).click();
+  await see("settings-rules", "We don't eat");
+  await page.goto("/");
   await tap(/^Grandmother/);
-  await see("recipe-long-title", "Cooked it again");
+  await see("recipe-long-title", "Has dairy");
+  await tap("Cook");
+  while (!(await button("Done").isVisible())) await tap("Next");
+  await tap("Cooked it again");
+  await page.getByRole("radio", { name: "Didn't work" }).click();
+  await see("cooking-marked", "Didn't work · Tested");
 
   for (const [name, path, words] of [
     ["samples", "/samples", "Red lentil dal"],
     ["import", "/add-from-web", /address/i],
     ["import-draft", `/add-from-web?${new URLSearchParams({ text: SAMPLES[2] ?? "" })}`, "Steps"],
     ["by-hand", "/by-hand", "Servings"],
+    ["new-recipe-rules", "/new", /No dairy/i],
     ["settings", "/settings", "Imperial"],
     ["no-recipe", "/recipe/none", "Couldn't open this recipe"],
     ["no-page", "/nowhere", "There is no such page"],
