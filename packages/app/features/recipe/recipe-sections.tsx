@@ -1,11 +1,13 @@
 import { formatIngredient } from "@recipe-writer/core/lines";
 import { type Editable, outlineOf } from "@recipe-writer/core/recipe";
-import { Deferred, Text } from "@recipe-writer/ui";
+import type { Ingredient } from "@recipe-writer/core/schemas";
+import { Text } from "@recipe-writer/ui";
 import { useAtomValue } from "jotai";
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 import { settingsAtom } from "../../atoms/settings";
 import { Flags, RuleFlags, RuleSummary } from "../diets";
+import { Later } from "../later";
 import { StepNumber } from "../recipe-lines/step-number";
 import { StepAmounts } from "../scaling/step-amounts";
 import { StepText } from "../scaling/step-text";
@@ -15,12 +17,18 @@ import { useStepFlags } from "./use-step-flags";
 
 type SectionProps<Part extends keyof Editable> = Pick<Editable, Part> & { editing: boolean };
 
-const IngredientText = ({ text }: { text: string }): ReactElement => (
-  <View className="flex-1 gap-1">
-    <Text>{text}</Text>
-    <RuleFlags text={text} />
-  </View>
-);
+const IngredientLine = ({ line }: { line: Ingredient }): ReactElement => {
+  const text = formatIngredient(line, useAtomValue(settingsAtom).units);
+  return (
+    <>
+      <View className="flex-1 gap-1">
+        <Text>{text}</Text>
+        <RuleFlags text={text} />
+      </View>
+      <ToBuyBadge ingredientId={line.id} />
+    </>
+  );
+};
 
 const Ingredients = ({
   ingredients,
@@ -28,17 +36,11 @@ const Ingredients = ({
   editing,
   aside,
 }: SectionProps<"ingredients" | "emptyHeadings"> & { aside?: ReactNode }): ReactElement => {
-  const { units } = useAtomValue(settingsAtom);
   const rows = outlineOf({ ingredients, emptyHeadings }, "ingredients").map(
     ({ key, heading, line }) => ({
       key,
       heading,
-      content: line && (
-        <>
-          <IngredientText text={formatIngredient(line, units)} />
-          <ToBuyBadge ingredientId={line.id} />
-        </>
-      ),
+      content: line && <IngredientLine line={line} />,
     }),
   );
   return <Section section="ingredients" editing={editing} rows={rows} aside={aside} />;
@@ -69,7 +71,7 @@ const Steps = ({
         <View className="flex-1 gap-1.5">
           <StepText step={line} ingredients={ingredients} servings={servings} />
           <Flags flags={flagsOn(line)} />
-          <StepAmounts step={line} ingredients={ingredients} servings={servings} />
+          <StepAmounts step={line} ingredients={ingredients} />
         </View>
       </>
     ),
@@ -91,10 +93,10 @@ export const RecipeSections = ({
 }: RecipeSectionsProps): ReactElement => (
   <View className="gap-4">
     <Ingredients {...{ ingredients, emptyHeadings, editing }} aside={servingsControl} />
-    <Deferred>
+    <Later>
       <RuleSummary ingredients={ingredients} />
       <Tools tools={tools} editing={editing} />
       <Steps {...{ steps, emptyHeadings, ingredients, servings, editing }} />
-    </Deferred>
+    </Later>
   </View>
 );

@@ -1,6 +1,6 @@
 import type { RecipeBody } from "@recipe-writer/core/schemas";
 import { formatRoughTime, totalMinutes } from "@recipe-writer/core/total-time";
-import { Icon, Text } from "@recipe-writer/ui";
+import { Icon, Text, useAfterPaint } from "@recipe-writer/ui";
 import { ChevronDown, ChevronUp } from "@recipe-writer/ui/icons";
 import { type ReactElement, useDeferredValue, useState } from "react";
 import { EditableLine } from "../edit/editable-line";
@@ -14,7 +14,7 @@ type RecipeSummaryProps = { recipe: RecipeBody; editing: boolean };
 export const RecipeSummary = ({ recipe, editing }: RecipeSummaryProps): ReactElement | null => {
   const [isUnfolded, setUnfolded] = useState(false);
   // Reading every step for its times waits a frame.
-  const timed = useDeferredValue<RecipeBody | null>(recipe, null);
+  const timed = useDeferredValue(useAfterPaint() && recipe);
   const minutes = timed && !editing ? totalMinutes(timed) : undefined;
   const time = minutes === undefined ? "" : formatRoughTime(minutes);
   const summary = recipe.summary || (editing ? "Add a summary" : "");

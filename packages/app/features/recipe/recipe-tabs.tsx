@@ -1,5 +1,5 @@
 import type { Recipe } from "@recipe-writer/core/schemas";
-import { Segments } from "@recipe-writer/ui";
+import { Segments, useAfterPaint } from "@recipe-writer/ui";
 import { type ReactElement, useDeferredValue } from "react";
 import { View } from "react-native";
 import { ServingsStepper } from "../scaling/servings-stepper";
@@ -10,11 +10,21 @@ import { RecipeSections } from "./recipe-sections";
 
 export type Tab = "recipe" | "to-buy";
 
+const NO_LINES = { ingredients: [], tools: [] };
+
+/** The lines show first, on opening and after a change. What is to buy of them follows. */
+const useLateToBuy = (recipe: Recipe): ReturnType<typeof useToBuy> | undefined => {
+  const counted = useDeferredValue(useAfterPaint() ? recipe : undefined);
+  const toBuy = useToBuy(counted ?? { ...recipe, ...NO_LINES });
+  return counted && toBuy;
+};
+
+const NONE_MISSING = new Set<string>();
+
 type RecipeTabsProps = { recipe: Recipe; tab: Tab; onChange: (tab: Tab) => void };
 
 export const RecipeTabs = ({ recipe, tab, onChange }: RecipeTabsProps): ReactElement => {
-  // New amounts show first, and the count follows.
-  const { tabLabel } = useToBuy(useDeferredValue(recipe));
+  const tabLabel = useLateToBuy(recipe)?.tabLabel ?? "To buy";
   return (
     <Segments
       compact
@@ -34,14 +44,14 @@ type RecipePanesProps = { recipe: Recipe; shows: Tab | "both"; editing: boolean 
 
 /** The recipe and its to-buy list: one at a time on a phone, side by side where there is room. */
 export const RecipePanes = ({ recipe, shows, editing }: RecipePanesProps): ReactElement => {
-  const { missingIngredientIds } = useToBuy(useDeferredValue(recipe));
+  const missing = useLateToBuy(recipe)?.missingIngredientIds ?? NONE_MISSING;
   const stepper = <ServingsStepper recipe={recipe} />;
 
   return (
     <View className="flex-row items-start gap-4">
       {/* Hidden, not removed: a line may be open with typed text in it. */}
       <View className={shows === "to-buy" ? "hidden" : "flex-[3]"}>
-        <MissingIngredients value={missingIngredientIds}>
+        <MissingIngredients value={missing}>
           <RecipeSections recipe={recipe} editing={editing} servingsControl={stepper} />
         </MissingIngredients>
       </View>

@@ -1,11 +1,12 @@
 import type { Recipe } from "@recipe-writer/core/schemas";
-import { Button, Deferred, IconButton, Text } from "@recipe-writer/ui";
+import { Button, IconButton, Text } from "@recipe-writer/ui";
 import { Check, ChefHat, Pencil, Share2, WandSparkles } from "@recipe-writer/ui/icons";
 import { router } from "expo-router";
 import { type ReactElement, useState } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { EditedRecipe } from "../edit/line-form";
 import { OtherIdeasButton } from "../ideas/ideas-links";
+import { Later } from "../later";
 import { Page } from "../page";
 import { RecipeRoute } from "../recipe-route";
 import { ShareDialog } from "../share/share-dialog";
@@ -93,9 +94,9 @@ const RecipeDetail = ({ recipe }: { recipe: Recipe }): ReactElement => {
           {!fitsInBar && tabs}
           <RecipePanes recipe={recipe} shows={isWide ? "both" : onPhone} editing={editing} />
         </View>
-        <Deferred>
+        <Later>
           <RecipeEnd {...{ id, title, sourceUrl }} />
-        </Deferred>
+        </Later>
       </Page>
       <RecipeChange recipe={recipe} open={overlay === "change"} onClose={close} />
       <ShareDialog recipe={recipe} open={overlay === "share"} onClose={close} />

@@ -3,7 +3,7 @@ import { Text } from "@recipe-writer/ui";
 import type { ReactElement } from "react";
 import { useStepLines } from "./use-step-lines";
 
-type StepAmountsProps = { step: Step; ingredients: Ingredient[]; servings?: number };
+type StepAmountsProps = { step: Step; ingredients: Ingredient[] };
 
 export const StepAmounts = ({ step, ingredients }: StepAmountsProps): ReactElement | null => {
   const lines = useStepLines(ingredients, step);

@@ -31,6 +31,12 @@ export type Handout = {
 /** Paper outlives the year, so dates are worded as if from another one. */
 const LONG_AGO = new Date(0);
 
+/** To the next reader, "by the sender" would name this cook, who did not test it. */
+export const sharedMark = (recipe: Recipe): string => {
+  const state = testedState(recipe);
+  return describeState(state.kind === "untested" ? state : { ...state, bySender: false }, LONG_AGO);
+};
+
 const sectionsOf = (recipe: Recipe, units: UnitSystem): HandoutSection[] => {
   const scaledSteps = recipe.steps.map((step) => stepAtServings(step, recipe));
   const shown = shownLines({ ...recipe, steps: scaledSteps }, units);
@@ -49,18 +55,13 @@ export const handoutOf = (
   units: UnitSystem,
   palette: typeof PALETTES.light,
 ): Handout => {
-  const state = testedState(recipe);
-  const tone = STANDING_TONES[standingOf(state)];
+  const tone = STANDING_TONES[standingOf(testedState(recipe))];
   return {
     title: recipe.title,
     summary: recipe.summary,
     icon: pngAddress(recipe.iconPng),
     servings: `Serves ${recipe.servings}`,
-    // To the next reader, "by the sender" would name this cook, who did not test it.
-    mark: describeState(
-      state.kind === "untested" ? state : { ...state, bySender: false },
-      LONG_AGO,
-    ),
+    mark: sharedMark(recipe),
     sections: sectionsOf(recipe, units),
     source: recipe.sourceUrl && `From ${recipe.sourceUrl}`,
     colours: {

@@ -1,8 +1,7 @@
 import { recipeFileName, slugOf, writeRecipeFile } from "@recipe-writer/core/files";
 import { sharedCopy } from "@recipe-writer/core/recipe";
-import type { Recipe } from "@recipe-writer/core/schemas";
+import type { Recipe, UnitSystem } from "@recipe-writer/core/schemas";
 import {
-  Deferred,
   Dialog,
   Icon,
   Notice,
@@ -11,6 +10,7 @@ import {
   Spinner,
   showToast,
   Text,
+  useAfterPaint,
 } from "@recipe-writer/ui";
 import { FileBraces, FileText, ImageIcon } from "@recipe-writer/ui/icons";
 import { useMutation } from "@tanstack/react-query";
@@ -20,7 +20,7 @@ import { View, type ViewInstance } from "react-native";
 import { match } from "ts-pattern";
 import { settingsAtom } from "../../atoms/settings";
 import { sharing } from "../../device/sharing";
-import { handoutOf } from "./handout";
+import { type Handout, handoutOf, sharedMark } from "./handout";
 import { handoutHtml } from "./handout-html";
 import { HandoutPicture } from "./handout-picture";
 
@@ -33,9 +33,14 @@ const FORMATS = [
 type Format = (typeof FORMATS)[number]["name"];
 type ShareProps = { recipe: Recipe; onClose: () => void };
 
+const paperOf = (recipe: Recipe, units: UnitSystem): Handout =>
+  handoutOf(recipe, units, PALETTES.light);
+
 const ShareChoices = ({ recipe, onClose }: ShareProps): ReactElement => {
-  const handout = handoutOf(recipe, useAtomValue(settingsAtom).units, PALETTES.light);
+  const { units } = useAtomValue(settingsAtom);
   const picture = useRef<ViewInstance>(null);
+  // The dialog shows first. The picture is ready before a finger can reach "Image".
+  const isPainted = useAfterPaint();
   const slug = slugOf(recipe.title);
 
   const share = useMutation({
@@ -48,7 +53,9 @@ const ShareChoices = ({ recipe, onClose }: ShareProps): ReactElement => {
           "Image",
           () => picture.current && sharing.image({ name: `${slug}.png`, view: picture.current }),
         )
-        .with("PDF", () => sharing.pdf({ name: `${slug}.pdf`, html: handoutHtml(handout) }))
+        .with("PDF", () =>
+          sharing.pdf({ name: `${slug}.pdf`, html: handoutHtml(paperOf(recipe, units)) }),
+        )
         .exhaustive(),
     onSuccess: (outcome) => {
       if (outcome === "downloaded") showToast("Saved to your downloads");
@@ -60,7 +67,7 @@ const ShareChoices = ({ recipe, onClose }: ShareProps): ReactElement => {
     <>
       <Dialog
         title="Share as"
-        detail={`It will say “${handout.mark}”. Your notes and history stay with you.`}
+        detail={`It will say “${sharedMark(recipe)}”. Your notes and history stay with you.`}
         open
         onClose={onClose}
       >
@@ -85,9 +92,7 @@ const ShareChoices = ({ recipe, onClose }: ShareProps): ReactElement => {
           <Notice tone="danger" title="Couldn't share it" detail={share.error.message} />
         )}
       </Dialog>
-      <Deferred>
-        <HandoutPicture handout={handout} ref={picture} />
-      </Deferred>
+      {isPainted && <HandoutPicture handout={paperOf(recipe, units)} ref={picture} />}
     </>
   );
 };

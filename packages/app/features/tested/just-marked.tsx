@@ -1,10 +1,11 @@
 import type { Recipe } from "@recipe-writer/core/schemas";
 import { describeState, type KnownCooking, testedState } from "@recipe-writer/core/tested";
-import { Button, Card, Deferred, Text } from "@recipe-writer/ui";
+import { Button, Card, Text } from "@recipe-writer/ui";
 import { Pencil } from "@recipe-writer/ui/icons";
 import { router } from "expo-router";
 import { type ReactElement, useState } from "react";
 import { View } from "react-native";
+import { Later } from "../later";
 import { UsedUpButton } from "../used-up/used-up-button";
 import { CookingNote } from "./cooking-note";
 import { lookOf } from "./looks";
@@ -39,30 +40,30 @@ export const JustMarked = ({ recipe, cooking, onUndo, onClose }: JustMarkedProps
         </View>
       </View>
       <VerdictChoice recipeId={recipe.id} cooking={cooking} />
-      <Button
-        label="Did you change anything?"
-        icon={Pencil}
-        size="small"
-        variant="outline"
-        onPress={() => router.push(`/correct/${recipe.id}?cooking=${cooking.id}`)}
-      />
-      <CookingNote
-        recipeId={recipe.id}
-        cooking={cooking}
-        isWriting={isWriting}
-        onWriting={setWriting}
-      />
-      <Deferred>
+      <Later>
+        <Button
+          label="Did you change anything?"
+          icon={Pencil}
+          size="small"
+          variant="outline"
+          onPress={() => router.push(`/correct/${recipe.id}?cooking=${cooking.id}`)}
+        />
+        <CookingNote
+          recipeId={recipe.id}
+          cooking={cooking}
+          isWriting={isWriting}
+          onWriting={setWriting}
+        />
         <UsedUpButton recipe={recipe} />
-      </Deferred>
-      {!isWriting && (
-        <View className="flex-row flex-wrap gap-2">
-          <Button label="Undo" size="small" variant="ghost" className="grow" onPress={onUndo} />
-          {onClose && (
-            <Button label="Done" size="small" variant="soft" className="grow" onPress={onClose} />
-          )}
-        </View>
-      )}
+        {!isWriting && (
+          <View className="flex-row flex-wrap gap-2">
+            <Button label="Undo" size="small" variant="ghost" className="grow" onPress={onUndo} />
+            {onClose && (
+              <Button label="Done" size="small" variant="soft" className="grow" onPress={onClose} />
+            )}
+          </View>
+        )}
+      </Later>
     </Card>
   );
 };
