@@ -34,7 +34,8 @@ export const RecipeBrowser = ({ recipes }: { recipes: Listing[] }): ReactElement
   const { query, filters, order } = browsing;
   // A typed letter shows before its results do.
   const settled = { query: useDeferredValue(query), filters, order };
-  const shown = browse(recipes, settled, kitchen?.tallyOf);
+  // On the way back from a save, the Library shows before it is measured again.
+  const shown = browse(useDeferredValue(recipes), settled, kitchen?.tallyOf);
 
   return (
     <>
