@@ -1,6 +1,7 @@
 import { sortText } from "@recipe-writer/core/sorting";
 import { IMPORT_LIMITS } from "./limits";
 import { pageToText } from "./page-to-text";
+import readPage from "./read-page";
 import { jsonLd, TART, TART_PAGE } from "./testing/site";
 import { withinTime } from "./time-limit";
 
@@ -109,6 +110,60 @@ describe("a page with no structured data", () => {
     ]);
   });
 
+  const PASTRY = ["200 g flour", "100 g butter", "50 g sugar"];
+  const CRUMBLE = ["150 g flour", "75 g butter", "50 g sugar"];
+  const [RUB, SCATTER] = ["Rub the butter into the flour.", "Scatter the crumble on top."];
+  const [pastry, crumble] = [
+    `<h3>Pastry</h3>${list("ul", PASTRY)}`,
+    `<h3>Crumble</h3>${list("ul", CRUMBLE)}`,
+  ];
+  const method = `<h2>Method</h2>${list("ol", [RUB, SCATTER])}`;
+
+  test.each(
+    Object.entries({
+      "one after the other": `<h2>Ingredients</h2>${pastry}${crumble}${method}`,
+      "with no sub-headings": `<h2>Ingredients</h2>${list("ul", PASTRY)}${list("ul", CRUMBLE)}${method}`,
+      "with a sentence between": `<h2>Ingredients</h2>${pastry}<p>Keep it all very cold while you work.</p>${crumble}${method}`,
+      "each above its steps": `${pastry}<p>${RUB}</p>${crumble}<p>${SCATTER}</p>`,
+      "each with its own headings": `<h2>Ingredients</h2>${list("ul", PASTRY)}<h2>Method</h2>${list("ol", [RUB])}<h2>Ingredients for the crumble</h2>${list("ul", CRUMBLE)}<h2>Method</h2>${list("ol", [SCATTER])}`,
+      "only one in the structured data": `${tartWith({ recipeIngredient: PASTRY, recipeInstructions: [RUB, SCATTER] })}<h2>Ingredients</h2>${pastry}${crumble}${method}`,
+      "in microdata": `<div itemscope itemtype="https://schema.org/Recipe">${[...PASTRY, ...CRUMBLE].map((line) => `<i itemprop="recipeIngredient">${line}</i>`).join("")}<p itemprop="recipeInstructions">${RUB} ${SCATTER}</p></div>`,
+    }),
+  )("keeps two lists of like foods, %s", (_, recipe) => {
+    const sorted = read(around(recipe));
+    expect(sorted.ingredients.map(({ quantity }) => quantity)).toEqual([200, 100, 50, 150, 75, 50]);
+    expect(sorted.steps.map(({ text }) => text).join(" ")).toBe(`${RUB} ${SCATTER}`);
+  });
+
+  test.each([
+    ["1<sup>1</sup>/<sub>2</sub> cups flour", 1.5],
+    ["1 <sup>1</sup>&frasl;<sub>2</sub>cups flour", 1.5],
+    ["<span>1</span><span>1/2</span><span>cups</span> flour", 1.5],
+    ["<del>300</del> 200 g flour", 200],
+    ['<span style="text-decoration: line-through">300 g</span> 200 g flour', 200],
+  ])("reads %s as it looks", (line, quantity) => {
+    const html = `<h2>Ingredients</h2>${list("ul", [...INGREDIENTS, line])}<h2>Method</h2>${list("ol", STEPS)}`;
+    expect(read(html).ingredients.at(-1)).toMatchObject({ name: "flour", quantity });
+  });
+
+  test.each([
+    "<table><tr><th>Ingredient<th>Amount<tr><td>Leeks<td>2<tr><td>Stock<td>1 l</table>",
+    "<h2>Ingredients</h2><dl><dt>Leeks<dd>2<dt>Stock<dd>1 l</dl>",
+  ])("reads amounts that follow their names, in %s", (listed) => {
+    expect(read(around(`${listed}<h2>Method</h2>${list("ol", STEPS)}`))).toMatchObject({
+      ingredients: [
+        { name: "Leeks", quantity: 2 },
+        { name: "Stock", quantity: 1, unit: "l" },
+      ],
+      steps: STEPS.map((text) => ({ text })),
+    });
+  });
+
+  test("keeps the notes below the method", () => {
+    const html = `<h2>Ingredients</h2>${list("ul", PASTRY)}${method}<h3>Notes</h3><p>It freezes well.</p>`;
+    expect(read(around(html)).summary).toBe("It freezes well.");
+  });
+
   test("plain text is a page too", () => {
     expect(steps(["Ingredients", ...INGREDIENTS, "Method", ...STEPS].join("\n"))).toEqual(STEPS);
   });
@@ -119,6 +174,17 @@ describe("a page with no structured data", () => {
       expect(() => read(html)).toThrow(UNREADABLE);
     },
   );
+});
+
+test("a paragraph of 20,000 spans is only a paragraph", () => {
+  expect(names(`${TART_PAGE}<p>${"<span>1 g </span>".repeat(20_000)}</p>`)).toHaveLength(4);
+});
+
+test("a Windows-1252 page is decoded, however late it says so", () => {
+  const html = `<head><style>${"p{} ".repeat(1_000)}</style><meta charset="windows-1252"></head>${tartWith({ recipeIngredient: ["½ tsp salt", "2 eggs"] })}`;
+  expect(
+    readPage({ url: "https://recipes.example/", bytes: Buffer.from(html, "latin1") }),
+  ).toContain("½ tsp salt");
 });
 
 test("a page nested too deeply is refused", () => {

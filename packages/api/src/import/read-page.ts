@@ -9,6 +9,8 @@ export default ({ url, bytes, charset }: Page): string | undefined => {
   try {
     const html = decodeBuffer(Buffer.from(bytes), {
       transportLayerEncodingLabel: charset,
+      // A browser that meets a late declaration starts the page again.
+      maxBytes: bytes.length,
       defaultEncoding: "utf-8",
     });
     return withinTime(IMPORT_LIMITS.readingMs, () => pageToText(html, url));

@@ -1,6 +1,7 @@
 import type { ListedLine, RecipeLines } from "@recipe-writer/core/sorting";
 import { DomUtils, parseDocument } from "htmlparser2";
 import { GenericScraper, LogLevel, type RecipeFields } from "recipe-scrapers";
+import { z } from "zod";
 import { readPageLines } from "./page-lines";
 
 type Groups = RecipeFields["ingredients" | "instructions"];
@@ -19,14 +20,48 @@ class FieldReader extends GenericScraper {
   }
 }
 
-/** The library blends all the recipes of a page into one, so it is shown only the first. */
-const firstRecipeScript = (html: string): string | undefined => {
-  const script = DomUtils.getElementsByTagName("script", parseDocument(html)).find(
+type Told = { script?: string; ingredients?: string[] };
+
+/** The first recipe's ingredients, wherever the data nests it. */
+const ingredientsIn = (json: string): unknown => {
+  let found: unknown;
+  try {
+    // Pages often leave raw line breaks in their strings.
+    JSON.parse(json.replace(/\p{Cc}/gu, " "), (key, value) => {
+      if (key === "recipeIngredient") found ??= value;
+      return value;
+    });
+  } catch {
+    // The library is more forgiving, and has its turn.
+  }
+  return found;
+};
+
+/**
+ * The library blends all the recipes of a page into one, so it is shown only the first. It also
+ * drops a line that occurs twice, such as the sugar of both cake and icing, so those are read here.
+ */
+const firstRecipe = (html: string): Told => {
+  const page = parseDocument(html);
+  const script = DomUtils.getElementsByTagName("script", page).find(
     (element) =>
       element.attribs.type === "application/ld+json" &&
       DomUtils.textContent(element).includes('"recipeIngredient"'),
   );
-  return script && DomUtils.getOuterHTML(script);
+  if (script) {
+    const { data } = z.array(z.string()).safeParse(ingredientsIn(DomUtils.textContent(script)));
+    return { script: DomUtils.getOuterHTML(script), ingredients: data };
+  }
+  const recipe = DomUtils.findOne(({ attribs }) => /\/Recipe$/.test(attribs.itemtype ?? ""), page);
+  const items = DomUtils.findAll(
+    ({ attribs }) => /^(?:recipeIngredient|ingredients)$/.test(attribs.itemprop ?? ""),
+    recipe ?? [],
+  );
+  return {
+    ingredients: items.map(
+      (item) => item.attribs.content ?? `<p>${DomUtils.getInnerHTML(item)}</p>`,
+    ),
+  };
 };
 
 /** Values often hold markup and entities, and sometimes a whole list. */
@@ -60,29 +95,23 @@ const withNamesAsHeadings = (steps: ListedLine[]): ListedLine[] => {
   });
 };
 
-const INGREDIENT_ARRAY =
-  /"recipeIngredient"\s*:\s*(\[(?:\s*"(?:[^"\\\p{Cc}]|\\["\\/bfnrt]|\\u[\da-f]{4})*"\s*(?:,(?=\s*")|(?=\])))+\])/iu;
-
-/** The library drops a line that occurs twice, such as the sugar of both cake and icing. */
-const everyIngredient = (script: string | undefined): ListedLine[] | undefined => {
-  const array = INGREDIENT_ARRAY.exec(script ?? "")?.[1];
-  const values: string[] | undefined = array && JSON.parse(array);
-  // Line breaks part the items of a list in one value. Among many values they are only spacing.
-  const texts =
-    values?.length === 1 ? textsOf(values[0]) : values?.flatMap((value) => oneLine(value) ?? []);
-  return texts?.map((text) => ({ text }));
-};
+/** Line breaks part the items of a list in one value. Among many values they are only spacing. */
+const listedIn = (values: string[]): ListedLine[] =>
+  (values.length === 1 ? textsOf(values[0]) : values.flatMap((value) => oneLine(value) ?? [])).map(
+    (text) => ({ text }),
+  );
 
 /** What the page tells search engines about its recipe. Any part of it may be missing. */
 export const readStructuredRecipe = (html: string, url: string): RecipeLines => {
-  const script = firstRecipeScript(html);
+  const { script, ingredients = [] } = firstRecipe(html);
   const reader = new FieldReader(script ?? html, url, { logLevel: LogLevel.ERROR });
   const steps = linesOf(reader.read("instructions"));
   return {
     title: oneLine(reader.read("title")),
     summary: oneLine(reader.read("description")),
     servings: Number.parseInt(reader.read("yields") ?? "", 10) || undefined,
-    ingredients: everyIngredient(script) ?? linesOf(reader.read("ingredients")),
+    ingredients:
+      ingredients.length > 0 ? listedIn(ingredients) : linesOf(reader.read("ingredients")),
     tools: [],
     steps: withNamesAsHeadings(steps.filter((step, at) => !repeatsNext(step, steps[at + 1]))),
   };

@@ -1,10 +1,11 @@
+import { LIMITS } from "@recipe-writer/core/schemas";
 import { classifyLine, type LineClass, type ListedLine } from "@recipe-writer/core/sorting";
 import type { PageLine } from "./page-lines";
 
 export type SeenLine = PageLine & LineClass;
 
-/** The lines of one list on the page, and the index of the line after it. */
-export type VisibleList = { lines: ListedLine[]; end: number };
+/** The lines of one list on the page. `end` is the index of the line after it. */
+export type VisibleList = { lines: ListedLine[]; start: number; end: number; path: string };
 
 export type ListRules = {
   /** A line that proves where the list is. */
@@ -13,22 +14,37 @@ export type ListRules = {
 };
 
 /** How far below its heading a list may start: switches for units and servings come between. */
-const REACH = 10;
+export const REACH = 10;
 /** How many other lines, such as an advert or a sub-heading, may interrupt a list. */
 const GAP = 2;
 
+/** A paragraph too long to be a step is only prose, and is not read. */
+const classify = (text: string): LineClass =>
+  text.length > LIMITS.stepChars
+    ? { text, shape: "sentence", namesFood: false }
+    : classifyLine(text);
+
 export const seeLines = (lines: PageLine[]): SeenLine[] =>
-  lines.map((line) => ({ ...line, ...classifyLine(line.text) })).filter(({ text }) => text !== "");
+  lines.map((line) => ({ ...line, ...classify(line.text) })).filter(({ text }) => text !== "");
 
 const isSubheading = (line: SeenLine): boolean =>
   line.shape === "label" || (line.prominent && line.shape !== "measured" && line.text.length < 60);
 
 /** Reads the list that starts at or soon after `from`: the lines laid out like its anchor. */
 export const readList = (lines: SeenLine[], from: number, rules: ListRules): VisibleList => {
-  const list: VisibleList = { lines: [], end: from };
   const anchor = lines.slice(from, from + REACH).find(rules.anchors);
+  const list: VisibleList = { lines: [], start: from, end: from, path: anchor?.path ?? "" };
   if (!anchor) return list;
-  let group: string | undefined;
+  // A list with no heading of its own may stand under a sub-heading.
+  const above = lines[from - 1];
+  let group =
+    above &&
+    !above.heading &&
+    isSubheading(above) &&
+    !above.path.endsWith(" h1") &&
+    lines[from] === anchor
+      ? above.text.replace(/:$/, "")
+      : undefined;
 
   for (let index = from; index < lines.length; index += 1) {
     const line = lines[index] as SeenLine;
