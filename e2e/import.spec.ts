@@ -90,6 +90,54 @@ test("a page with no recipe offers pasting, and the text can be corrected", asyn
   await expect(page.getByLabel("Recipe text")).toHaveValue(SOUP);
 });
 
+test("text pasted after a failed address is saved as pasted, with no source", async ({
+  page,
+  site,
+}) => {
+  await allowLoopback(page);
+  await share(page, { url: site.url });
+  await tap(page, "Paste text instead");
+  await page.getByLabel("Recipe text").fill(SOUP);
+  await tap(page, "Sort text");
+  await tap(page, "Save");
+  await expect.poll(() => storedRecipes(page)).toMatchObject([{ source: "manual", pasted: true }]);
+  expect((await storedRecipes(page))[0]).not.toHaveProperty("sourceUrl");
+});
+
+test("a page's text keeps its address while it is corrected", async ({ page, site }) => {
+  await allowLoopback(page);
+  await share(page, { url: `${site.url}/tart` });
+  await tap(page, "Edit text");
+  const text = page.getByLabel("Recipe text");
+  await text.fill((await text.inputValue()).replace("200 g", "250 g"));
+  await tap(page, "Sort text");
+  await tap(page, "Save");
+  await expect.poll(() => storedRecipes(page)).toMatchObject([{ sourceUrl: `${site.url}/tart` }]);
+});
+
+test("the draft shows what was left out, and puts a line back", async ({ page }) => {
+  await share(page, { text: `Print\n${SOUP}\nSave for later` });
+  await expect(page.getByText("2 lines left out")).toBeVisible();
+  await expect(section(page, "Steps")).not.toContainText("Save for later");
+  await tap(page, "Put back: Save for later");
+  await tap(page, "As a step");
+  await expect(section(page, "Steps")).toContainText("Save for later");
+  await tap(page, "Put back: Print");
+  await tap(page, "As a tool");
+  await tap(page, "Undo: Print");
+  await tap(page, "Save");
+  await expect
+    .poll(() => storedRecipes(page))
+    .toMatchObject([{ tools: ["saucepan"], steps: [{}, { text: "Save for later" }] }]);
+});
+
+test("the draft flags a line that breaks the cook's rules, and keeps it", async ({ page }) => {
+  await page.goto("/settings");
+  await RULE;
+  await share(page, { text: SOUP.replace("2 leeks", "2 leeks\n50 g walnuts") });
+  await expect(section(page, "Ingredients")).toContainText("50 g walnutsHas nuts");
+});
+
 test("the real backend asks nothing of a site on this machine", async ({ page, site }) => {
   await share(page, { url: `${site.url}/tart` });
   await expect(page.getByText(UNREADABLE)).toBeVisible();

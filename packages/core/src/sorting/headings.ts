@@ -18,7 +18,7 @@ const NEEDED = "(?:what )?you(?:'ll| will)? need";
 const PART_NAMES: [Part, string][] = [
   [
     "tools",
-    `(?:special |kitchen |recommended )?(?:tools?|equipment|utensils|cookware|supplies)(?: (?:and|&) (?:tools|equipment|utensils))?(?: needed| required| used| ${NEEDED})?`,
+    `(?:special |kitchen |recommended )?(?:tools?|equipment|utensils|cookware|supplies|kit)(?: (?:and|&) (?:tools|equipment|utensils))?(?: needed| required| used| ${NEEDED})?`,
   ],
   [
     "ingredients",
@@ -26,11 +26,11 @@ const PART_NAMES: [Part, string][] = [
   ],
   [
     "steps",
-    "(?:cooking |preparation |step[- ]by[- ]step )?(?:steps|method|instructions?|directions?|procedure)(?: of preparation)?|pr[eé]paration|step[- ]by[- ]step|what to do|how to (?:make|cook|prepare)(?: [^:.]{1,50})?|zubereitung|preparaci[oó]n",
+    "(?:cooking |preparation |step[- ]by[- ]step )?(?:steps|method|instructions?|directions?|procedure)(?: of preparation)?|pr[eé]paration|step[- ]by[- ]step|what to do|do this|how[ -]to|how to (?:make|cook|prepare)(?: [^:.]{1,50})?|zubereitung|preparaci[oó]n",
   ],
   [
     "notes",
-    "(?:\\p{L}+'s |recipe notes (?:and|&) |top |pro |optional |helpful )?(?:notes?|tips?|variations?|substitutions?|storage|serving suggestions?)(?:, \\p{L}+)*(?:,? (?:and|&) \\p{L}+| for [^:.]{1,30})?|edit|update|p\\.?s\\.?",
+    "(?:\\p{L}+'s |recipe notes (?:and|&) |top |pro |optional |helpful )?(?:notes?|tips?|variations?|substitutions?|storage|serving suggestions?)(?:, \\p{L}+)*(?:,? (?:and|&) \\p{L}+| for [^:.]{1,30})?|edit|update|(?:cook(?:ing)? )?log|p\\.?s\\.?",
   ],
   [
     "clutter",

@@ -1,4 +1,5 @@
-import { isMeasured, namesFood } from "./line";
+import { isSmallWord, tagSentence } from "../foods";
+import { countWords, isMeasured, namesFood } from "./line";
 
 const OUTSIDE_BRACKETS = "(?![^()]{0,200}\\))";
 const COMMA = new RegExp(`[,;] ${OUTSIDE_BRACKETS}(?:and )?`);
@@ -7,12 +8,24 @@ const AND_AN_AMOUNT = /(?<=\p{L}) and (?=[\d¼-¾⅐-⅞]|an? )/u;
 const CONTINUES = /^(?:or|plus|such as|like|for|to|with|preferably|about) /i;
 const NOTHING = /^(?:none|n\/a|nothing|no special)\b/i;
 
+/** "Oxo cube" is a thing that the tables lack, where "cut into cubes" and "beaten" are notes. */
+const namesUnknownThing = (part: string): boolean => {
+  const [first] = tagSentence(part);
+  return (
+    first?.kind === "word" &&
+    !isSmallWord(first.word) &&
+    !/(?:ly|ed|ing)$|^(?:optional|approx|any|more|not)$/.test(first.word) &&
+    countWords(part) <= 3
+  );
+};
+
 /** "2 eggs, beaten, 100 g flour and a lemon": a comma before no food only adds a note. */
 export const splitIngredients = (text: string): string[] => {
   const items: string[][] = [];
   const parts = text.replace(/\.$/, "").split(COMMA);
   for (const part of parts.flatMap((between) => between.split(AND_AN_AMOUNT))) {
-    const opens = isMeasured(part) || (namesFood(part) && !CONTINUES.test(part));
+    const opens =
+      isMeasured(part) || (!CONTINUES.test(part) && (namesFood(part) || namesUnknownThing(part)));
     const open = items.at(-1);
     if (open && !opens) open.push(part);
     else items.push([part]);

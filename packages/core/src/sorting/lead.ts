@@ -60,7 +60,8 @@ const findTitle = (lines: Line[], { listFollows }: Known): Line | undefined => {
 
 /** "Rice 320 g", as many languages put it. */
 const endsInAmount = (line: Line | undefined): boolean =>
-  line?.shape === "phrase" && /\p{L}[ :–-]{0,3}\d[\d.,/]{0,5} ?\p{L}{0,5}$/u.test(line.text);
+  line?.shape === "phrase" &&
+  /\p{L}[ :–-]{0,3}\d[\d.,/–-]{0,6} ?\p{L}{0,5}(?: \([^()]*\))?$/u.test(line.text);
 
 const belongsToList = (line: Line): boolean =>
   line.marker === "bullet" ||
@@ -76,9 +77,11 @@ const findStart = (lines: Line[], from: number): number => {
     (line.shape === "measured" && !isTool(line)) || line.marker !== undefined;
   const first = (test: (line: Line, index: number) => boolean): number =>
     lines.findIndex((line, index) => index >= from && test(line, index));
+  const pairs = (line: Line, index: number): boolean =>
+    endsInAmount(line) && endsInAmount(lines[index + 1]);
   const candidates = [
-    first(opens),
-    first((line, index) => endsInAmount(line) && endsInAmount(lines[index + 1])),
+    first((line, index) => opens(line) || (pairs(line, index) && namesFood(line.text))),
+    first(pairs),
     first((line) => line.shape === "instruction"),
     first(measuresFoods),
   ];

@@ -57,7 +57,7 @@ export const createLineRouter = (ledger: Ledger, outline: Outline): ((line: Line
       current === undefined &&
       HOW_TO.test(line.text) &&
       !line.text.endsWith(":") &&
-      !/ (?:it|them|this)$/i.test(line.text)
+      !/ (?:it|them|this|to)$/i.test(line.text)
     )
       return false;
     if (current === "steps" && inline && (part === "steps" || line.marker)) return false;
@@ -70,6 +70,7 @@ export const createLineRouter = (ledger: Ledger, outline: Outline): ((line: Line
 
   const isStep = (line: Line): boolean => {
     const current = outline.part();
+    if (line.marker === "number" && STAGE_AND_TIME.test(line.text)) return true;
     const isStage = STAGE_AND_TIME.test(line.text);
     if (current === "ingredients")
       return (

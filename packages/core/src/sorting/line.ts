@@ -1,4 +1,5 @@
 import {
+  descriptorNamed,
   findFoods,
   findTools,
   foldText,
@@ -8,6 +9,7 @@ import {
   wordSet,
 } from "../foods";
 import type { MarkedLine } from "../markup";
+import { findUnit, NUMBER_WORD } from "../units";
 import type { Sourced } from "./ledger";
 import { isPleasantry, withoutAssent } from "./talk";
 
@@ -39,8 +41,7 @@ export type Line = PlainLine & { shape: Shape };
 const AMOUNT_FIRST = /^(?:about |approx\.? |[~(])?[.,]?[\d¼-¾⅐-⅞]/i;
 const COUNTS_NO_FOOD =
   /^(?:about )?[\d.]+(?:[–-]\d+)?[ -](?:min(?:ute)?|hour|hr|day|second|ingredient|layer|step|way|comment|review|vote|rating|star|from)s?\b/i;
-const AMOUNT_IN_WORDS =
-  /^(?:one|two|three|four|five|six|eight|ten|twelve|half an?) (?:\d|(?:cup|tablespoon|teaspoon|pound|ounce|can|clove|stick|large|medium|small)s? )/i;
+const NUMBER_IN_WORDS = new RegExp(`^(?:${NUMBER_WORD}|half an?) (\\S+) `, "i");
 const TIME_OF_DAY = /^\d{1,2}(?::\d\d)? ?[ap]\.?m\b|^\d{1,2}:\d\d\b/i;
 const PURPOSE = /^(?:for (?:the )?|to (?!taste|your ))\p{L}[^,.:\d]*$/iu;
 const TO_TASTE = /^to (?:your )?taste/i;
@@ -74,8 +75,16 @@ export const endsSentence = (text: string): boolean =>
 
 export const namesFood = (text: string): boolean => findFoods(text).length > 0;
 
+/** "Two large eggs" and "One cup milk", but not "One pot pasta" or "Three cheese pizza". */
+const isMeasuredInWords = (text: string): boolean => {
+  const next = NUMBER_IN_WORDS.exec(text)?.[1] ?? "";
+  const unit = findUnit(next);
+  const isUnit = unit !== undefined && findTools(next).length === 0;
+  return isUnit || /^\d/.test(next) || descriptorNamed(next.toLowerCase())?.kind === "size";
+};
+
 export const isMeasured = (text: string): boolean =>
-  (AMOUNT_FIRST.test(text) || AMOUNT_IN_WORDS.test(text)) &&
+  (AMOUNT_FIRST.test(text) || isMeasuredInWords(text)) &&
   !COUNTS_NO_FOOD.test(text) &&
   !TIME_OF_DAY.test(text);
 
@@ -106,6 +115,8 @@ const opensWithFoodVerb = (text: string, [first = "", second = "", ...rest]: str
 const opensWithVerb = (text: string): boolean => {
   const words = wordsOf(text);
   const [first = ""] = words;
+  // "Salt: a pinch"
+  if (/^\p{L}+(?::| [-–—] )/u.test(text) && namesFood(first)) return false;
   if (isVerbAt(words, first.endsWith("ly") ? 1 : 0) || opensWithFoodVerb(text, words)) return true;
   const opened = STEP_OPENERS.has(first) && words.length >= 4 && !TO_TASTE.test(text);
   return opened && words.some((_, index) => isVerbAt(words, index)) && !PURPOSE.test(text);

@@ -40,7 +40,8 @@ const IS_SAID =
 const isSaid = (text: string): boolean => IS_SAID.test(text.split(/[(,:]| [-–—] /)[0] ?? "");
 
 const isItem = ({ shape, text }: Line): boolean => {
-  if (shape === "instruction") return !endsSentence(text) && opensWithFood(text);
+  if (shape === "instruction")
+    return !endsSentence(text) && (opensWithFood(text) || /^serve with /i.test(text));
   if (shape === "sentence") return !isSaid(text) && (!endsSentence(text) || opensWithFood(text));
   return shape !== "label" && !(endsSentence(text) && isSaid(text));
 };

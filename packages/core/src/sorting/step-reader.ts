@@ -45,7 +45,9 @@ export const createStepReader = (output: StepOutput, openingGroup?: Sourced): St
   let open: Line | undefined;
   let last: Line | undefined;
   let spaced = false;
-  /** Unmarked lines after a marked list: more steps if the list goes on, or else a sign-off. */
+  /** Whether two steps have stood with no gap between them, so that a gap means something. */
+  let isCloseSet = false;
+  /** Unmarked lines after a gap in the list: more steps if the list goes on, or else a sign-off. */
   const trailing: Line[] = [];
   /** After a sub-heading, a part of the dish may list its own ingredients. */
   let atGroupStart = false;
@@ -85,7 +87,8 @@ export const createStepReader = (output: StepOutput, openingGroup?: Sourced): St
   return {
     add: (line) => {
       if (isAssistantTalk(line.text) || (standsApart(line) && isChatter(line))) return;
-      const offList = last?.marker && !line.marker && (line.afterBlank || trailing.length > 0);
+      const offList =
+        (last?.marker || isCloseSet) && !line.marker && (line.afterBlank || trailing.length > 0);
       if (offList && line.shape !== "label") {
         trailing.push(line);
         return;
@@ -93,16 +96,18 @@ export const createStepReader = (output: StepOutput, openingGroup?: Sourced): St
       for (const earlier of releaseTrailing()) place(earlier);
       place(line);
       if (line.shape === "label") return;
+      isCloseSet ||= last !== undefined && !line.afterBlank;
       spaced = last !== undefined && line.afterBlank;
       last = line;
     },
     close: () => {
+      const lines = releaseTrailing().filter(
+        ({ text }) => !/^enjoy\b/i.test(text) || countWords(text) >= 8,
+      );
+      const end = lines.findLastIndex(({ shape }) => shape === "instruction") + 1;
+      for (const line of lines.slice(0, end)) place(line);
       writeOpen();
-      for (const line of releaseTrailing()) {
-        if (/^enjoy\b/i.test(line.text) && countWords(line.text) < 8) continue;
-        if (line.shape === "instruction") write(line);
-        else output.remark(line);
-      }
+      for (const line of lines.slice(end)) output.remark(line);
     },
     standsApart,
   };

@@ -37,7 +37,9 @@ const remarksIn = (text: string): string[] =>
 
 /** A remark that would do as the amount before a name: "2 l", "3 left", "1 box of 6". */
 const readAsAmount = (remark: string): IngredientFields | undefined => {
-  const [fields] = readIngredientLine(`${amountIn(remark) ?? remark} thing`);
+  const [fields] = readIngredientLine(
+    `${amountIn(remark) ?? remark.replace(/^(?:an? )?(?=\p{L}+ of \d+$)/iu, "1 ")} thing`,
+  );
   const isAmount = fields?.name === "thing" && fields.quantity !== undefined;
   return isAmount && findUnit(fields.unit)?.kind !== "length" ? fields : undefined;
 };

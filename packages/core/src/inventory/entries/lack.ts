@@ -15,6 +15,12 @@ const whole = (source: string): RegExp => new RegExp(`^(?:${source})[!.]*$`, "i"
 const IS_GONE = whole(
   `(?:${GONE})(?: (?:on |in |since |last )?(?:[\\d/.-]+(?: \\w+)?|\\w+day|week|month))?|no?|false`,
 );
+const SAYS_GONE = new RegExp(
+  `\\b(?:used (?:it|them|the last|up|all)|ate|eaten|drank|in(?:to)? the (?:bin|trash|compost)|gone|finished|r[ua]n out|none|mou?ldy|rotten|expired|gave (?:it|them) away|${THROWN})\\b`,
+  "i",
+);
+const SAYS_PART =
+  /\b(?:half|some|most|nearly|almost|part\w*|not|soon|when|once|if|one|two|of)\b|n['’]t\b|\d(?![\d/.-]{3})/i;
 const IS_WANTED = whole(`(?!(?:get|stock|place)$)(?:${WANTED})`);
 const IS_LOW = whole(LOW);
 const IS_HELD = whole(
@@ -25,7 +31,7 @@ const IS_HELD = whole(
 export const readStatus = (remark: string): "gone" | "wanted" | "low" | "held" | undefined => {
   if (remark.length > 40) return undefined;
   if (IS_LOW.test(remark)) return "low";
-  if (IS_GONE.test(remark)) return "gone";
+  if (IS_GONE.test(remark) || (SAYS_GONE.test(remark) && !SAYS_PART.test(remark))) return "gone";
   if (IS_WANTED.test(remark)) return "wanted";
   return IS_HELD.test(remark) ? "held" : undefined;
 };

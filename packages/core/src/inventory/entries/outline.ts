@@ -7,11 +7,16 @@ import { findMeasures } from "../../units";
 import { headingWords, type Setting, settingOf } from "./headings";
 import type { ListItem } from "./item";
 import { readClaim } from "./lack";
-import { namesThing } from "./remarks";
+import { amountIn, namesThing } from "./remarks";
 import { looseCells, readLooseRow, readRow } from "./rows";
 import { itemsOfLine } from "./sentences";
 
-type Line = MarkedLine & { raw: string; afterBlank: boolean; underlined: boolean };
+type Line = MarkedLine & {
+  raw: string;
+  afterBlank: boolean;
+  underlined: boolean;
+  isUnmarked?: boolean;
+};
 
 /** A heading ends those of its own rank or a higher number. */
 type Heading = { setting: Setting; rank: number; endsAtIndent: number; hasItems: boolean };
@@ -43,6 +48,30 @@ const linesOf = (text: string): Line[] => {
     .filter(({ text }) => /\p{L}/u.test(text) && !FILE_FACT.test(text));
 };
 
+/** Where only what is there gets a tick, a line with none is as good as an empty box. */
+const withEmptyBoxes = (lines: Line[]): Line[] => {
+  const blocks: Line[][] = [];
+  for (const line of lines) {
+    if (line.afterBlank || line.prominent || line.text.endsWith(":")) blocks.push([]);
+    blocks.at(-1)?.push(line);
+  }
+  return blocks.flatMap((block) => {
+    const hasOnlyTicks =
+      block.some(({ ticked }) => ticked) &&
+      !block.some(({ ticked, crossed }) => ticked === false || crossed);
+    return hasOnlyTicks
+      ? block.map((line) => ({ ...line, isUnmarked: line.ticked === undefined }))
+      : block;
+  });
+};
+
+/** A header whose words are not known: it names nothing, and the row below it has a number. */
+const isOtherHeader = (cells: string[], next: Line | undefined): boolean => {
+  const below = (next && looseCells(next.raw)) ?? [];
+  const isPlain = cells.every((cell) => !namesThing(cell) && !/\d/.test(cell));
+  return cells.length > 1 && isPlain && below.length === cells.length && below.some(amountIn);
+};
+
 const nameIn = ({ text }: Line): string => readIngredientLine(text.slice(0, 200))[0]?.name ?? "";
 
 /** A heading's words, without its colon, its underlining or the empty cells beside it. */
@@ -54,7 +83,7 @@ const isHeading = (line: Line, next: Line | undefined): boolean => {
   if (line.level !== undefined || line.text.endsWith(":"))
     return !/: ./.test(title) || (line.level !== undefined && !namesThing(title));
   if (title.length > 60 || /[:;\t|]/.test(title)) return false;
-  const words = headingWords(title);
+  const words = headingWords(title) ?? headingWords(title.replace(/ \([^()]*\)$/, ""));
   if (words === "place" || (words === "group" && next !== undefined && !line.marker)) return true;
   if (!next || findMeasures(title).length > 0 || line.ticked !== undefined) return false;
   const isAbove = next.indent > line.indent || (!line.marker && next.marker !== undefined);
@@ -122,7 +151,7 @@ export const readOutline = (text: string): { items: ListItem[]; headings: string
       : readLooseRow(cells);
   };
 
-  const lines = linesOf(text);
+  const lines = withEmptyBoxes(linesOf(text));
   lines.forEach((line, at) => {
     open = open.filter(({ endsAtIndent }) => line.indent > endsAtIndent);
     const header = findTable(line.raw);
@@ -131,7 +160,9 @@ export const readOutline = (text: string): { items: ListItem[]; headings: string
       cells.filter(Boolean).length > 1 && cells.every((cell) => !cell || headingWords(cell));
     if (header || headsColumns) {
       [table, columns] = header ? [header, undefined] : [undefined, cells.map(settingOf)];
-    } else if (isHeading(line, lines[at + 1])) head(line, lines[at + 1]);
+    } else if (!table && line.afterBlank && isOtherHeader(cells, lines[at + 1]))
+      headings.push(line.text);
+    else if (isHeading(line, lines[at + 1])) head(line, lines[at + 1]);
     else {
       const setting: Setting = Object.assign({}, ...open.map((heading) => heading.setting));
       const last = open.at(-1);
@@ -140,7 +171,7 @@ export const readOutline = (text: string): { items: ListItem[]; headings: string
         const crossed = line.crossed && !table && !columns && { lacking: true };
         items.push({
           ...item,
-          ticked: item.ticked ?? line.ticked,
+          ticked: item.ticked ?? (line.isUnmarked ? false : line.ticked),
           setting: { ...setting, ...item.setting, ...crossed },
         });
       }

@@ -14,9 +14,9 @@ export type KitchenList = {
 };
 
 const TALK =
-  /\?$|^https?:|^[^(,]*\b(?:i|we|you|it|they|this|that|here|there|what|if|let|should|will|can['’]t|not sure|maybe|might)\b/i;
+  /\?$|^https?:|^[^(,]*\b(?:i|we|you|it|they|this|that|here|there|what|if|let|should|will|can['’]t|not sure|maybe|might|probably|possibly)\b/i;
 const SIGN_OFF =
-  /^(?:hi|hey|hello|dear|thanks|thank|cheers|love|regards|bye|sent from|x+|ok(?:ay)?|etc|(?:sub|grand )?total|page \d|(?:last )?(?:updated|checked|exported)|as of)\b/i;
+  /^(?:hi|hey|hello|dear|thanks|thank|cheers|love|regards|bye|sent from|x+|ok(?:ay)?|etc|nothing|none|empty|n\/a|(?:week|day) \d+|(?:sub|grand )?total|page \d|(?:last )?(?:updated|checked|exported)|as of)\b/i;
 const LONGEST_UNKNOWN_NAME_WORDS = 5;
 
 /** A question, a greeting or a sentence. What it may say of a food is for the cook to judge. */
@@ -25,6 +25,19 @@ const isTalk = ({ text }: ListItem): boolean =>
   (!namesThing(text) &&
     (SIGN_OFF.test(text) ||
       text.replace(/[,(].*/, "").split(" ").length > LONGEST_UNKNOWN_NAME_WORDS));
+
+/**
+ * Where a list says both, its last word holds: "bought milk … used up the milk". To lack a number
+ * of something, as in "threw away 2 eggs", leaves the rest in stock.
+ */
+const settle = (all: Listed[]): Listed[] => {
+  const isHeld = new Map<string, boolean>();
+  for (const { entry, isLacking } of all) {
+    const key = normName(entry.name);
+    if (!isLacking || entry.quantity === undefined || !isHeld.has(key)) isHeld.set(key, !isLacking);
+  }
+  return all.filter(({ entry, isLacking }) => isHeld.get(normName(entry.name)) !== isLacking);
+};
 
 const tooLong = (): Failure =>
   new Failure("too_large", { message: "That list is too long. Add it in parts." });
@@ -46,12 +59,8 @@ export const readKitchenList = (text: string): KitchenList => {
           : item,
       ),
     );
-  // Milk that is both in the fridge and on the list to buy has not run out.
-  const held = new Set(
-    all.filter(({ isLacking }) => !isLacking).map(({ entry }) => normName(entry.name)),
-  );
   return {
-    listed: all.filter(({ entry, isLacking }) => !isLacking || !held.has(normName(entry.name))),
+    listed: settle(all),
     leftOut: [...items.filter(isTalk).map((item) => item.text), ...headings],
   };
 };

@@ -10,14 +10,21 @@ const COUNTED = /^(?:each|ea|units?|items?|count|ct|no\.?|pcs?)$/i;
 export const namesThing = (text: string): boolean =>
   findFoods(text).length > 0 || findTools(text).length > 0;
 
+/** "1 pack of 6", "box of 12" */
+export const isPackOfSome = (text: string): boolean =>
+  findUnit(/^(?:\d+ |an? )?(\p{L}+) of \d+$/iu.exec(text)?.[1])?.kind === "pack";
+
 export const isPrice = (text: string): boolean => PRICE.test(text);
 
 /** A cell such as "kg" or "each", which goes with the number beside it. "Cloves" may be the spice. */
 export const isUnitWord = (text: string): boolean =>
   COUNTED.test(text) || (unitAtStart(text)?.text === text && text !== "in");
 
-export const withUnit = (amount: string, unit = ""): string =>
-  COUNTED.test(unit) ? amount : `${amount} ${unit}`.trim();
+/** No one weighs to a thousandth of a gram, so "1.000" beside "g" is a thousand. */
+export const withUnit = (amount: string, unit = ""): string => {
+  const number = /^(?:g|ml)$/i.test(unit) ? amount.replace(/^([1-9])\.(\d{3})$/, "$1$2") : amount;
+  return COUNTED.test(unit) ? amount : `${number} ${unit}`.trim();
+};
 
 /** The amount in a remark that is nothing more: "2 kg", "x6", "about 3 left". */
 export const amountIn = (remark: string): string | undefined => {
@@ -47,6 +54,7 @@ export const saysNoThing = (piece: string): boolean =>
   !listedFood(piece) &&
   (isOnlyTraits(piece) ||
     amountIn(piece) !== undefined ||
+    isPackOfSome(piece) ||
     readStatus(piece) !== undefined ||
     (!namesThing(piece) &&
       (ASIDE.test(piece) ||

@@ -40,7 +40,11 @@ export const readRow = (
     text: name.text && [name.text, amount, ...said].filter(Boolean).join(", "),
     setting: Object.assign({}, ...cellsOf("place").map(settingOf), isLacking && { lacking: true }),
     notes: [...cellsOf("note"), ...cellsOf("date").map((date) => `use by ${date}`)],
-    ticked: name.ticked ?? (isUnticked ? false : ticks.includes(true) || undefined),
+    ticked:
+      cells
+        .map((cell) => readMarks(cell).ticked)
+        .find((tick, at) => tick !== undefined && columns[at] !== "wanted") ??
+      (isUnticked ? false : ticks.includes(true) || undefined),
   };
 };
 

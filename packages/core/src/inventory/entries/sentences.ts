@@ -15,7 +15,7 @@ const LABEL =
   /^([^:,()]{1,60}?(?: \([^()]{1,40}\))?)(?::(?!\d\d|\/\/)| [-–—=>]+ | has | contains )(.+)$/;
 const PLACE_FIRST = /^((?:in|on) (?:the|my|our) [a-z]+(?: [a-z]+)??),? ((?:i|we|there)\b.+)/i;
 const GREETING =
-  /^(?:(?:hi|hey|hello|dear)(?: \p{L}+){1,2}[,!]|(?:hi|hey|hello|ok(?:ay)?|so|yes|yeah|oh|um+|fyi|ps)\b[,.! ]) */iu;
+  /^(?:(?:hi|hey|hello|dear)(?: \p{L}+){1,2}[,!]|(?:hi|hey|hello|ok(?:ay)?|so|definitely|sadly|unfortunately|yes|yeah|oh|um+|fyi|ps)\b[,.! ]) */iu;
 const AFTERTHOUGHT =
   /(?:,? (?:though|sorry|too|as well|either|please|thanks|i think|x{2,5})){1,3}[.!]?$/i;
 /** "No eggs", but not "no added sugar squash". */

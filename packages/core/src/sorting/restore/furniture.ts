@@ -22,7 +22,7 @@ const BUTTON = anyOf(String.raw`
   (?:add (?:all )?(?:ingredients )?to|view) (?:my |your )?(?:shopping list|grocery list|list|cart|basket|collection|favou?rites|meal plan(?:ner)?)
   (?:shop|get|buy) (?:the |recipe |these )?ingredients|deselect all|select all|i made (?:it|this)
   cook(?:ing)? mode|(?:prevents?|keep) (?:your |the )?screen (?:from going dark|awake|on|from \w+)
-  sign (?:in|up)|log ?in|subscribe|search|menu|home|read more|(?:show|see|view) (?:more|less|all)|watch(?: the)?(?: video)?|video
+  sign (?:in|up)|log ?in|subscribe|search|menu|home|read more|(?:show|see|view) (?:more|less|all)|watch(?: the)?(?: video)?|watch how to make (?:it|this recipe)\.?|video
   serving amount|(?:\d ){2,4}\d|\([\d,]{1,7}\)|not included in your delivery|reply
   advertisement|ad|sponsored|continue reading below
   \(?[\d.]{1,4}(?:/5)?(?: stars?)?(?: from| out of 5)? ?\(?[\d,]*\)? ?(?:votes?|ratings?|reviews?|comments?|shares?|likes?|photos?)\)?
@@ -31,7 +31,7 @@ const BUTTON = anyOf(String.raw`
 `);
 
 const NOTICE = anyOf(String.raw`
-  page \d{1,3}(?: ?(?:of|/) ?\d{1,3})?$|- \d{1,3} -$|https?://\S+ \d{1,2}/\d{1,2}$|\d{1,2}/\d{1,2}/\d{2,4},? (?:at )?\d{1,2}:\d\d
+  page \d{1,3}(?: ?(?:of|/) ?\d{1,3})?$|- \d{1,3} -$|\d{1,2} of \d{1,2}(?:$| \d)|https?://\S+ \d{1,2}/\d{1,2}$|\d{1,2}/\d{1,2}/\d{2,4},? (?:at )?\d{1,2}:\d\d
   (?:©|copyright )|all rights reserved|this (?:post|page|recipe|site) (?:may )?contains? affiliate|as an amazon associate
   (?:photo(?:graph)?s?|image)(?: by| credit|:)|home ?[›»>/] |original recipe \(1x\)|(?:#\p{L}\w* ?){2,}$
   (?:from|to|cc|reply-to): .*@|(?:date|sent): |to: \p{L}+$|-* ?(?:begin )?(?:forwarded|original) message|on .{5,80} wrote:$
@@ -96,7 +96,8 @@ export const withoutFurniture = (lines: Line[]): Line[] => {
       const heading = SWITCHES_AFTER.exec(line.text)?.[1];
       if (heading) return describeLine({ ...line, text: heading });
       // Copying loses a heading's type, but "Notes" on a card, or after a gap, is never a step.
-      const standsOut = furniture.size > 0 || (line.afterBlank && !isDoubleSpaced);
+      const standsOut =
+        (furniture.size > 0 && countWords(line.text) <= 4) || (line.afterBlank && !isDoubleSpaced);
       const headsNotes =
         standsOut && !line.marker && !line.prominent && readHeading(line.text)?.part === "notes";
       return headsNotes ? { ...line, prominent: true } : line;

@@ -3,17 +3,21 @@ import { pairAmounts, readStepNumbers } from "./amounts";
 import { readFrontMatter } from "./front-matter";
 import { withoutFurniture } from "./furniture";
 import { splitRunOns } from "./run-ons";
+import { readSideBySide } from "./side-by-side";
+import { findSubheadings } from "./subheadings";
 import { readTables } from "./tables";
 import { unwrap } from "./wrapping";
 
 const STAGES = [
   readFrontMatter,
+  readSideBySide,
   readTables,
   splitRunOns,
   withoutFurniture,
   readStepNumbers,
   unwrap,
   pairAmounts,
+  findSubheadings,
 ];
 
 /**

@@ -3,7 +3,7 @@ import { isOnlyAmount } from "./join";
 
 const ENERGY = /\b(?:calories|k?cals?|energy|nutrition\w*)\b|\dkcal/i;
 const NUTRIENTS =
-  "calories|kcals?|energy|(?:total )?carb(?:ohydrate)?s?|protein|cholesterol|sodium|potassium|calcium|saturates|(?:total|(?:poly|mono)?(?:un)?saturated|trans) fat|(?:dietary )?fib(?:re|er)|vitamin [a-k]";
+  "macros|calories|kcals?|energy|(?:total )?carb(?:ohydrate)?s?|protein|cholesterol|sodium|potassium|calcium|saturates|(?:total|(?:poly|mono)?(?:un)?saturated|trans) fat|(?:dietary )?fib(?:re|er)|vitamin [a-k]";
 /** These are also things to cook with, and count only beside the others. */
 const DOUBTFUL = "(?:total )?(?:fat|sugars?)|salt|iron|serving";
 const FIGURE = String.raw`[<~]?\d+(?:[.,]\d+)?(?![.,]?\d) ?(?:kcal|cal|kj|[mµ]?g|iu|%)?`;

@@ -1,8 +1,13 @@
+import { readField } from "../headings";
 import type { Line } from "../line";
 import { readLine } from "../read-line";
 
-const NEXT_HEADING =
-  /(?<=[\p{Ll}\d.!)\p{So}]) (?=(?:Ingredients|INGREDIENTS|Method|METHOD|Directions|DIRECTIONS|Instructions|INSTRUCTIONS|Steps):)(?<!\p{Lu}\p{Ll}{1,12} (?=I[Nn][Gg]\w+:$)|\b(?:dry|wet|the|for) )/u;
+const SECTION =
+  "(?:Ingredients|INGREDIENTS|Method|METHOD|Directions|DIRECTIONS|Instructions|INSTRUCTIONS|Steps):";
+/** After a word it may only be the end of a label: "Oven Method:", "Mix the dry Ingredients:". */
+const HEADING_AFTER_STOP = new RegExp(`(?<=\\D[.!)]|\\p{So}) (?=${SECTION})`, "u");
+const ANY_HEADING = new RegExp(` (?=${SECTION})`);
+const HAS_BOTH_HEADINGS = /ingredients:.*(?:method|directions|instructions|steps):/i;
 const NEXT_BULLET = /(?<=\S) (?=[•▢] ?[\p{L}\d¼-¾])/u;
 const NEXT_NUMBER = /(?<=[\p{L}.!:)]) (?=(?:\d{1,2}[.)]|Step \d{1,2}[:.]) \p{L})/u;
 
@@ -21,9 +26,10 @@ const splitAtNumbers = (text: string): string[] => {
 /** A caption or a message that lost its line breaks: "Ingredients: • … • … Method: 1. … 2. …". */
 export const splitRunOns = (lines: Line[]): Line[] =>
   lines.flatMap((line) => {
+    if (readField(line.text)?.[0] === "summary") return [line];
     const parts = line.raw
       .trim()
-      .split(NEXT_HEADING)
+      .split(HAS_BOTH_HEADINGS.test(line.text.slice(0, 2_000)) ? ANY_HEADING : HEADING_AFTER_STOP)
       .flatMap((part) =>
         part.split("•").length + part.split("▢").length > 3 && /^[•▢]|: [•▢]/.test(part)
           ? part.split(NEXT_BULLET)

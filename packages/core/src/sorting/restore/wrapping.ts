@@ -69,7 +69,16 @@ const continuesItem: Rule = ({ text, last }, line) => {
   const isInNote = last.text.length >= SHORTEST_WRAPPED_ITEM_CHARS && text.includes(", ");
   if (isOnlyRemark(line))
     return isInNote || /,$/.test(text) || /^(?:\(|or |and )/i.test(line.text) ? " " : ", ";
-  const endsInFigure = ["size", "amount"].includes(tagSentence(last.text).at(-1)?.kind ?? "");
+  // "¾ cup packed brown" has yet to name its food.
+  const ending = tagSentence(last.text).at(-1);
+  const isUnnamed =
+    ending?.kind === "descriptor" &&
+    /^[\d¼-¾]/.test(text) &&
+    tagSentence(text).every(
+      ({ kind }) => kind === "descriptor" || kind === "amount" || kind === "number",
+    );
+  if (isUnnamed) return spaceIf(startsLower(line));
+  const endsInFigure = ["size", "amount"].includes(ending?.kind ?? "");
   return spaceIf(isInNote && endsInFigure && startsLower(line) && !namesFood(line.text));
 };
 
@@ -85,7 +94,13 @@ const continuesSentence = ({ first, last }: Passage, line: Line): boolean => {
   if (line.afterBlank) return isFull && isCased && startsLower(line);
   if (isOnlyAmount(line.text) || last.text.endsWith(","))
     return isOnlyAmount(line.text) || isFull || startsLower(line);
-  if (!isFull && !first.marker) return false;
+  // A narrow column's lines are never full, but its sentences still open with capitals.
+  const isRest =
+    isCased &&
+    startsLower(line) &&
+    first.shape === "instruction" &&
+    (last !== first || /\.(?: |$)/.test(line.text));
+  if (!isFull && !first.marker) return isRest;
   if (startsLower(line)) return isCased;
   if (/^\d/.test(line.text))
     return (
