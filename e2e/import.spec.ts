@@ -133,7 +133,7 @@ test("the draft shows what was left out, and puts a line back", async ({ page })
 
 test("the draft flags a line that breaks the cook's rules, and keeps it", async ({ page }) => {
   await page.goto("/settings");
-  await RULE;
+  await page.getByRole("checkbox", { name: "Nuts", exact: true }).click();
   await share(page, { text: SOUP.replace("2 leeks", "2 leeks\n50 g walnuts") });
   await expect(section(page, "Ingredients")).toContainText("50 g walnutsHas nuts");
 });

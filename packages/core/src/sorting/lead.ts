@@ -86,7 +86,14 @@ const findStart = (lines: Line[], from: number): number => {
     first(measuresFoods),
   ];
   let start = candidates.find((index) => index >= 0) ?? lines.length;
-  while (start > from && belongsToList(lines[start - 1] as Line)) start -= 1;
+  // A line with a gap on both sides is no part of a close list below it.
+  const isGap = (at: number): boolean =>
+    lines[at]?.afterBlank === true &&
+    lines[at + 1]?.afterBlank === false &&
+    lines[at]?.shape === "measured" &&
+    lines[at - 1]?.shape === "phrase" &&
+    lines[at - 1]?.afterBlank === true;
+  while (start > from && !isGap(start) && belongsToList(lines[start - 1] as Line)) start -= 1;
   return start;
 };
 

@@ -60,6 +60,14 @@ export const createLineRouter = (ledger: Ledger, outline: Outline): ((line: Line
       !/ (?:it|them|this|to)$/i.test(line.text)
     )
       return false;
+    // A card's footer files the recipe under "Method: Baking".
+    const isFiling =
+      part === "steps" &&
+      inline &&
+      ledger.steps.length > 0 &&
+      countWords(inline) <= 2 &&
+      !endsSentence(inline);
+    if (isFiling) return true;
     if (current === "steps" && inline && (part === "steps" || line.marker)) return false;
     open(heading, line);
     if (!inline) return true;
@@ -77,7 +85,8 @@ export const createLineRouter = (ledger: Ledger, outline: Outline): ((line: Line
         isStage &&
         (!line.text.includes(":") || tagSentence(line.text).some(({ kind }) => kind === "heat"))
       );
-    if (current !== "steps") return false;
+    if (current !== "steps" || (!line.marker && /^(?:yields?|serves|makes):/i.test(line.text)))
+      return false;
     return (
       isStage ||
       (!outline.standsApart(line) && (line.marker !== undefined || endsSentence(line.text)))

@@ -121,8 +121,14 @@ export const createListReader = (output: ListOutput, openingGroup?: Sourced): Li
       if (isChatter(line) && !mayBeStep) return undefined;
       const startsNumbering =
         line.marker === "number" && last !== undefined && last.marker !== "number";
-      if (line.namesStep || (startsNumbering && line.shape !== "measured"))
+      if (line.namesStep || (startsNumbering && line.shape !== "measured")) {
+        // The method starts here, so a last item with a full stop is still an item.
+        const isStillList = held.every(
+          (each) => each.shape !== "label" && isItem(each) && !each.afterBlank,
+        );
+        if (isStillList && instructions === 0) list(release());
         return [...finish(), line];
+      }
       if (isSurelyItem(line)) {
         list(release(), line);
         output.item(line, group);

@@ -5,7 +5,7 @@ import { describeLine, type Line, mayOpenStep } from "./line";
 const RULE = /^(?:[-_*=—+~] ?){3,}$/;
 const STEP_NUMBER =
   /^step ?#?(?:\d{1,3}(?!\d)|(?:one|two|three|four|five|six|seven|eight|nine|ten)\b)(?: of \d{1,3})?(?: ?[.:)–—-])? ?/i;
-const BARE_NUMBER = /^\d{1,2} (?:[–—-] )?(?=(\p{Lu}\p{Ll}+) (?!of ).{12})/u;
+const BARE_NUMBER = /^\d{1,2} (?:[–—-] )?(?=(\p{Lu}\p{Ll}+),? (?!of ).{12})/u;
 
 /** "2 Stir in the rice" is the second step, but "2 Tablespoons butter" is an amount. */
 const countsAStep = (text: string): boolean => {
@@ -35,6 +35,7 @@ export const hasWords = ({ text }: { text: string }): boolean => /[\p{L}\p{N}]/u
 export const createLineReader = (): ((raw: string) => Line | undefined) => {
   let source = -1;
   let afterBlank = false;
+  let count = 0;
   /** "Step 2" on a line of its own numbers the next one. */
   let numbering: Line | undefined;
 
@@ -44,7 +45,14 @@ export const createLineReader = (): ((raw: string) => Line | undefined) => {
       afterBlank = true;
       return undefined;
     }
-    const line = readLine(raw, { sources: [source], afterBlank });
+    let line = readLine(raw, { sources: [source], afterBlank });
+    if (line.marker === "number") {
+      const figure = Number(/\d+/.exec(raw)?.[0] ?? count + 1);
+      // "15." after step 2 is the end of a wrapped sentence.
+      const isStray = !hasWords(line) && !line.namesStep && figure > count + 1;
+      if (isStray) line = describeLine({ ...line, text: tidySpacing(raw), marker: undefined });
+      else count = figure;
+    }
     if (!hasWords(line) && !line.isRule && !raw.includes("|")) {
       if (line.marker === "number") numbering = line;
       // A tick box often has a line to itself, and parts nothing.

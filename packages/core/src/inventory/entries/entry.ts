@@ -24,6 +24,9 @@ export type Listed = { entry: Entry; isLacking: boolean };
 /** An aside with nothing to set it off: "spinach use by Friday". */
 const BARE_ASIDE =
   /(?<=[^,(]) (?:(?:is|are) )?(?=(?:use by|best before|bbe?|exp(?:ires|iry|ired)?|opened|bought|(?:left )?in the (?:fridge|freezer|pantry|cupboard))\b|left$)/i;
+const PRICE_AT_END = / [$£€] ?\d[\d.,]*$/;
+/** A receipt's "2 x Baked Beans 415G". */
+const COUNT_NAME_SIZE = /^(\d{1,3} ?[x×] \D+) (\d[\d.]* ?(?:k?g|m?l|oz|lb))$/i;
 const SIZE_THEN_COUNT = / (\d[\d.]* ?[a-z]{1,3}) ?[x×] ?(\d{1,3})$/i;
 /** Words before a name that say neither what it is nor just how much. */
 const VAGUE_OPENING =
@@ -119,6 +122,8 @@ export const readItem = (item: ListItem): Listed[] => {
     ? item.text
     : item.text
         .replace(VAGUE_OPENING, "")
+        .replace(PRICE_AT_END, "")
+        .replace(COUNT_NAME_SIZE, "$1 ($2 each)")
         .replace(SIZE_THEN_COUNT, ", $2 x $1")
         .replace(BARE_STATUS, ", $1")
         .replace(BARE_ASIDE, ", ")

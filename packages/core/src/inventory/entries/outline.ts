@@ -24,6 +24,8 @@ type Heading = { setting: Setting; rank: number; endsAtIndent: number; hasItems:
 /** Markdown's six levels come first. */
 const PLACE_RANK = 7;
 const GROUP_RANK = 8;
+/** Above its header, a spreadsheet may have a few rows of titles. */
+const MOST_TITLE_ROWS = 6;
 const RULE = /^\s*(?:[-=_*~] ?){3,}\s*$/;
 /** What an app writes at the top of the file that it saves. */
 const FILE_FACT = /^sep=.$|^(?:title|tags|aliases|date|created|modified|author):/i;
@@ -50,7 +52,7 @@ const linesOf = (text: string): Line[] => {
 
 /** Where only what is there gets a tick, a line with none is as good as an empty box. */
 const withEmptyBoxes = (lines: Line[]): Line[] => {
-  const blocks: Line[][] = [];
+  const blocks: Line[][] = [[]];
   for (const line of lines) {
     if (line.afterBlank || line.prominent || line.text.endsWith(":")) blocks.push([]);
     blocks.at(-1)?.push(line);
@@ -152,6 +154,7 @@ export const readOutline = (text: string): { items: ListItem[]; headings: string
   };
 
   const lines = withEmptyBoxes(linesOf(text));
+  const tableStart = lines.slice(0, MOST_TITLE_ROWS).findIndex(({ raw }) => findTable(raw));
   lines.forEach((line, at) => {
     open = open.filter(({ endsAtIndent }) => line.indent > endsAtIndent);
     const header = findTable(line.raw);
@@ -160,10 +163,11 @@ export const readOutline = (text: string): { items: ListItem[]; headings: string
       cells.filter(Boolean).length > 1 && cells.every((cell) => !cell || headingWords(cell));
     if (header || headsColumns) {
       [table, columns] = header ? [header, undefined] : [undefined, cells.map(settingOf)];
-    } else if (!table && line.afterBlank && isOtherHeader(cells, lines[at + 1]))
+    } else if (!table && line.afterBlank && isOtherHeader(cells, lines[at + 1])) {
       headings.push(line.text);
-    else if (isHeading(line, lines[at + 1])) head(line, lines[at + 1]);
-    else {
+    } else if (isHeading(line, lines[at + 1]) || (at < tableStart && !namesThing(line.text))) {
+      head(line, lines[at + 1]);
+    } else {
       const setting: Setting = Object.assign({}, ...open.map((heading) => heading.setting));
       const last = open.at(-1);
       if (last) last.hasItems = true;

@@ -8,7 +8,7 @@ import { amountIn, isPrice, isUnitWord, namesThing, saysNoThing, withUnit } from
 const OUTSIDE_BRACKETS = String.raw`(?![^()]{0,80}\))`;
 /** Not the comma of "0,75 l", nor the dash of "2 - 3 leeks". */
 const SEPARATOR = new RegExp(
-  String.raw`(?:,(?!(?<=\d,)\d{1,3}(?![\d/.-]))|[;•·]| [/|=] |(?<!\d) [-–—] | [-–—] (?!\d)|(?<=\p{L})[–—](?=\S)|\.{3,40}|…)${OUTSIDE_BRACKETS}`,
+  String.raw`(?:,(?!(?<=\d,)\d{1,3}(?![\d/.-]))|[;•·]| [/|=] |(?<=\p{L}) \+ (?=\p{L})|(?<!\d) [-–—] | [-–—] (?!\d)|(?<=\p{L})[–—](?=\S)|\.{3,40}|…)${OUTSIDE_BRACKETS}`,
   "u",
 );
 const AND = new RegExp(` (?:and|&|\\+|plus) ${OUTSIDE_BRACKETS}`, "i");

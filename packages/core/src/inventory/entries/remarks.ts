@@ -3,7 +3,7 @@ import { findUnit, measureAtStart, unitAtStart } from "../../units";
 import { readStatus } from "./lack";
 
 const ASIDE =
-  /\b(?:(?:un)?open(?:ed)?|sealed|use|best before|bbe?|exp\w*|bought|left|fridge|freezer|pantry|cupboard|shelf|shop|market|running|nearly|almost|half|for|from|in the|until|by|organic|about|approx|a (?:few|bit|little|lot))\b|\d[/.-]\d\d?[/.-]\d|\d(?:st|nd|rd|th)? (?:jan|feb|mar|apr|may|ju[nl]|aug|sep|oct|nov|dec)/i;
+  /\b(?:(?:un)?open(?:ed)?|sealed|use|best before|bbe?|exp\w*|bought|left|fridge|freezer|pantry|cupboard|shelf|shop|market|running|nearly|almost|half|for|from|in the|until|by|organic|going|getting|i|we|about|approx|a (?:few|bit|little|lot))\b|\d[/.-]\d\d?[/.-]\d|\d(?:st|nd|rd|th)? (?:jan|feb|mar|apr|may|ju[nl]|aug|sep|oct|nov|dec)/i;
 const PRICE = /^[$£€] ?\d[\d.,]*$|^\d[\d.,]* ?[$£€]$/;
 const COUNTED = /^(?:each|ea|units?|items?|count|ct|no\.?|pcs?)$/i;
 

@@ -20,7 +20,7 @@ const BUTTON = anyOf(String.raw`
   saved|facebook|twitter|pinterest|instagram|whatsapp|yummly|flipboard
   (?:jump|skip|go|back) to (?:the )?(?:recipe|video|(?:main )?content|top|comments|\w+ facts)
   (?:add (?:all )?(?:ingredients )?to|view) (?:my |your )?(?:shopping list|grocery list|list|cart|basket|collection|favou?rites|meal plan(?:ner)?)
-  (?:shop|get|buy) (?:the |recipe |these )?ingredients|deselect all|select all|i made (?:it|this)
+  (?:shop|buy) now(?: →)?|description|(?:shop|get|buy) (?:the |recipe |these )?ingredients|deselect all|select all|i made (?:it|this)
   cook(?:ing)? mode|(?:prevents?|keep) (?:your |the )?screen (?:from going dark|awake|on|from \w+)
   sign (?:in|up)|log ?in|subscribe|search|menu|home|read more|(?:show|see|view) (?:more|less|all)|watch(?: the)?(?: video)?|watch how to make (?:it|this recipe)\.?|video
   serving amount|(?:\d ){2,4}\d|\([\d,]{1,7}\)|not included in your delivery|reply
@@ -33,7 +33,7 @@ const BUTTON = anyOf(String.raw`
 const NOTICE = anyOf(String.raw`
   page \d{1,3}(?: ?(?:of|/) ?\d{1,3})?$|- \d{1,3} -$|\d{1,2} of \d{1,2}(?:$| \d)|https?://\S+ \d{1,2}/\d{1,2}$|\d{1,2}/\d{1,2}/\d{2,4},? (?:at )?\d{1,2}:\d\d
   (?:©|copyright )|all rights reserved|this (?:post|page|recipe|site) (?:may )?contains? affiliate|as an amazon associate
-  (?:photo(?:graph)?s?|image)(?: by| credit|:)|home ?[›»>/] |original recipe \(1x\)|(?:#\p{L}\w* ?){2,}$
+  (?:photo(?:graph)?s?|image)(?: by| of| credit|:)|home ?[›»>/] |original recipe \(1x\)|(?:#\p{L}\w* ?){2,}$
   (?:from|to|cc|reply-to): .*@|(?:date|sent): |to: \p{L}+$|-* ?(?:begin )?(?:forwarded|original) message|on .{5,80} wrote:$
   sent from my |get outlook for |<?(?:media|image|video) omitted|(?:follow|tag|mention) (?:me|us|@)|subscribe\b
   posted (?:by|on|in) |from (?:the free|wiki)
@@ -76,12 +76,12 @@ const furnitureIn = (lines: Line[]): Set<Line> => {
     const [next, opensFooter] = [lines[at + 1], FOOTER.test(line.text)];
     const signs =
       at > method && VALEDICTION.test(line.text.replace(/^./, (letter) => letter.toLowerCase()));
-    inFooter =
-      (opensFooter && at > method) || (inFooter && !isHeading(line) && line.marker !== "number");
-    const isRating = /^[0-5]\.\d$/.test(line.text) && next !== undefined && isPlainFurniture(next);
-    if (inFooter || signs || opensFooter || isRating || isPlainFurniture(line)) furniture.add(line);
-    // The writer's name
-    if (signs && next && countWords(next.text) <= 3 && !isHeading(next)) furniture.add(next);
+    const endsFooter = isHeading(line) || line.marker === "number" || /^p\.?s\b/i.test(line.text);
+    inFooter = signs || (opensFooter && at > method) || (inFooter && !endsFooter);
+    // "4.6" and "Scale" are furniture only above more of it.
+    const leadsOn =
+      /^(?:[0-5]\.\d|scale)$/i.test(line.text) && next !== undefined && isPlainFurniture(next);
+    if (inFooter || opensFooter || leadsOn || isPlainFurniture(line)) furniture.add(line);
   });
   return furniture;
 };

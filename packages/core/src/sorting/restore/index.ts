@@ -2,6 +2,7 @@ import type { Line } from "../line";
 import { pairAmounts, readStepNumbers } from "./amounts";
 import { readFrontMatter } from "./front-matter";
 import { withoutFurniture } from "./furniture";
+import { splitLabelledLists } from "./labelled-lists";
 import { splitRunOns } from "./run-ons";
 import { readSideBySide } from "./side-by-side";
 import { findSubheadings } from "./subheadings";
@@ -17,6 +18,7 @@ const STAGES = [
   readStepNumbers,
   unwrap,
   pairAmounts,
+  splitLabelledLists,
   findSubheadings,
 ];
 

@@ -1,5 +1,5 @@
 import { readField } from "../headings";
-import type { Line } from "../line";
+import { type Line, namesFood } from "../line";
 import { readLine } from "../read-line";
 
 const SECTION =
@@ -10,6 +10,13 @@ const ANY_HEADING = new RegExp(` (?=${SECTION})`);
 const HAS_BOTH_HEADINGS = /ingredients:.*(?:method|directions|instructions|steps):/i;
 const NEXT_BULLET = /(?<=\S) (?=[•▢] ?[\p{L}\d¼-¾])/u;
 const NEXT_NUMBER = /(?<=[\p{L}.!:)]) (?=(?:\d{1,2}[.)]|Step \d{1,2}[:.]) \p{L})/u;
+
+/** Bullets part a list, but also facts: "Serves 4 • Prep 10 min". */
+const splitAtBullets = (text: string): string[] => {
+  const parts = text.split(NEXT_BULLET);
+  const isList = /^[•▢]|: [•▢]/.test(text) || parts.filter(namesFood).length > 2;
+  return parts.length > 1 && isList ? parts : [text];
+};
 
 /** Only numbers that count up from 1 part steps: "gas 4. Grease" does not. */
 const splitAtNumbers = (text: string): string[] => {
@@ -30,11 +37,7 @@ export const splitRunOns = (lines: Line[]): Line[] =>
     const parts = line.raw
       .trim()
       .split(HAS_BOTH_HEADINGS.test(line.text.slice(0, 2_000)) ? ANY_HEADING : HEADING_AFTER_STOP)
-      .flatMap((part) =>
-        part.split("•").length + part.split("▢").length > 3 && /^[•▢]|: [•▢]/.test(part)
-          ? part.split(NEXT_BULLET)
-          : part,
-      )
+      .flatMap(splitAtBullets)
       .flatMap(splitAtNumbers);
     if (parts.length < 2) return [line];
     return parts.map((part, at) =>

@@ -1,5 +1,5 @@
 // Text from a PDF, an email or a page of many boxes breaks in mid-sentence.
-import { isSmallWord, tagSentence, wordSet } from "../../foods";
+import { isSmallWord, listedFood, tagSentence, wordSet } from "../../foods";
 import { LIMITS } from "../../schemas";
 import { isCredit, isFact, readField, readHeading } from "../headings";
 import {
@@ -20,6 +20,7 @@ import { isOnlyAmount } from "./join";
 const CONNECTIVES = wordSet("a an and or the of to until about for at from into plus then your &");
 const SHORTEST_WRAPPED_CHARS = 40;
 const SHORTEST_WRAPPED_ITEM_CHARS = 28;
+const SHORTEST_WRAPPED_NAME_CHARS = 24;
 const FACT_LABEL =
   /^(?:(?:prep|cook|bake|rest|chill|total|active|additional)\w*(?: time)?|servings?|serves|yields?|makes|portions|ready in):?$/i;
 const FURTHER_REMARK =
@@ -29,7 +30,7 @@ const SPLIT_WORD = /\p{L}-$/u;
 const PREFIX = /\b(?:all|self|non|pre|well|semi|extra|medium|low|half)-$/i;
 
 /** The lines joined so far, with the first and the latest of them. */
-type Passage = { first: Line; last: Line; text: string; sources: number[] };
+type Passage = { first: Line; last: Line; text: string; sources: number[]; followsWrap: boolean };
 
 /** What goes between a passage and the line that carries it on. Undefined where the line does not. */
 type Rule = (passage: Passage, line: Line) => string | undefined;
@@ -58,7 +59,7 @@ const isOnlyRemark = (line: Line): boolean => {
   return describes && !endsInName;
 };
 
-const continuesItem: Rule = ({ text, last }, line) => {
+const continuesItem: Rule = ({ text, last, followsWrap }, line) => {
   if (hasOpenBracket(text) && line.text.includes(")")) return " ";
   if (line.afterBlank) return undefined;
   const word = lastWord(last);
@@ -68,7 +69,7 @@ const continuesItem: Rule = ({ text, last }, line) => {
     return spaceIf(word !== "of" && (startsLower(line) || isOnlyAmount(line.text)));
   const isInNote = last.text.length >= SHORTEST_WRAPPED_ITEM_CHARS && text.includes(", ");
   if (isOnlyRemark(line))
-    return isInNote || /,$/.test(text) || /^(?:\(|or |and )/i.test(line.text) ? " " : ", ";
+    return isInNote || /(?:,|ly)$/.test(text) || /^(?:\(|or |and )/i.test(line.text) ? " " : ", ";
   // "¾ cup packed brown" has yet to name its food.
   const ending = tagSentence(last.text).at(-1);
   const isUnnamed =
@@ -78,6 +79,12 @@ const continuesItem: Rule = ({ text, last }, line) => {
       ({ kind }) => kind === "descriptor" || kind === "amount" || kind === "number",
     );
   if (isUnnamed) return spaceIf(startsLower(line));
+  // "1.2 litres (2 pints) beef", then "stock", in a column that is known to be narrow.
+  const endsName =
+    followsWrap &&
+    last.text.length >= SHORTEST_WRAPPED_NAME_CHARS &&
+    listedFood(`${word} ${line.text}`);
+  if (endsName) return spaceIf(startsLower(line));
   const endsInFigure = ["size", "amount"].includes(ending?.kind ?? "");
   return spaceIf(isInNote && endsInFigure && startsLower(line) && !namesFood(line.text));
 };
@@ -173,7 +180,16 @@ export const unwrap = (lines: Line[]): Line[] => {
     const open = passages.at(-1);
     const gap = open && continues(open, line);
     if (!open || gap === undefined) {
-      passages.push({ first: line, last: line, text: line.text, sources: [...line.sources] });
+      const followsWrap = passages
+        .slice(-4)
+        .some(({ first, last }) => first !== last && first.shape === "measured");
+      passages.push({
+        first: line,
+        last: line,
+        text: line.text,
+        sources: [...line.sources],
+        followsWrap,
+      });
       continue;
     }
     if (!SPLIT_WORD.test(open.last.text)) open.text += gap;
