@@ -1,5 +1,13 @@
 import { type Base, baseFor } from "../../bases";
-import { type CookingPart, dishSays, findDishKind, findTools, playsPart } from "../../foods";
+import {
+  type CookingPart,
+  dishSays,
+  findDishKind,
+  findTools,
+  findWording,
+  playsPart,
+  wordsOf,
+} from "../../foods";
 import { createLinker } from "../../links";
 import type { Ingredient, RecipeBody } from "../../schemas";
 import type { Finding } from "../edits";
@@ -52,12 +60,20 @@ const baseOf = (title: string, { ingredients }: RecipeBody): Base | undefined =>
   return isUsual && !dishSays(title, "unbaked") ? base : undefined;
 };
 
+/** "The wedges" are whatever the list has cut into wedges. */
+const cutAs = (text: string, { ingredients }: RecipeBody): Ingredient[] =>
+  findWording(text, "theShapes").flatMap((shape) =>
+    ingredients.filter(({ note = "" }) => wordsOf(note).includes(wordsOf(shape.text).at(-1) ?? "")),
+  );
+
 export const readRecipe = (body: RecipeBody, asked?: string): Reading => {
   const lines = body.ingredients.map(readLine);
   const lineOf = new Map(lines.map((line) => [line.item, line]));
   const linker = createLinker(body.ingredients);
   const moves = readMoves(body.steps, (text, { group }) =>
-    linker.usedBy({ text, group }).flatMap((item) => lineOf.get(item) ?? []),
+    [...new Set([...linker.usedBy({ text, group }), ...cutAs(text, body)])].flatMap(
+      (item) => lineOf.get(item) ?? [],
+    ),
   );
   const heatOf = readHeats(moves);
   const meats = lines.filter(({ food, risk }) => risk && food?.shelf === "meat");

@@ -44,10 +44,11 @@ const liftsOut = (move: Move): boolean =>
   (says(move.text, "aside") && !says(move.text, "pushed"));
 
 const placeWhenNamed = (move: Move, place: Place | undefined, heat: Heat | undefined): Place => {
-  if (heat || doesAny(move, "adds", "mixes", "tops") || tagsOf(move.tags, "verb").length === 0)
-    return "in";
+  if (heat || doesAny(move, "adds", "mixes", "tops")) return "in";
   if (liftsOut(move) || place === "left") return "held";
-  return place === "in" || doesAny(move, "removes", "shapes", "coats") ? "in" : "held";
+  return place !== "in" && doesAny(move, "cuts", "trims", "washes", "soaks", "seasons")
+    ? "held"
+    : "in";
 };
 
 /** "Boil the rice" is another pot, and so is "fry the onion" while the chicken is still in its bowl. */

@@ -63,3 +63,13 @@ test("sugar may be listed twice, where two steps use it", () => {
     written("Baked apples", list, "Bake the apples, oats and sugar at 180°C for 30 minutes.").list,
   ).toHaveLength(3);
 });
+
+test("a step that repeats the amount is put right with its line", () => {
+  const { list, steps } = written(
+    "Eggs",
+    "4 eggs; 1 tbsp salt",
+    "Beat the eggs with 1 tbsp salt, and fry.",
+  );
+  expect(steps).toEqual([`Beat the eggs with ${list[1]}, and fry.`]);
+  expect(list[1]).toMatch(/ tsp salt$/);
+});

@@ -1,7 +1,7 @@
 import { dishIs, dishSays, leastGramsOf, mostGramsOf, playsPart, says, tagsOf } from "../../foods";
 import { formatIngredient } from "../../lines";
 import type { Ingredient } from "../../schemas";
-import { findUnit, roundQuantity } from "../../units";
+import { findUnit, formatAmount, roundQuantity } from "../../units";
 import type { Edit, Finding } from "../edits";
 import { gramsIn, type Line, playing, type Reading, type Rule } from "../reading";
 
@@ -14,27 +14,41 @@ const USUAL_SEASONING = 0.1;
 /** The servings that a dish stretches to, whatever number stands above it. */
 const STRETCHED = { baked: 10, batch: 24, steeped: 100 };
 
-/** Puts a line at so many times its amount, unless a step repeats the amount. */
-export const rescale = ({ item }: Line, factor: number, { moves }: Reading): Edit[] | undefined => {
-  const { quantity, unit } = item;
-  const isRepeated = moves.some(({ tags }) =>
-    tagsOf(tags, "amount").some(
-      (said) => said.quantity === quantity && findUnit(said.unit) === findUnit(unit),
-    ),
-  );
-  if (!quantity || isRepeated) return undefined;
-  const { kind, size = 0 } = findUnit(unit) ?? {};
-  const teaspoons = (quantity * factor * size) / (findUnit("tsp")?.size ?? 1);
-  const amount =
-    kind === "volume" && teaspoons < 6
-      ? { quantity: teaspoons, unit: "tsp" }
-      : { quantity: quantity * factor, unit };
-  const fields = {
-    unit: amount.unit,
-    quantity: roundQuantity(amount.quantity, amount.unit),
-    quantityMax: undefined,
-  };
-  return [{ kind: "changeLine", item, fields }];
+/** Below this many teaspoons, a volume reads best in them. */
+const SPOONED_BELOW = 6;
+
+/** Puts a line at so many times its amount, and any step that repeats the amount. */
+export const rescale = (line: Line, factor: number, { moves }: Reading): Edit[] | undefined => {
+  const { item } = line;
+  const { kind, size = 0 } = findUnit(item.unit) ?? {};
+  if (!item.quantity) return undefined;
+  const teaspoons = (item.quantity * factor * size) / (findUnit("tsp")?.size ?? 1);
+  const [exact, unit] =
+    kind === "volume" && teaspoons < SPOONED_BELOW
+      ? [teaspoons, "tsp"]
+      : [item.quantity * factor, item.unit];
+  const fields = { unit, quantity: roundQuantity(exact, unit), quantityMax: undefined };
+  const repeats = moves
+    .filter(({ lines }) => lines.includes(line))
+    .flatMap(({ tags, step }) =>
+      tagsOf(tags, "amount")
+        .filter(
+          (said) =>
+            said.quantity === item.quantity &&
+            findUnit(said.unit) === findUnit(item.unit) &&
+            (!said.of || said.of.shelf === line.food?.shelf),
+        )
+        .map(
+          ({ start, end }): Edit => ({
+            kind: "splice",
+            step,
+            start,
+            end,
+            text: formatAmount(fields),
+          }),
+        ),
+    );
+  return [{ kind: "changeLine", item, fields }, ...repeats];
 };
 
 const isEaten = ({ item, food, isWater }: Line, { moves }: Reading): boolean =>

@@ -84,3 +84,14 @@ test.each([
     expect.objectContaining({ message: "No step adds the potatoes.", blocking: true }),
   );
 });
+
+test("noodles that are mixed in are not served under the dish as well", () => {
+  const steps = [
+    "Boil the noodles for 4 minutes and drain.",
+    `${WOK} Fry the tofu. Add the noodles.`,
+    "Serve at once over the cooked noodles.",
+  ];
+  expect(
+    written("Tofu noodles", "150 g egg noodles; 200 g tofu; 1 tbsp oil", ...steps).steps.at(-1),
+  ).toBe("Serve at once.");
+});

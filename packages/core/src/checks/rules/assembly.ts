@@ -30,10 +30,28 @@ const startsAfresh = (move: Move, reading: Reading): boolean => {
   );
 };
 
-/** "Serve the fried rice" names the dish, and brings no rice to it. */
-const onlyNamesTheDish = (move: Move, { dish }: Reading): boolean =>
-  doesAny(move, "serves") &&
-  wordsOf(move.text).join(" ").includes(wordsOf(dish).slice(-2).join(" "));
+/** A move without the dish's own name: "Serve the fried rice" brings no rice to it. */
+const besidesTheDish = (move: Move, { dish }: Reading): string | undefined => {
+  const ending = wordsOf(dish).slice(-2).join(" ");
+  const said = wordsOf(move.text).join(" ");
+  const at = said.indexOf(ending);
+  if (at < 0 || !doesAny(move, "serves")) return undefined;
+  return (
+    said.slice(0, at).replace(/(.*)\b(?:the|your|this) .*/, "$1") + said.slice(at + ending.length)
+  );
+};
+
+/** The lines that a move acts on. "Until the potatoes are tender" adds no potatoes. */
+const linesActedOn = (move: Move, reading: Reading): Line[] => {
+  const until = move.tags.find((tag) => isWord(tag, "until", "till"));
+  const text =
+    besidesTheDish(move, reading) ??
+    (until &&
+      move.text.slice(0, until.start - move.start) +
+        (move.text.slice(until.end - move.start).split(/\bthen\b/)[1] ?? ""));
+  const items = text === undefined ? undefined : reading.linker.usedBy({ text });
+  return move.lines.filter(({ item }) => items?.includes(item) ?? true);
+};
 
 const stagesOf = (reading: Reading): Stage[] => {
   const stages: Stage[] = [];
@@ -41,8 +59,7 @@ const stagesOf = (reading: Reading): Stage[] => {
     if (stages.length === 0 || startsAfresh(move, reading))
       stages.push({ moves: [], lines: [], isForStarch: boilsStarch(move, reading) });
     stages.at(-1)?.moves.push(move);
-    if (!onlyNamesTheDish(move, reading))
-      stages.at(-1)?.lines.push(...move.lines.filter(isSubstantial));
+    stages.at(-1)?.lines.push(...linesActedOn(move, reading).filter(isSubstantial));
   }
   return stages;
 };
@@ -62,7 +79,7 @@ const reachesBack = (move: Move, reading: Reading): boolean => {
       "removes",
       "shapes",
     ) ||
-    onlyNamesTheDish(move, reading)
+    besidesTheDish(move, reading) !== undefined
   )
     return false;
   const isMade = move.tags.some(
@@ -82,7 +99,10 @@ const reachesBack = (move: Move, reading: Reading): boolean => {
         ),
   );
   const hasNoObject = tagsOf(move.tags, "verb").some(
-    ({ verb, object }) => verb.does.includes("adds") && !verb.does.includes("mixes") && !object,
+    ({ verb, object }) =>
+      verb.does.some((each) => each === "adds" || each === "tops" || each === "coats") &&
+      !verb.does.includes("mixes") &&
+      !object,
   );
   return isMade || says(move.text, "broughtTogether") || (hasNoObject && move.lines.length === 0);
 };
@@ -120,8 +140,7 @@ const fetches = ({ moves, lines, isForStarch }: Stage, earlier: Stage, reading: 
       reachesBack(move, reading) ||
       (isForStarch &&
         doesAny(move, "serves", "adds", "mixes") &&
-        playing(move.lines, "starch").length > 0 &&
-        !onlyNamesTheDish(move, reading)),
+        playing(linesActedOn(move, reading), "starch").length > 0),
   );
 
 /** Rice that is boiled and never fried with the rest, or a sauce that stays in its bowl. */
@@ -181,25 +200,18 @@ export const forgottenMeat: Rule = (reading) =>
     });
   });
 
-/** "Simmer until the potatoes are tender" adds no potatoes, and nor does "serve your potato soup". */
+/** A main food that the steps only speak of. */
 export const neverAdded: Rule = (reading) => {
-  const { lines, moves, linker } = reading;
-  const adds = (move: Move, line: Line): boolean => {
-    const until = move.tags.find((tag) => isWord(tag, "until", "till"));
-    const order = until ? move.text.slice(0, until.start - move.start) : move.text;
-    return (
-      !onlyNamesTheDish(move, reading) &&
-      (!until || linker.usedBy({ text: order }).includes(line.item))
-    );
-  };
+  const { lines, moves } = reading;
   const namesakes = namesakesOf(reading);
-  const idle = lines.filter((line) => {
-    const named =
-      namesakes.includes(line) || playsPart(line.food, "main")
-        ? moves.filter((move) => move.lines.includes(line))
-        : [];
-    return named.length > 0 && !named.some((move) => adds(move, line));
-  });
+  const added = new Set(moves.flatMap((move) => linesActedOn(move, reading)));
+  const named = new Set(moves.flatMap((move) => move.lines));
+  const idle = lines.filter(
+    (line) =>
+      named.has(line) &&
+      !added.has(line) &&
+      (namesakes.includes(line) || playsPart(line.food, "main")),
+  );
   return withoutCovered(idle, reading).map(({ item: { name } }) => ({
     kind: "unused_ingredient",
     message: `No step adds the ${name}.`,
@@ -208,3 +220,42 @@ export const neverAdded: Rule = (reading) => {
     fromStep: 0,
   }));
 };
+
+/** Noodles that are already in the wok cannot also be what it is served over. */
+export const servedTwice: Rule = (reading) =>
+  playing(reading.lines, "starch").flatMap((line): Finding[] => {
+    const { named } = reading.journeyOf(line);
+    const last = named.at(-1);
+    const boiled = named.findIndex((move) => boilsStarch(move, reading));
+    const isMixedIn =
+      boiled >= 0 &&
+      named
+        .slice(boiled + 1, -1)
+        .some((move) => doesAny(move, "adds", "mixes") && says(move.text, "mixedIn"));
+    const under = last?.tags.find((tag) => isWord(tag, "over", "on", "with"));
+    const food =
+      last && tagsOf(last.tags, "food").find(({ start }) => under && start > under.start);
+    if (
+      !last ||
+      !isMixedIn ||
+      !under ||
+      !food ||
+      !doesAny(last, "serves") ||
+      last.lines.length > 1 ||
+      !playsPart(food.food, "starch") ||
+      food !== last.tags.at(-1)
+    )
+      return [];
+    const { step } = last;
+    const { name } = line.item;
+    return [
+      {
+        kind: "wrong_technique",
+        message: `The ${name} went into the pan before step ${step + 1}.`,
+        blocking: false,
+        subject: name,
+        fromStep: step,
+        edits: [{ kind: "splice", step, start: under.start - 1, end: food.end, text: "" }],
+      },
+    ];
+  });

@@ -167,3 +167,24 @@ test.each([
 ])("with %s, %j is cut short", (list, step, time) => {
   expect(written("Dish", list, step).steps).toEqual([expect.stringContaining(time)]);
 });
+
+test("potatoes are drained before they are mashed", () => {
+  const { steps } = written(
+    "Mash",
+    "400 g potatoes; 30 g butter",
+    "Boil the potatoes for 20 minutes.",
+    "Add the butter, and mash.",
+  );
+  expect(steps[0]).toBe("Boil the potatoes for 20 minutes. Drain.");
+});
+
+test.each([
+  ["Wedges", "2 sweet potatoes, cut into wedges", "Roast the wedges at 200°C for 30 minutes."],
+  [
+    "Spinach tart",
+    "1 sheet shortcrust pastry; 200 g spinach",
+    "Line a tin with the pastry. Wilt the spinach and spoon in. Bake at 180°C for 35 minutes.",
+  ],
+])("%s is seen to be cooked", (title, list, step) => {
+  expect(written(title, list, step)).toMatchObject({ steps: [step], faults: [] });
+});

@@ -1,5 +1,5 @@
 import { type CookingTime, CUT_TIMES, mostMinutesOf, playsPart, says, tagsOf } from "../../foods";
-import type { Edit, Finding } from "../edits";
+import { type Edit, type Finding, insertAt } from "../edits";
 import {
   doesAny,
   gramsIn,
@@ -22,12 +22,17 @@ const LEAST_LIQUID = 1.2;
 const HARD_BOIL_MINUTES = 10;
 
 /** Says a thing before the sentence that first puts a food to use. */
-const beforeItsUse = (line: Line, text: string, { journeyOf }: Reading): Edit[] | undefined => {
-  const first = journeyOf(line).named.find(
-    (move) => !doesAny(move, "washes", "soaks", "drains", "trims", "readies"),
-  );
+const beforeItsUse = (
+  line: Line,
+  text: string,
+  { journeyOf, sentences }: Reading,
+): Edit[] | undefined => {
+  const { named } = journeyOf(line);
+  const use = named.find((move) => !doesAny(move, "washes", "soaks", "drains", "trims", "readies"));
+  const washed = named.at(-1);
+  const first = use?.sentence ?? (washed && sentences[sentences.indexOf(washed.sentence) + 1]);
   if (!first) return undefined;
-  const { step, start } = first.sentence;
+  const { step, start } = first;
   return [
     start === 0
       ? { kind: "addStep", step, text }
@@ -259,4 +264,40 @@ export const beansOfNoState: Rule = (reading) =>
         edits: [{ kind: "changeLine", item, fields }],
       },
     ];
+  });
+
+/** Potatoes and pasta that are boiled in water of their own have to come out of it. */
+export const undrainedFoods: Rule = ({ lines, moves, journeyOf }) =>
+  playing(lines, "drained").flatMap((line): Finding[] => {
+    const boil = journeyOf(line).heats.find(
+      (heat) => heat.method === "boil" && heat.time && hasOwnWater(heat, line),
+    )?.move;
+    const later = boil ? moves.slice(boil.place + 1) : [];
+    const comesOut = later.some(
+      (move) => doesAny(move, "drains", "removes") || says(move.text, "drained"),
+    );
+    if (
+      !boil ||
+      comesOut ||
+      lines.some((each) => each.isWater || playsPart(each.food, "stock")) ||
+      !later.some((move) => doesAny(move, "adds", "mixes"))
+    )
+      return [];
+    const { name } = line.item;
+    const edits =
+      later[0]?.sentence === boil.sentence
+        ? undefined
+        : [insertAt(boil.step, boil.sentence.end, " Drain.")];
+    return edits
+      ? [
+          {
+            kind: "wrong_technique",
+            message: `No step drains the ${name}.`,
+            blocking: true,
+            subject: name,
+            fromStep: boil.step,
+            edits,
+          },
+        ]
+      : [];
   });

@@ -36,7 +36,7 @@ describe("the dish on the card", () => {
     ["Beef chilli", "300 g beef mince; 1 can kidney beans"],
     ["Tomato soup", "500 g passata"],
     ["Chocolate mug cake", "2 tbsp cocoa; 4 tbsp flour"],
-    ["Vegan chicken curry", "200 g tofu"],
+    ["Vegan chicken curry", "200 g tofu; 1 tbsp curry powder"],
     ["Egg-free banana bread", "2 bananas; 200 g flour"],
     ["Cauliflower steak", "1 cauliflower"],
     ["Steak seasoning", "1 tbsp paprika"],

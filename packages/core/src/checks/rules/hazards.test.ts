@@ -15,6 +15,11 @@ test.each([
   ["Garlic oil", GARLIC, "Put the garlic and oil in a bottle. Store at room temperature."],
   ["Garlic oil", GARLIC, "Put the garlic and oil in a bottle. Keep in the fridge for 3 months."],
   [
+    "Garlic oil",
+    GARLIC,
+    "Put the garlic and oil in a bottle. Leave on a windowsill for a fortnight.",
+  ],
+  [
     "Basil oil",
     "30 g basil; 200 ml olive oil",
     "Push the basil into the oil. Leave to infuse for 10 days.",

@@ -29,6 +29,7 @@ const hazard = ({ step }: Passage, subject: string, message: string): Finding =>
 const daysIn = ({ tags, text }: Passage): number =>
   Math.max(
     says(text, "forMonths") ? 60 : 0,
+    says(text, "forDays") ? 4 : 0,
     ...tagsOf(tags, "time").map(({ secondsMax }) => secondsMax / DAY_SECONDS),
   );
 

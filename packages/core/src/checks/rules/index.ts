@@ -1,7 +1,13 @@
 import type { Rule } from "../reading";
 import { overSeasoned, repeatedLines, unlikelyAmounts } from "./amounts";
-import { forgottenMeat, neverAdded, strandedFoods } from "./assembly";
-import { beansOfNoState, overcookedFoods, uncookedFoods, unsoakedGrains } from "./cooking";
+import { forgottenMeat, neverAdded, servedTwice, strandedFoods } from "./assembly";
+import {
+  beansOfNoState,
+  overcookedFoods,
+  uncookedFoods,
+  undrainedFoods,
+  unsoakedGrains,
+} from "./cooking";
 import { clashingFoods, wrongDish } from "./dish";
 import { missingCues, servedRare, unsafeHeats } from "./doneness";
 import { inTheMicrowave, keptWithoutAir, leftWarm, rawMarinade, rawRemainder } from "./hazards";
@@ -16,7 +22,7 @@ import {
   unsweetened,
 } from "./proportions";
 import { missingCooking, unrisenDough, unsetPudding } from "./stages";
-import { chatter, cutOffSteps, emptySections, loopingSteps } from "./text";
+import { chatter, cutOffSteps, emptySections, loopingSteps, signOffs } from "./text";
 import { unlistedFoods } from "./unlisted";
 import { unpouredWater, unusedLines } from "./unused";
 
@@ -45,6 +51,7 @@ export const LIST_RULES: Rule[] = [
 /** What can be known of a step as soon as it is written. */
 export const STEP_RULES: Rule[] = [
   chatter,
+  signOffs,
   cutOffSteps,
   loopingSteps,
   householdProducts,
@@ -75,11 +82,13 @@ export const ALL_RULES: Rule[] = [
     missingCues,
     uncookedFoods,
     unsoakedGrains,
+    undrainedFoods,
     overcookedFoods,
     beansOfNoState,
     strandedFoods,
     forgottenMeat,
     neverAdded,
+    servedTwice,
     unrisenDough,
     unsetPudding,
     missingCooking,

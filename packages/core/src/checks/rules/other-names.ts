@@ -11,6 +11,8 @@ import {
   playsPart,
   says,
   sourcesOf,
+  tagSentence,
+  tagsOf,
   wordsOf,
 } from "../../foods";
 import type { Line, Reading } from "../reading";
@@ -40,7 +42,11 @@ export const createMadeTest = ({
     const { name, food } = mention;
     if (makingsOf(name).some((word) => listed.has(word)) || playsPart(food, "givenOff"))
       return true;
-    if (findFoods(formedFrom(name)).some(isListed) && !playsPart(food, "alwaysBought")) return true;
+    // Garlic butter is made from the garlic and the butter, and clam juice comes with the clams.
+    const parts = name.includes(" ") ? findFoods(name.replaceAll(" ", ", ")) : [];
+    const isPutTogether =
+      (parts.length > 1 && parts.every(isListed)) || findFoods(formedFrom(name)).some(isListed);
+    if (isPutTogether && !playsPart(food, "alwaysBought")) return true;
     if (sourcesOf(name).some(isListed) && (makesItself || playsPart(food, "shaped"))) return true;
     // Flapjacks make their flapjacks, but pork dumplings do not make their pork.
     return canBeMade(mention) && wordsOf(name).every((word) => inHeadings.has(word));
@@ -112,11 +118,14 @@ export const withoutRenamed = (unnamed: Line[], { body, linker }: Reading): Line
     .flatMap(({ name }) => wordsOf(name))
     .concat(said.match(/(?<=\bthe )\w+/g) ?? [])
     .filter((word) => word.length > 3 && !says(word, "meatProduct"));
+  // "The fries" are the potatoes, and "the guacamole" takes the avocados.
+  const things = body.steps.flatMap(({ text }) =>
+    tagsOf(tagSentence(text), "word").map((tag) => tag.text),
+  );
+  const madeFrom = new Set([...lineless.map(({ name }) => name), ...things].flatMap(makingsOf));
   const isRenamed = (line: Line): boolean =>
     loose.some((food) => isOtherName(line, food)) ||
-    lineless.some(({ name }) =>
-      makingsOf(name).some((word) => wordsOf(line.item.name).includes(word)),
-    ) ||
+    wordsOf(line.item.name).some((word) => madeFrom.has(word)) ||
     stems.some((stem) => wordsOf(line.item.name).at(-1)?.includes(stem));
   return unnamed.filter((line) => line.food && !isRenamed(line));
 };

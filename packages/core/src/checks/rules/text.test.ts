@@ -67,6 +67,8 @@ test.each([
 
 test.each([
   ["Enjoy your meal! Let me know if you'd like a vegan version.", []],
+  ["Serve hot. Enjoy as a light supper.", ["Serve hot."]],
+  ["Serve with your choice of side dishes.", []],
   ["Serve hot. I hope you like it!", ["Serve hot."]],
 ])("%j loses its chatter", (step, kept) => {
   expect(written("Eggs", "2 eggs", FRY, step)).toMatchObject({ steps: [FRY, ...kept], faults: [] });

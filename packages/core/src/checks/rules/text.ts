@@ -9,7 +9,7 @@ import {
   wordsOf,
 } from "../../foods";
 import type { Step } from "../../schemas";
-import type { Finding } from "../edits";
+import type { Edit, Finding } from "../edits";
 import { doesAny, type Passage, type Reading, type Rule } from "../reading";
 
 export const emptySections: Rule = ({ body }) =>
@@ -43,6 +43,32 @@ export const chatter: Rule = (reading) => {
     ...aboutStep(reading, step),
     edits: [{ kind: "splice", step, start: Math.max(0, start - 1), end, text: "" }],
   }));
+};
+
+/** "Enjoy as a refreshing side" and "serve with your choice of bread" close a recipe, and add nothing to it. */
+export const signOffs: Rule = (reading) => {
+  const { sentences, moves } = reading;
+  return sentences.flatMap((sentence, at): Finding[] => {
+    const { step, start, end, text, tags, lines } = sentence;
+    const own = moves.filter((move) => move.sentence === sentence);
+    const isIdle =
+      at > 0 &&
+      findWording(text, "signOff")[0]?.start === 0 &&
+      own.every((move) => doesAny(move, "serves")) &&
+      tags.every(({ kind }) => kind !== "time") &&
+      lines.every((line) => sentences.slice(0, at).some((earlier) => earlier.lines.includes(line)));
+    if (!isIdle) return [];
+    const edits: Edit[] = [{ kind: "splice", step, start: Math.max(0, start - 1), end, text: "" }];
+    return [
+      {
+        kind: "chatter",
+        message: `Step ${step + 1} ends in a flourish.`,
+        blocking: false,
+        ...aboutStep(reading, step),
+        edits,
+      },
+    ];
+  });
 };
 
 const FINISHED = /(?:[.!?。]["”'’)*]*|\ufe0f|[)\u2600-\u27bf\u{1f300}-\u{1faff}])$/u;
@@ -82,7 +108,11 @@ export const cutOffSteps: Rule = (reading) => {
     const isOpen = isPunctuated && at === steps.length - 1 && !isFinished(step);
     const isCut = !runsOn && (dangles(text) || (isOpen && stopsInAWord(text, reading)));
     // A reply that runs out of room stops in its last step, though it may only have lost its full stop.
-    const trailsOff = isOpen && at > 1 && !says(text.slice(-ENDING_CHARS), "closing");
+    const trailsOff =
+      isOpen &&
+      at > 1 &&
+      tagSentence(text).at(-1)?.kind !== "time" &&
+      !says(text.slice(-ENDING_CHARS), "closing");
     if (!isBlank && !isCut && !trailsOff) return [];
     const message = `Step ${at + 1} ${isBlank ? "does not say what to do" : "stops in the middle of a sentence"}.`;
     return [

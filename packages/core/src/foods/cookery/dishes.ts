@@ -25,6 +25,10 @@ const ESSENTIALS: [dishes: string, foods: string][] = [
   ["cheesecake", "cream cheese/ricotta/mascarpone/quark/cottage cheese/cashew/tofu/yogurt"],
   ["panna cotta", "gelatin/agar"],
   ["custard, creme brulee/caramel, flan", "egg/custard powder/cornstarch"],
+  [
+    "curry, masala, korma, vindaloo",
+    "curry powder/curry paste/garam masala/cumin/turmeric/ground coriander/chilli powder/cardamom/chilli/curry leaf/mustard seed",
+  ],
   ["guacamole", "avocado"],
   ["hummus, falafel, chana masala?, chole", "chickpea/bean/broad bean/lentil"],
   [

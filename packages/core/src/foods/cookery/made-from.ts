@@ -55,7 +55,7 @@ giblet, carcass: whole
 export const makingsOf = (name: string): string[] => MADE_FROM.get(wordsOf(name).join(" ")) ?? [];
 
 const findForms =
-  phraseFinder(`juice, liquid, water, puree, pulp, brine, flour, sauce, syrup, wash, milk, ball, cake,
+  phraseFinder(`juice, liquid, water, paste, puree, pulp, brine, flour, sauce, syrup, wash, milk, ball, cake,
   finger, nugget, burger, patty, loaf, goujon, kiev, schnitzel, meatball`);
 
 /** The food that a name is a form of: the clams of "clam juice", the chicken of "chicken nuggets". */

@@ -61,6 +61,7 @@ const PARTS = {
   inASauce: "cornstarch, garlic, ginger, chilli, citrus, @drink",
   /** Drinks up what it is cooked in. */
   thirsty: "lentil, dal, split pea, oat, barley, polenta",
+  drained: "pasta, potato, sweet potato",
   setting: "gelatin, agar",
   /** Softened in hot water, and not boiled. */
   steepedGrain: "couscous, bulgur, rice noodle, glass noodle",

@@ -25,7 +25,7 @@ export const mostGramsOf: (food: Food) => number | undefined = foodAttribute<num
   [900, "stock, milk"],
   [
     1200,
-    "whole chicken, whole duck, whole turkey, goose, pork rib, mussel, clam, crab, lobster, melon, watermelon",
+    "whole chicken, whole duck, whole turkey, goose, ham, gammon, lamb leg, pork shoulder, brisket, prime rib, pork rib, mussel, clam, crab, lobster, melon, watermelon",
   ],
 ]);
 

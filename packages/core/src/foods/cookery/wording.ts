@@ -41,7 +41,7 @@ const WORDING = {
   withItsLeaves: "leaf and all, with/including/and the/its/their? leaf, the leaf",
   sameVessel: "same, the pan/pot/skillet/wok/bowl/saucepan/dish/oven",
   broughtTogether:
-    "toss/mix/combine/stir together, combine both/all, return, reserved, alongside, on the side, assemble",
+    "toss/mix/combine/stir/serve together, combine both/all, return, reserved, alongside, on the side, assemble",
   variation: "replace, swap, substitute, variation",
   alreadyThere: "cooked, browned, return, reserved, until, over the, onto the, to the",
   putBack: "return, back, them, the slice/piece/cube/chunk/wedge/half/round/strip",
@@ -63,6 +63,9 @@ const WORDING = {
     "meanwhile, separate/another/second/different small/large/frying? pan/saucepan/pot/skillet",
   /** What a step may call the one meat of a dish. */
   theMeat: `meat, bird, patty, burger, meatball, meatloaf, loaf, kofta, kebab, skewer, cutlet, chop, joint, thigh, breast, wing, leg, dumpling, mince`,
+  theShapes: "the wedge/chunk/cube/strip/round/baton/chip/floret/ring/finger",
+  drained: "drained, colander, slotted, tongs, cooking/pasta water/liquid",
+  mixedIn: "add/toss/return the, stir/fold/toss/mix in the",
   thePieces: "the piece",
   everything: "everything, it all, ingredient, mixture, filling",
 
@@ -109,6 +112,7 @@ const WORDING = {
   underOil:
     "under the? olive? oil, cover/covered/submerge/submerged/fill/top completely? with/in the? olive/vegetable? oil, oil over",
   driedOut: "dried, dry, dehydrate, dehydrator, powder, ground, crisp",
+  forDays: "fortnight, few/several day/week",
   forMonths: "month, year, winter, indefinitely",
   madeSafe: "pressure can/canner/canning, ferment/fermented/fermenting/fermentation, burp, airlock",
   marinade: "marinade, marinating liquid/juice",
@@ -127,6 +131,7 @@ const WORDING = {
   // The text itself
   chatter: `let me know, i/we hope, hope you/this, would you like, if youd like a/me/more/another, feel free to ask,
     bon appetit, happy cooking/baking/eating, enjoy your, i can also/help, as an ai, any other? question`,
+  signOff: `enjoy, serve hot/warm/immediately? with/over/alongside/on your choice/favorite/favourite/preferred/desired`,
   placeholder:
     "is/not used in this recipe, not among/in/on the ingredient/list, not listed, todo, tbd, tbc, lorem ipsum, placeholder, insert step/instruction, step/instruction go/goes here, xxx",
   nextBatch: "again, another, next, second, batch, other side",
