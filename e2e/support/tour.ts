@@ -42,6 +42,8 @@ export const tour = async (
   await page.goto("/new");
   await page.getByRole("switch", { name: "Use my kitchen" }).click();
   await see("new-recipe", "scallions");
+  await page.getByRole("switch", { name: "Use my kitchen" }).click();
+  await page.getByRole("textbox", { name: "Dish" }).fill("fried rice");
   await tap("Suggest");
   await see("suggestions", /^Classic/);
   model.queue("write", { holdAfterLines: 5 });
