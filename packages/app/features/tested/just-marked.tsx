@@ -1,6 +1,6 @@
 import type { Recipe } from "@recipe-writer/core/schemas";
 import { describeState, type KnownCooking, testedState } from "@recipe-writer/core/tested";
-import { Button, Card, Text } from "@recipe-writer/ui";
+import { Button, Card, Text, useAfterPaint } from "@recipe-writer/ui";
 import { Pencil } from "@recipe-writer/ui/icons";
 import { router } from "expo-router";
 import { type ReactElement, useState } from "react";
@@ -23,6 +23,8 @@ type JustMarkedProps = {
 /** The mark is stored by now. All that this asks is optional. */
 export const JustMarked = ({ recipe, cooking, onUndo, onClose }: JustMarkedProps): ReactElement => {
   const [isWriting, setWriting] = useState(false);
+  // The stamp and the verdicts answer the tap. The rest follows a frame later.
+  const isPainted = useAfterPaint();
   const state = testedState(recipe);
   const look = lookOf(state);
 
@@ -40,30 +42,40 @@ export const JustMarked = ({ recipe, cooking, onUndo, onClose }: JustMarkedProps
         </View>
       </View>
       <VerdictChoice recipeId={recipe.id} cooking={cooking} />
-      <Later>
-        <Button
-          label="Did you change anything?"
-          icon={Pencil}
-          size="small"
-          variant="outline"
-          onPress={() => router.push(`/correct/${recipe.id}?cooking=${cooking.id}`)}
-        />
-        <CookingNote
-          recipeId={recipe.id}
-          cooking={cooking}
-          isWriting={isWriting}
-          onWriting={setWriting}
-        />
-        <UsedUpButton recipe={recipe} />
-        {!isWriting && (
-          <View className="flex-row flex-wrap gap-2">
-            <Button label="Undo" size="small" variant="ghost" className="grow" onPress={onUndo} />
-            {onClose && (
-              <Button label="Done" size="small" variant="soft" className="grow" onPress={onClose} />
-            )}
-          </View>
-        )}
-      </Later>
+      {isPainted && (
+        <>
+          <Button
+            label="Did you change anything?"
+            icon={Pencil}
+            size="small"
+            variant="outline"
+            onPress={() => router.push(`/correct/${recipe.id}?cooking=${cooking.id}`)}
+          />
+          <CookingNote
+            recipeId={recipe.id}
+            cooking={cooking}
+            isWriting={isWriting}
+            onWriting={setWriting}
+          />
+          <Later>
+            <UsedUpButton recipe={recipe} />
+          </Later>
+          {!isWriting && (
+            <View className="flex-row flex-wrap gap-2">
+              <Button label="Undo" size="small" variant="ghost" className="grow" onPress={onUndo} />
+              {onClose && (
+                <Button
+                  label="Done"
+                  size="small"
+                  variant="soft"
+                  className="grow"
+                  onPress={onClose}
+                />
+              )}
+            </View>
+          )}
+        </>
+      )}
     </Card>
   );
 };

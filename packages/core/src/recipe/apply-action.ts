@@ -74,8 +74,11 @@ const nextVersion = (recipe: Recipe, action: RecipeAction, now: Date, newId: New
       return { ...recipe, iconPng: action.iconPng };
     case "marked":
       return addCooking(recipe, action.cookingId ?? newId(), action.cooked, now);
-    case "judged":
-      return withVerdict(recipe, action.cooking.id, action.verdict);
+    case "judged": {
+      // As a note does, a verdict brings back a cooking that was removed elsewhere.
+      const { cooking, verdict } = action;
+      return withVerdict(putBackCookings(recipe, verdict ? [cooking] : []), cooking.id, verdict);
+    }
     case "noted":
       return withNote(recipe, action.cooking, action.note);
     case "unmarked": {

@@ -113,13 +113,13 @@ test("the mark says what a person last said, and never claims more", () => {
         said.set(action.cookingId, { at: clock.toISOString(), servings: cooked.servings, lines });
       }
       const isThere = (id) => cookingsOf(before).some((cooking) => cooking.id === id);
-      if (action.type === "judged" && isThere(action.cooking.id))
-        said.get(action.cooking.id).verdict = action.verdict;
-      if (action.type === "noted" && !isThere(action.cooking.id))
+      // A cooking that is brought back is as its writer last saw it.
+      if (action.cooking && !isThere(action.cooking.id))
         Object.assign(said.get(action.cooking.id), {
           verdict: action.cooking.verdict,
           lines: asRead(action.cooking.copy, action.cooking.servings),
         });
+      if (action.type === "judged") said.get(action.cooking.id).verdict = action.verdict;
       const latestId = cookingsOf(file).at(-1)?.id;
       if (action.corrects && isRevised && isThere(action.corrects)) {
         const corrected = said.get(action.corrects);
