@@ -44,14 +44,17 @@ const SIDE_DISH = /\b(?:with|served|serve|topped|or|can be|easily|option)\b/i;
  * What a title or a card says of the whole dish: "vegan", "nut-free". "Burgers with vegan mayo"
  * claims nothing.
  */
-export const claimsOf = (text: string): Rule[] => {
-  const side = text.search(SIDE_DISH);
-  return distinctRules(
+export const claimsOf = (text: string): Rule[] =>
+  distinctRules(
     ruleReadingsOf(text)
-      .filter(({ isClaim, start }) => isClaim && (side < 0 || start < side || isAside(text, start)))
+      .filter(
+        ({ isClaim, start }) => isClaim && (!followsSide(text, start) || isAside(text, start)),
+      )
       .map(({ rule }) => rule),
   );
-};
+
+const followsSide = (text: string, start: number): boolean =>
+  SIDE_DISH.test(text.slice(text.lastIndexOf(". ", start) + 1, start));
 
 /** "Pasta with peas (vegan)". */
 const isAside = (text: string, start: number): boolean =>

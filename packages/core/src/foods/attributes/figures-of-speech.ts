@@ -1,5 +1,5 @@
 // Where the name of a food is not that food.
-import { isSmallWord } from "../language/nouns";
+import { isMadeThing, isSmallWord } from "../language/nouns";
 import { DETERMINERS, PRONOUNS } from "../language/tables/small-words";
 import { tagSentence } from "../language/tag-sentence";
 import { isPieceOf } from "../traits";
@@ -66,12 +66,21 @@ const isLikeness: Test = ({ from, to }, words) => {
   );
 };
 
-const TOOL_WORDS = wordSet("tin dish pan case tray mold plate cutter liner stone iron");
+const TOOL_WORDS = wordSet(
+  "tin dish pan case tray mold plate cutter liner stone iron scoop spatula stamp jar bag",
+);
 
-/** A "muffin case" is no muffin. */
+/** A "muffin case" is no muffin, and a "cookie scoop" no cookie. */
 const namesATool: Test = ({ known, to }, words) =>
   known.food?.shelf === "tool" ||
-  (known.isDish && TOOL_WORDS.has(joinedAt(words, to + 1)?.key ?? ""));
+  ((known.isDish || isMadeThing(words[to]?.plain ?? "")) &&
+    TOOL_WORDS.has(joinedAt(words, to + 1)?.key ?? ""));
+
+/** "Let it cool before icing." */
+const isGerund: Test = ({ from, to }, words) =>
+  from === to &&
+  joinedBefore(words, from)?.plain === "before" &&
+  /ing$/.test(words[to]?.plain ?? "");
 
 const COUNTED_REACH = 4;
 
@@ -96,6 +105,13 @@ const namesAnAllergy: Test = ({ to }, words) =>
   /^(?:allerg|intoleran)/.test(joinedAt(words, to + 1)?.plain ?? "");
 
 export const isFigureOfSpeech: Test = (...place) =>
-  [namesATool, namesAnAllergy, isVerb, isAdjective, isLikeness, onlyCounts, isPieceOfCheese].some(
-    (test) => test(...place),
-  );
+  [
+    namesATool,
+    namesAnAllergy,
+    isVerb,
+    isGerund,
+    isAdjective,
+    isLikeness,
+    onlyCounts,
+    isPieceOfCheese,
+  ].some((test) => test(...place));

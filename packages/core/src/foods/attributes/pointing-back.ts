@@ -29,7 +29,11 @@ export const isMadeHere = ({ known, from, to }: Sighting, words: Word[]): boolea
   const isBought = isAmong(words[from - 1], BOUGHT_WORDS) || isNumber(words[from - 2]);
   if (known.isDish)
     return (from === to && ALWAYS_MADE_HERE.has(last) && !isBought) || isPointedAt(from, words);
-  return from === to && isMadeThing(last) && !known.food?.wholes.length && isPointedAt(from, words);
+  const whole = words
+    .slice(from, to + 1)
+    .map(({ single }) => single)
+    .join("");
+  return isMadeThing(whole) && !known.food?.wholes.length && isPointedAt(from, words);
 };
 
 export const shortIdsOf = ({ known, from, to }: Sighting, words: Word[]): Part[] => {

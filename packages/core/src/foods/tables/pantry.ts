@@ -71,7 +71,7 @@ paste: harissa/harissa _, gochujang/gochujang _, doenjang, doubanjiang/chilli be
   sambal/sambal oelek, shrimp _/belacan/prawn _, tamarind _/tamarind concentrate, anchovy _, chipotle _,
   garlic _/garlic puree, ginger _/ginger puree, ginger garlic _/ginger and garlic _/garlic and ginger _, red bean _/anko, laksa _, achiote _,
   tomato _/tomato puree/tomato concentrate, wasabi _, lemongrass _, lotus seed _, quince _/membrillo
-canned tomato/canned tom > chopped tomato/chopped tom/diced tomato/canned chopped tomato/canned diced tomato/chopped canned tomato,
+canned tomato/canned tom > *chopped tomato/chopped tom/diced tomato/canned chopped tomato/canned diced tomato/chopped canned tomato,
   crushed tomato/canned crushed tomato, peeled tomato/canned plum tomato/peeled plum tomato/canned whole tomato/san marzano tomato
 passata/tomato passata/strained tomato/sieved tomato, sundried tomato, pumpkin puree/canned pumpkin,
   roasted red pepper/roasted pepper, baked bean, refried bean/frijoles refritos, fermented black bean/douchi, mushy pea,
