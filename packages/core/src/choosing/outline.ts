@@ -1,5 +1,12 @@
 import { namesOwnFood } from "../bases";
-import { flavourInBatter, isCarrier, isFlavouring, PORTION_SERVES, portionOf } from "../foods";
+import {
+  flavourInBatter,
+  isCarrier,
+  isCookingFat,
+  isFlavouring,
+  PORTION_SERVES,
+  portionOf,
+} from "../foods";
 import { readIngredientLine } from "../lines";
 import type { IngredientFields, UnitSystem } from "../schemas";
 import type { RecipeLines } from "../sorting";
@@ -22,9 +29,10 @@ const canReplace = ({ base }: DishPlan, { roles }: Provision, line: IngredientFi
 };
 
 /** A general name takes the form that the technique needs: "pork" is mince in a dumpling. */
-const nameIn = ({ base }: DishPlan, { name, food, roles }: Provision): string => {
+const nameIn = ({ base }: DishPlan, { name, food, roles, traits }: Provision): string => {
   const isAnyCut = roles.length > 1 && roles.includes("mince");
   if (isAnyCut && base.takes[0]?.[0] === "mince") return `${name} mince`;
+  if (roles.includes("bean") && traits.length === 0) return `tinned ${name}`;
   return (base.needs?.raising && food && flavourInBatter(food)) || name;
 };
 
@@ -59,7 +67,8 @@ export const outlineOf = (plan: DishPlan, example: RecipeLines, units: UnitSyste
     } else if (line) {
       const food = take((one) => takesPlaceOf(one, line.name));
       const owned = supplyOf(line.name, kitchen)?.name;
-      if (food || isLikeBase) madeWith.push(food?.name ?? owned ?? line.name);
+      if (food || isLikeBase || isCookingFat(provisionNamed(line.name).food))
+        madeWith.push(food?.name ?? owned ?? line.name);
       else if (owned) supplies.push(owned);
     }
   }

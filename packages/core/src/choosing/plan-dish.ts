@@ -1,9 +1,18 @@
 import { type Base, baseFor, GENERAL, keepsRules } from "../bases";
 import { breachesOf, type Rule, withoutRules } from "../diets";
-import { classicFoods, isFlavouring, isProtein, isRaw, namedDish, standInsFor } from "../foods";
+import {
+  classicFoods,
+  isFlavouring,
+  isProtein,
+  isRaw,
+  isStaple,
+  isVagueFood,
+  normName,
+  standInsFor,
+} from "../foods";
 import { itemsNamedIn, type Provision, provisionNamed, readProvisions } from "./provisions";
 import { takesPlaceOf } from "./supplies";
-import { foodsOfDish, isKindOfDish, readWish } from "./wish";
+import { foodsOfDish, readWish } from "./wish";
 
 type Card = {
   title: string;
@@ -22,8 +31,10 @@ export type DishPlan = {
   uses: string[];
   /** Those, and the other foods that make it this dish. */
   foods: Provision[];
-  /** Whether the dish is built just as the base is. Any pilaf is; a moussaka only borrows from the lasagne. */
+  /** Whether the dish is built just as the base is. Any pilaf is; a pho only borrows from the noodle soup. */
   isLikeBase: boolean;
+  /** Whether it may need foods that code does not know of: "Moroccan stew". */
+  isOpen: boolean;
   kitchen: Provision[];
 };
 
@@ -47,13 +58,22 @@ export const planDish = (card: Card, rules: readonly Rule[]): DishPlan => {
   const provisions = readProvisions(card.inventory, rules);
   const uses = readProvisions(card.uses ?? [], rules);
   // A made thing in a title, such as caramel or a pie crust, may be what the recipe is to make.
-  const titled = foodsOfDish(withoutRules(title)).filter(
-    ({ name, roles }) =>
-      (roles.length > 0 || isRaw(name)) && breachesOf(rules, name, [title]).length === 0,
-  );
+  const [described = ""] = (description ?? "").split(/\bserved?\b/i);
+  const titled = [title, described]
+    .flatMap((text) => foodsOfDish(withoutRules(text)))
+    .filter(
+      ({ name, roles, food }) =>
+        (roles.length > 0 || isRaw(name) || (food && isStaple(food))) &&
+        !isVagueFood(normName(name)) &&
+        breachesOf(rules, name, [title]).length === 0,
+    );
   // "Chocolate cake" is made with the cocoa that its card uses.
-  const isCovered = ({ roles }: Provision): boolean =>
-    uses.some((used) => used.roles.some((role) => isFlavouring(role) && roles[0] === role));
+  const isCovered = ({ name, roles }: Provision): boolean =>
+    uses.some(
+      (used) =>
+        takesPlaceOf(used, name) ||
+        used.roles.some((role) => isFlavouring(role) && roles[0] === role),
+    );
   const named = [
     ...uses,
     ...titled
@@ -71,11 +91,16 @@ export const planDish = (card: Card, rules: readonly Rule[]): DishPlan => {
     foods: foods.map(({ name }) => name),
   };
   const near = baseFor(dish, (base) => keepsRules(base, rules));
-  const kind = namedDish(title);
+  const style = readWish(title);
+  const isStyled =
+    style.namesRecipe || (uses.length === 0 && (style.saysMore || style.cuisine !== undefined));
+  // In baking the groundwork is the recipe, whatever the title adds.
+  const isBaked = near?.isBatch || near?.needs?.oven || near?.needs?.raising;
   return {
     base: near ?? GENERAL,
     isNear: near !== undefined,
-    isLikeBase: kind !== undefined && isKindOfDish(kind) && classicFoods(title).length === 0,
+    isLikeBase: near !== undefined && (!isStyled || isBaked === true),
+    isOpen: isStyled || !near,
     uses: uses.map(({ name }) => name),
     foods,
     kitchen: provisions,

@@ -22,7 +22,7 @@ export type Wish = Occasion & {
   tools: Provision[];
 };
 
-export const isKindOfDish = ({ words }: NamedDish): boolean =>
+const isKindOfDish = ({ words }: NamedDish): boolean =>
   BASES.some(({ offer }) => words.every((word) => wordsOf(offer?.as ?? "").includes(word)));
 
 /** The foods of a title or a wish. "Tomato soup" names tomatoes, and "guacamole" only the dish. */
@@ -31,7 +31,9 @@ export const foodsOfDish = (text: string): Provision[] => {
   return findFoods(text).flatMap(({ name }) => {
     const food = provisionNamed(name);
     const isDishItself = !food.roles.some((role) => role !== "bread" && !isFlavouring(role));
-    if (!dishWords.includes(wordsOf(name).at(-1) ?? "") || !isDishItself) return food;
+    const isWholeTitle = name === text && wordsOf(name).length > 1;
+    if (!(isWholeTitle || dishWords.includes(wordsOf(name).at(-1) ?? "")) || !isDishItself)
+      return food;
     return findFoods(name.replace(/\S+$/, "")).map((part) => provisionNamed(part.name));
   });
 };

@@ -50,9 +50,7 @@ export const withFacts = (
   const [idea] = ideas
     .filter((one) => one.base.technique === base?.technique)
     .toSorted((a, b) => sharedWith(named, b) - sharedWith(named, a));
-  const uses = [...new Set([...(idea?.foods ?? []), ...named])].filter((one) =>
-    provisions.includes(one),
-  );
+  const uses = (idea?.foods ?? named).filter((one) => provisions.includes(one));
   const plan = planDish({ ...card, uses: uses.map(({ name }) => name), inventory: [] }, rules);
   const groundwork = plan.isLikeBase ? lacksFor(plan.base, provisions) : [];
   const needs = [

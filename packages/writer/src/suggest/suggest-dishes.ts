@@ -49,7 +49,12 @@ export const suggestDishes = async (
       { wish, provisions, rules, useSoon, seen, random: Math.random },
       count,
     );
-    const suited = ideas.length > 0 ? ideas.flatMap(({ foods }) => foods) : provisions;
+    // Shown more than a main food for a named dish, a small model turns it into another.
+    const suited = wish.namesRecipe
+      ? ideas.flatMap(({ foods }) => foods.slice(0, 1))
+      : ideas.length > 0
+        ? ideas.flatMap(({ foods }) => foods)
+        : provisions;
     const kitchen = [...new Set(suited)]
       .filter((one) => provisions.includes(one))
       .map(({ name }) => name);

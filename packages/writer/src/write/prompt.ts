@@ -13,6 +13,7 @@ const SYSTEM = `You write dependable recipes for home cooks. Reply with the reci
 
 const adapt = (without: string[]): string =>
   `Adapt the one above${without.length > 0 ? `, without its ${without.join(" and ")}` : ""}. Keep its wording, proportions and method, and change only what this dish needs.`;
+const AND_MORE = ", and what else this dish cannot do without";
 const IMITATE = "Make the classic dish, in the same brief style as above.";
 
 /** Each retry is a little freer, or the model would write the same line again. */
@@ -38,7 +39,8 @@ export const writePrompt = (brief: Brief, setbacks: readonly Setback[] = []): Pr
     "Asked for": wish,
     "I have": supplies.join(", "),
     About: description,
-    "Made with": madeWith.join(", "),
+    // A small model takes a list to be all there is.
+    "Made with": madeWith.join(", ") + (madeWith.length > 0 && plan.isOpen ? AND_MORE : ""),
     // The title comes last, where it weighs most.
     Dish: title,
     Note: [...new Set(setbacks.flatMap(({ advice }) => advice ?? []))].join(" "),

@@ -16,7 +16,7 @@ export const blankSheet = (servings: number): Sheet => ({
 
 export const withEntry = (sheet: Sheet, { section, text, group }: Entry): Sheet =>
   section === "tools"
-    ? { ...sheet, tools: [...sheet.tools, text] }
+    ? { ...sheet, tools: [...new Set([...sheet.tools, text])] }
     : { ...sheet, [section]: [...sheet[section], { text, group }] };
 
 /** Only text leaves a write, so its ids need be distinct and no more. */

@@ -59,7 +59,7 @@ export const EGGS: Base[] = [
   {
     technique: "eggs in sauce",
     title: "Eggs poached in chard and passata",
-    own: ["chard", "passata"],
+    own: ["chard"],
     takes: [["greens", "bean"], ["egg"], ["spice", "chilli"]],
     offer: { as: "skillet eggs", meals: ["breakfast", "lunch"] },
     minutes: 30,

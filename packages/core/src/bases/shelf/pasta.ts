@@ -100,7 +100,7 @@ export const PASTA: Base[] = [
   {
     technique: "layered bake",
     title: "Lamb lasagne",
-    own: ["lamb"],
+    own: ["lamb", "lasagne sheets"],
     takes: [["mince", "roastingVegetable"], ["meltingCheese"]],
     minutes: 100,
     needs: { oven: true, leastMinutes: 25 },

@@ -1,3 +1,4 @@
+import { findFoods } from "../mentions";
 import { wordsOf } from "../words";
 
 /** Dishes whose names do not say what is in them, and the foods without which they are another dish. */
@@ -41,6 +42,7 @@ stroganoff: beef, mushrooms, sour cream
 borscht: beetroot, cabbage
 rosti/latke/hash brown: potatoes
 greek salad: tomatoes, cucumber, feta, olives
+lasagne: beef mince, lasagne sheets
 moussaka: lamb mince, aubergine
 tzatziki: yoghurt, cucumber
 souvlaki: pork, lemon, oregano
@@ -91,7 +93,7 @@ rajma: tinned kidney beans
 keema: lamb mince, peas, garam masala
 raita: yoghurt, cucumber
 lassi: yoghurt
-pad thai: prawns, rice noodles, eggs, bean sprouts, tamarind paste, fish sauce
+pad thai: prawns, rice noodles, eggs, bean sprouts, tamarind paste, fish sauce, sugar
 pad see ew: chicken, rice noodles, eggs, broccoli
 pad kra pao: pork mince, thai basil, chilli, fish sauce
 green curry: green curry paste, coconut milk
@@ -129,7 +131,12 @@ const ROWS = CLASSICS.trim()
 
 /** What the classic dishes in a title are made with. */
 export const classicFoods = (title: string): string[] => {
-  const said = ` ${wordsOf(title).join(" ")} $`;
+  // A food may stand inside a name: "green chicken curry".
+  const bare = findFoods(title).reduceRight(
+    (text, { start, end }) => text.slice(0, start) + text.slice(end),
+    title,
+  );
+  const said = ` ${wordsOf(title).join(" ")} $ ${wordsOf(bare).join(" ")} `;
   const rows = ROWS.filter(({ phrases }) => phrases.some((phrase) => said.includes(phrase)));
   return [...new Set(rows.flatMap(({ foods }) => foods))];
 };

@@ -175,3 +175,8 @@ export const isCarrier = (role: Role): boolean => CARRIERS.some((carrier) => car
 
 export const isFlavouring = (role: Role): boolean =>
   FLAVOURINGS.some((flavouring) => flavouring === role);
+
+const cookingFats = foodAttribute([[true, "oil, butter"]]);
+
+export const isCookingFat = (food: Food | undefined): boolean =>
+  (food && cookingFats(food)) ?? false;
