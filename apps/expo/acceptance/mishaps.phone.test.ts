@@ -83,6 +83,65 @@ test("recipes move to the cloud, and new ones stay on the device while it is gon
   await app.see("2 recipes");
 });
 
+test("an edit made while the drive is gone replaces its file, after a kill too", async () => {
+  putRecipe(RICE);
+  phone.pickedFolder = TREE_URI;
+  const before = await launch();
+  await before.tap("Settings");
+  await before.tap("Cloud drive", "radio");
+  await before.waitFor(() => expect(storedRecipes()).toEqual([]));
+  await before.tap("Go back");
+  await before.tap(/Pork rice.*Serves/);
+  await before.see("200 g rice");
+  disk.cloudReachable = false;
+  await before.tap("More servings");
+  await before.see("300 g rice");
+  await kill();
+
+  disk.cloudReachable = true;
+  const app = await launch();
+  await app.waitFor(() => expect(storedRecipes()).toEqual([]));
+  expect(storedRecipes(CLOUD)).toMatchObject([{ title: "Pork rice", servings: 3 }]);
+});
+
+test("the kitchen, the shopping list and its ticks outlast a kill", async () => {
+  const before = await openRice();
+  await before.tap(/^To buy/, "tab");
+  await before.tap("Add to shopping list");
+  await before.tap("Go back");
+  await before.tap("Shopping list");
+  await before.type("Add to the shopping list", "2 lemons");
+  await before.tap("Add");
+  await before.tap(/pork/, "checkbox");
+  await kill();
+
+  const app = await launch();
+  await app.tap("Shopping list");
+  await app.screen.findByRole("checkbox", { name: /pork/, checked: true });
+  await app.screen.findByRole("checkbox", { name: /onion/, checked: false });
+  await app.screen.findByRole("checkbox", { name: /lemons/, checked: false });
+  await app.tap("Open your kitchen");
+  await app.button("Edit pork (150 g)");
+});
+
+test("a diet and a verdict outlast a kill", async () => {
+  putRecipe(RICE);
+  const before = await launch();
+  await before.tap("Settings");
+  await before.tap("Vegetarian", "checkbox");
+  await before.tap("Go back");
+  await before.tap(/Pork rice.*Serves/);
+  await before.tap("Mark as tested");
+  await before.tap("Needs changes", "radio");
+  await before.screen.findByRole("radio", { name: "Needs changes", checked: true });
+  await kill();
+
+  const app = await launch();
+  await app.see(/needs changes/i);
+  await app.tap(/Pork rice.*Serves/);
+  await app.see(/not vegetarian/i);
+});
+
 test("a .recipe file that launches the app joins the Library", async () => {
   const sent = disk.path("device/Caches/Pork rice.recipe");
   putRecipe(RICE, sent);
