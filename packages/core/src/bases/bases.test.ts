@@ -33,7 +33,7 @@ test("every technique has both a name and a base", () => {
 });
 
 test.each([
-  ["Lemon drizzle cake", "Poppy seed loaf cake"],
+  ["Lemon drizzle cake", "Grapefruit syrup cake"],
   ["Jollof rice", "Fennel pilaf"],
   ["Chicken and chorizo pilau", "Turkey pilaf"],
   ["Chicken soup with dumplings", "Turkey and turnip soup"],

@@ -2,8 +2,8 @@ import { namesOwnFood } from "../bases";
 import {
   flavourInBatter,
   isCarrier,
-  isCookingFat,
   isFlavouring,
+  isFoundation,
   PORTION_SERVES,
   portionOf,
 } from "../foods";
@@ -53,7 +53,8 @@ export const outlineOf = (plan: DishPlan, example: RecipeLines, units: UnitSyste
   for (const { text } of isNear ? example.ingredients : []) {
     const [line] = readIngredientLine(text);
     if (line && namesOwnFood(base, text)) {
-      const food = take((one) => canReplace(plan, one, line));
+      const food =
+        take((one) => takesPlaceOf(one, line.name)) ?? take((one) => canReplace(plan, one, line));
       const amount = WEIGHTS.includes(line.unit ?? "") ? `${formatAmount(line)} ` : "";
       if (food) madeWith.push(amount + nameIn(plan, food));
       else if (afterOwn === 0)
@@ -67,7 +68,7 @@ export const outlineOf = (plan: DishPlan, example: RecipeLines, units: UnitSyste
     } else if (line) {
       const food = take((one) => takesPlaceOf(one, line.name));
       const owned = supplyOf(line.name, kitchen)?.name;
-      if (food || isLikeBase || isCookingFat(provisionNamed(line.name).food))
+      if (food || isLikeBase || isFoundation(provisionNamed(line.name).food))
         madeWith.push(food?.name ?? owned ?? line.name);
       else if (owned) supplies.push(owned);
     }

@@ -96,11 +96,12 @@ export const planDish = (card: Card, rules: readonly Rule[]): DishPlan => {
     style.namesRecipe || (uses.length === 0 && (style.saysMore || style.cuisine !== undefined));
   // In baking the groundwork is the recipe, whatever the title adds.
   const isBaked = near?.isBatch || near?.needs?.oven || near?.needs?.raising;
+  const isLikeBase = near !== undefined && (!isStyled || isBaked === true);
   return {
     base: near ?? GENERAL,
     isNear: near !== undefined,
-    isLikeBase: near !== undefined && (!isStyled || isBaked === true),
-    isOpen: isStyled || !near,
+    isLikeBase,
+    isOpen: !isLikeBase && classicFoods(title).length === 0,
     uses: uses.map(({ name }) => name),
     foods,
     kitchen: provisions,

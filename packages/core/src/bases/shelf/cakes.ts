@@ -84,6 +84,26 @@ export const CAKES: Base[] = [
       Bake for 40 minutes, until a skewer comes out clean. Cool in the tin.`,
   },
   {
+    technique: "soaked cake",
+    title: "Grapefruit syrup cake",
+    own: ["grapefruit"],
+    takes: [["citrus"]],
+    offer: { as: "drizzle cake", meals: ["cake", "baking"] },
+    minutes: 75,
+    needs: { oven: true, leastMinutes: 20 },
+    serves: 10,
+    isBatch: true,
+    ingredients:
+      "175 g butter, softened; 175 g sugar; 3 eggs; 200 g plain flour; 2 tsp baking powder; 1 grapefruit, zested and juiced; 80 g icing sugar",
+    tools: ["bowl", "900 g loaf tin"],
+    steps: `
+      Heat the oven to 180°C and line a loaf tin.
+      Beat the butter and sugar in a bowl until pale, then beat in the eggs.
+      Fold in the flour, baking powder and grapefruit zest. Spoon into the tin.
+      Bake for 50 minutes, until a skewer comes out clean.
+      Stir the juice into the icing sugar. Prick the warm cake, pour it over and cool in the tin.`,
+  },
+  {
     technique: "eggless cake",
     title: "Eggless fig cake",
     own: ["figs"],

@@ -8,7 +8,7 @@ export const PANS: Base[] = [
     takes: [
       ["poultry", "steak", "prawn", "tofu"],
       ["quickVegetable", "greens"],
-      ["nut", "chilli"],
+      ["nut", "chilli", "dressing"],
     ],
     offer: { as: "stir-fry", meals: ["lunch", "dinner"], cuisines: ["eastAsian"] },
     minutes: 20,

@@ -134,19 +134,20 @@ export const PASTA: Base[] = [
   {
     technique: "fried noodles",
     title: "Turkey and mangetout noodles",
-    own: ["turkey", "mangetout"],
+    own: ["turkey", "mangetout", "eggs"],
     takes: [["poultry", "prawn", "tofu"], ["noodle"], ["quickVegetable", "greens"]],
     offer: { as: "stir-fried noodles", meals: ["lunch", "dinner"], cuisines: ["eastAsian"] },
     minutes: 25,
     needs: { leastMinutes: 3 },
     serves: 4,
     ingredients:
-      "250 g noodles; 3 tbsp soy sauce; 2 tsp sugar; 2 tbsp vegetable oil; 350 g turkey breast, thinly sliced; 200 g mangetout, sliced; 2 cloves garlic, chopped",
+      "250 g noodles; 3 tbsp soy sauce; 2 tsp sugar; 2 tbsp vegetable oil; 350 g turkey breast, thinly sliced; 200 g mangetout, sliced; 2 cloves garlic, chopped; 2 eggs, beaten",
     tools: ["saucepan", "wok"],
     steps: `
       Boil the noodles in a saucepan of water for 4 minutes, then drain. Stir the soy sauce and sugar together to make a sauce.
       Heat the oil in a wok over high heat. Stir-fry the turkey for 6 minutes, until cooked through.
       Add the mangetout and garlic, and stir-fry for 3 minutes.
+      Push everything aside, pour in the eggs and stir for 1 minute, until set.
       Add the noodles and the sauce, and toss for 2 minutes.`,
   },
   {

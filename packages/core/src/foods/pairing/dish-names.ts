@@ -86,8 +86,9 @@ sweet dough: bun, cinnamon roll, brioche, babka, challah
 flatbread: flatbread, chapati, roti, naan, paratha, pita
 quick bread: soda bread, damper, cornbread, corn bread
 scones: scone, rock cake
-loaf cake, eggless cake: loaf, loaf cake, pound cake, drizzle cake, madeira cake, carrot cake, banana cake, gingerbread, parkin,
+loaf cake, eggless cake: loaf, loaf cake, pound cake, madeira cake, carrot cake, banana cake, gingerbread, parkin,
   banana bread, @softFruit bread, @bakingFruit bread, pumpkin bread, zucchini bread, courgette bread, tea bread
+soaked cake, eggless cake: drizzle, cake + drizzle, loaf + drizzle, cake + syrup, revani
 cake, loaf cake, eggless cake: cake, sponge, torte, gateau, sticky toffee pudding
 muffins, eggless cake: muffin, cupcake, fairy cake
 brownies, eggless cake: brownie, blondie

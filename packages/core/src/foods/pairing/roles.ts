@@ -151,7 +151,7 @@ const rolesByKind = foodAttribute<Role[]>([
   [["nut", "bakingNut"], "nut, pumpkin seed, sunflower seed, desiccated coconut"],
   [["nut"], "peanut, cashew, pine nut, sesame seed"],
   [["potHerb"], "bay leaf"],
-  [["dressing"], "tahini, mustard"],
+  [["dressing"], "tahini, mustard, fish sauce, oyster sauce, hoisin, gochujang"],
   [
     ["herb", "softHerb"],
     "basil, parsley, coriander, mint, dill, chive, chervil, thai basil, pesto",
@@ -163,7 +163,7 @@ const rolesByKind = foodAttribute<Role[]>([
     zaatar, ras el hanout, five spice, cajun seasoning, harissa`,
   ],
   [["chilli", "spice"], "chilli flake, chilli, chilli powder, cayenne"],
-  [["chilli"], "ginger, fish sauce, oyster sauce, hoisin, gochujang, sriracha"],
+  [["chilli"], "ginger, sriracha"],
 ]);
 
 export const rolesOf = (food: Food | undefined): readonly Role[] =>
@@ -176,7 +176,8 @@ export const isCarrier = (role: Role): boolean => CARRIERS.some((carrier) => car
 export const isFlavouring = (role: Role): boolean =>
   FLAVOURINGS.some((flavouring) => flavouring === role);
 
-const cookingFats = foodAttribute([[true, "oil, butter"]]);
+const foundations = foodAttribute([[true, "oil, butter, salt, onion, garlic"]]);
 
-export const isCookingFat = (food: Food | undefined): boolean =>
-  (food && cookingFats(food)) ?? false;
+/** What a savoury dish starts from, in any cuisine. */
+export const isFoundation = (food: Food | undefined): boolean =>
+  (food && foundations(food)) ?? false;
