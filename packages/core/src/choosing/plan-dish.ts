@@ -9,6 +9,7 @@ import {
   isVagueFood,
   normName,
   standInsFor,
+  styleFoods,
 } from "../foods";
 import { itemsNamedIn, type Provision, provisionNamed, readProvisions } from "./provisions";
 import { takesPlaceOf } from "./supplies";
@@ -33,7 +34,7 @@ export type DishPlan = {
   foods: Provision[];
   /** Whether the dish is built just as the base is. Any pilaf is; a pho only borrows from the noodle soup. */
   isLikeBase: boolean;
-  /** Whether it may need foods that code does not know of: "Moroccan stew". */
+  /** Whether it may need foods that code does not know of: "Chicken Kiev". */
   isOpen: boolean;
   kitchen: Provision[];
 };
@@ -41,10 +42,11 @@ export type DishPlan = {
 const isMainFood = ({ roles }: Provision): boolean =>
   roles.some((role) => isProtein(role) || role === "bean");
 
-/** A classic's foods, but for those that the card replaces: a tofu pad thai needs no prawns. */
+/** A classic's or a style's foods, but for those that the card replaces: a tofu pad thai needs no prawns. */
 const classicsBeside = (title: string, named: Provision[], rules: readonly Rule[]): Provision[] => {
   const isAllowed = (name: string): boolean => breachesOf(rules, name).length === 0;
-  return classicFoods(title)
+  const classics = classicFoods(title);
+  return (classics.length > 0 ? classics : styleFoods(title))
     .map(provisionNamed)
     .filter((one, place) => !(place === 0 && one.roles.some(isProtein) && named.some(isMainFood)))
     .flatMap((one) => {
@@ -91,12 +93,9 @@ export const planDish = (card: Card, rules: readonly Rule[]): DishPlan => {
     foods: foods.map(({ name }) => name),
   };
   const near = baseFor(dish, (base) => keepsRules(base, rules));
-  const style = readWish(title);
-  const isStyled =
-    style.namesRecipe || (uses.length === 0 && (style.saysMore || style.cuisine !== undefined));
   // In baking the groundwork is the recipe, whatever the title adds.
   const isBaked = near?.isBatch || near?.needs?.oven || near?.needs?.raising;
-  const isLikeBase = near !== undefined && (!isStyled || isBaked === true);
+  const isLikeBase = near !== undefined && (!readWish(title).namesRecipe || isBaked === true);
   return {
     base: near ?? GENERAL,
     isNear: near !== undefined,

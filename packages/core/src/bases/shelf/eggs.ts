@@ -117,4 +117,32 @@ export const EGGS: Base[] = [
       Whisk the eggs, milk and sugar in a bowl. Soak the bread in it for 30 seconds on each side.
       Melt the butter in a frying pan over medium heat. Fry the bread for 3 minutes on each side, until golden.`,
   },
+  {
+    technique: "sandwich",
+    title: "Boiled egg and radish sandwiches",
+    own: ["radishes"],
+    takes: [["egg"], ["bread"], ["saladVegetable", "softHerb"]],
+    minutes: 20,
+    serves: 2,
+    ingredients: "3 eggs; 2 tbsp mayonnaise; 1/4 tsp salt; 4 slices bread; 60 g radishes, sliced",
+    tools: ["saucepan", "bowl"],
+    steps: `
+      Boil the eggs in a saucepan of water for 10 minutes. Cool in cold water, then peel.
+      Mash them in a bowl with the mayonnaise and salt.
+      Spread on half of the bread, add the radishes and top with the rest.`,
+  },
+  {
+    technique: "salad",
+    title: "Boiled egg and radish salad",
+    own: ["radishes"],
+    takes: [["egg"], ["saladVegetable"], ["softHerb"]],
+    minutes: 20,
+    serves: 4,
+    ingredients: "6 eggs; 3 tbsp mayonnaise; 1 tsp vinegar; 1/4 tsp salt; 200 g radishes, sliced",
+    tools: ["saucepan", "bowl"],
+    steps: `
+      Boil the eggs in a saucepan of water for 10 minutes. Cool in cold water, peel and chop.
+      Mix the mayonnaise, vinegar and salt in a bowl.
+      Fold in the eggs and radishes.`,
+  },
 ];

@@ -321,4 +321,23 @@ export const PANS: Base[] = [
       Lay the pastrami and radishes down the middle.
       Fold in the ends, roll up tightly and cut in half.`,
   },
+  {
+    technique: "sandwich",
+    title: "Seared turkey sandwiches",
+    own: ["turkey", "radishes"],
+    takes: [
+      ["poultry", "steak", "chop", "sausage", "cured", "fish"],
+      ["bread"],
+      ["saladVegetable"],
+    ],
+    minutes: 20,
+    serves: 2,
+    ingredients:
+      "1 tbsp vegetable oil; 200 g turkey breast, thinly sliced; 4 slices bread; 2 tbsp mayonnaise; 60 g radishes, sliced",
+    tools: ["frying pan"],
+    steps: `
+      Heat the oil in a frying pan over medium-high heat. Fry the turkey for 4 minutes on each side, until cooked through.
+      Spread the bread with the mayonnaise.
+      Layer the turkey and radishes on half of the slices, and top with the rest.`,
+  },
 ];

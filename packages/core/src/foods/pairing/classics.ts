@@ -96,6 +96,7 @@ lassi: yoghurt
 pad thai: prawns, rice noodles, eggs, bean sprouts, tamarind paste, fish sauce, sugar
 pad see ew: chicken, rice noodles, eggs, broccoli
 pad kra pao: pork mince, thai basil, chilli, fish sauce
+thai curry: curry paste, coconut milk
 green curry: green curry paste, coconut milk
 red curry: red curry paste, coconut milk
 massaman: beef, massaman curry paste, coconut milk, potatoes
@@ -118,25 +119,59 @@ bibimbap: rice, eggs, spinach, gochujang
 japchae: glass noodles, spinach, carrot, sesame oil
 `;
 
-const ROWS = CLASSICS.trim()
-  .split("\n")
-  .map((row) => {
-    const [names = "", foods = ""] = row.split(": ");
-    // A name that ends in "$" must end the title: beef chilli, not chilli beef.
-    const phrases = names
-      .split("/")
-      .map((name) => ` ${wordsOf(name).join(" ")} ${name.endsWith("$") ? "$" : ""}`);
-    return { phrases, foods: foods.split(", ") };
-  });
+/** Words that season a dish without changing how it is built. */
+const STYLES = `
+moroccan/tunisian: ground cumin, cinnamon
+lebanese/turkish/persian: ground cumin, parsley
+greek/mediterranean: oregano, lemon
+italian/tuscan: italian seasoning
+spanish/smoky: smoked paprika
+french/provencal: thyme
+mexican/tex mex/southwest: ground cumin, chilli powder
+cajun/creole: cajun seasoning
+jerk/jamaican/caribbean: jerk seasoning
+indian/curried/tandoori/tikka: garam masala
+thai/vietnamese: fish sauce, lime
+chinese/asian/japanese: soy sauce, ginger
+korean: gochujang, sesame oil
+spicy/fiery: chilli flakes
+herby/herbed/herb: parsley
+cheesy: cheddar
+bbq/barbecue: barbecue sauce
+`;
+
+type Row = { phrases: string[]; foods: string[] };
+
+const rowsOf = (table: string): Row[] =>
+  table
+    .trim()
+    .split("\n")
+    .map((row) => {
+      const [names = "", foods = ""] = row.split(": ");
+      // A name that ends in "$" must end the title: beef chilli, not chilli beef.
+      const phrases = names
+        .split("/")
+        .map((name) => ` ${wordsOf(name).join(" ")} ${name.endsWith("$") ? "$" : ""}`);
+      return { phrases, foods: foods.split(", ") };
+    });
+
+const foodsCalledFor = (table: string): ((title: string) => string[]) => {
+  let rows: Row[] | undefined;
+  return (title) => {
+    rows ??= rowsOf(table);
+    // A food may stand inside a name: "green chicken curry".
+    const bare = findFoods(title).reduceRight(
+      (text, { start, end }) => text.slice(0, start) + text.slice(end),
+      title,
+    );
+    const said = ` ${wordsOf(title).join(" ")} $ ${wordsOf(bare).join(" ")} `;
+    const named = rows.filter(({ phrases }) => phrases.some((phrase) => said.includes(phrase)));
+    return [...new Set(named.flatMap(({ foods }) => foods))];
+  };
+};
 
 /** What the classic dishes in a title are made with. */
-export const classicFoods = (title: string): string[] => {
-  // A food may stand inside a name: "green chicken curry".
-  const bare = findFoods(title).reduceRight(
-    (text, { start, end }) => text.slice(0, start) + text.slice(end),
-    title,
-  );
-  const said = ` ${wordsOf(title).join(" ")} $ ${wordsOf(bare).join(" ")} `;
-  const rows = ROWS.filter(({ phrases }) => phrases.some((phrase) => said.includes(phrase)));
-  return [...new Set(rows.flatMap(({ foods }) => foods))];
-};
+export const classicFoods = foodsCalledFor(CLASSICS);
+
+/** What a title's style is seasoned with. */
+export const styleFoods = foodsCalledFor(STYLES);

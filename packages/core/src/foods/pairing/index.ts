@@ -1,6 +1,6 @@
 // What goes with what.
 
-export { classicFoods } from "./classics";
+export { classicFoods, styleFoods } from "./classics";
 export { type Cuisine, cuisinesOf } from "./cuisines";
 export { type NamedDish, namedDish, type Technique } from "./dishes";
 export { type Meal, type Occasion, readOccasion } from "./occasions";
