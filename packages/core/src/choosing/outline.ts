@@ -1,19 +1,12 @@
 import { namesOwnFood } from "../bases";
-import {
-  flavourInBatter,
-  isCarrier,
-  isFlavouring,
-  isFoundation,
-  PORTION_SERVES,
-  portionOf,
-} from "../foods";
+import { flavourInBatter, isCarrier, isFlavouring, PORTION_SERVES, portionOf } from "../foods";
 import { readIngredientLine } from "../lines";
 import type { IngredientFields, UnitSystem } from "../schemas";
 import type { RecipeLines } from "../sorting";
 import { formatAmount, roundQuantity } from "../units";
 import type { DishPlan } from "./plan-dish";
 import { type Provision, provisionNamed } from "./provisions";
-import { supplyOf, takesPlaceOf } from "./supplies";
+import { doesWorkOf, supplyOf, takesPlaceOf } from "./supplies";
 
 const WEIGHTS = ["g", "kg", "oz", "lb"];
 
@@ -41,7 +34,7 @@ const nameIn = ({ base }: DishPlan, { name, food, roles, traits }: Provision): s
  * replaces. Left to itself, a small model puts four tomatoes where 700 g of parsnips were.
  */
 export const outlineOf = (plan: DishPlan, example: RecipeLines, units: UnitSystem): Outline => {
-  const { base, isNear, isLikeBase, kitchen } = plan;
+  const { base, isNear, kitchen } = plan;
   const left = [...plan.foods];
   const take = (fits: (food: Provision) => boolean): Provision | undefined => {
     const at = left.findIndex(fits);
@@ -66,17 +59,14 @@ export const outlineOf = (plan: DishPlan, example: RecipeLines, units: UnitSyste
         );
       afterOwn = Math.max(1, madeWith.length);
     } else if (line) {
-      const food = take((one) => takesPlaceOf(one, line.name));
-      const owned = supplyOf(line.name, kitchen)?.name;
-      if (food || isLikeBase || isFoundation(provisionNamed(line.name).food))
-        madeWith.push(food?.name ?? owned ?? line.name);
-      else if (owned) supplies.push(owned);
+      const food = take((one) => doesWorkOf(one, line.name));
+      madeWith.push(food?.name ?? supplyOf(line.name, kitchen)?.name ?? line.name);
     }
   }
 
   const share = base.isBatch ? 1 : (example.servings ?? base.serves) / PORTION_SERVES;
   const others = left.map((food) => {
-    const portion = isLikeBase && food !== plan.foods[0] ? portionOf(food.roles) : undefined;
+    const portion = isNear && food !== plan.foods[0] ? portionOf(food.roles) : undefined;
     const amount = portion && {
       ...portion,
       quantity: roundQuantity(portion.quantity * share, portion.unit),

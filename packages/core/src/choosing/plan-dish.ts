@@ -32,10 +32,6 @@ export type DishPlan = {
   uses: string[];
   /** Those, and the other foods that make it this dish. */
   foods: Provision[];
-  /** Whether the dish is built just as the base is. Any pilaf is; a pho only borrows from the noodle soup. */
-  isLikeBase: boolean;
-  /** Whether it may need foods that code does not know of: "Chicken Kiev". */
-  isOpen: boolean;
   kitchen: Provision[];
 };
 
@@ -63,10 +59,11 @@ export const planDish = (card: Card, rules: readonly Rule[]): DishPlan => {
   const [described = ""] = (description ?? "").split(/\bserved?\b/i);
   const titled = [title, described]
     .flatMap((text) => foodsOfDish(withoutRules(text)))
+    // "Vegetable curry" needs some, but "a vegetable-packed pilaf" only has what its card lists.
+    .filter(({ name }) => uses.length === 0 || !isVagueFood(normName(name)))
     .filter(
       ({ name, roles, food }) =>
         (roles.length > 0 || isRaw(name) || (food && isStaple(food))) &&
-        !isVagueFood(normName(name)) &&
         breachesOf(rules, name, [title]).length === 0,
     );
   // "Chocolate cake" is made with the cocoa that its card uses.
@@ -93,14 +90,9 @@ export const planDish = (card: Card, rules: readonly Rule[]): DishPlan => {
     foods: foods.map(({ name }) => name),
   };
   const near = baseFor(dish, (base) => keepsRules(base, rules));
-  // In baking the groundwork is the recipe, whatever the title adds.
-  const isBaked = near?.isBatch || near?.needs?.oven || near?.needs?.raising;
-  const isLikeBase = near !== undefined && (!readWish(title).namesRecipe || isBaked === true);
   return {
     base: near ?? GENERAL,
     isNear: near !== undefined,
-    isLikeBase,
-    isOpen: !isLikeBase && classicFoods(title).length === 0,
     uses: uses.map(({ name }) => name),
     foods,
     kitchen: provisions,

@@ -1,5 +1,13 @@
 import { type Base, groundworkOf } from "../bases";
-import { describeName, isCarrier, isStaple, isTapWater, kinKeys, lineageOf } from "../foods";
+import {
+  describeName,
+  isCarrier,
+  isStaple,
+  isTapWater,
+  kinKeys,
+  lineageOf,
+  workOf,
+} from "../foods";
 import { isSameFood, type Provision, provisionNamed } from "./provisions";
 
 /** Any oil, sugar or stock in the cupboard does for the base's. */
@@ -25,3 +33,9 @@ export const lacksFor = (base: Base, provisions: readonly Provision[]): string[]
 export const takesPlaceOf = (food: Provision, name: string): boolean =>
   isSameFood(food.name, name) ||
   provisionNamed(name).roles.some((role) => isCarrier(role) && food.roles.includes(role));
+
+/** The same, or it does the same work: coconut milk, where the base has tomatoes. */
+export const doesWorkOf = (one: Provision, name: string): boolean => {
+  const [own, other] = [one.food, describeName(name).food].map((food) => food && workOf(food));
+  return takesPlaceOf(one, name) || (own !== undefined && own === other);
+};

@@ -1,12 +1,12 @@
 import { baseFor, withStandIns } from "@recipe-writer/core/bases";
 import {
+  doesWorkOf,
   type Idea,
   itemsNamedIn,
   lacksFor,
   type Provision,
   planDish,
   supplyOf,
-  takesPlaceOf,
 } from "@recipe-writer/core/choosing";
 import {
   type Breach,
@@ -52,11 +52,11 @@ export const withFacts = (
     .toSorted((a, b) => sharedWith(named, b) - sharedWith(named, a));
   const uses = (idea?.foods ?? named).filter((one) => provisions.includes(one));
   const plan = planDish({ ...card, uses: uses.map(({ name }) => name), inventory: [] }, rules);
-  const groundwork = plan.isLikeBase ? lacksFor(plan.base, provisions) : [];
+  const groundwork = plan.isNear ? lacksFor(plan.base, provisions) : [];
   const needs = [
     ...plan.foods.map(({ name }) => name).filter((name) => !supplyOf(name, provisions)),
     ...groundwork
-      .filter((name) => !plan.foods.some((food) => takesPlaceOf(food, name)))
+      .filter((name) => !plan.foods.some((food) => doesWorkOf(food, name)))
       .map((name) => withStandIns(name, rules)),
   ].map((name) => name.toLowerCase());
   const kitchen = provisions.length > 0 && { uses: plan.uses, needs: needs.slice(0, MOST_NEEDS) };

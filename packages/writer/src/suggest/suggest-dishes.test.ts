@@ -56,7 +56,13 @@ test("each card is passed on as it is written, and its question is then read ahe
   const request = { query: "", inventory: ["kale", "eggs", "penne", "leeks"], servings: 3 };
   const cards = await suggestDishes(model, request, signal, (card) => passed.push(card));
   expect(passed).toEqual(cards);
-  await writeRecipe(scripted.model, { ...request, ...cards[2], useInventory: true }, signal).next();
+  const events = writeRecipe(
+    scripted.model,
+    { ...request, ...cards[2], useInventory: true },
+    signal,
+  );
+  await events.next();
+  await events.return(undefined);
   expect(scripted.server.requests.at(-1).body.messages).toEqual(expected[2]);
 });
 

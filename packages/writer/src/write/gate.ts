@@ -1,6 +1,6 @@
 import { namesOwnFood, withStandIns } from "@recipe-writer/core/bases";
 import { judgeIngredients, judgeLine } from "@recipe-writer/core/checks";
-import { isSameFood, supplyOf, takesPlaceOf } from "@recipe-writer/core/choosing";
+import { doesWorkOf, isSameFood, supplyOf } from "@recipe-writer/core/choosing";
 import { breachesOf } from "@recipe-writer/core/diets";
 import { isTapWater } from "@recipe-writer/core/foods";
 import { readIngredientLine } from "@recipe-writer/core/lines";
@@ -81,13 +81,13 @@ const lostLines = (
   const openingOf = (text: string): string | undefined => text.split(",")[0];
   const written = sheet.ingredients.map(({ text }) => openingOf(text));
   const copied = groundwork.filter((text) => written.includes(openingOf(text)));
-  if (!plan.isLikeBase || copied.length < COPIED_LINES) return [];
+  if (!plan.isNear || copied.length < COPIED_LINES) return [];
   return groundwork.filter((text) =>
     readIngredientLine(text).every(
       ({ name }) =>
         !isTapWater(name) &&
         !isListed(name) &&
-        !plan.foods.some((food) => takesPlaceOf(food, name)) &&
+        !plan.foods.some((food) => doesWorkOf(food, name)) &&
         !isListed(supplyOf(name, plan.kitchen)?.name ?? name),
     ),
   );

@@ -115,7 +115,7 @@ export const BREADS: Base[] = [
     technique: "scones",
     title: "Currant scones",
     own: ["currants"],
-    takes: [["driedFruit", "meltingCheese"]],
+    takes: [["driedFruit", "softFruit"]],
     offer: { as: "scones", meals: ["baking"] },
     minutes: 30,
     needs: { raising: true, oven: true, leastMinutes: 8 },
@@ -129,5 +129,23 @@ export const BREADS: Base[] = [
       Rub the butter into the flour and baking powder in a bowl. Stir in the sugar, currants and milk to make a soft dough.
       Pat out 3 cm thick, cut into rounds and put on a baking tray.
       Bake for 13 minutes, until risen and golden.`,
+  },
+  {
+    technique: "scones",
+    title: "Caraway and cheese scones",
+    own: ["caraway"],
+    takes: [["meltingCheese"], ["herb"]],
+    minutes: 30,
+    needs: { raising: true, oven: true, leastMinutes: 8 },
+    isBatch: true,
+    serves: 8,
+    ingredients:
+      "300 g plain flour; 1 tbsp baking powder; 1/2 tsp salt; 75 g cold butter, cubed; 120 g cheese, grated; 1 tsp caraway seeds; 160 ml milk",
+    tools: ["bowl", "baking tray"],
+    steps: `
+      Heat the oven to 220°C.
+      Rub the butter into the flour, baking powder and salt in a bowl. Stir in the cheese, caraway and milk to make a soft dough.
+      Pat out 3 cm thick, cut into rounds and put on a baking tray.
+      Bake for 15 minutes, until risen and golden.`,
   },
 ];

@@ -7,7 +7,7 @@ export const COLD: Base[] = [
     own: ["radishes", "fennel"],
     takes: [
       ["saladVegetable"],
-      ["bean", "crumblyCheese", "saladVegetable"],
+      ["bean", "crumblyCheese", "tinnedFish", "ham", "saladVegetable"],
       ["softHerb", "dressing", "nut"],
     ],
     offer: { as: "salad", meals: ["lunch", "packed", "side"] },

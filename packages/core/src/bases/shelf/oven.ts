@@ -275,7 +275,7 @@ export const OVEN: Base[] = [
     technique: "baked batter",
     title: "Popovers",
     own: [],
-    takes: [["sausage"]],
+    takes: [],
     minutes: 40,
     needs: { oven: true, leastMinutes: 15 },
     serves: 4,
@@ -285,5 +285,21 @@ export const OVEN: Base[] = [
       Put the oil in a tin and heat it in the oven at 220°C for 10 minutes.
       Whisk the flour, eggs, milk and salt in a bowl until smooth.
       Pour the batter into the hot tin. Bake for 25 minutes, without opening the oven, until risen and brown.`,
+  },
+  {
+    technique: "baked batter",
+    title: "Chipolatas in a popover",
+    own: ["chipolatas"],
+    takes: [["sausage"]],
+    minutes: 50,
+    needs: { oven: true, leastMinutes: 15 },
+    serves: 4,
+    ingredients:
+      "2 tbsp vegetable oil; 450 g chipolatas; 140 g plain flour; 3 eggs; 220 ml milk; 1/2 tsp salt",
+    tools: ["roasting tin", "bowl"],
+    steps: `
+      Heat the oven to 220°C. Roast the chipolatas with the oil in a roasting tin for 15 minutes.
+      Whisk the flour, eggs, milk and salt in a bowl until smooth.
+      Pour the batter around them. Bake for 28 minutes, without opening the oven, until risen, brown and cooked through.`,
   },
 ];

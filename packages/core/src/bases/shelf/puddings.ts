@@ -257,4 +257,21 @@ export const PUDDINGS: Base[] = [
       Fold in the figs and spoon into a tub.
       Freeze for 6 hours, until firm.`,
   },
+  {
+    technique: "sweet tart",
+    title: "Grapefruit tart",
+    own: ["grapefruit juice"],
+    takes: [["citrus", "cocoa", "bakingNut", "sweetSpice"]],
+    minutes: 70,
+    needs: { oven: true, leastMinutes: 15 },
+    isBatch: true,
+    serves: 8,
+    ingredients:
+      "320 g ready-rolled shortcrust pastry; 4 eggs; 160 g sugar; 150 ml double cream; 150 ml grapefruit juice",
+    tools: ["23 cm tart tin", "bowl"],
+    steps: `
+      Heat the oven to 180°C. Line a tart tin with the pastry, prick it and bake for 18 minutes.
+      Whisk the eggs, sugar, cream and grapefruit juice in a bowl, and pour it in.
+      Lower the oven to 150°C and bake for 30 minutes, until just set. Cool before slicing.`,
+  },
 ];

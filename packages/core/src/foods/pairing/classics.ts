@@ -31,6 +31,9 @@ cassoulet: sausages, haricot beans
 nicoise: tuna, green beans, eggs, olives
 quiche lorraine: bacon, eggs
 dauphinoise: potatoes, cream
+onion soup: onions, beef stock, bread, gruyere
+enchilada: chicken, tortillas, tinned tomatoes, cheddar
+tagine: ground cumin, cinnamon, dried apricots
 vichyssoise: leeks, potatoes, cream
 croque monsieur: ham, bread, gruyere
 paella: prawns, paella rice, saffron, red pepper

@@ -5,6 +5,7 @@
  *     chilli$            only as the last word: beef chilli, not chilli beef
  *     !microwave         decides the technique wherever it stands
  *     ?roast             decides it only when nothing else does
+ *     none: meat loaf    sounds like a technique that it is not
  *     @softFruit         any food with that role
  */
 export const DISH_NAMES = `
@@ -51,7 +52,7 @@ potato cakes: fishcake, @fish cake, @tinnedFish cake, crab cake, potato cake, cr
 fritters: fritter, pakora, bhaji, latke, rosti, okonomiyaki, jeon, hash brown, pancake + @fritterVegetable
 hash: hash, bubble and squeak
 grill: skewer, kebab, souvlaki, satay, yakitori, tikka$, shawarma, tandoori, ?grilled, ?barbecue, ?jerk
-tacos: taco, fajita, burrito, tostada, enchilada
+tacos: taco, fajita, burrito, tostada
 toasted sandwich: quesadilla, toastie, panini, melt, grilled cheese, croque monsieur
 sandwich: sandwich, blt, sub, baguette$, bruschetta, crostini
 wrap, tacos: wrap, pinwheel
@@ -70,8 +71,10 @@ gratin: gratin, dauphinoise, boulangere, cauliflower cheese, scalloped potato
 stuffed: !stuffed
 baked whole: jacket potato, baked potato, baked sweet potato
 topped pie: shepherd pie, cottage pie, fish pie, pie + mash, cumberland pie
-pie: pie, pasty, turnover, galette, strudel, wellington, empanada, samosa, sausage roll
-savoury tart, pie: quiche, tart
+pie, sweet tart: pie
+pie: pasty, turnover, galette, strudel, wellington, empanada, samosa, sausage roll
+savoury tart: quiche
+savoury tart, sweet tart, pie: tart
 baked batter: yorkshire pudding, toad in the hole, popover, dutch baby
 salad: salad, slaw, coleslaw, panzanella, fattoush, caprese, salsa, pico de gallo, kachumber
 dip: dip, hummus, guacamole, tzatziki, raita, baba ganoush, pate, spread
@@ -110,5 +113,6 @@ set cream: panna cotta, jelly
 cheesecake: cheesecake
 layered pudding: trifle, tiramisu
 meringue: meringue, pavlova
+none: garlic bread, onion soup, @sausage and mash, enchilada, meat loaf
 frozen: ice cream, gelato, semifreddo, kulfi
 `;

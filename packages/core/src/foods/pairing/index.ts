@@ -5,5 +5,5 @@ export { type Cuisine, cuisinesOf } from "./cuisines";
 export { type NamedDish, namedDish, type Technique } from "./dishes";
 export { type Meal, type Occasion, readOccasion } from "./occasions";
 export { PORTION_SERVES, portionOf } from "./portions";
-export { isCarrier, isFlavouring, isFoundation, isProtein, type Role, rolesOf } from "./roles";
-export { flavourInBatter, standInsFor } from "./stand-ins";
+export { isCarrier, isFlavouring, isProtein, type Role, rolesOf } from "./roles";
+export { flavourInBatter, standInsFor, workOf } from "./stand-ins";

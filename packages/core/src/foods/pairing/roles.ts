@@ -138,6 +138,7 @@ const rolesByKind = foodAttribute<Role[]>([
   [["root", "soupVegetable"], "potato, swede, turnip, celeriac, jerusalem artichoke, yam"],
   [["root", "soupVegetable", "fritterVegetable"], "sweet potato, parsnip, beetroot"],
   [["root", "soupVegetable", "fritterVegetable", "saladVegetable"], "carrot"],
+  [["quickVegetable", "roastingVegetable", "soupVegetable"], "vegetable"],
   [["meltingCheese"], "cheese"],
   [["crumblyCheese"], "feta, goat cheese, blue cheese, cotija, queso fresco, halloumi"],
   [["softCheese"], "soft cheese, ricotta, mascarpone, creme fraiche"],
@@ -159,10 +160,10 @@ const rolesByKind = foodAttribute<Role[]>([
   [["herb"], "herb, herbes de provence, italian seasoning"],
   [
     ["spice"],
-    `cumin, paprika, smoked paprika, turmeric, ground coriander, curry powder, garam masala, sumac,
+    `cumin, chilli powder, paprika, smoked paprika, turmeric, ground coriander, curry powder, garam masala, sumac,
     zaatar, ras el hanout, five spice, cajun seasoning, harissa`,
   ],
-  [["chilli", "spice"], "chilli flake, chilli, chilli powder, cayenne"],
+  [["chilli", "spice"], "chilli flake, chilli, cayenne"],
   [["chilli"], "ginger, sriracha"],
 ]);
 
@@ -175,9 +176,3 @@ export const isCarrier = (role: Role): boolean => CARRIERS.some((carrier) => car
 
 export const isFlavouring = (role: Role): boolean =>
   FLAVOURINGS.some((flavouring) => flavouring === role);
-
-const foundations = foodAttribute([[true, "oil, butter, salt, onion, garlic"]]);
-
-/** What a savoury dish starts from, in any cuisine. */
-export const isFoundation = (food: Food | undefined): boolean =>
-  (food && foundations(food)) ?? false;
