@@ -8,7 +8,7 @@ export const MODEL_CAPS = {
   /** The longest that one reply may take. */
   replyMs: 600_000,
   /** How often one line may appear in a reply, beyond the times that it stands in the question. */
-  repeats: 3,
+  repeats: 6,
 } as const;
 
 /** Twice what English takes, so that `maxTokens` is never the tighter for being estimated. */
