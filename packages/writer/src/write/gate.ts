@@ -2,7 +2,7 @@ import { namesOwnFood, withStandIns } from "@recipe-writer/core/bases";
 import { judgeIngredients, judgeLine } from "@recipe-writer/core/checks";
 import { doesWorkOf, isSameFood, supplyOf } from "@recipe-writer/core/choosing";
 import { breachesOf } from "@recipe-writer/core/diets";
-import { isTapWater } from "@recipe-writer/core/foods";
+import { findFoods, isTapWater } from "@recipe-writer/core/foods";
 import { readIngredientLine } from "@recipe-writer/core/lines";
 import { createLinker } from "@recipe-writer/core/links";
 import { inMetric } from "@recipe-writer/core/scaling";
@@ -39,9 +39,16 @@ const breachesIn = (
   });
 };
 
+/** Egg noodles are no leak of the example's eggs, nor turkey stock of its turkey. */
+const namesItself = (food: string, text: string): boolean =>
+  findFoods(text).some(
+    ({ name, shelf }) =>
+      namesOwnFood({ own: [food] }, name) && shelf === findFoods(food).at(-1)?.shelf,
+  );
+
 const leaksIn = ({ unwanted }: Brief, sheet: Sheet, { section, text }: Entry): Setback[] =>
   unwanted
-    .filter((food) => section !== "tools" && namesOwnFood({ own: [food] }, text))
+    .filter((food) => section !== "tools" && namesItself(food, text))
     .map((food) => ({
       key: `leak ${food}`,
       kept: sheet,
