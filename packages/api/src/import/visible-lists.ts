@@ -30,21 +30,18 @@ export const seeLines = (lines: PageLine[]): SeenLine[] =>
 const isSubheading = (line: SeenLine): boolean =>
   line.shape === "label" || (line.prominent && line.shape !== "measured" && line.text.length < 60);
 
+/** A list with no heading of its own may stand under a sub-heading, which the page's title is not. */
+const groupAbove = (line: SeenLine | undefined): string | undefined =>
+  line && !line.heading && isSubheading(line) && !line.path.endsWith(" h1")
+    ? line.text.replace(/:$/, "")
+    : undefined;
+
 /** Reads the list that starts at or soon after `from`: the lines laid out like its anchor. */
 export const readList = (lines: SeenLine[], from: number, rules: ListRules): VisibleList => {
   const anchor = lines.slice(from, from + REACH).find(rules.anchors);
   const list: VisibleList = { lines: [], start: from, end: from, path: anchor?.path ?? "" };
   if (!anchor) return list;
-  // A list with no heading of its own may stand under a sub-heading.
-  const above = lines[from - 1];
-  let group =
-    above &&
-    !above.heading &&
-    isSubheading(above) &&
-    !above.path.endsWith(" h1") &&
-    lines[from] === anchor
-      ? above.text.replace(/:$/, "")
-      : undefined;
+  let group = lines[from] === anchor ? groupAbove(lines[from - 1]) : undefined;
 
   for (let index = from; index < lines.length; index += 1) {
     const line = lines[index] as SeenLine;

@@ -29,6 +29,7 @@ export type Table = {
 const COLUMN_PATTERNS = Object.entries(COLUMN_NAMES).map(
   ([column, names]) => [column as Column, new RegExp(`^(?:${names})(?!\\p{L})`, "iu")] as const,
 );
+const HAS_NAME_COLUMN = new RegExp(COLUMN_NAMES.name, "i");
 /** Two spaces stand for columns that were lined up by hand. */
 const SEPARATORS = ["\t", "|", ";", ",", "  "];
 const LONGEST_HEADER = 400;
@@ -66,7 +67,7 @@ const tableOf = (row: string, separator: string): Table | undefined => {
 
 /** The table that a line is the header of, such as "Item;Qty;Unit" or "| Amount | Ingredient |". */
 export const findTable = (row: string): Table | undefined => {
-  if (row.length > LONGEST_HEADER) return undefined;
+  if (row.length > LONGEST_HEADER || !HAS_NAME_COLUMN.test(row)) return undefined;
   for (const separator of SEPARATORS) {
     const table = row.trim().includes(separator) ? tableOf(row, separator) : undefined;
     if (table) return table;

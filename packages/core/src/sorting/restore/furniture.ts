@@ -73,9 +73,11 @@ const furnitureIn = (lines: Line[]): Set<Line> => {
   const method = methodStart(lines);
   let inFooter = false;
   lines.forEach((line, at) => {
-    const [next, opensFooter] = [lines[at + 1], FOOTER.test(line.text)];
+    const [next, opensFooter] = [lines[at + 1], !line.marker && FOOTER.test(line.text)];
     const signs =
-      at > method && VALEDICTION.test(line.text.replace(/^./, (letter) => letter.toLowerCase()));
+      at > method &&
+      !line.marker &&
+      VALEDICTION.test(line.text.replace(/^./, (letter) => letter.toLowerCase()));
     const endsFooter = isHeading(line) || line.marker === "number" || /^p\.?s\b/i.test(line.text);
     inFooter = signs || (opensFooter && at > method) || (inFooter && !endsFooter);
     // "4.6" and "Scale" are furniture only above more of it.

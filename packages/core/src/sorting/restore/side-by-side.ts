@@ -10,7 +10,12 @@ const cellsOf = ({ raw }: Line, separator: string): string[] =>
 
 const separatorOf = (line: Line): string | undefined =>
   ["\t", "|", ";", ","].find((separator) => {
-    if (line.raw.length > LONGEST_HEADER || !line.raw.includes(separator)) return false;
+    if (
+      line.raw.length > LONGEST_HEADER ||
+      line.shape !== "phrase" ||
+      !line.raw.includes(separator)
+    )
+      return false;
     const parts = cellsOf(line, separator).map((cell) => readHeading(readMarks(cell).text));
     const heads = (part: string): boolean =>
       parts.some((heading) => heading?.part === part && !heading.inline);
