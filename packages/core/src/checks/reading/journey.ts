@@ -1,4 +1,4 @@
-import { does, gesturesAt, playsPart, says, tagsOf } from "../../foods";
+import { does, gesturesAt, isVagueFood, playsPart, says, tagsOf, wordsOf } from "../../foods";
 import { type Heat, isInWater } from "./heat";
 import type { Line } from "./line";
 import { doesAny, type Move } from "./moves";
@@ -69,7 +69,16 @@ export const follow = (
   let place: Place | undefined;
   let waitedBeside: Heat[] = [];
   // "The mixture" cannot mean a food that a later step is the first to bring in.
-  const entry = moves.find(({ lines }) => lines.includes(line));
+  const entry = moves.find(
+    ({ lines, tags }) =>
+      lines.includes(line) &&
+      tagsOf(tags, "food").some(
+        ({ food, normName }) =>
+          food.shelf === line.food?.shelf &&
+          !isVagueFood(normName) &&
+          (food === line.food || wordsOf(line.item.name).includes(normName)),
+      ),
+  );
   const opensAt =
     entry && doesAny(entry, "adds", "mixes", "tops", "heats") && !says(entry.text, "alreadyThere")
       ? entry.place

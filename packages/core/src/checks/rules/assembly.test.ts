@@ -14,6 +14,17 @@ test.each([
     /eggs\. Add the cooked rice/,
   ],
   [
+    "Tofu noodles",
+    "150 g egg noodles; 200 g tofu; 2 tbsp soy sauce; 1 tsp sugar; 1 tbsp oil",
+    [
+      "Boil the noodles for 4 minutes, then drain.",
+      `${WOK} Fry the tofu for 5 minutes.`,
+      "In a bowl, mix the soy sauce and sugar.",
+      "Pour the sauce over the tofu and toss for 2 minutes.",
+    ],
+    /2 minutes\. Add the cooked egg noodles/,
+  ],
+  [
     "Broccoli stir-fry",
     "300 g broccoli; 2 tbsp soy sauce; 1 tbsp honey; 1 tbsp oil",
     ["In a bowl, mix the soy sauce and honey.", `${WOK} Stir-fry the broccoli for 5 minutes.`],

@@ -104,7 +104,12 @@ const reachesBack = (move: Move, reading: Reading): boolean => {
       !verb.does.includes("mixes") &&
       !object,
   );
-  return isMade || says(move.text, "broughtTogether") || (hasNoObject && move.lines.length === 0);
+  return (
+    isMade ||
+    says(move.text, "broughtTogether") ||
+    says(move.text, "keptAside") ||
+    (hasNoObject && move.lines.length === 0)
+  );
 };
 
 /** On the hob, a forgotten part has one place: in the pan, at the end. */
@@ -131,13 +136,21 @@ const stranded = (
   },
 ];
 
+/** "The sauce" is never the noodles. They have to be drained, or tossed with everything. */
+const fetchesStarch = (move: Move): boolean =>
+  (doesAny(move, "drains") && move.lines.length === 0) ||
+  says(move.text, "broughtTogether") ||
+  says(move.text, "allOfIt");
+
 /** Noodles that are boiled late and then added, or served under something, join what was made before them. */
 const fetches = ({ moves, lines, isForStarch }: Stage, earlier: Stage, reading: Reading): boolean =>
   lines.length === 0 ||
   lines.some((line) => earlier.lines.includes(line)) ||
   moves.some(
     (move) =>
-      reachesBack(move, reading) ||
+      (earlier.isForStarch && earlier.lines.every(({ food }) => playsPart(food, "starch"))
+        ? fetchesStarch(move)
+        : reachesBack(move, reading)) ||
       (isForStarch &&
         doesAny(move, "serves", "adds", "mixes") &&
         playing(linesActedOn(move, reading), "starch").length > 0),

@@ -61,8 +61,10 @@ const isFleshServedRaw: Test = ({ risk }, { dish }) =>
   risk !== undefined && risk !== "poultry" && dishSays(dish, "rawFlesh");
 
 /** A marinade or a dough is finished before it is cooked. */
-const isCookedAnotherDay: Test = (_, { dish, heats }) =>
-  dishIs(dish, "unbaked") || (dishIs(dish, "accompaniment") && heats.length === 0);
+const isCookedAnotherDay: Test = ({ risk }, { dish, heats }) =>
+  risk && risk !== "egg"
+    ? dishIs(dish, "preparation") && heats.length === 0
+    : dishIs(dish, "unbaked");
 
 const isTinnedPulse: Test = (line, reading) =>
   playsPart(line.food, "usuallyTinned") && !isDried(line, reading);
@@ -73,6 +75,7 @@ const isLeftOver: Test = ({ food, described }) =>
 /** "Rice, to serve" is left to the cook, and flour for the board is not eaten. */
 const isBesideTheDish: Test = ({ food, item: { quantity, note = "" } }) =>
   says(note, "forTheTin") ||
+  (quantity === undefined && says(note, "servedBeside")) ||
   (playsPart(food, "starch") && (quantity === undefined || says(note, "servedBeside")));
 
 const NEEDS_NO_COOKING = [

@@ -18,6 +18,16 @@ test.each([
     "Dice the chicken. Fry the onion for 15 minutes. Serve.",
   ],
   [
+    "Chicken dip",
+    "200 g chicken breast; 100 g cream cheese",
+    "Chop the chicken and mix with the cream cheese.",
+  ],
+  [
+    "Stew",
+    "300 g stewing beef; 100 g minced mutton; 500 ml stock",
+    "Simmer the meat in the stock for 2 hours. Stir in the mutton and serve.",
+  ],
+  [
     "Potato salad",
     "400 g potatoes; 2 tbsp mayonnaise",
     "Dice the potatoes and toss with the mayonnaise.",
@@ -79,7 +89,7 @@ test.each([
   [
     "Leek pasta",
     "200 g penne; 2 leeks",
-    "Fry the leeks for 8 minutes.",
+    "Steam the leeks for 8 minutes.",
     "Toss with the penne.",
     /^Boil the penne .*10 minutes/,
   ],
@@ -93,7 +103,7 @@ test.each([
   [
     "Beans and onions",
     "200 g dried kidney beans; 1 onion",
-    "Fry the onion.",
+    "Steam the onion.",
     "Add the beans and simmer for 5 minutes.",
     /^Soak .* Boil the .*beans hard/,
   ],

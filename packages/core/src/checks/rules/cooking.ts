@@ -195,10 +195,9 @@ export const unsoakedGrains: Rule = (reading) =>
 export const overcookedFoods: Rule = ({ lines, journeyOf, moves, usesTool }) =>
   lines.flatMap((line): Finding[] => {
     const [usual = 0, most] = (line.food && mostMinutesOf(line.food)) ?? [];
-    const { heats } = journeyOf(line);
-    const spell = heats.find(
-      ({ time, times }) =>
-        most !== undefined && time !== undefined && (time.seconds * times) / 60 > most,
+    if (!most) return [];
+    const spell = journeyOf(line).heats.find(
+      ({ time, times }) => time && (time.seconds * times) / 60 > most,
     );
     const isSlow =
       usesTool("notAnOven") ||

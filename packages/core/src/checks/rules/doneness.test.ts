@@ -151,17 +151,17 @@ test.each([
   [
     "2 chicken breasts",
     "Sear the chicken for 1 minute a side, until still pink in the middle.",
-    "Sear the chicken for 7 minutes a side. Check",
+    "Sear the chicken in the oil for 7 minutes a side. Check",
   ],
   [
     "2 chicken breasts",
     "Sear the chicken for 1 minute a side; it should be still pink in the middle.",
-    "Sear the chicken for 7 minutes a side. Check",
+    "Sear the chicken in the oil for 7 minutes a side. Check",
   ],
   [
     "2 chicken breasts",
     "Sear the chicken for 1 minute a side. It should still be pink in the middle.",
-    "Sear the chicken for 7 minutes a side. Check",
+    "Sear the chicken in the oil for 7 minutes a side. Check",
   ],
   [
     "2 duck breasts",

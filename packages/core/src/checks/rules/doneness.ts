@@ -195,7 +195,7 @@ const isShownDone = ({ line, safe }: Meat, reading: Reading): boolean => {
     ({ sentence }) =>
       about.has(sentence) ||
       (says(sentence.text, "inside") &&
-        (sentence.lines.length === 0 ||
+        ((sentence.lines.length === 0 && sentence.step >= (heats[0]?.move.step ?? 0)) ||
           about.has(reading.sentences[reading.sentences.indexOf(sentence) - 1] ?? sentence))),
   );
   if (moves.flatMap(probesIn).some(({ celsius, isInside }) => isInside && celsius >= safe.celsius))

@@ -23,7 +23,7 @@ import {
 } from "./proportions";
 import { missingCooking, unrisenDough, unsetPudding } from "./stages";
 import { chatter, cutOffSteps, emptySections, loopingSteps, signOffs } from "./text";
-import { unlistedFoods } from "./unlisted";
+import { fryingWithoutFat, unlistedFoods } from "./unlisted";
 import { unpouredWater, unusedLines } from "./unused";
 
 export { isHouseholdProduct } from "./not-food";
@@ -93,5 +93,6 @@ export const ALL_RULES: Rule[] = [
     unsetPudding,
     missingCooking,
     missingOvenHeat,
+    fryingWithoutFat,
   ]),
 ];

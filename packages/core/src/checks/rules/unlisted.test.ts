@@ -216,3 +216,11 @@ describe("a line that no step uses", () => {
     expect(faults).toEqual([]);
   });
 });
+
+test("frying is given its oil, unless the food brings its own", () => {
+  expect(written("Prawns", "200 g prawns", "Stir-fry the prawns for 3 minutes.")).toMatchObject({
+    list: ["200 g prawns", "1 tbsp vegetable oil"],
+    steps: ["Stir-fry the prawns in the oil for 3 minutes."],
+  });
+  expect(written("Bacon", "4 rashers bacon", "Fry the bacon for 5 minutes.").list).toHaveLength(1);
+});

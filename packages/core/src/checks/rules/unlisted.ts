@@ -1,8 +1,8 @@
-import { isStaple, playsPart, says, usualAmountOf, wordsOf } from "../../foods";
+import { does, isStaple, isWord, playsPart, says, usualAmountOf, wordsOf } from "../../foods";
 import { formatIngredient, nameForCount } from "../../lines";
 import { createLinker, type FoodUse, findFoodUses } from "../../links";
-import type { Finding } from "../edits";
-import { isInWater, type Line, type Reading, type Rule } from "../reading";
+import { type Finding, insertAt } from "../edits";
+import { isInWater, type Line, namesPart, playing, type Reading, type Rule } from "../reading";
 import { isPudding } from "./dish";
 import {
   canBeMade,
@@ -146,4 +146,39 @@ export const unlistedFoods: Rule = (reading) => {
       };
     }),
   );
+};
+
+/** Prawns in a dry wok stick and burn. Nuts and spices are toasted in one. */
+export const fryingWithoutFat: Rule = ({ asked, lines, heats, moves }) => {
+  const hasFat = lines.some(
+    ({ food, isWater }) =>
+      playsPart(food, "fat") || playsPart(food, "fatty") || (!food && !isWater),
+  );
+  const fry = heats.find(
+    ({ method, move }) => method === "fry" && playing(move.sentence.lines, "savoury").length > 0,
+  )?.move;
+  if (
+    asked === undefined ||
+    hasFat ||
+    !fry ||
+    moves.some((move) => says(move.text, "dryPan") || namesPart(move, "fat"))
+  )
+    return [];
+  const verb = fry.tags.findIndex((tag) => does(tag, "heats"));
+  const next = fry.tags.findIndex((tag, at) => at > verb && isWord(tag, "for", "until", "over"));
+  const end =
+    fry.tags.slice(0, next < 0 ? undefined : next).findLast((tag) => !isWord(tag, "and", "then"))
+      ?.end ?? fry.end;
+  return [
+    {
+      kind: "wrong_technique",
+      message: `Step ${fry.step + 1} fries, and the ingredients have no oil.`,
+      blocking: false,
+      subject: "oil",
+      edits: [
+        { kind: "addLine", text: "1 tbsp vegetable oil" },
+        insertAt(fry.step, end, " in the oil"),
+      ],
+    },
+  ];
 };

@@ -1,4 +1,5 @@
 import { playsPart, says } from "../../foods";
+import { isOptional } from "../../lines";
 import { type Edit, type Finding, insertAt } from "../edits";
 import {
   doesAny,
@@ -65,10 +66,12 @@ export const unusedLines: Rule = (reading) => {
     reading,
     reading.lines.filter((line) => !unused.includes(line)),
   );
-  const strays = unused.filter(({ food }) => !playsPart(food, "seasoning"));
+  const strays = unused.filter(
+    ({ food, item }) => !playsPart(food, "seasoning") && !isOptional(item),
+  );
   const lacksAStage = strays.length > Math.max(2, reading.lines.length * STRAY_SHARE);
   return unused.map((line): Finding => {
-    const blocking = isCore(line) || lacksAStage;
+    const blocking = !isOptional(line.item) && (isCore(line) || lacksAStage);
     return {
       kind: "unused_ingredient",
       message: `No step uses the ${line.item.name}.`,

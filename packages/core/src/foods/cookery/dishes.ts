@@ -168,6 +168,8 @@ const DISH_KINDS = {
     mousse, meringue, pavlova, trifle, tiramisu, fudge, sorbet, ice cream, panna cotta, rice pudding, fool, posset`,
   fromThePot:
     "soup, chowder, bisque, broth, stew, curry, dal/dhal/daal/dahl, porridge, tagine, goulash, chilli, congee",
+  /** It readies a food that is cooked some other time. */
+  preparation: "marinade, rub, brine, seasoning",
   set: "mousse, cheesecake, panna cotta, jelly, posset, tiramisu, sorbet, ice cream, granita, semifreddo, fudge",
   ovenDish:
     "bake, baked, gratin, pie, lasagna/lasagne, crumble, tart, quiche, dauphinoise, moussaka, granola",

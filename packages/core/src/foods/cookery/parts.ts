@@ -62,6 +62,9 @@ const PARTS = {
   /** Drinks up what it is cooked in. */
   thirsty: "lentil, dal, split pea, oat, barley, polenta",
   drained: "pasta, potato, sweet potato",
+  /** Fries in the fat that it gives off. */
+  fatty:
+    "bacon, pancetta, guanciale, chorizo, sausage, mince, duck, pork belly, halloumi, coconut milk, coconut cream, sesame oil, chilli oil",
   setting: "gelatin, agar",
   /** Softened in hot water, and not boiled. */
   steepedGrain: "couscous, bulgur, rice noodle, glass noodle",

@@ -41,9 +41,10 @@ const WORDING = {
   withItsLeaves: "leaf and all, with/including/and the/its/their? leaf, the leaf",
   sameVessel: "same, the pan/pot/skillet/wok/bowl/saucepan/dish/oven",
   broughtTogether:
-    "toss/mix/combine/stir/serve together, combine both/all, return, reserved, alongside, on the side, assemble",
+    "toss/mix/combine/stir/serve together, combine both/all, alongside, on the side, assemble",
   variation: "replace, swap, substitute, variation",
-  alreadyThere: "cooked, browned, return, reserved, until, over the, onto the, to the",
+  alreadyThere:
+    "back, shredded, cooked, browned, return, reserved, until, over the, onto the, to the",
   putBack: "return, back, them, the slice/piece/cube/chunk/wedge/half/round/strip",
   soaked: "soak, soaked, soaking",
   risen: "rise, risen, rising, doubled, double, prove, proof, puffy, bubbly",
@@ -66,6 +67,10 @@ const WORDING = {
   theShapes: "the wedge/chunk/cube/strip/round/baton/chip/floret/ring/finger",
   drained: "drained, colander, slotted, tongs, cooking/pasta water/liquid",
   mixedIn: "add/toss/return the, stir/fold/toss/mix in the",
+  keptAside: "return, reserved",
+  allOfIt: "everything, it all, all the? ingredient",
+  dryPan:
+    "dry, non stick, nonstick, no oil/fat, without oil/fat, own fat/juice, dripping, grease, fat",
   thePieces: "the piece",
   everything: "everything, it all, ingredient, mixture, filling",
 
@@ -99,7 +104,7 @@ const WORDING = {
   pizzaOven: "pizza/wood/outdoor fired? oven",
   /** The line says what it is for, and needs no step. */
   ownUse:
-    "to serve/taste/garnish/finish/decorate/top/dust/drizzle/grease, for, optional, garnish, as needed",
+    "to serve/taste/garnish/finish/decorate/top/dust/drizzle/grease, for the/serving/garnishing/dusting/greasing/frying/cooking/topping/drizzling/brushing/dipping/sprinkling/rolling/coating/decorating/decoration, garnish, as needed",
 
   // Keeping
   cold: "fridge, refrigerator, refrigerate, refrigerated, chill, chilled, freezer, freeze, frozen, on ice",
