@@ -1,4 +1,4 @@
 export type { DishContext, Fault, FaultKind } from "./fault";
 export { judgeIngredients, judgeLine, type LineVerdict, type WrittenLine } from "./judge-line";
 export { isHouseholdProduct } from "./rules";
-export { addDonenessCues, findFaults, mendBody, settle } from "./settle";
+export { findFaults, mendBody, settle } from "./settle";

@@ -54,10 +54,3 @@ export const settle = (
   const body = mendBody(written, newId, context);
   return { body, faults: findFaults(body, context) };
 };
-
-export const addDonenessCues = (body: RecipeBody, faults: Fault[]): RecipeBody =>
-  mendBody(body, () => "", {
-    only: ({ kind, subject }) =>
-      kind === "undercooked_meat" &&
-      faults.some((fault) => fault.kind === kind && fault.subject === subject),
-  });

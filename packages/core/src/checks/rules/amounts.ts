@@ -202,3 +202,33 @@ export const repeatedLines: Rule = ({ lines, sentences }) => {
     ];
   });
 };
+
+/** "3 tbsp milk" and, further down, "125 ml milk", where the steps have one "the milk". */
+export const secondAmounts: Rule = ({ asked, lines, moves }) =>
+  lines.flatMap((line, at): Finding[] => {
+    const { item } = line;
+    const isTwin = ({ item: other }: Line): boolean =>
+      other.name === item.name &&
+      other.group === item.group &&
+      !other.note &&
+      other.quantity !== undefined;
+    if (
+      asked === undefined ||
+      item.note ||
+      !item.quantity ||
+      !lines.slice(0, Math.max(0, at - 1)).some(isTwin)
+    )
+      return [];
+    const [use, ...more] = moves.filter((move) => move.lines.includes(line));
+    if (!use || more.length > 0 || tagsOf(use.tags, "amount").length > 0) return [];
+    const message = `The ${item.name} is listed twice.`;
+    return [
+      {
+        kind: "repeated_ingredient",
+        message,
+        blocking: false,
+        subject: item.name,
+        edits: [{ kind: "dropLine", item }],
+      },
+    ];
+  });

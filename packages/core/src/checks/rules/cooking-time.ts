@@ -51,11 +51,13 @@ export const isDried = (line: Line, { journeyOf }: Reading): boolean =>
 type Test = (line: Line, reading: Reading) => boolean;
 
 /** A yolk in a mayonnaise, or an egg that hot pasta cooks. */
-const isEggLeftRaw: Test = ({ risk, food }, { dish, sides, lines }) =>
-  risk === "egg" &&
+const isEggLeftRaw: Test = (line, { dish, sides, journeyOf }) =>
+  line.risk === "egg" &&
   (dishSays(`${dish} ${sides}`, "rawEgg") ||
-    food?.wholes.length !== 0 ||
-    playing(lines, "starch").length > 0);
+    line.food?.wholes.length !== 0 ||
+    journeyOf(line).named.some(
+      (move) => doesAny(move, "adds", "mixes") && playing(move.lines, "starch").length > 0,
+    ));
 
 const isFleshServedRaw: Test = ({ risk }, { dish }) =>
   risk !== undefined && risk !== "poultry" && dishSays(dish, "rawFlesh");

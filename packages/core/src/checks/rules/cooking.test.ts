@@ -28,6 +28,11 @@ test.each([
     "Simmer the meat in the stock for 2 hours. Stir in the mutton and serve.",
   ],
   [
+    "Noodles",
+    "150 g egg noodles; 2 eggs, beaten (optional)",
+    "Boil the noodles for 4 minutes and drain. If desired, add the beaten eggs on top.",
+  ],
+  [
     "Potato salad",
     "400 g potatoes; 2 tbsp mayonnaise",
     "Dice the potatoes and toss with the mayonnaise.",

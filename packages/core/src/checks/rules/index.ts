@@ -1,5 +1,5 @@
 import type { Rule } from "../reading";
-import { overSeasoned, repeatedLines, unlikelyAmounts } from "./amounts";
+import { overSeasoned, repeatedLines, secondAmounts, unlikelyAmounts } from "./amounts";
 import { forgottenMeat, neverAdded, servedTwice, strandedFoods } from "./assembly";
 import {
   beansOfNoState,
@@ -21,7 +21,7 @@ import {
   runnyBatter,
   unsweetened,
 } from "./proportions";
-import { missingCooking, unrisenDough, unsetPudding } from "./stages";
+import { icedRaw, missingCooking, unrisenDough, unsetPudding } from "./stages";
 import { chatter, cutOffSteps, emptySections, loopingSteps, signOffs } from "./text";
 import { fryingWithoutFat, unlistedFoods } from "./unlisted";
 import { unpouredWater, unusedLines } from "./unused";
@@ -74,6 +74,7 @@ export const ALL_RULES: Rule[] = [
     rawMarinade,
     rawRemainder,
     ...LIST_RULES,
+    secondAmounts,
     unusedLines,
     unpouredWater,
     overSeasoned,
@@ -91,6 +92,7 @@ export const ALL_RULES: Rule[] = [
     servedTwice,
     unrisenDough,
     unsetPudding,
+    icedRaw,
     missingCooking,
     missingOvenHeat,
     fryingWithoutFat,

@@ -66,3 +66,14 @@ export const missingCooking: Rule = (reading) => {
     blocking: minutes < leastMinutes * UNDERDONE,
   });
 };
+
+/** A drizzle or an icing goes on a cake that has been baked. */
+export const icedRaw: Rule = ({ dish, lines, moves, heats }) => {
+  const bake = heats.find(({ method, time }) => method === "oven" && time)?.move;
+  const iced = moves.find((move) => says(move.text, "iced"));
+  return bake && iced && iced.place < bake.place && isFloury(lines)
+    ? lacking("baking", `Bake ${dish} before anything is put over it.`, {
+        fromStep: Math.max(0, iced.step - 1),
+      })
+    : [];
+};

@@ -132,3 +132,17 @@ test.each(["Bake at 180°C.", "Bake at 180°C for 2 hours."])(
     expect(steps[1]).toMatch(/^Bake at 180°C for (about )?[12]\d minutes\.$/);
   },
 );
+
+test("a cake is baked before it is drizzled, and has one amount of milk", () => {
+  const list =
+    "200 g self-raising flour; 3 tbsp milk; 150 g butter; 150 g sugar; 3 eggs; 125 ml milk; 1 lemon";
+  const got = written(
+    "Lemon cake",
+    list,
+    "Beat the flour, butter, sugar, eggs and milk.",
+    "Squeeze the lemon. Drizzle over the cake.",
+    "Bake at 180°C for 45 minutes.",
+  );
+  expect(got.refusals).toEqual(["wrong_technique"]);
+  expect(got.list).not.toContain("125 ml milk");
+});

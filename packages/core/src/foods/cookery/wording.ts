@@ -71,6 +71,7 @@ const WORDING = {
   allOfIt: "everything, it all, all the? ingredient",
   dryPan:
     "dry, non stick, nonstick, no oil/fat, without oil/fat, own fat/juice, dripping, grease, fat",
+  iced: "drizzle/spread/pour/spoon it/the? drizzle/icing/frosting/glaze? over/on the cake, ice/frost the cake/cupcake",
   thePieces: "the piece",
   everything: "everything, it all, ingredient, mixture, filling",
 
