@@ -1,31 +1,26 @@
 import type { KitchenItem } from "@recipe-writer/core/inventory";
-import { Text, useAfterPaint } from "@recipe-writer/ui";
+import type { UnitSystem } from "@recipe-writer/core/schemas";
+import { useAfterPaint } from "@recipe-writer/ui";
 import { FlashList } from "@shopify/flash-list";
 import { useAtomValue } from "jotai";
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import { settingsAtom } from "../../atoms/settings";
+import { FirstRows, ShelfHeading } from "./first-rows";
 import { ItemRow } from "./item-row";
 import { isHeading, KITCHEN_LIST_PROPS, type KitchenRow } from "./kitchen-rows";
 import { SlidingRow, useSwipeToDelete } from "./swipe-to-delete";
 
 type ItemListProps = { rows: KitchenRow[]; now: number; onEdit: (item: KitchenItem) => void };
 
-export const ItemList = ({ rows, now, onEdit }: ItemListProps): ReactElement | null => {
-  const { units } = useAtomValue(settingsAtom);
+type RowsProps = ItemListProps & { units: UnitSystem; onLoad: () => void };
+
+const Rows = ({ rows, units, now, onEdit, onLoad }: RowsProps): ReactElement => {
   const { gesture, offset, draggedId, touch } = useSwipeToDelete();
-  // The screen opens first: a list measures its rows, which React cannot pause.
-  if (!useAfterPaint()) return null;
 
   const renderItem = ({ item: row }: { item: KitchenRow }): ReactElement => {
-    if (isHeading(row)) {
-      return (
-        <Text variant="heading" className="px-4 pt-4 pb-1">
-          {`${row.title} (${row.count})`}
-        </Text>
-      );
-    }
+    if (isHeading(row)) return <ShelfHeading title={row.title} count={row.count} />;
     const isDragged = row.id === draggedId;
     const shown = (
       <ItemRow item={row} units={units} now={now} isDragged={isDragged} onEdit={onEdit} />
@@ -45,8 +40,22 @@ export const ItemList = ({ rows, now, onEdit }: ItemListProps): ReactElement | n
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <View collapsable={false} className="flex-1">
-        <FlashList {...KITCHEN_LIST_PROPS} data={rows} renderItem={renderItem} />
+        <FlashList {...KITCHEN_LIST_PROPS} data={rows} renderItem={renderItem} onLoad={onLoad} />
       </View>
     </GestureDetector>
+  );
+};
+
+export const ItemList = ({ rows, now, onEdit }: ItemListProps): ReactElement => {
+  const { units } = useAtomValue(settingsAtom);
+  const isPainted = useAfterPaint();
+  const [isLoaded, setLoaded] = useState(false);
+  return (
+    <View className="flex-1">
+      {isPainted && (
+        <Rows rows={rows} units={units} now={now} onEdit={onEdit} onLoad={() => setLoaded(true)} />
+      )}
+      {!isLoaded && <FirstRows rows={rows} units={units} now={now} />}
+    </View>
   );
 };

@@ -7,7 +7,15 @@ import {
   tallyOf,
   tallyText,
 } from "@recipe-writer/core/to-buy";
-import { Button, EmptyState, IconButton, Notice, Spinner, Text } from "@recipe-writer/ui";
+import {
+  Button,
+  EmptyState,
+  IconButton,
+  Notice,
+  Spinner,
+  Text,
+  useAfterPaint,
+} from "@recipe-writer/ui";
 import { Refrigerator, ShoppingCart } from "@recipe-writer/ui/icons";
 import { router } from "expo-router";
 import { useAtomValue } from "jotai";
@@ -39,6 +47,8 @@ const EmptyList = (): ReactElement => (
 export const ShoppingScreen = (): ReactElement => {
   const { units } = useAtomValue(settingsAtom);
   const { recipes, unread, isLoading } = useListedRecipes(useAtomValue(shoppingListAtom).recipes);
+  // The screen opens first: a list measures its rows, which React cannot pause.
+  const isPainted = useAfterPaint();
   const shoppingAtom = useMemo(() => shoppingAtomFor(recipes), [recipes]);
   const shopping = useAtomValue(shoppingAtom);
   const { list, rows, ticks } = shopping;
@@ -114,22 +124,24 @@ export const ShoppingScreen = (): ReactElement => {
               onPress={finish}
             />
           </View>
-          <AisleList
-            header={header}
-            sections={sections}
-            covered={coveredRows(
-              rows,
-              sections.flatMap(({ lines }) => lines),
-            )}
-            unfolded={unfolded}
-            onFold={setUnfolded}
-            held={held}
-            list={list}
-            recipes={recipes}
-            units={units}
-            onTick={onTick}
-            onReply={holdRows}
-          />
+          {isPainted && (
+            <AisleList
+              header={header}
+              sections={sections}
+              covered={coveredRows(
+                rows,
+                sections.flatMap(({ lines }) => lines),
+              )}
+              unfolded={unfolded}
+              onFold={setUnfolded}
+              held={held}
+              list={list}
+              recipes={recipes}
+              units={units}
+              onTick={onTick}
+              onReply={holdRows}
+            />
+          )}
         </>
       )}
     </Page>

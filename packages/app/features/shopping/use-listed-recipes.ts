@@ -1,8 +1,11 @@
 import type { Recipe } from "@recipe-writer/core/schemas";
 import { type Listed, removeRecipes } from "@recipe-writer/core/shopping";
 import { type UseQueryResult, useQueries } from "@tanstack/react-query";
+import { useFocusEffect } from "expo-router";
 import { useEffect } from "react";
-import { changeList } from "../../atoms/shopping-list";
+import { queryClient } from "../../atoms/query-client";
+import { changeList, shoppingListAtom } from "../../atoms/shopping-list";
+import { appStore } from "../../atoms/store";
 import { RecipeGone, recipeQuery } from "../../library";
 
 export type ListedRecipes = {
@@ -21,13 +24,17 @@ const readingOf = ({ data, error }: UseQueryResult<Recipe>): Reading => {
 
 const combine = (results: UseQueryResult<Recipe>[]): Reading[] => results.map(readingOf);
 
+const rereadRecipes = (): void => {
+  for (const { id } of appStore.get(shoppingListAtom).recipes) {
+    queryClient.invalidateQueries({ queryKey: recipeQuery(id).queryKey }, { cancelRefetch: false });
+  }
+};
+
 /** The listed recipes as their files have them now. One that was deleted leaves the list. */
 export const useListedRecipes = (listed: Listed[]): ListedRecipes => {
-  const readings = useQueries({
-    // A recipe that was read a moment ago may have been deleted since.
-    queries: listed.map(({ id }) => ({ ...recipeQuery(id), refetchOnMount: "always" as const })),
-    combine,
-  });
+  const readings = useQueries({ queries: listed.map(({ id }) => recipeQuery(id)), combine });
+  // A recipe that was read a moment ago may have been deleted since, also from a screen above this one.
+  useFocusEffect(rereadRecipes);
   const gone = listed.filter((_, at) => readings[at] === "gone");
   useEffect(() => {
     if (gone.length > 0)

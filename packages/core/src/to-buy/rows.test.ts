@@ -106,6 +106,8 @@ describe("another name for the same thing, or a plain part", () => {
     ["1 tsp ground turmeric", "turmeric"],
     ["1 tsp oregano", "dried oregano"],
     ["200 g all-purpose flour", "flour"],
+    ["1 tsp ground black pepper", "pepper"],
+    ["400 g tinned tomatoes", "chopped tomatoes"],
     ["3 egg yolks", "6 eggs"],
     ["500 ml chicken stock", "chicken stock cubes"],
     ["200 g peas", "peas (in the freezer)"],
@@ -121,6 +123,8 @@ describe("another name for the same thing, or a plain part", () => {
     ["100 ml double cream", "cream"],
     ["500 ml orange juice", "oranges"],
     ["2 tuna steaks", "tuna"],
+    ["2 ears corn", "tinned sweetcorn"],
+    ["2 cups carrot tops", "carrots"],
     ["100 g cheddar", "grated cheddar cheese"],
   ])("%s beside %s asks", (need, have) => {
     expect(verdictOn(need, [have])).toBe("ask");

@@ -2,7 +2,7 @@ import { findUnit } from "../../units";
 import { isRaw } from "../alternatives";
 import { isAnimal } from "../attributes/risk";
 import { describeName } from "../describe";
-import { FORMS } from "../norm-name";
+import { FORMS, normName } from "../norm-name";
 import { wordSet } from "../word-set";
 import { wordsOf } from "../words";
 
@@ -62,7 +62,11 @@ export const formHeld = (name: string, unit?: string, note = ""): string => {
     (word) => !HARMLESS.has(word) && !/\d/.test(word) && !findUnit(word),
   );
   const named = wordsOf(name).filter(
-    (word) => FORMS.has(word) || RULED_OUT_BY.has(word) || word === "old",
+    // The "chopped" of chopped tomatoes names the product, and stays in `normName`.
+    (word) =>
+      (FORMS.has(word) && !normName(name).includes(word)) ||
+      RULED_OUT_BY.has(word) ||
+      word === "old",
   );
   return [...new Set([...named, ...unitForm(name, unit), ...noted].map(asForm))].sort().join(" ");
 };
