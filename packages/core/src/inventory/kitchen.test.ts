@@ -19,6 +19,7 @@ import {
   restoreItem,
   searchItems,
   takeBack,
+  untick,
 } from "./index";
 
 const shown = ({ items }: Kitchen) => items.map((item) => itemText(item));
@@ -132,4 +133,18 @@ test("a kitchen stored as version 1 opens, with its keys renewed by today's rule
     "have",
     "have",
   ]);
+});
+
+test("stored ticks open, and can be undone", () => {
+  const stored = readFileSync(new URL("fixtures/kitchen-v1-ticked.json", import.meta.url), "utf8");
+  const kitchen = kitchenSchema.parse(JSON.parse(stored).value);
+  expect(shown(kitchen)).toEqual(["eggs (6)", "cumin"]);
+  expect(
+    shown(
+      untick(
+        kitchen,
+        kitchen.ticks.map(({ id }) => id),
+      ),
+    ),
+  ).toEqual(["eggs (2)"]);
 });
