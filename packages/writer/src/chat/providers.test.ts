@@ -8,7 +8,8 @@ import { PROVIDERS } from "./providers";
 import { readLines } from "./read-lines";
 import { testKey } from "./test-key";
 
-// Each reply has the fields that its provider's documentation or source gives, with our own words.
+// OpenRouter's replies follow its docs, OpenAI's its SDK's types, and Ollama's and llama.cpp's their
+// source. Anthropic's and Gemini's follow public captures, and have not been held against their docs.
 
 const servers = [];
 afterEach(() => {
