@@ -60,7 +60,9 @@ export const outlineOf = (plan: DishPlan, example: RecipeLines, units: UnitSyste
       afterOwn = Math.max(1, madeWith.length);
     } else if (line) {
       const food = take((one) => doesWorkOf(one, line.name));
-      madeWith.push(food?.name ?? supplyOf(line.name, kitchen)?.name ?? line.name);
+      const amount =
+        food && line.unit && !takesPlaceOf(food, line.name) ? `${formatAmount(line)} ` : "";
+      madeWith.push(amount + (food?.name ?? supplyOf(line.name, kitchen)?.name ?? line.name));
     }
   }
 
