@@ -83,6 +83,8 @@ describe("a step", () => {
     ["Flip the pancakes, and toast the seeds.", []],
     ["Rub until it resembles fine breadcrumbs, then cream the mixture.", []],
     ["Use a cookie scoop, and cool before icing.", []],
+    ["Place cookies on a lined baking sheet.", []],
+    ["Crumble some cookies on top.", ["cookies"]],
     ["Melt the butter.", ["butter"]],
     ["Butter the tin.", ["Butter"]],
     ["Pour into the buttered tin.", ["buttered"]],

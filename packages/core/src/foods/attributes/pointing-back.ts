@@ -5,9 +5,14 @@ import { namesIn } from "./attribute";
 import type { Part } from "./contents";
 import { knownAs } from "./lexicon";
 import { makeupOf, partNamed } from "./makeup";
-import { isAmong, isNumber, joinedBefore, type Word } from "./phrase-words";
+import { isAmong, isNumber, joinedAt, joinedBefore, type Word } from "./phrase-words";
 import type { Sighting } from "./sightings";
-import { ALWAYS_MADE_HERE, NEVER_ON_TRUST, NEVER_SHORTENED } from "./tables/context-words";
+import {
+  ALWAYS_MADE_HERE,
+  NEVER_ON_TRUST,
+  NEVER_SHORTENED,
+  SHAPED_HERE,
+} from "./tables/context-words";
 
 const POINTERS = wordSet("the each your this these those remaining");
 const POINTER_REACH = 3;
@@ -23,9 +28,18 @@ const isPointedAt = (from: number, words: Word[]): boolean => {
 
 const BOUGHT_WORDS = wordSet("some with bought made ready");
 
+const TRAY_REACH = 7;
+
+/** "Place cookies on a lined baking sheet." */
+const isSetOnATray = (at: number, words: Word[]): boolean =>
+  isAmong(words[at], SHAPED_HERE) &&
+  /^on(?:to)?$/.test(joinedAt(words, at + 1)?.plain ?? "") &&
+  words.slice(at + 2, at + 2 + TRAY_REACH).some(({ key }) => key === "baking" || key === "tray");
+
 export const isMadeHere = ({ known, from, to }: Sighting, words: Word[]): boolean => {
   const last = words[to]?.single ?? "";
   if (NEVER_ON_TRUST.some((part) => makeupOf(known).parts.has(part))) return false;
+  if (from === to && isSetOnATray(to, words)) return true;
   const isBought = isAmong(words[from - 1], BOUGHT_WORDS) || isNumber(words[from - 2]);
   if (known.isDish)
     return (from === to && ALWAYS_MADE_HERE.has(last) && !isBought) || isPointedAt(from, words);

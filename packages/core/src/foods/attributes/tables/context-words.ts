@@ -82,3 +82,6 @@ export const TELLING_ENDINGS = "fish nut wurst bread milk cheese flour noodle sa
 /** An unknown word that holds one of these anywhere has it: "almondy", "hazelnutella". */
 export const TELLING_WORDS = `almond walnut hazelnut pistachio cashew peanut pecan macadamia sesame
   prawn shrimp lobster`.split(/\s+/);
+
+/** Nobody puts bought ones on a tray, as they might buns or meatballs. */
+export const SHAPED_HERE = wordSet("cookies biscuits");
