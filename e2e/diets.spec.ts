@@ -65,7 +65,12 @@ test("We don't eat keeps diets, allergens and named foods, and flags a recipe", 
   await expect(page.getByRole("checkbox", { name: /pesto.*Has nuts/ })).toBeVisible();
 });
 
-test("a household size and the rules in force travel with a request", async ({ page }) => {
+test("a household size and the rules in force travel with a request", async ({ page, model }) => {
+  const kinds = ["Pea", "Carrot", "Leek", "Ginger", "Sesame"];
+  model.queue(
+    "suggest",
+    kinds.map((kind, at) => `${at + 1}. ${kind} fried rice: In one pan.`).join("\n"),
+  );
   await page.goto("/settings");
   await chip(page, "Sesame").click();
   for (let tap = 0; tap < 3; tap++) await button(page, "More people").click();
@@ -97,7 +102,7 @@ test("the Change sheet flags an unchanged line, and shows its diff in the cook's
   await button(page, "Send").click();
 
   const sheet = page.getByRole("dialog");
-  await expect(sheet.getByRole("listitem", { name: "Added: 1 lb cucumber" })).toBeVisible();
+  await expect(sheet.getByRole("listitem", { name: "Added: 16 oz cucumber" })).toBeVisible();
   await expect(sheet.getByRole("list", { name: "Still has what you don't eat" })).toHaveText(
     /2 tbsp pesto\s*Has nuts$/,
   );
