@@ -63,23 +63,33 @@ test("what tonight: tiles count what is to buy, and the Library filters, sorts a
   );
   await page.goto("/");
   const tiles = page.getByRole("button", { name: /Serves 2/ });
+  // The list reuses its tiles, so their order in the page is not their order on screen.
+  const inReadingOrder = () =>
+    tiles.evaluateAll((all) =>
+      all
+        .map((tile) => ({ box: tile.getBoundingClientRect(), text: tile.textContent }))
+        .sort((a, b) => a.box.top - b.box.top || a.box.left - b.box.left)
+        .map(({ text }) => text),
+    );
+  const expectTiles = (...texts: RegExp[]) =>
+    expect.poll(inReadingOrder).toEqual(texts.map((text) => expect.stringMatching(text)));
   const toggle = (name: string) => page.getByRole("checkbox", { name }).click();
-  await expect(tiles).toHaveText([/Roast.*1 to buy/, /Pilaf.*Didn't work/, /Dal.*Worked/]);
+  await expectTiles(/Roast.*1 to buy/, /Pilaf.*Didn't work/, /Dal.*Worked/);
 
   await toggle("Can cook now");
-  await expect(tiles).toHaveText([/Pilaf/, /Dal/]);
+  await expectTiles(/Pilaf/, /Dal/);
   await toggle("Worked");
-  await expect(tiles).toHaveText([/Dal/]);
+  await expectTiles(/Dal/);
   await toggle("Worked");
   await toggle("Can cook now");
 
   await page.getByRole("button", { name: "Sort" }).click();
   await page.getByRole("radio", { name: "Fewest to buy" }).click();
-  await expect(tiles).toHaveText([/Pilaf/, /Dal/, /Roast/]);
+  await expectTiles(/Pilaf/, /Dal/, /Roast/);
   await page.getByRole("radio", { name: "Last cooked" }).click();
-  await expect(tiles).toHaveText([/Dal/, /Pilaf/, /Roast/]);
+  await expectTiles(/Dal/, /Pilaf/, /Roast/);
   await page.getByLabel("Search recipes").fill("lemons");
-  await expect(tiles).toHaveText([/Dal/]);
+  await expectTiles(/Dal/);
 });
 
 test("a covered Library is out of the keyboard's reach, and keeps its place", async ({ page }) => {

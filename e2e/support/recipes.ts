@@ -59,7 +59,7 @@ export const storedRecipes = async (page: Page) =>
 export const openRecipe = async (page: Page, recipe: Recipe) => {
   await seedRecipes(page, recipe);
   await page.goto(`/recipe/${recipe.id}`);
-  await page.getByRole("heading", { name: recipe.title }).waitFor();
+  await page.getByRole("heading", { name: recipe.title, level: 2 }).waitFor();
 };
 
 /** Makes every file write fail, as on a full disk, until called with false. */

@@ -1,7 +1,7 @@
 import { IconButton, SearchField, Segments, ToggleChip } from "@recipe-writer/ui";
 import { ArrowUpDown, BadgeCheck, CookingPot, ThumbsUp } from "@recipe-writer/ui/icons";
 import { type ReactElement, useState } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import type { Browsing, Filter } from "./browsing";
 
 const FILTERS = [
@@ -9,6 +9,9 @@ const FILTERS = [
   { filter: "worked", label: "Worked", icon: ThumbsUp },
   { filter: "tested", label: "Tested", icon: BadgeCheck },
 ] as const;
+
+/** On a narrower phone the chips share one row only without their icons. */
+const ICONS_WIDTH = 360;
 
 const ORDERS = [
   { value: "newest", label: "Newest" },
@@ -46,6 +49,7 @@ export const SearchAndSort = ({
       />
       {isSorting && (
         <Segments
+          compact
           label="Sort by"
           options={ORDERS}
           value={order}
@@ -57,15 +61,17 @@ export const SearchAndSort = ({
 };
 
 export const FilterChips = ({ filters, onChange }: Controls<"filters">): ReactElement => {
+  const hasIcons = useWindowDimensions().width >= ICONS_WIDTH;
   const toggle = (filter: Filter, isOn: boolean): void =>
     onChange({ filters: isOn ? [...filters, filter] : filters.filter((one) => one !== filter) });
 
   return (
     <View role="group" aria-label="Show only" className="flex-row flex-wrap gap-1 px-1.5">
-      {FILTERS.map(({ filter, ...chip }) => (
+      {FILTERS.map(({ filter, label, icon }) => (
         <ToggleChip
           key={filter}
-          {...chip}
+          label={label}
+          icon={hasIcons || filters.includes(filter) ? icon : undefined}
           checked={filters.includes(filter)}
           onChange={(isOn) => toggle(filter, isOn)}
         />
