@@ -42,7 +42,7 @@ const isHeating = (tag: Tag, at: number, tags: Tag[]): tag is VerbTag =>
   );
 
 /** Heat that no verb names: "into the oven for an hour", "stir over low heat", "until cooked through". */
-const impliedMethod = (move: Move): HeatMethod | undefined => {
+const impliedMethod = (move: Move, isHot: boolean): HeatMethod | undefined => {
   if (
     doesAny(move, "readies", "cools") ||
     says(move.text, "offTheHeat") ||
@@ -53,7 +53,7 @@ const impliedMethod = (move: Move): HeatMethod | undefined => {
   const isTimed = tagsOf(move.tags, "time").length > 0 || says(move.text, "reading");
   return (namesPart(move, "cooker") && isTimed) ||
     says(move.text, "onTheHeat") ||
-    says(move.text, "done")
+    (isHot && says(move.text, "done"))
     ? "any"
     : undefined;
 };
@@ -81,7 +81,7 @@ export const readHeats = (moves: Move[]): Map<Move, Heat> => {
     const verb = verbs.find((each) => cooks(each.verb)) ?? verbs[0];
     if (verb?.object?.kind === "tool" && !cooks(verb.verb)) continue;
     const carried = last && goesOn(move, last) ? last.method : undefined;
-    const said = verb?.verb.method ?? impliedMethod(move) ?? carried;
+    const said = verb?.verb.method ?? impliedMethod(move, heats.size > 0) ?? carried;
     if (!said) continue;
     const isAgain = move.lines.length === 0 && last !== undefined && last.method !== "warm";
     const method =

@@ -6,12 +6,13 @@ import {
   cutOf,
   dishIs,
   dishSays,
+  findFoods,
   playsPart,
   ROASTING_MINUTES_PER_KG,
   SAFE_HEATS,
   says,
 } from "../../foods";
-import { doesAny, isInWater, type Line, playing, type Reading } from "../reading";
+import { doesAny, isInWater, type Line, type Move, playing, type Reading } from "../reading";
 
 /** Sold whole, a bird is at least this heavy. */
 const WHOLE_BIRD_GRAMS = 1200;
@@ -50,14 +51,28 @@ export const isDried = (line: Line, { journeyOf }: Reading): boolean =>
 
 type Test = (line: Line, reading: Reading) => boolean;
 
-/** A yolk in a mayonnaise, or an egg that hot pasta cooks. */
-const isEggLeftRaw: Test = (line, { dish, sides, journeyOf }) =>
-  line.risk === "egg" &&
-  (dishSays(`${dish} ${sides}`, "rawEgg") ||
+/** A yolk in a mayonnaise, or an egg that hot pasta or a boiling pot cooks. "Egg mayonnaise" is neither. */
+const isEggLeftRaw: Test = (line, { dish, sides, heats, moves, journeyOf }) => {
+  if (line.risk !== "egg") return false;
+  const isNamesake = findFoods(dish).some(({ food }) => playsPart(food, "egg"));
+  const meetsHeat = (move: Move): boolean => {
+    const pot = heats.findLast((heat) => heat.move.place < move.place);
+    const isBoiling =
+      pot !== undefined &&
+      isInWater(pot) &&
+      !moves
+        .slice(pot.move.place, move.place)
+        .some((each) => doesAny(each, "drains", "removes", "cools"));
+    return (
+      doesAny(move, "adds", "mixes") && (playing(move.lines, "starch").length > 0 || isBoiling)
+    );
+  };
+  return (
+    (dishSays(`${dish} ${sides}`, "rawEgg") && !isNamesake) ||
     line.food?.wholes.length !== 0 ||
-    journeyOf(line).named.some(
-      (move) => doesAny(move, "adds", "mixes") && playing(move.lines, "starch").length > 0,
-    ));
+    journeyOf(line).named.some(meetsHeat)
+  );
+};
 
 const isFleshServedRaw: Test = ({ risk }, { dish }) =>
   risk !== undefined && risk !== "poultry" && dishSays(dish, "rawFlesh");

@@ -33,6 +33,11 @@ test.each([
     "Boil the noodles for 4 minutes and drain. If desired, add the beaten eggs on top.",
   ],
   [
+    "Egg mayonnaise",
+    "2 eggs; 50 g mayonnaise",
+    "Beat the eggs until fully cooked. Stir in the mayonnaise.",
+  ],
+  [
     "Potato salad",
     "400 g potatoes; 2 tbsp mayonnaise",
     "Dice the potatoes and toss with the mayonnaise.",

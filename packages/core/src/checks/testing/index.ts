@@ -5,7 +5,7 @@ import { bodyFrom } from "../../sorting/testing";
 import { type Fault, type FaultKind, findFaults, mendBody } from "..";
 import { replay } from "./replay";
 
-export { gradeOf, replay } from "./replay";
+export { replay } from "./replay";
 
 /** For two, from a list that is parted by semicolons. */
 export const recipe = (list: string, ...steps: string[]): RecipeBody => ({

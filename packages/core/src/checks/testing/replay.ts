@@ -4,7 +4,7 @@ import type { RecipeBody } from "../../schemas";
 import { relink } from "../../sorting";
 import { type Fault, judgeIngredients, judgeLine, settle } from "..";
 
-export type Outcome = { body: RecipeBody; faults: Fault[] };
+type Outcome = { body: RecipeBody; faults: Fault[] };
 
 const listed = (text: string, group?: string): RecipeBody["ingredients"] =>
   readIngredientLine(text).map((fields) => ({ id: randomUUID(), ...fields, group }));
@@ -36,9 +36,4 @@ export const replay = (written: RecipeBody): Outcome => {
   const settled = settle(relink(body), context, randomUUID);
   const isNew = ({ message }: Fault): boolean => faults.every((fault) => fault.message !== message);
   return { body: settled.body, faults: [...faults, ...settled.faults.filter(isNew)] };
-};
-
-export const gradeOf = ({ faults }: Outcome): "sound" | "repair" | "refuse" => {
-  if (faults.some(({ blocking }) => blocking)) return "refuse";
-  return faults.length > 0 ? "repair" : "sound";
 };

@@ -72,6 +72,7 @@ const WORDING = {
   dryPan:
     "dry, non stick, nonstick, no oil/fat, without oil/fat, own fat/juice, dripping, grease, fat",
   iced: "drizzle/spread/pour/spoon it/the? drizzle/icing/frosting/glaze? over/on the cake, ice/frost the cake/cupcake",
+
   thePieces: "the piece",
   everything: "everything, it all, ingredient, mixture, filling",
 
