@@ -6,7 +6,7 @@ import type { RecipeLines } from "../sorting";
 import { formatAmount, roundQuantity } from "../units";
 import type { DishPlan } from "./plan-dish";
 import { type Provision, provisionNamed } from "./provisions";
-import { doesWorkOf, supplyOf, takesPlaceOf } from "./supplies";
+import { doesWorkOf, nameAtHome, supplyOf, takesPlaceOf } from "./supplies";
 
 const WEIGHTS = ["g", "kg", "oz", "lb"];
 
@@ -62,7 +62,7 @@ export const outlineOf = (plan: DishPlan, example: RecipeLines, units: UnitSyste
       const food = take((one) => doesWorkOf(one, line.name));
       const amount =
         food && line.unit && !takesPlaceOf(food, line.name) ? `${formatAmount(line)} ` : "";
-      madeWith.push(amount + (food?.name ?? supplyOf(line.name, kitchen)?.name ?? line.name));
+      madeWith.push(amount + (food?.name ?? nameAtHome(line.name, kitchen)));
     }
   }
 

@@ -39,3 +39,13 @@ export const doesWorkOf = (one: Provision, name: string): boolean => {
   const [own, other] = [one.food, describeName(name).food].map((food) => food && workOf(food));
   return takesPlaceOf(one, name) || (own !== undefined && own === other);
 };
+
+/** A base's food by the cook's name for it. Chicken stock cubes give chicken stock, and are not listed beside it. */
+export const nameAtHome = (name: string, provisions: readonly Provision[]): string => {
+  const [needed, owned] = [describeName(name).food, supplyOf(name, provisions)];
+  const alike = needed
+    ? [needed, ...[needed, ...needed.parents].flatMap(({ kinds }) => kinds)]
+    : [];
+  const product = alike.find(({ wholes }) => owned?.food && wholes.includes(owned.food));
+  return product?.names[0] ?? owned?.name ?? name;
+};

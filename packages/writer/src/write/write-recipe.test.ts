@@ -2,6 +2,7 @@ import { findFaults } from "@recipe-writer/core/checks";
 import { formatIngredient } from "@recipe-writer/core/lines";
 import { collect, newId, signal, textAfter } from "../testing/harness";
 import { useScriptedModel } from "../testing/use-scripted-model";
+import { questionFor } from "./prompt";
 import { writeRecipe } from "./write-recipe";
 import { bodyFromWritten } from "./written-body";
 
@@ -171,6 +172,11 @@ describe("what the model is shown", () => {
     expect(example).toMatch(/^Serves 3\nIngredients:\n- 6 eggs/);
     expect(body.servings).toBe(3);
     expect(lines(body)[0]).toBe("6 eggs");
+  });
+
+  test("names the stock that the cook's cubes make, and not both", async () => {
+    const request = { title: "Leek soup", inventory: ["chicken stock cubes"] };
+    expect(questionFor(request).at(-1).content).toContain("700 g leek, chicken stock, salt");
   });
 
   test("is in the cook's units", async () => {
