@@ -108,3 +108,10 @@ test.each([
 ])("%j is wholly known: %s", (name, isKnown) => {
   expect(isWhollyKnown(name)).toBe(isKnown);
 });
+
+test.each([
+  ["everything bagel seasoning", "sesame"],
+  ["V8", "celery"],
+])("a name that starts with a small word or holds a figure is found whole: %s", (name, content) => {
+  expect(contentsOf(name)).toContain(content);
+});

@@ -14,11 +14,16 @@ const ALSO_UNITS = wordSet("g gram grams cup cups pound pounds");
 
 const SHORTEST_HALF = 3;
 
-/** A name of one word is not made of a scrap and a word: "50 g oats" is no goat. */
-const isChanceJoin = ({ names }: Known, words: string[]): boolean =>
-  words.length > 1 &&
-  words.some((word) => word.length < SHORTEST_HALF) &&
-  !names.some((name) => name.includes(" "));
+/**
+ * A name of one word is not made of a scrap and a word: "50 g oats" is no goat, though "V8" is V8.
+ * And a small word starts only a name that is spelled with it: "all purpose flour".
+ */
+const isChanceJoin = ({ names }: Known, [first, ...rest]: Word[]): boolean => {
+  if (!first || rest.every(({ gap }) => gap === "")) return false;
+  if (isSmallWord(first.plain)) return !names.some((name) => name.startsWith(`${first.plain} `));
+  const hasScrap = [first, ...rest].some(({ plain }) => plain.length < SHORTEST_HALF);
+  return hasScrap && !names.some((name) => name.includes(" "));
+};
 
 /** The longest name that starts at a word. Spacing does not count, but "be an" is no bean. */
 export const longestFrom = (words: Word[], from: number): Sighting | undefined => {
@@ -28,12 +33,12 @@ export const longestFrom = (words: Word[], from: number): Sighting | undefined =
   let longest: Sighting | undefined;
   for (let to = from; to < from + LONGEST_NAME_WORDS; to++) {
     const word = to === from ? first : joinedAt(words, to);
-    if (!word || (to === from && isSmallWord(word.plain))) break;
+    if (!word) break;
     keys.push(word.key);
     plains.push(word.plain);
     // Spelled apart, "cous cous" would lose an "s" from each half.
     const known = isSmallWord(word.plain) ? undefined : (knownAs(keys) ?? knownAs(plains));
-    if (known && !isChanceJoin(known, plains)) longest = { known, from, to };
+    if (known && !isChanceJoin(known, words.slice(from, to + 1))) longest = { known, from, to };
   }
   return longest;
 };

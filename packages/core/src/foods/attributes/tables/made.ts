@@ -158,7 +158,7 @@ romesco, picada: almond, hazelnut, bread, bell pepper, tomato, garlic
 muhammara, tarator, skordalia, salsa di noci, nogada, bazhe: walnut, bread, garlic
 dukkah: hazelnut, almond, pistachio, sesame
 suya spice, yaji: peanut, chilli
-zaatar, gomasio, shichimi, everything bagel seasoning, tahini, sesame oil, goma dare: sesame
+zaatar, gomasio, shichimi, everything bagel seasoning, til ladoo, tahini, sesame oil, goma dare: sesame
 hummus: chickpea, tahini, garlic
 baba ganoush, moutabal/mutabal: aubergine, tahini, garlic
 falafel: chickpea, onion, garlic, ?
@@ -242,7 +242,7 @@ smoked sausage, salami, pepperoni, nduja, soppressata, linguica, cotechino, live
   spam, frankfurter, saucisson, salchichon, fuet, sobrasada, chourico, chistorra, butifarra,
   kabanos, cabanossi, knackwurst, bockwurst, wurst, mettwurst, landjager, cervelat, finocchiona,
   zampone, andouillette, brawn, head cheese, rillettes, charcuterie, cold cut, deli meat,
-  lunch meat, salumi, sai ua, cha lua, pork floss, pork scratching, carnitas, pulled pork,
+  lunch meat, salumi, sai ua, cha lua, pork floss, pork scratching/scratching, carnitas, pulled pork,
   baby back: pork
 chorizo: pork, paprika, garlic
 mortadella: pork, pistachio
