@@ -1,6 +1,6 @@
 import { descriptorPattern, PHRASES } from "../foods";
 import { findUnit, NUMBER, NUMBER_WORD, RANGE_JOIN, unitAtStart } from "../units";
-import { atStart, BRACKETED, type Draft, moveBefore, type Stage, skip } from "./draft";
+import { atStart, BRACKETED, type LineReading, moveBefore, type Stage, skip } from "./line-reading";
 import { readPlainUnit } from "./unit";
 import { ADVERB, END, PREPARATION, PROCESS, SIZE, UNIT_QUALIFIER } from "./words";
 
@@ -25,11 +25,11 @@ const TINNED_PRODUCT = atStart(`${PREPARATION} (?:[a-zà-ž]+ ){0,2}${PHRASES.TI
 const QUALIFIERS = atStart(`(?:${UNIT_QUALIFIER} )?`);
 const MOST_DESCRIPTORS = 12;
 
-const isTinned = ({ unit = "", before }: Draft): boolean =>
+const isTinned = ({ unit = "", before }: LineReading): boolean =>
   /\b(?:tin|can)s?\b/i.test([unit, ...before].join(" "));
 
 /** The "tin" of "400 g tin beans" and the "piece" of "2 cm piece ginger". */
-const containerAtStart = ({ rest, unit }: Draft): string | undefined => {
+const containerAtStart = ({ rest, unit }: LineReading): string | undefined => {
   const qualifier = QUALIFIERS.exec(rest)?.[0] ?? "";
   const found = unitAtStart(skip(rest, qualifier));
   if (!found || findUnit(unit)?.size === undefined) return undefined;
@@ -65,16 +65,17 @@ const descriptorAtStart = (text: string): string | undefined => {
 
 /** Moves aside whatever stands between the amount and the name: "large", "finely chopped". */
 export const readDescriptors: Stage = (start) => {
-  let draft = start;
+  let reading = start;
   for (let count = 0; count < MOST_DESCRIPTORS; count += 1) {
-    if (draft.unit) draft = { ...draft, rest: draft.rest.replace(OF, "") };
-    if (PRODUCT.test(draft.rest) || (isTinned(draft) && TINNED_PRODUCT.test(draft.rest))) break;
-    const words = containerAtStart(draft) ?? descriptorAtStart(draft.rest);
-    const next = words ? moveBefore(draft, words) : draft;
+    if (reading.unit) reading = { ...reading, rest: reading.rest.replace(OF, "") };
+    if (PRODUCT.test(reading.rest) || (isTinned(reading) && TINNED_PRODUCT.test(reading.rest)))
+      break;
+    const words = containerAtStart(reading) ?? descriptorAtStart(reading.rest);
+    const next = words ? moveBefore(reading, words) : reading;
     const withUnit =
       words && !next.unit && next.quantity !== undefined ? readPlainUnit(next) : next;
-    if (withUnit === draft) break;
-    draft = withUnit;
+    if (withUnit === reading) break;
+    reading = withUnit;
   }
-  return draft;
+  return reading;
 };

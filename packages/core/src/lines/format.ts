@@ -1,7 +1,7 @@
 import type { Ingredient, UnitSystem } from "../schemas";
 import { findMeasures, findUnit, formatAmount, quantityAtStart } from "../units";
-import { atStart } from "./draft";
 import { nameForCount } from "./inflect";
+import { atStart } from "./line-reading";
 import { appendRemark, joinNote, splitNote } from "./note";
 import { packNamedBy } from "./pack-size";
 import { OPENING } from "./quantity";

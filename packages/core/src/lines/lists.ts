@@ -9,7 +9,7 @@ import {
   PHRASES,
 } from "../foods";
 import { findUnit, measureAtStart } from "../units";
-import { atStart, type Draft, type Stage } from "./draft";
+import { atStart, type LineReading, type Stage } from "./line-reading";
 import { ADJECTIVE, END, REMARK_START } from "./words";
 
 const { COMES_IN_KINDS, PART } = PHRASES;
@@ -39,7 +39,7 @@ const withEndOfLast = (name: string, last: string, isEach: boolean): string => {
 };
 
 /** "Flour, sugar, oats" are three foods, but "nuts, walnuts, pecans" is one and its kinds. */
-const areUnrelated = (items: Draft[]): boolean => {
+const areUnrelated = (items: LineReading[]): boolean => {
   const [first, ...others] = items.map(({ rest }) => describeName(rest).food);
   const isGeneral =
     HAS_KINDS.test(items[0]?.rest ?? "") && others.every((food) => food && isRaw(food.id));
@@ -55,7 +55,10 @@ const areUnrelated = (items: Draft[]): boolean => {
  * The foods of "oil, salt and pepper, to taste", each with the remarks that follow the last. An
  * amount belongs to the first, unless the line says "each".
  */
-export const readList = (line: Draft, readItem: (text: string) => Draft): Draft[] | undefined => {
+export const readList = (
+  line: LineReading,
+  readItem: (text: string) => LineReading,
+): LineReading[] | undefined => {
   const text = line.unit ? line.rest.replace(/^each:? (?:of )?/i, "") : line.rest;
   const isEach = text !== line.rest;
   const isShared = isEach || line.quantity === undefined;
@@ -66,7 +69,7 @@ export const readList = (line: Draft, readItem: (text: string) => Draft): Draft[
 
   // Items are at the even places, and what separates them at the odd.
   const pieces = text.split(SEPARATOR);
-  const items: Draft[] = [];
+  const items: LineReading[] = [];
   for (let at = 0; at < Math.min(pieces.length, MOST_IN_A_LINE * 2); at += 2) {
     const item = readItem(pieces[at] ?? "");
     if (!(isEach && at < 4) && !standsAlone(item.rest)) break;
@@ -106,19 +109,19 @@ const areAlike = (names: string[]): boolean =>
   names.every(standsAlone) && new Set(names.map((name) => describeName(name).food?.shelf)).size < 2;
 
 /** "Haddock, pollock or hake" is one name, and so is "chicken, beef or vegetable stock". */
-export const readChoices: Stage = (draft) => {
-  const [remark = "", ...others] = draft.after;
+export const readChoices: Stage = (reading) => {
+  const [remark = "", ...others] = reading.after;
   const [whole = "", middle = "", last = ""] = CHOICES.exec(remark) ?? [];
-  if (!whole || /\d/.test(whole) || HAS_KINDS.test(draft.rest)) return draft;
-  const rest = `${draft.rest}, ${middle} or ${last}`;
+  if (!whole || /\d/.test(whole) || HAS_KINDS.test(reading.rest)) return reading;
+  const rest = `${reading.rest}, ${middle} or ${last}`;
   const middles = middle.split(", ");
-  const sharesEnd = middles.every(mayBeFlavour) && alternativesOf(rest)[0] !== draft.rest;
-  if (!sharesEnd && !areAlike([draft.rest, ...middles, last])) return draft;
-  return { ...draft, rest, after: [remark.slice(whole.length), ...others].filter(Boolean) };
+  const sharesEnd = middles.every(mayBeFlavour) && alternativesOf(rest)[0] !== reading.rest;
+  if (!sharesEnd && !areAlike([reading.rest, ...middles, last])) return reading;
+  return { ...reading, rest, after: [remark.slice(whole.length), ...others].filter(Boolean) };
 };
 
 /** The second half of "½ tsp salt and ¼ tsp pepper", which is a line of its own. */
-export const secondLine = ({ after }: Draft): string | undefined => {
+export const secondLine = ({ after }: LineReading): string | undefined => {
   const text = /^and (.+)/i.exec(after.at(-1) ?? "")?.[1] ?? "";
   const measure = measureAtStart(text);
   const isNamed = /^ (?!for |to |more )[a-z]/i.test(text.slice(measure?.text.length));

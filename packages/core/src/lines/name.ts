@@ -1,6 +1,6 @@
 import { PHRASES } from "../foods";
 import { findUnit, measureAtStart, NUMBER, unitAtStart, unitForCount } from "../units";
-import { atStart, BRACKETED, type Stage } from "./draft";
+import { atStart, BRACKETED, type Stage } from "./line-reading";
 import { measuresAtStart } from "./unit";
 import { ADJECTIVE, ADVERB, END, PREPARATION, PROCESS, REMARK_START } from "./words";
 
@@ -53,22 +53,22 @@ const nameLength = (text: string): number => {
 };
 
 /** Leaves only the name in `rest`. What follows it is kept as it was written. */
-export const readName: Stage = (draft) => {
-  const length = nameLength(draft.rest);
-  const remark = draft.rest.slice(length).replace(/^[ ,;:.*–—-]+/, "");
+export const readName: Stage = (reading) => {
+  const length = nameLength(reading.rest);
+  const remark = reading.rest.slice(length).replace(/^[ ,;:.*–—-]+/, "");
   return {
-    ...draft,
-    rest: draft.rest.slice(0, length),
-    after: remark ? [...draft.after, remark] : draft.after,
+    ...reading,
+    rest: reading.rest.slice(0, length),
+    after: remark ? [...reading.after, remark] : reading.after,
   };
 };
 
 const LAST_WORD_UNIT = new RegExp(` (${PHRASES.UNIT_AFTER_NAME})$`, "i");
 
 /** "2 garlic cloves" is two cloves of garlic. */
-export const readUnitAfterName: Stage = (draft) => {
-  const found = LAST_WORD_UNIT.exec(draft.rest);
-  if (!found?.[1] || draft.unit || draft.quantity === undefined) return draft;
+export const readUnitAfterName: Stage = (reading) => {
+  const found = LAST_WORD_UNIT.exec(reading.rest);
+  if (!found?.[1] || reading.unit || reading.quantity === undefined) return reading;
   const unit = unitForCount(found[1].toLowerCase(), 1);
-  return findUnit(unit) ? { ...draft, unit, rest: draft.rest.slice(0, found.index) } : draft;
+  return findUnit(unit) ? { ...reading, unit, rest: reading.rest.slice(0, found.index) } : reading;
 };

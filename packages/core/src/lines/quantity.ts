@@ -10,7 +10,7 @@ import {
   RANGE_JOIN,
   unitAtStart,
 } from "../units";
-import { atStart, moveBefore, type Stage, skip } from "./draft";
+import { atStart, moveBefore, type Stage, skip } from "./line-reading";
 import { APPROXIMATELY, END, UNIT_QUALIFIER, VAGUE_AMOUNT } from "./words";
 
 const { NOT_AN_AMOUNT, PART, UTENSIL } = PHRASES;
@@ -22,9 +22,9 @@ export const OPENING = `(?:(?:[a-zà-ž,&-]+ ){0,5}?${PART} (?:of|from)|${APPROX
 const PART_OR_ESTIMATE = atStart(`${OPENING} (?=(?:${APPROXIMATELY} )?${ANY_NUMBER})`);
 const VAGUE = atStart(`${VAGUE_AMOUNT} `);
 
-export const readOpening: Stage = (draft) => {
-  const words = (PART_OR_ESTIMATE.exec(draft.rest) ?? VAGUE.exec(draft.rest))?.[0];
-  return words && draft.before.length < 2 ? readOpening(moveBefore(draft, words)) : draft;
+export const readOpening: Stage = (reading) => {
+  const words = (PART_OR_ESTIMATE.exec(reading.rest) ?? VAGUE.exec(reading.rest))?.[0];
+  return words && reading.before.length < 2 ? readOpening(moveBefore(reading, words)) : reading;
 };
 
 const NAME_LIKE_AMOUNT = atStart(NOT_AN_AMOUNT + END);
@@ -39,13 +39,13 @@ const FILLER = atStart("(?:of )?an? |item\\(s\\) ");
 const RANGE = atStart(RANGE_JOIN);
 
 /** "A lemon" is one lemon, but "a pinch" and "a handful" stay as loose as they sound. */
-const readArticle: Stage = (draft) => {
-  const article = ARTICLE.exec(draft.rest)?.[0];
-  if (!article) return draft;
-  const rest = skip(draft.rest, article);
-  if (countAtStart(rest)) return readQuantity({ ...draft, rest });
+const readArticle: Stage = (reading) => {
+  const article = ARTICLE.exec(reading.rest)?.[0];
+  if (!article) return reading;
+  const rest = skip(reading.rest, article);
+  if (countAtStart(rest)) return readQuantity({ ...reading, rest });
   const unit = unitAtStart(rest.replace(QUALIFIERS, ""))?.unit;
-  return unit?.kind === "piece" ? { ...draft, rest } : { ...draft, rest, quantity: 1 };
+  return unit?.kind === "piece" ? { ...reading, rest } : { ...reading, rest, quantity: 1 };
 };
 
 /** In "200g-250g" the unit is written twice; the first one goes. */
@@ -67,11 +67,11 @@ const withThousandsJoined = (text: string): string => {
   return isLoose ? text.replace(" ", "") : text;
 };
 
-export const readQuantity: Stage = (draft) => {
-  if (NAME_LIKE_AMOUNT.test(draft.rest) || TIN_SIZE.test(draft.rest)) return draft;
-  const text = withThousandsJoined(withoutRepeatedUnit(draft.rest));
+export const readQuantity: Stage = (reading) => {
+  if (NAME_LIKE_AMOUNT.test(reading.rest) || TIN_SIZE.test(reading.rest)) return reading;
+  const text = withThousandsJoined(withoutRepeatedUnit(reading.rest));
   const count = countAtStart(text);
-  if (!count) return readArticle(draft);
+  if (!count) return readArticle(reading);
 
   const after = text.slice(count.text.length);
   const unit = findUnit(measureAtStart(text)?.unit);
@@ -79,7 +79,7 @@ export const readQuantity: Stage = (draft) => {
     (after.startsWith("-") && unit?.kind === "length") ||
     (unit?.size !== undefined && TOOL.test(text));
   const isInsideWord = !unit && !/^(?:[ (]|[x×][ \d])/i.test(after);
-  if (isSize || isInsideWord) return draft;
+  if (isSize || isInsideWord) return reading;
   const rest = after.replace(/^[ -]/, "").replace(FILLER, "");
-  return { ...draft, quantity: count.quantity, quantityMax: count.quantityMax, rest };
+  return { ...reading, quantity: count.quantity, quantityMax: count.quantityMax, rest };
 };

@@ -1,7 +1,7 @@
 import { type IngredientFields, LIMITS } from "../schemas";
 import { findUnit, measureAtStart } from "../units";
 import { readDescriptors } from "./descriptors";
-import type { Draft, Stage } from "./draft";
+import type { LineReading, Stage } from "./line-reading";
 import { MOST_IN_A_LINE, readChoices, readList, secondLine } from "./lists";
 import { readName, readUnitAfterName } from "./name";
 import { joinNote } from "./note";
@@ -12,38 +12,39 @@ import { readSecondMeasure, readSmallerPart, readUnit } from "./unit";
 const inTurn =
   (...stages: Stage[]): Stage =>
   (start) =>
-    stages.reduce((draft, stage) => stage(draft), start);
+    stages.reduce((reading, stage) => stage(reading), start);
 
 const readAmount = inTurn(readOpening, readQuantity, readUnit, readSmallerPart, readSecondMeasure);
 const readFood = inTurn(readDescriptors, readName, readUnitAfterName);
 
-const draftOf = (rest: string): Draft => ({ rest, before: [], after: [] });
-const readItem = (text: string): Draft => readFood(readAmount(draftOf(text)));
+const draftOf = (rest: string): LineReading => ({ rest, before: [], after: [] });
+const readItem = (text: string): LineReading => readFood(readAmount(draftOf(text)));
 
 const FIRST_CLAUSE = /^\(([^()]*)\),? ?|^(?:[x×] ?)?((?:[^,;(]|,\d)*)[,;]? ?/i;
 
 /** A kitchen list puts the amount last: "Red lentils 500g", "Oats (1 kg)", "eggs x6". */
-const readAmountAfterName: Stage = (draft) => {
-  if (draft.quantity !== undefined || draft.unit) return draft;
-  const [remark = ""] = draft.after;
+const readAmountAfterName: Stage = (reading) => {
+  if (reading.quantity !== undefined || reading.unit) return reading;
+  const [remark = ""] = reading.after;
   const [clause = "", bracketed, plain] = FIRST_CLAUSE.exec(remark.slice(0, 100)) ?? [];
-  const turned = readItem(`${(bracketed ?? plain ?? "").trim()} ${draft.rest}`);
+  const turned = readItem(`${(bracketed ?? plain ?? "").trim()} ${reading.rest}`);
   const isAmount = turned.quantity !== undefined && findUnit(turned.unit)?.kind !== "length";
-  if (!isAmount || turned.rest !== draft.rest) return draft;
+  if (!isAmount || turned.rest !== reading.rest) return reading;
   return {
     ...turned,
-    before: [...turned.before, ...draft.before],
+    before: [...turned.before, ...reading.before],
     after: [...turned.after, remark.slice(clause.length)].filter(Boolean),
   };
 };
 
-const readDrafts = (line: string, room: number): Draft[] => {
+const readDrafts = (line: string, room: number): LineReading[] => {
   const measured = readAmount(draftOf(line));
-  const draft = readAmountAfterName(readFood(measured));
-  if (!/[^\d\s]/.test(draft.rest)) return [draftOf(line)];
-  const next = room > 1 ? secondLine(draft) : undefined;
-  if (next) return [{ ...draft, after: draft.after.slice(0, -1) }, ...readDrafts(next, room - 1)];
-  return readList(measured, readItem) ?? [readChoices(draft)];
+  const reading = readAmountAfterName(readFood(measured));
+  if (!/[^\d\s]/.test(reading.rest)) return [draftOf(line)];
+  const next = room > 1 ? secondLine(reading) : undefined;
+  if (next)
+    return [{ ...reading, after: reading.after.slice(0, -1) }, ...readDrafts(next, room - 1)];
+  return readList(measured, readItem) ?? [readChoices(reading)];
 };
 
 const toFields = ({
@@ -53,7 +54,7 @@ const toFields = ({
   unit,
   before,
   after,
-}: Draft): IngredientFields => ({
+}: LineReading): IngredientFields => ({
   name: rest.trim(),
   ...(quantity !== undefined && { quantity }),
   ...(quantityMax !== undefined && { quantityMax }),

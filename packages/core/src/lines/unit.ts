@@ -1,6 +1,6 @@
 import { PHRASES } from "../foods";
 import { findUnit, measureAtStart, smallerPartAtStart, unitAtStart, unitForCount } from "../units";
-import { atStart, BRACKETED, type Draft, moveBefore, type Stage, skip } from "./draft";
+import { atStart, BRACKETED, type LineReading, moveBefore, type Stage, skip } from "./line-reading";
 import { UNIT_ORIGIN, UNIT_QUALIFIER } from "./words";
 
 const BRACKET = atStart(BRACKETED);
@@ -30,9 +30,9 @@ const isWeighed = (text: string): boolean =>
   findUnit(measureAtStart(text)?.unit)?.size !== undefined;
 
 /** The size of each thing counted: the 400 g of "2 x 400 g cans" or "2 (400 g) cans". */
-const takeSize = (draft: Draft): { size: string; rest: string } => {
-  const rest = draft.rest.replace(TIMES, "");
-  if (draft.quantity === undefined) return { size: "", rest };
+const takeSize = (reading: LineReading): { size: string; rest: string } => {
+  const rest = reading.rest.replace(TIMES, "");
+  if (reading.quantity === undefined) return { size: "", rest };
   const plain = isWeighed(rest) ? measuresAtStart(rest) : "";
   const bracket = BRACKET.exec(skip(rest, plain))?.[0] ?? "";
   if (!plain && !isWeighed(bracket.slice(1))) return { size: "", rest };
@@ -44,16 +44,16 @@ const takeSize = (draft: Draft): { size: string; rest: string } => {
 };
 
 /** Reads a unit with its qualifiers, provided that a name is left: "5 cloves" is the spice. */
-export const readPlainUnit: Stage = (draft) => {
-  const qualifiers = QUALIFIERS.exec(draft.rest)?.[0] ?? "";
-  const text = skip(draft.rest, qualifiers);
+export const readPlainUnit: Stage = (reading) => {
+  const qualifiers = QUALIFIERS.exec(reading.rest)?.[0] ?? "";
+  const text = skip(reading.rest, qualifiers);
   const found = unitAtStart(text);
-  if (!found || NAME_LIKE_UNIT.test(text)) return draft;
+  if (!found || NAME_LIKE_UNIT.test(text)) return reading;
   const rest = skip(text, found.text).replace(/^\(e?s\) /, "");
   const { name, size } = found.unit;
-  const isLoose = draft.quantity === undefined;
+  const isLoose = reading.quantity === undefined;
   const hasName = NAME_FOLLOWS.test(rest) || (size !== undefined && /^[,:–-] ./.test(rest));
-  if (!hasName || (isLoose && size !== undefined && !/^of /i.test(rest))) return draft;
+  if (!hasName || (isLoose && size !== undefined && !/^of /i.test(rest))) return reading;
 
   // A tin stays a tin and a packet a packet: only abbreviations are spelled out.
   const written = found.text.toLowerCase().replace(".", "");
@@ -61,48 +61,49 @@ export const readPlainUnit: Stage = (draft) => {
   const unit =
     qualifiers.replace(/\b(?!U\.?[SK]\b)[A-Z]\w*/g, (each) => each.toLowerCase()) +
     (isLoose || word === name ? word : unitForCount(word, 1));
-  return { ...draft, unit, rest: rest.replace(/^[,:–-] /, "") };
+  return { ...reading, unit, rest: rest.replace(/^[,:–-] /, "") };
 };
 
 /** The 6 of "1 box of 6 eggs" is the size of the box. */
-const withCountInPack: Stage = (draft) => {
-  const [words, count] = /^of (\d{1,3}) (?=[a-zà-ž])/i.exec(draft.rest) ?? [];
-  const isCount = words && findUnit(draft.unit)?.kind === "pack" && !isWeighed(draft.rest.slice(3));
-  return isCount ? moveBefore(draft, words, `of ${count}`) : draft;
+const withCountInPack: Stage = (reading) => {
+  const [words, count] = /^of (\d{1,3}) (?=[a-zà-ž])/i.exec(reading.rest) ?? [];
+  const isCount =
+    words && findUnit(reading.unit)?.kind === "pack" && !isWeighed(reading.rest.slice(3));
+  return isCount ? moveBefore(reading, words, `of ${count}`) : reading;
 };
 
 /** "1 lb 4 oz" is one weight. */
-export const readSmallerPart: Stage = (draft) => {
-  const text = ` ${draft.rest}`;
-  const part = draft.quantityMax ? undefined : smallerPartAtStart(text, draft.unit);
+export const readSmallerPart: Stage = (reading) => {
+  const text = ` ${reading.rest}`;
+  const part = reading.quantityMax ? undefined : smallerPartAtStart(text, reading.unit);
   const rest = part && skip(text, part.text);
-  return rest && draft.quantity
-    ? { ...draft, quantity: draft.quantity + part.quantity, rest }
-    : draft;
+  return rest && reading.quantity
+    ? { ...reading, quantity: reading.quantity + part.quantity, rest }
+    : reading;
 };
 
-export const readUnit: Stage = (draft) => {
-  const { size, rest } = takeSize(draft);
-  const read = readPlainUnit({ ...draft, rest });
+export const readUnit: Stage = (reading) => {
+  const { size, rest } = takeSize(reading);
+  const read = readPlainUnit({ ...reading, rest });
   if (!size) return withCountInPack(read);
-  const remark = draft.quantity === 1 || /\beach\b/.test(size) ? `(${size})` : `(${size} each)`;
+  const remark = reading.quantity === 1 || /\beach\b/.test(size) ? `(${size})` : `(${size} each)`;
   return read.unit
     ? { ...read, before: [...read.before, remark] }
     : { ...read, after: [remark, ...read.after] };
 };
 
 /** The same amount in other units ("150g/5oz"), or more of it ("1 cup plus 2 tbsp"). */
-export const readSecondMeasure: Stage = (draft) => {
-  if (!draft.unit) return draft;
-  const join = /^\/ ?/.exec(draft.rest)?.[0] ?? EXTRA.exec(draft.rest)?.[0] ?? "";
-  const text = draft.rest.slice(join.length);
+export const readSecondMeasure: Stage = (reading) => {
+  if (!reading.unit) return reading;
+  const join = /^\/ ?/.exec(reading.rest)?.[0] ?? EXTRA.exec(reading.rest)?.[0] ?? "";
+  const text = reading.rest.slice(join.length);
   const measures = measuresAtStart(text);
   const second = findUnit(measureAtStart(text)?.unit);
-  if (!measures || !skip(text, measures)) return draft;
-  if (!join && second?.kind === "length") return draft;
+  if (!measures || !skip(text, measures)) return reading;
+  if (!join && second?.kind === "length") return reading;
 
   const isEquivalent = !join || join.startsWith("/");
   const shownAs = isEquivalent ? `(${spaced(measures)})` : join + measures;
-  const read = moveBefore(draft, join + measures, shownAs);
+  const read = moveBefore(reading, join + measures, shownAs);
   return read.before.length < MOST_MEASURES ? readSecondMeasure(read) : read;
 };

@@ -34,7 +34,8 @@ export const withClaims = (rules: readonly Rule[], card: Suggestion): Suggestion
   const broken = breachesOf(rules, card.title).filter(({ isDish }) => isDish);
   if (broken.length === 0) return card;
   const claims = [...new Set(broken.map(({ rule }) => rule.claim))].join(", ");
-  const title = `${claims} ${card.title.charAt(0).toLowerCase()}${card.title.slice(1)}`;
+  const isTitleCase = / \p{Lu}/u.test(card.title);
+  const title = `${claims} ${isTitleCase ? card.title : card.title.toLowerCase()}`;
   return { ...card, title: title.charAt(0).toUpperCase() + title.slice(1) };
 };
 

@@ -1,7 +1,7 @@
 import type { Amount } from "../units";
 
 /** A line part-way through being read. Each stage moves words out of `rest`. */
-export type Draft = Amount & {
+export type LineReading = Amount & {
   rest: string;
   /** Remarks that stand before the name: "large", "finely chopped", "(150 g)". */
   before: string[];
@@ -9,7 +9,7 @@ export type Draft = Amount & {
   after: string[];
 };
 
-export type Stage = (draft: Draft) => Draft;
+export type Stage = (reading: LineReading) => LineReading;
 
 /**
  * Matches `source` at the start of a text, in any case. Patterns here spell a letter as [a-zà-ž]:
@@ -20,10 +20,10 @@ export const atStart = (source: string): RegExp => new RegExp(`^(?:${source})`, 
 export const skip = (text: string, start: string): string => text.slice(start.length).trimStart();
 
 /** Moves `words` from the start of the rest to the remarks before the name. */
-export const moveBefore = (draft: Draft, words: string, shownAs = words): Draft => ({
-  ...draft,
-  rest: skip(draft.rest, words),
-  before: [...draft.before, shownAs.trim()],
+export const moveBefore = (reading: LineReading, words: string, shownAs = words): LineReading => ({
+  ...reading,
+  rest: skip(reading.rest, words),
+  before: [...reading.before, shownAs.trim()],
 });
 
 /** Regex source for a remark in brackets, which may hold one more pair. */
