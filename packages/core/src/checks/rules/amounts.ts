@@ -178,6 +178,14 @@ export const overSeasoned: Rule = (reading) => {
 
 const keyOf = (item: Ingredient): string => `${item.group}/${formatIngredient(item).toLowerCase()}`;
 
+const listedTwice = (item: Line["item"]): Finding => ({
+  kind: "repeated_ingredient",
+  message: `The ${item.name} is listed twice.`,
+  blocking: false,
+  subject: item.name,
+  edits: [{ kind: "dropLine", item }],
+});
+
 /** Sugar for the fruit and as much for the topping is no repeat, so long as the steps use it twice. */
 export const repeatedLines: Rule = ({ lines, sentences }) => {
   const keys = lines.map(({ item }) => keyOf(item));
@@ -190,16 +198,7 @@ export const repeatedLines: Rule = ({ lines, sentences }) => {
     const mayBeTwo =
       keys[at - 1] !== keys[at] && (sentences.length > 0 || !food || playsPart(food, "usedTwice"));
     if (mayBeTwo && uses > earlier) return [];
-    const message = `The ${item.name} is listed twice.`;
-    return [
-      {
-        kind: "repeated_ingredient",
-        message,
-        blocking: false,
-        subject: item.name,
-        edits: [{ kind: "dropLine", item }],
-      },
-    ];
+    return [listedTwice(item)];
   });
 };
 
@@ -221,14 +220,5 @@ export const secondAmounts: Rule = ({ asked, lines, moves }) =>
       return [];
     const [use, ...more] = moves.filter((move) => move.lines.includes(line));
     if (!use || more.length > 0 || tagsOf(use.tags, "amount").length > 0) return [];
-    const message = `The ${item.name} is listed twice.`;
-    return [
-      {
-        kind: "repeated_ingredient",
-        message,
-        blocking: false,
-        subject: item.name,
-        edits: [{ kind: "dropLine", item }],
-      },
-    ];
+    return [listedTwice(item)];
   });
