@@ -50,7 +50,7 @@ export const AddField = ({ onAdded }: { onAdded: () => void }): ReactElement => 
     if (list.listed.length + list.leftOut.length > 1) {
       review({ list, onAdded: finish });
       Keyboard.dismiss();
-      router.push("/kitchen-review");
+      router.navigate("/kitchen-review");
       return;
     }
     const entries = readEntries(text);
