@@ -6,7 +6,9 @@ import { type JsxAST, parse, SvgAst } from "react-native-svg";
 import { captureRef } from "react-native-view-shot";
 import type { RasteriseHostComponent, SvgToPng } from "./contract";
 
-type Drawing = { id: number; ast: JsxAST; finish(png: Promise<string>): void };
+type Capture = () => Promise<string>;
+/** Only the first `onLaidOut` counts, since a second capture could outlive the view. */
+type Drawing = { id: number; ast: JsxAST; onLaidOut(capture: Capture): void };
 
 const store = createStore();
 const drawingAtom = atom<Drawing | undefined>(undefined);
@@ -15,11 +17,13 @@ let drawn = 0;
 
 export const svgToPng = ((svg) =>
   oneAtATime(() =>
-    new Promise<string>((finish) => {
+    new Promise<Capture>((onLaidOut) => {
       const ast = parse(svg);
       if (!ast) throw new Error("Not an SVG");
-      store.set(drawingAtom, { id: drawn++, ast, finish });
-    }).finally(() => store.set(drawingAtom, undefined)),
+      store.set(drawingAtom, { id: drawn++, ast, onLaidOut });
+    })
+      .then((capture) => capture())
+      .finally(() => store.set(drawingAtom, undefined)),
   )) satisfies SvgToPng;
 
 export const RasteriseHost = (() => {
@@ -42,7 +46,7 @@ export const RasteriseHost = (() => {
       ref={view}
       aria-hidden
       collapsable={false}
-      onLayout={() => drawing.finish(capture())}
+      onLayout={() => drawing.onLaidOut(capture)}
       style={{ position: "absolute", left: -2 * width, width, height }}
       testID="rasterise-host"
     >
