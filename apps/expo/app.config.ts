@@ -116,7 +116,7 @@ const plugins: ExpoConfig["plugins"] = [
 export default {
   name: NAME,
   slug: "recipe-writer",
-  version: "0.1.1",
+  version: "0.2.0",
   scheme: "recipewriter",
   userInterfaceStyle: "automatic",
   ios,
