@@ -10,7 +10,14 @@ import type { RecipeFolder, RecipeFolders } from "./contract";
 const SOUP = "crème-soup-1a2b.recipe";
 
 // These keep no state, and loading them again at each of thousands of launches takes minutes.
-const libraries = ["expo", "expo-crypto", "expo-file-system", "react-native-cloud-storage"];
+const libraries = [
+  "expo",
+  "expo-crypto",
+  "expo-file-system",
+  "expo-file-system/legacy",
+  "react-native-cloud-storage",
+  "@recipe-writer/core/files",
+];
 for (const name of libraries) {
   const loaded = require(name);
   jest.doMock(name, () => loaded);

@@ -40,7 +40,6 @@ export const outlineOf = (plan: DishPlan, example: RecipeLines, units: UnitSyste
     const at = left.findIndex(fits);
     return at < 0 ? undefined : left.splice(at, 1)[0];
   };
-  const supplies: string[] = [];
   let afterOwn = 0;
   const madeWith: string[] = [];
   for (const { text } of isNear ? example.ingredients : []) {
@@ -50,14 +49,7 @@ export const outlineOf = (plan: DishPlan, example: RecipeLines, units: UnitSyste
         take((one) => takesPlaceOf(one, line.name)) ?? take((one) => canReplace(plan, one, line));
       const amount = WEIGHTS.includes(line.unit ?? "") ? `${formatAmount(line)} ` : "";
       if (food) madeWith.push(amount + nameIn(plan, food));
-      else if (afterOwn === 0)
-        supplies.push(
-          ...kitchen
-            .filter((one) => canReplace(plan, one, line))
-            .slice(0, 1)
-            .map(({ name }) => name),
-        );
-      afterOwn = Math.max(1, madeWith.length);
+      afterOwn = madeWith.length;
     } else if (line) {
       const food = take((one) => doesWorkOf(one, line.name));
       const amount =
@@ -76,9 +68,13 @@ export const outlineOf = (plan: DishPlan, example: RecipeLines, units: UnitSyste
     return amount ? `${formatAmount(amount, units)} ${nameIn(plan, food)}` : nameIn(plan, food);
   });
   madeWith.splice(afterOwn || madeWith.length, 0, ...others);
+  // A broth with no main food of its own may as well have the cook's tofu.
+  const isMain = ({ roles }: Provision): boolean =>
+    roles.some((role) => base.takes[0]?.includes(role));
+  const spare = plan.foods.some(isMain) ? [] : kitchen.filter(isMain).slice(0, 1);
   const tools = isNear ? base.tools.flatMap((tool) => supplyOf(tool, kitchen)?.name ?? []) : [];
   return {
     madeWith: madeWith.map((name) => name.toLowerCase()),
-    supplies: [...supplies, ...tools],
+    supplies: [...spare.map(({ name }) => name), ...tools],
   };
 };

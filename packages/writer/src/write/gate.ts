@@ -94,7 +94,7 @@ const lostLines = (
       ({ name }) =>
         !isTapWater(name) &&
         !isListed(name) &&
-        !plan.foods.some((food) => doesWorkOf(food, name)) &&
+        !plan.foods.some((food) => doesWorkOf(food, name) && isListed(food.name)) &&
         !isListed(supplyOf(name, plan.kitchen)?.name ?? name),
     ),
   );
