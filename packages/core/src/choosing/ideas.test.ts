@@ -1,7 +1,7 @@
 import fc from "fast-check";
 import { breachesOf, rulesInForce } from "../diets";
 import { isProtein } from "../foods";
-import { chooseIdeas, readProvisions, readWish } from ".";
+import { chooseIdeas, planDish, readProvisions, readWish } from ".";
 
 const KITCHEN =
   `eggs, milk, butter, cheddar, feta, salmon, bacon, lamb mince, chicken thighs, tofu, spinach, carrots, peppers,
@@ -99,4 +99,15 @@ test.each([
   ["something for a poorly child", { saysMore: true }],
 ])("%j is read as %j", (query, reading) => {
   expect(readWish(query)).toMatchObject(reading);
+});
+
+test.each([
+  ["Moroccan chickpea stew", ["chickpea", "ground cumin", "cinnamon"]],
+  ["French toast", []],
+  [
+    "Tofu pad thai",
+    ["Tofu", "rice noodles", "eggs", "bean sprouts", "tamarind paste", "fish sauce", "sugar"],
+  ],
+])("%s is planned with %j", (title, foods) => {
+  expect(planDish({ title, inventory: [] }, []).foods.map(({ name }) => name)).toEqual(foods);
 });

@@ -1,5 +1,6 @@
 import { findFoods } from "../mentions";
 import { wordsOf } from "../words";
+import { namedDish } from "./dishes";
 
 /** Dishes whose names do not say what is in them, and the foods without which they are another dish. */
 const CLASSICS = `
@@ -93,6 +94,8 @@ aloo: potatoes
 gobi: cauliflower
 chana/chole: tinned chickpeas
 rajma: tinned kidney beans
+tandoori/tikka$: yoghurt, garam masala
+jerk: jerk seasoning
 keema: lamb mince, peas, garam masala
 raita: yoghurt, cucumber
 lassi: yoghurt
@@ -132,8 +135,8 @@ spanish/smoky: smoked paprika
 french/provencal: thyme
 mexican/tex mex/southwest: ground cumin, chilli powder
 cajun/creole: cajun seasoning
-jerk/jamaican/caribbean: jerk seasoning
-indian/curried/tandoori/tikka: garam masala
+jamaican/caribbean: jerk seasoning
+indian/curried: garam masala
 thai/vietnamese: fish sauce, lime
 chinese/asian/japanese: soy sauce, ginger
 korean: gochujang, sesame oil
@@ -176,5 +179,17 @@ const foodsCalledFor = (table: string): ((title: string) => string[]) => {
 /** What the classic dishes in a title are made with. */
 export const classicFoods = foodsCalledFor(CLASSICS);
 
-/** What a title's style is seasoned with. */
-export const styleFoods = foodsCalledFor(STYLES);
+const foodsOfStyle = foodsCalledFor(STYLES);
+
+/** What a title's style is seasoned with. A word of a name is no style: French toast, Greek yoghurt. */
+export const styleFoods = (title: string): string[] => {
+  const named = [
+    ...(namedDish(title)?.words ?? []),
+    ...findFoods(title).flatMap(({ name }) => wordsOf(name)),
+  ];
+  return foodsOfStyle(
+    wordsOf(title)
+      .filter((word) => !named.includes(word))
+      .join(" "),
+  );
+};
