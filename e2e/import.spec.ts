@@ -100,8 +100,9 @@ test("text pasted after a failed address is saved as pasted, with no source", as
   await page.getByLabel("Recipe text").fill(SOUP);
   await tap(page, "Sort text");
   await tap(page, "Save");
-  await expect.poll(() => storedRecipes(page)).toMatchObject([{ source: "manual", pasted: true }]);
-  expect((await storedRecipes(page))[0]).not.toHaveProperty("sourceUrl");
+  const origins = async () =>
+    (await storedRecipes(page)).map(({ source, pasted, sourceUrl }) => [source, pasted, sourceUrl]);
+  await expect.poll(origins).toEqual([["manual", true, undefined]]);
 });
 
 test("a page's text keeps its address while it is corrected", async ({ page, site }) => {

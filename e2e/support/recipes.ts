@@ -37,10 +37,10 @@ export const readFiles = (page: Page): Promise<Record<string, string>> =>
     const files: Record<string, string> = {};
     for await (const handle of folder.values()) {
       if (handle.kind !== "file" || !/\.recipe$/i.test(handle.name)) continue;
-      // A file that the app replaces at this very moment cannot be read; polling finds it next time.
-      const text = await handle
-        .getFile()
-        .then((file) => file.text())
+      // A file that the app replaces at this very moment cannot be read, so it is opened afresh.
+      const read = async () => (await (await folder.getFileHandle(handle.name)).getFile()).text();
+      const text = await read()
+        .catch(() => new Promise((next) => setTimeout(next, 200)).then(read))
         .catch(() => undefined);
       if (text !== undefined) files[handle.name] = text;
     }

@@ -96,7 +96,13 @@ test.each([
   ["soup, no dairy", { namesRecipe: false, saysMore: false }],
   ["pad thai for 3", { namesRecipe: true }],
   ["a packed lunch", { meal: "packed", saysMore: false }],
-  ["something for a poorly child", { saysMore: true }],
+  ["khachapuri for dinner", { saysMore: true }],
+  ["why is my phone slow", { saysMore: true }],
+  [
+    "got home late and the lodger wants supper in 20 mins",
+    { meal: "dinner", isQuick: true, saysMore: false },
+  ],
+  ["a dessert, we have no oven", { tools: [], lackedTools: [{ name: "oven" }], saysMore: false }],
 ])("%j is read as %j", (query, reading) => {
   expect(readWish(query)).toMatchObject(reading);
 });

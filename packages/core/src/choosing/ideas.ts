@@ -4,9 +4,11 @@ import {
   type Cuisine,
   cuisinesOf,
   describeName,
+  findTools,
   isCarrier,
   isProtein,
   isStaple,
+  isStarchy,
   keepsDays,
   type Role,
   wordsOf,
@@ -46,9 +48,17 @@ const WEIGHT = {
   chance: 1.5,
 };
 
-const suitsWish = ({ offer, technique, minutes, tools }: Base, wish: Wish): boolean => {
+const suitsWish = (
+  { offer, technique, minutes, tools, steps, takes }: Base,
+  wish: Wish,
+): boolean => {
   if (!offer || (wish.isQuick && minutes > QUICK_MINUTES)) return false;
   if (wish.cuisine && !offer.cuisines?.includes(wish.cuisine)) return false;
+  const isNeeded = ({ name }: Provision): boolean =>
+    findTools(`${tools}. ${steps}`).some((tool) => isSameFood(tool.name, name));
+  if (wish.lackedTools.some(isNeeded)) return false;
+  if (wish.leaning === "protein" && !takes[0]?.some(isProtein)) return false;
+  if (wish.leaning === "lowStarch" && takes.some((roles) => roles.every(isStarchy))) return false;
   if (wish.dish) return wish.dish.techniques.includes(technique);
   const hasTool = ({ name }: Provision): boolean => tools.some((tool) => isSameFood(tool, name));
   const meals = wish.meal ? [wish.meal] : wish.foods.length > 0 ? offer.meals : ["lunch", "dinner"];
@@ -86,7 +96,9 @@ const fill = (base: Base, ranked: readonly Provision[]): Provision[] => {
 export const chooseIdeas = (choice: Choice, count: number): Idea[] => {
   const { wish, provisions, rules, random } = choice;
   const wished = wish.foods.map((food) => itemsNamedIn(food.name, provisions)[0] ?? food);
-  const foods = [...new Set([...wished, ...provisions])].filter(({ roles }) => roles.length > 0);
+  const foods = [...new Set([...wished, ...provisions])].filter(
+    ({ roles }) => roles.length > 0 && !(wish.leaning === "lowStarch" && roles.some(isStarchy)),
+  );
   if (foods.length === 0) return [];
   const useSoon = new Set(choice.useSoon);
   const worth = new Map(

@@ -1,5 +1,12 @@
 import { namesOwnFood } from "../bases";
-import { flavourInBatter, isCarrier, isFlavouring, PORTION_SERVES, portionOf } from "../foods";
+import {
+  flavourInBatter,
+  isCarrier,
+  isFlavouring,
+  PORTION_SERVES,
+  portionOf,
+  spoonsOfPaste,
+} from "../foods";
 import { readIngredientLine } from "../lines";
 import type { IngredientFields, UnitSystem } from "../schemas";
 import type { RecipeLines } from "../sorting";
@@ -52,15 +59,18 @@ export const outlineOf = (plan: DishPlan, example: RecipeLines, units: UnitSyste
       afterOwn = madeWith.length;
     } else if (line) {
       const food = take((one) => doesWorkOf(one, line.name));
-      const amount =
-        food && line.unit && !takesPlaceOf(food, line.name) ? `${formatAmount(line)} ` : "";
+      // Left to itself, it also turns three spoons of soy sauce into a quarter of a cup.
+      const isGiven = line.unit === "tbsp" || (food && line.unit && !takesPlaceOf(food, line.name));
+      const amount = isGiven ? `${formatAmount(line)} ` : "";
       madeWith.push(amount + (food?.name ?? nameAtHome(line.name, kitchen)));
     }
   }
 
   const share = base.isBatch ? 1 : (example.servings ?? base.serves) / PORTION_SERVES;
   const others = left.map((food) => {
-    const portion = isNear && food !== plan.foods[0] ? portionOf(food.roles) : undefined;
+    const spoons = food.food && spoonsOfPaste(food.food);
+    const usual = isNear && food !== plan.foods[0] ? portionOf(food.roles) : undefined;
+    const portion = spoons ? { quantity: spoons, unit: "tbsp" } : usual;
     const amount = portion && {
       ...portion,
       quantity: roundQuantity(portion.quantity * share, portion.unit),

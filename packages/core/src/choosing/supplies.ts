@@ -47,5 +47,5 @@ export const nameAtHome = (name: string, provisions: readonly Provision[]): stri
     ? [needed, ...[needed, ...needed.parents].flatMap(({ kinds }) => kinds)]
     : [];
   const product = alike.find(({ wholes }) => owned?.food && wholes.includes(owned.food));
-  return product?.names[0] ?? owned?.name ?? name;
+  return product?.names[0] ?? (owned?.traits.length === 0 ? owned.name : name);
 };

@@ -4,7 +4,9 @@ import {
   classicFoods,
   findFoods,
   findTools,
+  foldText,
   isFlavouring,
+  type Mention,
   type NamedDish,
   namedDish,
   type Occasion,
@@ -20,6 +22,8 @@ export type Wish = Occasion & {
   namesRecipe: boolean;
   foods: Provision[];
   tools: Provision[];
+  /** "No oven". */
+  lackedTools: Provision[];
 };
 
 const isKindOfDish = ({ words }: NamedDish): boolean =>
@@ -41,7 +45,11 @@ export const foodsOfDish = (text: string): Provision[] => {
 export const readWish = (query: string): Wish => {
   const text = withoutRules(query);
   const foods = foodsOfDish(text);
-  const tools = findTools(text).map(({ name }) => provisionNamed(name));
+  const isLacked = ({ start }: Mention): boolean =>
+    /\b(?:no|not|without|dont have)(?: \w+)? $/.test(foldText(text.slice(0, start)));
+  const allTools = findTools(text);
+  const tools = allTools.filter((tool) => !isLacked(tool)).map(({ name }) => provisionNamed(name));
+  const lackedTools = allTools.filter(isLacked).map(({ name }) => provisionNamed(name));
   const foodWords = foods.flatMap(({ name }) => wordsOf(name));
   const dish = namedDish(text);
   // "A pudding" is only a course, and "the penne" only a food.
@@ -50,15 +58,16 @@ export const readWish = (query: string): Wish => {
   );
   const named = new Set([
     ...foodWords,
-    ...tools.flatMap(({ name }) => wordsOf(name)),
+    ...allTools.flatMap(({ name }) => wordsOf(name)),
     ...(isDish ? (dish?.words ?? []) : []),
   ]);
   const rest = wordsOf(text).filter((word) => !named.has(word));
   return {
-    ...readOccasion(rest.join(" ")),
+    ...readOccasion(rest.join(" "), named.size > 0 || text !== query),
     dish: isDish ? dish : undefined,
     namesRecipe: classicFoods(text).length > 0 || (!!isDish && !!dish && !isKindOfDish(dish)),
     foods,
     tools,
+    lackedTools,
   };
 };

@@ -85,7 +85,7 @@ export const suggestPrompt = ({
     grammar: grammarOf({
       root: orRefusal("dishes", ideas.length > 0 ? "" : wish),
       dishes: numbered("dish", lines, lines),
-      dish: String.raw`[^\n:*]{3,70} ": " [^\n.]{8,160} "."`,
+      dish: String.raw`[^\n:*]{3,110} ": " [^\n.]{8,160} "."`,
     }),
   };
 };

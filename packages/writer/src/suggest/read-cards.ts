@@ -1,3 +1,4 @@
+import { readOccasion } from "@recipe-writer/core/foods";
 import { Failure } from "@recipe-writer/core/protocol";
 import { type Suggestion, suggestionSchema } from "@recipe-writer/core/schemas";
 import { isRefusal } from "../not-food";
@@ -10,7 +11,9 @@ const TALK = /[!?]|\. |^(?:here|sure|note|tip|of course)\b|\b(?:five|ideas|sugge
 const cardOf = (title: string, description: string): Suggestion[] => {
   const name = title.replace(/:$/, "").replace(/^["“](.+)["”]$/, "$1");
   const { data } = suggestionSchema.safeParse({ title: name, description: description.trim() });
-  return data ? [data] : [];
+  // "Starter" and "Dessert" head the courses of a menu, and name no dish.
+  const { meal, saysMore } = readOccasion(name);
+  return data && (saysMore || !meal) ? [data] : [];
 };
 
 /** The cards of a model's list, written as "1. Title: description" or as models stray from that. */

@@ -28,12 +28,15 @@ test.each([
   ]);
 });
 
-test.each(["Here are five ideas:", "Sure: here they are", "Enjoy!", "1. : nothing"])(
-  "%j is not",
-  async (line) => {
-    expect(await cardsIn(line)).toEqual([]);
-  },
-);
+test.each([
+  "Here are five ideas:",
+  "Sure: here they are",
+  "Enjoy!",
+  "1. : nothing",
+  "2. Starter: A salad.",
+])("%j is not", async (line) => {
+  expect(await cardsIn(line)).toEqual([]);
+});
 
 test("five cards come from the kitchen, which holds no household product", async () => {
   const cards = await suggest({ query: "", inventory: ["eggs", "bleach", "spinach"] });

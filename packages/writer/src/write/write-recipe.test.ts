@@ -162,7 +162,7 @@ describe("what the model is shown", () => {
       "rapeseed oil",
     ];
     const { question, all } = await asked({ inventory, useInventory: true, uses: ["spinach"] });
-    expect(question).toContain("Made with: eggs, salt, rapeseed oil, 80 g spinach");
+    expect(question).toContain("Made with: eggs, salt, 1 tbsp rapeseed oil, 80 g spinach");
     expect(question).toContain("I have: skillet");
     expect(all).not.toMatch(/bleach|bacon|chickpeas|wok/i);
   });

@@ -18,7 +18,8 @@ export const EGGS: Base[] = [
     steps: `
       Beat the eggs and salt in a bowl.
       Heat the oil in a frying pan over medium heat. Cook the chard for 3 minutes, until tender.
-      Pour in the eggs and cook for 3 minutes, drawing in the edges, until set. Fold in half and serve.`,
+      Pour in the eggs and cook undisturbed for 3 minutes, until just set.
+      Fold in half and serve.`,
   },
   {
     technique: "frittata",

@@ -19,9 +19,9 @@ export const PANS: Base[] = [
     tools: ["wok"],
     steps: `
       Stir the soy sauce, sugar and water together to make a sauce.
-      Heat the oil in a wok over high heat. Stir-fry the turkey for 6 minutes, until browned.
+      Heat the oil in a wok over high heat. Stir-fry the turkey for 4 to 6 minutes, until just cooked through, then lift it out.
       Add the mangetout and garlic, and stir-fry for 4 minutes.
-      Pour in the sauce and toss for 2 minutes, until everything is cooked through.`,
+      Return the turkey, pour in the sauce and toss for 1 minute.`,
   },
   {
     technique: "pan-fried",

@@ -145,10 +145,10 @@ export const PASTA: Base[] = [
     tools: ["saucepan", "wok"],
     steps: `
       Boil the noodles in a saucepan of water for 4 minutes, then drain. Stir the soy sauce and sugar together to make a sauce.
-      Heat the oil in a wok over high heat. Stir-fry the turkey for 6 minutes, until cooked through.
+      Heat the oil in a wok over high heat. Stir-fry the turkey for 4 to 6 minutes, until just cooked through, then lift it out.
       Add the mangetout and garlic, and stir-fry for 3 minutes.
       Push everything aside, pour in the eggs and stir for 1 minute, until set.
-      Add the noodles and the sauce, and toss for 2 minutes.`,
+      Add the turkey, noodles and sauce, and toss for 2 minutes.`,
   },
   {
     technique: "dumplings",
@@ -167,5 +167,21 @@ export const PASTA: Base[] = [
       Put a spoonful on each wrapper. Wet the edge, fold and press to seal.
       Heat the oil in a frying pan over medium heat. Fry the dumplings for 2 minutes, until golden underneath.
       Add the water, cover and steam for 8 minutes, until the filling is cooked through.`,
+  },
+  {
+    technique: "pasta bake",
+    title: "Plain pasta bake",
+    own: [],
+    takes: [["pasta"]],
+    minutes: 40,
+    needs: { oven: true, leastMinutes: 12 },
+    serves: 4,
+    ingredients:
+      "300 g pasta; 40 g butter; 40 g plain flour; 600 ml milk; 1/2 tsp salt; 200 g cheese, grated",
+    tools: ["saucepan", "baking dish"],
+    steps: `
+      Heat the oven to 200°C. Boil the pasta in a saucepan of water for 8 minutes, then drain.
+      Melt the butter in the empty saucepan over medium heat. Stir in the flour, whisk in the milk and salt, and simmer for 3 minutes, until thick.
+      Mix in the pasta and most of the cheese. Tip into a baking dish, top with the rest and bake for 20 minutes, until golden.`,
   },
 ];

@@ -68,7 +68,7 @@ waldorf: apple, celery, walnuts, mayonnaise
 blt: bacon, lettuce, tomato
 jambalaya: chicken, smoked sausage, green pepper
 gumbo: chicken, smoked sausage, okra
-chilli$/chilli con carne: beef mince, tinned kidney beans, tinned tomatoes, chilli powder
+chilli$/chilli con carne: beef mince, tinned kidney beans, tinned tomatoes, chilli powder, ground cumin
 guacamole: avocados, lime juice
 pico de gallo: tomatoes, onion, coriander, lime juice
 fajita: chicken, peppers

@@ -23,7 +23,7 @@ const MEALS: Record<Meal, string> = {
   cake: "cake",
   pudding: "pudding, dessert, pud, afters, sweet, treat",
   baking: "baking",
-  drink: "drink",
+  drink: "drink, beverage",
 };
 
 const CUISINES: Record<Cuisine, string> = {
@@ -36,35 +36,58 @@ const CUISINES: Record<Cuisine, string> = {
 
 const QUICK = "quick, quickly, fast, speedy, hurry, rush, minute, min";
 
+const LEANINGS = { protein: "protein", lowStarch: "carb, keto" };
+
 /** Words of a wish that ask for nothing in particular. */
-const FILLERS = `a, an, the, some, something, anything, any, i, im, we, me, my, our, us, it, is, am, are, has, have,
-  got, want, need, would, like, can, could, to, for, of, with, and, or, in, on, from, up, use, using, make, cook, eat,
-  please, what, that, dish, meal, food, recipe, idea, easy, simple, nice, good, tasty, family, people, kid, leftover,
-  left, over, today, under, one, two, three, four, five, six, son, daughter, wife, husband, partner`;
+const FILLERS = `a an the some something anything any i im ive id ill we weve were me my our us you he she hes shes
+  they them their her his it its this that these those is am are was be been has have had got get getting do dont
+  doesnt not no can cant could would should will want wanna need like love fancy feel feeling craving think to for of
+  with without and or but so in on at by from up out off over under about after before around into as if when what
+  whats how who just only really very too all much many more lot bit also please pls thanks help give show suggest
+  use using used make making cook cooking eat eating serve feed go going gone come coming finish turn bad expire soon
+  leftover left old spare extra dish meal food recipe idea option easy simple nice good great tasty yummy delicious
+  healthy cheap budget cosy cozy comfort comforting warm warming hearty filling fresh special lazy tired hungry busy
+  picky fussy mild spicy low high prep batch store shop shopping buy fridge kitchen cupboard pantry home school work
+  time hour day night today tomorrow week weekend monday tuesday wednesday thursday friday saturday sunday one two
+  three four five six seven eight people person adult family friend guest kid child toddler teen son daughter wife
+  husband partner sister brother mum mom dad parent`;
+
+/** In a longer wish, or past this many, unknown words are talk around it and not the name of a dish. */
+const LONGEST_UNKNOWN_NAME = 2;
+const LONGEST_TERSE_WISH = 8;
 
 const wordsIn = (list: string): Set<string> => new Set(wordsOf(list));
 
 const keyFor = <Key extends string>(table: Record<Key, string>, words: string[]): Key | undefined =>
   (Object.keys(table) as Key[]).find((key) => words.some((word) => wordsIn(table[key]).has(word)));
 
+let known: Set<string> | undefined;
+
 export type Occasion = {
   meal?: Meal;
   cuisine?: Cuisine;
+  leaning?: keyof typeof LEANINGS;
   isQuick: boolean;
   /** Whether it says more than these, which only a model can make sense of. */
   saysMore: boolean;
 };
 
-/** When and how the cook wants to eat, from the words of a wish that name no food, tool or dish. */
-export const readOccasion = (text: string): Occasion => {
-  const words = wordsOf(text).filter((word) => !/^\d+$/.test(word));
-  const known = wordsIn(
-    [FILLERS, QUICK, ...Object.values(MEALS), ...Object.values(CUISINES)].join(),
-  );
+/**
+ * When and how the cook wants to eat, from the words of a wish that name no food, tool or dish.
+ * `isAboutFood` says that its other words did.
+ */
+export const readOccasion = (text: string, isAboutFood = false): Occasion => {
+  const words = wordsOf(text).filter((word) => !/^\d/.test(word));
+  known ??= wordsIn([FILLERS, QUICK, ...[MEALS, CUISINES, LEANINGS].flatMap(Object.values)].join());
+  const unknown = words.filter((word) => !known?.has(word)).length;
+  const meal = keyFor(MEALS, words);
+  const isLong = unknown > LONGEST_UNKNOWN_NAME || words.length > LONGEST_TERSE_WISH;
+  const isTalk = isLong && (isAboutFood || meal !== undefined);
   return {
-    meal: keyFor(MEALS, words),
+    meal,
     cuisine: keyFor(CUISINES, words),
+    leaning: keyFor(LEANINGS, words),
     isQuick: words.some((word) => wordsIn(QUICK).has(word)),
-    saysMore: words.some((word) => !known.has(word)),
+    saysMore: unknown > 0 && !isTalk,
   };
 };

@@ -176,3 +176,6 @@ export const isCarrier = (role: Role): boolean => CARRIERS.some((carrier) => car
 
 export const isFlavouring = (role: Role): boolean =>
   FLAVOURINGS.some((flavouring) => flavouring === role);
+
+export const isStarchy = (role: Role): boolean =>
+  role !== "egg" && (isCarrier(role) || ["root", "bean", "lentil"].includes(role));
