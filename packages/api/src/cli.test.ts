@@ -6,40 +6,46 @@ import { createClient, spawnBackend, until } from "./testing";
 import { onCleanup, startBackend, startModel, tempFolder } from "./testing/backend";
 
 const ARGS = ["--import", "tsx", "scripts/start.ts", "--api-only"];
+/** Each start compiles the backend, which takes a while on a busy machine. */
+const TWO_STARTS_MS = 120_000;
 
 test.each([
   ["SIGKILL", null],
   ["SIGTERM", 0],
-])("after %s mid-write, each job has a clear error and each use is back", async (signal, code) => {
-  const model = await startModel();
-  const settings = { DATA_DIR: tempFolder(), MODEL_URL: model.url, MODEL_CONCURRENCY: "2" };
-  let backend = await spawnBackend([process.execPath, ...ARGS], settings);
-  onCleanup(() => backend.stop());
-  const cook = createClient(() => backend.url, { "X-Install-Id": randomUUID() });
+])(
+  "after %s mid-write, each job has a clear error and each use is back",
+  async (signal, code) => {
+    const model = await startModel();
+    const settings = { DATA_DIR: tempFolder(), MODEL_URL: model.url, MODEL_CONCURRENCY: "2" };
+    let backend = await spawnBackend([process.execPath, ...ARGS], settings);
+    onCleanup(() => backend.stop());
+    const cook = createClient(() => backend.url, { "X-Install-Id": randomUUID() });
 
-  const finished = await (await cook.job("finished")).take();
-  model.queue("write", { holdAfterLines: 5 });
-  model.queue("suggest", { holdAfterLines: 0 });
-  const seen = await (await cook.job("writing")).take(3);
-  await cook.stream("/suggest", { query: "rice" });
-  await until(() => model.requests.length === 3);
-  await (await cook.job("queued")).take(1);
+    const finished = await (await cook.job("finished")).take();
+    model.queue("write", { holdAfterLines: 5 });
+    model.queue("suggest", { holdAfterLines: 0 });
+    const seen = await (await cook.job("writing")).take(3);
+    await cook.stream("/suggest", { query: "rice" });
+    await until(() => model.requests.length === 3);
+    await (await cook.job("queued")).take(1);
 
-  expect(await backend.stop(signal)).toBe(code);
-  backend = await spawnBackend([process.execPath, ...ARGS], settings);
+    expect(await backend.stop(signal)).toBe(code);
+    backend = await spawnBackend([process.execPath, ...ARGS], settings);
 
-  for (const [jobId, after] of [
-    ["writing", seen.length],
-    ["queued", 1],
-  ]) {
-    const last = (await (await cook.job(jobId, after)).take()).at(-1);
-    expect(last.error.message).toMatch(/stopped part way. This didn't count/);
-    expect(last.id).toBeGreaterThan(after);
-  }
-  expect(await (await cook.job("finished")).take()).toEqual(finished);
-  expect(await cook.usesLeft()).toBe(9);
-  expect(await cook.usesLeft("/suggest", { query: "rice" })).toBe(20);
-});
+    for (const [jobId, after] of [
+      ["writing", seen.length],
+      ["queued", 1],
+    ]) {
+      const last = (await (await cook.job(jobId, after)).take()).at(-1);
+      expect(last.error.message).toMatch(/stopped part way. This didn't count/);
+      expect(last.id).toBeGreaterThan(after);
+    }
+    expect(await (await cook.job("finished")).take()).toEqual(finished);
+    expect(await cook.usesLeft()).toBe(9);
+    expect(await cook.usesLeft("/suggest", { query: "rice" })).toBe(20);
+  },
+  TWO_STARTS_MS,
+);
 
 test("stopping npm alone stops the backend that it started", async () => {
   const settings = { DATA_DIR: tempFolder(), MODEL_URL: (await startModel()).url };
