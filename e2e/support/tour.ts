@@ -108,6 +108,8 @@ export const tour = async (
   await page.getByRole("checkbox", { name: "Can cook now" }).click();
   await see("library-nothing", "Nothing to cook without shopping");
   await tap("Shopping list");
+  // Until the list covers it, the first checkbox is one of the Library's filters.
+  await button("Done shopping").waitFor();
   await page.getByRole("checkbox").first().click();
   await see("shopping", "Done shopping");
 
