@@ -36,7 +36,7 @@ export const baseFor = (
   suits: (base: Base) => boolean = () => true,
 ): Base | undefined => {
   const { techniques = [] } = namedDish(title) ?? namedDish(description) ?? {};
-  const roles = rolesIn([title, ...foods, description].join(", "));
+  const roles = rolesIn([...foods, title, description].join(", "));
   return techniques
     .flatMap((technique) => BASES.filter((base) => base.technique === technique))
     .map((base) => ({

@@ -1,5 +1,6 @@
 import { settle } from "../checks";
 import { breachesInBody, ruleNamed } from "../diets";
+import { CLASSICS } from "../foods/pairing/classics";
 import { DISH_NAMES } from "../foods/pairing/dish-names";
 import { buildBody, layOutRecipe, sortText } from "../sorting";
 import { BASES, baseFor, exampleOf, GENERAL, keepsRules, namesOwnFood } from ".";
@@ -28,7 +29,9 @@ test.each([...BASES, GENERAL].map((base) => [base.title, base]))(
 );
 
 test("every technique has both a name and a base", () => {
-  const named = DISH_NAMES.match(/^\S.*?(?=: )/gm).flatMap((heading) => heading.split(", "));
+  const named = [...DISH_NAMES.match(/^\S.*?(?=: )/gm), ...CLASSICS.match(/(?<=^# ).*/gm)].flatMap(
+    (heading) => heading.split(", "),
+  );
   expect(new Set(named)).toEqual(new Set([...BASES.map(({ technique }) => technique), "none"]));
 });
 
@@ -37,7 +40,7 @@ test.each([
   ["Jollof rice", "Fennel pilaf"],
   ["Chicken and chorizo pilau", "Turkey pilaf"],
   ["Chicken soup with dumplings", "Turkey and turnip soup"],
-  ["Curry noodles", "Turkey and mangetout noodles"],
+  ["Curry noodles", "Mangetout noodles"],
   ["Prawn curry", "Coconut hake curry"],
   ["Roast potatoes", "Roast swede with marjoram"],
   ["Penne with sausage", "Pasta with lamb ragu"],

@@ -1,90 +1,91 @@
-import { namesOwnFood } from "../bases";
-import {
-  flavourInBatter,
-  isCarrier,
-  isFlavouring,
-  PORTION_SERVES,
-  portionOf,
-  spoonsOfPaste,
-} from "../foods";
-import { readIngredientLine } from "../lines";
+import { linesOf, namesOwnFood } from "../bases";
+import { familyOf, flavourInBatter, PORTION_SERVES, portionOf, type Role } from "../foods";
+import { formatIngredient, nameForCount, readIngredientLine } from "../lines";
 import type { IngredientFields, UnitSystem } from "../schemas";
 import type { RecipeLines } from "../sorting";
-import { formatAmount, roundQuantity } from "../units";
+import { findUnit, roundQuantity } from "../units";
+import { isOnLineOf, rolesOfOwn } from "./cast";
+import type { DishFood } from "./dish-foods";
 import type { DishPlan } from "./plan-dish";
-import { type Provision, provisionNamed } from "./provisions";
-import { doesWorkOf, nameAtHome, supplyOf, takesPlaceOf } from "./supplies";
+import { provisionNamed } from "./provisions";
+import { nameAtHome, supplyOf } from "./supplies";
 
-const WEIGHTS = ["g", "kg", "oz", "lb"];
-
-/** What a model is told that a dish is made with, and what else the cook has for it. */
+/** What a model is told that a dish is made with, and the cook's tools for it. */
 export type Outline = { madeWith: string[]; supplies: string[] };
 
-/** Whether a food can take the whole weight of one of the example's own. */
-const canReplace = ({ base }: DishPlan, { roles }: Provision, line: IngredientFields): boolean => {
-  const replaced = provisionNamed(line.name).roles;
-  const slots = base.takes.filter((slot) => slot.some((role) => roles.includes(role)));
-  const isBulk = !roles.some((role) => isFlavouring(role) || isCarrier(role));
-  return isBulk && slots.flat().some((role) => replaced.includes(role));
-};
-
-/** A general name takes the form that the technique needs: "pork" is mince in a dumpling. */
-const nameIn = ({ base }: DishPlan, { name, food, roles, traits }: Provision): string => {
-  const isAnyCut = roles.length > 1 && roles.includes("mince");
-  if (isAnyCut && base.takes[0]?.[0] === "mince") return `${name} mince`;
-  if (roles.includes("bean") && traits.length === 0) return `tinned ${name}`;
+const nameIn = ({ base }: DishPlan, { name, food, roles, traits, line }: DishFood): string => {
+  if (roles.includes("bean") && traits.length === 0 && !line) return `tinned ${name}`;
   return (base.needs?.raising && food && flavourInBatter(food)) || name;
 };
 
+/** A line of the example that a food of the dish replaces. */
+type Replaced = IngredientFields & { roles: readonly Role[] };
+
+/** Whether a food can have the whole amount of the one that it replaces. */
+const inherits = ({ roles }: DishFood, replaced: Replaced): boolean => {
+  const isStrong =
+    familyOf(roles) === "flavouring" || roles.some((role) => role === "cured" || role === "ham");
+  const isAlike = roles.some((role) => replaced.roles.includes(role));
+  return findUnit(replaced.unit)?.system !== undefined && (isAlike || !isStrong);
+};
+
 /**
- * The dish's foods in the order of the example's lines, each with the weight of the food that it
- * replaces. Left to itself, a small model puts four tomatoes where 700 g of parsnips were.
+ * The dish's foods in the order of the example's lines, with their amounts. Left to itself, a small
+ * model puts four tomatoes where 700 g of parsnips were, and makes 60 g of sugar a cup.
  */
 export const outlineOf = (plan: DishPlan, example: RecipeLines, units: UnitSystem): Outline => {
-  const { base, isNear, kitchen } = plan;
-  const left = [...plan.foods];
-  const take = (fits: (food: Provision) => boolean): Provision | undefined => {
-    const at = left.findIndex(fits);
-    return at < 0 ? undefined : left.splice(at, 1)[0];
+  const { base, isNear, kitchen, parts } = plan;
+  const servings = example.servings ?? base.serves;
+  const shown = (line: Partial<IngredientFields> | undefined, name: string, share = 1): string => {
+    const quantity =
+      line?.quantity &&
+      (share === 1 ? line.quantity : roundQuantity(line.quantity * share, line.unit));
+    return formatIngredient(
+      { ...line, name: quantity && !line.unit ? nameForCount(name, quantity) : name, quantity },
+      units,
+    );
   };
-  let afterOwn = 0;
+  const measured = (food: DishFood, replaced?: Replaced): string => {
+    const isJuiced = food.roles.includes("citrus") && replaced?.unit === "ml" && !food.line;
+    const name = isJuiced ? `${nameForCount(food.name, 1)} juice` : nameIn(plan, food);
+    if (food.line?.quantity) return shown(food.line, name, servings / base.serves);
+    if (replaced && (food.replaces || inherits(food, replaced)))
+      return shown({ ...food.line, quantity: replaced.quantity, unit: replaced.unit }, name);
+    const { food: known } = provisionNamed(name);
+    // Four fillets become four chops.
+    const isMain =
+      replaced &&
+      familyOf(food.roles) === "protein" &&
+      !replaced.unit &&
+      !food.roles.includes("prawn");
+    const portion = isNear && !isMain && known && portionOf(known);
+    const share = Math.min(servings / PORTION_SERVES, base.isBatch ? 1 : Infinity);
+    return portion ? shown(readIngredientLine(`${portion} ${name}`)[0], name, share) : name;
+  };
+
+  const left = plan.foods.filter((food) => ![...parts.values()].includes(food));
   const madeWith: string[] = [];
-  for (const { text } of isNear ? example.ingredients : []) {
-    const [line] = readIngredientLine(text);
-    if (line && namesOwnFood(base, text)) {
-      const food =
-        take((one) => takesPlaceOf(one, line.name)) ?? take((one) => canReplace(plan, one, line));
-      const amount = WEIGHTS.includes(line.unit ?? "") ? `${formatAmount(line)} ` : "";
-      if (food) madeWith.push(amount + nameIn(plan, food));
-      afterOwn = madeWith.length;
+  let afterOwn = 0;
+  for (const [at, text] of isNear ? linesOf(base).entries() : []) {
+    const [line] = readIngredientLine(example.ingredients[at]?.text ?? "");
+    const own = base.own.find((one) => namesOwnFood({ own: [one] }, text));
+    if (own) {
+      const food = parts.get(own);
+      if (food)
+        afterOwn = madeWith.push(measured(food, line && { ...line, roles: rolesOfOwn(base, own) }));
     } else if (line) {
-      const food = take((one) => doesWorkOf(one, line.name));
-      // Left to itself, it also turns three spoons of soy sauce into a quarter of a cup.
-      const isGiven = line.unit === "tbsp" || (food && line.unit && !takesPlaceOf(food, line.name));
-      const amount = isGiven ? `${formatAmount(line)} ` : "";
-      madeWith.push(amount + (food?.name ?? nameAtHome(line.name, kitchen)));
+      const place = left.findIndex((one) => isOnLineOf(one, line.name));
+      const [food] = place < 0 ? [] : left.splice(place, 1);
+      const name = food?.name ?? nameAtHome(line.name, kitchen);
+      const isCopied = !line.unit || line.unit === "tsp" || line.unit.startsWith("clove");
+      madeWith.push(
+        isCopied && !food?.line ? name : shown({ quantity: line.quantity, unit: line.unit }, name),
+      );
     }
   }
-
-  const share = base.isBatch ? 1 : (example.servings ?? base.serves) / PORTION_SERVES;
-  const others = left.map((food) => {
-    const spoons = food.food && spoonsOfPaste(food.food);
-    const usual = isNear && food !== plan.foods[0] ? portionOf(food.roles) : undefined;
-    const portion = spoons ? { quantity: spoons, unit: "tbsp" } : usual;
-    const amount = portion && {
-      ...portion,
-      quantity: roundQuantity(portion.quantity * share, portion.unit),
-    };
-    return amount ? `${formatAmount(amount, units)} ${nameIn(plan, food)}` : nameIn(plan, food);
-  });
-  madeWith.splice(afterOwn || madeWith.length, 0, ...others);
-  // A broth with no main food of its own may as well have the cook's tofu.
-  const isMain = ({ roles }: Provision): boolean =>
-    roles.some((role) => base.takes[0]?.includes(role));
-  const spare = plan.foods.some(isMain) ? [] : kitchen.filter(isMain).slice(0, 1);
-  const tools = isNear ? base.tools.flatMap((tool) => supplyOf(tool, kitchen)?.name ?? []) : [];
+  madeWith.splice(afterOwn || madeWith.length, 0, ...left.map((food) => measured(food)));
   return {
     madeWith: madeWith.map((name) => name.toLowerCase()),
-    supplies: [...spare.map(({ name }) => name), ...tools],
+    supplies: isNear ? base.tools.flatMap((tool) => supplyOf(tool, kitchen)?.name ?? []) : [],
   };
 };

@@ -1,7 +1,6 @@
 import { BASES } from "../bases";
 import { withoutRules } from "../diets";
 import {
-  classicFoods,
   findFoods,
   findTools,
   foldText,
@@ -65,7 +64,7 @@ export const readWish = (query: string): Wish => {
   return {
     ...readOccasion(rest.join(" "), named.size > 0 || text !== query),
     dish: isDish ? dish : undefined,
-    namesRecipe: classicFoods(text).length > 0 || (!!isDish && !!dish && !isKindOfDish(dish)),
+    namesRecipe: !!dish?.classic || (!!isDish && !!dish && !isKindOfDish(dish)),
     foods,
     tools,
     lackedTools,

@@ -1,3 +1,4 @@
+import { RECENT_LINES, remember } from "../remember";
 import { type IngredientFields, LIMITS } from "../schemas";
 import { findUnit, measureAtStart } from "../units";
 import { readDescriptors } from "./descriptors";
@@ -75,9 +76,9 @@ const isOnlyAnAmount = (line: string): boolean => {
  * Reads one line of an ingredient list or a kitchen list. It gives two for "salt and pepper", and
  * none for a line that names nothing ("", "200 g"). Any other is kept, at worst whole as its name.
  */
-export const readIngredientLine = (text: string): IngredientFields[] => {
+export const readIngredientLine = remember(RECENT_LINES, (text): IngredientFields[] => {
   // No recipe can hold it, so it is left whole for the schema to refuse.
   if (text.length > LONGEST_LINE_CHARS) return [{ name: text, scalable: false }];
   const line = tidy(text);
   return line && !isOnlyAnAmount(line) ? readDrafts(line, MOST_IN_A_LINE).map(toFields) : [];
-};
+});

@@ -1,7 +1,8 @@
 import { findFoods, type Mention, tagSentence, wordsOf } from "../foods";
+import { rememberEach } from "../remember";
 import type { IngredientFields, Step } from "../schemas";
 import { foodsSaid } from "./foods-said";
-import { isTelling, knowFoodsIn, knowListed, knowSaid } from "./known";
+import { isTelling, type Known, knowFoodsIn, knowListed, knowSaid } from "./known";
 import { linesMeant } from "./meaning";
 import { namesEverything, namingTest } from "./naming";
 
@@ -25,12 +26,13 @@ const nearest = <Item extends Listed>(items: Item[], group: string | undefined):
   return near.length > 0 ? near : items;
 };
 
+const knowItem = rememberEach(({ name, note = "" }: Listed): Known & { asides: Known } => ({
+  ...knowListed(name),
+  asides: knowFoodsIn(`${name}, ${note}`),
+}));
+
 export const createLinker = <Item extends Listed>(items: Item[]): Linker<Item> => {
-  const lines = items.map((item) => ({
-    item,
-    ...knowListed(item.name),
-    asides: knowFoodsIn(`${item.name}, ${item.note ?? ""}`),
-  }));
+  const lines = items.map((item) => ({ item, ...knowItem(item) }));
   const meanings = new Map<string, Item[]>();
 
   const findMeaning = (name: string): Item[] => {

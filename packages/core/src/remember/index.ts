@@ -17,6 +17,18 @@ export const remember = <Result extends object | string>(
   };
 };
 
+/** The same for as long as an object lives, however many recipes are being written at once. */
+export const rememberEach = <Thing extends object, Result extends object>(
+  read: (thing: Thing) => Result,
+): ((thing: Thing) => Result) => {
+  const results = new WeakMap<Thing, Result>();
+  return (thing) => {
+    const result = results.get(thing) ?? read(thing);
+    results.set(thing, result);
+    return result;
+  };
+};
+
 /** Room for the lines of a few recipes. */
 export const RECENT_LINES = 256;
 

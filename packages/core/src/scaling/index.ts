@@ -1,3 +1,4 @@
+export { scaleIngredient } from "./ingredients";
 export { inMetric } from "./metric";
 export { scaleBody } from "./scale-body";
 export { findServingsAsked, servingsAskedFor } from "./servings-asked";

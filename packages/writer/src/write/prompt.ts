@@ -40,7 +40,8 @@ export const writePrompt = (brief: Brief, setbacks: readonly Setback[] = []): Pr
     "I have": supplies.join(", "),
     About: description,
     // A small model takes a list to be all there is.
-    "Made with": madeWith.join(", ") + (madeWith.length > 0 && !plan.isNear ? AND_MORE : ""),
+    "Made with": madeWith.join("; ") + (madeWith.length > 0 && !plan.isNear ? AND_MORE : ""),
+    Tip: plan.tip,
     // The title comes last, where it weighs most.
     Dish: title,
     Note: [...new Set(setbacks.flatMap(({ advice }) => advice ?? []))].join(" "),

@@ -1,7 +1,8 @@
 import { readIngredientLine } from "@recipe-writer/core/lines";
 import type { WriteEvent } from "@recipe-writer/core/protocol";
-import type { NewId, RecipeBody } from "@recipe-writer/core/schemas";
-import { layOutRecipe, type RecipeLines } from "@recipe-writer/core/sorting";
+import { rememberEach } from "@recipe-writer/core/remember";
+import type { Ingredient, NewId, RecipeBody } from "@recipe-writer/core/schemas";
+import { type ListedLine, layOutRecipe, type RecipeLines } from "@recipe-writer/core/sorting";
 import type { Entry } from "./read-entries";
 
 /** The lines of a recipe that have been let through so far. */
@@ -19,22 +20,24 @@ export const withEntry = (sheet: Sheet, { section, text, group }: Entry): Sheet 
     ? { ...sheet, tools: [...new Set([...sheet.tools, text])] }
     : { ...sheet, [section]: [...sheet[section], { text, group }] };
 
+let idCount = 0;
+
 /** Only text leaves a write, so its ids need be distinct and no more. */
-export const countedIds = (): NewId => {
-  let count = 0;
-  return () => `00000000-0000-4000-8000-${String(count++).padStart(12, "0")}`;
-};
+export const countedId: NewId = () =>
+  `00000000-0000-4000-8000-${String(idCount++).padStart(12, "0")}`;
+
+const ingredientsOn = rememberEach(({ text, group }: ListedLine): Ingredient[] =>
+  readIngredientLine(text).map((fields) => ({ id: countedId(), ...fields, group })),
+);
 
 /** A sheet as the checks take it. Its steps are not yet linked to its ingredients. */
-export const bodyOfSheet = (sheet: Sheet, title: string, newId = countedIds()): RecipeBody => ({
+export const bodyOfSheet = (sheet: Sheet, title: string): RecipeBody => ({
   title,
   summary: "",
   servings: sheet.servings,
-  ingredients: sheet.ingredients.flatMap(({ text, group }) =>
-    readIngredientLine(text).map((fields) => ({ id: newId(), ...fields, group })),
-  ),
+  ingredients: sheet.ingredients.flatMap(ingredientsOn),
   tools: sheet.tools,
-  steps: sheet.steps.map((step) => ({ id: newId(), ...step, ingredientIds: [], timers: [] })),
+  steps: sheet.steps.map((step) => ({ id: countedId(), ...step, ingredientIds: [], timers: [] })),
 });
 
 export const textOfSheet = (sheet: Sheet): string => layOutRecipe(sheet);

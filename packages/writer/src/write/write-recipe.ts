@@ -15,7 +15,7 @@ import { createPatience, ruledOut, type Setback, setbackOf, unsound } from "./se
 import {
   blankSheet,
   bodyOfSheet,
-  countedIds,
+  countedId,
   createDisplay,
   type Sheet,
   textOfSheet,
@@ -73,8 +73,7 @@ async function* attempt(
 
 /** A finished sheet after every sure mend, and what is still wrong with it. */
 const review = (brief: Brief, sheet: Sheet): { body: RecipeBody; setbacks: Setback[] } => {
-  const newId = countedIds();
-  const { body, faults } = settle(relink(bodyOfSheet(sheet, brief.title, newId)), brief, newId);
+  const { body, faults } = settle(relink(bodyOfSheet(sheet, brief.title)), brief, countedId);
   const blank = blankSheet(brief.servings);
   const breaches = breachesInBody(brief.rules, body).map((breach) => ({
     key: `ruled out ${breach.food.toLowerCase()}`,

@@ -148,4 +148,37 @@ export const BREADS: Base[] = [
       Pat out 3 cm thick, cut into rounds and put on a baking tray.
       Bake for 15 minutes, until risen and golden.`,
   },
+  {
+    technique: "batter bread",
+    title: "Semolina batter bread",
+    own: ["semolina"],
+    takes: [["grain"], ["meltingCheese", "chilli"]],
+    minutes: 40,
+    serves: 8,
+    isBatch: true,
+    ingredients:
+      "170 g semolina; 130 g plain flour; 2 tbsp sugar; 1 tbsp baking powder; 1/2 tsp salt; 2 eggs; 250 ml milk; 70 g butter, melted",
+    tools: ["bowl", "20 cm square tin"],
+    steps: `
+      Heat the oven to 200°C and line a square tin.
+      Mix the semolina, flour, sugar, baking powder and salt in a bowl. Stir in the eggs, milk and butter.
+      Pour into the tin. Bake for 25 minutes, until a skewer comes out clean.`,
+  },
+  {
+    technique: "yeast rolls",
+    title: "Caraway rolls",
+    own: ["caraway"],
+    takes: [["nut", "herb"]],
+    needs: { yeast: true, oven: true, leastMinutes: 8 },
+    minutes: 150,
+    serves: 12,
+    isBatch: true,
+    ingredients:
+      "500 g bread flour; 7 g instant yeast; 1 1/2 tsp salt; 1 tbsp sugar; 2 tsp caraway seeds; 330 ml warm milk; 40 g butter, softened",
+    tools: ["bowl", "baking tray"],
+    steps: `
+      Mix the flour, yeast, salt, sugar, caraway, milk and butter in a bowl. Knead for 10 minutes. Cover and leave to rise for 1 hour.
+      Shape into balls, put on a lined baking tray and leave to rise for 45 minutes.
+      Heat the oven to 200°C. Bake for 18 minutes, until golden.`,
+  },
 ];

@@ -163,57 +163,6 @@ export const CAKES: Base[] = [
       Bake for 25 minutes, until just set. Cool, then cut into squares.`,
   },
   {
-    technique: "cookies",
-    title: "Currant cookies",
-    own: ["currants"],
-    takes: [["bakingNut", "cocoa", "driedFruit"], ["sweetSpice"]],
-    offer: { as: "cookies", meals: ["baking", "snack"] },
-    minutes: 30,
-    needs: { leastMinutes: 6 },
-    serves: 12,
-    isBatch: true,
-    ingredients:
-      "125 g butter, softened; 150 g sugar; 1 egg; 200 g plain flour; 1 tsp baking powder; 100 g currants",
-    tools: ["bowl", "baking trays"],
-    steps: `
-      Heat the oven to 180°C and line two baking trays.
-      Beat the butter and sugar in a bowl, then beat in the egg. Stir in the flour, baking powder and currants.
-      Space spoonfuls well apart on the trays. Bake for 12 minutes, until golden at the edges. Cool on the trays.`,
-  },
-  {
-    technique: "shortbread",
-    title: "Caraway shortbread",
-    own: ["caraway"],
-    takes: [["citrus", "bakingNut", "sweetSpice"]],
-    offer: { as: "shortbread", meals: ["baking"] },
-    minutes: 55,
-    needs: { oven: true, leastMinutes: 8 },
-    serves: 12,
-    isBatch: true,
-    ingredients: "150 g butter, softened; 75 g sugar; 225 g plain flour; 1 tsp caraway seeds",
-    tools: ["bowl", "baking tray"],
-    steps: `
-      Beat the butter and sugar in a bowl. Mix in the flour and caraway to make a dough.
-      Roll 1 cm thick, cut into fingers and chill on a lined baking tray for 20 minutes. Heat the oven to 170°C.
-      Bake for 20 minutes, until pale gold. Cool on the tray.`,
-  },
-  {
-    technique: "oat bars",
-    title: "Currant flapjacks",
-    own: ["currants"],
-    takes: [["bakingNut", "driedFruit"], ["oats"]],
-    offer: { as: "flapjacks", meals: ["baking", "snack", "packed"] },
-    minutes: 35,
-    serves: 12,
-    isBatch: true,
-    ingredients: "175 g butter; 100 g sugar; 120 g golden syrup; 330 g oats; 80 g currants",
-    tools: ["saucepan", "20 cm square tin"],
-    steps: `
-      Heat the oven to 170°C and line a square tin.
-      Melt the butter, sugar and syrup in a saucepan over low heat. Stir in the oats and currants.
-      Press into the tin. Bake for 25 minutes, until golden. Cool, then cut into bars.`,
-  },
-  {
     technique: "microwave sponge",
     title: "Microwave marmalade sponge",
     own: ["marmalade"],
@@ -229,5 +178,72 @@ export const CAKES: Base[] = [
       Mix the flour, sugar and baking powder in a large microwave-safe cup.
       Stir in the milk, oil and marmalade until smooth.
       Microwave on high for 90 seconds, until risen and set. Stand for 1 minute.`,
+  },
+  {
+    technique: "filled cake",
+    title: "Marmalade sandwich cake",
+    own: ["marmalade"],
+    takes: [["cocoa", "citrus", "bakingNut", "sweetSpice"]],
+    minutes: 90,
+    serves: 10,
+    isBatch: true,
+    ingredients:
+      "200 g butter, softened; 200 g sugar; 4 eggs; 200 g plain flour; 2 tsp baking powder; 2 tbsp milk; 200 ml double cream; 120 g marmalade",
+    tools: ["bowl", "two 20 cm cake tins"],
+    steps: `
+      Heat the oven to 180°C and line two cake tins.
+      Beat the butter and sugar in a bowl until pale, then beat in the eggs. Fold in the flour, baking powder and milk.
+      Divide between the tins. Bake for 23 minutes, until a skewer comes out clean. Cool completely.
+      Whip the cream. Sandwich the cakes with the cream and marmalade.`,
+  },
+  {
+    technique: "iced cakes",
+    title: "Iced poppy seed cakes",
+    own: ["poppy seeds"],
+    takes: [["sweetSpice", "cocoa", "citrus"]],
+    minutes: 70,
+    serves: 12,
+    isBatch: true,
+    ingredients:
+      "240 g butter, softened; 120 g caster sugar; 2 eggs; 130 g plain flour; 1 1/2 tsp baking powder; 2 tbsp milk; 1 tbsp poppy seeds; 240 g icing sugar",
+    tools: ["bowl", "muffin tin", "paper cases"],
+    steps: `
+      Heat the oven to 180°C and line a muffin tin with paper cases.
+      Beat half of the butter with the caster sugar in a bowl, then beat in the eggs. Fold in the flour, baking powder, milk and poppy seeds.
+      Spoon into the cases. Bake for 18 minutes, until springy. Cool completely.
+      Beat the rest of the butter with the icing sugar, and spread it on the cakes.`,
+  },
+  {
+    technique: "upturned cake",
+    title: "Upturned greengage cake",
+    own: ["greengages"],
+    takes: [["bakingFruit", "softFruit"]],
+    minutes: 65,
+    serves: 8,
+    isBatch: true,
+    ingredients:
+      "50 g golden syrup; 300 g greengages, sliced; 125 g butter, softened; 125 g sugar; 2 eggs; 150 g plain flour; 1 1/2 tsp baking powder; 2 tbsp milk",
+    tools: ["bowl", "20 cm cake tin"],
+    steps: `
+      Heat the oven to 180°C. Line a cake tin, spread the syrup over the bottom and lay the greengages on it.
+      Beat the butter and sugar in a bowl until pale, then beat in the eggs. Fold in the flour, baking powder and milk.
+      Spread it over the fruit. Bake for 40 minutes, until a skewer comes out clean. Cool for 10 minutes, then turn out.`,
+  },
+  {
+    technique: "sauced sponge",
+    title: "Prune sponge in toffee sauce",
+    own: ["prunes"],
+    takes: [["driedFruit"]],
+    minutes: 65,
+    serves: 8,
+    isBatch: true,
+    ingredients:
+      "200 g prunes, chopped; 200 ml boiling water; 170 g butter, softened; 300 g brown sugar; 2 eggs; 180 g plain flour; 2 tsp baking powder; 250 ml double cream",
+    tools: ["bowl", "baking dish", "saucepan"],
+    steps: `
+      Heat the oven to 180°C. Soak the prunes in the water for 10 minutes, then mash.
+      Beat half of the butter and half of the sugar in a bowl, then beat in the eggs. Fold in the flour, baking powder and prunes.
+      Spread in a lined baking dish. Bake for 35 minutes, until a skewer comes out clean.
+      Simmer the cream with the rest of the butter and sugar in a saucepan for 4 minutes. Pour the sauce over the sponge.`,
   },
 ];

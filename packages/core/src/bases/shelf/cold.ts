@@ -124,4 +124,106 @@ export const COLD: Base[] = [
       Stir the sugar into the hot water in a jug until it dissolves.
       Add the grapefruit juice and cold water, stir and pour into glasses.`,
   },
+  {
+    technique: "slaw",
+    title: "Creamy kohlrabi salad",
+    own: ["kohlrabi", "radishes"],
+    takes: [["saladVegetable"], ["saladVegetable", "bakingFruit", "tinnedFish"], ["nut"]],
+    minutes: 10,
+    serves: 4,
+    ingredients:
+      "5 tbsp mayonnaise; 1 tbsp lemon juice; 1/4 tsp salt; 350 g kohlrabi, shredded; 150 g radishes, thinly sliced",
+    tools: ["bowl"],
+    steps: `
+      Mix the mayonnaise, lemon juice and salt in a bowl to make a dressing.
+      Add the kohlrabi and radishes, and toss.`,
+  },
+  {
+    technique: "composed salad",
+    title: "Salad with boiled eggs and mangetout",
+    own: ["mangetout", "radishes"],
+    takes: [["quickVegetable"], ["saladVegetable"], ["tinnedFish", "ham"]],
+    minutes: 30,
+    serves: 4,
+    ingredients:
+      "4 eggs; 200 g mangetout, trimmed; 4 tbsp olive oil; 1 1/2 tbsp vinegar; 1/4 tsp salt; 150 g lettuce, torn; 250 g radishes, quartered",
+    tools: ["saucepan", "bowl"],
+    steps: `
+      Boil the eggs in a saucepan of water for 5 minutes. Add the mangetout and boil for 4 minutes more. Cool in cold water, then peel and quarter the eggs.
+      Whisk the oil, vinegar and salt in a bowl.
+      Add the lettuce, mangetout and radishes, and toss. Top with the eggs.`,
+  },
+  {
+    technique: "blended dip",
+    title: "Smooth borlotti dip",
+    own: ["borlotti beans", "marjoram"],
+    takes: [["bean"], ["dressing"], ["spice", "herb"]],
+    offer: { as: "dip", meals: ["snack", "side"] },
+    minutes: 10,
+    serves: 4,
+    ingredients:
+      "250 g tinned borlotti beans, drained; 1 clove garlic; 2 tbsp lemon juice; 2 tbsp olive oil; 3 tbsp water; 1/2 tsp marjoram; 1/2 tsp salt",
+    tools: ["blender"],
+    steps: `
+      Put the beans, garlic, lemon juice, oil, water, marjoram and salt in a blender.
+      Blend for 2 minutes, until smooth, and spoon into a bowl.`,
+  },
+  {
+    technique: "stirred dip",
+    title: "Radish yoghurt",
+    own: ["radishes", "chervil"],
+    takes: [["saladVegetable"], ["softHerb", "spice"]],
+    minutes: 10,
+    serves: 4,
+    ingredients:
+      "200 g radishes, grated; 300 g Greek yoghurt; 1 tbsp chopped chervil; 1/4 tsp salt",
+    tools: ["grater", "bowl"],
+    steps: `
+      Squeeze the radishes dry in a clean towel.
+      Mix the radishes, yoghurt, chervil and salt in a bowl.`,
+  },
+  {
+    technique: "roast dip",
+    title: "Roast marrow dip",
+    own: ["marrow", "marjoram"],
+    takes: [
+      ["roastingVegetable", "root"],
+      ["dressing", "spice"],
+    ],
+    minutes: 60,
+    serves: 4,
+    ingredients:
+      "700 g marrow; 1 clove garlic, crushed; 2 tbsp lemon juice; 2 tbsp olive oil; 1 tsp marjoram; 1/2 tsp salt",
+    tools: ["baking tray", "bowl"],
+    steps: `
+      Heat the oven to 220°C. Prick the marrow and roast it whole on a baking tray for 45 minutes, until very soft. Cool.
+      Scoop the flesh into a bowl and mash with the garlic, lemon juice, oil, marjoram and salt.`,
+  },
+  {
+    technique: "fruit salad",
+    title: "Fig and greengage salad",
+    own: ["figs", "greengages"],
+    takes: [["softFruit"], ["bakingFruit", "softFruit"]],
+    offer: { as: "fruit salad", meals: ["breakfast", "pudding"] },
+    minutes: 15,
+    serves: 4,
+    ingredients: "300 g figs; 300 g greengages, chopped; 2 tbsp lemon juice; 1 tbsp sugar",
+    tools: ["bowl"],
+    steps: `
+      Put the figs and greengages in a bowl.
+      Toss with the lemon juice and sugar, and leave for 10 minutes.`,
+  },
+  {
+    technique: "hot drink",
+    title: "Hot malted milk",
+    own: ["malt extract"],
+    takes: [["cocoa", "sweetSpice"]],
+    minutes: 10,
+    serves: 2,
+    ingredients: "500 ml milk; 2 tbsp malt extract; 1 1/2 tbsp sugar",
+    tools: ["saucepan", "whisk"],
+    steps: `
+      Whisk the milk, malt extract and sugar in a saucepan over medium heat for 5 minutes, until steaming.
+      Pour into mugs.`,
+  },
 ];

@@ -146,4 +146,48 @@ export const EGGS: Base[] = [
       Mix the mayonnaise, vinegar and salt in a bowl.
       Fold in the eggs and radishes.`,
   },
+  {
+    technique: "frittata",
+    title: "Celeriac frittata",
+    own: ["celeriac"],
+    takes: [["root"], ["egg"], ["cured", "meltingCheese"]],
+    offer: { as: "frittata", meals: ["lunch", "dinner", "packed"], cuisines: ["european"] },
+    minutes: 45,
+    serves: 4,
+    ingredients:
+      "5 tbsp olive oil; 500 g celeriac, peeled and thinly sliced; 1 onion, sliced; 6 eggs; 3/4 tsp salt",
+    tools: ["bowl", "frying pan with a lid"],
+    steps: `
+      Heat the oil in a frying pan over medium-low heat. Add the celeriac and onion, cover and cook for 20 minutes, turning often, until tender.
+      Beat the eggs and salt in a bowl, and pour them in. Cook over low heat for 8 minutes, until nearly set.
+      Turn it out onto a plate, slide it back into the pan and cook for 4 minutes, until set.`,
+  },
+  {
+    technique: "poached eggs",
+    title: "Poached eggs with pastrami",
+    own: ["pastrami"],
+    takes: [["egg"], ["bread"], ["ham", "saladVegetable"]],
+    minutes: 15,
+    serves: 2,
+    ingredients: "1 tbsp vinegar; 4 eggs; 2 slices bread; 15 g butter; 80 g pastrami; 1/4 tsp salt",
+    tools: ["saucepan", "slotted spoon", "toaster"],
+    steps: `
+      Bring a saucepan of water to a bare simmer with the vinegar. Crack in the eggs and poach for 4 minutes, until the whites are set.
+      Toast the bread and spread it with the butter.
+      Top the bread with the pastrami and eggs, and season with the salt.`,
+  },
+  {
+    technique: "filled eggs",
+    title: "Eggs filled with chervil",
+    own: ["chervil"],
+    takes: [["egg"], ["spice", "softHerb"]],
+    minutes: 25,
+    serves: 4,
+    ingredients: "6 eggs; 3 tbsp mayonnaise; 1 tsp chervil; 1/4 tsp salt",
+    tools: ["saucepan", "bowl"],
+    steps: `
+      Boil the eggs in a saucepan of water for 11 minutes. Cool in cold water, peel and halve.
+      Scoop the yolks into a bowl and mash with the mayonnaise, chervil and salt.
+      Spoon the mixture back into the whites.`,
+  },
 ];

@@ -61,7 +61,7 @@ export const GRAINS: Base[] = [
     technique: "fried rice",
     title: "Mangetout fried rice",
     own: ["mangetout"],
-    takes: [["quickVegetable", "greens"], ["rice"], ["prawn", "cured", "tofu"]],
+    takes: [["quickVegetable", "greens"], ["rice"], ["cured", "tofu"]],
     offer: { as: "fried rice", meals: ["lunch", "dinner"], cuisines: ["eastAsian"] },
     minutes: 30,
     serves: 4,
@@ -103,7 +103,7 @@ export const GRAINS: Base[] = [
     steps: `
       Put the oats, milk and sugar in a saucepan.
       Simmer over medium heat for 6 minutes, stirring, until thick.
-      Spoon into bowls and top with the figs.`,
+      Spoon into bowls. Top with the figs.`,
   },
   {
     technique: "soaked oats",
@@ -152,5 +152,102 @@ export const GRAINS: Base[] = [
     steps: `
       Put the rice, milk, sugar and cardamom in a saucepan and bring to a simmer.
       Cook over low heat for 35 minutes, stirring often, until the rice is soft and creamy.`,
+  },
+  {
+    technique: "fried rice",
+    title: "Turkey fried rice",
+    own: ["turkey", "mangetout"],
+    takes: [["poultry", "prawn", "chop", "steak", "mince"], ["rice"], ["quickVegetable", "greens"]],
+    offer: { as: "fried rice", meals: ["lunch", "dinner"], cuisines: ["eastAsian"] },
+    minutes: 30,
+    serves: 4,
+    ingredients:
+      "250 g long grain rice; 2 tbsp vegetable oil; 350 g turkey breast, diced; 150 g mangetout, sliced; 2 cloves garlic, chopped; 2 eggs, beaten; 3 tbsp soy sauce",
+    tools: ["saucepan", "wok"],
+    steps: `
+      Boil the rice in a saucepan of water for 11 minutes. Drain, rinse under cold water and drain well.
+      Heat the oil in a wok over high heat. Stir-fry the turkey for 4 to 6 minutes, until cooked through. Add the mangetout and garlic, and stir-fry for 2 minutes.
+      Push everything aside, pour in the eggs and stir for 1 minute, until set.
+      Add the rice and soy sauce. Stir-fry for 4 minutes, until piping hot.`,
+  },
+  {
+    technique: "pilaf",
+    title: "Hake and fennel rice",
+    own: ["hake", "fennel", "allspice"],
+    takes: [["fish", "prawn", "shellfish"], ["rice"], ["quickVegetable", "spice"]],
+    needs: { liquidToRice: [1.2, 3.6], leastMinutes: 10 },
+    minutes: 40,
+    serves: 4,
+    ingredients:
+      "2 tbsp olive oil; 1 onion, chopped; 2 cloves garlic, chopped; 150 g fennel, diced; 1 tsp ground allspice; 300 g long grain rice; 600 ml stock; 1/2 tsp salt; 400 g hake, in chunks",
+    tools: ["wide pan with a lid"],
+    steps: `
+      Heat the oil in a wide pan over medium heat. Cook the onion, garlic and fennel for 6 minutes.
+      Stir in the allspice, rice, stock and salt, and bring to the boil. Cover and cook over low heat for 13 minutes.
+      Lay the hake on top. Cover and cook for 7 minutes, until it is cooked through and the rice is tender.`,
+  },
+  {
+    technique: "steamed rice",
+    title: "Cardamom rice",
+    own: ["cardamom"],
+    takes: [["rice"], ["spice", "citrus", "softHerb"]],
+    minutes: 25,
+    serves: 4,
+    ingredients:
+      "300 g long grain rice, rinsed; 550 ml water; 1/2 tsp ground cardamom; 1/2 tsp salt",
+    tools: ["saucepan with a lid"],
+    steps: `
+      Bring the rice, water, cardamom and salt to the boil in a saucepan.
+      Cover and cook over low heat for 15 minutes, until the liquid is absorbed. Rest for 5 minutes, then fluff with a fork.`,
+  },
+  {
+    technique: "rice bowl",
+    title: "Turkey and mangetout rice bowls",
+    own: ["turkey", "mangetout"],
+    takes: [
+      ["poultry", "mince", "steak", "tofu", "prawn", "fish"],
+      ["rice"],
+      ["quickVegetable", "greens"],
+    ],
+    offer: { as: "rice bowl", meals: ["lunch", "dinner"], cuisines: ["eastAsian"] },
+    minutes: 30,
+    serves: 4,
+    ingredients:
+      "300 g long grain rice; 2 tbsp vegetable oil; 400 g turkey breast, sliced; 250 g mangetout, sliced; 2 cloves garlic, chopped; 3 tbsp soy sauce; 2 tsp sugar",
+    tools: ["saucepan", "frying pan"],
+    steps: `
+      Boil the rice in a saucepan of water for 12 minutes, then drain.
+      Heat the oil in a frying pan over medium-high heat. Fry the turkey for 4 to 6 minutes, until cooked through, then lift it out.
+      Fry the mangetout and garlic for 4 minutes. Return the turkey, add the soy sauce and sugar, and toss for 1 minute.
+      Spoon the rice into bowls and top with the turkey and mangetout.`,
+  },
+  {
+    technique: "stirred meal",
+    title: "Soft semolina",
+    own: ["semolina"],
+    takes: [["grain"]],
+    minutes: 40,
+    serves: 4,
+    ingredients: "1 l water; 1 tsp salt; 200 g semolina; 40 g butter; 50 g parmesan, grated",
+    tools: ["saucepan", "whisk"],
+    steps: `
+      Bring the water and salt to the boil in a saucepan. Whisk in the semolina in a thin stream.
+      Cook over low heat for 30 minutes, stirring often, until thick and soft.
+      Beat in the butter and parmesan.`,
+  },
+  {
+    technique: "baked oats",
+    title: "Baked oats with figs",
+    own: ["figs"],
+    takes: [["softFruit", "bakingFruit"], ["oats"], ["bakingNut", "sweetSpice"]],
+    offer: { as: "baked oats", meals: ["breakfast"] },
+    minutes: 45,
+    serves: 4,
+    ingredients:
+      "200 g oats; 1 tsp baking powder; 3 tbsp sugar; 2 eggs; 400 ml milk; 200 g figs, chopped",
+    tools: ["bowl", "baking dish"],
+    steps: `
+      Heat the oven to 180°C. Mix the oats, baking powder, sugar, eggs, milk and figs in a bowl.
+      Pour into a lined baking dish. Bake for 35 minutes, until set and golden.`,
   },
 ];

@@ -173,7 +173,7 @@ export const OVEN: Base[] = [
     technique: "gratin",
     title: "Celeriac gratin",
     own: ["celeriac"],
-    takes: [["root", "roastingVegetable"], ["meltingCheese"], ["herb"]],
+    takes: [["root"], ["meltingCheese"], ["herb"]],
     offer: { as: "gratin", meals: ["dinner", "side"], cuisines: ["european"] },
     minutes: 80,
     needs: { oven: true, leastMinutes: 20 },
@@ -217,61 +217,6 @@ export const OVEN: Base[] = [
       Split them open and add the butter.`,
   },
   {
-    technique: "topped pie",
-    title: "Venison pie with mash",
-    own: ["venison"],
-    takes: [["mince", "fish", "lentil"], ["quickVegetable"]],
-    offer: { as: "pie topped with mash", meals: ["dinner"], cuisines: ["european"] },
-    minutes: 80,
-    needs: { oven: true, leastMinutes: 20 },
-    serves: 4,
-    ingredients:
-      "900 g potatoes, peeled and cubed; 40 g butter; 1 tbsp vegetable oil; 1 onion, chopped; 500 g venison mince; 1 tbsp plain flour; 350 ml stock; 1 tsp salt",
-    tools: ["saucepan", "frying pan", "baking dish"],
-    steps: `
-      Heat the oven to 200°C. Boil the potatoes in a saucepan of water for 15 minutes. Drain and mash with the butter.
-      Heat the oil in a frying pan over medium heat. Fry the onion and mince for 10 minutes.
-      Stir in the flour, stock and salt, and simmer for 15 minutes.
-      Tip into a baking dish, cover with the mash and bake for 25 minutes, until golden.`,
-  },
-  {
-    technique: "pie",
-    title: "Turkey and fennel pie",
-    own: ["turkey", "fennel"],
-    takes: [["poultry"], ["quickVegetable"]],
-    offer: { as: "pie", meals: ["dinner"], cuisines: ["european"] },
-    minutes: 65,
-    needs: { oven: true, leastMinutes: 15 },
-    serves: 4,
-    isBatch: true,
-    ingredients:
-      "30 g butter; 500 g turkey breast, cubed; 250 g fennel, sliced; 30 g plain flour; 350 ml stock; 1/2 tsp salt; 320 g ready-rolled puff pastry",
-    tools: ["frying pan", "pie dish"],
-    steps: `
-      Heat the oven to 200°C. Melt the butter in a frying pan over medium heat. Fry the turkey and fennel for 10 minutes.
-      Stir in the flour, stock and salt, and simmer for 5 minutes, until thick. Tip into a pie dish.
-      Lay the pastry on top and cut a slit. Bake for 30 minutes, until the pastry is golden and the turkey is cooked through.`,
-  },
-  {
-    technique: "savoury tart",
-    title: "Fennel quiche",
-    own: ["fennel"],
-    takes: [["quickVegetable", "greens", "cured"], ["egg"], ["meltingCheese"]],
-    offer: { as: "quiche", meals: ["lunch", "packed"], cuisines: ["european"] },
-    minutes: 75,
-    needs: { oven: true, leastMinutes: 15 },
-    serves: 6,
-    isBatch: true,
-    ingredients:
-      "320 g ready-rolled shortcrust pastry; 1 tbsp olive oil; 250 g fennel, sliced; 3 eggs; 250 ml cream; 1/2 tsp salt; 100 g cheese, grated",
-    tools: ["23 cm tart tin", "frying pan", "bowl"],
-    steps: `
-      Heat the oven to 190°C. Line a tart tin with the pastry, prick it and bake for 15 minutes.
-      Heat the oil in a frying pan over medium heat. Cook the fennel for 8 minutes, then spread it over the pastry.
-      Whisk the eggs, cream, salt and cheese in a bowl, and pour it in.
-      Bake for 30 minutes, until set and golden.`,
-  },
-  {
     technique: "baked batter",
     title: "Popovers",
     own: [],
@@ -301,5 +246,111 @@ export const OVEN: Base[] = [
       Heat the oven to 220°C. Roast the chipolatas with the oil in a roasting tin for 15 minutes.
       Whisk the flour, eggs, milk and salt in a bowl until smooth.
       Pour the batter around them. Bake for 28 minutes, without opening the oven, until risen, brown and cooked through.`,
+  },
+  {
+    technique: "layered vegetables",
+    title: "Layered marrow bake",
+    own: ["marrow", "marjoram"],
+    takes: [["roastingVegetable"], ["meltingCheese"], ["herb"]],
+    minutes: 80,
+    serves: 4,
+    ingredients:
+      "900 g marrow, in 1 cm slices; 4 tbsp olive oil; 600 g passata; 2 cloves garlic, crushed; 1 tsp marjoram; 3/4 tsp salt; 250 g mozzarella, sliced",
+    tools: ["baking trays", "baking dish"],
+    steps: `
+      Heat the oven to 200°C. Brush the marrow with the oil and roast on baking trays for 25 minutes, until soft.
+      Stir the passata, garlic, marjoram and salt together to make a sauce.
+      Layer the marrow, sauce and mozzarella in a baking dish three times. Bake for 30 minutes, until bubbling.`,
+  },
+  {
+    technique: "layered vegetables",
+    title: "Layered marrow and venison",
+    own: ["venison", "marrow", "marjoram"],
+    takes: [["mince"], ["roastingVegetable"], ["herb", "sweetSpice"]],
+    minutes: 100,
+    serves: 6,
+    isBatch: true,
+    ingredients:
+      "800 g marrow, in 1 cm slices; 4 tbsp olive oil; 1 onion, chopped; 500 g venison mince; 400 g tinned tomatoes; 1 tsp marjoram; 1 tsp salt; 50 g butter; 50 g plain flour; 500 ml milk; 80 g cheese, grated",
+    tools: ["baking trays", "frying pan", "saucepan", "baking dish"],
+    steps: `
+      Heat the oven to 200°C. Brush the marrow with the oil and roast on baking trays for 25 minutes, until soft.
+      Fry the mince and onion in a frying pan over medium heat for 10 minutes. Add the tomatoes, marjoram and salt, and simmer for 15 minutes.
+      Melt the butter in a saucepan, stir in the flour, then whisk in the milk. Simmer for 4 minutes, until thick.
+      Layer the marrow and mince in a baking dish. Top with the white sauce and cheese, and bake for 30 minutes, until golden.`,
+  },
+  {
+    technique: "sticky bake",
+    title: "Treacle turkey wings",
+    own: ["turkey wings", "treacle"],
+    takes: [["poultry"], ["spice", "dressing"]],
+    minutes: 55,
+    serves: 4,
+    ingredients: "1 kg turkey wings; 1 tbsp vegetable oil; 1/2 tsp salt; 4 tbsp treacle",
+    tools: ["baking tray", "bowl"],
+    steps: `
+      Heat the oven to 210°C. Toss the wings with the oil and salt on a lined baking tray.
+      Bake for 40 minutes, turning once, until crisp and cooked through.
+      Put the treacle in a bowl and toss the wings in it. Bake for 5 minutes more.`,
+  },
+  {
+    technique: "ribs",
+    title: "Treacle venison ribs",
+    own: ["venison ribs", "treacle"],
+    takes: [["joint"], ["spice"]],
+    minutes: 180,
+    serves: 4,
+    ingredients: "1.5 kg venison ribs; 2 tsp paprika; 1 tsp salt; 150 g treacle",
+    tools: ["roasting tin", "foil"],
+    steps: `
+      Heat the oven to 150°C. Rub the ribs with the paprika and salt, put them in a roasting tin and cover tightly with foil.
+      Bake for 2 hours 30 minutes, until tender.
+      Raise the oven to 220°C. Uncover, brush with the treacle and bake for 15 minutes, until sticky.`,
+  },
+  {
+    technique: "oven chips",
+    title: "Swede chips",
+    own: ["swede", "allspice"],
+    takes: [["root"], ["spice", "herb"]],
+    offer: { as: "wedges", meals: ["side", "snack"] },
+    minutes: 50,
+    serves: 4,
+    ingredients:
+      "800 g swede, cut into fingers; 3 tbsp vegetable oil; 1 tsp ground allspice; 1/2 tsp salt",
+    tools: ["baking tray"],
+    steps: `
+      Heat the oven to 220°C. Pat the swede dry and toss with the oil, allspice and salt.
+      Spread in one layer on a baking tray. Bake for 35 minutes, turning once, until browned and tender.`,
+  },
+  {
+    technique: "stuffed",
+    title: "Stuffed turkey breasts",
+    own: ["turkey", "chard"],
+    takes: [["poultry", "chop"], ["greens"], ["softCheese", "meltingCheese"]],
+    minutes: 45,
+    serves: 4,
+    ingredients:
+      "4 small turkey breasts; 80 g chard, finely chopped; 120 g cream cheese; 1 clove garlic, crushed; 1 tbsp olive oil; 1/2 tsp salt",
+    tools: ["bowl", "baking dish"],
+    steps: `
+      Heat the oven to 200°C. Mix the chard, cream cheese and garlic in a bowl.
+      Cut a pocket in each turkey breast and fill it with the mixture. Put them in a baking dish and rub with the oil and salt.
+      Bake for 28 minutes, until the middle reaches 74°C.`,
+  },
+  {
+    technique: "gratin",
+    title: "Romanesco in cheese sauce",
+    own: ["romanesco"],
+    takes: [["quickVegetable", "roastingVegetable"], ["meltingCheese"]],
+    offer: { as: "gratin", meals: ["dinner", "side"], cuisines: ["european"] },
+    minutes: 45,
+    serves: 4,
+    ingredients:
+      "700 g romanesco, in pieces; 40 g butter; 40 g plain flour; 500 ml milk; 1/2 tsp salt; 150 g cheese, grated",
+    tools: ["saucepan", "baking dish"],
+    steps: `
+      Heat the oven to 200°C. Boil the romanesco in a saucepan of water for 5 minutes. Drain and put in a baking dish.
+      Melt the butter in the saucepan over medium heat. Stir in the flour, whisk in the milk and salt, and simmer for 3 minutes, until thick. Stir in most of the cheese.
+      Pour the sauce over the romanesco, top with the rest of the cheese and bake for 22 minutes, until golden.`,
   },
 ];

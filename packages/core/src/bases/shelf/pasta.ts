@@ -15,10 +15,10 @@ export const PASTA: Base[] = [
     needs: { leastMinutes: 5 },
     serves: 4,
     ingredients:
-      "2 tbsp olive oil; 2 cloves garlic, chopped; 300 g fennel, diced; 400 g tinned tomatoes; 1/2 tsp salt; 350 g pasta",
+      "2 tbsp olive oil; 300 g fennel, diced; 2 cloves garlic, chopped; 400 g tinned tomatoes; 1/2 tsp salt; 350 g pasta",
     tools: ["frying pan", "saucepan"],
     steps: `
-      Heat the oil in a frying pan over medium heat. Cook the fennel and garlic for 8 minutes.
+      Heat the oil in a frying pan over medium heat. Cook the fennel for 7 minutes. Add the garlic and cook for 1 minute.
       Add the tomatoes and salt, and simmer for 12 minutes.
       Meanwhile, boil the pasta in a saucepan of water for 10 minutes, then drain.
       Toss the pasta with the sauce.`,
@@ -59,7 +59,7 @@ export const PASTA: Base[] = [
     tools: ["saucepan", "frying pan"],
     steps: `
       Boil the pasta in a saucepan of salted water for 10 minutes. Keep a mug of the water, then drain.
-      Meanwhile, heat the oil in a frying pan over medium heat. Fry the fennel and garlic for 6 minutes.
+      Meanwhile, heat the oil in a frying pan over medium heat. Fry the fennel for 5 minutes. Add the garlic and fry for 1 minute.
       Take the pan off the heat. Add the pasta, parmesan, pepper and a splash of the water, and toss until glossy.`,
   },
   {
@@ -76,7 +76,7 @@ export const PASTA: Base[] = [
     tools: ["saucepan", "frying pan"],
     steps: `
       Boil the pasta in a saucepan of water for 10 minutes. Keep a mug of the water, then drain.
-      Meanwhile, heat the oil in a frying pan over medium heat. Fry the fennel and garlic for 8 minutes, until cooked through.
+      Meanwhile, heat the oil in a frying pan over medium heat. Fry the fennel for 8 minutes, until cooked through. Add the garlic and fry for 1 minute.
       Stir in the cream cheese, salt and enough of the water to make a sauce. Toss with the pasta.`,
   },
   {
@@ -101,7 +101,7 @@ export const PASTA: Base[] = [
     technique: "layered bake",
     title: "Lamb lasagne",
     own: ["lamb", "lasagne sheets"],
-    takes: [["mince", "roastingVegetable"], ["meltingCheese"]],
+    takes: [["mince"], ["meltingCheese"]],
     minutes: 100,
     needs: { oven: true, leastMinutes: 25 },
     serves: 6,
@@ -135,7 +135,11 @@ export const PASTA: Base[] = [
     technique: "fried noodles",
     title: "Turkey and mangetout noodles",
     own: ["turkey", "mangetout", "eggs"],
-    takes: [["poultry", "prawn", "tofu"], ["noodle"], ["quickVegetable", "greens"]],
+    takes: [
+      ["poultry", "steak", "chop", "prawn", "tofu"],
+      ["noodle"],
+      ["quickVegetable", "greens"],
+    ],
     offer: { as: "stir-fried noodles", meals: ["lunch", "dinner"], cuisines: ["eastAsian"] },
     minutes: 25,
     needs: { leastMinutes: 3 },
@@ -183,5 +187,55 @@ export const PASTA: Base[] = [
       Heat the oven to 200°C. Boil the pasta in a saucepan of water for 8 minutes, then drain.
       Melt the butter in the empty saucepan over medium heat. Stir in the flour, whisk in the milk and salt, and simmer for 3 minutes, until thick.
       Mix in the pasta and most of the cheese. Tip into a baking dish, top with the rest and bake for 20 minutes, until golden.`,
+  },
+  {
+    technique: "potato dumplings",
+    title: "Celeriac dumplings in butter",
+    own: ["celeriac"],
+    takes: [["root"], ["herb"]],
+    minutes: 60,
+    serves: 4,
+    ingredients:
+      "800 g celeriac, peeled and quartered; 220 g plain flour; 1 egg; 1 tsp salt; 50 g butter, melted",
+    tools: ["saucepan", "masher"],
+    steps: `
+      Boil the celeriac in a saucepan of water for 20 minutes, until tender. Drain, leave to steam dry, then mash.
+      Mix in the flour, egg and salt to make a soft dough. Roll into ropes and cut into 2 cm pieces.
+      Boil in batches for 3 minutes, until they float. Lift out and toss with the butter.`,
+  },
+  {
+    technique: "fried noodles",
+    title: "Mangetout noodles",
+    own: ["mangetout"],
+    takes: [["quickVegetable", "greens"], ["noodle"], ["nut", "chilli"]],
+    offer: { as: "stir-fried noodles", meals: ["lunch", "dinner"], cuisines: ["eastAsian"] },
+    minutes: 20,
+    serves: 4,
+    ingredients:
+      "250 g noodles; 3 tbsp soy sauce; 2 tsp sugar; 2 tbsp vegetable oil; 350 g mangetout, sliced; 2 cloves garlic, chopped",
+    tools: ["saucepan", "wok"],
+    steps: `
+      Boil the noodles in a saucepan of water for 4 minutes, then drain.
+      Stir the soy sauce and sugar together to make a sauce.
+      Heat the oil in a wok over high heat. Stir-fry the mangetout and garlic for 4 minutes.
+      Add the noodles and sauce, and toss for 2 minutes.`,
+  },
+  {
+    technique: "layered bake",
+    title: "Fennel lasagne",
+    own: ["fennel"],
+    takes: [["roastingVegetable", "quickVegetable", "greens"], ["meltingCheese"]],
+    needs: { oven: true, leastMinutes: 25 },
+    minutes: 100,
+    serves: 6,
+    isBatch: true,
+    ingredients:
+      "2 tbsp olive oil; 1 onion, chopped; 500 g fennel, diced; 800 g tinned tomatoes; 1 tsp salt; 50 g butter; 50 g plain flour; 600 ml milk; 12 lasagne sheets; 100 g cheese, grated",
+    tools: ["frying pan", "saucepan", "baking dish"],
+    steps: `
+      Heat the oil in a frying pan over medium heat. Fry the onion and fennel for 10 minutes. Add the tomatoes and salt, and simmer for 15 minutes.
+      Melt the butter in a saucepan, stir in the flour, then whisk in the milk. Simmer for 4 minutes, until thick.
+      Heat the oven to 190°C. Layer the tomato sauce, lasagne sheets and white sauce in a baking dish three times. Top with the cheese.
+      Bake for 40 minutes, until golden and bubbling.`,
   },
 ];

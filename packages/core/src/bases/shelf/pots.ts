@@ -97,96 +97,6 @@ export const POTS: Base[] = [
       Add the tomatoes, stock and salt. Simmer for 30 minutes, until thick and the mince is cooked through.`,
   },
   {
-    technique: "curry",
-    title: "Turkey curry",
-    own: ["turkey"],
-    takes: [["poultry"], ["greens", "quickVegetable", "root"]],
-    offer: { as: "curry", meals: ["dinner"], cuisines: ["southAsian"] },
-    minutes: 45,
-    needs: { leastMinutes: 10 },
-    serves: 4,
-    ingredients:
-      "2 tbsp vegetable oil; 1 onion, chopped; 3 cloves garlic, chopped; 1 tbsp grated ginger; 2 tbsp curry powder; 600 g turkey breast, cubed; 400 g tinned tomatoes; 150 ml water; 1 tsp salt",
-    tools: ["saucepan"],
-    steps: `
-      Heat the oil in a saucepan over medium heat. Cook the onion for 8 minutes, until golden.
-      Stir in the garlic, ginger and curry powder for 1 minute. Add the turkey and fry for 5 minutes.
-      Add the tomatoes, water and salt. Cover and simmer for 20 minutes, until the turkey is cooked through.`,
-  },
-  {
-    technique: "curry",
-    title: "Goat curry",
-    own: ["goat"],
-    takes: [["stewingMeat"], ["root", "greens"]],
-    offer: { as: "curry", meals: ["dinner"], cuisines: ["southAsian"] },
-    minutes: 130,
-    needs: { leastMinutes: 10 },
-    serves: 4,
-    ingredients:
-      "2 tbsp vegetable oil; 2 onions, chopped; 3 cloves garlic, chopped; 1 tbsp grated ginger; 2 tbsp curry powder; 700 g goat, cubed; 400 g tinned tomatoes; 300 ml water; 1 tsp salt",
-    tools: ["saucepan"],
-    steps: `
-      Heat the oil in a saucepan over medium heat. Cook the onions for 8 minutes, until golden.
-      Stir in the garlic, ginger and curry powder for 1 minute. Add the goat and brown it for 6 minutes.
-      Add the tomatoes, water and salt. Cover and simmer for 1 hour 45 minutes, until the meat is tender.`,
-  },
-  {
-    technique: "curry",
-    title: "Turnip curry",
-    own: ["turnip"],
-    takes: [
-      ["roastingVegetable", "root", "bean", "tofu"],
-      ["bean", "greens"],
-    ],
-    offer: { as: "curry", meals: ["dinner"], cuisines: ["southAsian"] },
-    minutes: 40,
-    needs: { leastMinutes: 10 },
-    serves: 4,
-    ingredients:
-      "2 tbsp vegetable oil; 1 onion, chopped; 3 cloves garlic, chopped; 1 tbsp grated ginger; 2 tbsp curry powder; 600 g turnips, cubed; 400 g tinned tomatoes; 250 ml water; 1 tsp salt",
-    tools: ["saucepan"],
-    steps: `
-      Heat the oil in a saucepan over medium heat. Cook the onion for 8 minutes, until golden.
-      Stir in the garlic, ginger and curry powder for 1 minute.
-      Add the turnips, tomatoes, water and salt. Cover and simmer for 25 minutes, until tender.`,
-  },
-  {
-    technique: "curry",
-    title: "Coconut hake curry",
-    own: ["hake"],
-    takes: [
-      ["fish", "prawn"],
-      ["greens", "quickVegetable"],
-    ],
-    offer: { as: "coconut curry", meals: ["dinner"], cuisines: ["southAsian"] },
-    minutes: 25,
-    serves: 4,
-    ingredients:
-      "1 tbsp vegetable oil; 1 onion, chopped; 2 cloves garlic, chopped; 1 tbsp grated ginger; 1 tbsp curry powder; 400 ml coconut milk; 1/2 tsp salt; 500 g hake, in chunks",
-    tools: ["saucepan"],
-    steps: `
-      Heat the oil in a saucepan over medium heat. Cook the onion for 6 minutes, until soft.
-      Stir in the garlic, ginger and curry powder for 1 minute. Add the coconut milk and salt, and simmer for 5 minutes.
-      Add the hake and simmer gently for 6 minutes, until cooked through.`,
-  },
-  {
-    technique: "dal",
-    title: "Moong dal",
-    own: ["moong dal"],
-    takes: [["lentil"], ["greens", "root"]],
-    offer: { as: "dal", meals: ["lunch", "dinner"], cuisines: ["southAsian"] },
-    minutes: 40,
-    needs: { leastMinutes: 15 },
-    serves: 4,
-    ingredients:
-      "250 g moong dal, rinsed; 900 ml water; 1/2 tsp turmeric; 1 tsp salt; 2 tbsp vegetable oil; 1 tsp cumin seeds; 1 onion, chopped; 3 cloves garlic, chopped",
-    tools: ["saucepan", "frying pan"],
-    steps: `
-      Put the dal, water, turmeric and salt in a saucepan. Bring to the boil, then simmer for 25 minutes, until soft.
-      Heat the oil in a frying pan over medium heat. Fry the cumin seeds, onion and garlic for 8 minutes, until golden.
-      Stir them into the dal and simmer for 2 minutes.`,
-  },
-  {
     technique: "steamed shellfish",
     title: "Clams with shallots",
     own: ["clams", "shallots"],
@@ -216,5 +126,104 @@ export const POTS: Base[] = [
     steps: `
       Boil the celeriac in a saucepan of water for 18 minutes, until tender. Drain well.
       Mash with the butter, milk and salt until smooth.`,
+  },
+  {
+    technique: "braise",
+    title: "Turkey braised with fennel",
+    own: ["turkey", "fennel", "marjoram"],
+    takes: [
+      ["poultry", "sausage", "chop"],
+      ["roastingVegetable", "bean", "quickVegetable"],
+      ["herb", "spice"],
+    ],
+    offer: { as: "braise", meals: ["dinner"], cuisines: ["european", "middleEastern"] },
+    minutes: 55,
+    serves: 4,
+    ingredients:
+      "2 tbsp olive oil; 700 g turkey thighs; 1 onion, sliced; 250 g fennel, sliced; 2 cloves garlic, chopped; 2 tsp marjoram; 400 g tinned tomatoes; 150 ml stock; 1/2 tsp salt",
+    tools: ["casserole pot"],
+    steps: `
+      Heat the oil in a casserole pot over medium-high heat. Brown the turkey for 8 minutes.
+      Add the onion and fennel, and cook for 5 minutes. Stir in the garlic and marjoram for 1 minute.
+      Add the tomatoes, stock and salt. Cover and simmer for 35 minutes, until the turkey is cooked through.`,
+  },
+  {
+    technique: "braise",
+    title: "Goat braised with fennel",
+    own: ["goat", "fennel", "marjoram"],
+    takes: [["stewingMeat"], ["root", "roastingVegetable", "bean"], ["herb", "spice"]],
+    minutes: 150,
+    serves: 4,
+    ingredients:
+      "2 tbsp olive oil; 700 g goat, cubed; 1 onion, sliced; 250 g fennel, sliced; 2 cloves garlic, chopped; 2 tsp marjoram; 400 g tinned tomatoes; 350 ml stock; 1/2 tsp salt",
+    tools: ["casserole pot"],
+    steps: `
+      Heat the oil in a casserole pot over high heat. Brown the goat for 8 minutes.
+      Add the onion and fennel, and cook over medium heat for 5 minutes. Stir in the garlic and marjoram for 1 minute.
+      Add the tomatoes, stock and salt. Cover and simmer over low heat for 2 hours, until the meat is tender.`,
+  },
+  {
+    technique: "soy braise",
+    title: "Soy-braised turkey",
+    own: ["turkey", "allspice"],
+    takes: [["poultry"], ["spice", "chilli"]],
+    minutes: 55,
+    serves: 4,
+    ingredients:
+      "1 tbsp vegetable oil; 800 g turkey thighs; 5 cloves garlic, crushed; 4 tbsp soy sauce; 1 tbsp sugar; 1 tsp allspice; 200 ml water",
+    tools: ["casserole pot"],
+    steps: `
+      Heat the oil in a casserole pot over medium-high heat. Brown the turkey for 8 minutes.
+      Add the garlic, soy sauce, sugar, allspice and water. Cover and simmer for 25 minutes.
+      Uncover and simmer for 10 minutes, until the sauce is glossy and the turkey is cooked through.`,
+  },
+  {
+    technique: "soy braise",
+    title: "Soy-braised goat",
+    own: ["goat", "allspice"],
+    takes: [["stewingMeat"], ["spice", "chilli"]],
+    minutes: 120,
+    serves: 4,
+    ingredients:
+      "1 tbsp vegetable oil; 800 g goat, cubed; 5 cloves garlic, crushed; 4 tbsp soy sauce; 2 tbsp sugar; 1 tsp allspice; 400 ml water",
+    tools: ["casserole pot"],
+    steps: `
+      Heat the oil in a casserole pot over medium-high heat. Brown the goat for 8 minutes.
+      Add the garlic, soy sauce, sugar, allspice and water. Cover and simmer over low heat for 1 hour 30 minutes, until tender.
+      Uncover and simmer for 10 minutes, until the sauce is glossy.`,
+  },
+  {
+    technique: "slow cooker",
+    title: "Slow cooker venison",
+    own: ["venison", "swede", "marjoram"],
+    takes: [
+      ["stewingMeat", "poultry", "sausage", "mince"],
+      ["root", "bean"],
+      ["herb", "spice"],
+    ],
+    offer: { as: "slow cooker stew", appliance: "slow cooker", meals: ["dinner"] },
+    minutes: 380,
+    serves: 4,
+    ingredients:
+      "1 tbsp vegetable oil; 700 g stewing venison, cubed; 1 onion, chopped; 400 g swede, in chunks; 2 cloves garlic, chopped; 1 tsp marjoram; 400 g tinned tomatoes; 200 ml stock; 1/2 tsp salt",
+    tools: ["frying pan", "slow cooker"],
+    steps: `
+      Heat the oil in a frying pan over high heat. Brown the venison and onion for 8 minutes, then tip them into a slow cooker.
+      Stir in the swede, garlic, marjoram, tomatoes, stock and salt.
+      Cover and cook on low for 6 to 8 hours, until tender and cooked through.`,
+  },
+  {
+    technique: "simmered beans",
+    title: "Borlotti beans with marjoram",
+    own: ["borlotti beans", "marjoram"],
+    takes: [["bean"], ["spice", "herb"]],
+    minutes: 20,
+    serves: 4,
+    ingredients:
+      "2 tbsp vegetable oil; 1 onion, finely chopped; 2 cloves garlic, chopped; 1 tsp marjoram; 480 g tinned borlotti beans, drained; 150 ml water; 1/2 tsp salt",
+    tools: ["frying pan"],
+    steps: `
+      Heat the oil in a frying pan over medium heat. Cook the onion for 6 minutes. Stir in the garlic and marjoram for 1 minute.
+      Add the beans, water and salt. Simmer for 10 minutes, until thick.`,
   },
 ];

@@ -22,24 +22,6 @@ export const PUDDINGS: Base[] = [
       Scatter it over the fruit. Bake for 35 minutes, until golden and bubbling.`,
   },
   {
-    technique: "pie",
-    title: "Greengage pie",
-    own: ["greengages"],
-    takes: [["bakingFruit", "softFruit"], ["sweetSpice"]],
-    offer: { as: "pie", meals: ["pudding"] },
-    minutes: 75,
-    needs: { oven: true, leastMinutes: 15 },
-    serves: 8,
-    isBatch: true,
-    ingredients: "500 g shortcrust pastry; 800 g greengages, sliced; 120 g sugar; 2 tbsp cornflour",
-    tools: ["rolling pin", "23 cm pie dish"],
-    steps: `
-      Heat the oven to 190°C. Roll out two thirds of the pastry and line a pie dish.
-      Toss the greengages with the sugar and cornflour, and pile them in.
-      Roll out the rest of the pastry, lay it on top, seal and cut a slit.
-      Bake for 45 minutes, until golden and bubbling.`,
-  },
-  {
     technique: "baked fruit",
     title: "Baked greengages",
     own: ["greengages"],
@@ -258,20 +240,82 @@ export const PUDDINGS: Base[] = [
       Freeze for 6 hours, until firm.`,
   },
   {
-    technique: "sweet tart",
-    title: "Grapefruit tart",
-    own: ["grapefruit juice"],
-    takes: [["citrus", "cocoa", "bakingNut", "sweetSpice"]],
-    minutes: 70,
-    needs: { oven: true, leastMinutes: 15 },
-    isBatch: true,
-    serves: 8,
+    technique: "cobbler",
+    title: "Greengage cobbler",
+    own: ["greengages"],
+    takes: [["bakingFruit", "softFruit"], ["sweetSpice"]],
+    offer: { as: "cobbler", meals: ["pudding"] },
+    minutes: 55,
+    serves: 6,
     ingredients:
-      "320 g ready-rolled shortcrust pastry; 4 eggs; 160 g sugar; 150 ml double cream; 150 ml grapefruit juice",
-    tools: ["23 cm tart tin", "bowl"],
+      "800 g greengages, sliced; 130 g sugar; 180 g plain flour; 2 tsp baking powder; 80 g cold butter, cubed; 110 ml milk",
+    tools: ["bowl", "baking dish"],
     steps: `
-      Heat the oven to 180°C. Line a tart tin with the pastry, prick it and bake for 18 minutes.
-      Whisk the eggs, sugar, cream and grapefruit juice in a bowl, and pour it in.
-      Lower the oven to 150°C and bake for 30 minutes, until just set. Cool before slicing.`,
+      Heat the oven to 190°C. Toss the greengages with half of the sugar in a baking dish.
+      Rub the butter into the flour and baking powder in a bowl. Stir in the milk and the rest of the sugar.
+      Drop spoonfuls of the dough over the fruit. Bake for 40 minutes, until golden and bubbling.`,
+  },
+  {
+    technique: "batter pudding",
+    title: "Greengages baked in batter",
+    own: ["greengages"],
+    takes: [["softFruit", "bakingFruit"]],
+    offer: { as: "clafoutis", meals: ["pudding"] },
+    minutes: 50,
+    serves: 6,
+    ingredients:
+      "15 g butter; 400 g greengages, stoned; 3 eggs; 90 g sugar; 70 g plain flour; 300 ml milk",
+    tools: ["bowl", "baking dish"],
+    steps: `
+      Heat the oven to 180°C. Rub a baking dish with the butter and put in the greengages.
+      Whisk the eggs, sugar, flour and milk in a bowl until smooth, and pour it over.
+      Bake for 40 minutes, until puffed and set.`,
+  },
+  {
+    technique: "burnt custard",
+    title: "Cardamom creams under sugar",
+    own: ["cardamom"],
+    takes: [["sweetSpice"]],
+    minutes: 300,
+    serves: 4,
+    ingredients: "500 ml double cream; 1/2 tsp ground cardamom; 5 egg yolks; 110 g sugar",
+    tools: ["saucepan", "bowl", "ramekins", "roasting tin", "grill"],
+    steps: `
+      Heat the oven to 150°C. Warm the cream and cardamom in a saucepan until steaming.
+      Whisk the yolks and half of the sugar in a bowl, then whisk in the cream. Pour into ramekins.
+      Stand them in a roasting tin half full of hot water. Bake for 35 minutes, until just set. Cool, then chill for 4 hours.
+      Sprinkle with the rest of the sugar and put under a very hot grill for 3 minutes, until caramelised.`,
+  },
+  {
+    technique: "topped meringue",
+    title: "Fig meringue cake",
+    own: ["figs"],
+    takes: [["softFruit"]],
+    minutes: 210,
+    serves: 8,
+    isBatch: true,
+    ingredients:
+      "4 egg whites; 220 g caster sugar; 1 tsp cornflour; 300 ml double cream; 350 g figs, sliced",
+    tools: ["bowl", "whisk", "baking tray"],
+    steps: `
+      Heat the oven to 120°C and line a baking tray.
+      Whisk the egg whites in a bowl until stiff. Whisk in the sugar a spoonful at a time, then the cornflour.
+      Spread into a thick round on the tray and bake for 1 hour 20 minutes. Leave to cool in the oven.
+      Whip the cream, spread it on top and cover with the figs.`,
+  },
+  {
+    technique: "water ice",
+    title: "Fig water ice",
+    own: ["figs"],
+    takes: [["softFruit"]],
+    minutes: 330,
+    serves: 6,
+    isBatch: true,
+    ingredients: "150 g sugar; 200 ml water; 500 g figs; 2 tbsp lemon juice",
+    tools: ["saucepan", "blender", "freezer tub"],
+    steps: `
+      Simmer the sugar and water in a saucepan for 3 minutes, then cool.
+      Blend the syrup with the figs and lemon juice until smooth, and pour into a tub.
+      Freeze for 5 hours, beating with a fork every hour.`,
   },
 ];

@@ -17,6 +17,7 @@ import {
   roughGrams,
   says,
 } from "../../foods";
+import { rememberEach } from "../../remember";
 import type { Ingredient } from "../../schemas";
 import { findUnit } from "../../units";
 
@@ -62,7 +63,7 @@ const gramsOf = (item: Ingredient, food: Food | undefined): number | undefined =
   return (food && roughGrams(food, item)) ?? (isMeasured ? size * (item.quantity ?? 0) : undefined);
 };
 
-export const readLine = (item: Ingredient): Line => {
+export const readLine = rememberEach((item: Ingredient): Line => {
   const { name, note = "", unit = "" } = item;
   const isWater = isTapWater(name);
   const food = isWater ? undefined : foodOf(name);
@@ -86,7 +87,7 @@ export const readLine = (item: Ingredient): Line => {
     (food !== undefined && isAnimal(food) && isUsuallyPacked(food));
   const risk = food && !isReady ? riskIn(food, described) : undefined;
   return { item, food, described, descriptors, grams: gramsOf(item, food), isReady, isWater, risk };
-};
+});
 
 export const playing = (lines: readonly Line[], part: CookingPart): Line[] =>
   lines.filter(({ food }) => playsPart(food, part));

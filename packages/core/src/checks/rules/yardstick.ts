@@ -1,4 +1,4 @@
-import type { Base } from "../../bases";
+import { type Base, linesOf, stepsOf } from "../../bases";
 import { says } from "../../foods";
 import { readIngredientLine } from "../../lines";
 import type { Finding } from "../edits";
@@ -13,15 +13,11 @@ export const exampleFor = ({ base }: Reading): Reading | undefined => {
     title: base.title,
     summary: "",
     servings: base.serves,
-    ingredients: base.ingredients
-      .split("; ")
+    ingredients: linesOf(base)
       .flatMap((text) => readIngredientLine(text))
       .map((fields) => ({ id: "", ...fields })),
     tools: base.tools,
-    steps: base.steps
-      .trim()
-      .split(/\s*\n\s*/)
-      .map((text) => ({ id: "", text, ingredientIds: [], timers: [] })),
+    steps: stepsOf(base).map((text) => ({ id: "", text, ingredientIds: [], timers: [] })),
   });
   examples.set(base, example);
   return example;

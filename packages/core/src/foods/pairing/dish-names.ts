@@ -5,114 +5,151 @@
  *     chilli$            only as the last word: beef chilli, not chilli beef
  *     !microwave         decides the technique wherever it stands
  *     ?roast             decides it only when nothing else does
- *     none: meat loaf    sounds like a technique that it is not
+ *     none: souffle      sounds like a technique that it is not
  *     @softFruit         any food with that role
  */
 export const DISH_NAMES = `
-blended soup, chunky soup, noodle soup, broth: soup
-blended soup: bisque, veloute, vichyssoise, potage, soup + creamy, soup + cream
-chunky soup: hearty soup, minestrone, borscht, harira, ribollita, mulligatawny, scotch broth, pozole, caldo, sopa
-chowder: chowder, cullen skink
-broth: broth, consomme, soup + miso, soup + clear, soup + sour, egg drop soup, tom yum, tom kha, jjigae
-noodle soup: noodle soup, soup + @noodle, ramen, pho, laksa
-stew: stew, casserole, hotpot, hot pot, tagine, goulash, bourguignon, cassoulet, coq au vin, cacciatore, chasseur, fricassee,
-  daube, osso buco, adobo$, gumbo, ratatouille, caponata, bouillabaisse, cioppino, stroganoff, paprikash, feijoada, birria,
-  braise, ?braised, ?stewed, ?slow cooked, ?slow cooker, ?one pot
-simmered mince, stew: chilli$, keema, picadillo, sloppy joe, mince$, one pot$, mapo tofu, ragu$, bolognese sauce
-curry: curry, korma, masala, vindaloo, jalfrezi, madras, rogan josh, balti, bhuna, dhansak, rendang, massaman, saag, palak paneer,
-  aloo gobi, butter chicken, makhani, rajma, chole, sabzi
+blended soup, chunky soup, pulse soup, noodle soup, broth, chowder: soup
+blended soup: potage
+pulse soup: soup + @lentil
+chunky soup: hearty soup, caldo, sopa, soup + chunky
+cold soup: soup + chilled, soup + cold
+chowder: chowder
+broth: broth, consomme, soup + clear, soup + sour
+noodle soup: noodle soup, soup + @noodle
+rice soup: congee, jook, arroz caldo
+stew: stew, casserole, hotpot, hot pot, daube, ?stewed, ?slow cooked, ?one pot
+braise, stew: braise, provencal$, ?braised
+slow cooker: !slow cooker + stew, !slow cooker + casserole, !slow cooker + chilli, !slow cooker + curry, ?slow cooker, ?crockpot
+simmered mince, stew: mince$, one pot$
+simmered beans: ?@bean$
+curry: curry, masala, bhuna, dhansak, dopiaza
+coconut curry: curry + coconut
+dry curry: sabzi, bharta
 dal: dal, sambar, khichdi, lentil curry, lentil stew
-steamed shellfish: moule, mariniere, ?@shellfish
-mash: mash, colcannon, champ, puree, ?mashed
-pilaf: pilaf, pilau, pulao, plov, biryani, jollof, paella, jambalaya, kedgeree, arroz, mujadara, @rice$, rice and pea
+steamed shellfish: ?@shellfish
+mash: mash, puree, ?mashed
+boiled: steamed @quickVegetable$, steamed @greens$, boiled @quickVegetable$, buttered @quickVegetable$, buttered @greens$
+white sauce: white sauce, bechamel, parsley sauce
+pilaf: pilaf, pilau, pulao, plov, arroz, @rice$
+steamed rice: steamed @rice$, boiled @rice$, plain @rice$, @citrus @rice$, @spice @rice$
 risotto: risotto, orzotto
-fried rice: fried @rice, nasi goreng, @rice + stir fry, @rice bowl, bibimbap, donburi
-grain salad: @grain, tabbouleh, salad + @grain, salad + @rice, salad + @lentil, buddha bowl, grain bowl
+fried rice: fried @rice, @rice + stir fry
+rice bowl: @rice bowl, donburi
+grain salad: @grain, salad + @grain, salad + @rice, salad + @lentil, buddha bowl, grain bowl
 porridge: porridge, oatmeal
-soaked oats: overnight @oats, bircher, chia pudding, muesli
+soaked oats: overnight @oats, muesli
+baked oats: baked @oats
 granola: granola
-rice pudding: @rice pudding, kheer, arroz con leche
-tossed pasta: @pasta, carbonara, aglio e olio, cacio e pepe, primavera, vongole
-tomato pasta: @pasta + tomato, @pasta + @mince, @pasta + @sausage, @pasta + ragu, @pasta + meatball, bolognese, arrabbiata, puttanesca,
-  amatriciana, marinara, pomodoro, alla norma
-creamy pasta: @pasta + creamy, @pasta + cream, alfredo
-pasta bake: @pasta bake, @pasta + baked, @pasta gratin, macaroni cheese, @pasta cheese, @pasta and cheese, mac and cheese, mac n cheese, @noodle casserole
-layered bake: lasagne, moussaka, pastitsio, cannelloni, parmigiana
+rice pudding: @rice pudding
+tossed pasta: @pasta
+tomato pasta: @pasta + tomato, @pasta + @mince, @pasta + @sausage, @pasta + ragu, marinara, pomodoro
+creamy pasta: @pasta + creamy, @pasta + cream
+pasta bake: @pasta bake, @pasta + baked, @pasta gratin, @pasta cheese, @pasta and cheese, @noodle casserole
+layered bake: pastitsio
 pasta salad: salad + @pasta, salad + @noodle
-fried noodles: @noodle, stir fry + @noodle, pad thai, pad see ew, chow mein, lo mein, yakisoba, mee goreng, japchae, pancit, chow fun
+fried noodles: @noodle, stir fry + @noodle, chow fun
 dumplings: dumpling, gyoza, potsticker, wonton, momo, mandu, jiaozi
-stir-fry: stir fry, stirfry, kung pao, teriyaki, bulgogi, sweet and sour, chop suey, pad kra pao, lomo saltado, larb, ?stir fried
-pan-fried, saute: piccata, saltimbocca, meuniere, ?pan fried, ?seared, ?fried, ?glazed, ?blackened, ?skillet, ?@steak, ?@chop
+stir-fry: stir fry, stirfry, ?stir fried
+glazed: ?glazed, ?sticky, ?@poultry + honey, ?@fish + honey, ?@prawn + honey, ?@chop + honey, ?@poultry + soy, ?@fish + soy, ?@tofu
+pan sauce: !cream sauce + @poultry, !cream sauce + @chop, !cream sauce + @fish, ?@poultry + creamy, ?@chop + creamy, ?@fish + creamy,
+  ?@prawn + creamy, ?@poultry + mushroom sauce, ?@chop + mushroom sauce, ?@steak + mushroom sauce, ?@chop + mustard sauce, ?creamed
+pan-fried, saute: ?pan fried, ?seared, ?fried, ?blackened, ?skillet, ?@steak, ?@chop, ?@poultry, ?@fish, ?@prawn, ?@sausage
 saute, pan-fried: saute, ?sauteed, ?garlicky, ?wilted
-crumbed: schnitzel, katsu, tonkatsu, milanese, goujon, nugget, fish finger, escalope, ?breaded, ?crumbed
-battered: tempura, fish and chip, karaage, onion ring, ?battered, ?deep fried
-burger: burger, patty, slider, rissole, falafel
-meatballs: meatball, kofta, kofte, albondiga, polpette
-potato cakes: fishcake, @fish cake, @tinnedFish cake, crab cake, potato cake, croquette, tikki
-fritters: fritter, pakora, bhaji, latke, rosti, okonomiyaki, jeon, hash brown, pancake + @fritterVegetable
-hash: hash, bubble and squeak
-grill: skewer, kebab, souvlaki, satay, yakitori, tikka$, shawarma, tandoori, ?grilled, ?barbecue, ?jerk
-tacos: taco, fajita, burrito, tostada
-toasted sandwich: quesadilla, toastie, panini, melt, grilled cheese, croque monsieur
-sandwich: sandwich, blt, sub, baguette$, bruschetta, crostini
-wrap, tacos: wrap, pinwheel
+crumbed: schnitzel, katsu, milanese, goujon, nugget, escalope, ?breaded, ?crumbed
+battered: tempura, ?@fish + chip, ?battered, ?deep fried
+burger: burger, cheeseburger, hamburger, patty, slider, rissole
+meatballs: meatball, albondiga, polpette
+baked mince: meat loaf, meatloaf
+potato cakes: fishcake, @fish cake, @tinnedFish cake, crab cake, potato cake, croquette, tikki, @fish patty, @tinnedFish patty
+fritters: fritter, jeon, pancake + @fritterVegetable, pancake + kimchi
+hash: hash
+grill: skewer, kebab, kabob, ?grilled, ?barbecue, ?bbq, ?jerk
+tacos: taco, tostada
+burrito: burrito
+rolled bake: enchilada
+toasted sandwich: quesadilla
+toastie: toastie, panini, melt, grilled cheese, sandwich + grilled cheese, sandwich + toasted
+sandwich: sandwich, sub, baguette$
+hot toast, topped toast: toast, crostini, tartine
+wrap: wrap, pinwheel
+rice paper rolls: summer roll, rice paper roll, fresh spring roll
 omelette: omelette, omelet
-frittata: frittata, spanish omelette, spanish tortilla, tortilla espanola, kuku, egg muffin
-scramble: scramble, scrambled egg, bhurji, akuri
-eggs in sauce: egg + poached in, skillet egg, baked egg, shakshuka, menemen, huevo ranchero, egg in purgatory
-pancakes: pancake, waffle, pikelet, drop scone, hotcake, blini
+frittata: frittata, kuku, egg muffin
+scramble: scramble, scrambled egg, scrambled @tofu
+poached eggs: poached egg
+eggs in sauce: egg + poached in, skillet egg, baked egg, egg in purgatory
+pancakes: pancake, pikelet, drop scone, hotcake, blini
 crepes: crepe, pancake + thin
 eggy bread: french toast, eggy bread, pain perdu
 roast, traybake: ?roast, ?roasted
-slow roast: pulled pork, pulled lamb, pulled beef, carnitas, pot roast, rib$, !slow roast, !slow roasted, brisket
-traybake: traybake, tray bake, sheet pan, wedge, chip$, bake$, ?baked, en papillote
+slow roast: pulled lamb, pulled beef, !slow roast, !slow roasted, brisket
+traybake: traybake, tray bake, sheet pan, bake$, ?baked, en papillote
+sticky bake: wing$
+oven chips: wedge, chip$, fry$
 air-fried: !air fryer, !air fried, !airfryer
-gratin: gratin, dauphinoise, boulangere, cauliflower cheese, scalloped potato
+gratin: gratin, @roastingVegetable cheese$, @quickVegetable cheese$
 stuffed: !stuffed
 baked whole: jacket potato, baked potato, baked sweet potato
-topped pie: shepherd pie, cottage pie, fish pie, pie + mash, cumberland pie
+topped pie: pie + mash
 pie, sweet tart: pie
-pie: pasty, turnover, galette, strudel, wellington, empanada, samosa, sausage roll
+parcels: hand pie
+open tart: galette, tart + puff
 savoury tart: quiche
-savoury tart, sweet tart, pie: tart
-baked batter: yorkshire pudding, toad in the hole, popover, dutch baby
-salad: salad, slaw, coleslaw, panzanella, fattoush, caprese, salsa, pico de gallo, kachumber
-dip: dip, hummus, guacamole, tzatziki, raita, baba ganoush, pate, spread
-blended sauce: pesto$, chimichurri, salsa verde, tapenade, dressing, vinaigrette, gazpacho
+open tart, savoury tart, sweet tart: tart
+baked batter: yorkshire pudding, popover, dutch baby
+salad: salad
+slaw: slaw, remoulade
+fruit salad: fruit salad
+dip: dip, pate, spread
+stirred dip: dip + yoghurt, dip + yogurt
+blended sauce: dressing
 pickle: pickle, ?pickled
+chutney: chutney, relish
 smoothie: smoothie, lassi, milkshake, shake
-drink: lemonade, limeade, cooler, punch, iced tea, agua fresca, cordial
-yeast loaf: bread, bloomer, bread roll, dinner roll, bagel, white loaf, wholemeal loaf, sandwich loaf, bread loaf
-yeast slab: focaccia, fougasse, ciabatta
+drink: cooler, punch, iced tea, agua fresca, cordial
+yeast loaf: bread, bloomer, white loaf, wholemeal loaf, sandwich loaf, bread loaf
+yeast rolls: bread roll, dinner roll, bap, burger bun
+yeast slab: fougasse, ciabatta
 pizza: pizza, calzone
-sweet dough: bun, cinnamon roll, brioche, babka, challah
-flatbread: flatbread, chapati, roti, naan, paratha, pita
-quick bread: soda bread, damper, cornbread, corn bread
-scones: scone, rock cake
-loaf cake, eggless cake: loaf, loaf cake, pound cake, madeira cake, carrot cake, banana cake, gingerbread, parkin,
-  banana bread, @softFruit bread, @bakingFruit bread, pumpkin bread, zucchini bread, courgette bread, tea bread
+sweet dough: bun, brioche, babka, challah
+flatbread: flatbread, pita, pita bread
+quick bread: soda bread, damper
+scones: scone, rock cake, buttermilk biscuit
+loaf cake, eggless cake: loaf, loaf cake, banana cake, banana bread, bread + banana, @softFruit bread, @bakingFruit bread, pumpkin bread,
+  zucchini bread, courgette bread, tea bread, cake + @fritterVegetable
 soaked cake, eggless cake: drizzle, cake + drizzle, loaf + drizzle, cake + syrup, revani
-cake, loaf cake, eggless cake: cake, sponge, torte, gateau, sticky toffee pudding
-muffins, eggless cake: muffin, cupcake, fairy cake
-brownies, eggless cake: brownie, blondie
-cookies, shortbread: cookie, biscuit, snickerdoodle
-shortbread: shortbread, sable
+cake, loaf cake, eggless cake: cake, sponge, torte, gateau
+filled cake, eggless cake: layer cake, sandwich cake, birthday cake
+upturned cake: !upside down
+muffins, eggless cake: muffin
+iced cakes, eggless cake: cupcake, fairy cake
+brownies, eggless cake: brownie
+cookies, shortbread: cookie, biscuit
+shortbread: shortbread, sable, shortbread cookie, shortbread biscuit
 oat bars: flapjack, @oats bar, granola bar
+topped bars: @citrus bar, @citrus square, @citrus slice
+fridge cake: fridge cake
+fudge: fudge$
+rolled sweets: energy ball, energy bite, bliss ball, protein ball
 microwave sponge: cake + microwave, sponge + microwave, brownie + microwave, mug cake, mug brownie
-crumble: crumble, crisp$, cobbler, betty
+crumble: crumble, crisp$, betty
+cobbler: cobbler
 baked fruit: baked @bakingFruit$, baked @softFruit$, roasted @bakingFruit$, roast @bakingFruit$
-stewed fruit: compote, poached @bakingFruit, stewed @bakingFruit, apple sauce, applesauce, coulis
-jam: jam, marmalade, chutney
+stewed fruit: compote, poached @bakingFruit, stewed @bakingFruit, apple sauce, applesauce, cranberry sauce, coulis
+jam: jam, marmalade
 custard: custard, pudding, blancmange, creme patissiere
-baked custard: custard + baked, creme brulee, creme caramel, flan, pot de creme, clafoutis
+baked custard: custard + baked, creme caramel, flan, pot de creme
 bread pudding: bread pudding, bread and butter pudding
 curd: curd
-whipped: fool, eton mess, syllabub, cranachan, parfait
+whipped: fool, syllabub, parfait
 mousse: mousse, chocolate pot
 set cream: panna cotta, jelly
 cheesecake: cheesecake
-layered pudding: trifle, tiramisu
-meringue: meringue, pavlova
-none: garlic bread, onion soup, @sausage and mash, enchilada, meat loaf
+layered pudding: trifle
+meringue: meringue
+topped meringue: pavlova
 frozen: ice cream, gelato, semifreddo, kulfi
+water ice: sorbet, granita
+none: souffle, wellington, kiev, ceviche, tartare, carpaccio, sushi, poke, gravlax, jerky, confit, stock, ?poached, ?steamed, ?smoked, ?cured
 `;

@@ -1,32 +1,44 @@
 import { foodAttribute } from "../attributes/attribute";
-import type { Role } from "./roles";
-
-/** How much of a food that is not the main one goes into a dish for four. Flavourings come first. */
-// biome-ignore format: a row for each amount
-const PORTIONS: [quantity: number, unit: string, roles: Role[]][] = [
-  [0.5, "tsp", ["chilli"]],
-  [2, "tbsp", ["softHerb"]],
-  [1, "tsp", ["herb", "spice", "sweetSpice"]],
-  [1, "tbsp", ["dressing"]],
-  [3, "", ["egg"]],
-  [50, "g", ["nut", "bakingNut", "driedFruit", "oats"]],
-  [100, "g", ["meltingCheese", "crumblyCheese", "ham", "cured"]],
-  [150, "g", ["greens", "quickVegetable", "saladVegetable", "soupVegetable", "softFruit"]],
-  [250, "g", ["roastingVegetable", "root", "bean", "tofu"]],
-];
+import type { Food } from "../vocabulary";
+import { type Role, rolesOf } from "./roles";
 
 export const PORTION_SERVES = 4;
 
-export const portionOf = (
-  roles: readonly Role[],
-): { quantity: number; unit: string } | undefined => {
-  const row = PORTIONS.find(([, , some]) => some.some((role) => roles.includes(role)));
-  return row && { quantity: row[0], unit: row[1] };
-};
-
-/** Tablespoons, for four, of a paste that a dish takes its whole flavour from. */
-export const spoonsOfPaste = foodAttribute([
-  [4, "miso, pesto"],
-  [3, "curry paste, laksa paste"],
-  [2, "tamarind paste, chilli bean paste"],
+const ownPortion = foodAttribute<string>([
+  ["4 tbsp", "miso, pesto, barbecue sauce, sweet chilli sauce, cocoa"],
+  ["3 tbsp", "curry paste, laksa paste, honey, maple syrup, hoisin, mayonnaise, jam"],
+  [
+    "2 tbsp",
+    "tamarind paste, chilli bean paste, harissa, soy sauce, vinegar, caper, tomato paste, tahini, poppy seed",
+  ],
+  ["2 tbsp", "lemon juice, lime juice"],
+  ["1 tbsp", "ginger, sesame seed, sesame oil, chipotle, instant coffee, curry powder"],
+  ["1", "lemon, lime, orange, chilli"],
+  ["1/2 tsp", "chilli flake, cayenne, nutmeg"],
+  ["2", "bay leaf"],
+  ["4", "spring onion"],
+  ["60 g", "olive, sundried tomato"],
+  ["120 g", "peanut butter, chocolate, chocolate chip, white chocolate, nutella, yogurt"],
+  ["200 g", "kimchi"],
+  ["150 ml", "wine, cider, cream"],
 ]);
+
+/** Flavourings come first. */
+const PORTIONS: [amount: string, roles: Role[]][] = [
+  ["1/2 tsp", ["chilli"]],
+  ["2 tbsp", ["softHerb"]],
+  ["1 tsp", ["herb", "spice", "sweetSpice"]],
+  ["1 tbsp", ["dressing"]],
+  ["3", ["egg"]],
+  ["50 g", ["nut", "bakingNut", "driedFruit", "oats"]],
+  ["100 g", ["meltingCheese", "crumblyCheese", "softCheese", "ham", "cured", "lentil", "grain"]],
+  ["250 g", ["root"]],
+  ["150 g", ["greens", "quickVegetable", "saladVegetable", "softFruit", "tinnedFish"]],
+  ["250 g", ["roastingVegetable", "soupVegetable", "bakingFruit", "bean", "tofu", "prawn"]],
+  ["350 g", ["poultry", "mince", "sausage", "steak", "fish"]],
+];
+
+/** How much of a food that is not the main one goes into a dish for four. */
+export const portionOf = (food: Food): string | undefined =>
+  ownPortion(food) ??
+  PORTIONS.find(([, some]) => some.some((role) => rolesOf(food).includes(role)))?.[0];

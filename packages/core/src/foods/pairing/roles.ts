@@ -118,7 +118,7 @@ const rolesByKind = foodAttribute<Role[]>([
   [["greens", "saladVegetable"], "cabbage"],
   [
     ["saladVegetable"],
-    "lettuce, salad leaf, watercress, cucumber, radish, avocado, radicchio, endive",
+    "lettuce, salad leaf, watercress, cucumber, radish, avocado, radicchio, endive, kohlrabi, artichoke",
   ],
   [["saladVegetable", "soupVegetable"], "celery"],
   [["saladVegetable", "soupVegetable", "tomato"], "tomato"],
@@ -146,7 +146,7 @@ const rolesByKind = foodAttribute<Role[]>([
   [["bakingFruit", "softFruit"], "stone fruit, fig, cherry, pineapple"],
   [["softFruit"], "berry, banana, mango, blackcurrant, redcurrant, passion fruit, kiwi"],
   [["driedFruit"], "dried fruit, date"],
-  [["citrus"], "lemon, lime, orange"],
+  [["citrus"], "lemon, lime, orange, grapefruit"],
   [["cocoa"], "cocoa, chocolate, chocolate chip"],
   [["sweetSpice"], "cinnamon, cardamom, nutmeg, vanilla, ground ginger, mixed spice"],
   [["nut", "bakingNut"], "nut, pumpkin seed, sunflower seed, desiccated coconut"],
@@ -179,3 +179,24 @@ export const isFlavouring = (role: Role): boolean =>
 
 export const isStarchy = (role: Role): boolean =>
   role !== "egg" && (isCarrier(role) || ["root", "bean", "lentil"].includes(role));
+
+export type Family =
+  "protein" | "carrier" | "flavouring" | "cheese" | "pulse" | "fruit" | "vegetable";
+
+const OTHER_FAMILIES: Partial<Record<Role, Family>> = {
+  meltingCheese: "cheese",
+  crumblyCheese: "cheese",
+  softCheese: "cheese",
+  bean: "pulse",
+  lentil: "pulse",
+  bakingFruit: "fruit",
+  softFruit: "fruit",
+  driedFruit: "flavouring",
+};
+
+/** Looser than a role: foods of one family go into a dish at about the same point. */
+export const familyOf = ([role]: readonly Role[]): Family => {
+  if (!role || isFlavouring(role)) return "flavouring";
+  if (isProtein(role)) return "protein";
+  return isCarrier(role) ? "carrier" : (OTHER_FAMILIES[role] ?? "vegetable");
+};

@@ -1,0 +1,189 @@
+import {
+  type Base,
+  groundworkOf,
+  lineFor,
+  namesOwnFood,
+  SIDES,
+  type Side,
+  swapped,
+  without,
+  withSides,
+} from "../bases";
+import { breachesOf, type Rule } from "../diets";
+import {
+  asideOf,
+  cutFor,
+  familyOf,
+  isCarrier,
+  isProtein,
+  MIXED_VEGETABLES,
+  namedDish,
+  type Role,
+  USUAL_FOOD,
+} from "../foods";
+import { readIngredientLine } from "../lines";
+import { type DishFood, isInAside, isVague } from "./dish-foods";
+import { provisionNamed } from "./provisions";
+import { doesWorkOf, takesPlaceOf } from "./supplies";
+
+/** A base fitted to one dish, and the food that stands in for each of the base's own. */
+export type Casting = { base: Base; foods: DishFood[]; parts: Map<string, DishFood> };
+
+/** With this many grams of it, a food is what the dish is made of. */
+const BULK_GRAMS = 400;
+
+const withVegetablesNamed = ({ takes }: Base, foods: DishFood[]): DishFood[] => {
+  const vegetables = foods.filter(({ roles }) => familyOf(roles) === "vegetable");
+  const mixed =
+    takes
+      .flat()
+      .map((role) => MIXED_VEGETABLES[role])
+      .find(Boolean) ?? [];
+  const more = mixed.filter(
+    (name) => !foods.some((one) => !isVague(one) && takesPlaceOf(one, name)),
+  );
+  const wanted = more.slice(vegetables.length - 1).map(provisionNamed);
+  return foods.flatMap((one) => (vegetables.includes(one) && isVague(one) ? wanted : one));
+};
+
+const withCut = ({ takes: [main = []] }: Base, food: DishFood): DishFood => {
+  const name = cutFor(food.name, main);
+  return name
+    ? { ...food, ...provisionNamed(name), line: food.line && { ...food.line, name } }
+    : food;
+};
+
+/** A classic's changes to what every dish of the technique shares. */
+const withGroundworkFor = (base: Base, foods: DishFood[], title: string): Base => {
+  const omitted =
+    namedDish(title)?.classic?.changes.filter((change) => change.startsWith("-")) ?? [];
+  return foods.reduce(
+    (fitted, food) => {
+      const old = food.replaces ?? groundworkOf(base).find((name) => takesPlaceOf(food, name));
+      const line = old && lineFor(fitted, old);
+      return line && food.line && !namesOwnFood(base, line)
+        ? swapped(fitted, line, food.line)
+        : fitted;
+    },
+    omitted.reduce((fitted, change) => without(fitted, change.slice(1)) ?? fitted, base),
+  );
+};
+
+export const rolesOfOwn = (base: Base, own: string): readonly Role[] =>
+  [readIngredientLine(lineFor(base, own) ?? own)[0]?.name ?? own, ...own.split(" ")]
+    .map((name) => provisionNamed(name).roles)
+    .find((roles) => roles.length > 0) ?? [];
+
+/** Whether a food is what a line of the groundwork calls for. One with an amount of its own is only itself. */
+export const isOnLineOf = (food: DishFood, name: string): boolean =>
+  food.name === name || (food.line?.quantity ? takesPlaceOf : doesWorkOf)(food, name);
+
+/** The surest matches are made first. */
+const partsOf = (base: Base, foods: DishFood[]): Map<string, DishFood> => {
+  const isFree = (food: DishFood): boolean =>
+    !groundworkOf(base).some((name) => isOnLineOf(food, name));
+  const sharesSlot = ({ roles }: DishFood, own: string): boolean =>
+    !roles.some(isCarrier) &&
+    (familyOf(roles) === "flavouring") === (familyOf(rolesOfOwn(base, own)) === "flavouring") &&
+    base.takes.some((slot) =>
+      [roles, rolesOfOwn(base, own)].every((some) => some.some((role) => slot.includes(role))),
+    );
+  const tests: ((food: DishFood, own: string) => boolean)[] = [
+    ({ replaces }, own) => !!replaces && lineFor(base, replaces) === lineFor(base, own),
+    (food, own) => takesPlaceOf(food, own),
+    (food, own) => isFree(food) && sharesSlot(food, own),
+    (food, own) =>
+      isFree(food) &&
+      familyOf(food.roles) === familyOf(rolesOfOwn(base, own)) &&
+      (food.roles.length > 0 || rolesOfOwn(base, own).length === 0),
+  ];
+  const parts = new Map<string, DishFood>();
+  for (const fits of tests) {
+    for (const own of base.own.filter((one) => !parts.has(one))) {
+      const food = foods.find((one) => ![...parts.values()].includes(one) && fits(one, own));
+      if (food) parts.set(own, food);
+    }
+  }
+  return parts;
+};
+
+/** "With mash" is a side, and so is rice, or a vegetable after "with", that the base has no place for. */
+const sidesFor = (base: Base, foods: DishFood[], title: string): [Side, string][] => {
+  const fits = (side: Side, { roles }: DishFood): boolean =>
+    roles.some((role) => side.roles.includes(role));
+  const technique = namedDish(asideOf(title))?.techniques[0] ?? "";
+  const dish = SIDES.find(({ techniques }) => techniques?.includes(technique));
+  const named = dish && foods.find((food) => fits(dish, food) && isInAside(food, title));
+  const plain = foods.flatMap((food): [Side, string][] => {
+    const side = SIDES.find((one) => !one.techniques && fits(one, food));
+    const hasPlace = base.takes
+      .flat()
+      .some((role) =>
+        familyOf([role]) === "vegetable"
+          ? familyOf(food.roles) === "vegetable" && role !== "tomato"
+          : food.roles.includes(role),
+      );
+    const isBeside =
+      food.roles.some(isCarrier) || (isInAside(food, title) && base.takes[0]?.some(isProtein));
+    return side && food !== named && !food.line && !hasPlace && isBeside ? [[side, food.name]] : [];
+  });
+  const made: [Side, string][] = dish
+    ? [[dish, named?.name ?? USUAL_FOOD[dish.roles[0]] ?? ""]]
+    : [];
+  return [...made, ...plain]
+    .filter(
+      ([, name]) => !groundworkOf(base).some((one) => takesPlaceOf(provisionNamed(name), one)),
+    )
+    .map(([side, name]) => [side, name.toLowerCase()]);
+};
+
+/** Whether a dish needs something in the place of this own food, though its name gives nothing. */
+const isWanted = ({ base, foods }: Casting, own: string, title: string): boolean => {
+  const roles = rolesOfOwn(base, own);
+  const families = foods.map((food) => familyOf(food.roles));
+  if (base.takes[0]?.some((role) => roles.includes(role))) {
+    const [line] = readIngredientLine(lineFor(base, own) ?? "");
+    const isBulk = (line?.quantity ?? 0) >= BULK_GRAMS && !families.includes("vegetable");
+    return (roles.some(isProtein) || isBulk) && !families.includes(familyOf(roles));
+  }
+  // A beef stew has a vegetable in it, and baked chicken has none.
+  const { classic, isPlain } = namedDish(title) ?? {};
+  return !classic && !isPlain && familyOf(roles) === "vegetable" && !families.includes("vegetable");
+};
+
+/** An own food that nothing stands in for leaves the example, or else gets the usual food of its kind. */
+const withPartSettled = (
+  casting: Casting,
+  own: string,
+  title: string,
+  rules: readonly Rule[],
+): Casting => {
+  const { base, foods, parts } = casting;
+  const roles = rolesOfOwn(base, own);
+  const pruned = without(base, own);
+  if (pruned && !isWanted(casting, own, title)) return { ...casting, base: pruned };
+  const usual = base.takes
+    .flat()
+    .flatMap((role) => (roles.includes(role) && USUAL_FOOD[role]) || [])
+    .find((name) => breachesOf(rules, name).length === 0);
+  if (!usual || (roles.some(isProtein) && foods.some((food) => food.roles.some(isProtein))))
+    return { ...casting, base: pruned ?? base };
+  const food = withCut(base, provisionNamed(usual));
+  return { base, foods: [...foods, food], parts: new Map(parts).set(own, food) };
+};
+
+/** A small model copies what it is shown, so the example gets a place for each food, and no spare one. */
+export const cast = (
+  near: Base,
+  named: DishFood[],
+  title: string,
+  rules: readonly Rule[],
+): Casting => {
+  const foods = withVegetablesNamed(near, named).map((food) => withCut(near, food));
+  const fitted = withGroundworkFor(near, foods, title);
+  const base = withSides(fitted, sidesFor(fitted, foods, title));
+  const parts = partsOf(base, foods);
+  return base.own
+    .filter((own) => !parts.has(own))
+    .reduce((casting, own) => withPartSettled(casting, own, title, rules), { base, foods, parts });
+};

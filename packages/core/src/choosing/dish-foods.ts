@@ -1,0 +1,137 @@
+import { BASES, namesOwnFood } from "../bases";
+import { breachesOf, type Rule, withoutRules } from "../diets";
+import {
+  asideOf,
+  familyOf,
+  isFlavouring,
+  isRaw,
+  isStaple,
+  isVagueFood,
+  lineageOf,
+  meantInTitle,
+  type NamedDish,
+  namedDish,
+  normName,
+  portionOf,
+  standInsFor,
+  styleFoods,
+  wordsOf,
+} from "../foods";
+import { readIngredientLine } from "../lines";
+import type { IngredientFields } from "../schemas";
+import { itemsNamedIn, type Provision, provisionNamed } from "./provisions";
+import { takesPlaceOf } from "./supplies";
+import { foodsOfDish } from "./wish";
+
+/** A food of one dish. A classic gives it a line, and may say which of the base's foods it replaces. */
+export type DishFood = Provision & { line?: IngredientFields; replaces?: string };
+
+type Naming = { title: string; description?: string; uses: Provision[]; kitchen: Provision[] };
+
+export const isVague = ({ name }: Provision): boolean => isVagueFood(normName(name));
+
+export const isInAside = ({ name }: Provision, title: string): boolean => {
+  const aside = asideOf(title).split(" ");
+  return wordsOf(name).some((word) => aside.includes(word));
+};
+
+/** A made thing in a title, such as caramel or a pie crust, may be what the recipe is to make. */
+const isIngredient = ({ name, roles, food }: Provision): boolean =>
+  roles.length > 0 || isRaw(name) || (!!food && (isStaple(food) || !!portionOf(food)));
+
+/** A classic knows better than its own name: pumpkin pie is made with puree. */
+const foodsInTitle = (title: string): Provision[] => {
+  const { classic, words = [] } = namedDish(title) ?? {};
+  const isInName = ({ name, roles }: Provision): boolean =>
+    !!classic &&
+    !["protein", "carrier"].includes(familyOf(roles)) &&
+    wordsOf(name).every((word) => words.includes(word));
+  return foodsOfDish(withoutRules(title))
+    .filter((one) => !isInName(one))
+    .map(({ name }) => provisionNamed(meantInTitle(name)));
+};
+
+const namedOnCard = (
+  { title, description = "", uses, kitchen }: Naming,
+  rules: readonly Rule[],
+): Provision[] => {
+  const [described = ""] = description.split(/\bserved?\b/i);
+  // "Chocolate cake" is made with the cocoa that its card uses.
+  const isCovered = ({ name, roles }: Provision): boolean =>
+    uses.some(
+      (used) =>
+        takesPlaceOf(used, name) ||
+        used.roles.some((role) => isFlavouring(role) && roles[0] === role),
+    );
+  const named = [...foodsInTitle(title), ...foodsOfDish(withoutRules(described))]
+    // "Vegetable curry" needs some, but "a vegetable-packed pilaf" only has what its card lists.
+    .filter((one) => uses.length === 0 || !isVague(one))
+    .filter(
+      (one) =>
+        isIngredient(one) && !isCovered(one) && breachesOf(rules, one.name, [title]).length === 0,
+    )
+    .map((one) => itemsNamedIn(one.name, kitchen)[0] ?? one);
+  return [...uses, ...named];
+};
+
+/** An entry of a classic or a style, or its stand-in where it is ruled out. */
+const readEntry = (entry: string, rules: readonly Rule[]): DishFood[] => {
+  const [text = "", replaces] = entry.split(" > ").reverse();
+  return readIngredientLine(text).flatMap((line) => {
+    const { food } = provisionNamed(line.name);
+    const name = [line.name, ...((food && standInsFor(food)) ?? [])].find(
+      (choice) => breachesOf(rules, choice).length === 0,
+    );
+    return name ? { ...provisionNamed(name), line: { ...line, name }, replaces } : [];
+  });
+};
+
+/** A tofu pad thai needs no prawns, nor a mushroom stroganoff any beef. */
+const givesWay = (usual: DishFood, named: Provision[], { techniques }: NamedDish): boolean => {
+  if (familyOf(usual.roles) !== "protein" || named.some((one) => takesPlaceOf(one, usual.name)))
+    return false;
+  const isAnotherMain = ({ roles }: Provision): boolean =>
+    ["protein", "pulse", "vegetable"].includes(familyOf(roles));
+  const isOutOfPlace =
+    usual.roles.includes("tofu") &&
+    !BASES.some(
+      ({ technique, takes }) => techniques.includes(technique) && takes[0]?.includes("tofu"),
+    );
+  return isOutOfPlace || named.some(isAnotherMain);
+};
+
+/** What makes a dish this dish: the foods on its card, then those of its classic or its style. */
+export const foodsFor = (naming: Naming, rules: readonly Rule[]): DishFood[] => {
+  const { title, uses, kitchen } = naming;
+  const dish = namedDish(title);
+  const named = namedOnCard(naming, rules);
+  const entries =
+    dish?.classic?.changes.filter((change) => !change.startsWith("-")) ?? styleFoods(title);
+  const implied = entries.flatMap((entry) => readEntry(entry, rules));
+  const [usual, ...others] = implied;
+  const titled = foodsInTitle(title).filter((one) => !isInAside(one, title));
+  const mains = [...titled, ...named].filter((one) =>
+    familyOf(one.roles) === "protein"
+      ? !others.some(({ name }) => takesPlaceOf(one, name))
+      : titled.includes(one),
+  );
+  const kept = usual && dish && givesWay(usual, mains, dish) ? others : implied;
+
+  // The cook's own food keeps its name. A title's "beef" is the classic's beef mince.
+  const merged = kept.map((food): DishFood => {
+    const same = named.find((one) => takesPlaceOf(one, food.name));
+    if (!same || !food.line) return food;
+    const isGeneral = food.food && same.food && lineageOf(food.food).includes(same.food);
+    const isCooks = uses.includes(same) || kitchen.includes(same);
+    return isGeneral && !isCooks
+      ? food
+      : { ...food, ...same, line: { ...food.line, name: same.name } };
+  });
+  const rest = named.filter(
+    (one, at) =>
+      !kept.some(
+        ({ name }) => takesPlaceOf(one, name) || namesOwnFood({ own: [one.name] }, name),
+      ) && named.findIndex((other) => takesPlaceOf(other, one.name)) === at,
+  );
+  return [...merged, ...rest];
+};

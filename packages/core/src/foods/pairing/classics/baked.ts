@@ -1,0 +1,65 @@
+export const BAKED = `
+# crumbed bake
+@poultry parmesan$, @poultry parmigiana, @poultry parm, @poultry parma: 40 g parmesan, grated
+# layered vegetables
+moussaka: lamb mince; aubergine; marjoram > 1 tsp cinnamon
+parmigiana, @roastingVegetable parmesan$: aubergine; 1 tsp oregano; 50 g parmesan, grated
+# stuffed
+!stuffed pepper, !stuffed bell pepper: marrow > 4 red peppers, halved and deseeded
+!stuffed mushroom: marrow > 8 large flat mushrooms
+# topped pie
+shepherd pie: lamb mince; 200 g carrots, diced
+cottage pie, cumberland pie: beef mince; 200 g carrots, diced
+fish pie, fisherman pie: cod; peas
+# pie
+pot pie: chicken; fennel > 200 g carrots, diced; 120 g peas
+pie + ale, pie + guinness: stewing beef; mushrooms; stock > ale
+# parcels
+empanada: beef mince; 2 tsp ground cumin; 1 tsp paprika
+pasty: beef mince; 200 g potatoes, finely diced; allspice > 1 tsp black pepper
+# filo parcels, parcels
+samosa: potatoes; 100 g peas; 2 tsp garam masala
+# crisp rolls
+spring roll, egg roll, lumpia: 250 g cabbage; 150 g carrots, grated
+# pastry roll
+sausage roll: sausage meat; sage
+# filo pie
+spanakopita, borek, pie + @greens: spinach; feta; dill
+# savoury tart
+quiche lorraine: 200 g bacon; -salt
+quiche + onion: fennel > onions
+# baked batter
+toad in the hole: sausages
+# gratin
+dauphinoise, scalloped potato: potatoes
+boulangere: potatoes; cream > 450 ml stock; -milk; cheese > 30 g butter
+# sticky bake
+buffalo wing, wing + buffalo, hot wing: chicken wings; treacle > 5 tbsp hot sauce; 40 g butter, melted
+# ribs
+rib$, spare rib, sparerib: pork ribs; treacle > barbecue sauce
+# slow roast
+pulled pork: pork shoulder; 1 tbsp smoked paprika; 150 g barbecue sauce | Stir in the barbecue sauce after shredding.
+carnita: pork shoulder; 2 tsp ground cumin; water > orange juice
+pot roast: brisket; allspice > 2 tsp thyme; 400 g carrots, in large chunks
+kleftiko: lamb shoulder; allspice > 2 tsp oregano; 3 tbsp lemon juice
+# oven chips
+patata brava: potatoes, cubed; smoked paprika; 200 g spicy tomato sauce, warmed | Spoon the sauce over at the end.
+# loaded
+nacho: tinned black beans; 2 tbsp jalapenos
+# pizza
+margherita: 10 g basil | Add the basil after baking.
+# baked bread
+garlic bread: 2 tbsp parsley; 4 cloves garlic, crushed
+# batter bread
+cornbread, corn bread: semolina > cornmeal
+# flatbread
+naan: water > 200 g plain yoghurt
+chapati, roti, paratha: flour > wholemeal flour; -baking powder; water > 170 ml water
+# yeast slab
+focaccia: rosemary
+# sweet dough
+cinnamon roll, cinnamon bun, cinnamon swirl: 1 tbsp cinnamon
+chelsea bun: mixed spice; 150 g currants
+# yeast rolls
+hot cross bun, teacake: caraway > 2 tsp mixed spice; 150 g currants; 70 g sugar
+`;

@@ -1,0 +1,39 @@
+import { findFoods } from "../mentions";
+import { wordsOf } from "../words";
+import { namedDish } from "./dishes";
+
+/** Words that season a dish without changing how it is built, and what they call for in a dish for four. */
+const STYLES: [words: string, foods: string][] = [
+  ["moroccan, tunisian", "2 tsp ground cumin; 1/2 tsp cinnamon"],
+  ["lebanese, turkish, persian", "2 tsp ground cumin; 2 tbsp parsley"],
+  ["greek, mediterranean", "2 tsp oregano; 2 tbsp lemon juice"],
+  ["italian, tuscan", "2 tsp italian seasoning"],
+  ["spanish, smoky", "2 tsp smoked paprika"],
+  ["french, provencal", "1 tsp thyme"],
+  ["mexican, tex mex, southwest", "2 tsp ground cumin; 1 tsp chilli powder"],
+  ["cajun, creole, blackened", "1 tbsp cajun seasoning"],
+  ["jamaican, caribbean, jerk", "2 tbsp jerk seasoning"],
+  ["indian, curried, coronation", "1 tbsp curry powder"],
+  ["thai, vietnamese", "1 tbsp fish sauce; 2 tbsp lime juice"],
+  ["chinese, asian, japanese", "2 tbsp soy sauce; 1 tbsp grated ginger"],
+  ["korean", "2 tbsp gochujang; 2 tsp sesame oil"],
+  ["peri peri, piri piri", "2 tsp smoked paprika; 1 tsp chilli flakes; 2 tbsp lemon juice"],
+  ["spicy, fiery", "1/2 tsp chilli flakes"],
+  ["herby, herbed, herb", "2 tbsp parsley"],
+  ["cheesy", "100 g cheddar"],
+  ["bbq, barbecue", "5 tbsp barbecue sauce"],
+];
+
+/** What a title's style is seasoned with. A word of a name is no style: French toast, Greek yoghurt. */
+export const styleFoods = (title: string): string[] => {
+  const named = [
+    ...(namedDish(title)?.words ?? []),
+    ...findFoods(title).flatMap(({ name }) => (name.includes(" ") ? wordsOf(name) : [])),
+  ];
+  const said = ` ${wordsOf(title)
+    .filter((word) => !named.includes(word))
+    .join(" ")} `;
+  return STYLES.filter(([words]) =>
+    words.split(", ").some((word) => said.includes(` ${word} `)),
+  ).flatMap(([, foods]) => foods.split("; "));
+};
