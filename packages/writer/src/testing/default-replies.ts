@@ -105,15 +105,11 @@ const reworded = (question: string) =>
     },
   ).join("\n");
 
-/** Fills in missing amounts, or writes the dish again. It leaves faulty steps as they are. */
-const repaired = (question: string) => {
-  const dish = field(question, "Dish");
-  if (dish) return scriptedRecipe(dish);
-  return Array.from(
-    question.matchAll(/^- <amount.*> (.*)$/gm),
-    ([, name]) => `- 1 tbsp ${name}`,
-  ).join("\n");
-};
+/** Fills in missing amounts. It leaves faulty steps as they are. */
+const repaired = (question: string): string =>
+  Array.from(question.matchAll(/^- <amount.*> (.*)$/gm), ([, name]) => `- 1 tbsp ${name}`).join(
+    "\n",
+  );
 
 const REPLIES: Record<PromptKind | "other", (question: string) => string> = {
   suggest: suggestions,
