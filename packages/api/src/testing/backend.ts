@@ -7,14 +7,18 @@ import { openDatabase } from "../db/client";
 import { startServer } from "../server";
 import type { ServerSettings } from "../settings";
 import { createClient } from "./client";
+import { killSpawnedBackends } from "./process";
 
 const cleanups: (() => unknown)[] = [];
 
 export const onCleanup = (cleanup: () => unknown) => cleanups.push(cleanup);
 
 afterEach(async () => {
+  await killSpawnedBackends();
   for (const cleanup of cleanups.splice(0).reverse()) await cleanup();
 });
+// A test that timed out runs on, and may spawn again after its own cleanup.
+afterAll(killSpawnedBackends);
 
 export const tempFolder = () => {
   const folder = mkdtempSync(join(tmpdir(), "recipe-writer-"));
