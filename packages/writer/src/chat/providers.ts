@@ -6,7 +6,7 @@ export const OPENROUTER = "https://openrouter.ai/api/v1";
 /** Each address speaks OpenAI's chat protocol. Each model is the provider's quick, cheap one. */
 export const PROVIDERS: readonly Provider[] = [
   { name: "OpenAI", baseUrl: "https://api.openai.com/v1", model: "gpt-5.4-mini" },
-  { name: "Anthropic", baseUrl: ANTHROPIC, model: "claude-haiku-4-5" },
+  { name: "Anthropic", baseUrl: ANTHROPIC, model: "claude-haiku-5-5" },
   {
     name: "Gemini",
     baseUrl: "https://generativelanguage.googleapis.com/v1beta/openai",
