@@ -27,7 +27,8 @@ const llamaCppFields = (request: ChatRequest): object => ({
   chat_template_kwargs: { enable_thinking: false },
 });
 
-// OpenAI's reasoning models refuse `temperature` and `max_tokens`, so `readLines` does the capping.
+// OpenAI's reasoning models refuse `max_tokens`, so `readLines` does the capping. They and Claude
+// refuse `temperature`, and Claude refuses a conversation that ends in its own turn.
 const hostedFields = ({ baseUrl }: ChatServer, request: ChatRequest): object => ({
   messages: [
     ...request.messages,
