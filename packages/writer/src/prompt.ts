@@ -17,10 +17,13 @@ export type Prompt = Omit<ChatRequest, "signal">;
 
 export const NUMBERED_STEP = /^(?:step )?(\d{1,3})[.):] +(\S.*)$/i;
 
-/** A question: its opening, then a line for each field that has a value. */
-export const question = (kind: PromptKind, fields: Record<string, string | undefined>): string =>
+export type Fields = Record<string, string | undefined>;
+
+/** A question: its opening, any lines of ours, then a line for each field that has a value. */
+export const question = (kind: PromptKind, fields: Fields, shown: string[] = []): string =>
   [
     OPENINGS[kind],
+    ...shown,
     // A line break in a cook's text must not start a field of its own.
     ...Object.entries(fields).flatMap(([label, text]) =>
       text ? `${label}: ${oneLine(text)}` : [],

@@ -88,14 +88,15 @@ async function* generate(chat: LlamaChat, request: ChatRequest): AsyncGenerator<
 const seat = (
   readers: Reader[],
   { messages, begun, maxTokens }: Omit<ChatRequest, "signal">,
+  spared: ChatMessage[][] = [],
 ): { chat: LlamaChat; maxTokens: number } => {
   const taken = readers[0]
     ? tokensOf(readers[0].chat, messages, begun).length + TURN_MARKER_TOKENS
     : 0;
   // `maxTokens` is generous, so half of it is worth a try.
   const chat =
-    takeReader(readers, messages, taken + maxTokens) ??
-    takeReader(readers, messages, taken + maxTokens / 2);
+    takeReader(readers, messages, taken + maxTokens, spared) ??
+    takeReader(readers, messages, taken + maxTokens / 2, spared);
   if (!chat)
     throw new Failure("too_large", { message: "That is too long for this model to work on" });
   return { chat, maxTokens: Math.min(maxTokens, chat.sequence.contextSize - taken) };
@@ -116,7 +117,11 @@ const serve = (readers: Reader[], closing: AbortSignal): Required<Omit<ChatModel
     const readAll = async (): Promise<void> => {
       for (const messages of expected) {
         signal.throwIfAborted();
-        await readQuestion(seat(readers, { messages, maxTokens: 0 }).chat, messages, signal);
+        await readQuestion(
+          seat(readers, { messages, maxTokens: 0 }, expected).chat,
+          messages,
+          signal,
+        );
       }
     };
     // Whatever stops it, the question is simply read when it is asked.
@@ -162,8 +167,9 @@ const warmUp = async (model: LlamaModel, signal: AbortSignal): Promise<Reader[]>
   watchSpareCores((cores) => {
     llama.maxThreads = cores;
   }, signal);
-  for (const messages of warmUpPrompts())
-    await readOpening(seat(readers, { messages, maxTokens: 0 }).chat, messages, signal);
+  const prompts = warmUpPrompts();
+  for (const messages of prompts)
+    await readOpening(seat(readers, { messages, maxTokens: 0 }, prompts).chat, messages, signal);
   return readers;
 };
 

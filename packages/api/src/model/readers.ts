@@ -9,13 +9,26 @@ import {
   type Token,
 } from "node-llama-cpp";
 
-/** Guesses that the reply goes on as the question did, which is most of a changed recipe. */
-const LOOKUP = { patternLength: { min: 3, max: 32 }, predictionLength: { max: 3 } };
+/**
+ * Guesses that the reply goes on as the chat did, which is most of a recipe. node-llama-cpp 3.22
+ * only ever accepts the first token of a guess, so a longer one is wasted.
+ */
+const LOOKUP = { patternLength: { min: 1, max: 32 }, predictionLength: { max: 1 } };
 /** Reading ahead gives way to a real question after at most this many tokens. */
 const TOKENS_AT_A_TIME = 32;
 
-/** One of the model's memories, and the opening turns that it last read. */
-export type Reader = { chat: LlamaChat; opening: string };
+/** The library looks only in the last question, and the example to be adapted comes before it. */
+class ChatLookup extends InputLookupTokenPredictor {
+  override reset(state: { stateTokens: Token[] }): void {
+    super.reset(state);
+    super.updateInputTokens(state.stateTokens);
+  }
+
+  override updateInputTokens(): void {}
+}
+
+/** One of the model's memories, and the turns that it last read. */
+export type Reader = { chat: LlamaChat; opening: string; question?: string };
 
 export const toHistory = (messages: ChatMessage[], begun = ""): ChatHistoryItem[] => [
   ...messages.map(
@@ -34,28 +47,37 @@ export const readersOf = (context: LlamaContext, chatWrapper: ChatWrapper): Read
   // Such a model cannot take back a wrong guess, so it would copy its state at every token.
   const { isHybrid, isRecurrent } = context.model.fileInsights;
   return Array.from({ length: context.totalSequences }, () => {
-    const tokenPredictor =
-      isHybrid || isRecurrent ? undefined : new InputLookupTokenPredictor(LOOKUP);
+    const tokenPredictor = isHybrid || isRecurrent ? undefined : new ChatLookup(LOOKUP);
     const contextSequence = context.getSequence({ tokenPredictor });
     return { chat: new LlamaChat({ chatWrapper, contextSequence }), opening: "" };
   });
 };
 
 /**
- * Of the readers with room, the one that has read this opening, or else the one longest unused.
- * It moves to the end of `readers`.
+ * Of the readers with room, the one that has read this question. Failing that, the longest unused of
+ * those that have read its opening, or else of all. It moves to the end of `readers`.
  */
 export const takeReader = (
   readers: Reader[],
   messages: ChatMessage[],
   room: number,
+  spared: ChatMessage[][] = [],
 ): LlamaChat | undefined => {
   const opening = JSON.stringify(messages.slice(0, -1));
+  const question = messages.at(-1)?.content;
   const roomy = readers.filter(({ chat }) => chat.sequence.contextSize >= room);
-  const reader = roomy.find((one) => one.opening === opening) ?? roomy[0];
+  const free = roomy.filter(
+    (one) => !spared.some((other) => other.at(-1)?.content === one.question),
+  );
+  const reader =
+    roomy.find(
+      (one) => one.opening === opening && one.question && question?.startsWith(one.question),
+    ) ??
+    free.find((one) => one.opening === opening) ??
+    free[0];
   if (!reader) return undefined;
   readers.push(...readers.splice(readers.indexOf(reader), 1));
-  reader.opening = opening;
+  Object.assign(reader, { opening, question });
   return reader.chat;
 };
 

@@ -14,7 +14,7 @@ export type Needs = {
 
 /** How a base is put on a card. */
 export type Offer = {
-  /** The dish, as a card's title ends: "pilaf". */
+  /** The dish in a card's title. Its foods come first, or at the dots: "pilaf", "creamy … pasta". */
   as: string;
   meals: Meal[];
   /** It is offered only to a cook who has this. */

@@ -24,7 +24,7 @@ import {
 import { readIngredientLine } from "../lines";
 import { type DishFood, isInAside, isVague } from "./dish-foods";
 import { provisionNamed } from "./provisions";
-import { doesWorkOf, takesPlaceOf } from "./supplies";
+import { doesWorkOf, isMadeInto, takesPlaceOf } from "./supplies";
 
 /** A base fitted to one dish, and the food that stands in for each of the base's own. */
 export type Casting = { base: Base; foods: DishFood[]; parts: Map<string, DishFood> };
@@ -76,7 +76,9 @@ export const rolesOfOwn = (base: Base, own: string): readonly Role[] =>
 
 /** Whether a food is what a line of the groundwork calls for. One with an amount of its own is only itself. */
 export const isOnLineOf = (food: DishFood, name: string): boolean =>
-  food.name === name || (food.line?.quantity ? takesPlaceOf : doesWorkOf)(food, name);
+  food.name === name ||
+  (!food.line && isMadeInto(food, name)) ||
+  (food.line?.quantity ? takesPlaceOf : doesWorkOf)(food, name);
 
 /** The surest matches are made first. */
 const partsOf = (base: Base, foods: DishFood[]): Map<string, DishFood> => {

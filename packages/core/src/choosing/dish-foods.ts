@@ -19,7 +19,7 @@ import {
 } from "../foods";
 import { readIngredientLine } from "../lines";
 import type { IngredientFields } from "../schemas";
-import { itemsNamedIn, type Provision, provisionNamed } from "./provisions";
+import { isMeatOrFish, itemsNamedIn, type Provision, provisionNamed } from "./provisions";
 import { takesPlaceOf } from "./supplies";
 import { foodsOfDish } from "./wish";
 
@@ -51,27 +51,31 @@ const foodsInTitle = (title: string): Provision[] => {
     .map(({ name }) => provisionNamed(meantInTitle(name)));
 };
 
+/** A description may run on. This many of its foods go into the dish. */
+const MOST_DESCRIBED = 3;
+
 const namedOnCard = (
   { title, description = "", uses, kitchen }: Naming,
   rules: readonly Rule[],
 ): Provision[] => {
-  const [described = ""] = description.split(/\bserved?\b/i);
+  const foods = [...uses];
   // "Chocolate cake" is made with the cocoa that its card uses.
   const isCovered = ({ name, roles }: Provision): boolean =>
-    uses.some(
-      (used) =>
-        takesPlaceOf(used, name) ||
-        used.roles.some((role) => isFlavouring(role) && roles[0] === role),
-    );
-  const named = [...foodsInTitle(title), ...foodsOfDish(withoutRules(described))]
-    // "Vegetable curry" needs some, but "a vegetable-packed pilaf" only has what its card lists.
-    .filter((one) => uses.length === 0 || !isVague(one))
-    .filter(
-      (one) =>
-        isIngredient(one) && !isCovered(one) && breachesOf(rules, one.name, [title]).length === 0,
-    )
-    .map((one) => itemsNamedIn(one.name, kitchen)[0] ?? one);
-  return [...uses, ...named];
+    foods.some((food) => takesPlaceOf(food, name)) ||
+    uses.some((used) => used.roles.some((role) => isFlavouring(role) && roles[0] === role));
+  const add = (one: Provision): void => {
+    if (isIngredient(one) && !isCovered(one) && breachesOf(rules, one.name, [title]).length === 0)
+      foods.push(itemsNamedIn(one.name, kitchen)[0] ?? one);
+  };
+  // "Vegetable curry" needs some, but "a vegetable-packed pilaf" only has what its card lists.
+  for (const one of foodsInTitle(title)) if (uses.length === 0 || !isVague(one)) add(one);
+  const most = foods.length + MOST_DESCRIBED;
+  const [described = ""] = description.split(/\bserved?\b/i);
+  for (const one of foodsOfDish(withoutRules(described))) {
+    if (foods.length < most && !isVague(one) && !(isMeatOrFish(one) && foods.some(isMeatOrFish)))
+      add(one);
+  }
+  return foods;
 };
 
 /** An entry of a classic or a style, or its stand-in where it is ruled out. */
@@ -88,8 +92,10 @@ const readEntry = (entry: string, rules: readonly Rule[]): DishFood[] => {
 
 /** A tofu pad thai needs no prawns, nor a mushroom stroganoff any beef. */
 const givesWay = (usual: DishFood, named: Provision[], { techniques }: NamedDish): boolean => {
-  if (familyOf(usual.roles) !== "protein" || named.some((one) => takesPlaceOf(one, usual.name)))
-    return false;
+  if (named.some((one) => takesPlaceOf(one, usual.name))) return false;
+  const family = familyOf(usual.roles);
+  if (family !== "protein")
+    return family === "fruit" && named.some(({ roles }) => familyOf(roles) === "fruit");
   const isAnotherMain = ({ roles }: Provision): boolean =>
     ["protein", "pulse", "vegetable"].includes(familyOf(roles));
   const isOutOfPlace =
@@ -111,9 +117,7 @@ export const foodsFor = (naming: Naming, rules: readonly Rule[]): DishFood[] => 
   const [usual, ...others] = implied;
   const titled = foodsInTitle(title).filter((one) => !isInAside(one, title));
   const mains = [...titled, ...named].filter((one) =>
-    familyOf(one.roles) === "protein"
-      ? !others.some(({ name }) => takesPlaceOf(one, name))
-      : titled.includes(one),
+    isMeatOrFish(one) ? !others.some(({ name }) => takesPlaceOf(one, name)) : titled.includes(one),
   );
   const kept = usual && dish && givesWay(usual, mains, dish) ? others : implied;
 
@@ -128,10 +132,8 @@ export const foodsFor = (naming: Naming, rules: readonly Rule[]): DishFood[] => 
       : { ...food, ...same, line: { ...food.line, name: same.name } };
   });
   const rest = named.filter(
-    (one, at) =>
-      !kept.some(
-        ({ name }) => takesPlaceOf(one, name) || namesOwnFood({ own: [one.name] }, name),
-      ) && named.findIndex((other) => takesPlaceOf(other, one.name)) === at,
+    (one) =>
+      !kept.some(({ name }) => takesPlaceOf(one, name) || namesOwnFood({ own: [one.name] }, name)),
   );
   return [...merged, ...rest];
 };

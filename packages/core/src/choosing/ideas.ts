@@ -1,11 +1,10 @@
-import { BASES, type Base, keepsRules } from "../bases";
-import type { Rule } from "../diets";
+import { BASES, type Base, baseFor, keepsRules } from "../bases";
+import { breachesOf, type Rule } from "../diets";
 import {
   type Cuisine,
   cuisinesOf,
   describeName,
   findTools,
-  isCarrier,
   isProtein,
   isStaple,
   isStarchy,
@@ -13,12 +12,13 @@ import {
   type Role,
   wordsOf,
 } from "../foods";
-import { isSameFood, itemsNamedIn, type Provision } from "./provisions";
+import { isMeatOrFish, isSameFood, itemsNamedIn, type Provision } from "./provisions";
 import { lacksFor } from "./supplies";
+import { titleOf } from "./title";
 import type { Wish } from "./wish";
 
-/** A dish for a model to put into words: a technique, and a few foods that suit it and each other. */
-export type Idea = { base: Base; as: string; foods: Provision[] };
+/** A dish for a model to describe: a technique, and a few foods that suit it and each other. */
+export type Idea = { base: Base; title: string; foods: Provision[] };
 
 export type Choice = {
   wish: Wish;
@@ -70,8 +70,6 @@ const sharedHomes = (homes: Cuisine[] | undefined, { food }: Provision): Cuisine
   const own = food && cuisinesOf(food);
   return own && homes ? homes.filter((home) => own.includes(home)) : (own ?? homes);
 };
-
-const isMeatOrFish = ({ roles }: Provision): boolean => roles.some(isProtein);
 
 /** The best food for each of a base's places. None, if its main food cannot be had. */
 const fill = (base: Base, ranked: readonly Provision[]): Provision[] => {
@@ -139,17 +137,18 @@ export const chooseIdeas = (choice: Choice, count: number): Idea[] => {
   }));
 
   const ideas: Idea[] = [];
-  const isNew = (base: Base, filled: Provision[]): boolean =>
-    !ideas.some(
-      (idea) =>
-        idea.as === base.offer?.as &&
-        filled.filter(isNamedInTitle).every((one) => idea.foods.includes(one)),
-    );
+  const titles = new Set(choice.seen);
+  /** A card is written from its title, which therefore has to lead back to its base. */
+  const holdsUp = ({ base, title, foods }: Idea): boolean =>
+    !titles.has(title) &&
+    breachesOf(rules, title).every(({ isDish }) => isDish) &&
+    baseFor({ title, foods: foods.map(({ name }) => name) }, (one) => keepsRules(one, rules)) ===
+      base;
   while (ideas.length < count) {
     const ranked = foods.toSorted((a, b) => worthOf(b) - worthOf(a));
-    const [best] = bases
+    const best = bases
       .map(({ base, appeal }) => ({ base, appeal, foods: fill(base, ranked) }))
-      .filter(({ base, foods }) => foods.length > 0 && isNew(base, foods))
+      .filter(({ foods }) => foods.length > 0)
       .filter(({ foods }) => wished.length === 0 || wished.some((one) => foods.includes(one)))
       .map(({ base, appeal, foods }) => {
         const repeats = ideas.filter((idea) => idea.base.technique === base.technique).length;
@@ -157,17 +156,16 @@ export const chooseIdeas = (choice: Choice, count: number): Idea[] => {
           appeal +
           sum(foods.map((one) => worthOf(one) + WEIGHT.filled)) +
           repeats * WEIGHT.sameDish;
-        return { score, idea: { base, as: base.offer?.as ?? "", foods } };
+        return { score, idea: { base, title: titleOf(base.offer?.as ?? "", foods), foods } };
       })
-      .sort((a, b) => b.score - a.score);
+      .sort((a, b) => b.score - a.score)
+      .find(({ idea }) => holdsUp(idea));
     if (!best) break;
     ideas.push(best.idea);
+    titles.add(best.idea.title);
     mark(best.idea.foods, WEIGHT.onAnotherCard);
   }
   return ideas;
 };
-
-const isNamedInTitle = ({ roles }: Provision, place: number): boolean =>
-  (place < 2 && !roles.some(isCarrier)) || place === 0;
 
 const sum = (values: number[]): number => values.reduce((total, value) => total + value, 0);

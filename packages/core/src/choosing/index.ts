@@ -3,4 +3,5 @@ export { outlineOf } from "./outline";
 export { type DishPlan, planDish } from "./plan-dish";
 export { isSameFood, itemsNamedIn, type Provision, readProvisions } from "./provisions";
 export { doesWorkOf, lacksFor, supplyOf } from "./supplies";
+export { namedInTitle } from "./title";
 export { readWish, type Wish } from "./wish";

@@ -1,6 +1,13 @@
 import { linesOf, namesOwnFood } from "../bases";
-import { familyOf, flavourInBatter, PORTION_SERVES, portionOf, type Role } from "../foods";
-import { formatIngredient, nameForCount, readIngredientLine } from "../lines";
+import {
+  familyOf,
+  flavourInBatter,
+  PORTION_SERVES,
+  portionOf,
+  preparationOf,
+  type Role,
+} from "../foods";
+import { formatIngredient, nameForCount, readIngredientLine, splitNote } from "../lines";
 import type { IngredientFields, UnitSystem } from "../schemas";
 import type { RecipeLines } from "../sorting";
 import { findUnit, roundQuantity } from "../units";
@@ -8,84 +15,116 @@ import { isOnLineOf, rolesOfOwn } from "./cast";
 import type { DishFood } from "./dish-foods";
 import type { DishPlan } from "./plan-dish";
 import { provisionNamed } from "./provisions";
-import { nameAtHome, supplyOf } from "./supplies";
-
-/** What a model is told that a dish is made with, and the cook's tools for it. */
-export type Outline = { madeWith: string[]; supplies: string[] };
-
-const nameIn = ({ base }: DishPlan, { name, food, roles, traits, line }: DishFood): string => {
-  if (roles.includes("bean") && traits.length === 0 && !line) return `tinned ${name}`;
-  return (base.needs?.raising && food && flavourInBatter(food)) || name;
-};
+import { nameAtHome } from "./supplies";
 
 /** A line of the example that a food of the dish replaces. */
 type Replaced = IngredientFields & { roles: readonly Role[] };
 
-/** Whether a food can have the whole amount of the one that it replaces. */
+const nameIn = (
+  { base }: DishPlan,
+  { name, food, roles, traits, line }: DishFood,
+  replaced?: Replaced,
+): string => {
+  if (roles.includes("citrus") && replaced?.unit === "ml" && !line)
+    return `${nameForCount(name, 1)} juice`;
+  if (roles.includes("bean") && traits.length === 0 && !line) return `tinned ${name}`;
+  if (roles.includes("fish") && traits.length === 0) return `${name} fillets`;
+  return (base.needs?.raising && food && flavourInBatter(food)) || name;
+};
+
+/** Whether a food can have the whole amount of the one that it replaces. Four fillets become four chops. */
 const inherits = ({ roles }: DishFood, replaced: Replaced): boolean => {
   const isStrong =
     familyOf(roles) === "flavouring" || roles.some((role) => role === "cured" || role === "ham");
   const isAlike = roles.some((role) => replaced.roles.includes(role));
+  if (!replaced.unit) return isAlike || (familyOf(roles) === "protein" && !roles.includes("prawn"));
   return findUnit(replaced.unit)?.system !== undefined && (isAlike || !isStrong);
+};
+
+const scaled = (line: IngredientFields, share: number): IngredientFields =>
+  line.quantity && share !== 1
+    ? { ...line, quantity: roundQuantity(line.quantity * share, line.unit) }
+    : line;
+
+const inWholeEggs = (line: IngredientFields): IngredientFields =>
+  line.quantity && !line.unit && provisionNamed(line.name).roles.includes("egg")
+    ? { ...line, quantity: Math.max(1, Math.round(line.quantity)) }
+    : line;
+
+/** The amount of a food: its classic's, that of the line it replaces, or its usual portion. */
+const amountOf = (
+  food: DishFood,
+  { base }: DishPlan,
+  servings: number,
+  replaced?: Replaced,
+): IngredientFields | undefined => {
+  if (food.line?.quantity) return scaled(food.line, servings / base.serves);
+  if (replaced && (food.replaces || inherits(food, replaced))) return replaced;
+  const portion = food.food && portionOf(food.food);
+  const [line] = portion ? readIngredientLine(`${portion} ${food.name}`) : [];
+  return line && scaled(line, Math.min(servings / PORTION_SERVES, base.isBatch ? 1 : Infinity));
+};
+
+const noteOf = ({ food, roles, traits }: DishFood, replaced?: Replaced): string | undefined => {
+  const family = familyOf(roles);
+  const isAlike =
+    replaced &&
+    family !== "flavouring" &&
+    (family === familyOf(replaced.roles) || family === "fruit");
+  const cut = isAlike ? splitNote(replaced).tail : undefined;
+  // A fillet stays whole where the example's did, but a leek never does.
+  const note = food && preparationOf(food, family === "protein" ? cut : cut || undefined);
+  return family === "protein" && traits.includes("frozen")
+    ? ["thawed", note].filter(Boolean).join(", ")
+    : note;
+};
+
+const lineOf = (
+  food: DishFood,
+  plan: DishPlan,
+  servings: number,
+  replaced?: Replaced,
+): IngredientFields => {
+  const named = { ...food, ...provisionNamed(nameIn(plan, food, replaced)), roles: food.roles };
+  const { quantity, unit } = amountOf(named, plan, servings, replaced) ?? {};
+  const { name } = named;
+  const note = food.replaces || unit === "ml" ? undefined : noteOf(named, replaced);
+  return {
+    scalable: true,
+    note,
+    ...food.line,
+    quantity,
+    unit,
+    name: quantity && !unit ? nameForCount(name, quantity) : name,
+  };
 };
 
 /**
  * The dish's foods in the order of the example's lines, with their amounts. Left to itself, a small
  * model puts four tomatoes where 700 g of parsnips were, and makes 60 g of sugar a cup.
  */
-export const outlineOf = (plan: DishPlan, example: RecipeLines, units: UnitSystem): Outline => {
-  const { base, isNear, kitchen, parts } = plan;
+export const outlineOf = (plan: DishPlan, example: RecipeLines, units: UnitSystem): string[] => {
+  const { base, kitchen, parts } = plan;
   const servings = example.servings ?? base.serves;
-  const shown = (line: Partial<IngredientFields> | undefined, name: string, share = 1): string => {
-    const quantity =
-      line?.quantity &&
-      (share === 1 ? line.quantity : roundQuantity(line.quantity * share, line.unit));
-    return formatIngredient(
-      { ...line, name: quantity && !line.unit ? nameForCount(name, quantity) : name, quantity },
-      units,
-    );
-  };
-  const measured = (food: DishFood, replaced?: Replaced): string => {
-    const isJuiced = food.roles.includes("citrus") && replaced?.unit === "ml" && !food.line;
-    const name = isJuiced ? `${nameForCount(food.name, 1)} juice` : nameIn(plan, food);
-    if (food.line?.quantity) return shown(food.line, name, servings / base.serves);
-    if (replaced && (food.replaces || inherits(food, replaced)))
-      return shown({ ...food.line, quantity: replaced.quantity, unit: replaced.unit }, name);
-    const { food: known } = provisionNamed(name);
-    // Four fillets become four chops.
-    const isMain =
-      replaced &&
-      familyOf(food.roles) === "protein" &&
-      !replaced.unit &&
-      !food.roles.includes("prawn");
-    const portion = isNear && !isMain && known && portionOf(known);
-    const share = Math.min(servings / PORTION_SERVES, base.isBatch ? 1 : Infinity);
-    return portion ? shown(readIngredientLine(`${portion} ${name}`)[0], name, share) : name;
-  };
-
   const left = plan.foods.filter((food) => ![...parts.values()].includes(food));
-  const madeWith: string[] = [];
+  const lines: IngredientFields[] = [];
   let afterOwn = 0;
-  for (const [at, text] of isNear ? linesOf(base).entries() : []) {
+  for (const [at, text] of linesOf(base).entries()) {
     const [line] = readIngredientLine(example.ingredients[at]?.text ?? "");
     const own = base.own.find((one) => namesOwnFood({ own: [one] }, text));
-    if (own) {
+    if (line && own) {
       const food = parts.get(own);
       if (food)
-        afterOwn = madeWith.push(measured(food, line && { ...line, roles: rolesOfOwn(base, own) }));
+        afterOwn = lines.push(
+          lineOf(food, plan, servings, { ...line, roles: rolesOfOwn(base, own) }),
+        );
     } else if (line) {
       const place = left.findIndex((one) => isOnLineOf(one, line.name));
       const [food] = place < 0 ? [] : left.splice(place, 1);
       const name = food?.name ?? nameAtHome(line.name, kitchen);
-      const isCopied = !line.unit || line.unit === "tsp" || line.unit.startsWith("clove");
-      madeWith.push(
-        isCopied && !food?.line ? name : shown({ quantity: line.quantity, unit: line.unit }, name),
-      );
+      lines.push(namesOwnFood({ own: [name] }, line.name) ? line : { ...line, name });
     }
   }
-  madeWith.splice(afterOwn || madeWith.length, 0, ...left.map((food) => measured(food)));
-  return {
-    madeWith: madeWith.map((name) => name.toLowerCase()),
-    supplies: isNear ? base.tools.flatMap((tool) => supplyOf(tool, kitchen)?.name ?? []) : [],
-  };
+  lines.splice(afterOwn || lines.length, 0, ...left.map((food) => lineOf(food, plan, servings)));
+  return lines.map((line) => formatIngredient(inWholeEggs(line), units).toLowerCase());
 };

@@ -4,6 +4,7 @@ import {
   type Description,
   describeName,
   findFoods,
+  isProtein,
   isTapWater,
   isVagueFood,
   kinKeys,
@@ -21,6 +22,8 @@ export const provisionNamed = (name: string): Provision => {
   const description = describeName(name);
   return { ...description, name, roles: rolesOf(description.food) };
 };
+
+export const isMeatOrFish = ({ roles }: Provision): boolean => roles.some(isProtein);
 
 /** What a model may be told of a kitchen: each food once, and nothing inedible or ruled out. */
 export const readProvisions = (

@@ -1,4 +1,4 @@
-import { type Base, groundworkOf } from "../bases";
+import { type Base, groundworkOf, namesOwnFood } from "../bases";
 import {
   describeName,
   isCarrier,
@@ -38,6 +38,12 @@ export const takesPlaceOf = (food: Provision, name: string): boolean =>
 export const doesWorkOf = (one: Provision, name: string): boolean => {
   const [own, other] = [one.food, describeName(name).food].map((food) => food && workOf(food));
   return takesPlaceOf(one, name) || (own !== undefined && own === other);
+};
+
+/** A title's tomato is the base's tinned tomatoes, and its lemon the lemon juice. */
+export const isMadeInto = (one: Provision, name: string): boolean => {
+  const { food } = describeName(name);
+  return !!food && workOf(food) !== undefined && namesOwnFood({ own: [one.name] }, name);
 };
 
 /** A base's food by the cook's name for it. Chicken stock cubes give chicken stock, and are not listed beside it. */

@@ -1,7 +1,7 @@
-import { baseFor, withStandIns } from "@recipe-writer/core/bases";
+import { withStandIns } from "@recipe-writer/core/bases";
 import {
   doesWorkOf,
-  type Idea,
+  isSameFood,
   itemsNamedIn,
   lacksFor,
   type Provision,
@@ -45,14 +45,14 @@ export const withFacts = (
   { rules, ideas }: CardsWanted,
   provisions: readonly Provision[],
 ): Suggestion => {
-  const base = baseFor(card);
   const named = itemsNamedIn(withoutRules(`${card.title}. ${card.description}`), provisions);
   // "Kale pasta" does not say which pasta, nor "brownies" that they use the cocoa, but its idea did.
-  const [idea] = ideas
-    .filter((one) => one.base.technique === base?.technique)
-    .toSorted((a, b) => sharedWith(named, b) - sharedWith(named, a));
-  const uses = (idea?.foods ?? named).filter((one) => provisions.includes(one));
-  const plan = planDish({ ...card, uses: uses.map(({ name }) => name), inventory: [] }, rules);
+  const idea = ideas.find(({ title }) => card.title.toLowerCase().endsWith(title.toLowerCase()));
+  const offered = (idea?.foods ?? named)
+    .filter((one) => provisions.includes(one))
+    .map(({ name }) => name);
+  const plan = planDish({ ...card, uses: idea && offered, inventory: offered }, rules);
+  const uses = offered.filter((name) => plan.foods.some((food) => isSameFood(food.name, name)));
   const groundwork = plan.isNear ? lacksFor(plan.base, provisions) : [];
   const needs = [
     ...plan.foods.map(({ name }) => name).filter((name) => !supplyOf(name, provisions)),
@@ -60,9 +60,6 @@ export const withFacts = (
       .filter((name) => !plan.foods.some((food) => doesWorkOf(food, name)))
       .map((name) => withStandIns(name, rules)),
   ].map((name) => name.toLowerCase());
-  const kitchen = provisions.length > 0 && { uses: plan.uses, needs: needs.slice(0, MOST_NEEDS) };
+  const kitchen = provisions.length > 0 && { uses, needs: needs.slice(0, MOST_NEEDS) };
   return { ...card, ...kitchen, minutes: plan.isNear ? plan.base.minutes : undefined };
 };
-
-const sharedWith = (named: Provision[], { foods }: Idea): number =>
-  foods.filter((food) => named.includes(food)).length;

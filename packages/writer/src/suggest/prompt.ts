@@ -1,14 +1,14 @@
-import type { Idea, Provision } from "@recipe-writer/core/choosing";
+import { type Idea, namedInTitle } from "@recipe-writer/core/choosing";
 import type { Rule } from "@recipe-writer/core/diets";
-import { findFoods, isCarrier, isFlavouring } from "@recipe-writer/core/foods";
+import { isCarrier } from "@recipe-writer/core/foods";
 import { SUGGESTION_COUNT } from "@recipe-writer/core/schemas";
-import { grammarOf, numbered } from "../gbnf";
+import { grammarOf, literal, numbered } from "../gbnf";
 import { NOT_FOOD, orRefusal } from "../not-food";
 import { conversation, dietOf, type Prompt, question } from "../prompt";
 
-const SYSTEM = `You suggest real, simple dishes to home cooks, each on a line with a short description. If ideas are numbered, name each in turn, and mention no food that it does not list. Otherwise give five clearly different dishes, or five versions of the dish that is wanted. If what is wanted is not food or drink, reply only: ${NOT_FOOD}`;
+const SYSTEM = `You suggest real, simple dishes to home cooks, each on a line with a short description. If ideas are numbered, repeat the title of each, describe it, and mention no food that it does not list. Otherwise give five clearly different dishes, or five versions of the dish that is wanted. If what is wanted is not food or drink, reply only: ${NOT_FOOD}`;
 
-/** With `ideas`, the model only words them. Without, it thinks of dishes for the wish. */
+/** With `ideas`, the model only describes them. Without, it thinks of dishes for the wish. */
 export type CardsWanted = {
   wish: string;
   rules: readonly Rule[];
@@ -21,14 +21,11 @@ export type CardsWanted = {
 const withIdeas = (ideas: string[]): string =>
   [question("suggest", {}), ...ideas.map((idea, at) => `${at + 1}. ${idea}`)].join("\n");
 
-/** The main foods are for the title, and a flavouring for the description. Rice in a pilaf goes without saying. */
-const inWords = ({ as, foods }: Idea): string => {
-  const plainly = (some: Provision[]): string =>
-    some.map(({ name }) => findFoods(name).at(-1)?.name ?? name).join(", ");
-  const named = foods.filter(({ roles }, place) => place === 0 || !roles.some(isCarrier));
-  const flavours = named.filter(({ roles }, place) => place > 0 && roles.some(isFlavouring));
-  const mains = plainly(named.filter((one) => !flavours.includes(one)));
-  return flavours.length > 0 ? `${as}: ${mains} (${plainly(flavours)})` : `${as}: ${mains}`;
+const inWords = ({ title, foods }: Idea): string => {
+  const others = foods.filter(
+    (one) => !namedInTitle(foods).includes(one) && !one.roles.some(isCarrier),
+  );
+  return others.length > 0 ? `${title} (${others.map(({ name }) => name).join(", ")})` : title;
 };
 
 const EXAMPLES = [
@@ -43,11 +40,11 @@ const EXAMPLES = [
 4. Ginger flapjacks: Warm and sticky, with stem ginger.
 5. Seeded flapjacks: Crunchy with pumpkin seeds.`,
   withIdeas([
-    "soup: carrots, red lentils (cumin)",
-    "pan-fried: trout, asparagus",
-    "tomato pasta: courgettes (basil)",
-    "air fryer: turkey thighs (paprika)",
-    "fried rice: mushrooms, bacon",
+    "Carrot and red lentil soup (cumin)",
+    "Pan-fried trout with asparagus",
+    "Courgette and tomato pasta (basil)",
+    "Air fryer turkey thighs (paprika)",
+    "Mushroom and bacon fried rice",
   ]),
   `1. Carrot and red lentil soup: Smooth and warming, with cumin.
 2. Pan-fried trout with asparagus: Golden fillets and tender spears.
@@ -76,7 +73,7 @@ export const suggestPrompt = ({
           Diet: dietOf(rules),
           Wanted: wish,
         });
-  const lines = ideas.length || MOST_LINES;
+  const described = ideas.map(({ title }, at) => `${literal(`${at + 1}. ${title}`)} about`);
   return {
     messages: conversation(SYSTEM, ...EXAMPLES, asked),
     maxTokens: 400,
@@ -84,8 +81,9 @@ export const suggestPrompt = ({
     banned,
     grammar: grammarOf({
       root: orRefusal("dishes", ideas.length > 0 ? "" : wish),
-      dishes: numbered("dish", lines, lines),
-      dish: String.raw`[^\n:*]{3,110} ": " [^\n.]{8,160} "."`,
+      dishes: described.join(` ${literal("\n")} `) || numbered("dish", MOST_LINES, MOST_LINES),
+      dish: String.raw`[^\n:*]{3,110} about`,
+      about: String.raw`": " [^\n.]{8,160} "."`,
     }),
   };
 };

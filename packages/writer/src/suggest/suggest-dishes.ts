@@ -1,4 +1,11 @@
-import { chooseIdeas, readProvisions, readWish } from "@recipe-writer/core/choosing";
+import {
+  chooseIdeas,
+  type Idea,
+  type Provision,
+  readProvisions,
+  readWish,
+  type Wish,
+} from "@recipe-writer/core/choosing";
 import { rulesInForce } from "@recipe-writer/core/diets";
 import { wordsOf } from "@recipe-writer/core/foods";
 import { Failure, type SuggestRequest } from "@recipe-writer/core/protocol";
@@ -14,6 +21,8 @@ import { readCards } from "./read-cards";
 const ATTEMPTS = 2;
 /** A card that breaks a rule ends its reply, since the next would copy it. This many such are free. */
 const MOST_RESTARTS = 3;
+/** This many cards that are not the dish wished for are passed over. */
+const MOST_STRAYS = 3;
 const AVOIDED_IN_PROMPT = 10;
 const KITCHEN_IN_PROMPT = 8;
 
@@ -23,6 +32,16 @@ const dishKey = (title: string): string =>
     .filter((word) => !/^(?:and|with|the)$/.test(word))
     .sort()
     .join(" ") || title.toLowerCase();
+
+const suitedTo = (wish: Wish, ideas: Idea[], provisions: Provision[]): Provision[] => {
+  // Shown more than a main food for a named dish, a small model turns it into another.
+  if (wish.namesRecipe) return ideas.flatMap(({ foods }) => foods.slice(0, 1));
+  return ideas.length > 0 ? ideas.flatMap(({ foods }) => foods) : provisions;
+};
+
+/** A stir-fry is no answer to a wish for pad thai. */
+const isAnotherDish = ({ dish }: Wish, { title }: Suggestion): boolean =>
+  !!dish?.classic && !dish.words.some((word) => wordsOf(title).includes(word));
 
 /** Exactly five new dishes that keep the cook's rules. A reply with fewer is followed by one more. */
 export const suggestDishes = async (
@@ -41,6 +60,7 @@ export const suggestDishes = async (
   const cards: Suggestion[] = [];
   const taken = new Set(avoid.map(dishKey));
   const banned: string[] = [];
+  let strays = 0;
 
   const cardsWanted = (): CardsWanted => {
     const seen = [...avoid, ...cards.map(({ title }) => title)];
@@ -49,12 +69,7 @@ export const suggestDishes = async (
       { wish, provisions, rules, useSoon, seen, random: Math.random },
       count,
     );
-    // Shown more than a main food for a named dish, a small model turns it into another.
-    const suited = wish.namesRecipe
-      ? ideas.flatMap(({ foods }) => foods.slice(0, 1))
-      : ideas.length > 0
-        ? ideas.flatMap(({ foods }) => foods)
-        : provisions;
+    const suited = suitedTo(wish, ideas, provisions);
     const kitchen = [...new Set(suited)]
       .filter((one) => provisions.includes(one))
       .map(({ name }) => name);
@@ -81,6 +96,7 @@ export const suggestDishes = async (
       if (breaches.length > 0 && mayRestart) return true;
       if (breaches.length > 0 || taken.has(dishKey(claimed.title))) continue;
       taken.add(dishKey(claimed.title));
+      if (isAnotherDish(wish, claimed) && strays++ < MOST_STRAYS) continue;
       const card = withFacts(claimed, wanted, provisions);
       cards.push(card);
       onCard?.(card);

@@ -20,11 +20,10 @@ const STYLES = [
 ];
 
 const suggestions = (question: string) => {
-  const ideas = Array.from(question.matchAll(/^(\d\.) (.*): (.*)$/gm));
-  const worded = ideas.map(([, number, as, foods = ""]) => {
-    const title = `${foods.replace(/ \(.*/, "").split(", ").slice(0, 2).join(" and ")} ${as}`;
-    return `${number} ${title.charAt(0).toUpperCase()}${title.slice(1)}: Ready in half an hour, in one pan.`;
-  });
+  const worded = Array.from(
+    question.matchAll(/^\d\. [^(\n]*[^ (\n]/gm),
+    ([idea]) => `${idea}: Ready in half an hour, in one pan.`,
+  );
   if (worded.length > 0) return worded.join("\n");
   const kitchen = field(question, "Use some of these, where they belong")
     .split(", ")

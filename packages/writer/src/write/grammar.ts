@@ -40,5 +40,6 @@ export const recipeGrammar = ({ title, description, servings }: Brief, retry?: S
     // A dish that came with a card's description is known to be food.
     return orRefusal(`${literal(`Serves ${servings}`)} ${fromList}`, description ? "" : title);
   };
-  return grammarOf({ root: rest(), ...RULES });
+  // A model that cannot leave a blank line after its last step thinks up another.
+  return grammarOf({ root: `(${rest()}) ${literal("\n\n")}?`, ...RULES });
 };

@@ -3,17 +3,16 @@ import type { WriteRequest } from "@recipe-writer/core/protocol";
 import { layOutRecipe, type RecipeLines } from "@recipe-writer/core/sorting";
 import type { ChatMessage } from "../chat/model";
 import { NOT_FOOD } from "../not-food";
-import { conversation, dietOf, type Prompt, question } from "../prompt";
+import { conversation, dietOf, type Fields, type Prompt, question } from "../prompt";
 import { type Brief, briefOf } from "./brief";
 import { recipeGrammar } from "./grammar";
 import type { Setback } from "./setbacks";
 
 // Every word here and below is read before the first line is written, so they are few.
-const SYSTEM = `You write dependable recipes for home cooks. Reply with the recipe alone, or with ${NOT_FOOD} if it is not food or drink.`;
+const SYSTEM = `You write dependable recipes for home cooks, as "Serves", "Ingredients:", "Tools:" and numbered "Steps:". Reply with the recipe alone, or with ${NOT_FOOD} if it is not food or drink.`;
 
 const adapt = (without: string[]): string =>
-  `Adapt the one above${without.length > 0 ? `, without its ${without.join(" and ")}` : ""}. Keep its wording, proportions and method, and change only what this dish needs.`;
-const AND_MORE = ", and what else this dish cannot do without";
+  `Adapt the steps above${without.length > 0 ? `, without ${without.join(" or ")}` : ""}. Keep their wording, and use every ingredient.`;
 const IMITATE = "Make the classic dish, in the same brief style as above.";
 
 /** Each retry is a little freer, or the model would write the same line again. */
@@ -27,28 +26,46 @@ const plainFractions = (text: string): string =>
 
 const asReply = (lines: RecipeLines): string => plainFractions(layOutRecipe(lines));
 
+/** The base's own list is left out, since the dish's holds all of its proportions. */
+const adapting = (
+  { plan, example, units, servings, unwanted }: Brief,
+  ending: Fields,
+): string[] => [
+  `Give the steps for: ${plan.base.title}`,
+  asReply({ ingredients: [], tools: example.tools, steps: example.steps }),
+  question("write", { How: adapt(unwanted), ...ending }, [
+    `Made with, for ${servings}:`,
+    ...outlineOf(plan, example, units).map((line) => `- ${plainFractions(line)}`),
+  ]),
+];
+
+const imitating = ({ plan, example, description }: Brief, ending: Fields): string[] => {
+  const foods = plan.foods.map(({ name }) => `${name.toLowerCase()}, `).join("");
+  // A small model takes a list to be all there is.
+  const madeWith = foods && `${foods}and what else this dish cannot do without`;
+  return [
+    question("write", { Dish: plan.base.title }),
+    asReply(example),
+    question("write", { How: IMITATE, About: description, "Made with": madeWith, ...ending }),
+  ];
+};
+
+const messagesFor = (brief: Brief, note: string): ChatMessage[] => {
+  const { title, wish, plan, rules } = brief;
+  // The title comes last, where it weighs most.
+  const ending = { Diet: dietOf(rules), "Asked for": wish, Tip: plan.tip, Dish: title, Note: note };
+  return conversation(SYSTEM, ...(plan.isNear ? adapting : imitating)(brief, ending));
+};
+
 /** The question for a recipe. After setbacks, it asks for the rest of the lines that the last one kept. */
 export const writePrompt = (brief: Brief, setbacks: readonly Setback[] = []): Prompt => {
   const last = setbacks.at(-1);
   const tries = setbacks.filter(({ key }) => key === last?.key).length;
-  const { title, description, wish, plan, example, units, rules } = brief;
-  const { madeWith, supplies } = outlineOf(plan, example, units);
-  const asked = question("write", {
-    How: plan.isNear ? adapt(brief.unwanted) : IMITATE,
-    Diet: dietOf(rules),
-    "Asked for": wish,
-    "I have": supplies.join(", "),
-    About: description,
-    // A small model takes a list to be all there is.
-    "Made with": madeWith.join("; ") + (madeWith.length > 0 && !plan.isNear ? AND_MORE : ""),
-    Tip: plan.tip,
-    // The title comes last, where it weighs most.
-    Dish: title,
-    Note: [...new Set(setbacks.flatMap(({ advice }) => advice ?? []))].join(" "),
-  });
-  const shown = question("write", { Dish: plan.base.title });
   return {
-    messages: conversation(SYSTEM, shown, asReply(example), asked),
+    messages: messagesFor(
+      brief,
+      [...new Set(setbacks.flatMap(({ advice }) => advice ?? []))].join(" "),
+    ),
     begun: last && asReply(last.kept),
     banned: setbacks.flatMap(({ banned }) => banned ?? []),
     maxTokens: 1_000,

@@ -73,7 +73,8 @@ async function* attempt(
 
 /** A finished sheet after every sure mend, and what is still wrong with it. */
 const review = (brief: Brief, sheet: Sheet): { body: RecipeBody; setbacks: Setback[] } => {
-  const { body, faults } = settle(relink(bodyOfSheet(sheet, brief.title)), brief, countedId);
+  const written = relink(bodyOfSheet(sheet, brief.title));
+  const { body, faults } = settle(written, brief, countedId);
   const blank = blankSheet(brief.servings);
   const breaches = breachesInBody(brief.rules, body).map((breach) => ({
     key: `ruled out ${breach.food.toLowerCase()}`,
@@ -92,7 +93,17 @@ const review = (brief: Brief, sheet: Sheet): { body: RecipeBody; setbacks: Setba
     const advice = isForgotten ? `Add the ${fault.subject} with the ${main.name}.` : fault.message;
     return { ...setbackOf(fault, kept), advice, needsLine: true };
   });
-  return { body, setbacks: [...breaches, ...flaws] };
+  const isIn = ({ ingredients }: RecipeBody, food: string): boolean =>
+    ingredients.some(({ name }) => isSameFood(name, food));
+  // A line that no step uses is dropped as a stray, but these are what makes it this dish.
+  const forgotten = brief.plan.foods
+    .filter(({ name }) => isIn(written, name) && !isIn(body, name))
+    .map(({ name }) => ({
+      key: `forgotten ${name}`,
+      kept: { ...sheet, steps: [] },
+      advice: `Add the ${name} in a step.`,
+    }));
+  return { body, setbacks: [...breaches, ...flaws, ...forgotten] };
 };
 
 /**

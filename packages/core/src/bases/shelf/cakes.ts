@@ -69,7 +69,7 @@ export const CAKES: Base[] = [
     title: "Cocoa and malt cake",
     own: ["malt extract"],
     takes: [["cocoa"], ["bakingNut", "softFruit"]],
-    offer: { as: "chocolate cake", meals: ["cake", "pudding", "baking"] },
+    offer: { as: "cake", meals: ["cake", "pudding", "baking"] },
     minutes: 55,
     needs: { oven: true, leastMinutes: 15 },
     serves: 8,
@@ -120,7 +120,7 @@ export const CAKES: Base[] = [
     tools: ["bowl", "20 cm cake tin"],
     steps: `
       Heat the oven to 180°C and line a cake tin.
-      Mix the flour, sugar and baking powder in a bowl. Whisk in the oil and water, then fold in the figs.
+      Mix the flour, sugar and baking powder in a bowl. Whisk in the oil and water. Fold in the figs.
       Pour into the tin. Bake for 40 minutes, until a skewer comes out clean. Cool in the tin.`,
   },
   {
@@ -141,14 +141,14 @@ export const CAKES: Base[] = [
     tools: ["bowl", "muffin tin"],
     steps: `
       Heat the oven to 190°C and line a muffin tin.
-      Mix the flour, baking powder and sugar in a bowl. Stir in the eggs, milk and oil until just combined, then the figs.
+      Mix the flour, baking powder and sugar in a bowl. Stir in the eggs, milk and oil until just combined. Fold in the figs.
       Spoon into the tin. Bake for 22 minutes, until risen and a skewer comes out clean.`,
   },
   {
     technique: "brownies",
     title: "Brownies",
     own: [],
-    takes: [["cocoa"], ["bakingNut", "softFruit"]],
+    takes: [["cocoa"], ["bakingNut"]],
     offer: { as: "brownies", meals: ["pudding", "cake", "baking"] },
     minutes: 45,
     needs: { oven: true, leastMinutes: 15 },

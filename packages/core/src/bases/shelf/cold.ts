@@ -10,7 +10,11 @@ export const COLD: Base[] = [
       ["bean", "crumblyCheese", "tinnedFish", "ham", "saladVegetable"],
       ["softHerb", "dressing", "nut"],
     ],
-    offer: { as: "salad", meals: ["lunch", "packed", "side"] },
+    offer: {
+      as: "salad",
+      meals: ["lunch", "packed", "side"],
+      cuisines: ["european", "middleEastern", "latin"],
+    },
     minutes: 10,
     serves: 4,
     ingredients:
@@ -26,7 +30,7 @@ export const COLD: Base[] = [
     title: "Warm turkey and radish salad",
     own: ["turkey", "radishes"],
     takes: [["poultry", "steak", "prawn"], ["saladVegetable"], ["nut", "softHerb", "dressing"]],
-    offer: { as: "warm salad", meals: ["lunch"] },
+    offer: { as: "warm … salad", meals: ["lunch"] },
     minutes: 25,
     serves: 4,
     ingredients:

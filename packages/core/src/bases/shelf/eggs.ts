@@ -130,7 +130,7 @@ export const EGGS: Base[] = [
     steps: `
       Boil the eggs in a saucepan of water for 10 minutes. Cool in cold water, then peel.
       Mash them in a bowl with the mayonnaise and salt.
-      Spread on half of the bread, add the radishes and top with the rest.`,
+      Stir in the radishes. Spread on half of the bread and top with the rest.`,
   },
   {
     technique: "salad",

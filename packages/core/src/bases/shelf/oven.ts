@@ -6,7 +6,7 @@ export const OVEN: Base[] = [
     title: "Roast guinea fowl with marjoram",
     own: ["guinea fowl", "marjoram"],
     takes: [["bird"], ["herb", "citrus"]],
-    offer: { as: "roast", meals: ["dinner"], cuisines: ["european"] },
+    offer: { as: "roast …", meals: ["dinner"], cuisines: ["european"] },
     minutes: 110,
     needs: { leastMinutes: 15 },
     serves: 4,
@@ -24,7 +24,7 @@ export const OVEN: Base[] = [
     title: "Roast haunch of venison",
     own: ["venison", "marjoram"],
     takes: [["joint"], ["herb"]],
-    offer: { as: "roast", meals: ["dinner"], cuisines: ["european"] },
+    offer: { as: "roast …", meals: ["dinner"], cuisines: ["european"] },
     minutes: 120,
     needs: { leastMinutes: 15 },
     serves: 6,
@@ -102,7 +102,7 @@ export const OVEN: Base[] = [
     title: "Baked hake with marjoram",
     own: ["hake", "marjoram"],
     takes: [["fish"], ["citrus", "herb"], ["tomato"]],
-    offer: { as: "bake", meals: ["dinner"] },
+    offer: { as: "baked …", meals: ["dinner"] },
     minutes: 25,
     serves: 4,
     ingredients:
@@ -122,7 +122,7 @@ export const OVEN: Base[] = [
       ["spice", "herb"],
       ["root", "roastingVegetable"],
     ],
-    offer: { as: "air fryer", appliance: "air fryer", meals: ["dinner"] },
+    offer: { as: "air fryer …", appliance: "air fryer", meals: ["dinner"] },
     minutes: 30,
     serves: 4,
     ingredients:
@@ -141,7 +141,7 @@ export const OVEN: Base[] = [
       ["fish", "prawn"],
       ["spice", "citrus", "herb"],
     ],
-    offer: { as: "air fryer", appliance: "air fryer", meals: ["lunch", "dinner"] },
+    offer: { as: "air fryer …", appliance: "air fryer", meals: ["lunch", "dinner"] },
     minutes: 15,
     serves: 4,
     ingredients: "4 hake fillets; 1 tbsp olive oil; 1 tsp marjoram; 1/2 tsp salt",
@@ -159,7 +159,7 @@ export const OVEN: Base[] = [
       ["root", "roastingVegetable", "tofu"],
       ["spice", "herb"],
     ],
-    offer: { as: "air fryer", appliance: "air fryer", meals: ["dinner", "side", "snack"] },
+    offer: { as: "air fryer …", appliance: "air fryer", meals: ["dinner", "side", "snack"] },
     minutes: 25,
     serves: 4,
     ingredients: "700 g swede, in 2 cm cubes; 2 tbsp olive oil; 1 tsp marjoram; 1/2 tsp salt",
@@ -287,11 +287,11 @@ export const OVEN: Base[] = [
     minutes: 55,
     serves: 4,
     ingredients: "1 kg turkey wings; 1 tbsp vegetable oil; 1/2 tsp salt; 4 tbsp treacle",
-    tools: ["baking tray", "bowl"],
+    tools: ["baking tray"],
     steps: `
       Heat the oven to 210°C. Toss the wings with the oil and salt on a lined baking tray.
       Bake for 40 minutes, turning once, until crisp and cooked through.
-      Put the treacle in a bowl and toss the wings in it. Bake for 5 minutes more.`,
+      Brush with the treacle. Bake for 5 minutes more.`,
   },
   {
     technique: "ribs",

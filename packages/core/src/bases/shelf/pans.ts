@@ -31,7 +31,7 @@ export const PANS: Base[] = [
       ["poultry", "chop"],
       ["herb", "citrus"],
     ],
-    offer: { as: "pan-fried", meals: ["dinner"], cuisines: ["european"] },
+    offer: { as: "pan-fried …", meals: ["dinner"], cuisines: ["european"] },
     minutes: 25,
     serves: 4,
     ingredients:
@@ -47,7 +47,7 @@ export const PANS: Base[] = [
     title: "Seared venison with marjoram",
     own: ["venison", "marjoram"],
     takes: [["steak"], ["herb", "quickVegetable"]],
-    offer: { as: "seared", meals: ["dinner"], cuisines: ["european"] },
+    offer: { as: "seared …", meals: ["dinner"], cuisines: ["european"] },
     minutes: 15,
     serves: 2,
     ingredients:
@@ -63,7 +63,7 @@ export const PANS: Base[] = [
     title: "Pan-fried hake with samphire",
     own: ["hake", "samphire"],
     takes: [["fish"], ["greens", "quickVegetable"], ["citrus", "herb"]],
-    offer: { as: "pan-fried", meals: ["lunch", "dinner"], cuisines: ["european"] },
+    offer: { as: "pan-fried …", meals: ["lunch", "dinner"], cuisines: ["european"] },
     minutes: 20,
     serves: 4,
     ingredients:
@@ -79,7 +79,7 @@ export const PANS: Base[] = [
     title: "Garlicky chard",
     own: ["chard"],
     takes: [["greens", "quickVegetable"], ["bean"], ["chilli", "citrus"]],
-    offer: { as: "saute", meals: ["lunch", "side"] },
+    offer: { as: "sautéed …", meals: ["lunch", "side"] },
     minutes: 15,
     serves: 4,
     ingredients:
@@ -93,7 +93,7 @@ export const PANS: Base[] = [
     technique: "hash",
     title: "Swede hash",
     own: ["swede", "chard"],
-    takes: [["root"], ["cured", "sausage", "bean"], ["greens"]],
+    takes: [["root"], ["cured", "bean"], ["greens"]],
     offer: { as: "hash", meals: ["breakfast", "lunch", "dinner"] },
     minutes: 30,
     needs: { leastMinutes: 8 },
@@ -162,7 +162,7 @@ export const PANS: Base[] = [
     title: "Scallops with chervil",
     own: ["scallops", "chervil"],
     takes: [["prawn"], ["chilli", "softHerb", "citrus"]],
-    offer: { as: "pan-fried", meals: ["lunch"] },
+    offer: { as: "pan-fried …", meals: ["lunch"] },
     minutes: 10,
     serves: 4,
     ingredients:
@@ -182,7 +182,7 @@ export const PANS: Base[] = [
       ["quickVegetable", "greens"],
       ["herb", "dressing"],
     ],
-    offer: { as: "in cream sauce", meals: ["dinner"], cuisines: ["european"] },
+    offer: { as: "creamy …", meals: ["dinner"], cuisines: ["european"] },
     minutes: 30,
     serves: 4,
     ingredients:

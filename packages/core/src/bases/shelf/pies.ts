@@ -41,7 +41,7 @@ export const PIES: Base[] = [
     title: "Venison pie with mash",
     own: ["venison"],
     takes: [["mince"], ["quickVegetable"]],
-    offer: { as: "pie topped with mash", meals: ["dinner"], cuisines: ["european"] },
+    offer: { as: "pie with mash", meals: ["dinner"], cuisines: ["european"] },
     minutes: 80,
     needs: { oven: true, leastMinutes: 20 },
     serves: 4,
@@ -96,7 +96,7 @@ export const PIES: Base[] = [
     title: "Hake pie with mash",
     own: ["hake", "samphire"],
     takes: [["fish", "prawn"], ["quickVegetable"]],
-    offer: { as: "pie topped with mash", meals: ["dinner"], cuisines: ["european"] },
+    offer: { as: "pie with mash", meals: ["dinner"], cuisines: ["european"] },
     minutes: 70,
     serves: 4,
     ingredients:

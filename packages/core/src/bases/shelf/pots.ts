@@ -101,7 +101,7 @@ export const POTS: Base[] = [
     title: "Clams with shallots",
     own: ["clams", "shallots"],
     takes: [["shellfish"], ["herb"]],
-    offer: { as: "steamed in the pot", meals: ["dinner"], cuisines: ["european"] },
+    offer: { as: "… in garlic broth", meals: ["dinner"], cuisines: ["european"] },
     minutes: 20,
     serves: 4,
     ingredients:
@@ -136,7 +136,7 @@ export const POTS: Base[] = [
       ["roastingVegetable", "bean", "quickVegetable"],
       ["herb", "spice"],
     ],
-    offer: { as: "braise", meals: ["dinner"], cuisines: ["european", "middleEastern"] },
+    offer: { as: "braised …", meals: ["dinner"], cuisines: ["european", "middleEastern"] },
     minutes: 55,
     serves: 4,
     ingredients:
@@ -201,7 +201,7 @@ export const POTS: Base[] = [
       ["root", "bean"],
       ["herb", "spice"],
     ],
-    offer: { as: "slow cooker stew", appliance: "slow cooker", meals: ["dinner"] },
+    offer: { as: "slow cooker … stew", appliance: "slow cooker", meals: ["dinner"] },
     minutes: 380,
     serves: 4,
     ingredients:

@@ -26,7 +26,7 @@ export const PUDDINGS: Base[] = [
     title: "Baked greengages",
     own: ["greengages"],
     takes: [["bakingFruit"], ["bakingNut", "sweetSpice"]],
-    offer: { as: "baked", meals: ["pudding"] },
+    offer: { as: "baked …", meals: ["pudding"] },
     minutes: 40,
     serves: 4,
     ingredients: "600 g greengages, halved; 30 g butter; 3 tbsp sugar",
@@ -264,7 +264,7 @@ export const PUDDINGS: Base[] = [
     minutes: 50,
     serves: 6,
     ingredients:
-      "15 g butter; 400 g greengages, stoned; 3 eggs; 90 g sugar; 70 g plain flour; 300 ml milk",
+      "15 g butter; 400 g greengages, stoned and halved; 3 eggs; 90 g sugar; 70 g plain flour; 300 ml milk",
     tools: ["bowl", "baking dish"],
     steps: `
       Heat the oven to 180°C. Rub a baking dish with the butter and put in the greengages.

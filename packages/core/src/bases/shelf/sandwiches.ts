@@ -155,7 +155,7 @@ export const SANDWICHES: Base[] = [
     title: "Fried fennel on toast",
     own: ["fennel", "chervil"],
     takes: [["quickVegetable", "greens", "bean", "tinnedFish"], ["bread"], ["herb"]],
-    offer: { as: "on toast", meals: ["breakfast", "lunch"], cuisines: ["european"] },
+    offer: { as: "toast", meals: ["breakfast", "lunch"], cuisines: ["european"] },
     minutes: 15,
     serves: 2,
     ingredients:

@@ -27,7 +27,7 @@ export const SOUPS: Base[] = [
     title: "Turnip and borlotti soup",
     own: ["turnip", "borlotti beans"],
     takes: [["bean"], ["greens", "soupVegetable"], ["root", "soupVegetable"]],
-    offer: { as: "hearty soup", meals: ["lunch", "dinner"] },
+    offer: { as: "hearty … soup", meals: ["lunch", "dinner"] },
     minutes: 40,
     needs: { leastMinutes: 10 },
     serves: 4,

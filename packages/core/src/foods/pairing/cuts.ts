@@ -62,8 +62,10 @@ export const USUAL_FOOD: Partial<Record<Role, string>> = {
   greens: "spinach",
   bakingFruit: "apples",
   softFruit: "strawberries",
-  driedFruit: "dates",
+  driedFruit: "raisins",
   citrus: "lemon",
+  cocoa: "dark chocolate",
+  sweetSpice: "cinnamon",
 };
 
 /** What "vegetable" stands for, by the part that it has to play. */

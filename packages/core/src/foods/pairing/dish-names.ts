@@ -131,7 +131,6 @@ oat bars: flapjack, @oats bar, granola bar
 topped bars: @citrus bar, @citrus square, @citrus slice
 fridge cake: fridge cake
 fudge: fudge$
-rolled sweets: energy ball, energy bite, bliss ball, protein ball
 microwave sponge: cake + microwave, sponge + microwave, brownie + microwave, mug cake, mug brownie
 crumble: crumble, crisp$, betty
 cobbler: cobbler

@@ -5,6 +5,7 @@ export { cutFor, MIXED_VEGETABLES, meantInTitle, USUAL_FOOD } from "./cuts";
 export { asideOf, type NamedDish, namedDish, type Technique } from "./dishes";
 export { type Meal, type Occasion, readOccasion } from "./occasions";
 export { PORTION_SERVES, portionOf } from "./portions";
+export { preparationOf } from "./preparation";
 export {
   familyOf,
   isCarrier,

@@ -34,8 +34,8 @@ const PORTIONS: [amount: string, roles: Role[]][] = [
   ["100 g", ["meltingCheese", "crumblyCheese", "softCheese", "ham", "cured", "lentil", "grain"]],
   ["250 g", ["root"]],
   ["150 g", ["greens", "quickVegetable", "saladVegetable", "softFruit", "tinnedFish"]],
-  ["250 g", ["roastingVegetable", "soupVegetable", "bakingFruit", "bean", "tofu", "prawn"]],
-  ["350 g", ["poultry", "mince", "sausage", "steak", "fish"]],
+  ["250 g", ["roastingVegetable", "soupVegetable", "bakingFruit", "bean", "tofu"]],
+  ["350 g", ["poultry", "mince", "sausage", "steak", "fish", "prawn"]],
 ];
 
 /** How much of a food that is not the main one goes into a dish for four. */

@@ -153,10 +153,8 @@ const rolesByKind = foodAttribute<Role[]>([
   [["nut"], "peanut, cashew, pine nut, sesame seed"],
   [["potHerb"], "bay leaf"],
   [["dressing"], "tahini, mustard, fish sauce, oyster sauce, hoisin, gochujang"],
-  [
-    ["herb", "softHerb"],
-    "basil, parsley, coriander, mint, dill, chive, chervil, thai basil, pesto",
-  ],
+  [["herb", "softHerb"], "basil, parsley, dill, chive, chervil, pesto"],
+  [["softHerb"], "coriander, mint, thai basil"],
   [["herb"], "herb, herbes de provence, italian seasoning"],
   [
     ["spice"],

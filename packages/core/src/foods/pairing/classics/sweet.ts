@@ -16,6 +16,8 @@ cookie + @oats, biscuit + @oats, anzac: 130 g plain flour; 120 g oats
 # fridge cake
 rocky road: currants > 100 g mini marshmallows
 tiffin: raisins
+# rolled sweets
+energy ball, energy bite, bliss ball, protein ball: dates; almonds
 # crumb pie
 key lime pie, lime pie: grapefruit juice > lime juice
 # custard pie

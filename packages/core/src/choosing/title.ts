@@ -1,0 +1,27 @@
+import { findFoods, isCarrier, isFlavouring } from "../foods";
+import { nameForCount } from "../lines";
+import type { Provision } from "./provisions";
+
+const MOST_NAMED = 2;
+
+/** The foods that a title names. Rice in a pilaf goes without saying, and a flavouring is for the description. */
+export const namedInTitle = (foods: readonly Provision[]): Provision[] =>
+  foods
+    .filter(({ roles }, place) =>
+      place === 0
+        ? !roles.includes("bread")
+        : !roles.some((role) => isCarrier(role) || isFlavouring(role)),
+    )
+    .slice(0, MOST_NAMED);
+
+/** "Leek and potato soup", "Baked cod with tomatoes". */
+export const titleOf = (as: string, foods: readonly Provision[]): string => {
+  const names = namedInTitle(foods).map(({ name }) =>
+    (findFoods(name).at(-1)?.name ?? name).toLowerCase(),
+  );
+  const named = as.endsWith("…")
+    ? names.join(" with ")
+    : names.map((name) => nameForCount(name, 1)).join(" and ");
+  const title = (as.includes("…") ? as.replace("…", () => named) : `${named} ${as}`).trim();
+  return title.charAt(0).toUpperCase() + title.slice(1);
+};

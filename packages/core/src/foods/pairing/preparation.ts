@@ -1,0 +1,44 @@
+import { foodAttribute } from "../attributes/attribute";
+import type { Food } from "../vocabulary";
+
+/** How a food goes into any dish, however the one that it replaces was cut. An empty note is as it comes. */
+const always = foodAttribute<string>([
+  [
+    "",
+    "pea, corn, edamame, bean sprout, prawn, scallop, mince, berry, raisin, sultana, chocolate chip, caper",
+  ],
+  [
+    "",
+    "@spice, @pantry, @drink, @grain, bay leaf, sesame seed, poppy seed, pine nut, ground almond, desiccated coconut",
+  ],
+  ["drained", "bean, chickpea, tuna"],
+  ["crumbled", "feta, goat cheese, blue cheese"],
+  ["zested and juiced", "lemon, lime, orange"],
+  ["grated", "ginger"],
+  ["cubed", "tofu, paneer"],
+]);
+
+/** The same for what cannot be cubed or grated: how it is cut, and how where a dish needs it fine. */
+const ownCuts = foodAttribute<[coarse: string, fine: string]>([
+  [["halved", "finely chopped"], "cherry tomato, brussels sprout"],
+  [["in small florets", "finely chopped"], "broccoli, cauliflower"],
+  [["shredded", "finely chopped"], "kale, cabbage"],
+  [["", "finely chopped"], "spinach"],
+  [["trimmed", "finely chopped"], "green bean, asparagus"],
+  [["sliced", "mashed"], "banana"],
+]);
+
+const usually = foodAttribute<string>([
+  [
+    "chopped",
+    "@vegetable, @leaf, @fruit, @nut, @meat, parsley, coriander, mint, dill, basil, chive",
+  ],
+  ["grated", "cheese"],
+  ["", "soft cheese, ricotta, mascarpone"],
+]);
+
+/** The note for a food's line. `inherited` is that of the line which it replaces. */
+export const preparationOf = (food: Food, inherited?: string): string | undefined => {
+  const ownCut = ownCuts(food)?.[/grated|finely/.test(inherited ?? "") ? 1 : 0];
+  return (ownCut ?? always(food) ?? inherited ?? usually(food)) || undefined;
+};
