@@ -10,22 +10,12 @@ import {
 } from "node-llama-cpp";
 
 /**
- * Guesses that the reply goes on as the chat did, which is most of a recipe. node-llama-cpp 3.22
+ * Guesses that the reply goes on as the question did, which is most of a recipe. node-llama-cpp 3.22
  * only ever accepts the first token of a guess, so a longer one is wasted.
  */
 const LOOKUP = { patternLength: { min: 1, max: 32 }, predictionLength: { max: 1 } };
 /** Reading ahead gives way to a real question after at most this many tokens. */
 const TOKENS_AT_A_TIME = 32;
-
-/** The library looks only in the last question, and the example to be adapted comes before it. */
-class ChatLookup extends InputLookupTokenPredictor {
-  override reset(state: { stateTokens: Token[] }): void {
-    super.reset(state);
-    super.updateInputTokens(state.stateTokens);
-  }
-
-  override updateInputTokens(): void {}
-}
 
 /** One of the model's memories, and the turns that it last read. */
 export type Reader = { chat: LlamaChat; opening: string; question?: string };
@@ -47,7 +37,8 @@ export const readersOf = (context: LlamaContext, chatWrapper: ChatWrapper): Read
   // Such a model cannot take back a wrong guess, so it would copy its state at every token.
   const { isHybrid, isRecurrent } = context.model.fileInsights;
   return Array.from({ length: context.totalSequences }, () => {
-    const tokenPredictor = isHybrid || isRecurrent ? undefined : new ChatLookup(LOOKUP);
+    const tokenPredictor =
+      isHybrid || isRecurrent ? undefined : new InputLookupTokenPredictor(LOOKUP);
     const contextSequence = context.getSequence({ tokenPredictor });
     return { chat: new LlamaChat({ chatWrapper, contextSequence }), opening: "" };
   });

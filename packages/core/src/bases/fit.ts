@@ -40,12 +40,14 @@ const means = ({ name }: Named, line: string): boolean =>
 const inProse = (names: string[]): string =>
   [names.slice(0, -1).join(", "), ...names.slice(-1)].filter(Boolean).join(" and ");
 
+const relisted = (text: string, list: Named[], names: string[]): string =>
+  text.slice(0, list[0]?.start) + inProse(names) + text.slice(list.at(-1)?.end);
+
 const sentenceWithout = (base: Base, sentence: string, line: string): string => {
   const list = listsIn(sentence, base).find((foods) => foods.some((food) => means(food, line)));
   if (!list) return sentence;
   const kept = list.filter((food) => !means(food, line)).map(({ name }) => name);
-  if (kept.length > 0)
-    return sentence.slice(0, list[0]?.start) + inProse(kept) + sentence.slice(list.at(-1)?.end);
+  if (kept.length > 0) return relisted(sentence, list, kept);
   const isOnlyAboutIt = findFoods(sentence).length + findTools(sentence).length === 1;
   return isOnlyAboutIt && !LEADS_ON.test(sentence) ? "" : sentence;
 };
@@ -95,5 +97,30 @@ export const swapped = (base: Base, line: string, food: IngredientFields): Base 
       .map((other) => (other === line ? text : other))
       .join("; "),
     steps,
+  };
+};
+
+/** Foods that a base has no line for, by the line that they go in beside. Those under none go on top. */
+export type Extras = Map<string | undefined, string[]>;
+
+/** A base whose steps have a place for each of these. */
+export const withPlacesFor = (base: Base, extras: Extras): Base => {
+  const lists = listsIn(base.steps, base);
+  const foodsAt = (list: Named[] | undefined): string[] =>
+    [...extras]
+      .filter(
+        ([line]) => lists.find((foods) => foods.some((one) => line && means(one, line))) === list,
+      )
+      .flatMap(([, foods]) => foods);
+  const steps = lists.reduceRight((text, list) => {
+    const added = foodsAt(list);
+    return added.length > 0
+      ? relisted(text, list, [...list.map(({ name }) => name), ...added])
+      : text;
+  }, base.steps);
+  const toppings = foodsAt(undefined);
+  return {
+    ...base,
+    steps: toppings.length > 0 ? `${steps} Scatter with the ${inProse(toppings)}.` : steps,
   };
 };

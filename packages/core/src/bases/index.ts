@@ -1,7 +1,7 @@
 export type { Base, Needs } from "./base";
 export { baseFor, GENERAL } from "./base-for";
 export { exampleOf } from "./example";
-export { lineFor, swapped, without } from "./fit";
+export { type Extras, lineFor, swapped, without, withPlacesFor } from "./fit";
 export {
   groundworkOf,
   keepsRules,

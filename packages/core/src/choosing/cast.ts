@@ -98,6 +98,10 @@ const partsOf = (base: Base, foods: DishFood[]): Map<string, DishFood> => {
       isFree(food) &&
       familyOf(food.roles) === familyOf(rolesOfOwn(base, own)) &&
       (food.roles.length > 0 || rolesOfOwn(base, own).length === 0),
+    (food, own) =>
+      isFree(food) &&
+      familyOf(rolesOfOwn(base, own)) === "vegetable" &&
+      ["protein", "pulse"].includes(familyOf(food.roles)),
   ];
   const parts = new Map<string, DishFood>();
   for (const fits of tests) {

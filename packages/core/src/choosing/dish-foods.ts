@@ -23,8 +23,8 @@ import { isMeatOrFish, itemsNamedIn, type Provision, provisionNamed } from "./pr
 import { takesPlaceOf } from "./supplies";
 import { foodsOfDish } from "./wish";
 
-/** A food of one dish. A classic gives it a line, and may say which of the base's foods it replaces. */
-export type DishFood = Provision & { line?: IngredientFields; replaces?: string };
+/** A food of one dish. A classic gives it a line, and may say which of the base's foods it replaces or joins. */
+export type DishFood = Provision & { line?: IngredientFields; replaces?: string; beside?: string };
 
 type Naming = { title: string; description?: string; uses: Provision[]; kitchen: Provision[] };
 
@@ -80,13 +80,14 @@ const namedOnCard = (
 
 /** An entry of a classic or a style, or its stand-in where it is ruled out. */
 const readEntry = (entry: string, rules: readonly Rule[]): DishFood[] => {
-  const [text = "", replaces] = entry.split(" > ").reverse();
+  const [swap = "", beside] = entry.split(" < ");
+  const [text = "", replaces] = swap.split(" > ").reverse();
   return readIngredientLine(text).flatMap((line) => {
     const { food } = provisionNamed(line.name);
     const name = [line.name, ...((food && standInsFor(food)) ?? [])].find(
       (choice) => breachesOf(rules, choice).length === 0,
     );
-    return name ? { ...provisionNamed(name), line: { ...line, name }, replaces } : [];
+    return name ? { ...provisionNamed(name), line: { ...line, name }, replaces, beside } : [];
   });
 };
 

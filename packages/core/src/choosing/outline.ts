@@ -46,8 +46,9 @@ const scaled = (line: IngredientFields, share: number): IngredientFields =>
     ? { ...line, quantity: roundQuantity(line.quantity * share, line.unit) }
     : line;
 
-const inWholeEggs = (line: IngredientFields): IngredientFields =>
-  line.quantity && !line.unit && provisionNamed(line.name).roles.includes("egg")
+/** Nobody beats an egg and a half. */
+const inWholes = (line: IngredientFields): IngredientFields =>
+  line.quantity && (line.unit ? !findUnit(line.unit)?.size : line.quantity > 1)
     ? { ...line, quantity: Math.max(1, Math.round(line.quantity)) }
     : line;
 
@@ -126,5 +127,5 @@ export const outlineOf = (plan: DishPlan, example: RecipeLines, units: UnitSyste
     }
   }
   lines.splice(afterOwn || lines.length, 0, ...left.map((food) => lineOf(food, plan, servings)));
-  return lines.map((line) => formatIngredient(inWholeEggs(line), units).toLowerCase());
+  return lines.map((line) => formatIngredient(inWholes(line), units).toLowerCase());
 };

@@ -1,9 +1,9 @@
 import { baseFor, GENERAL, keepsRules } from "../bases";
-import type { Rule } from "../diets";
-import { breachesOf } from "../diets";
+import { breachesOf, type Rule } from "../diets";
 import { namedDish } from "../foods";
 import { type Casting, cast } from "./cast";
 import { foodsFor } from "./dish-foods";
+import { withExtrasPlaced } from "./extras";
 import { type Provision, readProvisions } from "./provisions";
 import { readWish } from "./wish";
 
@@ -36,12 +36,16 @@ export const planDish = (card: Card, rules: readonly Rule[]): DishPlan => {
     { title: [...tools, title].join(" "), description, foods: foods.map(({ name }) => name) },
     (base) => keepsRules(base, rules),
   );
-  const tip = namedDish(title)?.classic?.tip;
+  const advice = namedDish(title)?.classic?.tip;
+  const tip = advice && breachesOf(rules, advice).length === 0 ? advice : undefined;
+  const casting = near && cast(near, foods, title, rules);
   return {
-    ...(near ? cast(near, foods, title, rules) : { base: GENERAL, foods, parts: new Map() }),
+    ...(casting
+      ? { ...casting, base: withExtrasPlaced(casting, tip) }
+      : { base: GENERAL, foods, parts: new Map() }),
     isNear: near !== undefined,
     uses: uses.map(({ name }) => name),
-    tip: tip && breachesOf(rules, tip).length === 0 ? tip : undefined,
+    tip,
     kitchen,
   };
 };

@@ -1,4 +1,4 @@
-import { readOccasion } from "@recipe-writer/core/foods";
+import { readOccasion, wordsOf } from "@recipe-writer/core/foods";
 import { Failure } from "@recipe-writer/core/protocol";
 import { type Suggestion, suggestionSchema } from "@recipe-writer/core/schemas";
 import { isRefusal } from "../not-food";
@@ -13,7 +13,8 @@ const cardOf = (title: string, description: string): Suggestion[] => {
   const { data } = suggestionSchema.safeParse({ title: name, description: description.trim() });
   // "Starter" and "Dessert" head the courses of a menu, and name no dish.
   const { meal, saysMore } = readOccasion(name);
-  return data && (saysMore || !meal) ? [data] : [];
+  const isCourse = meal && !saysMore && wordsOf(name).length <= 2;
+  return data && !isCourse ? [data] : [];
 };
 
 /** The cards of a model's list, written as "1. Title: description" or as models stray from that. */

@@ -57,9 +57,20 @@ const leaksIn = ({ unwanted }: Brief, sheet: Sheet, { section, text }: Entry): S
       needsLine: section === "steps",
     }));
 
+/** A step that kept one of the example's foods meant the one that stands in for it. */
+const recast = ({ plan, unwanted }: Brief, text: string): string =>
+  findFoods(text).reduceRight((rest, { name, start, end }) => {
+    const own = unwanted.find((food) => namesItself(food, name));
+    const food = own && plan.parts.get(own);
+    return food && !namesOwnFood({ own: [food.name] }, text)
+      ? rest.slice(0, start) + food.name.toLowerCase() + rest.slice(end)
+      : rest;
+  }, text);
+
 /** Judges a line as it ends, before anyone sees it. */
 export const ruleOnEntry = (brief: Brief, sheet: Sheet, written: Entry): Ruling => {
-  const entry = brief.units === "metric" ? { ...written, text: inMetric(written.text) } : written;
+  const text = brief.units === "metric" ? inMetric(written.text) : written.text;
+  const entry = { ...written, text: written.section === "steps" ? recast(brief, text) : text };
   const unwanted = [...breachesIn(brief, sheet, entry), ...leaksIn(brief, sheet, entry)];
   if (unwanted.length > 0) return { sheet, setbacks: unwanted };
   const judged = judgeLine(bodyOfSheet(sheet, brief.title), entry, brief);

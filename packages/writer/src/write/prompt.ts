@@ -6,13 +6,11 @@ import { NOT_FOOD } from "../not-food";
 import { conversation, dietOf, type Fields, type Prompt, question } from "../prompt";
 import { type Brief, briefOf } from "./brief";
 import { recipeGrammar } from "./grammar";
+import { LESSON } from "./lesson";
 import type { Setback } from "./setbacks";
 
-// Every word here and below is read before the first line is written, so they are few.
-const SYSTEM = `You write dependable recipes for home cooks, as "Serves", "Ingredients:", "Tools:" and numbered "Steps:". Reply with the recipe alone, or with ${NOT_FOOD} if it is not food or drink.`;
+const SYSTEM = `You write dependable recipes for home cooks. When given steps to adapt, keep their wording, put this dish's foods in place of theirs, and add each other ingredient at the right point. Reply with the recipe alone, or with ${NOT_FOOD} if it is not food or drink.`;
 
-const adapt = (without: string[]): string =>
-  `Adapt the steps above${without.length > 0 ? `, without ${without.join(" or ")}` : ""}. Keep their wording, and use every ingredient.`;
 const IMITATE = "Make the classic dish, in the same brief style as above.";
 
 /** Each retry is a little freer, or the model would write the same line again. */
@@ -26,14 +24,13 @@ const plainFractions = (text: string): string =>
 
 const asReply = (lines: RecipeLines): string => plainFractions(layOutRecipe(lines));
 
-/** The base's own list is left out, since the dish's holds all of its proportions. */
-const adapting = (
-  { plan, example, units, servings, unwanted }: Brief,
-  ending: Fields,
-): string[] => [
-  `Give the steps for: ${plan.base.title}`,
-  asReply({ ingredients: [], tools: example.tools, steps: example.steps }),
-  question("write", { How: adapt(unwanted), ...ending }, [
+/** Every word is read before the first line is written, so the base's proportions stand only in the dish's list. */
+const adapting = ({ plan, example, units, servings }: Brief, ending: Fields): string[] => [
+  ...LESSON,
+  question("write", ending, [
+    `Adapt: ${plan.base.title}`,
+    asReply({ ingredients: [], tools: example.tools, steps: example.steps }),
+    "",
     `Made with, for ${servings}:`,
     ...outlineOf(plan, example, units).map((line) => `- ${plainFractions(line)}`),
   ]),

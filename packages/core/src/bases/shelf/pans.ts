@@ -72,7 +72,7 @@ export const PANS: Base[] = [
     steps: `
       Pat the hake dry and season with the salt.
       Heat the oil in a frying pan over medium-high heat. Fry the hake for 4 minutes on each side, until cooked through. Lift onto plates.
-      Add the butter, samphire and garlic to the pan and fry for 5 minutes, until tender. Serve with the hake.`,
+      Fry the samphire for 5 minutes, until tender. Stir the butter and garlic in the pan for 1 minute, and spoon over the hake.`,
   },
   {
     technique: "saute",

@@ -1,5 +1,6 @@
 // What goes with what.
 
+export { companionsOf, ITS_LIKE, isTopping } from "./companions";
 export { type Cuisine, cuisinesOf } from "./cuisines";
 export { cutFor, MIXED_VEGETABLES, meantInTitle, USUAL_FOOD } from "./cuts";
 export { asideOf, type NamedDish, namedDish, type Technique } from "./dishes";

@@ -3,7 +3,7 @@ export const BAKED = `
 @poultry parmesan$, @poultry parmigiana, @poultry parm, @poultry parma: 40 g parmesan, grated
 # layered vegetables
 moussaka: lamb mince; aubergine; marjoram > 1 tsp cinnamon
-parmigiana, @roastingVegetable parmesan$: aubergine; 1 tsp oregano; 50 g parmesan, grated
+parmigiana, @roastingVegetable parmesan$: aubergine; 1 tsp oregano; 50 g parmesan, grated < mozzarella
 # stuffed
 !stuffed pepper, !stuffed bell pepper: marrow > 4 red peppers, halved and deseeded
 !stuffed mushroom: marrow > 8 large flat mushrooms
@@ -34,7 +34,7 @@ toad in the hole: sausages
 dauphinoise, scalloped potato: potatoes
 boulangere: potatoes; cream > 450 ml stock; -milk; cheese > 30 g butter
 # sticky bake
-buffalo wing, wing + buffalo, hot wing: chicken wings; treacle > 5 tbsp hot sauce; 40 g butter, melted
+buffalo wing, wing + buffalo, hot wing: chicken wings; treacle > 5 tbsp hot sauce; 40 g butter, melted < treacle
 # ribs
 rib$, spare rib, sparerib: pork ribs; treacle > barbecue sauce
 # slow roast
@@ -45,9 +45,9 @@ kleftiko: lamb shoulder; allspice > 2 tsp oregano; 3 tbsp lemon juice
 # oven chips
 patata brava: potatoes, cubed; smoked paprika; 200 g spicy tomato sauce, warmed | Spoon the sauce over at the end.
 # loaded
-nacho: tinned black beans; 2 tbsp jalapenos
+nacho: tinned black beans; 2 tbsp jalapenos < cheese
 # pizza
-margherita: 10 g basil | Add the basil after baking.
+margherita: 10 g basil < top
 # baked bread
 garlic bread: 2 tbsp parsley; 4 cloves garlic, crushed
 # batter bread

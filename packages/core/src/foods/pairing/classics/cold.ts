@@ -1,19 +1,19 @@
 export const COLD = `
 # salad
-greek salad, horiatiki: 400 g tomatoes; cucumber; 150 g feta; 80 g olives; 1 tsp oregano
+greek salad, horiatiki: 400 g tomatoes; cucumber; 150 g feta; 80 g olives < radishes; 1 tsp oregano
 green salad, garden salad, side salad: lettuce; cucumber
-caprese: 500 g tomatoes; fennel > 250 g mozzarella; 15 g basil
-panzanella: 600 g tomatoes; fennel > 200 g stale bread, torn; 15 g basil; 5 tbsp olive oil
-fattoush: tomatoes; cucumber; 2 toasted pitas, broken; 2 tsp sumac; vinegar > 2 tbsp lemon juice
+caprese: 500 g tomatoes; fennel > 250 g mozzarella; 15 g basil < top
+panzanella: 600 g tomatoes; fennel > 200 g stale bread, torn; 15 g basil < radishes; 5 tbsp olive oil
+fattoush: tomatoes; cucumber; 2 toasted pitas, broken < top; 2 tsp sumac; vinegar > 2 tbsp lemon juice
 pico de gallo, salsa$: 400 g tomatoes, finely diced; fennel > 1 small red onion, finely diced; 2 tbsp coriander; 1 chilli; vinegar > 2 tbsp lime juice; 1 tsp olive oil
-kachumber, shirazi, israeli salad: tomatoes; cucumber; 1 small red onion; vinegar > 2 tbsp lemon juice
+kachumber, shirazi, israeli salad: tomatoes; cucumber; 1 small red onion, chopped < radishes; vinegar > 2 tbsp lemon juice
 # slaw
 coleslaw: cabbage; carrots, grated
-caesar salad, salad + caesar: romaine, torn; 80 g croutons; 40 g parmesan, grated; 3 anchovies, mashed; 1 clove garlic, crushed
+caesar salad, salad + caesar: romaine, torn; 80 g croutons < top; 40 g parmesan, grated; 3 anchovies, mashed; 1 clove garlic, crushed
 waldorf: kohlrabi > 300 g apples, diced; celery; 60 g walnuts
 # composed salad
-nicoise: 240 g tinned tuna, drained; green beans; tomatoes; 60 g olives
-cobb salad: 250 g cooked chicken; -mangetout; tomatoes; 1 avocado; 80 g blue cheese
+nicoise: 240 g tinned tuna, drained < lettuce; green beans; tomatoes; 60 g olives < lettuce
+cobb salad: 250 g cooked chicken < lettuce; -mangetout; tomatoes; 1 avocado; 80 g blue cheese < top
 # grain salad
 tabbouleh: 100 g bulgur; 300 g tomatoes; 100 g parsley, chopped; 20 g mint, chopped
 # dip
@@ -26,7 +26,7 @@ raita: cucumber; mint; 1/2 tsp ground cumin
 # roast dip
 baba ganoush, baba ghanoush, moutabal: aubergine; marjoram > 3 tbsp tahini
 # blended sauce
-pesto$: sorrel > 60 g basil; 40 g pine nuts; 40 g parmesan, grated
+pesto$: sorrel > 60 g basil; 40 g pine nuts < salt; 40 g parmesan, grated < salt
 chimichurri: sorrel > 60 g parsley; lemon juice > 2 tbsp red wine vinegar; 1/2 tsp chilli flakes
 salsa verde: sorrel > 60 g parsley; 2 tbsp capers
 tapenade: sorrel > 200 g pitted olives; salt > 1 tbsp capers; 3 tbsp olive oil
@@ -35,9 +35,9 @@ vinaigrette, french dressing: sorrel > 2 tsp mustard; lemon juice > 2 tbsp vineg
 bruschetta: tomatoes; basil; 1 clove garlic, crushed
 # sandwich
 blt: 6 rashers bacon; 40 g lettuce; 1 tomato
-club sandwich: chicken; 4 rashers bacon; 40 g lettuce; 1 tomato
+club sandwich: chicken; 4 rashers bacon < turkey; 40 g lettuce; 1 tomato
 # wrap
-wrap + caesar: chicken; romaine; yoghurt > caesar dressing; 20 g parmesan, grated
+wrap + caesar: chicken; romaine; yoghurt > caesar dressing; 20 g parmesan, grated < radishes
 # filled eggs
 devilled egg, deviled egg: chervil > 2 tsp mustard; 1/2 tsp paprika
 # hot drink

@@ -6,7 +6,7 @@ sweet and sour: chicken; red pepper; 200 g pineapple; soy sauce > 4 tbsp ketchup
 cashew @poultry$, @poultry and cashew$: red pepper; 80 g cashews
 mongolian @steak$: mangetout > 6 spring onions; 2 tbsp brown sugar; 1 tbsp grated ginger
 bulgogi: beef steak; mangetout > 1 onion; 1 tbsp sesame oil; 4 tsp sugar
-lomo saltado: beef steak; mangetout > 250 g tomatoes; 1 red onion; water > 2 tbsp vinegar
+lomo saltado: beef steak; mangetout > 250 g tomatoes; 1 red onion < garlic; water > 2 tbsp vinegar
 chop suey: chicken; bean sprouts; 150 g carrots
 pad kra pao, pad krapow, thai basil @poultry$: pork mince; green beans; 20 g thai basil; 2 chillies; 1 tbsp fish sauce
 larb, laab: pork mince; mangetout > 2 shallots; soy sauce > fish sauce; water > 3 tbsp lime juice; 20 g mint; 1 tsp chilli flakes
@@ -45,7 +45,7 @@ calamari: squid, in rings | Fry for only 2 minutes.
 falafel: tinned chickpeas; 2 tsp ground cumin; 20 g parsley
 # deep-fried fritters
 bhaji: fennel > onions; 2 tsp curry powder
-pakora: 150 g spinach, chopped; 1 onion, sliced; 2 tsp garam masala
+pakora: fennel > 150 g spinach, chopped; 1 onion, sliced < fennel; 2 tsp garam masala
 # fritters
 okonomiyaki: cabbage, shredded; milk > water; 3 tbsp mayonnaise | Serve topped with the mayonnaise.
 pajeon: parsnips > 12 spring onions, sliced; milk > water
@@ -56,7 +56,7 @@ bubble and squeak: potatoes; 300 g cabbage
 # meatballs in gravy
 swedish meatball, kottbullar, frikadeller: beef mince; marjoram > 1/2 tsp ground allspice
 # grilled mince
-kofta, kofte, kefta, seekh, cevapi: lamb mince; 2 tsp ground cumin; 2 tbsp parsley
+kofta, kofte, kefta, seekh, cevapi: lamb mince; 2 tsp ground cumin; 2 tbsp parsley < onion
 # grill
 souvlaki, gyro: pork; oregano; 2 tbsp lemon juice
 satay: chicken; 2 tsp curry powder; 80 g peanut butter; 1 tbsp soy sauce; 5 tbsp hot water | Whisk the peanut butter, soy sauce and water to make a sauce, and serve it beside.
@@ -64,9 +64,9 @@ yakitori: chicken thighs; marjoram > 2 tbsp mirin; salt > 3 tbsp soy sauce
 tikka$, tandoori: chicken; oil > 150 g plain yoghurt; 1 tbsp garam masala; 2 tsp paprika; 1 tbsp lemon juice
 shawarma: chicken thighs; 2 tsp ground cumin; 2 tsp paprika; 2 tbsp lemon juice
 # tacos
-fajita: chicken; 300 g red pepper, sliced; -radishes; 2 tsp smoked paprika | Fry the red pepper with the onion.
+fajita: chicken; 300 g red pepper, sliced < onion; -radishes; 2 tsp smoked paprika
 # toastie
-croque monsieur: ham; cheese > gruyere; 2 tsp mustard
+croque monsieur: ham; cheese > gruyere; 2 tsp mustard < artichoke
 reuben: pastrami; 60 g sauerkraut
 # frittata
 spanish omelette, spanish tortilla, tortilla espanola, tortilla de patata: potatoes
@@ -77,8 +77,8 @@ huevo ranchero: chard > 1 chilli; 1 tsp ground cumin; 4 tortillas | Serve on the
 # scramble
 bhurji, akuri: 2 tbsp coriander; 1 chilli; 1/2 tsp garam masala
 # poached eggs
-benedict: ham; bread > 2 english muffins, split; 100 ml hollandaise, warmed
-egg royale: smoked salmon; bread > 2 english muffins, split; 100 ml hollandaise, warmed
+benedict: ham; bread > 2 english muffins, split; 100 ml hollandaise, warmed < pastrami
+egg royale: smoked salmon; bread > 2 english muffins, split; 100 ml hollandaise, warmed < pastrami
 # pancakes
 waffle: 80 g butter, melted | Whisk the butter into the batter, and cook it in a hot waffle iron for 5 minutes at a time.
 `;

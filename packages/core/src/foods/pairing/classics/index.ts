@@ -11,6 +11,7 @@ import { SWEET } from "./sweet";
  *
  *     chicken; 2 tsp paprika     its foods. Meat or fish that comes first gives way to the title's own
  *     stock > 300 ml red wine    in place of one of the base's foods
+ *     60 g olives < lettuce      goes in beside one of them, or with "< top" on top
  *     -flour                     without one of them
  *     | Do not let it boil.      what the base's method would not teach
  */

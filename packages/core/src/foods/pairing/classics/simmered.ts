@@ -6,10 +6,10 @@ vichyssoise: 400 g leeks; 350 g potatoes; 150 ml cream | Stir in the cream after
 # chunky soup
 minestrone: tinned cannellini beans; carrots; 400 g tinned tomatoes; 100 g celery; 80 g macaroni | Add the macaroni for the last 10 minutes.
 pasta e fagioli, pasta fagioli: tinned cannellini beans; 150 g carrots; 400 g tinned tomatoes; 150 g macaroni | Add the macaroni for the last 10 minutes.
-ribollita: tinned cannellini beans; carrots; 200 g kale; 150 g bread, torn
+ribollita: tinned cannellini beans; carrots; 200 g kale; 150 g bread, torn < stock
 borscht: 500 g beetroot; 250 g cabbage; 200 g potatoes; 2 tbsp vinegar; 1.4 l vegetable stock
 scotch broth: lamb; carrots; 80 g pearl barley
-tortilla soup: chicken; turnips > 400 g tinned tomatoes; 2 tsp ground cumin; 1 tsp chilli powder; 80 g tortilla chips | Top with the tortilla chips.
+tortilla soup: chicken; turnips > 400 g tinned tomatoes; 2 tsp ground cumin; 1 tsp chilli powder; 80 g tortilla chips < top
 cock a leekie: chicken; leeks
 pozole: pork; turnips > 400 g tinned hominy, drained; 2 tsp chilli powder; 1 tsp oregano
 # pulse soup
@@ -21,14 +21,14 @@ cullen skink: smoked haddock; -salt
 onion soup: fennel > onions; beef stock; cheese > gruyere
 # cold soup
 gazpacho: ripe tomatoes; 200 g cucumber; 150 g red pepper
-salmorejo: ripe tomatoes; 100 g bread
+salmorejo: ripe tomatoes; 100 g bread < salt
 # broth
 egg drop soup: 3 eggs, beaten | Pour the eggs into the simmering stock in a thin stream, and cook for 1 minute.
 soup + miso: 200 g tofu, cubed; soy sauce > 4 tbsp miso; stock > dashi
-hot and sour soup: mushrooms; 200 g tofu; 3 tbsp rice vinegar; 1/2 tsp white pepper
-tom yum: 300 g prawns; mushrooms; 2 stalks lemongrass; 2 chillies; 3 tbsp lime juice; soy sauce > 2 tbsp fish sauce
-jjigae, kimchi stew: enoki > 300 g kimchi; 300 g tofu; 1 tbsp gochujang
-wonton soup: enoki > 20 frozen wontons; 150 g bok choy | Simmer the wontons for 8 minutes, until cooked through.
+hot and sour soup: mushrooms; 200 g tofu < enoki; 3 tbsp rice vinegar; 1/2 tsp white pepper
+tom yum: 300 g prawns < enoki; mushrooms; 2 stalks lemongrass < stock; 2 chillies < stock; 3 tbsp lime juice; soy sauce > 2 tbsp fish sauce
+jjigae, kimchi stew: enoki > 300 g kimchi; 300 g tofu < enoki; 1 tbsp gochujang
+wonton soup: enoki > 20 frozen wontons; 150 g bok choy < enoki | Simmer the wontons for 8 minutes, until cooked through.
 # noodle soup
 pho: beef steak; choy sum > bean sprouts; rice noodles; 2 star anise; 20 g ginger; soy sauce > fish sauce
 laksa: prawns; choy sum > bean sprouts; rice noodles; garlic > 4 tbsp laksa paste; soy sauce > 400 ml coconut milk; 900 ml vegetable stock
@@ -63,7 +63,7 @@ adobo$: chicken thighs; sugar > 6 tbsp vinegar; allspice > 3 bay leaves; 1 tsp p
 red braised @stewingMeat, red braised @poultry, hong shao rou, soy sauce @poultry: pork belly; allspice > 2 star anise; 20 g ginger
 # simmered mince, stew
 chilli$, chilli con carne, chilli sin carne: beef mince; 400 g tinned kidney beans, drained; 2 tsp chilli powder; 2 tsp ground cumin
-keema: lamb mince; 150 g peas; 1 tbsp garam masala
+keema: lamb mince; 150 g peas < stock; 1 tbsp garam masala
 picadillo: beef mince; 2 tsp ground cumin; 60 g olives; 40 g raisins
 sloppy joe: beef mince; 2 tsp paprika; stock > 4 tbsp ketchup; 4 burger buns | Serve in the buns.
 ragu$, bolognese sauce: beef mince; 150 g carrots; 1 tsp oregano
@@ -86,14 +86,14 @@ saag, palak, saag paneer, palak paneer: 300 g paneer; tomatoes > 500 g spinach, 
 green curry, green @poultry curry, green @prawn curry, green @tofu curry, green thai curry, curry + thai green: chicken; curry powder > 3 tbsp green curry paste; salt > 1 tbsp fish sauce; green beans
 red curry, curry + thai, panang: chicken; curry powder > 3 tbsp red curry paste; salt > 1 tbsp fish sauce; red pepper
 massaman: beef; curry powder > 4 tbsp massaman curry paste; 400 g potatoes | Add the potatoes for the last 30 minutes.
-rendang: beef; 2 stalks lemongrass; 3 chillies; 40 g desiccated coconut
+rendang: beef; 2 stalks lemongrass; 3 chillies; 40 g desiccated coconut < water
 # dry curry
 aloo gobi: potatoes; 400 g cauliflower
 saag aloo, aloo palak: potatoes; 250 g spinach
 aloo matar: potatoes; 200 g peas
 bombay potato, bombay aloo, jeera aloo: 700 g potatoes; mangetout > 200 g tomatoes
 # dal
-dal makhani: brown lentils; 240 g tinned kidney beans; 100 ml cream; 2 tsp garam masala | Simmer the lentils for 40 minutes.
+dal makhani: brown lentils; 240 g tinned kidney beans; 100 ml cream; 2 tsp garam masala | Simmer the lentils for 40 minutes, and stir in the cream at the end.
 # steamed shellfish
 moule, mariniere: mussels; shallots; stock > white wine; 2 tbsp parsley
 # mash

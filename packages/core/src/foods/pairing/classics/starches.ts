@@ -1,11 +1,11 @@
 export const STARCHES = `
 # tossed pasta
-carbonara: 150 g pancetta, diced; 3 eggs, beaten; -garlic; 1 tbsp olive oil | Add the eggs with the pasta, off the heat.
+carbonara: 150 g pancetta, diced; 3 eggs, beaten < parmesan; -garlic; 1 tbsp olive oil
 aglio e olio: pepper > 1 tsp chilli flakes; 6 tbsp olive oil; 6 cloves garlic, sliced
 cacio e pepe: garlic > 2 tsp cracked peppercorns; -pepper; parmesan > 150 g pecorino, grated
 vongole: fennel > 1 kg clams; parmesan > 2 tbsp chopped parsley; 120 ml white wine | Cook the clams in the wine, covered, until they open.
 primavera: 200 g courgettes; 150 g asparagus; 120 g peas
-@pasta + pesto: 6 tbsp pesto; -garlic | Stir in the pesto off the heat.
+@pasta + pesto: 6 tbsp pesto < parmesan
 # tomato pasta
 bolognese, spag bol: beef mince; 120 g carrots, finely diced; 1 tsp oregano
 amatriciana: 150 g pancetta; 50 g pecorino
@@ -22,20 +22,20 @@ lasagne, cannelloni: beef mince; lasagne sheets
 # potato dumplings
 potato gnocchi, homemade gnocchi: floury potatoes
 # fried noodles
-pad thai: prawns; rice noodles; 2 eggs; bean sprouts; soy sauce > fish sauce; 2 tbsp sugar; 2 tbsp tamarind paste | The tamarind paste goes in the sauce.
+pad thai: prawns; rice noodles; 2 eggs; bean sprouts; soy sauce > fish sauce; 2 tbsp sugar; 2 tbsp tamarind paste
 pad see ew: chicken; rice noodles; 2 eggs; broccoli
 drunken noodle, pad kee mao: chicken; rice noodles; red pepper; 2 chillies; 20 g thai basil
 chow mein, lo mein: egg noodles; bean sprouts; 2 tbsp oyster sauce
 yakisoba, yaki udon: cabbage; 2 tbsp worcestershire sauce
 mee goreng, mie goreng: chicken; cabbage; 2 eggs; sugar > 2 tbsp kecap manis
 singapore noodle: prawns; rice vermicelli; red pepper; 1 tbsp curry powder
-japchae: glass noodles; 150 g carrots; 150 g spinach; 1 tbsp sesame oil
+japchae: sweet potato noodles; 150 g carrots; 150 g spinach; 1 tbsp sesame oil
 pancit: chicken; rice noodles; cabbage
-@noodle + peanut, @noodle + satay: sugar > 4 tbsp peanut butter; 5 tbsp hot water; red pepper | The water goes in the sauce.
+@noodle + peanut, @noodle + satay: sugar > 4 tbsp peanut butter; 5 tbsp hot water < soy sauce; red pepper
 # pilaf
 paella: prawns; red pepper; rice > paella rice; 2 tsp smoked paprika; 1 pinch saffron; stock > 800 ml stock
 jambalaya: chicken thighs; 150 g smoked sausage; 150 g green pepper; 1 tbsp cajun seasoning; 200 g tinned tomatoes
-kedgeree: smoked haddock; 120 g peas; 1 tbsp curry powder; 4 hard-boiled eggs, quartered; -salt | Top with the eggs.
+kedgeree: smoked haddock; 120 g peas; 1 tbsp curry powder; 4 hard-boiled eggs, quartered < top; -salt
 biryani: basmati rice; 1 tbsp garam masala; 1/2 tsp turmeric; 1 tbsp grated ginger; 100 g plain yoghurt
 jollof: red pepper; 400 g tinned tomatoes; 1 chilli; 2 tsp curry powder; stock > 400 ml stock
 mujadara: fennel > 400 g tinned lentils, drained; 3 onions, sliced; 2 tsp ground cumin | Brown the onions for 20 minutes first.
@@ -58,7 +58,7 @@ polenta: semolina > polenta
 grit: semolina > grits
 # soaked oats
 chia pudding, chia seed pudding: oats > 50 g chia seeds; 1 tbsp maple syrup
-bircher: 1 apple, grated
+bircher: 1 apple, grated < oats
 # rice pudding
 kheer: basmati rice; cardamom
 arroz con leche: cinnamon

@@ -30,6 +30,6 @@ creme brulee, crema catalana: 1 tsp vanilla extract
 # layered pudding
 tiramisu: grape juice > strong coffee, cooled; figs > 1 tbsp cocoa
 # whipped
-eton mess: 400 g strawberries; 4 meringue nests, crushed; 1 tbsp sugar | Fold in the meringue last, and serve at once.
-cranachan: raspberries; 50 g toasted oats; sugar > 3 tbsp honey
+eton mess: 400 g strawberries; 4 meringue nests, crushed; 1 tbsp sugar | Fold in the meringue nests last, and serve at once.
+cranachan: raspberries; 50 g toasted oats < top; sugar > 3 tbsp honey
 `;
