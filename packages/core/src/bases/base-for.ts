@@ -20,10 +20,12 @@ const rolesIn = (text: string): Role[] =>
       : wordsOf(name).flatMap((word) => rolesOf(listedFood(word))),
   );
 
+const READY_TO_EAT: Role[] = ["tofu", "tinnedFish"];
+
 /** Meat and fish set a dish's times, so they count most, for and against. */
 const likeness = ({ takes: [main = [], ...others] }: Base, roles: Role[]): number => {
   const shared = main.filter((role) => roles.includes(role));
-  const hasMeat = roles.some((role) => isProtein(role) && role !== "tofu");
+  const hasMeat = roles.some((role) => isProtein(role) && !READY_TO_EAT.includes(role));
   if (shared.some(isProtein)) return 8 - roles.findIndex((role) => shared.includes(role)) / 100;
   const isForMeat = main.length > 0 && main.every(isProtein);
   const fit = others.filter((slot) => slot.some((role) => roles.includes(role))).length;

@@ -44,6 +44,19 @@ export const SIDES: readonly Side[] = [
   boiled("pasta", "320 g FOOD", 10),
   boiled("noodle", "250 g FOOD", 4),
   boiled("grain", "220 g FOOD", 12),
+  {
+    roles: ["fineGrain"],
+    ingredients: "220 g FOOD; 280 ml boiling water",
+    tool: "bowl",
+    step: "cover the FOOD with the boiling water in a bowl, leave for 7 minutes and fluff with a fork",
+  },
+  {
+    techniques: ["hot toast"],
+    roles: ["bread"],
+    ingredients: "2 slices FOOD",
+    tool: "toaster",
+    step: "toast the FOOD for 3 minutes",
+  },
   boiled("root", "600 g FOOD, in chunks", 15),
   {
     roles: ["quickVegetable", "greens"],

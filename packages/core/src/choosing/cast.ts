@@ -14,6 +14,7 @@ import {
   asideOf,
   cutFor,
   familyOf,
+  flavourInBatter,
   isCarrier,
   isProtein,
   MIXED_VEGETABLES,
@@ -46,8 +47,10 @@ const withVegetablesNamed = ({ takes }: Base, foods: DishFood[]): DishFood[] => 
   return foods.flatMap((one) => (vegetables.includes(one) && isVague(one) ? wanted : one));
 };
 
-const withCut = ({ takes: [main = []] }: Base, food: DishFood): DishFood => {
-  const name = cutFor(food.name, main);
+const withCut = (base: Base, food: DishFood): DishFood => {
+  const flavour = food.food && flavourInBatter(food.food);
+  const isBatter = flavour && (base.needs?.raising || groundworkOf(base).includes(flavour));
+  const name = isBatter ? flavour : cutFor(food.name, base.takes[0] ?? []);
   return name
     ? { ...food, ...provisionNamed(name), line: food.line && { ...food.line, name } }
     : food;

@@ -3,16 +3,20 @@ import { breachesOf, type Rule, withoutRules } from "../diets";
 import {
   asideOf,
   familyOf,
+  findTools,
   isFlavouring,
   isRaw,
   isStaple,
+  isStyleWord,
   isVagueFood,
   lineageOf,
   meantInTitle,
   type NamedDish,
   namedDish,
   normName,
+  playsPart,
   portionOf,
+  readOccasion,
   standInsFor,
   styleFoods,
   wordsOf,
@@ -39,6 +43,9 @@ export const isInAside = ({ name }: Provision, title: string): boolean => {
 const isIngredient = ({ name, roles, food }: Provision): boolean =>
   roles.length > 0 || isRaw(name) || (!!food && (isStaple(food) || !!portionOf(food)));
 
+const isBlend = ({ name, food }: Provision): boolean =>
+  playsPart(food, "fat") && !playsPart(food, "oil") && isRaw(name.split(" ")[0] ?? "");
+
 /** A classic knows better than its own name: pumpkin pie is made with puree. */
 const foodsInTitle = (title: string): Provision[] => {
   const { classic, words = [] } = namedDish(title) ?? {};
@@ -46,9 +53,15 @@ const foodsInTitle = (title: string): Provision[] => {
     !!classic &&
     !["protein", "carrier"].includes(familyOf(roles)) &&
     wordsOf(name).every((word) => words.includes(word));
-  return foodsOfDish(withoutRules(title))
-    .filter((one) => !isInName(one))
-    .map(({ name }) => provisionNamed(meantInTitle(name)));
+  return (
+    foodsOfDish(withoutRules(title))
+      .filter((one) => !isInName(one))
+      .map(({ name }) => provisionNamed(meantInTitle(name)))
+      // Garlic butter is made of the foods in its name.
+      .flatMap((one) =>
+        isIngredient(one) && !isBlend(one) ? one : one.name.split(" ").map(provisionNamed),
+      )
+  );
 };
 
 /** A description may run on. This many of its foods go into the dish. */
@@ -105,6 +118,29 @@ const givesWay = (usual: DishFood, named: Provision[], { techniques }: NamedDish
       ({ technique, takes }) => techniques.includes(technique) && takes[0]?.includes("tofu"),
     );
   return isOutOfPlace || named.some(isAnotherMain);
+};
+
+/** Whether code knows all that a title asks for. A Bakewell tart is no plain tart, and only a model can say how not. */
+export const isUnderstood = (title: string): boolean => {
+  const { classic, words = [], beside = [] } = namedDish(title) ?? {};
+  const text = withoutRules(title);
+  const known = [
+    ...foodsInTitle(title).filter(isIngredient),
+    ...foodsOfDish(text).filter(isIngredient),
+    ...findTools(text),
+  ];
+  const explained = [
+    ...words,
+    ...beside,
+    ...wordsOf(asideOf(title)),
+    ...known.flatMap(({ name }) => wordsOf(name)),
+  ];
+  return (
+    !!classic ||
+    wordsOf(text).every(
+      (word) => explained.includes(word) || isStyleWord(word) || !readOccasion(word).saysMore,
+    )
+  );
 };
 
 /** What makes a dish this dish: the foods on its card, then those of its classic or its style. */

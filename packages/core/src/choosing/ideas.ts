@@ -31,7 +31,6 @@ export type Choice = {
   random: () => number;
 };
 
-const QUICK_MINUTES = 30;
 const PERISHABLE_DAYS = 7;
 
 /** What moves a food or an idea up or down. Chance is small enough to break only near ties. */
@@ -52,7 +51,7 @@ const suitsWish = (
   { offer, technique, minutes, tools, steps, takes }: Base,
   wish: Wish,
 ): boolean => {
-  if (!offer || (wish.isQuick && minutes > QUICK_MINUTES)) return false;
+  if (!offer || minutes > (wish.within ?? Infinity)) return false;
   if (wish.cuisine && !offer.cuisines?.includes(wish.cuisine)) return false;
   const isNeeded = ({ name }: Provision): boolean =>
     findTools(`${tools}. ${steps}`).some((tool) => isSameFood(tool.name, name));

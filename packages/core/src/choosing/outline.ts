@@ -1,12 +1,5 @@
 import { linesOf, namesOwnFood } from "../bases";
-import {
-  familyOf,
-  flavourInBatter,
-  PORTION_SERVES,
-  portionOf,
-  preparationOf,
-  type Role,
-} from "../foods";
+import { familyOf, PORTION_SERVES, portionOf, preparationOf, type Role } from "../foods";
 import { formatIngredient, nameForCount, readIngredientLine, splitNote } from "../lines";
 import type { IngredientFields, UnitSystem } from "../schemas";
 import type { RecipeLines } from "../sorting";
@@ -20,16 +13,12 @@ import { nameAtHome } from "./supplies";
 /** A line of the example that a food of the dish replaces. */
 type Replaced = IngredientFields & { roles: readonly Role[] };
 
-const nameIn = (
-  { base }: DishPlan,
-  { name, food, roles, traits, line }: DishFood,
-  replaced?: Replaced,
-): string => {
+const nameIn = ({ name, roles, traits, line }: DishFood, replaced?: Replaced): string => {
   if (roles.includes("citrus") && replaced?.unit === "ml" && !line)
     return `${nameForCount(name, 1)} juice`;
   if (roles.includes("bean") && traits.length === 0 && !line) return `tinned ${name}`;
   if (roles.includes("fish") && traits.length === 0) return `${name} fillets`;
-  return (base.needs?.raising && food && flavourInBatter(food)) || name;
+  return name;
 };
 
 /** Whether a food can have the whole amount of the one that it replaces. Four fillets become four chops. */
@@ -37,8 +26,9 @@ const inherits = ({ roles }: DishFood, replaced: Replaced): boolean => {
   const isStrong =
     familyOf(roles) === "flavouring" || roles.some((role) => role === "cured" || role === "ham");
   const isAlike = roles.some((role) => replaced.roles.includes(role));
+  const isFilling = familyOf(replaced.roles) === "protein" && familyOf(roles) === "protein";
   if (!replaced.unit) return isAlike || (familyOf(roles) === "protein" && !roles.includes("prawn"));
-  return findUnit(replaced.unit)?.system !== undefined && (isAlike || !isStrong);
+  return findUnit(replaced.unit)?.system !== undefined && (isAlike || !isStrong || isFilling);
 };
 
 const scaled = (line: IngredientFields, share: number): IngredientFields =>
@@ -86,7 +76,7 @@ const lineOf = (
   servings: number,
   replaced?: Replaced,
 ): IngredientFields => {
-  const named = { ...food, ...provisionNamed(nameIn(plan, food, replaced)), roles: food.roles };
+  const named = { ...food, ...provisionNamed(nameIn(food, replaced)), roles: food.roles };
   const { quantity, unit } = amountOf(named, plan, servings, replaced) ?? {};
   const { name } = named;
   const note = food.replaces || unit === "ml" ? undefined : noteOf(named, replaced);

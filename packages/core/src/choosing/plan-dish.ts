@@ -2,7 +2,7 @@ import { baseFor, GENERAL, keepsRules } from "../bases";
 import { breachesOf, type Rule } from "../diets";
 import { namedDish } from "../foods";
 import { type Casting, cast } from "./cast";
-import { foodsFor } from "./dish-foods";
+import { foodsFor, isUnderstood } from "./dish-foods";
 import { withExtrasPlaced } from "./extras";
 import { type Provision, readProvisions } from "./provisions";
 import { readWish } from "./wish";
@@ -17,7 +17,7 @@ type Card = {
 
 /** All that a model is shown in order to write one dish. */
 export type DishPlan = Casting & {
-  /** Whether the base is of the dish's own technique. */
+  /** Whether the base has been fitted to the dish. Otherwise it only shows the way. */
   isNear: boolean;
   /** The kitchen items that the card promised to use. */
   uses: string[];
@@ -38,12 +38,12 @@ export const planDish = (card: Card, rules: readonly Rule[]): DishPlan => {
   );
   const advice = namedDish(title)?.classic?.tip;
   const tip = advice && breachesOf(rules, advice).length === 0 ? advice : undefined;
-  const casting = near && cast(near, foods, title, rules);
+  const casting = near && isUnderstood(title) && cast(near, foods, title, rules);
   return {
     ...(casting
       ? { ...casting, base: withExtrasPlaced(casting, tip) }
-      : { base: GENERAL, foods, parts: new Map() }),
-    isNear: near !== undefined,
+      : { base: near ?? GENERAL, foods, parts: new Map() }),
+    isNear: !!casting,
     uses: uses.map(({ name }) => name),
     tip,
     kitchen,

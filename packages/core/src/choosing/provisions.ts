@@ -10,7 +10,9 @@ import {
   kinKeys,
   type Role,
   rolesOf,
+  says,
 } from "../foods";
+import { readIngredientLine } from "../lines";
 import { oneLine } from "../recipe";
 
 const NAME_CHARS = 60;
@@ -20,10 +22,16 @@ export type Provision = Description & { name: string; roles: readonly Role[] };
 
 export const provisionNamed = (name: string): Provision => {
   const description = describeName(name);
-  return { ...description, name, roles: rolesOf(description.food) };
+  const roles = rolesOf(description.food);
+  // Tinned salmon is not for frying.
+  const isReady = roles.includes("fish") && says(name, "tinned");
+  return { ...description, name, roles: isReady ? ["tinnedFish"] : roles };
 };
 
 export const isMeatOrFish = ({ roles }: Provision): boolean => roles.some(isProtein);
+
+const withoutCount = (entry: string): string =>
+  (/^\d/.test(entry) && readIngredientLine(entry)[0]?.name) || entry;
 
 /** What a model may be told of a kitchen: each food once, and nothing inedible or ruled out. */
 export const readProvisions = (
@@ -32,7 +40,7 @@ export const readProvisions = (
 ): Provision[] => {
   const provisions = new Map<string, Provision>();
   for (const entry of inventory) {
-    const provision = provisionNamed(oneLine(entry).slice(0, NAME_CHARS));
+    const provision = provisionNamed(withoutCount(oneLine(entry).slice(0, NAME_CHARS)));
     if (provisions.has(provision.foodKey) || isHouseholdProduct(entry) || isTapWater(entry))
       continue;
     if (breachesOf(rules, entry).length === 0) provisions.set(provision.foodKey, provision);

@@ -1,6 +1,7 @@
-import { withStandIns } from "@recipe-writer/core/bases";
+import { groundworkOf, withStandIns } from "@recipe-writer/core/bases";
 import {
   doesWorkOf,
+  type Idea,
   isSameFood,
   itemsNamedIn,
   lacksFor,
@@ -15,10 +16,13 @@ import {
   type Rule,
   withoutRules,
 } from "@recipe-writer/core/diets";
+import { findFoods, isRaw, wordsOf } from "@recipe-writer/core/foods";
 import type { Suggestion } from "@recipe-writer/core/schemas";
 import type { CardsWanted } from "./prompt";
 
 const MOST_NEEDS = 4;
+
+const capitalised = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1);
 
 /** What on a card breaks the cook's rules, or its own claims. */
 export const breachesOnCard = (
@@ -36,18 +40,38 @@ export const withClaims = (rules: readonly Rule[], card: Suggestion): Suggestion
   const claims = [...new Set(broken.map(({ rule }) => rule.claim))].join(", ");
   const isTitleCase = / \p{Lu}/u.test(card.title);
   const title = `${claims} ${isTitleCase ? card.title : card.title.toLowerCase()}`;
-  return { ...card, title: title.charAt(0).toUpperCase() + title.slice(1) };
+  return { ...card, title: capitalised(title) };
+};
+
+const ideaOf = ({ title }: Suggestion, { ideas }: CardsWanted): Idea | undefined =>
+  ideas.find((idea) => title.toLowerCase().endsWith(idea.title.toLowerCase()));
+
+/** A model that describes five dishes lends one the foods of another. Such a clause goes. */
+export const withoutInventions = (card: Suggestion, wanted: CardsWanted): Suggestion => {
+  const idea = ideaOf(card, wanted);
+  if (!idea) return card;
+  const own = wordsOf(
+    [idea.title, ...idea.foods.map(({ name }) => name), ...groundworkOf(idea.base)].join(),
+  );
+  const isTrue = (clause: string): boolean =>
+    findFoods(clause).every(
+      ({ name }) => !isRaw(name) || wordsOf(name).some((word) => own.includes(word)),
+    );
+  const said = card.description.replace(/\.$/, "").split(", ").filter(isTrue).join(", ");
+  const plain = `Made with ${idea.foods.map(({ name }) => name.toLowerCase()).join(", ")}`;
+  return { ...card, description: `${capitalised(said || plain)}.` };
 };
 
 /** Adds what a cook chooses by: a rough time, what it uses from the kitchen and what it needs bought. */
 export const withFacts = (
   card: Suggestion,
-  { rules, ideas }: CardsWanted,
+  wanted: CardsWanted,
   provisions: readonly Provision[],
 ): Suggestion => {
+  const { rules } = wanted;
   const named = itemsNamedIn(withoutRules(`${card.title}. ${card.description}`), provisions);
   // "Kale pasta" does not say which pasta, nor "brownies" that they use the cocoa, but its idea did.
-  const idea = ideas.find(({ title }) => card.title.toLowerCase().endsWith(title.toLowerCase()));
+  const idea = ideaOf(card, wanted);
   const offered = (idea?.foods ?? named)
     .filter((one) => provisions.includes(one))
     .map(({ name }) => name);

@@ -1,7 +1,9 @@
+import { baseFor } from "@recipe-writer/core/bases";
 import { suggestionListSchema } from "@recipe-writer/core/schemas";
 import { collect, signal } from "../testing/harness";
 import { useScriptedModel } from "../testing/use-scripted-model";
 import { writeRecipe } from "../write/write-recipe";
+import { withoutInventions } from "./finish-card";
 import { readCards } from "./read-cards";
 import { suggestDishes } from "./suggest-dishes";
 
@@ -107,4 +109,20 @@ test("what is not food is refused kindly, and without a retry", async () => {
     code: "not_food",
   });
   expect(scripted.server.requests).toHaveLength(1);
+});
+
+test("a dish with a course's word in its name is still a card", async () => {
+  expect(await cardsIn("1. Sweet potato and aubergine traybake: Warm.")).toHaveLength(1);
+});
+
+test("a description loses a food that its dish does not have", () => {
+  const idea = { title: "Pear crumble", base: baseFor({ title: "Pear crumble" }), foods: [] };
+  const card = { title: idea.title, description: "Soft pears, with a hint of mango." };
+  expect(withoutInventions(card, { ideas: [idea] }).description).toBe("Soft pears.");
+});
+
+test("a card that is not the classic wished for is passed over", async () => {
+  const versions = ["Tofu", "Prawn", "Chicken", "Pork", "Beef"].map((main) => `${main} pad thai`);
+  scripted.server.queue("suggest", list("Tofu stir-fry", ...versions));
+  expect(await titles({ query: "pad thai" })).toEqual(versions);
 });

@@ -14,7 +14,7 @@ import { type ChatModel, Overrun } from "../chat/model";
 import { readLines } from "../chat/read-lines";
 import { refuseHouseholdProduct } from "../not-food";
 import { questionFor } from "../write/prompt";
-import { breachesOnCard, withClaims, withFacts } from "./finish-card";
+import { breachesOnCard, withClaims, withFacts, withoutInventions } from "./finish-card";
 import { type CardsWanted, suggestPrompt } from "./prompt";
 import { readCards } from "./read-cards";
 
@@ -90,7 +90,7 @@ export const suggestDishes = async (
   const ask = async (mayRestart: boolean): Promise<boolean> => {
     const wanted = cardsWanted();
     for await (const written of readCards(readLines(model, { ...suggestPrompt(wanted), signal }))) {
-      const claimed = withClaims(rules, written);
+      const claimed = withClaims(rules, withoutInventions(written, wanted));
       const breaches = breachesOnCard(rules, claimed);
       banned.push(...breaches.map(({ food }) => food.toLowerCase()));
       if (breaches.length > 0 && mayRestart) return true;

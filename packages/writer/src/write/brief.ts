@@ -1,5 +1,11 @@
 import { exampleOf } from "@recipe-writer/core/bases";
-import { type DishPlan, isSameFood, planDish, readWish } from "@recipe-writer/core/choosing";
+import {
+  type DishPlan,
+  isSameFood,
+  outlineOf,
+  planDish,
+  readWish,
+} from "@recipe-writer/core/choosing";
 import { claimsOf, distinctRules, type Rule, rulesInForce } from "@recipe-writer/core/diets";
 import { findFoods } from "@recipe-writer/core/foods";
 import type { WriteRequest } from "@recipe-writer/core/protocol";
@@ -17,6 +23,8 @@ export type Brief = {
   /** Those of the example's own foods that this dish gives no reason for. */
   unwanted: string[];
   example: RecipeLines;
+  /** The lines that the dish should have, if its base has been fitted to it. */
+  outline: string[];
   rules: Rule[];
   servings: number;
   /** Whether the cook chose `servings`. Otherwise a model may serve another number. */
@@ -33,23 +41,25 @@ export const briefOf = (request: WriteRequest): Brief => {
   const plan = planDish(request, rules);
   // A cake fills its tin, however many live in the house.
   const wanted = servingsAskedFor(query) ?? (plan.base.isBatch ? undefined : request.servings);
-  const { saysMore, isQuick, tools } = readWish(query);
+  const { saysMore, within, tools } = readWish(query);
   const isSaid = title.toLowerCase().includes(query.toLowerCase());
   const named = findFoods(
     [title, description, query, ...plan.foods.map(({ name }) => name)].join(", "),
   );
   const servings = wanted ?? plan.base.serves;
+  const example = exampleOf(plan.base, { servings, units, rules });
   return {
     title,
     description,
-    wish: !isSaid && (saysMore || isQuick || tools.length > 0) ? query : "",
+    wish: !isSaid && (saysMore || within || tools.length > 0) ? query : "",
     plan,
     unwanted: plan.base.own.filter(
       (own) => !named.some(({ name }) => isSameFood(name, own) || name.includes(own)),
     ),
     rules,
     servings,
-    example: exampleOf(plan.base, { servings, units, rules }),
+    example,
+    outline: plan.isNear ? outlineOf(plan, example, units) : [],
     isServingsFixed: wanted !== undefined,
     units,
   };

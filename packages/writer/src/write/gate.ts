@@ -1,8 +1,8 @@
 import { namesOwnFood, withStandIns } from "@recipe-writer/core/bases";
 import { judgeIngredients, judgeLine } from "@recipe-writer/core/checks";
-import { doesWorkOf, isSameFood, supplyOf } from "@recipe-writer/core/choosing";
+import { isSameFood } from "@recipe-writer/core/choosing";
 import { breachesOf } from "@recipe-writer/core/diets";
-import { findFoods, isTapWater } from "@recipe-writer/core/foods";
+import { findFoods } from "@recipe-writer/core/foods";
 import { readIngredientLine } from "@recipe-writer/core/lines";
 import { createLinker } from "@recipe-writer/core/links";
 import { inMetric } from "@recipe-writer/core/scaling";
@@ -57,20 +57,21 @@ const leaksIn = ({ unwanted }: Brief, sheet: Sheet, { section, text }: Entry): S
       needsLine: section === "steps",
     }));
 
-/** A step that kept one of the example's foods meant the one that stands in for it. */
-const recast = ({ plan, unwanted }: Brief, text: string): string =>
+/** A line that kept one of the example's foods meant the one that stands in for it. */
+const recast = ({ plan, unwanted, outline }: Brief, { section, text }: Entry): string =>
   findFoods(text).reduceRight((rest, { name, start, end }) => {
     const own = unwanted.find((food) => namesItself(food, name));
-    const food = own && plan.parts.get(own);
-    return food && !namesOwnFood({ own: [food.name] }, text)
-      ? rest.slice(0, start) + food.name.toLowerCase() + rest.slice(end)
-      : rest;
+    const meant = own && plan.parts.get(own)?.name.toLowerCase();
+    if (!meant || namesOwnFood({ own: [meant] }, text)) return rest;
+    return section === "steps"
+      ? rest.slice(0, start) + meant + rest.slice(end)
+      : (outline.find((line) => namesItself(meant, line)) ?? rest);
   }, text);
 
 /** Judges a line as it ends, before anyone sees it. */
 export const ruleOnEntry = (brief: Brief, sheet: Sheet, written: Entry): Ruling => {
   const text = brief.units === "metric" ? inMetric(written.text) : written.text;
-  const entry = { ...written, text: written.section === "steps" ? recast(brief, text) : text };
+  const entry = { ...written, text: recast(brief, { ...written, text }) };
   const unwanted = [...breachesIn(brief, sheet, entry), ...leaksIn(brief, sheet, entry)];
   if (unwanted.length > 0) return { sheet, setbacks: unwanted };
   const judged = judgeLine(bodyOfSheet(sheet, brief.title), entry, brief);
@@ -84,31 +85,20 @@ export const ruleOnEntry = (brief: Brief, sheet: Sheet, written: Entry): Ruling 
   return { sheet: withEntry(sheet, mended), setbacks };
 };
 
-/** So many lines of the example's groundwork, word for word, shows that the model is copying it. */
+/** So many lines of the outline, word for word, shows that the model is following it. */
 const COPIED_LINES = 3;
 
-/** A model that copies the example may lose a line of it, such as a stew's tomatoes. */
+/** A model that follows the outline may lose a line of it, such as a stew's tomatoes. */
 const lostLines = (
-  { plan, example }: Brief,
+  { outline }: Brief,
   sheet: Sheet,
   isListed: (food: string) => boolean,
 ): string[] => {
-  const groundwork = example.ingredients
-    .map(({ text }) => text)
-    .filter((text) => !namesOwnFood(plan.base, text));
   const openingOf = (text: string): string | undefined => text.split(",")[0];
   const written = sheet.ingredients.map(({ text }) => openingOf(text));
-  const copied = groundwork.filter((text) => written.includes(openingOf(text)));
-  if (!plan.isNear || copied.length < COPIED_LINES) return [];
-  return groundwork.filter((text) =>
-    readIngredientLine(text).every(
-      ({ name }) =>
-        !isTapWater(name) &&
-        !isListed(name) &&
-        !plan.foods.some((food) => doesWorkOf(food, name) && isListed(food.name)) &&
-        !isListed(supplyOf(name, plan.kitchen)?.name ?? name),
-    ),
-  );
+  const others = outline.filter((text) => !written.includes(openingOf(text)));
+  if (outline.length - others.length < COPIED_LINES || written.length >= outline.length) return [];
+  return others.filter((text) => readIngredientLine(text).every(({ name }) => !isListed(name)));
 };
 
 /** Judges the list of ingredients once it is whole, before any step is written from it. */

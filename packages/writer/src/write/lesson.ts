@@ -4,7 +4,7 @@
  */
 export const LESSON: [question: string, reply: string] = [
   `Write the recipe.
-Adapt: Quail with salsify
+Adapt:
 Tools:
 - frying pan
 Steps:

@@ -1,4 +1,3 @@
-import { outlineOf } from "@recipe-writer/core/choosing";
 import type { WriteRequest } from "@recipe-writer/core/protocol";
 import { layOutRecipe, type RecipeLines } from "@recipe-writer/core/sorting";
 import type { ChatMessage } from "../chat/model";
@@ -25,14 +24,14 @@ const plainFractions = (text: string): string =>
 const asReply = (lines: RecipeLines): string => plainFractions(layOutRecipe(lines));
 
 /** Every word is read before the first line is written, so the base's proportions stand only in the dish's list. */
-const adapting = ({ plan, example, units, servings }: Brief, ending: Fields): string[] => [
+const adapting = ({ example, outline, servings }: Brief, ending: Fields): string[] => [
   ...LESSON,
   question("write", ending, [
-    `Adapt: ${plan.base.title}`,
+    "Adapt:",
     asReply({ ingredients: [], tools: example.tools, steps: example.steps }),
     "",
     `Made with, for ${servings}:`,
-    ...outlineOf(plan, example, units).map((line) => `- ${plainFractions(line)}`),
+    ...outline.map((line) => `- ${plainFractions(line)}`),
   ]),
 ];
 

@@ -121,7 +121,12 @@ describe("a faulty line", () => {
   test("the example's own food does not leak into the dish", async () => {
     scripted.server.queue("write", SOUND.replace("Tools:", "- 80 g chard\nTools:"), SOUND);
     expect(shown(await collect(events()))).not.toContain("chard");
-    expect(questions()[1]).toContain("Leave out chard.");
+  });
+
+  test("a step that keeps the example's food is given the dish's, with no second ask", async () => {
+    scripted.server.queue("write", SOUND.replace("Wilt the spinach", "Wilt the chard"));
+    expect(shown(await collect(events()))).toContain("Wilt the spinach");
+    expect(questions()).toHaveLength(1);
   });
 
   test("a line of the example that a copying model loses is put back", async () => {
@@ -137,7 +142,7 @@ describe("a faulty line", () => {
       "the eggs",
       "the eggs and feta",
     );
-    scripted.server.queue("write", SOUND, withFeta);
+    scripted.server.queue("write", SOUND, withFeta, withFeta);
     expect(lines(await write({ ...card, uses: ["feta"] }))).toContain("50 g feta");
   });
 });
@@ -147,7 +152,7 @@ describe("what the model is shown", () => {
     scripted.server.queue("write", SOUND);
     const body = await write({ ...card, ...request });
     const [{ body: sent, question }] = scripted.server.requests;
-    return { body, question, example: sent.messages[2].content, all: JSON.stringify(sent) };
+    return { body, question, all: JSON.stringify(sent) };
   };
 
   test("is the card's foods and the base's groundwork, and none of the rest of the kitchen", async () => {
@@ -162,25 +167,24 @@ describe("what the model is shown", () => {
       "rapeseed oil",
     ];
     const { question, all } = await asked({ inventory, useInventory: true, uses: ["spinach"] });
-    expect(question).toContain("Made with: eggs, salt, 1 tbsp rapeseed oil, 80 g spinach");
-    expect(question).toContain("I have: skillet");
+    expect(question).toContain("- 4 eggs\n- 1/4 tsp salt\n- 1 tbsp rapeseed oil\n- 80 g spinach\n");
     expect(all).not.toMatch(/bleach|bacon|chickpeas|wok/i);
   });
 
   test("is an example at the household's servings, unless the wish gives others", async () => {
-    const { body, example } = await asked({ servings: 5, query: "eggs for 3" });
-    expect(example).toMatch(/^Serves 3\nIngredients:\n- 6 eggs/);
+    const { body, question } = await asked({ servings: 5, query: "eggs for 3" });
+    expect(question).toContain("for 3:\n- 6 eggs");
     expect(body.servings).toBe(3);
     expect(lines(body)[0]).toBe("6 eggs");
   });
 
   test("names the stock that the cook's cubes make, and not both", async () => {
     const request = { title: "Leek soup", inventory: ["chicken stock cubes"] };
-    expect(questionFor(request).at(-1).content).toContain("700 g leek, chicken stock, salt");
+    expect(questionFor(request).at(-1).content).toContain("- 800 ml chicken stock\n");
   });
 
   test("is in the cook's units", async () => {
-    expect((await asked({ units: "imperial" })).example).toMatch(/oz chard/);
+    expect((await asked({ units: "imperial" })).question).toMatch(/oz spinach/);
   });
 });
 

@@ -29,7 +29,11 @@ export const COLD: Base[] = [
     technique: "salad",
     title: "Warm turkey and radish salad",
     own: ["turkey", "radishes"],
-    takes: [["poultry", "steak", "prawn"], ["saladVegetable"], ["nut", "softHerb", "dressing"]],
+    takes: [
+      ["poultry", "steak", "prawn", "tofu"],
+      ["saladVegetable"],
+      ["nut", "softHerb", "dressing"],
+    ],
     offer: { as: "warm … salad", meals: ["lunch"] },
     minutes: 25,
     serves: 4,

@@ -5,7 +5,10 @@ export const CURRIES: Base[] = [
     technique: "curry",
     title: "Turkey curry",
     own: ["turkey"],
-    takes: [["poultry"], ["greens", "quickVegetable", "root"]],
+    takes: [
+      ["poultry", "bonyPoultry"],
+      ["greens", "quickVegetable", "root"],
+    ],
     offer: { as: "curry", meals: ["dinner"], cuisines: ["southAsian"] },
     minutes: 45,
     needs: { leastMinutes: 10 },

@@ -190,4 +190,33 @@ export const EGGS: Base[] = [
       Scoop the yolks into a bowl and mash with the mayonnaise, chervil and salt.
       Spoon the mixture back into the whites.`,
   },
+  {
+    technique: "scramble",
+    title: "Scrambled tempeh",
+    own: ["tempeh"],
+    takes: [["tofu"], ["greens", "quickVegetable"]],
+    offer: { as: "scramble", meals: ["breakfast"] },
+    minutes: 15,
+    serves: 2,
+    ingredients:
+      "1 tbsp olive oil; 1 small onion, chopped; 300 g tempeh; 1/2 tsp turmeric; 1/2 tsp salt",
+    tools: ["frying pan"],
+    steps: `
+      Heat the oil in a frying pan over medium heat. Cook the onion for 5 minutes.
+      Crumble in the tempeh. Add the turmeric and salt, and stir for 5 minutes, until hot.`,
+  },
+  {
+    technique: "waffles",
+    title: "Cardamom waffles",
+    own: ["cardamom"],
+    takes: [["sweetSpice", "softFruit"]],
+    minutes: 30,
+    serves: 4,
+    ingredients:
+      "250 g plain flour; 1 tbsp baking powder; 2 tbsp sugar; 1/2 tsp ground cardamom; 2 eggs; 380 ml milk; 90 g butter, melted",
+    tools: ["bowl", "waffle iron"],
+    steps: `
+      Whisk the flour, baking powder, sugar, cardamom, eggs, milk and butter in a bowl until smooth.
+      Heat a waffle iron. Ladle in some batter, close it and cook for 5 minutes, until golden. Repeat with the rest.`,
+  },
 ];

@@ -71,7 +71,7 @@ export const FRIED: Base[] = [
     technique: "dredged",
     title: "Buttermilk fried turkey",
     own: ["turkey", "allspice"],
-    takes: [["poultry"], ["spice"]],
+    takes: [["poultry", "bonyPoultry"], ["spice"]],
     minutes: 90,
     serves: 4,
     ingredients:
@@ -158,5 +158,20 @@ export const FRIED: Base[] = [
       Squeeze the celeriac dry in a clean towel. Mix it with the egg, flour and salt in a bowl.
       Heat the oil in a frying pan over medium heat.
       Fry flattened spoonfuls for 5 minutes on each side, until crisp and cooked through.`,
+  },
+  {
+    technique: "fried paste",
+    title: "Fried cardamom fingers",
+    own: ["cardamom"],
+    takes: [["sweetSpice"]],
+    minutes: 35,
+    serves: 4,
+    ingredients:
+      "250 ml water; 50 g butter; 160 g plain flour; 1 egg; 1 l vegetable oil, for frying; 80 g sugar; 1 tsp ground cardamom",
+    tools: ["saucepan", "piping bag", "deep pan"],
+    steps: `
+      Boil the water and butter in a saucepan. Take off the heat and beat in the flour. Cool for 5 minutes, then beat in the egg.
+      Heat the oil to 180°C in a deep pan, no more than a third full. Pipe in short lengths of dough through a star nozzle, and fry for 4 minutes, until golden.
+      Drain, and roll in the sugar and cardamom.`,
   },
 ];

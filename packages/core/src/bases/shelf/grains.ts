@@ -250,4 +250,36 @@ export const GRAINS: Base[] = [
       Heat the oven to 180°C. Mix the oats, baking powder, sugar, eggs, milk and figs in a bowl.
       Pour into a lined baking dish. Bake for 35 minutes, until set and golden.`,
   },
+  {
+    technique: "soaked grain",
+    title: "Couscous with radishes",
+    own: ["radishes", "chervil"],
+    takes: [["fineGrain"], ["saladVegetable"], ["bean", "crumblyCheese", "softHerb"]],
+    offer: { as: "salad", meals: ["lunch", "packed"], cuisines: ["middleEastern", "european"] },
+    minutes: 15,
+    serves: 4,
+    ingredients:
+      "220 g couscous; 280 ml boiling water; 1/2 tsp salt; 3 tbsp olive oil; 2 tbsp lemon juice; 250 g radishes, diced; 2 tbsp chopped chervil",
+    tools: ["bowl"],
+    steps: `
+      Put the couscous and water in a bowl. Cover and leave for 7 minutes, then fluff with a fork.
+      Add the radishes, chervil, oil, lemon juice and salt, and toss.`,
+  },
+  {
+    technique: "risotto",
+    title: "Hake risotto",
+    own: ["hake"],
+    takes: [["fish", "prawn"], ["risottoRice"], ["quickVegetable", "citrus"]],
+    needs: { liquidToRice: [2, 6], leastMinutes: 12 },
+    minutes: 35,
+    serves: 4,
+    ingredients:
+      "1.1 l vegetable stock; 2 tbsp olive oil; 1 onion, chopped; 300 g risotto rice; 350 g hake, in chunks; 40 g butter",
+    tools: ["saucepan", "wide pan"],
+    steps: `
+      Keep the stock hot in a saucepan.
+      Heat the oil in a wide pan over medium heat. Cook the onion for 8 minutes, until soft.
+      Stir in the rice for 1 minute. Add the stock a ladle at a time, stirring, for 16 minutes.
+      Add the hake and cook for 5 minutes, until it is cooked through and the rice is tender. Stir in the butter.`,
+  },
 ];

@@ -60,7 +60,7 @@ export const OVEN: Base[] = [
     title: "Turkey and swede traybake",
     own: ["turkey", "swede", "marjoram"],
     takes: [
-      ["poultry", "sausage", "chop"],
+      ["poultry", "bonyPoultry", "sausage", "chop"],
       ["root", "roastingVegetable"],
       ["herb", "spice"],
     ],
@@ -118,7 +118,7 @@ export const OVEN: Base[] = [
     title: "Air fryer turkey with marjoram",
     own: ["turkey", "marjoram"],
     takes: [
-      ["poultry", "sausage", "chop"],
+      ["poultry", "bonyPoultry", "sausage", "chop"],
       ["spice", "herb"],
       ["root", "roastingVegetable"],
     ],
@@ -283,7 +283,10 @@ export const OVEN: Base[] = [
     technique: "sticky bake",
     title: "Treacle turkey wings",
     own: ["turkey wings", "treacle"],
-    takes: [["poultry"], ["spice", "dressing"]],
+    takes: [
+      ["poultry", "bonyPoultry"],
+      ["spice", "dressing"],
+    ],
     minutes: 55,
     serves: 4,
     ingredients: "1 kg turkey wings; 1 tbsp vegetable oil; 1/2 tsp salt; 4 tbsp treacle",
@@ -352,5 +355,19 @@ export const OVEN: Base[] = [
       Heat the oven to 200°C. Boil the romanesco in a saucepan of water for 5 minutes. Drain and put in a baking dish.
       Melt the butter in the saucepan over medium heat. Stir in the flour, whisk in the milk and salt, and simmer for 3 minutes, until thick. Stir in most of the cheese.
       Pour the sauce over the romanesco, top with the rest of the cheese and bake for 22 minutes, until golden.`,
+  },
+  {
+    technique: "air-fried chips",
+    title: "Air fryer swede wedges",
+    own: ["swede", "allspice"],
+    takes: [["root"], ["spice", "herb"]],
+    minutes: 30,
+    serves: 4,
+    ingredients:
+      "700 g swede, cut into thin wedges; 2 tbsp olive oil; 1 tsp ground allspice; 1/2 tsp salt",
+    tools: ["bowl", "air fryer"],
+    steps: `
+      Heat the air fryer to 190°C. Pat the swede dry and toss with the oil, allspice and salt in a bowl.
+      Air-fry for 22 minutes, shaking twice, until tender and browned.`,
   },
 ];

@@ -306,4 +306,36 @@ export const PANS: Base[] = [
       Bring 2 cm of water to the boil in a saucepan. Add the mangetout, cover and steam for 5 minutes, until just tender.
       Drain, then toss with the butter and salt.`,
   },
+  {
+    technique: "glazed",
+    title: "Treacle-glazed marrow",
+    own: ["marrow", "treacle"],
+    takes: [
+      ["roastingVegetable", "quickVegetable"],
+      ["chilli", "nut"],
+    ],
+    minutes: 40,
+    serves: 4,
+    ingredients:
+      "800 g marrow, in thick slices; 3 tbsp vegetable oil; 3 tbsp treacle; 2 tbsp water",
+    tools: ["baking tray"],
+    steps: `
+      Heat the oven to 200°C. Toss the marrow with the oil on a lined baking tray, and roast for 25 minutes.
+      Stir the treacle and water together and brush it on. Roast for 8 minutes, until sticky and tender.`,
+  },
+  {
+    technique: "pan-fried",
+    title: "Chipolatas in onion gravy",
+    own: ["chipolatas"],
+    takes: [["sausage"], ["herb", "dressing"]],
+    minutes: 35,
+    serves: 4,
+    ingredients:
+      "1 tbsp vegetable oil; 8 chipolatas; 2 onions, sliced; 1 1/2 tbsp plain flour; 400 ml stock",
+    tools: ["frying pan"],
+    steps: `
+      Heat the oil in a frying pan over medium heat. Fry the chipolatas for 12 minutes, turning often, then lift them out.
+      Cook the onions for 10 minutes, until golden. Stir in the flour, then the stock.
+      Return the chipolatas and simmer for 8 minutes, until cooked through.`,
+  },
 ];

@@ -238,4 +238,52 @@ export const PASTA: Base[] = [
       Heat the oven to 190°C. Layer the tomato sauce, lasagne sheets and white sauce in a baking dish three times. Top with the cheese.
       Bake for 40 minutes, until golden and bubbling.`,
   },
+  {
+    technique: "pasta bake",
+    title: "Turkey pasta bake",
+    own: ["turkey", "fennel"],
+    takes: [["poultry", "mince", "sausage"], ["pasta"], ["quickVegetable", "greens"]],
+    offer: { as: "pasta bake", meals: ["dinner"], cuisines: ["european"] },
+    needs: { oven: true, leastMinutes: 12 },
+    minutes: 50,
+    serves: 4,
+    ingredients:
+      "300 g pasta; 2 tbsp olive oil; 400 g turkey breast, diced; 150 g fennel, sliced; 2 cloves garlic, chopped; 600 g tinned tomatoes; 1/2 tsp salt; 150 g cheese, grated",
+    tools: ["saucepan", "frying pan", "baking dish"],
+    steps: `
+      Heat the oven to 200°C. Boil the pasta in a saucepan of water for 8 minutes, then drain.
+      Heat the oil in a frying pan over medium-high heat. Fry the turkey and fennel for 8 minutes. Add the garlic, tomatoes and salt, and simmer for 8 minutes.
+      Mix in the pasta, tip into a baking dish and top with the cheese. Bake for 20 minutes, until golden and cooked through.`,
+  },
+  {
+    technique: "tossed pasta",
+    title: "Pasta with turkey",
+    own: ["turkey"],
+    takes: [["poultry", "sausage", "fish"], ["pasta"], ["greens", "quickVegetable"]],
+    minutes: 25,
+    serves: 4,
+    ingredients:
+      "350 g pasta; 3 tbsp olive oil; 400 g turkey breast, diced; 2 cloves garlic, sliced; 50 g parmesan, grated; 1/2 tsp black pepper",
+    tools: ["saucepan", "frying pan"],
+    steps: `
+      Boil the pasta in a saucepan of salted water for 10 minutes. Keep a mug of the water, then drain.
+      Meanwhile, heat the oil in a frying pan over medium heat. Fry the turkey for 8 minutes, until cooked through. Add the garlic and fry for 2 minutes.
+      Take the pan off the heat. Add the pasta, parmesan, pepper and a splash of the water, and toss until glossy.`,
+  },
+  {
+    technique: "tomato pasta",
+    title: "Pasta with moong ragu",
+    own: ["moong dal"],
+    takes: [["lentil"], ["pasta"], ["herb"]],
+    offer: { as: "pasta with … ragu", meals: ["dinner"], cuisines: ["european"] },
+    minutes: 50,
+    serves: 4,
+    ingredients:
+      "2 tbsp olive oil; 1 onion, chopped; 2 cloves garlic, chopped; 180 g moong dal, rinsed; 400 g tinned tomatoes; 600 ml vegetable stock; 1/2 tsp salt; 350 g pasta",
+    tools: ["frying pan", "saucepan"],
+    steps: `
+      Heat the oil in a frying pan over medium heat. Cook the onion and garlic for 5 minutes.
+      Add the dal, tomatoes, stock and salt. Simmer for 35 minutes, stirring often, until soft and thick.
+      Boil the pasta in a saucepan of water for 10 minutes. Drain and toss with the sauce.`,
+  },
 ];

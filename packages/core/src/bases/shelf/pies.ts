@@ -305,4 +305,35 @@ export const PIES: Base[] = [
       Whisk the parsnip puree, eggs, sugar, cream and cardamom in a bowl, and pour it in.
       Bake for 45 minutes, until just set. Cool for 2 hours before slicing.`,
   },
+  {
+    technique: "almond tart",
+    title: "Marmalade and almond tart",
+    own: ["marmalade"],
+    takes: [["bakingFruit", "softFruit"]],
+    minutes: 80,
+    serves: 8,
+    isBatch: true,
+    ingredients:
+      "320 g ready-rolled shortcrust pastry; 100 g marmalade; 140 g butter, softened; 140 g sugar; 2 eggs; 140 g ground almonds",
+    tools: ["bowl", "23 cm tart tin"],
+    steps: `
+      Heat the oven to 180°C. Line a tart tin with the pastry, prick it and bake for 15 minutes. Cover the bottom with the marmalade.
+      Beat the butter, sugar, eggs and almonds in a bowl, and spread it on top.
+      Bake for 35 minutes, until golden and set. Cool before slicing.`,
+  },
+  {
+    technique: "chilled pie",
+    title: "Fig and caramel pie",
+    own: ["figs"],
+    takes: [["softFruit"]],
+    minutes: 140,
+    serves: 8,
+    isBatch: true,
+    ingredients:
+      "250 g digestive biscuits, crushed; 110 g butter, melted; 397 g dulce de leche; 300 g figs, sliced; 300 ml double cream",
+    tools: ["bowl", "whisk", "23 cm tart tin"],
+    steps: `
+      Mix the biscuits and butter, and press into a tart tin. Spread with the dulce de leche and chill for 2 hours.
+      Cover with the figs. Whip the cream in a bowl and spoon it on top.`,
+  },
 ];

@@ -23,7 +23,7 @@ export const POTS: Base[] = [
     title: "Turkey and fennel casserole",
     own: ["turkey", "fennel"],
     takes: [
-      ["poultry", "sausage"],
+      ["poultry", "bonyPoultry", "sausage"],
       ["soupVegetable", "root"],
       ["bean", "herb", "potHerb"],
     ],
@@ -132,7 +132,7 @@ export const POTS: Base[] = [
     title: "Turkey braised with fennel",
     own: ["turkey", "fennel", "marjoram"],
     takes: [
-      ["poultry", "sausage", "chop"],
+      ["poultry", "bonyPoultry", "sausage", "chop"],
       ["roastingVegetable", "bean", "quickVegetable"],
       ["herb", "spice"],
     ],
@@ -166,7 +166,10 @@ export const POTS: Base[] = [
     technique: "soy braise",
     title: "Soy-braised turkey",
     own: ["turkey", "allspice"],
-    takes: [["poultry"], ["spice", "chilli"]],
+    takes: [
+      ["poultry", "bonyPoultry"],
+      ["spice", "chilli"],
+    ],
     minutes: 55,
     serves: 4,
     ingredients:
@@ -197,7 +200,7 @@ export const POTS: Base[] = [
     title: "Slow cooker venison",
     own: ["venison", "swede", "marjoram"],
     takes: [
-      ["stewingMeat", "poultry", "sausage", "mince"],
+      ["stewingMeat", "poultry", "bonyPoultry", "sausage", "mince"],
       ["root", "bean"],
       ["herb", "spice"],
     ],

@@ -318,4 +318,20 @@ export const PUDDINGS: Base[] = [
       Blend the syrup with the figs and lemon juice until smooth, and pour into a tub.
       Freeze for 5 hours, beating with a fork every hour.`,
   },
+  {
+    technique: "baked cheesecake",
+    title: "Baked cardamom cheesecake",
+    own: ["cardamom"],
+    takes: [["sweetSpice", "citrus", "softFruit"]],
+    minutes: 380,
+    serves: 10,
+    isBatch: true,
+    ingredients:
+      "200 g digestive biscuits, crushed; 90 g butter, melted; 600 g cream cheese; 170 g sugar; 2 tbsp plain flour; 1 tsp ground cardamom; 3 eggs; 150 ml sour cream",
+    tools: ["bowl", "20 cm springform tin"],
+    steps: `
+      Heat the oven to 160°C. Mix the biscuits and butter, and press into a lined springform tin.
+      Beat the cream cheese, sugar, flour and cardamom in a bowl. Stir in the eggs and sour cream, and pour it over the base.
+      Bake for 55 minutes, until set with a slight wobble. Cool, then chill for 5 hours.`,
+  },
 ];

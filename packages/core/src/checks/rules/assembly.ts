@@ -142,10 +142,11 @@ const fetchesStarch = (move: Move): boolean =>
   says(move.text, "broughtTogether") ||
   says(move.text, "allOfIt");
 
-/** Noodles that are boiled late and then added, or served under something, join what was made before them. */
+/** Noodles that are boiled late and then added, or served under something, join what was made before them. So does a side. */
 const fetches = ({ moves, lines, isForStarch }: Stage, earlier: Stage, reading: Reading): boolean =>
   lines.length === 0 ||
   lines.some((line) => earlier.lines.includes(line)) ||
+  (reading.sides !== "" && moves.some((move) => doesAny(move, "serves"))) ||
   moves.some(
     (move) =>
       (earlier.isForStarch && earlier.lines.every(({ food }) => playsPart(food, "starch"))

@@ -8,7 +8,10 @@ export const ITS_LIKE = "@like";
 const LIQUIDS = "stock, tinned tomatoes, passata, coconut milk";
 
 const ownCompanions = foodAttribute<string>([
-  ["garlic, onion, salt, flour", "ginger, lemongrass, tomato paste, curry paste, anchovy"],
+  [
+    "garlic, onion, salt, flour",
+    "onion, garlic, butter, ginger, lemongrass, tomato paste, curry paste, anchovy",
+  ],
   [`${LIQUIDS}, milk, salt`, "cream, yogurt, wine, coconut milk, canned tomato"],
 ]);
 

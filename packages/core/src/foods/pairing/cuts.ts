@@ -52,6 +52,7 @@ export const USUAL_FOOD: Partial<Record<Role, string>> = {
   tofu: "tofu",
   bean: "black beans",
   lentil: "lentils",
+  bread: "bread",
   grain: "quinoa",
   root: "potatoes",
   soupVegetable: "carrots",

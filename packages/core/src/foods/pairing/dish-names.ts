@@ -37,6 +37,7 @@ risotto: risotto, orzotto
 fried rice: fried @rice, @rice + stir fry
 rice bowl: @rice bowl, donburi
 grain salad: @grain, salad + @grain, salad + @rice, salad + @lentil, buddha bowl, grain bowl
+soaked grain: @fineGrain, salad + @fineGrain
 porridge: porridge, oatmeal
 soaked oats: overnight @oats, muesli
 baked oats: baked @oats
@@ -53,7 +54,7 @@ dumplings: dumpling, gyoza, potsticker, wonton, momo, mandu, jiaozi
 stir-fry: stir fry, stirfry, ?stir fried
 glazed: ?glazed, ?sticky, ?@poultry + honey, ?@fish + honey, ?@prawn + honey, ?@chop + honey, ?@poultry + soy, ?@fish + soy, ?@tofu
 pan sauce: !cream sauce + @poultry, !cream sauce + @chop, !cream sauce + @fish, ?@poultry + creamy, ?@chop + creamy, ?@fish + creamy,
-  ?@prawn + creamy, ?@poultry + mushroom sauce, ?@chop + mushroom sauce, ?@steak + mushroom sauce, ?@chop + mustard sauce, ?creamed
+  ?@prawn + creamy, ?@poultry + mushroom sauce, ?@chop + mushroom sauce, ?@steak + mushroom sauce, ?@chop + mustard sauce, ?creamed, ?@quickVegetable + creamy
 pan-fried, saute: ?pan fried, ?seared, ?fried, ?blackened, ?skillet, ?@steak, ?@chop, ?@poultry, ?@fish, ?@prawn, ?@sausage
 saute, pan-fried: saute, ?sauteed, ?garlicky, ?wilted
 crumbed: schnitzel, katsu, milanese, goujon, nugget, escalope, ?breaded, ?crumbed
@@ -80,14 +81,16 @@ scramble: scramble, scrambled egg, scrambled @tofu
 poached eggs: poached egg
 eggs in sauce: egg + poached in, skillet egg, baked egg, egg in purgatory
 pancakes: pancake, pikelet, drop scone, hotcake, blini
+waffles: waffle
 crepes: crepe, pancake + thin
 eggy bread: french toast, eggy bread, pain perdu
 roast, traybake: ?roast, ?roasted
 slow roast: pulled lamb, pulled beef, !slow roast, !slow roasted, brisket
-traybake: traybake, tray bake, sheet pan, bake$, ?baked, en papillote
+traybake: traybake, tray bake, sheet pan, bake$, ?baked, en papillote, ?@bonyPoultry
 sticky bake: wing$
 oven chips: wedge, chip$, fry$
 air-fried: !air fryer, !air fried, !airfryer
+air-fried chips: !air fryer + wedge, !air fryer + chip, !air fryer + fry
 gratin: gratin, @roastingVegetable cheese$, @quickVegetable cheese$
 stuffed: !stuffed
 baked whole: jacket potato, baked potato, baked sweet potato
@@ -150,5 +153,5 @@ meringue: meringue
 topped meringue: pavlova
 frozen: ice cream, gelato, semifreddo, kulfi
 water ice: sorbet, granita
-none: souffle, wellington, kiev, ceviche, tartare, carpaccio, sushi, poke, gravlax, jerky, confit, stock, ?poached, ?steamed, ?smoked, ?cured
+none: and dumpling, !stuffed cabbage, souffle, wellington, kiev, ceviche, tartare, carpaccio, sushi, poke, gravlax, jerky, confit, stock, ?poached, ?steamed, ?smoked, ?cured
 `;

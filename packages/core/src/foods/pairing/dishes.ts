@@ -1,6 +1,7 @@
 import { RECENT_LINES, remember } from "../../remember";
 import { describeName } from "../describe";
 import { findFoods } from "../mentions";
+import { respell } from "../vocabulary";
 import { wordsOf } from "../words";
 import { CLASSICS } from "./classics";
 import { DISH_NAMES } from "./dish-names";
@@ -12,6 +13,8 @@ export type Technique = string;
 export type NamedDish = {
   /** The words that name it: "pad thai". */
   words: string[];
+  /** What else the title has to say, anywhere in it. */
+  beside?: string[];
   techniques: Technique[];
   classic?: Classic;
   /** Only a method or a food is named, as in "baked cod", and no kind of dish. */
@@ -44,7 +47,9 @@ const BROAD_KINDS = new Set(["soup", "salad", "curry", "stew", "bread", "dip", "
 const phraseOf = (text: string): string[] =>
   text
     .split(" ")
-    .flatMap((word) => (word.includes("@") ? word.replace(/[!?$]/g, "") : wordsOf(word)));
+    .flatMap((word) =>
+      word.includes("@") ? word.replace(/[!?$]/g, "") : wordsOf(word).map(respell),
+    );
 
 const namesOf = (heading: string, entries: string, classic?: Classic): Name[] =>
   entries.split(", ").map((entry) => {
@@ -89,7 +94,11 @@ const namesEndingIn = (word: string): Name[] => {
 };
 
 const placesIn = (title: string): Place[] => {
-  const places = wordsOf(title).map((word) => ({ word, meanings: new Set([word]), width: 1 }));
+  const places = wordsOf(title).map((word) => ({
+    word,
+    meanings: new Set([respell(word)]),
+    width: 1,
+  }));
   for (const { name, end } of findFoods(title)) {
     const place = places[wordsOf(title.slice(0, end)).length - 1];
     if (!place) continue;
@@ -150,7 +159,14 @@ const matchesIn = remember(RECENT_LINES, (title): Match[] => {
         const length = phrase.length + (beside?.length ?? 0);
         const rank = [Number(isHead), weight, Number(isMethod), last, length, Number(!!classic)];
         return [
-          { words: words.slice(start, last + 1), techniques, classic, isPlain: weight === 0, rank },
+          {
+            words: words.slice(start, last + 1),
+            beside,
+            techniques,
+            classic,
+            isPlain: weight === 0,
+            rank,
+          },
         ];
       }),
     )

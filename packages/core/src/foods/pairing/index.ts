@@ -17,4 +17,4 @@ export {
   rolesOf,
 } from "./roles";
 export { flavourInBatter, standInsFor, workOf } from "./stand-ins";
-export { styleFoods } from "./styles";
+export { isStyleWord, styleFoods } from "./styles";

@@ -1,3 +1,5 @@
+import { descriptorNamed, isSmallWord } from "../language";
+import { readVerb } from "../language/verbs";
 import { wordsOf } from "../words";
 import type { Cuisine } from "./cuisines";
 
@@ -17,13 +19,13 @@ const MEALS: Record<Meal, string> = {
   packed: "packed, lunchbox, picnic",
   breakfast: "breakfast, brunch, morning",
   lunch: "lunch, light, starter",
-  dinner: "dinner, supper, tonight, main, weeknight, evening",
   side: "side",
   snack: "snack, nibble",
   cake: "cake",
   pudding: "pudding, dessert, pud, afters, sweet, treat",
   baking: "baking",
   drink: "drink, beverage",
+  dinner: "dinner, supper, tonight, main, weeknight, evening, comfort, comforting, hearty, warming",
 };
 
 const CUISINES: Record<Cuisine, string> = {
@@ -34,6 +36,9 @@ const CUISINES: Record<Cuisine, string> = {
   latin: "mexican",
 };
 
+const TO_BAKE = /\b(?:to|i|we|lets?) bake\b|\bbake (?:something|sale)\b/i;
+const MINUTES = /\b(\d{1,3}) ?min/;
+const QUICK_MINUTES = 30;
 const QUICK = "quick, quickly, fast, speedy, hurry, rush, minute, min";
 
 const LEANINGS = { protein: "protein", lowStarch: "carb, keto" };
@@ -46,11 +51,16 @@ const FILLERS = `a an the some something anything any i im ive id ill we weve we
   whats how who just only really very too all much many more lot bit also please pls thanks help give show suggest
   use using used make making cook cooking eat eating serve feed go going gone come coming finish turn bad expire soon
   leftover left old spare extra dish meal food recipe idea option easy simple nice good great tasty yummy delicious
-  healthy cheap budget cosy cozy comfort comforting warm warming hearty filling fresh special lazy tired hungry busy
+  healthy cheap budget cosy cozy warm filling fresh special lazy tired hungry busy
   picky fussy mild spicy low high prep batch store shop shopping buy fridge kitchen cupboard pantry home school work
   time hour day night today tomorrow week weekend monday tuesday wednesday thursday friday saturday sunday one two
   three four five six seven eight people person adult family friend guest kid child toddler teen son daughter wife
-  husband partner sister brother mum mom dad parent`;
+  husband partner sister brother mum mom dad parent starving grandma gran neighbour flatmate date law everyone myself
+  theres there here now then than still left half whole big small little load ton few couple bag pack tin jar bunch
+  need needs wilting sad limp overripe ripe open opened waste rid late early long rainy cold winter summer autumn spring
+  proper decent fancy impressive impress different new usual boring fun best better ideally preferably maybe
+  effort fuss faff washing less least most max keep take bring ahead freeze friendly based style kind sort thing
+  whip throw put together rustle knock got nothing else year birthday party sale`;
 
 /** In a longer wish, or past this many, unknown words are talk around it and not the name of a dish. */
 const LONGEST_UNKNOWN_NAME = 2;
@@ -67,7 +77,8 @@ export type Occasion = {
   meal?: Meal;
   cuisine?: Cuisine;
   leaning?: keyof typeof LEANINGS;
-  isQuick: boolean;
+  /** The longest that it may take, in minutes. */
+  within?: number;
   /** Whether it says more than these, which only a model can make sense of. */
   saysMore: boolean;
 };
@@ -77,17 +88,20 @@ export type Occasion = {
  * `isAboutFood` says that its other words did.
  */
 export const readOccasion = (text: string, isAboutFood = false): Occasion => {
-  const words = wordsOf(text).filter((word) => !/^\d/.test(word));
+  const words = wordsOf(text.replace(TO_BAKE, "baking")).filter((word) => !/^\d/.test(word));
   known ??= wordsIn([FILLERS, QUICK, ...[MEALS, CUISINES, LEANINGS].flatMap(Object.values)].join());
-  const unknown = words.filter((word) => !known?.has(word)).length;
+  const unknown = words.filter(
+    (word) => !known?.has(word) && !descriptorNamed(word) && !readVerb(word) && !isSmallWord(word),
+  ).length;
   const meal = keyFor(MEALS, words);
+  const isQuick = words.some((word) => wordsIn(QUICK).has(word));
   const isLong = unknown > LONGEST_UNKNOWN_NAME || words.length > LONGEST_TERSE_WISH;
   const isTalk = isLong && (isAboutFood || meal !== undefined);
   return {
     meal,
     cuisine: keyFor(CUISINES, words),
     leaning: keyFor(LEANINGS, words),
-    isQuick: words.some((word) => wordsIn(QUICK).has(word)),
+    within: Number(MINUTES.exec(text)?.[1]) || (isQuick ? QUICK_MINUTES : undefined),
     saysMore: unknown > 0 && !isTalk,
   };
 };

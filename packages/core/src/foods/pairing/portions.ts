@@ -13,10 +13,12 @@ const ownPortion = foodAttribute<string>([
   ],
   ["2 tbsp", "lemon juice, lime juice"],
   ["1 tbsp", "ginger, sesame seed, sesame oil, chipotle, instant coffee, curry powder"],
-  ["1", "lemon, lime, orange, chilli"],
+  ["1", "lemon, lime, orange, chilli, onion"],
   ["1/2 tsp", "chilli flake, cayenne, nutmeg"],
   ["2", "bay leaf"],
   ["4", "spring onion"],
+  ["3 cloves", "garlic"],
+  ["40 g", "butter"],
   ["60 g", "olive, sundried tomato"],
   ["120 g", "peanut butter, chocolate, chocolate chip, white chocolate, nutella, yogurt"],
   ["200 g", "kimchi"],
@@ -35,6 +37,7 @@ const PORTIONS: [amount: string, roles: Role[]][] = [
   ["250 g", ["root"]],
   ["150 g", ["greens", "quickVegetable", "saladVegetable", "softFruit", "tinnedFish"]],
   ["250 g", ["roastingVegetable", "soupVegetable", "bakingFruit", "bean", "tofu"]],
+  ["800 g", ["bonyPoultry"]],
   ["350 g", ["poultry", "mince", "sausage", "steak", "fish", "prawn"]],
 ];
 

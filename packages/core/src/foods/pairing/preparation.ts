@@ -14,6 +14,10 @@ const always = foodAttribute<string>([
   ["drained", "bean, chickpea, tuna"],
   ["crumbled", "feta, goat cheese, blue cheese"],
   ["zested and juiced", "lemon, lime, orange"],
+  [
+    "",
+    "chicken leg, drumstick, chicken wing, sausage, mussel, clam, lemon juice, lime juice, orange juice, ground ginger",
+  ],
   ["grated", "ginger"],
   ["cubed", "tofu, paneer"],
 ]);

@@ -1,4 +1,5 @@
 import { findFoods } from "../mentions";
+import { wordSet } from "../word-set";
 import { wordsOf } from "../words";
 import { namedDish } from "./dishes";
 
@@ -20,9 +21,21 @@ const STYLES: [words: string, foods: string][] = [
   ["peri peri, piri piri", "2 tsp smoked paprika; 1 tsp chilli flakes; 2 tbsp lemon juice"],
   ["spicy, fiery", "1/2 tsp chilli flakes"],
   ["herby, herbed, herb", "2 tbsp parsley"],
+  ["teriyaki", "2 tbsp mirin"],
   ["cheesy", "100 g cheddar"],
   ["bbq, barbecue", "5 tbsp barbecue sauce"],
 ];
+
+/** Words of a title that praise a dish or say how it is served, and change nothing in it. */
+const FLOURISHES =
+  wordSet(`classic traditional authentic homemade home basic plain perfect ultimate favourite favorite famous
+  rustic homely homestyle fashioned everyday crispy crisp crunchy creamy fluffy chewy gooey fudgy moist juicy tender golden rich
+  silky smooth zesty zingy tangy savoury savory fragrant aromatic spiced seasoned marinated loaded mixed mini bite bowl pot pan
+  skillet oven sauce sauced dressing glaze topping infused flavoured flavored inspired twist delight medley veggie veg
+  american english british irish scottish grandma nana salad tarka tadka`);
+
+export const isStyleWord = (word: string): boolean =>
+  FLOURISHES.has(word) || STYLES.some(([words]) => wordsOf(words).includes(word));
 
 /** What a title's style is seasoned with. A word of a name is no style: French toast, Greek yoghurt. */
 export const styleFoods = (title: string): string[] => {

@@ -8,6 +8,7 @@ fattoush: tomatoes; cucumber; 2 toasted pitas, broken < top; 2 tsp sumac; vinega
 pico de gallo, salsa$: 400 g tomatoes, finely diced; fennel > 1 small red onion, finely diced; 2 tbsp coriander; 1 chilli; vinegar > 2 tbsp lime juice; 1 tsp olive oil
 kachumber, shirazi, israeli salad: tomatoes; cucumber; 1 small red onion, chopped < radishes; vinegar > 2 tbsp lemon juice
 # slaw
+tuna salad, tuna mayo: kohlrabi > 300 g tinned tuna, drained; celery
 coleslaw: cabbage; carrots, grated
 caesar salad, salad + caesar: romaine, torn; 80 g croutons < top; 40 g parmesan, grated; 3 anchovies, mashed; 1 clove garlic, crushed
 waldorf: kohlrabi > 300 g apples, diced; celery; 60 g walnuts

@@ -26,6 +26,7 @@ diane: beef steak; mushrooms; chervil > 2 tsp mustard; 1 tbsp worcestershire sau
 tuscan @poultry$, tuscan @fish$, marry me @poultry$: 100 g spinach; 80 g sun-dried tomatoes; 1 tsp oregano
 @poultry florentine, @fish florentine: 200 g spinach
 # pan-fried
+salt and pepper @prawn, salt and pepper @poultry: 1 tsp black pepper; 1 chilli; 3 spring onions
 meuniere: sole; 2 tbsp lemon juice; 2 tbsp parsley; 60 g butter
 saltimbocca: chicken; 8 sage leaves; 4 slices prosciutto | Wrap the meat in the prosciutto before frying.
 scampi, gamba al ajillo: prawns; parsley; 2 tbsp lemon juice
@@ -79,6 +80,6 @@ bhurji, akuri: 2 tbsp coriander; 1 chilli; 1/2 tsp garam masala
 # poached eggs
 benedict: ham; bread > 2 english muffins, split; 100 ml hollandaise, warmed < pastrami
 egg royale: smoked salmon; bread > 2 english muffins, split; 100 ml hollandaise, warmed < pastrami
-# pancakes
-waffle: 80 g butter, melted | Whisk the butter into the batter, and cook it in a hot waffle iron for 5 minutes at a time.
+# burrito
+breakfast burrito: turkey > 8 eggs, beaten; 120 g bacon | Scramble the eggs for only 3 minutes, once the onion is soft.
 `;

@@ -16,6 +16,7 @@ pozole: pork; turnips > 400 g tinned hominy, drained; 2 tsp chilli powder; 1 tsp
 harira: red lentils; turnips > 400 g tinned tomatoes; 240 g tinned chickpeas; 3 tsp ras el hanout
 mulligatawny: red lentils; carrots; 1 tbsp curry powder; 1 apple
 # chowder
+clam chowder: haddock > 300 g tinned clams, drained; 100 g bacon
 cullen skink: smoked haddock; -salt
 # browned soup
 onion soup: fennel > onions; beef stock; cheese > gruyere
@@ -27,7 +28,7 @@ egg drop soup: 3 eggs, beaten | Pour the eggs into the simmering stock in a thin
 soup + miso: 200 g tofu, cubed; soy sauce > 4 tbsp miso; stock > dashi
 hot and sour soup: mushrooms; 200 g tofu < enoki; 3 tbsp rice vinegar; 1/2 tsp white pepper
 tom yum: 300 g prawns < enoki; mushrooms; 2 stalks lemongrass < stock; 2 chillies < stock; 3 tbsp lime juice; soy sauce > 2 tbsp fish sauce
-jjigae, kimchi stew: enoki > 300 g kimchi; 300 g tofu < enoki; 1 tbsp gochujang
+jjigae, kimchi stew: enoki > 300 g kimchi; 300 g tofu < enoki; 1 tbsp gochujang < stock; 3 cloves garlic, chopped < stock | Simmer the kimchi for 20 minutes.
 wonton soup: enoki > 20 frozen wontons; 150 g bok choy < enoki | Simmer the wontons for 8 minutes, until cooked through.
 # noodle soup
 pho: beef steak; choy sum > bean sprouts; rice noodles; 2 star anise; 20 g ginger; soy sauce > fish sauce
@@ -35,6 +36,7 @@ laksa: prawns; choy sum > bean sprouts; rice noodles; garlic > 4 tbsp laksa past
 tom kha: chicken; mushrooms; -noodles; garlic > 2 stalks lemongrass; soy sauce > 400 ml coconut milk; 500 ml vegetable stock; 2 tbsp fish sauce; 2 tbsp lime juice
 ramen: chicken; bok choy; ramen noodles; 1 tbsp grated ginger
 # stew
+chilli$ + white: chicken; fennel > 2 green chillies; 480 g tinned cannellini beans; 2 tsp ground cumin
 bourguignon: beef; swede > 250 g mushrooms; 120 g bacon, chopped; stock > 600 ml red wine
 coq au vin: chicken thighs; mushrooms; 120 g bacon, chopped; stock > 500 ml red wine
 irish stew, lancashire hotpot, scouse: lamb; 500 g potatoes; 250 g carrots

@@ -3,10 +3,11 @@ export const STARCHES = `
 carbonara: 150 g pancetta, diced; 3 eggs, beaten < parmesan; -garlic; 1 tbsp olive oil
 aglio e olio: pepper > 1 tsp chilli flakes; 6 tbsp olive oil; 6 cloves garlic, sliced
 cacio e pepe: garlic > 2 tsp cracked peppercorns; -pepper; parmesan > 150 g pecorino, grated
-vongole: fennel > 1 kg clams; parmesan > 2 tbsp chopped parsley; 120 ml white wine | Cook the clams in the wine, covered, until they open.
+vongole: 1 kg clams; parmesan > 2 tbsp chopped parsley; 120 ml white wine | Cook the clams in the wine, covered, until they open.
 primavera: 200 g courgettes; 150 g asparagus; 120 g peas
 @pasta + pesto: 6 tbsp pesto < parmesan
 # tomato pasta
+gnocchi + tomato: pasta > 600 g gnocchi | Boil the gnocchi for only 3 minutes.
 bolognese, spag bol: beef mince; 120 g carrots, finely diced; 1 tsp oregano
 amatriciana: 150 g pancetta; 50 g pecorino
 arrabbiata: 1 tsp chilli flakes; 600 g tinned tomatoes
@@ -16,6 +17,7 @@ alla vodka, @pasta + vodka: 4 tbsp vodka; 120 ml cream
 # creamy pasta
 alfredo: cream cheese > 250 ml double cream; 80 g parmesan, grated
 # pasta bake
+baked ziti: sausage meat; ziti; mozzarella
 macaroni cheese, macaroni and cheese, mac and cheese, mac n cheese: macaroni; cheddar
 # layered bake
 lasagne, cannelloni: beef mince; lasagne sheets

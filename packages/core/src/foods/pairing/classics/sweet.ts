@@ -23,6 +23,10 @@ key lime pie, lime pie: grapefruit juice > lime juice
 # custard pie
 pumpkin pie: parsnip puree > pumpkin puree; 2 tsp mixed spice
 pecan pie: parsnip puree > 250 g pecans; cream > 200 g golden syrup; 1 tsp vanilla extract; 60 g butter, melted
+# almond tart
+bakewell tart, frangipane tart: marmalade > raspberry jam
+# chilled pie
+banoffee pie: bananas
 # batter pudding
 clafoutis: cherries
 # burnt custard
@@ -32,4 +36,8 @@ tiramisu: grape juice > strong coffee, cooled; figs > 1 tbsp cocoa
 # whipped
 eton mess: 400 g strawberries; 4 meringue nests, crushed; 1 tbsp sugar | Fold in the meringue nests last, and serve at once.
 cranachan: raspberries; 50 g toasted oats < top; sugar > 3 tbsp honey
+# baked cheesecake
+new york cheesecake, cheesecake + baked: 2 tsp vanilla extract
+# fried paste
+churro: cinnamon
 `;
