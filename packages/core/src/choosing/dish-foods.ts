@@ -120,7 +120,7 @@ const givesWay = (usual: DishFood, named: Provision[], { techniques }: NamedDish
   return isOutOfPlace || named.some(isAnotherMain);
 };
 
-/** Whether code knows all that a title asks for. A Bakewell tart is no plain tart, and only a model can say how not. */
+/** Whether code knows all that a title asks for. An Eccles cake is no plain cake, and only a model can say how not. */
 export const isUnderstood = (title: string): boolean => {
   const { classic, words = [], beside = [] } = namedDish(title) ?? {};
   const text = withoutRules(title);

@@ -39,7 +39,8 @@ const WEIGHT = {
   useSoon: 2,
   perishable: 0.4,
   onAnotherCard: -3,
-  seenBefore: -1,
+  seenBefore: -1.5,
+  dishSeenBefore: -0.75,
   filled: 0.5,
   lack: -1.5,
   lackedStaple: -0.5,
@@ -121,7 +122,7 @@ export const chooseIdeas = (choice: Choice, count: number): Idea[] => {
     const cost = lacks.map((food) => (food && isStaple(food) ? WEIGHT.lackedStaple : WEIGHT.lack));
     const dishWord = wordsOf(base.offer?.as ?? "").at(-1) ?? "";
     const timesSeen = seenWords.filter((words) => words.includes(dishWord)).length;
-    return sum(cost) + timesSeen * WEIGHT.seenBefore + random() * WEIGHT.chance;
+    return sum(cost) + timesSeen * WEIGHT.dishSeenBefore + random() * WEIGHT.chance;
   };
   const hasAppliance = (base: Base): boolean =>
     !base.offer?.appliance ||

@@ -45,7 +45,7 @@ test("a description adds no second meat", () => {
 });
 
 test.each([
-  ["Bakewell tart", false],
+  ["Eccles cake", false],
   ["Lemon meringue pie", false],
   ["Grandma's easy apple crumble", true],
 ])("a base is fitted only to a title that is understood: %s", (title, isNear) => {

@@ -95,8 +95,8 @@ export const suggestDishes = async (
       banned.push(...breaches.map(({ food }) => food.toLowerCase()));
       if (breaches.length > 0 && mayRestart) return true;
       if (breaches.length > 0 || taken.has(dishKey(claimed.title))) continue;
-      taken.add(dishKey(claimed.title));
       if (isAnotherDish(wish, claimed) && strays++ < MOST_STRAYS) continue;
+      taken.add(dishKey(claimed.title));
       const card = withFacts(claimed, wanted, provisions);
       cards.push(card);
       onCard?.(card);

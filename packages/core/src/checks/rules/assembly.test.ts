@@ -77,6 +77,15 @@ test.each([
       "Drain, and toss together.",
     ],
   ],
+  [
+    "Pork schnitzel with cucumber salad",
+    "2 pork loin steaks; 2 tbsp oil; 1 cucumber; 1 tbsp vinegar",
+    [
+      "Heat the oil in a frying pan. Fry the pork for 5 minutes on each side, until cooked through.",
+      "In a clean bowl, toss the cucumber with the vinegar.",
+      "Serve the pork schnitzel with the cucumber salad.",
+    ],
+  ],
 ])("%s comes together", (title, list, steps) => {
   expect(written(title, list, ...steps)).toMatchObject({ steps, faults: [] });
 });
