@@ -13,7 +13,10 @@ export const EVERYTHING: Browsing = { query: "", filters: [], order: "newest" };
 
 export type TallyOf = (needs: string) => Tally;
 
-/** Until the kitchen has been read, no recipe is said to be ready. */
+export const needsKitchen = ({ filters, order }: Browsing): boolean =>
+  filters.includes("canCook") || order === "fewestToBuy";
+
+/** Without the kitchen, no recipe is said to be ready. */
 const UNCOUNTED: Tally = { toBuy: 0, questions: 1, tools: 0 };
 
 const FILTERS: Record<Filter, (recipe: Listing, tallyOf: TallyOf) => boolean> = {

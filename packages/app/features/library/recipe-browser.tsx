@@ -5,8 +5,9 @@ import { router } from "expo-router";
 import { type ReactElement, useDeferredValue, useState } from "react";
 import { useWindowDimensions, View } from "react-native";
 import type { Listing } from "../../library/listing";
+import { useTally } from "../to-buy/use-tally";
 import { FilterChips, SearchAndSort } from "./browse-controls";
-import { type Browsing, browse, EVERYTHING, type Order, type TallyOf } from "./browsing";
+import { type Browsing, browse, EVERYTHING, needsKitchen, type Order } from "./browsing";
 import { KitchenWatcher } from "./kitchen-watcher";
 import { NothingFound } from "./nothing-found";
 import { RecipeTile, TILE_FRAME } from "./recipe-tile";
@@ -14,6 +15,8 @@ import { RecipeTile, TILE_FRAME } from "./recipe-tile";
 const TILE_WIDTH = 144;
 const MOST_COLUMNS = 5;
 const GRID_PADDING = 10;
+/** About a row beyond the screen. A filter or a sort redraws every tile that is kept. */
+const DRAW_DISTANCE = 120;
 
 const ORDER_WORDS: Record<Order, string> = {
   newest: "",
@@ -30,20 +33,22 @@ export const RecipeBrowser = ({ recipes }: { recipes: Listing[] }): ReactElement
   const columns = Math.max(1, Math.min(MOST_COLUMNS, fitting));
   const iconSize = Math.floor(gridWidth / columns) - TILE_FRAME;
 
-  const [kitchen, setKitchen] = useState<{ tallyOf: TallyOf }>();
+  const tallyOf = useTally(needsKitchen(browsing));
+  // On the way back from a save, the Library shows before it is measured again.
+  const settledRecipes = useDeferredValue(recipes);
   const { query, filters, order } = browsing;
   // A typed letter shows before its results do.
   const settled = { query: useDeferredValue(query), filters, order };
-  // On the way back from a save, the Library shows before it is measured again.
-  const shown = browse(useDeferredValue(recipes), settled, kitchen?.tallyOf);
+  const shown = browse(settledRecipes, settled, tallyOf);
 
   return (
     <>
       <SearchAndSort query={query} order={order} onChange={change} />
-      <KitchenWatcher recipes={recipes} onChange={setKitchen} />
+      <KitchenWatcher recipes={recipes} />
       <FlashList
         data={shown}
         numColumns={columns}
+        drawDistance={DRAW_DISTANCE}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <RecipeTile listing={item} iconSize={iconSize} />}
         keyboardShouldPersistTaps="handled"

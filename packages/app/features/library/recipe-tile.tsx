@@ -1,8 +1,9 @@
-import { PressableCard, Text, useAfterPaint } from "@recipe-writer/ui";
+import { PressableCard, Text } from "@recipe-writer/ui";
+import { useQuery } from "@tanstack/react-query";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { useRecipe } from "../../library";
+import { recipeQuery } from "../../library";
 import type { Listing } from "../../library/listing";
 import { DishIcon } from "../icon/dish-icon";
 import { TestedBadge } from "../tested/tested-badge";
@@ -15,17 +16,14 @@ type TileProps = { listing: Listing; iconSize: number };
 
 // Only tiles on screen read their file. That also makes the tap that opens one instant.
 const TileIcon = ({ listing, iconSize }: TileProps): ReactElement => {
-  const { data, isPending } = useRecipe(listing.id);
+  // Saves and rescans renew what was read, so a tile that comes back need not read it again.
+  const { data, isPending } = useQuery({ ...recipeQuery(listing.id), staleTime: Infinity });
   return isPending && listing.hasIcon ? (
     <View className="rounded-lg bg-muted" style={{ width: iconSize, height: iconSize }} />
   ) : (
     <DishIcon title={listing.title} iconPng={data?.iconPng} size={iconSize} />
   );
 };
-
-/** The count needs the kitchen and the food tables, which the Library's first frame does without. */
-const LateCount = ({ needs }: { needs: string }): ReactElement =>
-  useAfterPaint() ? <ToBuyCount needs={needs} /> : <Text variant="small"> </Text>;
 
 export const RecipeTile = ({ listing, iconSize }: TileProps): ReactElement => {
   const { id, title, servings, tested, needs } = listing;
@@ -39,7 +37,7 @@ export const RecipeTile = ({ listing, iconSize }: TileProps): ReactElement => {
         <Text variant="small" tone="muted">
           Serves {servings}
         </Text>
-        <LateCount needs={needs} />
+        <ToBuyCount needs={needs} />
       </View>
       <TestedBadge state={tested} />
     </PressableCard>
