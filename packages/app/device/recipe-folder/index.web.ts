@@ -28,12 +28,17 @@ const isReachable = async (directory: PickedDirectory): Promise<boolean> => {
 };
 
 const createSiteFolder = (name: string): RecipeFolder => {
-  let directory: FileSystemDirectoryHandle | undefined;
+  // Shared, since the first scan and every tile ask for it at once.
+  let opening: Promise<FileSystemDirectoryHandle> | undefined;
   return createHandleFolder(async () => {
-    directory ??= await (await navigator.storage.getDirectory()).getDirectoryHandle(name, {
-      create: true,
-    });
-    return directory;
+    opening ??= navigator.storage
+      .getDirectory()
+      .then((site) => site.getDirectoryHandle(name, { create: true }))
+      .catch((error: unknown) => {
+        opening = undefined;
+        throw error;
+      });
+    return opening;
   });
 };
 

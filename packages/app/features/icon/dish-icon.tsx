@@ -1,8 +1,8 @@
 import { Text } from "@recipe-writer/ui";
-import { Image } from "expo-image";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { firstLetter } from "./first-letter";
+import { Picture } from "./picture";
 import { pngAddress } from "./png-address";
 
 type DishIconProps = { title: string; iconPng?: string; size: number };
@@ -17,13 +17,7 @@ export const DishIcon = ({ title, iconPng, size }: DishIconProps): ReactElement 
       style={{ width: size, height: size }}
     >
       {uri ? (
-        <Image
-          source={{ uri }}
-          alt=""
-          recyclingKey={title}
-          cachePolicy="none"
-          style={{ width: size, height: size }}
-        />
+        <Picture uri={uri} size={size} subject={title} />
       ) : (
         <Text
           tone="accent"

@@ -4,9 +4,9 @@ import type { ReactElement } from "react";
 import { lookOf } from "./looks";
 
 /** The mark without its day and servings. That there is none is only read out. */
-export const TestedBadge = ({ state }: { state: TestedState }): ReactElement =>
-  state.kind === "untested" ? (
-    <Text className="absolute h-px w-px overflow-hidden">{describeBriefly(state)}</Text>
-  ) : (
-    <Badge label={describeBriefly(state)} {...lookOf(state)} />
-  );
+export const TestedBadge = ({ state }: { state: TestedState }): ReactElement => {
+  const label = describeBriefly(state);
+  if (state.kind === "untested")
+    return <Text className="absolute h-px w-px overflow-hidden">{label}</Text>;
+  return <Badge label={label} {...lookOf(state)} />;
+};
