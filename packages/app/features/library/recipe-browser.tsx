@@ -15,8 +15,8 @@ import { RecipeTile, TILE_FRAME } from "./recipe-tile";
 const TILE_WIDTH = 144;
 const MOST_COLUMNS = 5;
 const GRID_PADDING = 10;
-/** About a row beyond the screen. A filter or a sort redraws every tile that is kept. */
-const DRAW_DISTANCE = 120;
+/** A filter or a sort redraws every tile that is kept, so those out of sight wait for a scroll. */
+const DRAW_DISTANCE = { atTop: 20, scrolled: 120 };
 
 const ORDER_WORDS: Record<Order, string> = {
   newest: "",
@@ -27,6 +27,7 @@ const ORDER_WORDS: Record<Order, string> = {
 export const RecipeBrowser = ({ recipes }: { recipes: Listing[] }): ReactElement => {
   const [browsing, setBrowsing] = useState(EVERYTHING);
   const change = (part: Partial<Browsing>): void => setBrowsing((rest) => ({ ...rest, ...part }));
+  const [isScrolled, setScrolled] = useState(false);
   const { width, fontScale } = useWindowDimensions();
   const gridWidth = Math.min(width, WIDE_SCREEN) - 2 * GRID_PADDING;
   const fitting = Math.floor(gridWidth / (TILE_WIDTH * fontScale));
@@ -48,7 +49,8 @@ export const RecipeBrowser = ({ recipes }: { recipes: Listing[] }): ReactElement
       <FlashList
         data={shown}
         numColumns={columns}
-        drawDistance={DRAW_DISTANCE}
+        drawDistance={isScrolled ? DRAW_DISTANCE.scrolled : DRAW_DISTANCE.atTop}
+        onScroll={({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > 0)}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <RecipeTile listing={item} iconSize={iconSize} />}
         keyboardShouldPersistTaps="handled"
