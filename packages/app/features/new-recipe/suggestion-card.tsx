@@ -6,7 +6,8 @@ import {
   type Glyph,
   Icon,
   PressableCard,
-  SkeletonLine,
+  SkeletonBar,
+  SkeletonPulse,
   Text,
   type Tone,
 } from "@recipe-writer/ui";
@@ -96,12 +97,16 @@ export const SuggestionSkeletons = ({ arrived }: { arrived: number }): ReactElem
     className="gap-3"
   >
     {TITLE_WIDTHS.slice(arrived).map((width) => (
-      <Card key={width} className="flex-row items-center p-3">
-        <SkeletonLine className="h-14 w-14 rounded-lg" />
-        <View className="flex-1 gap-3">
-          <SkeletonLine className={`h-5 ${width}`} />
-          <SkeletonLine className="h-3.5 w-11/12" />
-        </View>
+      <Card key={width} className="p-3">
+        <SkeletonPulse>
+          <View className="flex-row items-center gap-3">
+            <SkeletonBar className="h-14 w-14 rounded-lg" />
+            <View className="flex-1 gap-3">
+              <SkeletonBar className={`h-5 ${width}`} />
+              <SkeletonBar className="h-3.5 w-11/12" />
+            </View>
+          </View>
+        </SkeletonPulse>
       </Card>
     ))}
   </View>

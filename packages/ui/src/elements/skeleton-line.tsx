@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect } from "react";
+import { type ReactElement, type ReactNode, useEffect } from "react";
 import { View } from "react-native";
 import Animated, {
   cancelAnimation,
@@ -9,8 +9,10 @@ import Animated, {
 } from "react-native-reanimated";
 import { classes } from "../theme/classes";
 
-/** A pulsing bar where text is about to be. Reanimated holds it still under "reduce motion". */
-export const SkeletonLine = ({ className }: { className?: string }): ReactElement => {
+type BarProps = { className?: string };
+
+/** One animation for all the bars in it. Reanimated holds it still under "reduce motion". */
+export const SkeletonPulse = ({ children }: { children: ReactNode }): ReactElement => {
   const opacity = useSharedValue(1);
   useEffect(() => {
     opacity.set(withRepeat(withTiming(0.45, { duration: 900 }), -1, true));
@@ -20,7 +22,18 @@ export const SkeletonLine = ({ className }: { className?: string }): ReactElemen
 
   return (
     <Animated.View aria-hidden style={pulse}>
-      <View className={classes("h-4 rounded-md bg-border", className)} />
+      {children}
     </Animated.View>
   );
 };
+
+export const SkeletonBar = ({ className }: BarProps): ReactElement => (
+  <View className={classes("h-4 rounded-md bg-border", className)} />
+);
+
+/** A pulsing bar where text is about to be. */
+export const SkeletonLine = (props: BarProps): ReactElement => (
+  <SkeletonPulse>
+    <SkeletonBar {...props} />
+  </SkeletonPulse>
+);
