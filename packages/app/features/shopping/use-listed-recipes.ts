@@ -9,11 +9,14 @@ import { appStore } from "../../atoms/store";
 import { RecipeGone, recipeQuery } from "../../library";
 
 export type ListedRecipes = {
+  /** Empty until the last is read, so that the list is worked out once. */
   recipes: Recipe[];
   /** Those whose files cannot be read just now, so that the list lacks what they need. */
   unread: Listed[];
   isLoading: boolean;
 };
+
+const NONE_YET: Recipe[] = [];
 
 type Reading = Recipe | "loading" | "gone" | "unread";
 
@@ -46,9 +49,10 @@ export const useListedRecipes = (listed: Listed[]): ListedRecipes => {
       );
   }, [gone]);
 
+  const isLoading = readings.includes("loading");
   return {
-    recipes: readings.filter((reading) => typeof reading !== "string"),
+    recipes: isLoading ? NONE_YET : readings.filter((reading) => typeof reading !== "string"),
     unread: listed.filter((_, at) => readings[at] === "unread"),
-    isLoading: readings.includes("loading"),
+    isLoading,
   };
 };
