@@ -1,9 +1,10 @@
 import type { Settings } from "@recipe-writer/core/schemas";
-import { Card, Deferred, Segments, showError, Text } from "@recipe-writer/ui";
+import { Card, Segments, showError, Text } from "@recipe-writer/ui";
 import { useAtomValue } from "jotai";
 import type { ReactElement } from "react";
 import { changeSettings, settingsAtom } from "../../atoms/settings";
 import { RulesCard } from "../diets";
+import { Later } from "../later";
 import { Page } from "../page";
 import { HouseholdCard } from "./household-card";
 import { OwnKeyForm } from "./own-key-form";
@@ -50,7 +51,7 @@ export const SettingsScreen = (): ReactElement => {
           Changes how amounts are shown, never the recipes themselves.
         </Text>
       </Card>
-      <Deferred>
+      <Later>
         <StorageCard />
         <Card>
           <Text variant="heading">AI source</Text>
@@ -69,7 +70,7 @@ export const SettingsScreen = (): ReactElement => {
           )}
         </Card>
         <QuotaCard />
-      </Deferred>
+      </Later>
     </Page>
   );
 };
