@@ -1,3 +1,4 @@
+import type { Recipe } from "@recipe-writer/core/schemas";
 import { PressableCard, Text } from "@recipe-writer/ui";
 import { useQuery } from "@tanstack/react-query";
 import { router } from "expo-router";
@@ -14,14 +15,20 @@ export const TILE_FRAME = 30;
 
 type TileProps = { listing: Listing; iconSize: number };
 
+const iconOf = ({ iconPng }: Recipe): Recipe["iconPng"] => iconPng;
+
 // Only tiles on screen read their file. That also makes the tap that opens one instant.
 const TileIcon = ({ listing, iconSize }: TileProps): ReactElement => {
   // Saves and rescans renew what was read, so a tile that comes back need not read it again.
-  const { data, isPending } = useQuery({ ...recipeQuery(listing.id), staleTime: Infinity });
+  const { data, isPending } = useQuery({
+    ...recipeQuery(listing.id),
+    select: iconOf,
+    staleTime: Number.POSITIVE_INFINITY,
+  });
   return isPending && listing.hasIcon ? (
     <View className="rounded-lg bg-muted" style={{ width: iconSize, height: iconSize }} />
   ) : (
-    <DishIcon title={listing.title} iconPng={data?.iconPng} size={iconSize} />
+    <DishIcon title={listing.title} iconPng={data} size={iconSize} />
   );
 };
 
