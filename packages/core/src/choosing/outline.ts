@@ -56,19 +56,25 @@ const amountOf = (
   return line && scaled(line, Math.min(servings / PORTION_SERVES, base.isBatch ? 1 : Infinity));
 };
 
-const noteOf = ({ food, roles, traits }: DishFood, replaced?: Replaced): string | undefined => {
+const noteOf = (
+  { food, roles, traits, replaces }: DishFood,
+  replaced?: Replaced,
+): string | undefined => {
   const family = familyOf(roles);
   const isAlike =
     replaced &&
     family !== "flavouring" &&
     (family === familyOf(replaced.roles) || family === "fruit");
-  const cut = isAlike ? splitNote(replaced).tail : undefined;
+  const cut = replaced && (isAlike || replaces) ? splitNote(replaced).tail : undefined;
   // A fillet stays whole where the example's did, but a leek never does.
   const note = food && preparationOf(food, family === "protein" ? cut : cut || undefined);
   return family === "protein" && traits.includes("frozen")
     ? ["thawed", note].filter(Boolean).join(", ")
     : note;
 };
+
+const countedName = (name: string, { quantity, unit }: Partial<IngredientFields>): string =>
+  quantity && !unit ? nameForCount(name, quantity) : name;
 
 const lineOf = (
   food: DishFood,
@@ -79,14 +85,14 @@ const lineOf = (
   const named = { ...food, ...provisionNamed(nameIn(food, replaced)), roles: food.roles };
   const { quantity, unit } = amountOf(named, plan, servings, replaced) ?? {};
   const { name } = named;
-  const note = food.replaces || unit === "ml" ? undefined : noteOf(named, replaced);
+  const note = unit === "ml" ? undefined : noteOf(named, replaced);
   return {
     scalable: true,
     note,
     ...food.line,
     quantity,
     unit,
-    name: quantity && !unit ? nameForCount(name, quantity) : name,
+    name: countedName(name, { quantity, unit }),
   };
 };
 
@@ -113,7 +119,11 @@ export const outlineOf = (plan: DishPlan, example: RecipeLines, units: UnitSyste
       const place = left.findIndex((one) => isOnLineOf(one, line.name));
       const [food] = place < 0 ? [] : left.splice(place, 1);
       const name = food?.name ?? nameAtHome(line.name, kitchen);
-      lines.push(namesOwnFood({ own: [name] }, line.name) ? line : { ...line, name });
+      lines.push(
+        namesOwnFood({ own: [name] }, line.name)
+          ? line
+          : { ...line, name: countedName(name, line) },
+      );
     }
   }
   lines.splice(afterOwn || lines.length, 0, ...left.map((food) => lineOf(food, plan, servings)));

@@ -31,7 +31,7 @@ export const provisionNamed = (name: string): Provision => {
 export const isMeatOrFish = ({ roles }: Provision): boolean => roles.some(isProtein);
 
 const withoutCount = (entry: string): string =>
-  (/^\d/.test(entry) && readIngredientLine(entry)[0]?.name) || entry;
+  (/^(?:\d|half |an? |dozen )/i.test(entry) && readIngredientLine(entry)[0]?.name) || entry;
 
 /** What a model may be told of a kitchen: each food once, and nothing inedible or ruled out. */
 export const readProvisions = (

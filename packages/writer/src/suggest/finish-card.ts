@@ -57,7 +57,8 @@ export const withoutInventions = (card: Suggestion, wanted: CardsWanted): Sugges
     findFoods(clause).every(
       ({ name }) => !isRaw(name) || wordsOf(name).some((word) => own.includes(word)),
     );
-  const said = card.description.replace(/\.$/, "").split(", ").filter(isTrue).join(", ");
+  const clauses = card.description.replace(/\.$/, "").split(/, (?=with )/);
+  const said = clauses.filter(isTrue).join(", ");
   const plain = `Made with ${idea.foods.map(({ name }) => name.toLowerCase()).join(", ")}`;
   return { ...card, description: `${capitalised(said || plain)}.` };
 };

@@ -21,7 +21,7 @@ import { readCards } from "./read-cards";
 const ATTEMPTS = 2;
 /** A card that breaks a rule ends its reply, since the next would copy it. This many such are free. */
 const MOST_RESTARTS = 3;
-/** This many cards that are not the dish wished for are passed over. */
+/** This many cards that miss the wish are passed over. */
 const MOST_STRAYS = 3;
 const AVOIDED_IN_PROMPT = 10;
 const KITCHEN_IN_PROMPT = 8;
@@ -39,9 +39,12 @@ const suitedTo = (wish: Wish, ideas: Idea[], provisions: Provision[]): Provision
   return ideas.length > 0 ? ideas.flatMap(({ foods }) => foods) : provisions;
 };
 
-/** A stir-fry is no answer to a wish for pad thai. */
-const isAnotherDish = ({ dish }: Wish, { title }: Suggestion): boolean =>
-  !!dish?.classic && !dish.words.some((word) => wordsOf(title).includes(word));
+/** A stir-fry is no answer to a wish for pad thai, nor tacos to a wish to use up the buttermilk. */
+const missesWish = ({ dish, foods }: Wish, { title, description }: Suggestion): boolean => {
+  const wished = dish?.classic ? dish.words : foods.flatMap(({ name }) => wordsOf(name));
+  const said = wordsOf(dish?.classic ? title : `${title} ${description}`);
+  return wished.length > 0 && !wished.some((word) => said.includes(word));
+};
 
 /** Exactly five new dishes that keep the cook's rules. A reply with fewer is followed by one more. */
 export const suggestDishes = async (
@@ -95,7 +98,8 @@ export const suggestDishes = async (
       banned.push(...breaches.map(({ food }) => food.toLowerCase()));
       if (breaches.length > 0 && mayRestart) return true;
       if (breaches.length > 0 || taken.has(dishKey(claimed.title))) continue;
-      if (isAnotherDish(wish, claimed) && strays++ < MOST_STRAYS) continue;
+      if (wanted.ideas.length === 0 && missesWish(wish, claimed) && strays++ < MOST_STRAYS)
+        continue;
       taken.add(dishKey(claimed.title));
       const card = withFacts(claimed, wanted, provisions);
       cards.push(card);

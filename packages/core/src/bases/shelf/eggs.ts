@@ -82,7 +82,7 @@ export const EGGS: Base[] = [
     minutes: 25,
     serves: 4,
     ingredients:
-      "200 g plain flour; 2 tsp baking powder; 1 tbsp sugar; 2 eggs; 220 ml milk; 2 figs, finely chopped; 20 g butter",
+      "200 g plain flour; 2 tsp baking powder; 1 tbsp sugar; 2 eggs; 220 ml milk; 150 g figs, finely chopped; 20 g butter",
     tools: ["bowl", "frying pan"],
     steps: `
       Whisk the flour, baking powder, sugar, eggs and milk in a bowl until smooth. Stir in the figs.
@@ -91,18 +91,20 @@ export const EGGS: Base[] = [
   },
   {
     technique: "crepes",
-    title: "Crepes",
-    own: [],
+    title: "Grapefruit crepes",
+    own: ["grapefruit juice"],
     takes: [["citrus", "softFruit"]],
     offer: { as: "crepes", meals: ["breakfast", "pudding"] },
     minutes: 30,
     serves: 4,
-    ingredients: "125 g plain flour; 2 eggs; 300 ml milk; 20 g butter",
+    ingredients:
+      "125 g plain flour; 2 eggs; 300 ml milk; 20 g butter; 40 ml grapefruit juice; 2 tbsp sugar",
     tools: ["bowl", "frying pan"],
     steps: `
       Whisk the flour, eggs and milk in a bowl until smooth.
       Melt a little of the butter in a frying pan over medium heat.
-      Swirl in a thin layer of batter and cook for 1 minute on each side. Repeat with the rest.`,
+      Swirl in a thin layer of batter and cook for 1 minute on each side. Repeat with the rest.
+      Serve topped with the grapefruit juice and sugar.`,
   },
   {
     technique: "eggy bread",

@@ -39,7 +39,7 @@ export const FRIED: Base[] = [
     technique: "potato cakes",
     title: "Haddock fishcakes",
     own: ["haddock"],
-    takes: [["fish", "tinnedFish"], ["herb"]],
+    takes: [["fish"], ["herb"]],
     offer: { as: "fishcakes", meals: ["lunch", "dinner"], cuisines: ["european"] },
     minutes: 45,
     serves: 4,
@@ -173,5 +173,21 @@ export const FRIED: Base[] = [
       Boil the water and butter in a saucepan. Take off the heat and beat in the flour. Cool for 5 minutes, then beat in the egg.
       Heat the oil to 180°C in a deep pan, no more than a third full. Pipe in short lengths of dough through a star nozzle, and fry for 4 minutes, until golden.
       Drain, and roll in the sugar and cardamom.`,
+  },
+  {
+    technique: "potato cakes",
+    title: "Pilchard potato cakes",
+    own: ["pilchards"],
+    takes: [["tinnedFish"], ["herb"]],
+    offer: { as: "fishcakes", meals: ["lunch", "dinner"], cuisines: ["european"] },
+    minutes: 45,
+    serves: 4,
+    ingredients:
+      "500 g potatoes, peeled and cubed; 250 g tinned pilchards, drained; 1/2 tsp salt; 1 egg, beaten; 80 g breadcrumbs; 3 tbsp vegetable oil",
+    tools: ["saucepan", "frying pan"],
+    steps: `
+      Boil the potatoes in a saucepan of water for 15 minutes. Drain well and mash.
+      Stir in the pilchards and salt, cool, and shape into cakes. Dip in the egg, then the breadcrumbs.
+      Heat the oil in a frying pan over medium heat. Fry the cakes for 4 minutes on each side, until golden.`,
   },
 ];

@@ -98,7 +98,7 @@ export const GRAINS: Base[] = [
     offer: { as: "porridge", meals: ["breakfast"] },
     minutes: 10,
     serves: 2,
-    ingredients: "100 g oats; 500 ml milk; 1 tbsp sugar; 2 figs, chopped",
+    ingredients: "100 g oats; 500 ml milk; 1 tbsp sugar; 150 g figs, chopped",
     tools: ["saucepan"],
     steps: `
       Put the oats, milk and sugar in a saucepan.
@@ -113,7 +113,7 @@ export const GRAINS: Base[] = [
     offer: { as: "overnight oats", meals: ["breakfast"] },
     minutes: 490,
     serves: 2,
-    ingredients: "100 g oats; 200 ml milk; 100 g plain yoghurt; 2 figs, chopped",
+    ingredients: "100 g oats; 200 ml milk; 100 g plain yoghurt; 150 g figs, chopped",
     tools: ["bowl"],
     steps: `
       Stir the oats, milk and yoghurt together in a bowl.

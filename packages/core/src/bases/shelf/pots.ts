@@ -229,4 +229,40 @@ export const POTS: Base[] = [
       Heat the oil in a frying pan over medium heat. Cook the onion for 6 minutes. Stir in the garlic and marjoram for 1 minute.
       Add the beans, water and salt. Simmer for 10 minutes, until thick.`,
   },
+  {
+    technique: "slow cooker joint",
+    title: "Slow cooker goat shoulder",
+    own: ["goat", "allspice"],
+    takes: [["joint"], ["spice"]],
+    minutes: 500,
+    serves: 6,
+    isBatch: true,
+    ingredients:
+      "1.8 kg goat shoulder; 2 tsp ground allspice; 2 tsp salt; 2 onions, sliced; 150 ml water",
+    tools: ["slow cooker"],
+    steps: `
+      Rub the goat with the allspice and salt.
+      Put the onions and water in a slow cooker and set the goat on top.
+      Cover and cook on low for 9 hours, until it falls apart. Shred, and moisten with some of the juices.`,
+  },
+  {
+    technique: "pressure cooker",
+    title: "Pressure cooker turkey stew",
+    own: ["turkey", "swede", "marjoram"],
+    takes: [
+      ["poultry", "bonyPoultry", "sausage", "mince", "chop"],
+      ["root", "bean"],
+      ["herb", "spice"],
+    ],
+    offer: { as: "pressure cooker … stew", appliance: "pressure cooker", meals: ["dinner"] },
+    minutes: 45,
+    serves: 4,
+    ingredients:
+      "1 tbsp vegetable oil; 600 g turkey thigh, in large pieces; 1 onion, chopped; 400 g swede, in chunks; 1 tsp marjoram; 300 ml stock; 1/2 tsp salt; 400 g tinned tomatoes",
+    tools: ["pressure cooker"],
+    steps: `
+      Heat the oil in an open pressure cooker. Brown the turkey and onion for 8 minutes.
+      Stir in the swede, marjoram, stock and salt, scraping the bottom. Pour the tomatoes on top.
+      Seal and cook at high pressure for 12 minutes. Let the pressure fall before opening, and check that the turkey is cooked through.`,
+  },
 ];

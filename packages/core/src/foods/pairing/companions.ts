@@ -29,7 +29,7 @@ const BY_ROLE: [roles: Role[], companions: string][] = [
 const BY_FAMILY: Record<Family, string> = {
   protein: ITS_LIKE,
   vegetable: `${ITS_LIKE}, onion, garlic, salt`,
-  fruit: `${ITS_LIKE}, onion, garlic, milk, sugar`,
+  fruit: `${ITS_LIKE}, onion, garlic, sugar, milk`,
   cheese: `${ITS_LIKE}, breadcrumbs, egg, cream`,
   flavouring: `soy sauce, fish sauce, ${LIQUIDS}, salt, sugar, milk, garlic`,
   pulse: "",

@@ -22,6 +22,8 @@ stew: stew, casserole, hotpot, hot pot, daube, ?stewed, ?slow cooked, ?one pot
 braise, stew: braise, provencal$, ?braised
 slow cooker: !slow cooker + stew, !slow cooker + casserole, !slow cooker + chilli, !slow cooker + curry, ?slow cooker, ?crockpot
 simmered mince, stew: mince$, one pot$
+pressure cooker: !pressure cooker + stew, !instant pot + stew
+slow cooker joint: !slow cooker + brisket, !slow cooker + roast
 simmered beans: ?@bean$
 curry: curry, masala, bhuna, dhansak, dopiaza
 coconut curry: curry + coconut

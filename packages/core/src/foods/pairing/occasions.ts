@@ -90,7 +90,9 @@ export type Occasion = {
 export const readOccasion = (text: string, isAboutFood = false): Occasion => {
   const words = wordsOf(text.replace(TO_BAKE, "baking")).filter((word) => !/^\d/.test(word));
   known ??= wordsIn([FILLERS, QUICK, ...[MEALS, CUISINES, LEANINGS].flatMap(Object.values)].join());
-  const unknown = words.filter(
+  // What follows "for" is the occasion, and no dish.
+  const asked = words.includes("for") ? words.slice(0, words.lastIndexOf("for")) : words;
+  const unknown = asked.filter(
     (word) => !known?.has(word) && !descriptorNamed(word) && !readVerb(word) && !isSmallWord(word),
   ).length;
   const meal = keyFor(MEALS, words);

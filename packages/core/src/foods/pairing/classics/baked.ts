@@ -42,6 +42,8 @@ pulled pork: pork shoulder; 1 tbsp smoked paprika; 150 g barbecue sauce | Stir i
 carnita: pork shoulder; 2 tsp ground cumin; water > orange juice
 pot roast: brisket; allspice > 2 tsp thyme; 400 g carrots, in large chunks
 kleftiko: lamb shoulder; allspice > 2 tsp oregano; 3 tbsp lemon juice
+# slow cooker joint
+!slow cooker + pulled, !crockpot + pulled: pork shoulder; 1 tbsp smoked paprika; 150 g barbecue sauce | Stir in the barbecue sauce after shredding.
 # oven chips
 patata brava: potatoes, cubed; smoked paprika; 200 g spicy tomato sauce, warmed | Spoon the sauce over at the end.
 # loaded

@@ -40,7 +40,7 @@ jambalaya: chicken thighs; 150 g smoked sausage; 150 g green pepper; 1 tbsp caju
 kedgeree: smoked haddock; 120 g peas; 1 tbsp curry powder; 4 hard-boiled eggs, quartered < top; -salt
 biryani: basmati rice; 1 tbsp garam masala; 1/2 tsp turmeric; 1 tbsp grated ginger; 100 g plain yoghurt
 jollof: red pepper; 400 g tinned tomatoes; 1 chilli; 2 tsp curry powder; stock > 400 ml stock
-mujadara: fennel > 400 g tinned lentils, drained; 3 onions, sliced; 2 tsp ground cumin | Brown the onions for 20 minutes first.
+mujadara, mujaddara: fennel > 400 g tinned lentils, drained; 3 onions, sliced; 2 tsp ground cumin | Brown the onions for 20 minutes first.
 mexican @rice, spanish @rice, arroz rojo, tomato @rice: red pepper; 3 tbsp tomato paste; 1 tsp ground cumin
 arroz con pollo: chicken thighs; 150 g red pepper; 2 tsp paprika
 rice and pea: tinned kidney beans; 1 tsp thyme; 250 ml coconut milk; stock > 350 ml stock
