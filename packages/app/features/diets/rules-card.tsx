@@ -1,4 +1,5 @@
 import { ALLERGEN_NAMES, DIET_NAMES, ruleNamed } from "@recipe-writer/core/diets";
+import { capitalised } from "@recipe-writer/core/foods";
 import { Button, Card, showError, Text, ToggleChip } from "@recipe-writer/ui";
 import { Plus, X } from "@recipe-writer/ui/icons";
 import type { ReactElement } from "react";
@@ -16,8 +17,6 @@ const setRule = (name: string, isOn: boolean): void => {
     showError(error);
   }
 };
-
-const capitalised = (name: string): string => name.charAt(0).toUpperCase() + name.slice(1);
 
 const Choices = ({ label, names }: { label: string; names: readonly string[] }): ReactElement => {
   const saved = useSavedRuleNames();

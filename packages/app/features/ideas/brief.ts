@@ -2,7 +2,7 @@ import { MOST_AVOIDED, type SuggestRequest, type WriteRequest } from "@recipe-wr
 import type { Settings, Suggestion } from "@recipe-writer/core/schemas";
 
 /** What the cook asked for on New recipe. */
-export type Brief = {
+export type IdeasBrief = {
   query: string;
   useInventory: boolean;
   /** The ticked items, or with "Use my kitchen" off, all of them. */
@@ -21,12 +21,12 @@ type Avoided = {
 
 /** Settings are read for each call, so a rule saved since the cards came still holds. */
 const cookFields = (
-  { query, waivedRules }: Brief,
+  { query, waivedRules }: IdeasBrief,
   { rules, units, household }: Settings,
 ): Omit<SuggestRequest, "inventory"> => ({ query, rules, waivedRules, units, servings: household });
 
 export const suggestRequestOf = (
-  brief: Brief,
+  brief: IdeasBrief,
   settings: Settings,
   { failed, seen }: Avoided,
 ): SuggestRequest => {
@@ -40,7 +40,7 @@ export const suggestRequestOf = (
 };
 
 export const writeRequestOf = (
-  brief: Brief,
+  brief: IdeasBrief,
   settings: Settings,
   { title, description, uses }: Suggestion,
 ): WriteRequest => ({
@@ -53,7 +53,7 @@ export const writeRequestOf = (
 });
 
 /** Such as `for “soup”, from your kitchen`. */
-export const describeBrief = ({ query, useInventory, kitchen }: Brief): string =>
+export const describeBrief = ({ query, useInventory, kitchen }: IdeasBrief): string =>
   [query && `for “${query}”`, useInventory && kitchen.length > 0 && "from your kitchen"]
     .filter(Boolean)
     .join(", ");

@@ -3,7 +3,7 @@ import { type Atom, atom } from "jotai";
 import type { AiClient } from "../../ai/contract";
 import { settingsAtom } from "../../atoms/settings";
 import { appStore } from "../../atoms/store";
-import { type Brief, suggestRequestOf } from "./brief";
+import { type IdeasBrief, suggestRequestOf } from "./brief";
 import { type Ideas, type IdeasEvent, reduceIdeas } from "./reduce-ideas";
 
 const stateAtom = atom<Ideas | undefined>(undefined);
@@ -23,7 +23,7 @@ export const stopAsking = (): void => {
 };
 
 /** The same brief again brings new cards. `failed` names the dishes that didn't work. */
-export const askForIdeas = (client: AiClient, brief: Brief, failed: string[]): void => {
+export const askForIdeas = (client: AiClient, brief: IdeasBrief, failed: string[]): void => {
   asking.abort();
   asking = new AbortController();
   const { signal } = asking;

@@ -1,14 +1,14 @@
 import type { FailureInfo } from "@recipe-writer/core/protocol";
 import { SUGGESTION_COUNT, type Suggestion } from "@recipe-writer/core/schemas";
 import { match } from "ts-pattern";
-import type { Brief } from "./brief";
+import type { IdeasBrief } from "./brief";
 
 /** A card, with what it was an answer to, and its recipe once that is written. */
-export type Idea = { card: Suggestion; brief: Brief; recipeId?: string };
+export type Idea = { card: Suggestion; brief: IdeasBrief; recipeId?: string };
 
 export type Ideas = {
   /** What was asked last. */
-  brief: Brief;
+  brief: IdeasBrief;
   /** The cards that have come for it. */
   fresh: Idea[];
   /** The cards from before, kept until five new ones have come. */
@@ -22,7 +22,7 @@ export type Ideas = {
 };
 
 export type IdeasEvent =
-  | { type: "asked"; brief: Brief }
+  | { type: "asked"; brief: IdeasBrief }
   | { type: "cardArrived"; card: Suggestion }
   | { type: "answered"; cards: Suggestion[] }
   | { type: "failed"; failure: FailureInfo }

@@ -1,5 +1,5 @@
 export { chooseIdeas, type Idea } from "./ideas";
-export { outlineOf } from "./outline";
+export { listFor } from "./outline";
 export { type DishPlan, planDish } from "./plan-dish";
 export { isSameFood, itemsNamedIn, type Provision, readProvisions } from "./provisions";
 export { doesWorkOf, lacksFor, supplyOf } from "./supplies";

@@ -100,7 +100,7 @@ const lineOf = (
  * The dish's foods in the order of the example's lines, with their amounts. Left to itself, a small
  * model puts four tomatoes where 700 g of parsnips were, and makes 60 g of sugar a cup.
  */
-export const outlineOf = (plan: DishPlan, example: RecipeLines, units: UnitSystem): string[] => {
+export const listFor = (plan: DishPlan, example: RecipeLines, units: UnitSystem): string[] => {
   const { base, kitchen, parts } = plan;
   const servings = example.servings ?? base.serves;
   const left = plan.foods.filter((food) => ![...parts.values()].includes(food));

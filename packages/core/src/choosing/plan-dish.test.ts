@@ -2,13 +2,13 @@ import fc from "fast-check";
 import { BASES, exampleOf, lineFor } from "../bases";
 import { breachesOf, readRules } from "../diets";
 import { CLASSICS } from "../foods/pairing/classics";
-import { outlineOf, planDish } from ".";
+import { listFor, planDish } from ".";
 
 const planned = (title, { query = "", ...card } = {}) => {
   const rules = readRules(query);
   const plan = planDish({ title, inventory: [], ...card }, rules);
   const example = exampleOf(plan.base, { servings: plan.base.serves, units: "metric", rules });
-  return { ...plan, list: outlineOf(plan, example, "metric").join("\n"), steps: plan.base.steps };
+  return { ...plan, list: listFor(plan, example, "metric").join("\n"), steps: plan.base.steps };
 };
 
 test.each([

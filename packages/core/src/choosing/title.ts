@@ -1,4 +1,4 @@
-import { findFoods, isCarrier, isFlavouring } from "../foods";
+import { capitalised, findFoods, isCarrier, isFlavouring } from "../foods";
 import { nameForCount } from "../lines";
 import type { Provision } from "./provisions";
 
@@ -22,6 +22,5 @@ export const titleOf = (as: string, foods: readonly Provision[]): string => {
   const named = as.endsWith("…")
     ? names.join(" with ")
     : names.map((name) => nameForCount(name, 1)).join(" and ");
-  const title = (as.includes("…") ? as.replace("…", () => named) : `${named} ${as}`).trim();
-  return title.charAt(0).toUpperCase() + title.slice(1);
+  return capitalised((as.includes("…") ? as.replace("…", () => named) : `${named} ${as}`).trim());
 };

@@ -1,4 +1,11 @@
-import { type Avoidable, avoidableNamed, foldText, type Part, singular } from "../foods";
+import {
+  type Avoidable,
+  avoidableNamed,
+  capitalised,
+  foldText,
+  type Part,
+  singular,
+} from "../foods";
 
 /** Something that a cook does not eat. */
 export type Rule = {
@@ -23,7 +30,7 @@ export const ruleFor = ({ name, kind, covers }: Avoidable): Rule =>
         name,
         kind,
         covers,
-        label: name.charAt(0).toUpperCase() + name.slice(1),
+        label: capitalised(name),
         flag: `Not ${name}`,
         claim: name,
       }

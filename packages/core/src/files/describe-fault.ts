@@ -1,4 +1,5 @@
 import type { z } from "zod";
+import { capitalised } from "../foods";
 
 type Issue = z.core.$ZodIssue;
 
@@ -65,5 +66,5 @@ const troubleOf = (issue: Issue): string => {
 export const describeFault = ({ issues: [issue] }: z.ZodError): string => {
   if (!issue?.path.length) return "It is not a recipe";
   const place = placeOf(issue.path);
-  return `${place.charAt(0).toUpperCase()}${place.slice(1)} ${troubleOf(issue)}`;
+  return `${capitalised(place)} ${troubleOf(issue)}`;
 };

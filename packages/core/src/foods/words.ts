@@ -46,3 +46,5 @@ export const isPlural = (name: string): boolean => {
   const last = foldText(name).match(WORD)?.at(-1) ?? "";
   return singular(last) !== last;
 };
+
+export const capitalised = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1);

@@ -6,13 +6,12 @@ import {
   type Rule,
   withoutRules,
 } from "@recipe-writer/core/diets";
-import { findFoods, foodsNamedIn, guessKind } from "@recipe-writer/core/foods";
+import { capitalised, findFoods, foodsNamedIn, guessKind } from "@recipe-writer/core/foods";
 import { formatIngredient } from "@recipe-writer/core/lines";
 import { createLinker } from "@recipe-writer/core/links";
 import type { Ingredient, RecipeBody } from "@recipe-writer/core/schemas";
 import type { Demands } from "./demands";
 import {
-  capitalised,
   type FindUnwanted,
   headingWithout,
   lineWithout,

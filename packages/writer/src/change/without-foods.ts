@@ -1,6 +1,7 @@
 // Taking the name of a food out of a text, where that needs no model.
 import {
   bySentence,
+  capitalised,
   cooks,
   foodsNamedIn,
   isDishPart,
@@ -15,8 +16,6 @@ export type FindUnwanted = (text: string) => string[];
 
 const CUT = "\n";
 const AROUND_A_CUT = /\n(?:-\w+|,| and| &)? |(?:,| and| &| with| in| on)? \n(?=$|[,)]| )|\n/g;
-
-export const capitalised = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1);
 
 const cutFrom = (text: string, foods: string[]): string =>
   capitalised(

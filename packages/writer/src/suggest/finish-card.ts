@@ -9,29 +9,12 @@ import {
   planDish,
   supplyOf,
 } from "@recipe-writer/core/choosing";
-import {
-  type Breach,
-  breachesOf,
-  claimsOf,
-  type Rule,
-  withoutRules,
-} from "@recipe-writer/core/diets";
-import { findFoods, isRaw, wordsOf } from "@recipe-writer/core/foods";
+import { breachesOf, type Rule, withoutRules } from "@recipe-writer/core/diets";
+import { capitalised, findFoods, isRaw, wordsOf } from "@recipe-writer/core/foods";
 import type { Suggestion } from "@recipe-writer/core/schemas";
 import type { CardsWanted } from "./prompt";
 
 const MOST_NEEDS = 4;
-
-const capitalised = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1);
-
-/** What on a card breaks the cook's rules, or its own claims. */
-export const breachesOnCard = (
-  rules: readonly Rule[],
-  { title, description }: Suggestion,
-): Breach[] => {
-  const kept = [...rules, ...claimsOf(`${title}. ${description}`)];
-  return [...breachesOf(kept, title), ...breachesOf(kept, description, [title])];
-};
 
 /** A dish that is only usually made with what is ruled out says so: "Nut-free pad thai". */
 export const withClaims = (rules: readonly Rule[], card: Suggestion): Suggestion => {

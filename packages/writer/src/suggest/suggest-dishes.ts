@@ -10,11 +10,12 @@ import { rulesInForce } from "@recipe-writer/core/diets";
 import { wordsOf } from "@recipe-writer/core/foods";
 import { Failure, type SuggestRequest } from "@recipe-writer/core/protocol";
 import { SUGGESTION_COUNT, type Suggestion } from "@recipe-writer/core/schemas";
+import { breachesOnCard } from "../card-breaches";
 import { type ChatModel, Overrun } from "../chat/model";
 import { readLines } from "../chat/read-lines";
 import { refuseHouseholdProduct } from "../not-food";
 import { questionFor } from "../write/prompt";
-import { breachesOnCard, withClaims, withFacts, withoutInventions } from "./finish-card";
+import { withClaims, withFacts, withoutInventions } from "./finish-card";
 import { type CardsWanted, suggestPrompt } from "./prompt";
 import { readCards } from "./read-cards";
 

@@ -2,7 +2,7 @@ import { exampleOf } from "@recipe-writer/core/bases";
 import {
   type DishPlan,
   isSameFood,
-  outlineOf,
+  listFor,
   planDish,
   readWish,
 } from "@recipe-writer/core/choosing";
@@ -59,7 +59,7 @@ export const briefOf = (request: WriteRequest): Brief => {
     rules,
     servings,
     example,
-    outline: plan.isNear ? outlineOf(plan, example, units) : [],
+    outline: plan.isNear ? listFor(plan, example, units) : [],
     isServingsFixed: wanted !== undefined,
     units,
   };

@@ -1,10 +1,11 @@
 import { settle } from "@recipe-writer/core/checks";
 import { isSameFood } from "@recipe-writer/core/choosing";
-import { breachesInBody, breachesOf } from "@recipe-writer/core/diets";
+import { breachesInBody } from "@recipe-writer/core/diets";
 import type { WriteEvent, WriteRequest } from "@recipe-writer/core/protocol";
 import { scaleBody } from "@recipe-writer/core/scaling";
 import type { RecipeBody } from "@recipe-writer/core/schemas";
 import { relink } from "@recipe-writer/core/sorting";
+import { breachesOnCard } from "../card-breaches";
 import { type ChatModel, Overrun } from "../chat/model";
 import { refuseHouseholdProduct } from "../not-food";
 import { type Brief, briefOf } from "./brief";
@@ -118,10 +119,7 @@ export async function* writeRecipe(
 ): AsyncGenerator<WriteEvent> {
   refuseHouseholdProduct(request.title);
   const brief = briefOf(request);
-  const { title, description, rules } = brief;
-  const breach = [...breachesOf(rules, title), ...breachesOf(rules, description, [title])].find(
-    ({ isDish }) => !isDish,
-  );
+  const breach = breachesOnCard(brief.rules, brief).find(({ isDish }) => !isDish);
   if (breach) throw ruledOut(breach);
 
   const write = { model, brief, signal, show: createDisplay(), isWorthAsking: createPatience() };

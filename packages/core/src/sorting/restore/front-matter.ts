@@ -1,3 +1,4 @@
+import { capitalised } from "../../foods";
 import { readHeading } from "../headings";
 import type { Line } from "../line";
 import { readLine } from "../read-line";
@@ -19,9 +20,7 @@ const labelFor = (field: string): string | undefined => {
   const key = field.replace(/(?<=\p{Ll})(?=\p{Lu})|[_-]/gu, " ").toLowerCase();
   const label = LABELS.find(([pattern]) => pattern.test(key))?.[1];
   if (label || readHeading(key)) return label ?? key;
-  return /\btime$|^(?:prep|cook)$/.test(key)
-    ? key.replace(/^./, (letter) => letter.toUpperCase())
-    : undefined;
+  return /\btime$|^(?:prep|cook)$/.test(key) ? capitalised(key) : undefined;
 };
 
 /** The block between two rules at the top of a Markdown file: `title: "Leek soup"`. */
