@@ -1,5 +1,6 @@
 import { findFoods, isProtein, listedFood, namedDish, type Role, rolesOf, wordsOf } from "../foods";
 import type { Base } from "./base";
+import { lineFor } from "./fit";
 import { BASES } from "./shelf";
 import { GENERAL } from "./shelf/general";
 
@@ -29,6 +30,8 @@ const likeness = ({ takes: [main = [], ...others] }: Base, roles: Role[]): numbe
   if (shared.some(isProtein)) return 8 - roles.findIndex((role) => shared.includes(role)) / 100;
   const isForMeat = main.length > 0 && main.every(isProtein);
   const fit = others.filter((slot) => slot.some((role) => roles.includes(role))).length;
+  // An egg salad without the eggs is no guide to anything.
+  if (main[0] === "egg" && shared.length === 0) return fit - 3;
   return (shared.length > 0 ? 3 : 0) + fit - (isForMeat !== hasMeat && roles.length > 0 ? 2 : 0);
 };
 
@@ -37,14 +40,19 @@ export const baseFor = (
   { title, description = "", foods = [] }: Dish,
   suits: (base: Base) => boolean = () => true,
 ): Base | undefined => {
-  const { techniques = [] } = namedDish(title) ?? namedDish(description) ?? {};
+  const { techniques = [], classic } = namedDish(title) ?? namedDish(description) ?? {};
   const roles = rolesIn([...foods, title, description].join(", "));
+  const swaps = classic?.changes.flatMap((change) => change.split(" > ").slice(0, -1)) ?? [];
+  const takesSwaps = (base: Base): boolean => swaps.every((food) => lineFor(base, food));
   return techniques
     .flatMap((technique) => BASES.filter((base) => base.technique === technique))
     .map((base) => ({
       base,
       score:
-        likeness(base, roles) + (suits(base) ? 100 : 0) - techniques.indexOf(base.technique) / 2,
+        likeness(base, roles) +
+        (takesSwaps(base) ? 4 : 0) +
+        (suits(base) ? 100 : 0) -
+        techniques.indexOf(base.technique) / 2,
     }))
     .sort((a, b) => b.score - a.score)[0]?.base;
 };

@@ -42,7 +42,7 @@ test.each([
   ["Chicken soup with dumplings", "Turkey and turnip soup"],
   ["Curry noodles", "Mangetout noodles"],
   ["Prawn curry", "Coconut hake curry"],
-  ["Roast potatoes", "Roast swede with marjoram"],
+  ["Roast parsnips", "Roast swede with marjoram"],
   ["Penne with sausage", "Pasta with lamb ragu"],
   ["Air fryer pork chops", "Air fryer turkey with marjoram"],
   ["Banana bread", "Parsnip loaf cake"],

@@ -37,6 +37,17 @@ const listsIn = (text: string, base: Base): Named[][] => {
 const means = ({ name }: Named, line: string): boolean =>
   name !== "sauce" && wordsOf(name).every((word) => wordsOf(nameOn(line)).includes(word));
 
+const TIMED = /\b\d+ (?:minute|hour)/;
+
+/** Whether the step that first takes a line goes on to cook it. */
+export const isHeated = (base: Base, line: string): boolean =>
+  stepsOf(base).flatMap((step) =>
+    listsIn(step, base)
+      .flat()
+      .filter((food) => means(food, line))
+      .map(({ end }) => TIMED.test(step.slice(end))),
+  )[0] ?? false;
+
 const inProse = (names: string[]): string =>
   [names.slice(0, -1).join(", "), ...names.slice(-1)].filter(Boolean).join(" and ");
 

@@ -1,7 +1,7 @@
 export type { Base, Needs } from "./base";
 export { baseFor, GENERAL } from "./base-for";
 export { exampleOf } from "./example";
-export { type Extras, lineFor, swapped, without, withPlacesFor } from "./fit";
+export { type Extras, isHeated, lineFor, swapped, without, withPlacesFor } from "./fit";
 export {
   groundworkOf,
   keepsRules,
@@ -11,4 +11,4 @@ export {
   withStandIns,
 } from "./groundwork";
 export { BASES } from "./shelf";
-export { SIDES, type Side, withSides } from "./sides";
+export { condimentSide, type Serving, SIDES, type Side, withSides } from "./sides";

@@ -1,21 +1,33 @@
-import type { Role, Technique } from "../foods";
+import { type Condiment, capitalised, PORTION_SERVES, type Role, type Technique } from "../foods";
+import { formatIngredient, readIngredientLine } from "../lines";
+import { scaleIngredient } from "../scaling";
 import type { Base } from "./base";
 
 /** Something plain to serve beside a dish. FOOD stands for what it is made of. */
 export type Side = {
   /** What a title calls it. Without these, its food is enough. */
   techniques?: Technique[];
-  roles: [Role, ...Role[]];
+  roles: Role[];
   ingredients: string;
-  tool: string;
+  /** Without one, it is served as it comes. */
+  tool?: string;
   step: string;
 };
+
+export type Serving = [side: Side, food: string];
 
 const boiled = (role: Role, ingredients: string, minutes: number): Side => ({
   roles: [role],
   ingredients,
   tool: "saucepan",
   step: `boil the FOOD in a saucepan of water for ${minutes} minutes, until tender, then drain`,
+});
+
+const fried = (roles: Role[], grams: number, minutes: number): Side => ({
+  roles,
+  ingredients: `${grams} g FOOD; 2 tsp sunflower oil`,
+  tool: "frying pan",
+  step: `fry the FOOD in the sunflower oil in a frying pan over medium heat for ${minutes} minutes, turning, until cooked through`,
 });
 
 export const SIDES: readonly Side[] = [
@@ -53,7 +65,7 @@ export const SIDES: readonly Side[] = [
   {
     techniques: ["hot toast"],
     roles: ["bread"],
-    ingredients: "2 slices FOOD",
+    ingredients: "4 slices FOOD",
     tool: "toaster",
     step: "toast the FOOD for 3 minutes",
   },
@@ -64,17 +76,68 @@ export const SIDES: readonly Side[] = [
     tool: "saucepan",
     step: "cook the FOOD with a splash of water in a covered saucepan for 5 minutes, until tender",
   },
+  fried(["cured"], 150, 6),
+  fried(["poultry", "chop", "sausage"], 450, 16),
+  fried(["steak", "mince", "fish", "tofu"], 350, 8),
+  fried(["prawn"], 300, 4),
+  {
+    techniques: ["poached eggs"],
+    roles: ["egg"],
+    ingredients: "4 eggs",
+    tool: "saucepan",
+    step: "crack the eggs into a saucepan of barely simmering water and poach for 4 minutes",
+  },
+  {
+    techniques: ["fried eggs"],
+    roles: ["egg"],
+    ingredients: "4 eggs; 2 tsp sunflower oil",
+    tool: "frying pan",
+    step: "fry the eggs in the sunflower oil in a frying pan for 3 minutes, until the whites are set",
+  },
+  {
+    roles: ["egg"],
+    ingredients: "4 eggs",
+    tool: "saucepan",
+    step: "boil the eggs in a saucepan of water for 8 minutes, then peel and halve them",
+  },
 ];
 
-export const withSides = (base: Base, sides: readonly (readonly [Side, food: string])[]): Base => {
-  if (sides.length === 0) return base;
-  const filled = (part: "ingredients" | "step"): string[] =>
-    sides.map(([side, food]) => side[part].replace("FOOD", () => food));
-  const steps = filled("step").map((step) => `Meanwhile, ${step}.`);
+export const condimentSide = ({ amount, served }: Condiment): Side => ({
+  roles: [],
+  ...{
+    plain: { ingredients: `${amount} FOOD`, step: "Serve with the FOOD" },
+    stirred: { ingredients: `${amount} FOOD`, tool: "bowl", step: "stir the FOOD in a clean bowl" },
+    thinned: {
+      ingredients: `${amount} FOOD`,
+      tool: "bowl",
+      step: "whisk the FOOD in a clean bowl with enough water to make a smooth sauce",
+    },
+  }[served],
+});
+
+const TOGETHER = " Serve everything together.";
+/** A quicker dish would go cold waiting for its side, which is therefore made first. */
+const QUICK_MINUTES = 30;
+
+const withStep = (steps: string, [side, food]: Serving, { minutes }: Base): string => {
+  const step = `${side.step.replace("FOOD", () => food)}.`;
+  if (!side.tool) return `${steps.replace(TOGETHER, "")} ${step}`;
+  const main = steps.replace(TOGETHER, "").trim();
+  const both = minutes < QUICK_MINUTES ? [capitalised(step), main] : [main, `Meanwhile, ${step}`];
+  return both.join("\n") + TOGETHER;
+};
+
+export const withSides = (base: Base, servings: readonly Serving[]): Base => {
+  if (servings.length === 0) return base;
+  const serves = base.isBatch ? PORTION_SERVES : base.serves;
+  const lines = servings
+    .flatMap(([{ ingredients }, food]) => ingredients.replace("FOOD", () => food).split("; "))
+    .flatMap((text) => readIngredientLine(text))
+    .map((line) => formatIngredient(scaleIngredient({ id: "", ...line }, PORTION_SERVES, serves)));
   return {
     ...base,
-    ingredients: [base.ingredients, ...filled("ingredients")].join("; "),
-    tools: [...new Set([...base.tools, ...sides.map(([{ tool }]) => tool)])],
-    steps: `${[base.steps, ...steps].join("\n")} Serve everything together.`,
+    ingredients: [base.ingredients, ...lines].join("; "),
+    tools: [...new Set([...base.tools, ...servings.flatMap(([{ tool }]) => tool ?? [])])],
+    steps: servings.reduce((steps, serving) => withStep(steps, serving, base), base.steps),
   };
 };

@@ -1,17 +1,15 @@
 import {
   type Base,
   groundworkOf,
+  isHeated,
   lineFor,
   namesOwnFood,
-  SIDES,
-  type Side,
   swapped,
   without,
   withSides,
 } from "../bases";
 import { breachesOf, type Rule } from "../diets";
 import {
-  asideOf,
   cutFor,
   familyOf,
   flavourInBatter,
@@ -19,10 +17,12 @@ import {
   isProtein,
   MIXED_VEGETABLES,
   namedDish,
+  needsHeat,
   type Role,
   USUAL_FOOD,
 } from "../foods";
 import { readIngredientLine } from "../lines";
+import { condimentsFor, sidesFor } from "./accompaniments";
 import { type DishFood, isInAside, isVague } from "./dish-foods";
 import { provisionNamed } from "./provisions";
 import { doesWorkOf, isMadeInto, takesPlaceOf } from "./supplies";
@@ -86,13 +86,18 @@ export const isOnLineOf = (food: DishFood, name: string): boolean =>
 /** The surest matches are made first. */
 const partsOf = (base: Base, foods: DishFood[]): Map<string, DishFood> => {
   const isFree = (food: DishFood): boolean =>
-    !groundworkOf(base).some((name) => isOnLineOf(food, name));
+    !(food.beside && !food.line) && !groundworkOf(base).some((name) => isOnLineOf(food, name));
   const sharesSlot = ({ roles }: DishFood, own: string): boolean =>
     !roles.some(isCarrier) &&
     (familyOf(roles) === "flavouring") === (familyOf(rolesOfOwn(base, own)) === "flavouring") &&
     base.takes.some((slot) =>
       [roles, rolesOfOwn(base, own)].every((some) => some.some((role) => slot.includes(role))),
     );
+  const getsCooked = ({ roles, replaces }: DishFood, own: string): boolean =>
+    !!replaces ||
+    !needsHeat(roles) ||
+    needsHeat(rolesOfOwn(base, own)) ||
+    isHeated(base, lineFor(base, own) ?? "");
   const tests: ((food: DishFood, own: string) => boolean)[] = [
     ({ replaces }, own) => !!replaces && lineFor(base, replaces) === lineFor(base, own),
     (food, own) => takesPlaceOf(food, own),
@@ -109,41 +114,13 @@ const partsOf = (base: Base, foods: DishFood[]): Map<string, DishFood> => {
   const parts = new Map<string, DishFood>();
   for (const fits of tests) {
     for (const own of base.own.filter((one) => !parts.has(one))) {
-      const food = foods.find((one) => ![...parts.values()].includes(one) && fits(one, own));
+      const food = foods.find(
+        (one) => ![...parts.values()].includes(one) && fits(one, own) && getsCooked(one, own),
+      );
       if (food) parts.set(own, food);
     }
   }
   return parts;
-};
-
-/** "With mash" is a side, and so is rice, or a vegetable after "with", that the base has no place for. */
-const sidesFor = (base: Base, foods: DishFood[], title: string): [Side, string][] => {
-  const fits = (side: Side, { roles }: DishFood): boolean =>
-    roles.some((role) => side.roles.includes(role));
-  const technique = namedDish(asideOf(title))?.techniques[0] ?? "";
-  const dish = SIDES.find(({ techniques }) => techniques?.includes(technique));
-  const named = dish && foods.find((food) => fits(dish, food) && isInAside(food, title));
-  const plain = foods.flatMap((food): [Side, string][] => {
-    const side = SIDES.find((one) => !one.techniques && fits(one, food));
-    const hasPlace = base.takes
-      .flat()
-      .some((role) =>
-        familyOf([role]) === "vegetable"
-          ? familyOf(food.roles) === "vegetable" && role !== "tomato"
-          : food.roles.includes(role),
-      );
-    const isBeside =
-      food.roles.some(isCarrier) || (isInAside(food, title) && base.takes[0]?.some(isProtein));
-    return side && food !== named && !food.line && !hasPlace && isBeside ? [[side, food.name]] : [];
-  });
-  const made: [Side, string][] = dish
-    ? [[dish, named?.name ?? USUAL_FOOD[dish.roles[0]] ?? ""]]
-    : [];
-  return [...made, ...plain]
-    .filter(
-      ([, name]) => !groundworkOf(base).some((one) => takesPlaceOf(provisionNamed(name), one)),
-    )
-    .map(([side, name]) => [side, name.toLowerCase()]);
 };
 
 /** Whether a dish needs something in the place of this own food, though its name gives nothing. */
@@ -173,7 +150,8 @@ const withPartSettled = (
   if (pruned && !isWanted(casting, own, title)) return { ...casting, base: pruned };
   const usual = base.takes
     .flat()
-    .flatMap((role) => (roles.includes(role) && USUAL_FOOD[role]) || [])
+    .filter((role) => roles.includes(role) || (isProtein(role) && roles.some(isProtein)))
+    .flatMap((role) => USUAL_FOOD[role] ?? [])
     .find((name) => breachesOf(rules, name).length === 0);
   if (!usual || (roles.some(isProtein) && foods.some((food) => food.roles.some(isProtein))))
     return { ...casting, base: pruned ?? base };
@@ -188,9 +166,16 @@ export const cast = (
   title: string,
   rules: readonly Rule[],
 ): Casting => {
-  const foods = withVegetablesNamed(near, named).map((food) => withCut(near, food));
+  const condiments = condimentsFor(near, title, rules);
+  const [, sauce] = condiments.find(([{ tool }]) => tool) ?? [];
+  // The mint of "with mint yoghurt" goes into the yoghurt.
+  const isInSauce = (food: DishFood): boolean =>
+    !!sauce && !food.line && familyOf(food.roles) === "flavouring" && isInAside(food, title);
+  const foods = withVegetablesNamed(near, named).map((food) =>
+    isInSauce(food) ? { ...food, beside: sauce } : withCut(near, food),
+  );
   const fitted = withGroundworkFor(near, foods, title);
-  const base = withSides(fitted, sidesFor(fitted, foods, title));
+  const base = withSides(fitted, [...sidesFor(fitted, foods, title), ...condiments]);
   const parts = partsOf(base, foods);
   return base.own
     .filter((own) => !parts.has(own))

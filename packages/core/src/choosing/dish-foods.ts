@@ -51,7 +51,7 @@ const foodsInTitle = (title: string): Provision[] => {
   const { classic, words = [] } = namedDish(title) ?? {};
   const isInName = ({ name, roles }: Provision): boolean =>
     !!classic &&
-    !["protein", "carrier"].includes(familyOf(roles)) &&
+    (roles.includes("wrap") || !["protein", "carrier"].includes(familyOf(roles))) &&
     wordsOf(name).every((word) => words.includes(word));
   return (
     foodsOfDish(withoutRules(title))
@@ -111,7 +111,7 @@ const givesWay = (usual: DishFood, named: Provision[], { techniques }: NamedDish
   if (family !== "protein")
     return family === "fruit" && named.some(({ roles }) => familyOf(roles) === "fruit");
   const isAnotherMain = ({ roles }: Provision): boolean =>
-    ["protein", "pulse", "vegetable"].includes(familyOf(roles));
+    ["protein", "pulse", "vegetable", "cheese"].includes(familyOf(roles));
   const isOutOfPlace =
     usual.roles.includes("tofu") &&
     !BASES.some(

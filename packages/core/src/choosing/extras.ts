@@ -2,11 +2,15 @@ import {
   type Base,
   type Extras,
   groundworkOf,
+  isHeated,
   lineFor,
   namesOwnFood,
+  type Serving,
   withPlacesFor,
+  withSides,
 } from "../bases";
-import { companionsOf, familyOf, ITS_LIKE, isTopping } from "../foods";
+import { type Classic, companionsOf, familyOf, ITS_LIKE, needsHeat } from "../foods";
+import { cookedApart } from "./accompaniments";
 import { type Casting, isOnLineOf } from "./cast";
 import type { DishFood } from "./dish-foods";
 import { provisionNamed } from "./provisions";
@@ -22,21 +26,33 @@ const lineBeside = ({ base, parts }: Casting, food: DishFood): string | undefine
   return companionsOf(food.food)
     .map((name) => (name === ITS_LIKE ? like : name))
     .map((name) => name && lineFor(base, name))
-    .find(Boolean);
+    .find((line) => line && (!needsHeat(food.roles) || isHeated(base, line)));
 };
 
-/** A small model forgets a food that the example has no place for. Those that `tip` names are left to it. */
-export const withExtrasPlaced = (casting: Casting, tip = ""): Base => {
+/**
+ * A small model forgets a food that the example has no place for. Each goes in beside a companion,
+ * or else is cooked apart, or else goes on top. A classic's own words come first.
+ */
+export const withExtrasPlaced = (
+  casting: Casting,
+  title: string,
+  { tip = "", ending = "" }: Omit<Classic, "changes">,
+): Base => {
   const { base, foods, parts } = casting;
   const extras: Extras = new Map();
+  const apart: Serving[] = [];
   for (const food of foods) {
     const hasPlace =
       [...parts.values()].includes(food) ||
       groundworkOf(base).some((name) => isOnLineOf(food, name)) ||
-      namesOwnFood({ own: food.name.split(" ").slice(-1) }, tip);
+      namesOwnFood({ own: food.name.split(" ").slice(-1) }, `${tip} ${ending}`);
+    if (hasPlace) continue;
     const line = lineBeside(casting, food);
-    if (!hasPlace && (line || food.beside || isTopping(food.roles)))
+    const servings = line || food.beside ? [] : cookedApart(food, title);
+    apart.push(...servings);
+    if (servings.length === 0)
       extras.set(line, [...(extras.get(line) ?? []), food.name.toLowerCase()]);
   }
-  return withPlacesFor(base, extras);
+  const ended = { ...base, steps: `${base.steps} ${ending}`.trimEnd() };
+  return withSides(withPlacesFor(ended, extras), apart);
 };

@@ -1,5 +1,12 @@
 import { linesOf, namesOwnFood } from "../bases";
-import { familyOf, PORTION_SERVES, portionOf, preparationOf, type Role } from "../foods";
+import {
+  familyOf,
+  isWeighedInPlural,
+  PORTION_SERVES,
+  portionOf,
+  preparationOf,
+  type Role,
+} from "../foods";
 import { formatIngredient, nameForCount, readIngredientLine, splitNote } from "../lines";
 import type { IngredientFields, UnitSystem } from "../schemas";
 import type { RecipeLines } from "../sorting";
@@ -7,7 +14,7 @@ import { findUnit, roundQuantity } from "../units";
 import { isOnLineOf, rolesOfOwn } from "./cast";
 import type { DishFood } from "./dish-foods";
 import type { DishPlan } from "./plan-dish";
-import { provisionNamed } from "./provisions";
+import { isSameFood, provisionNamed } from "./provisions";
 import { nameAtHome } from "./supplies";
 
 /** A line of the example that a food of the dish replaces. */
@@ -50,7 +57,11 @@ const amountOf = (
   replaced?: Replaced,
 ): IngredientFields | undefined => {
   if (food.line?.quantity) return scaled(food.line, servings / base.serves);
-  if (replaced && (food.replaces || inherits(food, replaced))) return replaced;
+  if (
+    replaced &&
+    (food.replaces || isSameFood(food.name, replaced.name) || inherits(food, replaced))
+  )
+    return replaced;
   const portion = food.food && portionOf(food.food);
   const [line] = portion ? readIngredientLine(`${portion} ${food.name}`) : [];
   return line && scaled(line, Math.min(servings / PORTION_SERVES, base.isBatch ? 1 : Infinity));
@@ -85,6 +96,7 @@ const lineOf = (
   const named = { ...food, ...provisionNamed(nameIn(food, replaced)), roles: food.roles };
   const { quantity, unit } = amountOf(named, plan, servings, replaced) ?? {};
   const { name } = named;
+  const isMany = !!unit && !food.line && !!named.food && isWeighedInPlural(named.food);
   const note = unit === "ml" ? undefined : noteOf(named, replaced);
   return {
     scalable: true,
@@ -92,7 +104,7 @@ const lineOf = (
     ...food.line,
     quantity,
     unit,
-    name: countedName(name, { quantity, unit }),
+    name: isMany ? nameForCount(name, 2) : countedName(name, { quantity, unit }),
   };
 };
 

@@ -22,6 +22,8 @@ test.each([
   ["a word of a name is no style", "French toast", /eggs/, /thyme/],
   ["a sponge takes cocoa", "Chocolate cake", /45 g cocoa/, /chocolate/],
   ["a fruit gives its juice", "Lemon curd", /150 ml lemon juice/, /zested/],
+  ["a weighed food is plural", "Pea soup", /700 g peas/, /parsnip/],
+  ["cheese makes a bake savoury", "Kale and feta muffins", /feta/, /sugar/],
   ["a food keeps its own cut", "Sweetcorn fritters", /300 g sweetcorn$/m, /grated/],
 ])("%s: %s", (_, title, listed, unlisted) => {
   expect(planned(title).list).toMatch(listed);
@@ -33,6 +35,9 @@ test.each([
   ["take a classic's swap", "Coq au vin", "Add the red wine and salt."],
   ["have a place for each other food", "Beef chilli", "stock, salt and tinned kidney beans."],
   ["end in a topping", "Cashew chicken", "Scatter with the cashews."],
+  ["cook raw meat apart from a cold dish", "Chicken Caesar salad", "Fry the chicken breast"],
+  ["stir a sauce apart", "Lamb burgers with dill yoghurt", "the yoghurt and dill in a clean bowl"],
+  ["leave a condiment for the table", "Waffles with maple syrup", "Serve with the maple syrup."],
   ["cook a side", "Sausages and mash", "mash with the milk. Serve everything together."],
 ])("the example's steps %s: %s", (_, title, words) => {
   expect(planned(title).steps).toContain(words);
@@ -46,7 +51,7 @@ test("a description adds no second meat", () => {
 
 test.each([
   ["Eccles cake", false],
-  ["Lemon meringue pie", false],
+  ["Mississippi mud pie", false],
   ["Grandma's easy apple crumble", true],
 ])("a base is fitted only to a title that is understood: %s", (title, isNear) => {
   expect(planned(title).isNear).toBe(isNear);

@@ -1,4 +1,4 @@
-import { baseFor, GENERAL, keepsRules } from "../bases";
+import { baseFor, GENERAL, keepsRules, withStandIns } from "../bases";
 import { breachesOf, type Rule } from "../diets";
 import { namedDish } from "../foods";
 import { type Casting, cast } from "./cast";
@@ -36,12 +36,14 @@ export const planDish = (card: Card, rules: readonly Rule[]): DishPlan => {
     { title: [...tools, title].join(" "), description, foods: foods.map(({ name }) => name) },
     (base) => keepsRules(base, rules),
   );
-  const advice = namedDish(title)?.classic?.tip;
-  const tip = advice && breachesOf(rules, advice).length === 0 ? advice : undefined;
+  const { classic } = namedDish(title) ?? {};
+  const [tip, ending] = [classic?.tip, classic?.ending]
+    .map((words) => words && withStandIns(words, rules))
+    .map((words) => (words && breachesOf(rules, words).length === 0 ? words : undefined));
   const casting = near && isUnderstood(title) && cast(near, foods, title, rules);
   return {
     ...(casting
-      ? { ...casting, base: withExtrasPlaced(casting, tip) }
+      ? { ...casting, base: withExtrasPlaced(casting, title, { tip, ending }) }
       : { base: near ?? GENERAL, foods, parts: new Map() }),
     isNear: !!casting,
     uses: uses.map(({ name }) => name),

@@ -112,4 +112,82 @@ export const BISCUITS: Base[] = [
       Blend the prunes, oats, pumpkin seeds and maple syrup in a food processor until the mixture clumps.
       Roll into small balls and chill for 30 minutes.`,
   },
+  {
+    technique: "caramel bars",
+    title: "Caramel bars with white chocolate",
+    own: ["white chocolate"],
+    takes: [["cocoa"]],
+    minutes: 180,
+    needs: { oven: true },
+    serves: 16,
+    isBatch: true,
+    ingredients:
+      "225 g plain flour; 75 g sugar; 150 g butter, softened; 397 g dulce de leche; 200 g white chocolate, melted",
+    tools: ["bowl", "square tin"],
+    steps: `
+      Heat the oven to 170°C. Rub the flour, sugar and butter together in a bowl. Press into a lined square tin and bake for 25 minutes. Cool.
+      Spread with the dulce de leche and chill for 1 hour.
+      Spread the chocolate on top. Chill for 1 hour, then cut into squares.`,
+  },
+  {
+    technique: "twice baked",
+    title: "Pumpkin seed biscotti",
+    own: ["pumpkin seeds"],
+    takes: [["bakingNut", "nut", "driedFruit"], ["citrus"]],
+    minutes: 70,
+    needs: { raising: true, oven: true },
+    serves: 12,
+    isBatch: true,
+    ingredients:
+      "250 g plain flour; 150 g sugar; 1 tsp baking powder; 2 eggs, beaten; 120 g pumpkin seeds",
+    tools: ["bowl", "baking tray"],
+    steps: `
+      Heat the oven to 170°C. Mix the flour, sugar, baking powder, eggs and pumpkin seeds in a bowl to a stiff dough.
+      Shape into two flat logs on a lined baking tray. Bake for 25 minutes, then cool for 10 minutes.
+      Cut into 1 cm slices and bake for 15 minutes, turning once, until dry.`,
+  },
+  {
+    technique: "egg white biscuits",
+    title: "Chewy hazelnut biscuits",
+    own: ["ground hazelnuts"],
+    takes: [["bakingNut", "nut"]],
+    minutes: 30,
+    needs: { oven: true },
+    serves: 8,
+    isBatch: true,
+    ingredients: "2 egg whites; 120 g caster sugar; 170 g ground hazelnuts",
+    tools: ["bowl", "baking tray"],
+    steps: `
+      Heat the oven to 170°C. Whisk the egg whites and sugar in a bowl until frothy. Stir in the ground hazelnuts.
+      Heap spoonfuls on a lined baking tray. Bake for 15 minutes, until golden. Cool on the tray.`,
+  },
+  {
+    technique: "cereal bars",
+    title: "Bran flake squares",
+    own: ["bran flakes"],
+    takes: [["driedFruit"]],
+    minutes: 75,
+    serves: 12,
+    isBatch: true,
+    ingredients: "50 g butter; 250 g marshmallows; 160 g bran flakes",
+    tools: ["saucepan", "square tin"],
+    steps: `
+      Melt the butter and marshmallows in a saucepan over low heat for 5 minutes. Take off the heat and stir in the bran flakes.
+      Press into a lined square tin. Chill for 1 hour, then cut into squares.`,
+  },
+  {
+    technique: "truffles",
+    title: "White chocolate truffles",
+    own: ["white chocolate"],
+    takes: [["cocoa"], ["citrus", "sweetSpice"]],
+    minutes: 270,
+    serves: 10,
+    isBatch: true,
+    ingredients: "180 ml double cream; 250 g white chocolate, chopped; 3 tbsp icing sugar",
+    tools: ["saucepan"],
+    steps: `
+      Heat the cream in a saucepan until steaming. Take off the heat and stir in the chocolate until smooth.
+      Chill for 4 hours, until firm.
+      Roll teaspoonfuls into balls and coat them in the icing sugar. Keep in the fridge.`,
+  },
 ];

@@ -181,4 +181,100 @@ export const BREADS: Base[] = [
       Shape into balls, put on a lined baking tray and leave to rise for 45 minutes.
       Heat the oven to 200°C. Bake for 18 minutes, until golden.`,
   },
+  {
+    technique: "boiled dough",
+    title: "Caraway rings",
+    own: ["caraway"],
+    takes: [["nut"]],
+    minutes: 140,
+    needs: { yeast: true, oven: true },
+    serves: 8,
+    isBatch: true,
+    ingredients:
+      "500 g bread flour; 7 g instant yeast; 1 1/2 tsp salt; 1 tbsp sugar; 290 ml warm water; 1 tbsp caraway seeds",
+    tools: ["bowl", "saucepan", "baking tray"],
+    steps: `
+      Mix the flour, yeast, salt, sugar and water in a bowl. Knead for 10 minutes. Cover and leave to rise for 1 hour.
+      Roll pieces into ropes and loop them into shape. Leave to rise for 20 minutes. Heat the oven to 220°C.
+      Boil them in a saucepan of water for 40 seconds on each side. Put on a lined baking tray. Sprinkle with the caraway.
+      Bake for 20 minutes, until deep golden.`,
+  },
+  {
+    technique: "fried dough",
+    title: "Cardamom doughnuts",
+    own: ["cardamom"],
+    takes: [["sweetSpice"]],
+    minutes: 150,
+    needs: { yeast: true },
+    serves: 12,
+    isBatch: true,
+    ingredients:
+      "400 g bread flour; 7 g instant yeast; 1/2 tsp salt; 200 ml warm milk; 1 egg; 50 g butter, softened; 1 l vegetable oil, for frying; 120 g sugar; 1 tsp ground cardamom",
+    tools: ["bowl", "deep pan"],
+    steps: `
+      Mix the flour, yeast, salt, milk, egg and butter in a bowl. Knead for 10 minutes. Cover and leave to rise for 1 hour.
+      Roll 1.5 cm thick, cut into rings and leave to rise for 40 minutes.
+      Heat the oil to 175°C in a deep pan, no more than a third full. Fry in batches for 2 minutes on each side, until golden.
+      Drain, and roll in the sugar and cardamom.`,
+  },
+  {
+    technique: "filled flatbread",
+    title: "Flatbreads filled with swede",
+    own: ["swede", "allspice"],
+    takes: [["root"], ["spice"]],
+    minutes: 65,
+    serves: 4,
+    ingredients:
+      "350 g swede, peeled and cubed; 1 tsp ground allspice; 3/4 tsp salt; 250 g wholemeal flour; 165 ml water; 3 tbsp vegetable oil",
+    tools: ["saucepan", "bowl", "frying pan"],
+    steps: `
+      Boil the swede in a saucepan of water for 15 minutes. Drain, mash with the allspice and salt, and cool.
+      Knead the flour and water in a bowl for 5 minutes, and rest for 20 minutes.
+      Divide the dough into balls. Flatten each, wrap it around a spoonful of the mash and roll out gently.
+      Fry each in a little of the oil in a frying pan over medium-high heat for 3 minutes on each side, until spotted brown.`,
+  },
+  {
+    technique: "coiled flatbread",
+    title: "Coiled chervil flatbreads",
+    own: ["chervil"],
+    takes: [["softHerb"]],
+    minutes: 60,
+    serves: 4,
+    ingredients:
+      "250 g plain flour; 160 ml hot water; 5 tbsp vegetable oil; 60 g chervil, finely sliced; 3/4 tsp salt",
+    tools: ["bowl", "frying pan"],
+    steps: `
+      Mix the flour and water in a bowl. Knead for 5 minutes, cover and rest for 30 minutes.
+      Divide into balls and roll each out thinly. Brush with half of the oil and sprinkle with the chervil and salt. Roll up, coil and roll flat again.
+      Fry in the rest of the oil in a frying pan over medium heat for 3 minutes on each side, until crisp.`,
+  },
+  {
+    technique: "griddle cakes",
+    title: "Griddled semolina rounds",
+    own: ["semolina"],
+    takes: [["grain"], ["meltingCheese"]],
+    minutes: 35,
+    serves: 4,
+    ingredients: "250 g semolina; 1 tsp salt; 380 ml warm water; 2 tbsp vegetable oil",
+    tools: ["bowl", "frying pan"],
+    steps: `
+      Mix the semolina, salt and water in a bowl, and rest for 10 minutes. Shape into rounds 1.5 cm thick.
+      Heat the oil in a frying pan over medium heat. Fry them for 7 minutes on each side, until crusty and cooked through.`,
+  },
+  {
+    technique: "folded pizza",
+    title: "Folded artichoke pizza",
+    own: ["artichoke"],
+    takes: [["meltingCheese"], ["ham", "quickVegetable", "greens"]],
+    minutes: 110,
+    needs: { yeast: true, oven: true },
+    serves: 4,
+    ingredients:
+      "400 g bread flour; 7 g instant yeast; 1 tsp salt; 250 ml warm water; 1 tbsp olive oil; 150 g passata; 250 g mozzarella, torn; 120 g jarred artichokes, sliced",
+    tools: ["bowl", "baking tray"],
+    steps: `
+      Mix the flour, yeast, salt, water and oil in a bowl. Knead for 8 minutes. Cover and leave to rise for 1 hour.
+      Heat the oven to 230°C. Roll the dough into rounds. Cover half of each with the passata, mozzarella and artichokes, fold over and crimp.
+      Bake on a baking tray for 18 minutes, until browned.`,
+  },
 ];

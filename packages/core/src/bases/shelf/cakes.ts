@@ -246,4 +246,127 @@ export const CAKES: Base[] = [
       Spread in a lined baking dish. Bake for 35 minutes, until a skewer comes out clean.
       Simmer the cream with the rest of the butter and sugar in a saucepan for 4 minutes. Pour the sauce over the sponge.`,
   },
+  {
+    technique: "molten cake",
+    title: "Soft-centred white chocolate puddings",
+    own: ["white chocolate"],
+    takes: [["cocoa"]],
+    minutes: 30,
+    needs: { oven: true },
+    serves: 4,
+    ingredients:
+      "120 g butter; 120 g white chocolate, chopped; 3 eggs; 90 g sugar; 50 g plain flour",
+    tools: ["ramekins", "saucepan", "bowl"],
+    steps: `
+      Heat the oven to 200°C and grease the ramekins with a little of the butter. Melt the rest with the chocolate in a saucepan over low heat.
+      Whisk the eggs and sugar in a bowl until thick. Fold in the chocolate and flour.
+      Pour into the ramekins. Bake for 12 minutes, until set at the edges and soft in the middle. Serve at once.`,
+  },
+  {
+    technique: "flourless cake",
+    title: "Flourless white chocolate cake",
+    own: ["white chocolate"],
+    takes: [["cocoa"], ["bakingNut"]],
+    minutes: 55,
+    needs: { oven: true },
+    serves: 8,
+    isBatch: true,
+    ingredients:
+      "200 g white chocolate, chopped; 150 g butter; 5 eggs; 150 g sugar; 100 g ground almonds",
+    tools: ["cake tin", "saucepan", "bowl"],
+    steps: `
+      Heat the oven to 170°C and line a cake tin. Melt the chocolate and butter in a saucepan over low heat.
+      Whisk the eggs and sugar in a bowl for 5 minutes, until thick. Fold in the chocolate and almonds.
+      Pour into the tin. Bake for 35 minutes, until just set. Cool in the tin.`,
+  },
+  {
+    technique: "flourless cake",
+    title: "Flourless grapefruit cake",
+    own: ["grapefruit"],
+    takes: [["citrus", "bakingNut", "softFruit"]],
+    minutes: 65,
+    needs: { raising: true, oven: true },
+    serves: 8,
+    isBatch: true,
+    ingredients:
+      "180 g butter, softened; 180 g sugar; 4 eggs; 250 g ground almonds; 1 tsp baking powder; 1 grapefruit, zested and juiced",
+    tools: ["cake tin", "bowl"],
+    steps: `
+      Heat the oven to 170°C and line a cake tin.
+      Beat the butter and sugar in a bowl until pale, then beat in the eggs. Fold in the almonds, baking powder and grapefruit.
+      Spread in the tin. Bake for 50 minutes, until a skewer comes out clean. Cool in the tin.`,
+  },
+  {
+    technique: "rolled sponge",
+    title: "Marmalade Swiss roll",
+    own: ["marmalade"],
+    takes: [["softFruit", "cocoa", "citrus"]],
+    minutes: 45,
+    needs: { raising: true, oven: true },
+    serves: 8,
+    isBatch: true,
+    ingredients:
+      "4 eggs; 110 g caster sugar; 110 g plain flour; 1/2 tsp baking powder; 200 g marmalade",
+    tools: ["bowl", "baking tray"],
+    steps: `
+      Heat the oven to 200°C. Whisk the eggs and sugar in a bowl for 6 minutes, until thick. Fold in the flour and baking powder.
+      Spread on a lined baking tray. Bake for 10 minutes, until springy.
+      Turn out onto baking paper, roll up and cool. Unroll, spread with the marmalade and roll up again.`,
+  },
+  {
+    technique: "frosted cake",
+    title: "Poppy seed cake with cream cheese icing",
+    own: ["poppy seeds"],
+    takes: [["cocoa", "citrus", "sweetSpice"]],
+    minutes: 110,
+    needs: { raising: true, oven: true },
+    serves: 10,
+    isBatch: true,
+    ingredients:
+      "250 g butter, softened; 200 g caster sugar; 3 eggs; 230 g plain flour; 2 tsp baking powder; 120 ml buttermilk; 2 tbsp poppy seeds; 200 g icing sugar; 200 g cream cheese",
+    tools: ["cake tin", "bowl"],
+    steps: `
+      Heat the oven to 180°C and line a cake tin.
+      Beat two thirds of the butter with the caster sugar in a bowl, then beat in the eggs. Fold in the flour, baking powder, buttermilk and poppy seeds.
+      Spread in the tin. Bake for 45 minutes, until a skewer comes out clean. Cool completely.
+      Beat the rest of the butter with the icing sugar and cream cheese, and spread it on the cake.`,
+  },
+  {
+    technique: "fruit cake",
+    title: "Boiled prune cake",
+    own: ["prunes", "cardamom"],
+    takes: [["driedFruit"], ["sweetSpice"], ["bakingNut"]],
+    minutes: 140,
+    needs: { raising: true, oven: true },
+    serves: 12,
+    isBatch: true,
+    ingredients:
+      "450 g prunes; 150 g butter; 150 g brown sugar; 200 ml water; 2 eggs, beaten; 250 g plain flour; 2 tsp baking powder; 2 tsp ground cardamom",
+    tools: ["saucepan", "cake tin"],
+    steps: `
+      Simmer the prunes, butter, sugar and water in a saucepan for 5 minutes. Cool for 30 minutes.
+      Heat the oven to 150°C and line a cake tin. Stir the eggs, flour, baking powder and cardamom into the pan.
+      Spread in the tin. Bake for 1 hour 30 minutes, until a skewer comes out clean. Cool in the tin.`,
+  },
+  {
+    technique: "muffins",
+    title: "Cheese and chard muffins",
+    own: ["chard"],
+    takes: [
+      ["meltingCheese", "crumblyCheese", "greens", "cured", "ham"],
+      ["greens", "quickVegetable", "cured", "ham"],
+      ["herb"],
+    ],
+    minutes: 40,
+    needs: { raising: true, oven: true },
+    serves: 12,
+    isBatch: true,
+    ingredients:
+      "280 g plain flour; 1 tbsp baking powder; 1/2 tsp salt; 2 eggs; 230 ml milk; 80 ml vegetable oil; 150 g cheese, grated; 100 g chard, finely chopped",
+    tools: ["muffin tin", "bowl"],
+    steps: `
+      Heat the oven to 190°C and line a muffin tin.
+      Mix the flour, baking powder and salt in a bowl. Stir in the eggs, milk and oil until just combined. Fold in the cheese and chard.
+      Spoon into the tin. Bake for 24 minutes, until risen and a skewer comes out clean.`,
+  },
 ];

@@ -173,7 +173,7 @@ export const COLD: Base[] = [
       "250 g tinned borlotti beans, drained; 1 clove garlic; 2 tbsp lemon juice; 2 tbsp olive oil; 3 tbsp water; 1/2 tsp marjoram; 1/2 tsp salt",
     tools: ["blender"],
     steps: `
-      Put the beans, garlic, lemon juice, oil, water, marjoram and salt in a blender.
+      Put the borlotti beans, garlic, lemon juice, oil, water, marjoram and salt in a blender.
       Blend for 2 minutes, until smooth, and spoon into a bowl.`,
   },
   {
@@ -233,5 +233,20 @@ export const COLD: Base[] = [
     steps: `
       Whisk the milk, malt extract and sugar in a saucepan over medium heat for 5 minutes, until steaming.
       Pour into mugs.`,
+  },
+  {
+    technique: "mulled",
+    title: "Mulled grape juice",
+    own: ["grape juice"],
+    takes: [["citrus"], ["sweetSpice"]],
+    minutes: 20,
+    serves: 6,
+    isBatch: true,
+    ingredients:
+      "750 ml grape juice; 1 orange, sliced; 2 cinnamon sticks; 4 whole cloves; 50 g sugar",
+    tools: ["saucepan"],
+    steps: `
+      Warm the grape juice, orange, cinnamon, cloves and sugar in a saucepan over low heat for 15 minutes. Do not let it boil.
+      Strain into mugs.`,
   },
 ];

@@ -90,9 +90,9 @@ export const CURRIES: Base[] = [
       "250 g moong dal, rinsed; 900 ml water; 1/2 tsp turmeric; 1 tsp salt; 2 tbsp vegetable oil; 1 tsp cumin seeds; 1 onion, chopped; 3 cloves garlic, chopped",
     tools: ["saucepan", "frying pan"],
     steps: `
-      Put the dal, water, turmeric and salt in a saucepan. Bring to the boil, then simmer for 25 minutes, until soft.
+      Put the moong dal, water, turmeric and salt in a saucepan. Bring to the boil, then simmer for 25 minutes, until soft.
       Heat the oil in a frying pan over medium heat. Fry the cumin seeds, onion and garlic for 8 minutes, until golden.
-      Stir them into the dal and simmer for 2 minutes.`,
+      Stir them into the moong dal and simmer for 2 minutes.`,
   },
   {
     technique: "coconut curry",

@@ -221,4 +221,113 @@ export const EGGS: Base[] = [
       Whisk the flour, baking powder, sugar, cardamom, eggs, milk and butter in a bowl until smooth.
       Heat a waffle iron. Ladle in some batter, close it and cook for 5 minutes, until golden. Repeat with the rest.`,
   },
+  {
+    technique: "souffle",
+    title: "Chervil souffle",
+    own: ["chervil"],
+    takes: [["meltingCheese", "crumblyCheese"], ["herb"]],
+    minutes: 50,
+    needs: { oven: true },
+    serves: 4,
+    ingredients:
+      "50 g butter; 40 g plain flour; 300 ml milk; 4 egg yolks; 120 g cheese, grated; 1 tbsp chopped chervil; 4 egg whites",
+    tools: ["baking dish", "saucepan", "bowl"],
+    steps: `
+      Heat the oven to 190°C and grease a deep baking dish with a little of the butter.
+      Melt the rest in a saucepan. Stir in the flour, whisk in the milk and simmer for 3 minutes, until thick. Take off the heat and beat in the yolks, cheese and chervil.
+      Whisk the egg whites in a bowl until stiff, and fold them in.
+      Pour into the dish. Bake for 28 minutes, until risen and golden. Serve at once.`,
+  },
+  {
+    technique: "fried eggs",
+    title: "Fried eggs with pancetta",
+    own: ["pancetta"],
+    takes: [["egg"], ["cured", "ham", "greens", "quickVegetable", "tomato"]],
+    minutes: 12,
+    serves: 2,
+    ingredients: "1 tbsp olive oil; 100 g pancetta, sliced; 4 eggs; 1/4 tsp black pepper",
+    tools: ["frying pan"],
+    steps: `
+      Heat the oil in a frying pan over medium heat. Fry the pancetta for 5 minutes.
+      Crack in the eggs and fry for 3 minutes, until the whites are set. Season with the pepper.`,
+  },
+  {
+    technique: "stir-fry",
+    title: "Egg and mangetout stir-fry",
+    own: ["mangetout"],
+    takes: [["egg"], ["tomato", "quickVegetable", "greens"]],
+    minutes: 12,
+    serves: 2,
+    ingredients:
+      "2 tbsp vegetable oil; 4 eggs, beaten; 350 g mangetout, chopped; 1 tsp sugar; 1/2 tsp salt; 2 spring onions, sliced",
+    tools: ["wok"],
+    steps: `
+      Heat half of the oil in a wok over medium-high heat. Stir the eggs in it for 1 minute, until just set, then lift them out.
+      Add the rest of the oil. Stir-fry the mangetout with the sugar and salt for 4 minutes, until soft.
+      Return the eggs, add the spring onions and toss for 30 seconds.`,
+  },
+  {
+    technique: "wrapped eggs",
+    title: "Eggs wrapped in venison",
+    own: ["venison"],
+    takes: [["mince", "sausage"], ["egg"], ["herb"]],
+    minutes: 45,
+    serves: 4,
+    ingredients:
+      "5 eggs; 350 g venison mince; 30 g plain flour; 100 g breadcrumbs; 1 l vegetable oil, for frying",
+    tools: ["saucepan", "deep pan"],
+    steps: `
+      Boil all but one of the eggs in a saucepan of water for 8 minutes. Cool in cold water and peel. Wrap each in a thin layer of the venison.
+      Beat the last egg. Coat each ball in the flour, then the beaten egg, then the breadcrumbs.
+      Heat the oil to 170°C in a deep pan, no more than a third full. Fry for 9 minutes, turning, until golden and the venison is cooked through.`,
+  },
+  {
+    technique: "egg bowl",
+    title: "Turkey and egg on rice",
+    own: ["turkey"],
+    takes: [["poultry", "chop", "tofu"], ["rice"], ["egg"]],
+    minutes: 30,
+    serves: 2,
+    ingredients:
+      "150 g long grain rice; 150 ml stock; 2 tbsp soy sauce; 1 tbsp sugar; 1 small onion, thinly sliced; 250 g turkey thigh, thinly sliced; 3 eggs, beaten",
+    tools: ["saucepan", "frying pan"],
+    steps: `
+      Boil the rice in a saucepan of water for 12 minutes, then drain.
+      Simmer the stock, soy sauce, sugar and onion in a frying pan for 4 minutes. Add the turkey and simmer for 8 minutes, until cooked through.
+      Pour in the eggs, cover and cook for 2 minutes, until just set. Slide it over the rice.`,
+  },
+  {
+    technique: "crepes",
+    title: "Crepes with cheese and pastrami",
+    own: ["pastrami"],
+    takes: [
+      ["ham", "meltingCheese", "greens"],
+      ["ham", "meltingCheese", "greens"],
+    ],
+    minutes: 35,
+    serves: 4,
+    ingredients:
+      "125 g plain flour; 2 eggs; 300 ml milk; 20 g butter; 150 g cheese, grated; 120 g pastrami, chopped",
+    tools: ["bowl", "frying pan"],
+    steps: `
+      Whisk the flour, eggs and milk in a bowl until smooth.
+      Melt a little of the butter in a frying pan over medium heat. Swirl in a thin layer of batter, cook for 1 minute and flip.
+      Scatter with some of the cheese and pastrami, fold and cook for 2 minutes, until melted. Repeat with the rest.`,
+  },
+  {
+    technique: "baked egg cups",
+    title: "Egg cups with chard",
+    own: ["chard"],
+    takes: [["egg"], ["greens", "quickVegetable", "ham"], ["meltingCheese", "crumblyCheese"]],
+    minutes: 30,
+    needs: { oven: true },
+    serves: 4,
+    ingredients:
+      "1 tbsp vegetable oil; 8 eggs; 1/4 tsp salt; 100 g chard, finely chopped; 80 g cheese, grated",
+    tools: ["muffin tin", "bowl"],
+    steps: `
+      Heat the oven to 180°C and brush a muffin tin with the oil.
+      Beat the eggs and salt in a bowl. Stir in the chard and cheese.
+      Pour into the tin. Bake for 20 minutes, until set.`,
+  },
 ];

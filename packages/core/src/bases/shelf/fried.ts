@@ -125,7 +125,7 @@ export const FRIED: Base[] = [
       "480 g tinned broad beans, drained and dried; 1 small onion, chopped; 2 cloves garlic; 2 tsp marjoram; 4 tbsp plain flour; 1/2 tsp salt; 5 tbsp vegetable oil",
     tools: ["food processor", "frying pan"],
     steps: `
-      Pulse the beans, onion, garlic, marjoram, flour and salt in a food processor to a coarse paste.
+      Pulse the broad beans, onion, garlic, marjoram, flour and salt in a food processor to a coarse paste.
       Press into small patties.
       Heat the oil in a frying pan over medium heat. Fry the patties for 4 minutes on each side, until crisp.`,
   },
@@ -189,5 +189,22 @@ export const FRIED: Base[] = [
       Boil the potatoes in a saucepan of water for 15 minutes. Drain well and mash.
       Stir in the pilchards and salt, cool, and shape into cakes. Dip in the egg, then the breadcrumbs.
       Heat the oil in a frying pan over medium heat. Fry the cakes for 4 minutes on each side, until golden.`,
+  },
+  {
+    technique: "filled and crumbed",
+    title: "Crumbed turkey with chervil butter",
+    own: ["turkey", "chervil"],
+    takes: [["poultry", "chop"], ["herb"]],
+    minutes: 55,
+    needs: { oven: true },
+    serves: 4,
+    ingredients:
+      "80 g butter, softened; 3 cloves garlic, crushed; 2 tbsp chopped chervil; 1/2 tsp salt; 4 small turkey breasts; 40 g plain flour; 2 eggs, beaten; 120 g breadcrumbs; 4 tbsp vegetable oil",
+    tools: ["frying pan", "baking tray"],
+    steps: `
+      Heat the oven to 200°C. Mix the butter, garlic, chervil and salt. Cut a pocket in each turkey breast, fill it with the mixture and press it shut.
+      Coat each in the flour, then the eggs, then the breadcrumbs.
+      Heat the oil in a frying pan over medium heat. Fry the turkey for 2 minutes on each side.
+      Bake on a baking tray for 22 minutes, until the middle reaches 74°C.`,
   },
 ];

@@ -282,4 +282,65 @@ export const GRAINS: Base[] = [
       Stir in the rice for 1 minute. Add the stock a ladle at a time, stirring, for 16 minutes.
       Add the hake and cook for 5 minutes, until it is cooked through and the rice is tender. Stir in the butter.`,
   },
+  {
+    technique: "pilaf",
+    title: "Goat pilaf",
+    own: ["goat"],
+    takes: [["stewingMeat"], ["rice"], ["root", "spice"]],
+    minutes: 120,
+    serves: 4,
+    ingredients:
+      "2 tbsp olive oil; 550 g goat, cubed; 2 onions, sliced; 3 cloves garlic, chopped; 750 ml stock; 3/4 tsp salt; 300 g long grain rice, rinsed",
+    tools: ["casserole pot"],
+    steps: `
+      Heat the oil in a casserole pot over medium-high heat. Brown the goat and onions for 10 minutes.
+      Add the garlic, stock and salt. Cover tightly and simmer over low heat for 1 hour 15 minutes, until nearly tender.
+      Stir in the rice. Cover and cook over low heat for 18 minutes, until the liquid is absorbed. Rest for 5 minutes.`,
+  },
+  {
+    technique: "risotto",
+    title: "Turkey and fennel risotto",
+    own: ["turkey", "fennel"],
+    takes: [["poultry", "sausage", "cured"], ["risottoRice"], ["quickVegetable"]],
+    minutes: 45,
+    serves: 4,
+    ingredients:
+      "1.1 l chicken stock; 2 tbsp olive oil; 350 g turkey breast, diced; 1 onion, chopped; 200 g fennel, sliced; 300 g risotto rice; 30 g butter; 50 g parmesan, grated",
+    tools: ["saucepan", "wide pan"],
+    steps: `
+      Keep the stock hot in a saucepan.
+      Heat the oil in a wide pan over medium heat. Fry the turkey, onion and fennel for 8 minutes. Stir in the rice for 1 minute.
+      Add the stock a ladle at a time, stirring, for 20 minutes, until the rice is creamy and the turkey is cooked through.
+      Take off the heat and stir in the butter and parmesan.`,
+  },
+  {
+    technique: "rice balls",
+    title: "Fried rice balls",
+    own: ["fontina"],
+    takes: [["meltingCheese"], ["risottoRice"]],
+    minutes: 130,
+    serves: 4,
+    ingredients:
+      "250 g risotto rice; 700 ml stock; 50 g parmesan, grated; 120 g fontina, cubed; 2 eggs, beaten; 120 g breadcrumbs; 1 l vegetable oil, for frying",
+    tools: ["saucepan", "deep pan"],
+    steps: `
+      Simmer the rice and stock in a saucepan for 20 minutes, stirring, until thick and tender. Stir in the parmesan, spread on a plate and chill for 1 hour.
+      Shape into balls, each around a piece of the fontina. Coat in the eggs, then the breadcrumbs.
+      Heat the oil to 175°C in a deep pan, no more than a third full. Fry in batches for 5 minutes, until golden and hot through.`,
+  },
+  {
+    technique: "tempered grain",
+    title: "Spiced millet flakes",
+    own: ["millet flakes"],
+    takes: [["grain"], ["quickVegetable"]],
+    minutes: 20,
+    serves: 4,
+    ingredients:
+      "3 tbsp vegetable oil; 1 tsp mustard seeds; 1 onion, chopped; 1 green chilli, chopped; 200 g millet flakes; 600 ml water; 1 tsp salt; 1 tbsp lemon juice",
+    tools: ["saucepan"],
+    steps: `
+      Heat the oil in a saucepan over medium heat. Fry the mustard seeds until they pop. Add the onion and chilli, and cook for 5 minutes.
+      Stir in the millet flakes for 3 minutes. Gradually stir in the water and salt.
+      Cover and cook over low heat for 4 minutes, until soft. Stir in the lemon juice.`,
+  },
 ];

@@ -4,16 +4,20 @@ import { BREADS } from "./breads";
 import { CAKES } from "./cakes";
 import { COLD } from "./cold";
 import { CURRIES } from "./curries";
+import { DUMPLINGS } from "./dumplings";
 import { EGGS } from "./eggs";
 import { FRIED } from "./fried";
 import { GRAINS } from "./grains";
+import { GRILLS } from "./grills";
 import { MINCE } from "./mince";
 import { OVEN } from "./oven";
 import { PANS } from "./pans";
 import { PASTA } from "./pasta";
+import { PASTRIES } from "./pastries";
 import { PIES } from "./pies";
 import { POTS } from "./pots";
 import { PUDDINGS } from "./puddings";
+import { SALADS } from "./salads";
 import { SANDWICHES } from "./sandwiches";
 import { SAUCES } from "./sauces";
 import { SOUPS } from "./soups";
@@ -37,4 +41,8 @@ export const BASES: readonly Base[] = [
   CAKES,
   BISCUITS,
   PUDDINGS,
+  GRILLS,
+  PASTRIES,
+  DUMPLINGS,
+  SALADS,
 ].flat();

@@ -292,7 +292,7 @@ export const OVEN: Base[] = [
     ingredients: "1 kg turkey wings; 1 tbsp vegetable oil; 1/2 tsp salt; 4 tbsp treacle",
     tools: ["baking tray"],
     steps: `
-      Heat the oven to 210°C. Toss the wings with the oil and salt on a lined baking tray.
+      Heat the oven to 210°C. Toss the turkey wings with the oil and salt on a lined baking tray.
       Bake for 40 minutes, turning once, until crisp and cooked through.
       Brush with the treacle. Bake for 5 minutes more.`,
   },
@@ -306,7 +306,7 @@ export const OVEN: Base[] = [
     ingredients: "1.5 kg venison ribs; 2 tsp paprika; 1 tsp salt; 150 g treacle",
     tools: ["roasting tin", "foil"],
     steps: `
-      Heat the oven to 150°C. Rub the ribs with the paprika and salt, put them in a roasting tin and cover tightly with foil.
+      Heat the oven to 150°C. Rub the venison ribs with the paprika and salt, put them in a roasting tin and cover tightly with foil.
       Bake for 2 hours 30 minutes, until tender.
       Raise the oven to 220°C. Uncover, brush with the treacle and bake for 15 minutes, until sticky.`,
   },
@@ -342,19 +342,19 @@ export const OVEN: Base[] = [
   },
   {
     technique: "gratin",
-    title: "Romanesco in cheese sauce",
-    own: ["romanesco"],
+    title: "Fennel in cheese sauce",
+    own: ["fennel"],
     takes: [["quickVegetable", "roastingVegetable"], ["meltingCheese"]],
     offer: { as: "gratin", meals: ["dinner", "side"], cuisines: ["european"] },
     minutes: 45,
     serves: 4,
     ingredients:
-      "700 g romanesco, in pieces; 40 g butter; 40 g plain flour; 500 ml milk; 1/2 tsp salt; 150 g cheese, grated",
+      "700 g fennel, in pieces; 40 g butter; 40 g plain flour; 500 ml milk; 1/2 tsp salt; 150 g cheese, grated",
     tools: ["saucepan", "baking dish"],
     steps: `
-      Heat the oven to 200°C. Boil the romanesco in a saucepan of water for 5 minutes. Drain and put in a baking dish.
+      Heat the oven to 200°C. Boil the fennel in a saucepan of water for 5 minutes. Drain and put in a baking dish.
       Melt the butter in the saucepan over medium heat. Stir in the flour, whisk in the milk and salt, and simmer for 3 minutes, until thick. Stir in most of the cheese.
-      Pour the sauce over the romanesco, top with the rest of the cheese and bake for 22 minutes, until golden.`,
+      Pour the sauce over the fennel, top with the rest of the cheese and bake for 22 minutes, until golden.`,
   },
   {
     technique: "air-fried chips",
@@ -369,5 +369,52 @@ export const OVEN: Base[] = [
     steps: `
       Heat the air fryer to 190°C. Pat the swede dry and toss with the oil, allspice and salt in a bowl.
       Air-fry for 22 minutes, shaking twice, until tender and browned.`,
+  },
+  {
+    technique: "stuffed",
+    title: "Marrow stuffed with venison",
+    own: ["marrow", "venison"],
+    takes: [["mince", "sausage"], ["roastingVegetable", "quickVegetable"], ["meltingCheese"]],
+    minutes: 70,
+    needs: { oven: true },
+    serves: 4,
+    ingredients:
+      "1 marrow, halved and hollowed; 80 g rice; 1 tbsp olive oil; 1 onion, chopped; 400 g venison mince; 400 g tinned tomatoes; 3/4 tsp salt; 80 g cheese, grated",
+    tools: ["saucepan", "frying pan", "baking dish"],
+    steps: `
+      Heat the oven to 190°C. Boil the rice in a saucepan of water for 10 minutes, then drain.
+      Heat the oil in a frying pan over medium heat. Fry the onion and mince for 10 minutes, until cooked through. Stir in the tomatoes, rice and salt.
+      Put the marrow in a baking dish, fill it and top with the cheese. Bake for 35 minutes, until tender.`,
+  },
+  {
+    technique: "crisp roast",
+    title: "Crisp roast celeriac",
+    own: ["celeriac", "marjoram"],
+    takes: [["root"], ["herb"]],
+    minutes: 70,
+    needs: { oven: true },
+    serves: 4,
+    ingredients:
+      "1 kg celeriac, peeled and in large chunks; 5 tbsp vegetable oil; 1 tsp marjoram; 3/4 tsp salt",
+    tools: ["saucepan", "roasting tin"],
+    steps: `
+      Heat the oven to 210°C. Boil the celeriac in a saucepan of water for 8 minutes. Drain, and shake to roughen the edges.
+      Toss the celeriac with the oil, marjoram and salt in a roasting tin.
+      Roast for 50 minutes, turning twice, until crisp and golden.`,
+  },
+  {
+    technique: "crackling roast",
+    title: "Roast boar with crisp skin",
+    own: ["boar", "marjoram"],
+    takes: [["joint"], ["herb", "spice"]],
+    minutes: 190,
+    needs: { oven: true },
+    serves: 6,
+    ingredients: "1.5 kg boar joint, skin scored; 1 tbsp vegetable oil; 2 tsp salt; 2 tsp marjoram",
+    tools: ["roasting tin"],
+    steps: `
+      Heat the oven to 230°C. Pat the boar very dry and rub it with the oil, salt and marjoram.
+      Roast skin side up in a roasting tin for 30 minutes.
+      Lower the oven to 160°C and roast for 2 hours, until tender and cooked through. Rest for 15 minutes, then carve.`,
   },
 ];

@@ -54,8 +54,8 @@ export const PANS: Base[] = [
       "2 venison steaks; 1/2 tsp salt; 1 tbsp vegetable oil; 20 g butter; 1 tsp marjoram",
     tools: ["frying pan"],
     steps: `
-      Pat the steaks dry and season with the salt.
-      Heat the oil in a frying pan over high heat. Sear the steaks for 4 minutes on each side.
+      Pat the venison dry and season with the salt.
+      Heat the oil in a frying pan over high heat. Sear the venison for 4 minutes on each side.
       Add the butter and marjoram, and baste for 1 minute. Rest for 5 minutes.`,
   },
   {
@@ -337,5 +337,21 @@ export const PANS: Base[] = [
       Heat the oil in a frying pan over medium heat. Fry the chipolatas for 12 minutes, turning often, then lift them out.
       Cook the onions for 10 minutes, until golden. Stir in the flour, then the stock.
       Return the chipolatas and simmer for 8 minutes, until cooked through.`,
+  },
+  {
+    technique: "riced",
+    title: "Riced fennel",
+    own: ["fennel"],
+    takes: [
+      ["roastingVegetable", "quickVegetable"],
+      ["softHerb", "spice"],
+    ],
+    minutes: 15,
+    serves: 4,
+    ingredients: "700 g fennel; 2 tbsp olive oil; 1/2 tsp salt",
+    tools: ["food processor", "frying pan"],
+    steps: `
+      Pulse the fennel in a food processor to small grains.
+      Heat the oil in a frying pan over medium-high heat. Fry the fennel with the salt for 6 minutes, until tender.`,
   },
 ];

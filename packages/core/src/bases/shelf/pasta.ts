@@ -212,7 +212,7 @@ export const PASTA: Base[] = [
     minutes: 20,
     serves: 4,
     ingredients:
-      "250 g noodles; 3 tbsp soy sauce; 2 tsp sugar; 2 tbsp vegetable oil; 350 g mangetout, sliced; 2 cloves garlic, chopped",
+      "250 g noodles; 3 tbsp soy sauce; 2 tsp sugar; 2 tbsp vegetable oil; 400 g mangetout, sliced; 2 cloves garlic, chopped",
     tools: ["saucepan", "wok"],
     steps: `
       Boil the noodles in a saucepan of water for 4 minutes, then drain.
@@ -283,7 +283,91 @@ export const PASTA: Base[] = [
     tools: ["frying pan", "saucepan"],
     steps: `
       Heat the oil in a frying pan over medium heat. Cook the onion and garlic for 5 minutes.
-      Add the dal, tomatoes, stock and salt. Simmer for 35 minutes, stirring often, until soft and thick.
+      Add the moong dal, tomatoes, stock and salt. Simmer for 35 minutes, stirring often, until soft and thick.
       Boil the pasta in a saucepan of water for 10 minutes. Drain and toss with the sauce.`,
+  },
+  {
+    technique: "baked cheese pasta",
+    title: "Pasta with baked goat's cheese",
+    own: ["goat's cheese"],
+    takes: [["crumblyCheese", "softCheese"], ["pasta"], ["herb", "chilli"]],
+    minutes: 45,
+    needs: { oven: true },
+    serves: 4,
+    ingredients:
+      "600 g cherry tomatoes; 3 cloves garlic, sliced; 4 tbsp olive oil; 200 g goat's cheese; 320 g pasta",
+    tools: ["baking dish", "saucepan"],
+    steps: `
+      Heat the oven to 200°C. Toss the tomatoes, garlic and oil in a baking dish, and put the goat's cheese in the middle. Bake for 30 minutes.
+      Meanwhile, boil the pasta in a saucepan of salted water for 10 minutes, then drain.
+      Crush everything in the dish to a sauce, and stir in the pasta.`,
+  },
+  {
+    technique: "one-pot pasta",
+    title: "One-pot turkey pasta",
+    own: ["turkey"],
+    takes: [
+      ["poultry", "sausage", "mince", "cured"],
+      ["pasta"],
+      ["greens", "quickVegetable", "citrus"],
+    ],
+    minutes: 30,
+    serves: 4,
+    ingredients:
+      "2 tbsp olive oil; 450 g turkey breast, diced; 1 onion, chopped; 2 cloves garlic, chopped; 300 g pasta; 800 ml stock; 40 g parmesan, grated",
+    tools: ["saucepan"],
+    steps: `
+      Heat the oil in a large saucepan over medium-high heat. Fry the turkey and onion for 7 minutes.
+      Add the garlic, pasta and stock. Simmer for 12 minutes, stirring often, until the pasta is tender and the turkey is cooked through.
+      Stir in the parmesan.`,
+  },
+  {
+    technique: "one-pot pasta",
+    title: "One-pot fennel pasta",
+    own: ["fennel"],
+    takes: [
+      ["quickVegetable", "greens", "tomato", "roastingVegetable"],
+      ["pasta"],
+      ["herb", "citrus"],
+    ],
+    minutes: 25,
+    serves: 4,
+    ingredients:
+      "2 tbsp olive oil; 1 onion, chopped; 300 g fennel, diced; 2 cloves garlic, chopped; 320 g pasta; 800 ml vegetable stock; 50 g parmesan, grated",
+    tools: ["saucepan"],
+    steps: `
+      Heat the oil in a large saucepan over medium heat. Cook the onion and fennel for 6 minutes.
+      Add the garlic, pasta and stock. Simmer for 12 minutes, stirring often, until the pasta is tender.
+      Stir in the parmesan.`,
+  },
+  {
+    technique: "tossed pasta",
+    title: "Pasta with pilchards and lemon",
+    own: ["pilchards"],
+    takes: [["tinnedFish"], ["pasta"], ["chilli", "softHerb"]],
+    minutes: 15,
+    serves: 4,
+    ingredients:
+      "350 g pasta; 4 tbsp olive oil; 2 cloves garlic, sliced; 220 g tinned pilchards, flaked; 2 tbsp lemon juice; 1/2 tsp black pepper",
+    tools: ["saucepan", "frying pan"],
+    steps: `
+      Boil the pasta in a saucepan of salted water for 10 minutes. Keep a mug of the water, then drain.
+      Meanwhile, heat the oil in a frying pan over medium heat. Fry the garlic for 1 minute.
+      Add the pasta, pilchards, lemon juice and pepper. Toss for 1 minute with a splash of the water, until hot.`,
+  },
+  {
+    technique: "dressed noodles",
+    title: "Noodles with radishes and almond butter",
+    own: ["radishes", "almond butter"],
+    takes: [["saladVegetable"], ["noodle"], ["nut", "chilli"]],
+    minutes: 15,
+    serves: 4,
+    ingredients:
+      "300 g noodles; 4 tbsp almond butter; 3 tbsp soy sauce; 1 1/2 tbsp rice vinegar; 2 tsp sugar; 5 tbsp warm water; 200 g radishes, cut into matchsticks",
+    tools: ["saucepan", "bowl"],
+    steps: `
+      Boil the noodles in a saucepan of water for 4 minutes. Drain and rinse under cold water.
+      Whisk the almond butter, soy sauce, vinegar, sugar and warm water in a bowl.
+      Add the noodles and radishes, and toss.`,
   },
 ];

@@ -118,9 +118,9 @@ export const PIES: Base[] = [
       "1 tbsp vegetable oil; 1 onion, chopped; 250 g turnips, diced; 200 g moong dal, rinsed; 700 ml vegetable stock; 1/2 tsp salt; 900 g potatoes, peeled and cubed; 40 g butter",
     tools: ["saucepan", "frying pan", "baking dish"],
     steps: `
-      Heat the oil in a frying pan over medium heat. Fry the onion and turnips for 8 minutes. Add the dal, stock and salt, cover and simmer for 30 minutes, until soft.
+      Heat the oil in a frying pan over medium heat. Fry the onion and turnips for 8 minutes. Add the moong dal, stock and salt, cover and simmer for 30 minutes, until soft.
       Heat the oven to 200°C. Boil the potatoes in a saucepan of water for 15 minutes. Drain and mash with the butter.
-      Tip the dal into a baking dish, cover with the mash and bake for 25 minutes, until golden.`,
+      Tip the moong dal into a baking dish, cover with the mash and bake for 25 minutes, until golden.`,
   },
   {
     technique: "pie",
@@ -215,7 +215,7 @@ export const PIES: Base[] = [
       "400 g venison mince; 1 tsp marjoram; 30 g breadcrumbs; 320 g ready-rolled puff pastry; 1 egg, beaten",
     tools: ["bowl", "baking tray"],
     steps: `
-      Heat the oven to 200°C. Mix the mince, marjoram and breadcrumbs in a bowl.
+      Heat the oven to 200°C. Mix the venison, marjoram and breadcrumbs in a bowl.
       Halve the pastry lengthways. Lay the mixture along each strip, fold the pastry over and press to seal.
       Cut into lengths, put on a lined baking tray and brush with the egg. Bake for 28 minutes, until golden and cooked through.`,
   },

@@ -57,7 +57,7 @@ export const POTS: Base[] = [
     tools: ["saucepan"],
     steps: `
       Heat the oil in a saucepan over medium heat. Cook the onion, garlic and fennel for 8 minutes.
-      Add the tomatoes, beans, water and salt.
+      Add the tomatoes, borlotti beans, water and salt.
       Cover and simmer for 25 minutes, until thick and the vegetables are tender.`,
   },
   {
@@ -227,7 +227,7 @@ export const POTS: Base[] = [
     tools: ["frying pan"],
     steps: `
       Heat the oil in a frying pan over medium heat. Cook the onion for 6 minutes. Stir in the garlic and marjoram for 1 minute.
-      Add the beans, water and salt. Simmer for 10 minutes, until thick.`,
+      Add the borlotti beans, water and salt. Simmer for 10 minutes, until thick.`,
   },
   {
     technique: "slow cooker joint",
@@ -264,5 +264,92 @@ export const POTS: Base[] = [
       Heat the oil in an open pressure cooker. Brown the turkey and onion for 8 minutes.
       Stir in the swede, marjoram, stock and salt, scraping the bottom. Pour the tomatoes on top.
       Seal and cook at high pressure for 12 minutes. Let the pressure fall before opening, and check that the turkey is cooked through.`,
+  },
+  {
+    technique: "steamed fish",
+    title: "Steamed hake with lemongrass",
+    own: ["hake", "lemongrass"],
+    takes: [["fish"], ["chilli", "citrus"]],
+    minutes: 20,
+    serves: 4,
+    ingredients:
+      "4 hake fillets; 1 tbsp chopped lemongrass; 3 tbsp soy sauce; 2 tsp sesame oil; 3 spring onions, shredded",
+    tools: ["steamer"],
+    steps: `
+      Lay the hake on a plate that fits in a steamer. Scatter with the lemongrass.
+      Cover and steam over boiling water for 10 minutes, until cooked through.
+      Top with the soy sauce, sesame oil and spring onions.`,
+  },
+  {
+    technique: "poached",
+    title: "Poached hake with chervil",
+    own: ["hake", "chervil"],
+    takes: [["fish"], ["herb", "citrus"]],
+    minutes: 20,
+    serves: 4,
+    ingredients:
+      "700 ml vegetable stock; 4 hake fillets; 30 g butter, melted; 1 tbsp chopped chervil; 1/4 tsp salt",
+    tools: ["wide pan"],
+    steps: `
+      Bring the stock to a bare simmer in a wide pan. Add the hake, cover and poach for 8 minutes, until cooked through.
+      Lift it onto plates. Top with the butter, chervil and salt.`,
+  },
+  {
+    technique: "poached",
+    title: "Poached turkey with chervil",
+    own: ["turkey", "chervil"],
+    takes: [["poultry"], ["herb", "chilli"]],
+    minutes: 30,
+    serves: 4,
+    ingredients:
+      "1 l chicken stock; 2 cloves garlic, sliced; 1 tbsp chervil; 4 small turkey breasts",
+    tools: ["saucepan"],
+    steps: `
+      Bring the stock, garlic and chervil to a simmer in a saucepan.
+      Add the turkey, cover and simmer gently for 18 minutes, until cooked through.
+      Slice, and serve with a little of the stock.`,
+  },
+  {
+    technique: "braise",
+    title: "Braised chard with vinegar",
+    own: ["chard"],
+    takes: [["greens"], ["bakingFruit"], ["sweetSpice"]],
+    minutes: 70,
+    serves: 4,
+    ingredients:
+      "30 g butter; 1 onion, sliced; 700 g chard, shredded; 3 tbsp vinegar; 2 tbsp sugar; 150 ml water; 1/2 tsp salt",
+    tools: ["saucepan"],
+    steps: `
+      Melt the butter in a large saucepan over medium heat. Cook the onion for 5 minutes.
+      Add the chard, vinegar, sugar, water and salt. Cover and cook over low heat for 55 minutes, stirring now and then, until tender.`,
+  },
+  {
+    technique: "wine braise",
+    title: "Venison braised in wine",
+    own: ["venison", "turnips", "marjoram"],
+    takes: [["stewingMeat"], ["soupVegetable", "root"], ["herb"]],
+    minutes: 200,
+    serves: 4,
+    ingredients:
+      "2 tbsp olive oil; 1.5 kg venison shanks; 1 onion, chopped; 250 g turnips, in chunks; 2 tbsp plain flour; 350 ml red wine; 500 ml stock; 2 tsp marjoram; 1/2 tsp salt",
+    tools: ["casserole pot"],
+    steps: `
+      Heat the oil in a casserole pot over high heat. Brown the venison all over for 10 minutes.
+      Add the onion and turnips, and cook over medium heat for 5 minutes. Stir in the flour.
+      Add the wine, stock, marjoram and salt. Cover and simmer over low heat for 2 hours 45 minutes, turning twice, until the meat is very tender.`,
+  },
+  {
+    technique: "simmered cakes",
+    title: "Rice cakes in hoisin",
+    own: ["hoisin"],
+    takes: [["dressing"]],
+    minutes: 20,
+    serves: 4,
+    ingredients:
+      "500 ml stock; 3 tbsp hoisin; 1 tbsp soy sauce; 1 tbsp sugar; 2 cloves garlic, crushed; 500 g Korean rice cakes; 2 spring onions, sliced",
+    tools: ["wide pan"],
+    steps: `
+      Bring the stock, hoisin, soy sauce, sugar and garlic to the boil in a wide pan.
+      Add the rice cakes. Simmer for 12 minutes, stirring, until they are soft and the sauce is thick. Scatter with the spring onions.`,
   },
 ];

@@ -205,7 +205,7 @@ export const PUDDINGS: Base[] = [
     tools: ["bowl", "whisk", "dish"],
     steps: `
       Whisk the mascarpone, cream and sugar in a bowl until thick.
-      Dip half of the sponge fingers in the juice and lay them in a dish. Cover with half of the cream. Repeat the layers.
+      Dip half of the sponge fingers in the grape juice and lay them in a dish. Cover with half of the cream. Repeat the layers.
       Chill for 4 hours, then top with the figs.`,
   },
   {
@@ -333,5 +333,67 @@ export const PUDDINGS: Base[] = [
       Heat the oven to 160°C. Mix the biscuits and butter, and press into a lined springform tin.
       Beat the cream cheese, sugar, flour and cardamom in a bowl. Stir in the eggs and sour cream, and pour it over the base.
       Bake for 55 minutes, until set with a slight wobble. Cool, then chill for 5 hours.`,
+  },
+  {
+    technique: "boiled cream",
+    title: "Grapefruit creams",
+    own: ["grapefruit juice"],
+    takes: [["citrus"]],
+    minutes: 250,
+    serves: 4,
+    ingredients: "450 ml double cream; 130 g sugar; 80 ml grapefruit juice",
+    tools: ["saucepan"],
+    steps: `
+      Bring the cream and sugar to the boil in a saucepan, stirring. Simmer for 3 minutes.
+      Take off the heat and stir in the grapefruit juice.
+      Pour into glasses and chill for 4 hours, until set.`,
+  },
+  {
+    technique: "sweet rice",
+    title: "Coconut sticky rice with figs",
+    own: ["figs"],
+    takes: [["softFruit"], ["rice"]],
+    minutes: 290,
+    serves: 4,
+    ingredients:
+      "250 g sticky rice; 300 ml coconut milk; 70 g sugar; 1/4 tsp salt; 450 g figs, sliced",
+    tools: ["steamer", "saucepan"],
+    steps: `
+      Soak the rice in cold water for 4 hours. Drain, and steam in a lined steamer for 25 minutes, until tender.
+      Warm the coconut milk, sugar and salt in a saucepan. Take off the heat, stir in the rice, cover and leave for 15 minutes.
+      Serve with the figs.`,
+  },
+  {
+    technique: "steamed sponge",
+    title: "Steamed marmalade sponge",
+    own: ["marmalade"],
+    takes: [["softFruit", "citrus", "driedFruit"]],
+    minutes: 110,
+    needs: { raising: true },
+    serves: 6,
+    isBatch: true,
+    ingredients:
+      "120 g marmalade; 130 g butter, softened; 130 g sugar; 2 eggs; 160 g plain flour; 2 tsp baking powder; 3 tbsp milk",
+    tools: ["pudding basin", "bowl", "saucepan"],
+    steps: `
+      Spoon the marmalade into a greased pudding basin.
+      Beat the butter, sugar, eggs, flour, baking powder and milk in a bowl. Spoon it into the basin and cover tightly with foil.
+      Stand it in a saucepan with boiling water halfway up. Cover and simmer for 1 hour 30 minutes, topping up the water, then turn out.`,
+  },
+  {
+    technique: "trifle",
+    title: "Fig trifle",
+    own: ["figs"],
+    takes: [["softFruit"]],
+    minutes: 150,
+    serves: 8,
+    isBatch: true,
+    ingredients:
+      "200 g sponge fingers; 120 ml apple juice; 450 g figs, sliced; 500 g ready-made custard; 300 ml double cream",
+    tools: ["bowl"],
+    steps: `
+      Lay the sponge fingers in a large bowl and sprinkle with the apple juice.
+      Cover with the figs, then the custard.
+      Whip the cream and spread it on top. Chill for 2 hours.`,
   },
 ];

@@ -14,9 +14,9 @@ export const SANDWICHES: Base[] = [
     tools: ["frying pan"],
     steps: `
       Heat the oil in a frying pan over medium heat. Cook the onion for 5 minutes.
-      Add the cumin, beans and salt. Cook for 5 minutes, crushing the beans lightly.
+      Add the cumin, pinto beans and salt. Cook for 5 minutes, crushing the pinto beans lightly.
       Warm the tortillas in a dry pan for 20 seconds on each side.
-      Fill them with the beans. Top with the radishes.`,
+      Fill them with the pinto beans. Top with the radishes.`,
   },
   {
     technique: "tacos",
@@ -256,5 +256,24 @@ export const SANDWICHES: Base[] = [
       Soak the vermicelli in a bowl of boiling water for 5 minutes. Drain and cool under cold water.
       Dip each wrapper in warm water for 15 seconds. Top with the vermicelli, radishes and chervil, fold in the sides and roll up.
       Serve with the sweet chilli sauce.`,
+  },
+  {
+    technique: "filled roll",
+    title: "Venison and onion rolls",
+    own: ["venison", "fennel"],
+    takes: [
+      ["steak", "chop", "poultry", "sausage", "tofu"],
+      ["quickVegetable", "saladVegetable"],
+      ["meltingCheese"],
+    ],
+    minutes: 25,
+    serves: 4,
+    ingredients:
+      "2 tbsp vegetable oil; 1 onion, sliced; 150 g fennel, sliced; 450 g venison steak, thinly sliced; 1/2 tsp salt; 4 long bread rolls, split; 3 tbsp mayonnaise",
+    tools: ["frying pan"],
+    steps: `
+      Heat the oil in a frying pan over medium-high heat. Fry the onion and fennel for 6 minutes.
+      Add the venison and salt, and fry for 6 minutes, until cooked through.
+      Pile it into the rolls and top with the mayonnaise.`,
   },
 ];

@@ -48,4 +48,33 @@ export const SAUCES: Base[] = [
       Simmer for 1 hour, stirring often, until thick.
       Spoon into clean, hot jars. Cool, and keep in the fridge for up to 1 month.`,
   },
+  {
+    technique: "caramel",
+    title: "Cardamom caramel sauce",
+    own: ["cardamom"],
+    takes: [["sweetSpice"]],
+    minutes: 10,
+    serves: 6,
+    isBatch: true,
+    ingredients:
+      "150 g brown sugar; 70 g butter; 200 ml double cream; 1/2 tsp ground cardamom; 1/2 tsp salt",
+    tools: ["saucepan"],
+    steps: `
+      Stir the sugar, butter and cream in a saucepan over medium heat until smooth. Simmer for 4 minutes, until thick.
+      Stir in the cardamom and salt.`,
+  },
+  {
+    technique: "butter sauce",
+    title: "Chervil butter sauce",
+    own: ["chervil"],
+    takes: [["herb"]],
+    minutes: 15,
+    serves: 4,
+    ingredients:
+      "3 egg yolks; 1 tbsp lemon juice; 150 g butter, melted; 1 tbsp chopped chervil; 1/4 tsp salt",
+    tools: ["bowl", "saucepan"],
+    steps: `
+      Whisk the yolks and lemon juice in a bowl over a saucepan of barely simmering water for 4 minutes, until thick.
+      Take off the heat and whisk in the butter in a thin stream. Stir in the chervil and salt.`,
+  },
 ];

@@ -36,7 +36,7 @@ export const SOUPS: Base[] = [
     tools: ["saucepan"],
     steps: `
       Heat the oil in a saucepan over medium heat. Cook the onion and garlic for 5 minutes, until soft.
-      Add the turnips, beans, stock and salt, and bring to the boil.
+      Add the turnips, borlotti beans, stock and salt, and bring to the boil.
       Simmer for 20 minutes, until the vegetables are tender.`,
   },
   {
@@ -126,7 +126,7 @@ export const SOUPS: Base[] = [
     tools: ["saucepan"],
     steps: `
       Heat the oil in a saucepan over medium heat. Cook the onion and turnips for 6 minutes. Stir in the garlic and marjoram for 1 minute.
-      Add the dal, stock and salt, and bring to the boil.
+      Add the moong dal, stock and salt, and bring to the boil.
       Cover and simmer for 40 minutes, stirring now and then, until soft.`,
   },
   {
@@ -202,5 +202,35 @@ export const SOUPS: Base[] = [
       Bring the rice, stock and ginger to the boil in a large saucepan. Simmer over low heat for 1 hour, stirring occasionally.
       Stir in the turkey. Simmer for 10 minutes, until thick and cooked through.
       Top with the soy sauce and spring onions.`,
+  },
+  {
+    technique: "roast soup",
+    title: "Roast marrow soup",
+    own: ["marrow"],
+    takes: [["soupVegetable", "roastingVegetable", "root"], ["soupVegetable"], ["herb", "spice"]],
+    minutes: 55,
+    needs: { oven: true },
+    serves: 4,
+    ingredients:
+      "900 g marrow, in chunks; 1 onion, in wedges; 4 cloves garlic; 3 tbsp olive oil; 1/2 tsp salt; 700 ml vegetable stock",
+    tools: ["roasting tin", "saucepan", "blender"],
+    steps: `
+      Heat the oven to 200°C. Toss the marrow, onion and garlic with the oil and salt in a roasting tin. Roast for 35 minutes, until soft and browned.
+      Tip into a saucepan, add the stock and simmer for 5 minutes.
+      Take off the heat and blend until smooth.`,
+  },
+  {
+    technique: "noodle soup",
+    title: "Choy sum noodle soup",
+    own: ["choy sum"],
+    takes: [["greens", "quickVegetable"], ["noodle"], ["chilli", "dressing"]],
+    minutes: 15,
+    serves: 4,
+    ingredients:
+      "1.5 l vegetable stock; 2 cloves garlic, sliced; 2 tbsp soy sauce; 400 g choy sum, sliced; 250 g noodles",
+    tools: ["saucepan"],
+    steps: `
+      Simmer the stock, garlic and soy sauce in a saucepan for 5 minutes.
+      Add the choy sum and noodles. Simmer for 5 minutes, until tender, then ladle into bowls.`,
   },
 ];

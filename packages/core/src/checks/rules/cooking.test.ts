@@ -208,3 +208,13 @@ test.each([
 ])("%s is seen to be cooked", (title, list, step) => {
   expect(written(title, list, step)).toMatchObject({ steps: [step], faults: [] });
 });
+
+test("pasta keeps its time in the oven", () => {
+  const { steps } = written(
+    "Courgette lasagne",
+    "300 g courgettes; 400 g passata; 6 lasagne sheets",
+    "Heat the oven to 190°C. Layer the courgettes, passata and lasagne sheets in a dish.",
+    "Bake for 40 minutes, until bubbling.",
+  );
+  expect(steps.at(-1)).toContain("40 minutes");
+});

@@ -191,7 +191,7 @@ export const unsoakedGrains: Rule = (reading) =>
     ];
   });
 
-/** An hour in the oven ruins a fillet of fish. In a slow oven or a pie, it need not. */
+/** An hour in the oven ruins a fillet of fish. In a slow oven or a pie it need not, and pasta only spoils by boiling. */
 export const overcookedFoods: Rule = ({ lines, journeyOf, moves, usesTool }) =>
   lines.flatMap((line): Finding[] => {
     const [usual = 0, most] = (line.food && mostMinutesOf(line.food)) ?? [];
@@ -210,6 +210,7 @@ export const overcookedFoods: Rule = ({ lines, journeyOf, moves, usesTool }) =>
     if (
       !spell ||
       isSlow ||
+      (line.food?.shelf === "grain" && spell.method === "oven") ||
       !isAlone ||
       line.isReady ||
       playing(lines, "main").some(

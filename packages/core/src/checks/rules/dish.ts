@@ -8,8 +8,10 @@ import {
   isSmallWord,
   isVagueFood,
   type Mention,
+  namedDish,
   otherFormsOf,
   playsPart,
+  rolesOf,
   says,
   sourcesOf,
   tagSentence,
@@ -63,8 +65,16 @@ const needsOf = ({ dish, sides }: Reading): Need[] => {
   );
   const isImitated = ({ any: [first] }: Need): boolean =>
     isImitation && first !== undefined && (isAnimal(first.food) || first.shelf === "dairy");
+  const { classic, words = [] } = namedDish(dish) ?? {};
+  // Char siu and truffles can be bought, but here they are what is being made.
+  const isTheDish = ([first]: Mention[]): boolean =>
+    !!classic &&
+    !!first &&
+    rolesOf(first.food).length === 0 &&
+    wordsOf(first.name).at(-1) === words.at(-1);
+  const named = namedIn(literally(dish)).filter((any) => !isTheDish(any));
   return [
-    ...[...namedIn(literally(dish)), ...essentialsOf(dish)].map((any) => ({ any, isSide: false })),
+    ...[...named, ...essentialsOf(dish)].map((any) => ({ any, isSide: false })),
     ...namedIn(literally(sides)).map((any) => ({ any, isSide: true })),
   ].filter((need) => !isImitated(need));
 };

@@ -96,10 +96,11 @@ const HOME_MADE: [dishes: string, foods: string][] = [
     "pork/beef/chicken/turkey/lamb/liver/mince",
   ],
   [
-    "meatball, burger, hamburger, patty, meatloaf, kofta",
+    "meatball, burger, hamburger, patty, meatloaf, kofta/kofte/kefta",
     "mince/beef/pork/lamb/veal/chicken/turkey/sausage",
   ],
-  ["fishcake, fish cake/finger/ball", "fish/smoked salmon"],
+  ["fishcake, fish cake/finger/stick/ball", "fish/smoked salmon"],
+  ["dal, dal makhani", "lentil/split pea"],
   ["pickle, gherkin", "cucumber"],
   ["kimchi, sauerkraut", "cabbage/napa cabbage/radish"],
   ["fry, hash brown, tater tot", "potato/sweet potato"],

@@ -12,7 +12,7 @@ const ownCompanions = foodAttribute<string>([
     "garlic, onion, salt, flour",
     "onion, garlic, butter, ginger, lemongrass, tomato paste, curry paste, anchovy",
   ],
-  [`${LIQUIDS}, milk, salt`, "cream, yogurt, wine, coconut milk, canned tomato"],
+  [`${LIQUIDS}, milk, salt`, "cream, yogurt, wine, beer, cider, coconut milk, canned tomato"],
 ]);
 
 const BY_ROLE: [roles: Role[], companions: string][] = [
@@ -23,6 +23,7 @@ const BY_ROLE: [roles: Role[], companions: string][] = [
   [["spice", "chilli", "herb", "sweetSpice"], `${ITS_LIKE}, garlic, salt, flour, sugar, milk`],
   [["bean", "greens", "lentil", "grain"], `${LIQUIDS}, ${ITS_LIKE}, salt`],
   [["cured", "ham"], "onion, garlic, salt"],
+  [["poultry", "mince", "sausage"], `${ITS_LIKE}, onion`],
   [["driedFruit"], `${LIQUIDS}, flour, oats, salt`],
 ];
 
@@ -45,7 +46,3 @@ export const companionsOf = (food: Food | undefined): string[] => {
     BY_FAMILY[familyOf(roles)];
   return companions.split(", ").filter(Boolean);
 };
-
-/** Whether a food that has no companion in a dish goes on top of it. */
-export const isTopping = (roles: readonly Role[]): boolean =>
-  familyOf(roles) === "cheese" || roles.some((role) => role === "softHerb" || role === "nut");

@@ -12,7 +12,7 @@ const CUTS: Record<string, Partial<Record<Role, string>>> = {
     joint: "beef topside",
     mince: "beef mince",
   },
-  steak: { steak: "sirloin steak", stewingMeat: "stewing beef" },
+  steak: { steak: "sirloin steak", stewingMeat: "stewing beef", mince: "beef mince" },
   lamb: {
     steak: "lamb leg steaks",
     stewingMeat: "lamb shoulder",
@@ -27,6 +27,7 @@ const CUTS: Record<string, Partial<Record<Role, string>>> = {
   },
   fish: { fish: "white fish fillets" },
   tuna: { tinnedFish: "tinned tuna" },
+  crab: { tinnedFish: "cooked crab meat" },
   lentil: { lentil: "red lentils" },
   bean: { bean: "cannellini beans" },
 };
@@ -53,6 +54,7 @@ export const USUAL_FOOD: Partial<Record<Role, string>> = {
   bean: "black beans",
   lentil: "lentils",
   bread: "bread",
+  egg: "eggs",
   grain: "quinoa",
   root: "potatoes",
   soupVegetable: "carrots",
@@ -82,6 +84,12 @@ export const MIXED_VEGETABLES: Partial<Record<Role, string[]>> = {
 
 const IN_A_TITLE = new Map([
   ["pepper", "red pepper"],
+  ["roasted red pepper", "red peppers"],
+  ["roasted pepper", "red peppers"],
+  ["roast chicken", "chicken"],
+  ["sesame", "sesame seeds"],
+  ["vongole", "clams"],
+  ["wing", "chicken wings"],
   ["banger", "sausages"],
   ["toast", "bread"],
   ["coffee", "instant coffee"],

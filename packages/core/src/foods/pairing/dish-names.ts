@@ -12,6 +12,7 @@ export const DISH_NAMES = `
 blended soup, chunky soup, pulse soup, noodle soup, broth, chowder: soup
 blended soup: potage
 pulse soup: soup + @lentil
+roast soup: soup + roasted, soup + roast
 chunky soup: hearty soup, caldo, sopa, soup + chunky
 cold soup: soup + chilled, soup + cold
 chowder: chowder
@@ -19,6 +20,10 @@ broth: broth, consomme, soup + clear, soup + sour
 noodle soup: noodle soup, soup + @noodle
 rice soup: congee, jook, arroz caldo
 stew: stew, casserole, hotpot, hot pot, daube, ?stewed, ?slow cooked, ?one pot
+stew with dumplings: and dumpling, !stew + dumpling, !casserole + dumpling
+wine braise: shank$, short rib$, oxtail$, cheek$, ?@stewingMeat + red wine
+steamed fish: steamed @fish
+poached: poached @fish, poached @poultry
 braise, stew: braise, provencal$, ?braised
 slow cooker: !slow cooker + stew, !slow cooker + casserole, !slow cooker + chilli, !slow cooker + curry, ?slow cooker, ?crockpot
 simmered mince, stew: mince$, one pot$
@@ -35,10 +40,12 @@ boiled: steamed @quickVegetable$, steamed @greens$, boiled @quickVegetable$, but
 white sauce: white sauce, bechamel, parsley sauce
 pilaf: pilaf, pilau, pulao, plov, arroz, @rice$
 steamed rice: steamed @rice$, boiled @rice$, plain @rice$, @citrus @rice$, @spice @rice$
+sweet rice: sticky rice + @softFruit
+rice balls: risotto ball
 risotto: risotto, orzotto
 fried rice: fried @rice, @rice + stir fry
 rice bowl: @rice bowl, donburi
-grain salad: @grain, salad + @grain, salad + @rice, salad + @lentil, buddha bowl, grain bowl
+grain salad: @grain, salad + @grain, salad + @rice, buddha bowl, grain bowl
 soaked grain: @fineGrain, salad + @fineGrain
 porridge: porridge, oatmeal
 soaked oats: overnight @oats, muesli
@@ -48,9 +55,13 @@ rice pudding: @rice pudding
 tossed pasta: @pasta
 tomato pasta: @pasta + tomato, @pasta + @mince, @pasta + @sausage, @pasta + ragu, marinara, pomodoro
 creamy pasta: @pasta + creamy, @pasta + cream
+one-pot pasta: !one pot + @pasta, !one pan + @pasta, orzo$
+gnocchi: gnocchi
+gnocchi in sauce: gnocchi + tomato, gnocchi bake, gnocchi + baked
+filled pasta: ravioli, agnolotti
 pasta bake: @pasta bake, @pasta + baked, @pasta gratin, @pasta cheese, @pasta and cheese, @noodle casserole
-layered bake: pastitsio
-pasta salad: salad + @pasta, salad + @noodle
+pasta salad: salad + @pasta
+dressed noodles: @noodle + cold
 fried noodles: @noodle, stir fry + @noodle, chow fun
 dumplings: dumpling, gyoza, potsticker, wonton, momo, mandu, jiaozi
 stir-fry: stir fry, stirfry, ?stir fried
@@ -67,18 +78,25 @@ baked mince: meat loaf, meatloaf
 potato cakes: fishcake, @fish cake, @tinnedFish cake, crab cake, potato cake, croquette, tikki, @fish patty, @tinnedFish patty
 fritters: fritter, jeon, pancake + @fritterVegetable, pancake + kimchi
 hash: hash
-grill: skewer, kebab, kabob, ?grilled, ?barbecue, ?bbq, ?jerk
+grill: skewer, kebab, kabob
+grilled whole, traybake: ?grilled, ?chargrilled, ?griddled, ?charred, ?broiled, ?barbecue, ?bbq, ?jerk
+grilled cobs: !on the cob, corn cob, grilled corn$
+grilled toast: cheese on toast
 tacos: taco, tostada
 burrito: burrito
 rolled bake: enchilada
 toasted sandwich: quesadilla
 toastie: toastie, panini, melt, grilled cheese, sandwich + grilled cheese, sandwich + toasted
 sandwich: sandwich, sub, baguette$
+filled roll: hoagie, @steak sandwich
 hot toast, topped toast: toast, crostini, tartine
 wrap: wrap, pinwheel
 rice paper rolls: summer roll, rice paper roll, fresh spring roll
 omelette: omelette, omelet
-frittata: frittata, kuku, egg muffin
+frittata: frittata, kuku
+baked egg cups: egg muffin, egg cup, egg bite, mini frittata
+fried eggs: fried egg$, @cured and egg$
+souffle: souffle + @meltingCheese, souffle + @crumblyCheese
 scramble: scramble, scrambled egg, scrambled @tofu
 poached eggs: poached egg
 eggs in sauce: egg + poached in, skillet egg, baked egg, egg in purgatory
@@ -99,11 +117,14 @@ baked whole: jacket potato, baked potato, baked sweet potato
 topped pie: pie + mash
 pie, sweet tart: pie
 parcels: hand pie
+pastry parcel: en croute, turnover
 open tart: galette, tart + puff
 savoury tart: quiche
 open tart, savoury tart, sweet tart: tart
 baked batter: yorkshire pudding, popover, dutch baby
 salad: salad
+roast salad: salad + roasted, salad + roast, salad + beetroot, salad + squash, salad + sweet potato, salad + aubergine
+bound salad: @poultry mayonnaise, @poultry mayo
 slaw: slaw, remoulade
 fruit salad: fruit salad
 dip: dip, pate, spread
@@ -116,17 +137,26 @@ drink: cooler, punch, iced tea, agua fresca, cordial
 yeast loaf: bread, bloomer, white loaf, wholemeal loaf, sandwich loaf, bread loaf
 yeast rolls: bread roll, dinner roll, bap, burger bun
 yeast slab: fougasse, ciabatta
-pizza: pizza, calzone
+pizza: pizza
+folded pizza: calzone, stromboli
+fried dough: doughnut, donut, beignet
 sweet dough: bun, brioche, babka, challah
 flatbread: flatbread, pita, pita bread
 quick bread: soda bread, damper
 scones: scone, rock cake, buttermilk biscuit
-loaf cake, eggless cake: loaf, loaf cake, banana cake, banana bread, bread + banana, @softFruit bread, @bakingFruit bread, pumpkin bread,
+loaf cake, eggless cake: loaf, loaf cake, banana cake, banana bread, bread + banana, @softFruit bread, @bakingFruit bread,
   zucchini bread, courgette bread, tea bread, cake + @fritterVegetable
 soaked cake, eggless cake: drizzle, cake + drizzle, loaf + drizzle, cake + syrup, revani
 cake, loaf cake, eggless cake: cake, sponge, torte, gateau
 filled cake, eggless cake: layer cake, sandwich cake, birthday cake
 upturned cake: !upside down
+flourless cake: !flourless + cake, !flourless + torte
+upturned tart: tarte tatin, tatin
+filo roll: strudel
+twice baked: biscotti, cantucci
+boiled cream: posset
+caramel: caramel sauce$, toffee sauce$, butterscotch sauce$, salted caramel$
+butter sauce: hollandaise$, hollandaise sauce$
 muffins, eggless cake: muffin
 iced cakes, eggless cake: cupcake, fairy cake
 brownies, eggless cake: brownie
@@ -136,7 +166,7 @@ oat bars: flapjack, @oats bar, granola bar
 topped bars: @citrus bar, @citrus square, @citrus slice
 fridge cake: fridge cake
 fudge: fudge$
-microwave sponge: cake + microwave, sponge + microwave, brownie + microwave, mug cake, mug brownie
+microwave sponge: cake + microwave, sponge + microwave, mug cake
 crumble: crumble, crisp$, betty
 cobbler: cobbler
 baked fruit: baked @bakingFruit$, baked @softFruit$, roasted @bakingFruit$, roast @bakingFruit$
@@ -150,10 +180,10 @@ whipped: fool, syllabub, parfait
 mousse: mousse, chocolate pot
 set cream: panna cotta, jelly
 cheesecake: cheesecake
-layered pudding: trifle
+trifle: trifle
 meringue: meringue
 topped meringue: pavlova
 frozen: ice cream, gelato, semifreddo, kulfi
 water ice: sorbet, granita
-none: and dumpling, !stuffed cabbage, souffle, wellington, kiev, ceviche, tartare, carpaccio, sushi, poke, gravlax, jerky, confit, stock, ?poached, ?steamed, ?smoked, ?cured
+none: souffle, ceviche, tartare, carpaccio, sushi, poke, gravlax, jerky, confit, stock, ?poached, ?steamed, ?smoked, ?cured
 `;

@@ -22,7 +22,7 @@ export type NamedDish = {
 };
 
 /** How a dish differs from the base of its technique, as `CLASSICS` writes it. */
-export type Classic = { changes: string[]; tip?: string };
+export type Classic = { changes: string[]; tip?: string; ending?: string };
 
 /** A word of a title, then "@role" for each role of the food that ends there. */
 type Place = { word: string; meanings: Set<string>; width: number };
@@ -77,8 +77,9 @@ const readClassics = (): Name[] =>
   CLASSICS.split("\n# ").flatMap((section) => {
     const [heading = "", ...rows] = section.trim().split("\n");
     return rows.flatMap((row) => {
-      const [entries = "", changes = "", tip] = row.split(/: | \| /);
-      return namesOf(heading, entries, { changes: changes.split("; "), tip });
+      const [entries = "", changes = "", words] = row.split(/: | \| /);
+      const advice = words?.startsWith("+ ") ? { ending: words.slice(2) } : { tip: words };
+      return namesOf(heading, entries, { changes: changes.split("; "), ...advice });
     });
   });
 
@@ -133,6 +134,13 @@ export const asideOf = (title: string): string => {
   const words = wordsOf(title);
   return words.slice(endOfHead(words) + 1).join(" ");
 };
+
+/** What a title puts after "with". */
+export const servedWith = (title: string): string =>
+  title
+    .split(/ with /i)
+    .slice(1)
+    .join(", ");
 
 type Match = NamedDish & { rank: number[] };
 

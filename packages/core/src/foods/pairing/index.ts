@@ -1,18 +1,27 @@
 // What goes with what.
 
-export { companionsOf, ITS_LIKE, isTopping } from "./companions";
+export { companionsOf, ITS_LIKE } from "./companions";
+export { type Condiment, condimentOf } from "./condiments";
 export { type Cuisine, cuisinesOf } from "./cuisines";
 export { cutFor, MIXED_VEGETABLES, meantInTitle, USUAL_FOOD } from "./cuts";
-export { asideOf, type NamedDish, namedDish, type Technique } from "./dishes";
+export {
+  asideOf,
+  type Classic,
+  type NamedDish,
+  namedDish,
+  servedWith,
+  type Technique,
+} from "./dishes";
 export { type Meal, type Occasion, readOccasion } from "./occasions";
 export { PORTION_SERVES, portionOf } from "./portions";
-export { preparationOf } from "./preparation";
+export { isWeighedInPlural, preparationOf } from "./preparation";
 export {
   familyOf,
   isCarrier,
   isFlavouring,
   isProtein,
   isStarchy,
+  needsHeat,
   type Role,
   rolesOf,
 } from "./roles";

@@ -1,4 +1,5 @@
 import { foodAttribute } from "../attributes/attribute";
+import { isStaple } from "../shopping";
 import type { Food } from "../vocabulary";
 import { type Role, rolesOf } from "./roles";
 
@@ -22,7 +23,7 @@ const ownPortion = foodAttribute<string>([
   ["60 g", "olive, sundried tomato"],
   ["120 g", "peanut butter, chocolate, chocolate chip, white chocolate, nutella, yogurt"],
   ["200 g", "kimchi"],
-  ["150 ml", "wine, cider, cream"],
+  ["150 ml", "wine, cider, beer, cream"],
 ]);
 
 /** Flavourings come first. */
@@ -41,7 +42,10 @@ const PORTIONS: [amount: string, roles: Role[]][] = [
   ["350 g", ["poultry", "mince", "sausage", "steak", "fish", "prawn"]],
 ];
 
+const spoonful = ({ shelf }: Food): string => (shelf === "spice" ? "1 tsp" : "2 tbsp");
+
 /** How much of a food that is not the main one goes into a dish for four. */
 export const portionOf = (food: Food): string | undefined =>
   ownPortion(food) ??
-  PORTIONS.find(([, some]) => some.some((role) => rolesOf(food).includes(role)))?.[0];
+  PORTIONS.find(([, some]) => some.some((role) => rolesOf(food).includes(role)))?.[0] ??
+  (isStaple(food) ? spoonful(food) : undefined);

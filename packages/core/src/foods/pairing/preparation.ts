@@ -46,3 +46,19 @@ export const preparationOf = (food: Food, inherited?: string): string | undefine
   const ownCut = ownCuts(food)?.[/grated|finely/.test(inherited ?? "") ? 1 : 0];
   return (ownCut ?? always(food) ?? inherited ?? usually(food)) || undefined;
 };
+
+const weighedInPlural = foodAttribute<boolean>([
+  [
+    true,
+    `@fruit, @nut, bean, chickpea, lentil, split pea, pea, green bean, mushroom, tomato, potato, sweet potato, carrot,
+    parsnip, leek, courgette, bell pepper, radish, brussels sprout, olive, prawn, scallop, mussel, sausage, noodle, chocolate chip`,
+  ],
+  [
+    false,
+    "rhubarb, melon, watermelon, pineapple, mango, coconut, desiccated coconut, dried fruit, dal, chorizo",
+  ],
+]);
+
+/** Whether a list says "200 g peas", where a title says "pea soup". What is made from a food is not. */
+export const isWeighedInPlural = (food: Food): boolean =>
+  food.wholes.length === 0 && (weighedInPlural(food) ?? false);

@@ -97,9 +97,9 @@ const rolesByKind = foodAttribute<Role[]>([
     ["ham", "cured"],
     "ham, cured ham, salami, pepperoni, pastrami, mortadella, corned beef, cooked chicken",
   ],
-  [["ham"], "smoked salmon"],
+  [["ham", "tinnedFish"], "smoked salmon"],
   [["fish"], "fish"],
-  [["tinnedFish"], "tuna, sardine"],
+  [["tinnedFish"], "tuna, sardine, crab"],
   [["prawn"], "prawn, scallop, squid"],
   [["shellfish"], "mussel, clam, cockle"],
   [["tofu"], "tofu, tempeh, seitan, quorn, paneer, halloumi"],
@@ -172,6 +172,12 @@ export const rolesOf = (food: Food | undefined): readonly Role[] =>
   (food && rolesByKind(food)) ?? [];
 
 export const isProtein = (role: Role): boolean => PROTEINS.some((protein) => protein === role);
+
+const READY_TO_EAT: readonly Role[] = ["ham", "tinnedFish"];
+
+/** Whether a food is meat, fish or the like that cannot go to the table as it comes. */
+export const needsHeat = (roles: readonly Role[]): boolean =>
+  roles.some(isProtein) && !roles.some((role) => READY_TO_EAT.includes(role));
 
 export const isCarrier = (role: Role): boolean => CARRIERS.some((carrier) => carrier === role);
 

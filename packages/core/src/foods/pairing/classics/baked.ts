@@ -15,6 +15,7 @@ fish pie, fisherman pie: cod; peas
 pot pie: chicken; fennel > 200 g carrots, diced; 120 g peas
 pie + ale, pie + guinness: stewing beef; mushrooms; stock > ale
 # parcels
+jamaican patty, jamaican @mince patty: beef mince; 1 tbsp curry powder; 1 tsp thyme
 empanada: beef mince; 2 tsp ground cumin; 1 tsp paprika
 pasty: beef mince; 200 g potatoes, finely diced; allspice > 1 tsp black pepper
 # filo parcels, parcels
@@ -31,6 +32,7 @@ quiche + onion: fennel > onions
 # baked batter
 toad in the hole: sausages
 # gratin
+tartiflette: potatoes; 150 g bacon, chopped < celeriac; cheese > 250 g reblochon, sliced; -salt
 dauphinoise, scalloped potato: potatoes
 boulangere: potatoes; cream > 450 ml stock; -milk; cheese > 30 g butter
 # sticky bake
@@ -38,14 +40,14 @@ buffalo wing, wing + buffalo, hot wing: chicken wings; treacle > 5 tbsp hot sauc
 # ribs
 rib$, spare rib, sparerib: pork ribs; treacle > barbecue sauce
 # slow roast
-pulled pork: pork shoulder; 1 tbsp smoked paprika; 150 g barbecue sauce | Stir in the barbecue sauce after shredding.
+pulled pork: pork shoulder; 1 tbsp smoked paprika; 150 g barbecue sauce | + Stir in the barbecue sauce.
 carnita: pork shoulder; 2 tsp ground cumin; water > orange juice
 pot roast: brisket; allspice > 2 tsp thyme; 400 g carrots, in large chunks
 kleftiko: lamb shoulder; allspice > 2 tsp oregano; 3 tbsp lemon juice
 # slow cooker joint
-!slow cooker + pulled, !crockpot + pulled: pork shoulder; 1 tbsp smoked paprika; 150 g barbecue sauce | Stir in the barbecue sauce after shredding.
+!slow cooker + pulled, !crockpot + pulled: pork shoulder; 1 tbsp smoked paprika; 150 g barbecue sauce | + Stir in the barbecue sauce.
 # oven chips
-patata brava: potatoes, cubed; smoked paprika; 200 g spicy tomato sauce, warmed | Spoon the sauce over at the end.
+patata brava: potatoes, cubed; smoked paprika; 200 g spicy tomato sauce, warmed | + Spoon the spicy tomato sauce over the top.
 # loaded
 nacho: tinned black beans; 2 tbsp jalapenos < cheese
 # pizza
@@ -53,8 +55,10 @@ margherita: 10 g basil < top
 # baked bread
 garlic bread: 2 tbsp parsley; 4 cloves garlic, crushed
 # batter bread
+beer bread: semolina > 170 g wholemeal flour; milk > beer
 cornbread, corn bread: semolina > cornmeal
 # flatbread
+flour tortilla$: 3 tbsp vegetable oil
 naan: water > 200 g plain yoghurt
 chapati, roti, paratha: flour > wholemeal flour; -baking powder; water > 170 ml water
 # yeast slab
@@ -64,4 +68,25 @@ cinnamon roll, cinnamon bun, cinnamon swirl: 1 tbsp cinnamon
 chelsea bun: mixed spice; 150 g currants
 # yeast rolls
 hot cross bun, teacake: caraway > 2 tsp mixed spice; 150 g currants; 70 g sugar
+# pastry parcel
+wellington: beef fillet; mushrooms
+# crisp roast
+roast potato$, roastie: potatoes
+# crackling roast
+!crackling, porchetta, roast pork belly, crispy pork belly: boar > pork belly
+# nut loaf
+nut roast, nut loaf: pumpkin seeds > mixed nuts; mushrooms; 2 tsp thyme
+# custard-topped mince
+bobotie: beef mince; 2 tbsp curry powder; 60 g raisins < breadcrumbs; 3 tbsp mango chutney < breadcrumbs
+# leaf rolls
+cabbage roll, !stuffed cabbage, golabki, sarma, holubtsi: pork mince; paprika
+# boiled dough
+bagel, simit: caraway > 2 tbsp sesame seeds
+pretzel: caraway > 2 tsp poppy seeds
+# filled flatbread
+aloo paratha, paratha + potato, aloo kulcha: potatoes; 2 tsp garam masala
+# coiled flatbread
+spring onion pancake, scallion pancake, cong you bing: chervil > 6 spring onions, finely sliced
+# griddle cakes
+arepa: semolina > masarepa
 `;

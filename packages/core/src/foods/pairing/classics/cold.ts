@@ -1,5 +1,8 @@
 export const COLD = `
 # salad
+smashed cucumber: 600 g cucumber, smashed and chopped; oil > 1 tbsp sesame oil; salt > 1 1/2 tbsp soy sauce; 2 cloves garlic, crushed < vinegar
+som tam, papaya salad: radishes > 400 g green papaya, shredded; tomatoes; oil > 2 tbsp fish sauce; vinegar > 3 tbsp lime juice; salt > 1 tbsp sugar; 1 chilli < vinegar
+shopska: tomatoes; cucumber; 120 g feta < top
 greek salad, horiatiki: 400 g tomatoes; cucumber; 150 g feta; 80 g olives < radishes; 1 tsp oregano
 green salad, garden salad, side salad: lettuce; cucumber
 caprese: 500 g tomatoes; fennel > 250 g mozzarella; 15 g basil < top
@@ -18,6 +21,7 @@ cobb salad: 250 g cooked chicken < lettuce; -mangetout; tomatoes; 1 avocado; 80 
 # grain salad
 tabbouleh: 100 g bulgur; 300 g tomatoes; 100 g parsley, chopped; 20 g mint, chopped
 # dip
+mackerel pate, mackerel dip: pilchards > smoked mackerel, skinned
 guacamole: broad beans > 3 ripe avocados; lemon juice > lime juice; oil > 2 tbsp chopped coriander
 # blended dip
 hummus, houmous: tinned chickpeas; 3 tbsp tahini; 1/2 tsp ground cumin
@@ -47,4 +51,12 @@ chai: malt extract > 2 tea bags; 1/2 tsp ground cardamom; 1/2 tsp ground ginger 
 # drink
 lemonade: 200 ml lemon juice; 120 g sugar
 limeade: 200 ml lime juice; 120 g sugar
+# bound salad
+coronation @poultry: chicken; 1 tbsp curry powder < mayonnaise; 2 tbsp mango chutney < mayonnaise; radishes > 50 g sultanas
+@prawn cocktail: crayfish > cooked prawns; 2 tbsp ketchup < mayonnaise; 1/4 tsp paprika < top
+# pulse salad
+salad + @lentil: green lentils; tomatoes
+# mulled
+mulled wine, gluhwein: grape juice > red wine
+mulled cider: grape juice > cider
 `;

@@ -14,5 +14,6 @@ import { SWEET } from "./sweet";
  *     60 g olives < lettuce      goes in beside one of them, or with "< top" on top
  *     -flour                     without one of them
  *     | Do not let it boil.      what the base's method would not teach
+ *     | + Stir in the cream.     or how it goes on after its last step
  */
 export const CLASSICS: string = [SIMMERED, STARCHES, FRIED, BAKED, COLD, SWEET].join("");
