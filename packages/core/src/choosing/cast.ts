@@ -47,6 +47,9 @@ const withVegetablesNamed = ({ takes }: Base, foods: DishFood[]): DishFood[] => 
   return foods.flatMap((one) => (vegetables.includes(one) && isVague(one) ? wanted : one));
 };
 
+const isWhatItMakes = ({ needs }: Base, { roles }: DishFood): boolean =>
+  !!needs?.yeast && roles.includes("bread");
+
 const withCut = (base: Base, food: DishFood): DishFood => {
   const flavour = food.food && flavourInBatter(food.food);
   const isBatter = flavour && (base.needs?.raising || groundworkOf(base).includes(flavour));
@@ -171,9 +174,9 @@ export const cast = (
   // The mint of "with mint yoghurt" goes into the yoghurt.
   const isInSauce = (food: DishFood): boolean =>
     !!sauce && !food.line && familyOf(food.roles) === "flavouring" && isInAside(food, title);
-  const foods = withVegetablesNamed(near, named).map((food) =>
-    isInSauce(food) ? { ...food, beside: sauce } : withCut(near, food),
-  );
+  const foods = withVegetablesNamed(near, named)
+    .filter((food) => !isWhatItMakes(near, food))
+    .map((food) => (isInSauce(food) ? { ...food, beside: sauce } : withCut(near, food)));
   const fitted = withGroundworkFor(near, foods, title);
   const base = withSides(fitted, [...sidesFor(fitted, foods, title), ...condiments]);
   const parts = partsOf(base, foods);

@@ -1,6 +1,6 @@
 import { baseFor, GENERAL, keepsRules, withStandIns } from "../bases";
 import { breachesOf, type Rule } from "../diets";
-import { namedDish } from "../foods";
+import { namedDish, withMeatRaw } from "../foods";
 import { type Casting, cast } from "./cast";
 import { foodsFor, isUnderstood } from "./dish-foods";
 import { withExtrasPlaced } from "./extras";
@@ -27,7 +27,8 @@ export type DishPlan = Casting & {
 };
 
 export const planDish = (card: Card, rules: readonly Rule[]): DishPlan => {
-  const { title, description, query = "" } = card;
+  const { description, query = "" } = card;
+  const title = withMeatRaw(card.title);
   const kitchen = readProvisions(card.inventory, rules);
   const uses = readProvisions(card.uses ?? [], rules);
   const foods = foodsFor({ title, description, uses, kitchen }, rules);

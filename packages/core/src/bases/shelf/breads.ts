@@ -277,4 +277,37 @@ export const BREADS: Base[] = [
       Heat the oven to 230°C. Roll the dough into rounds. Cover half of each with the passata, mozzarella and artichokes, fold over and crimp.
       Bake on a baking tray for 18 minutes, until browned.`,
   },
+  {
+    technique: "slow loaf",
+    title: "Overnight caraway loaf",
+    own: ["caraway"],
+    takes: [["nut", "herb"]],
+    minutes: 840,
+    needs: { yeast: true, oven: true },
+    serves: 10,
+    isBatch: true,
+    ingredients:
+      "450 g bread flour; 1/2 tsp instant yeast; 1 1/2 tsp salt; 2 tsp caraway seeds; 350 ml water",
+    tools: ["bowl", "casserole pot"],
+    steps: `
+      Stir the flour, yeast, salt, caraway and water in a bowl. Cover and leave to rise for 12 hours.
+      Fold the dough into a ball on baking paper, and leave to rise for 1 hour. Heat the oven to 230°C with a casserole pot inside.
+      Lower the dough into the pot on its paper. Cover and bake for 30 minutes. Uncover and bake for 15 minutes, then cool.`,
+  },
+  {
+    technique: "unbaked dough",
+    title: "Marjoram pizza dough",
+    own: ["marjoram"],
+    takes: [["herb"]],
+    minutes: 80,
+    needs: { yeast: true },
+    serves: 4,
+    ingredients:
+      "500 g bread flour; 7 g instant yeast; 1 1/2 tsp salt; 1 tsp marjoram; 320 ml warm water; 2 tbsp olive oil",
+    tools: ["bowl"],
+    steps: `
+      Mix the flour, yeast, salt, marjoram, water and oil in a bowl. Knead for 10 minutes, until smooth.
+      Cover and leave to rise for 1 hour, then divide into balls.
+      To use, stretch each thinly, add toppings and bake at 240°C for 12 minutes.`,
+  },
 ];

@@ -26,7 +26,7 @@ export const CAKES: Base[] = [
     own: ["parsnip"],
     takes: [
       ["bakingFruit", "softFruit", "root"],
-      ["bakingNut", "sweetSpice"],
+      ["bakingNut", "sweetSpice", "cocoa"],
     ],
     offer: { as: "loaf cake", meals: ["cake", "baking"] },
     minutes: 75,
@@ -128,7 +128,7 @@ export const CAKES: Base[] = [
     title: "Fig muffins",
     own: ["figs"],
     takes: [
-      ["softFruit", "bakingFruit", "cocoa"],
+      ["softFruit", "bakingFruit", "cocoa", "citrus"],
       ["bakingNut", "sweetSpice"],
     ],
     offer: { as: "muffins", meals: ["breakfast", "cake", "baking", "snack"] },

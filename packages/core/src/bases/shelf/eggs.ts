@@ -330,4 +330,19 @@ export const EGGS: Base[] = [
       Beat the eggs and salt in a bowl. Stir in the chard and cheese.
       Pour into the tin. Bake for 20 minutes, until set.`,
   },
+  {
+    technique: "eggs on yoghurt",
+    title: "Poached eggs on yoghurt",
+    own: ["allspice"],
+    takes: [["egg"], ["spice", "chilli"]],
+    minutes: 15,
+    serves: 2,
+    ingredients:
+      "300 g Greek yoghurt; 1 clove garlic, crushed; 1/4 tsp salt; 4 eggs; 40 g butter; 1/2 tsp ground allspice",
+    tools: ["saucepan", "frying pan"],
+    steps: `
+      Mix the yoghurt, garlic and salt, and spread it on plates.
+      Crack the eggs into a saucepan of barely simmering water and poach for 4 minutes. Lift them onto the yoghurt.
+      Melt the butter with the allspice in a frying pan, and spoon it over the eggs.`,
+  },
 ];

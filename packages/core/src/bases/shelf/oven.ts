@@ -383,7 +383,7 @@ export const OVEN: Base[] = [
     tools: ["saucepan", "frying pan", "baking dish"],
     steps: `
       Heat the oven to 190°C. Boil the rice in a saucepan of water for 10 minutes, then drain.
-      Heat the oil in a frying pan over medium heat. Fry the onion and mince for 10 minutes, until cooked through. Stir in the tomatoes, rice and salt.
+      Heat the oil in a frying pan over medium heat. Fry the onion and venison for 10 minutes, until cooked through. Stir in the tomatoes, rice and salt.
       Put the marrow in a baking dish, fill it and top with the cheese. Bake for 35 minutes, until tender.`,
   },
   {
@@ -416,5 +416,65 @@ export const OVEN: Base[] = [
       Heat the oven to 230°C. Pat the boar very dry and rub it with the oil, salt and marjoram.
       Roast skin side up in a roasting tin for 30 minutes.
       Lower the oven to 160°C and roast for 2 hours, until tender and cooked through. Rest for 15 minutes, then carve.`,
+  },
+  {
+    technique: "glazed joint",
+    title: "Treacle-glazed gammon",
+    own: ["treacle"],
+    takes: [["ham", "joint"], ["dressing"]],
+    minutes: 170,
+    needs: { oven: true },
+    serves: 8,
+    isBatch: true,
+    ingredients: "2 kg gammon joint; 5 tbsp treacle; 2 tbsp mustard",
+    tools: ["large pot", "roasting tin"],
+    steps: `
+      Cover the gammon with water in a large pot. Bring to the boil and simmer for 1 hour 50 minutes, then drain.
+      Heat the oven to 200°C. Cut the skin off the gammon, score the fat and spread it with the treacle and mustard.
+      Roast in a roasting tin for 25 minutes, until glazed and cooked through. Rest for 15 minutes.`,
+  },
+  {
+    technique: "baked cheese",
+    title: "Whole brie with marjoram",
+    own: ["brie", "marjoram"],
+    takes: [["meltingCheese", "crumblyCheese", "softCheese"], ["herb"]],
+    minutes: 25,
+    needs: { oven: true },
+    serves: 4,
+    ingredients: "250 g brie, whole; 1 clove garlic, sliced; 1 tsp marjoram; 2 tsp olive oil",
+    tools: ["baking dish"],
+    steps: `
+      Heat the oven to 190°C. Put the brie in a small baking dish and score the top.
+      Top with the garlic, marjoram and oil. Bake for 18 minutes, until soft in the middle.`,
+  },
+  {
+    technique: "fanned roast",
+    title: "Fanned turnips",
+    own: ["turnips", "marjoram"],
+    takes: [["root"], ["herb"]],
+    minutes: 75,
+    needs: { oven: true },
+    serves: 4,
+    ingredients: "900 g turnips, whole; 50 g butter, melted; 1 tsp marjoram; 3/4 tsp salt",
+    tools: ["roasting tin"],
+    steps: `
+      Heat the oven to 200°C. Slice the turnips thinly, stopping short of the bottom, and put them in a roasting tin.
+      Brush with the butter, marjoram and salt. Roast for 1 hour, basting twice, until crisp and tender.`,
+  },
+  {
+    technique: "filled caps",
+    title: "Fennel under cheese crumbs",
+    own: ["fennel", "chervil"],
+    takes: [["quickVegetable", "tomato"], ["softCheese", "crumblyCheese"], ["herb"]],
+    minutes: 35,
+    needs: { oven: true },
+    serves: 4,
+    ingredients:
+      "400 g fennel, halved; 150 g cream cheese; 2 cloves garlic, crushed; 2 tbsp chopped chervil; 40 g breadcrumbs; 2 tbsp olive oil",
+    tools: ["bowl", "baking dish"],
+    steps: `
+      Heat the oven to 200°C. Mix the cream cheese, garlic and chervil in a bowl.
+      Put the fennel in a baking dish and spread with the mixture. Top with the breadcrumbs and oil.
+      Bake for 22 minutes, until golden and tender.`,
   },
 ];

@@ -354,4 +354,19 @@ export const PANS: Base[] = [
       Pulse the fennel in a food processor to small grains.
       Heat the oil in a frying pan over medium-high heat. Fry the fennel with the salt for 6 minutes, until tender.`,
   },
+  {
+    technique: "crisp stir-fry",
+    title: "Crisp venison in plum sauce",
+    own: ["venison", "plum sauce", "mangetout"],
+    takes: [["steak", "poultry", "chop", "tofu", "prawn"], ["quickVegetable"], ["chilli"]],
+    minutes: 25,
+    serves: 4,
+    ingredients:
+      "450 g venison steak, in thin strips; 4 tbsp cornflour; 1/2 tsp salt; 6 tbsp vegetable oil; 150 g mangetout, sliced; 2 cloves garlic, chopped; 5 tbsp plum sauce",
+    tools: ["bowl", "wok"],
+    steps: `
+      Toss the venison with the cornflour and salt in a bowl.
+      Heat the oil in a wok over high heat. Fry the venison in two batches for 6 minutes each, until crisp and cooked through. Lift it out and pour off most of the oil.
+      Stir-fry the mangetout and garlic for 2 minutes. Add the venison and plum sauce, and toss for 1 minute.`,
+  },
 ];

@@ -37,8 +37,8 @@ export const PASTA: Base[] = [
     tools: ["frying pan", "saucepan"],
     steps: `
       Heat the oil in a frying pan over medium heat. Cook the onion and garlic for 5 minutes.
-      Add the mince and brown it for 8 minutes, breaking it up.
-      Add the tomatoes, stock and salt. Simmer for 30 minutes, until thick and the mince is cooked through.
+      Add the lamb and brown it for 8 minutes, breaking it up.
+      Add the tomatoes, stock and salt. Simmer for 30 minutes, until thick and the lamb is cooked through.
       Boil the pasta in a saucepan of water for 10 minutes. Drain and toss with the sauce.`,
   },
   {

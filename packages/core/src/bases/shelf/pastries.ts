@@ -229,4 +229,36 @@ export const PASTRIES: Base[] = [
       Scatter in the pancetta, crack in the eggs and season with the pepper.
       Roll out the rest of the pastry, lay it on top and seal. Bake for 40 minutes, until golden and set.`,
   },
+  {
+    technique: "small tarts",
+    title: "Marmalade tartlets",
+    own: ["marmalade"],
+    takes: [["softFruit", "driedFruit"]],
+    minutes: 35,
+    needs: { oven: true },
+    serves: 12,
+    isBatch: true,
+    ingredients: "375 g shortcrust pastry; 280 g marmalade",
+    tools: ["muffin tin"],
+    steps: `
+      Heat the oven to 190°C. Roll out the pastry, cut into rounds and press them into a muffin tin.
+      Half fill each with the marmalade. Bake for 18 minutes, until golden. Cool in the tin.`,
+  },
+  {
+    technique: "custard tart",
+    title: "Cardamom custard tart",
+    own: ["cardamom"],
+    takes: [["sweetSpice"]],
+    minutes: 110,
+    needs: { oven: true },
+    serves: 8,
+    isBatch: true,
+    ingredients:
+      "320 g ready-rolled shortcrust pastry; 4 eggs; 100 g sugar; 250 ml double cream; 250 ml milk; 1/2 tsp ground cardamom",
+    tools: ["tart tin", "bowl"],
+    steps: `
+      Heat the oven to 180°C. Line a deep tart tin with the pastry, prick it and bake for 18 minutes.
+      Whisk the eggs, sugar, cream, milk and cardamom in a bowl, and pour it in.
+      Lower the oven to 150°C and bake for 45 minutes, until just set. Cool before slicing.`,
+  },
 ];

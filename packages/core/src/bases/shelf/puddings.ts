@@ -396,4 +396,21 @@ export const PUDDINGS: Base[] = [
       Cover with the figs, then the custard.
       Whip the cream and spread it on top. Chill for 2 hours.`,
   },
+  {
+    technique: "saucing pudding",
+    title: "Self-saucing malt pudding",
+    own: ["malt powder"],
+    takes: [["cocoa"]],
+    minutes: 50,
+    needs: { raising: true, oven: true },
+    serves: 6,
+    isBatch: true,
+    ingredients:
+      "150 g plain flour; 2 tsp baking powder; 220 g brown sugar; 50 g malt powder; 1 egg; 130 ml milk; 70 g butter, melted; 320 ml boiling water",
+    tools: ["bowl", "baking dish"],
+    steps: `
+      Heat the oven to 180°C. Mix the flour, baking powder and half of the sugar and malt powder in a bowl. Stir in the egg, milk and butter, and spread in a baking dish.
+      Scatter with the rest of the sugar and malt powder, and pour the water over the top.
+      Bake for 32 minutes, until the top is firm.`,
+  },
 ];

@@ -276,4 +276,19 @@ export const SANDWICHES: Base[] = [
       Add the venison and salt, and fry for 6 minutes, until cooked through.
       Pile it into the rolls and top with the mayonnaise.`,
   },
+  {
+    technique: "open burrito",
+    title: "Turkey, bean and rice bowls",
+    own: ["turkey"],
+    takes: [["poultry", "mince", "steak", "tofu", "prawn"], ["rice"], ["saladVegetable"]],
+    minutes: 30,
+    serves: 4,
+    ingredients:
+      "250 g long grain rice; 1 tbsp vegetable oil; 400 g turkey breast, in strips; 2 tsp ground cumin; 1/2 tsp salt; 240 g tinned black beans, drained; 200 g salsa; 1 avocado, sliced",
+    tools: ["saucepan", "frying pan"],
+    steps: `
+      Boil the rice in a saucepan of water for 12 minutes, then drain.
+      Heat the oil in a frying pan over medium-high heat. Fry the turkey with the cumin and salt for 8 minutes, until cooked through. Add the beans and heat for 2 minutes.
+      Spoon the rice into bowls. Top with the turkey, beans, salsa and avocado.`,
+  },
 ];

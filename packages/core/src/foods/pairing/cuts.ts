@@ -28,6 +28,8 @@ const CUTS: Record<string, Partial<Record<Role, string>>> = {
   fish: { fish: "white fish fillets" },
   tuna: { tinnedFish: "tinned tuna" },
   crab: { tinnedFish: "cooked crab meat" },
+  dal: { lentil: "red lentils" },
+  sausage: { mince: "sausage meat" },
   lentil: { lentil: "red lentils" },
   bean: { bean: "cannellini beans" },
 };
@@ -86,10 +88,12 @@ const IN_A_TITLE = new Map([
   ["pepper", "red pepper"],
   ["roasted red pepper", "red peppers"],
   ["roasted pepper", "red peppers"],
-  ["roast chicken", "chicken"],
   ["sesame", "sesame seeds"],
   ["vongole", "clams"],
   ["wing", "chicken wings"],
+  ["coconut", "coconut milk"],
+  ["vanilla", "vanilla extract"],
+  ["chana", "chickpeas"],
   ["banger", "sausages"],
   ["toast", "bread"],
   ["coffee", "instant coffee"],
@@ -98,3 +102,10 @@ const IN_A_TITLE = new Map([
 /** The food that a dish's name means by a word: the pepper of "sausage and pepper bake" is no spice. */
 export const meantInTitle = (name: string): string =>
   IN_A_TITLE.get(wordsOf(name).join(" ")) ?? name;
+
+const CUT_OF = /\b(leg|shoulder|rack|loin|fillet|breast|belly) of (\w+)/i;
+const ROAST = /\b(roast(?:ed)?) (?=chicken)/i;
+
+/** A title with its meat as the tables name it raw: a leg of lamb is a lamb leg, and roast chicken is yet to be roasted. */
+export const withMeatRaw = (title: string): string =>
+  title.replace(CUT_OF, "$2 $1").replace(ROAST, "$1, ");

@@ -5,6 +5,7 @@
  *     chilli$            only as the last word: beef chilli, not chilli beef
  *     !microwave         decides the technique wherever it stands
  *     ?roast             decides it only when nothing else does
+ *     ~@greens$          and this only when not even one of those does
  *     none: souffle      sounds like a technique that it is not
  *     @softFruit         any food with that role
  */
@@ -31,7 +32,7 @@ pressure cooker: !pressure cooker + stew, !instant pot + stew
 slow cooker joint: !slow cooker + brisket, !slow cooker + roast
 simmered beans: ?@bean$
 curry: curry, masala, bhuna, dhansak, dopiaza
-coconut curry: curry + coconut
+coconut curry, curry: curry + coconut, curry + goan, curry + kerala, curry + keralan, curry + sri lankan
 dry curry: sabzi, bharta
 dal: dal, sambar, khichdi, lentil curry, lentil stew
 steamed shellfish: ?@shellfish
@@ -65,17 +66,17 @@ dressed noodles: @noodle + cold
 fried noodles: @noodle, stir fry + @noodle, chow fun
 dumplings: dumpling, gyoza, potsticker, wonton, momo, mandu, jiaozi
 stir-fry: stir fry, stirfry, ?stir fried
-glazed: ?glazed, ?sticky, ?@poultry + honey, ?@fish + honey, ?@prawn + honey, ?@chop + honey, ?@poultry + soy, ?@fish + soy, ?@tofu
+glazed: ?glazed, ?sticky, ?@poultry + honey, ?@fish + honey, ?@prawn + honey, ?@chop + honey, ?@fish + miso, ?@poultry + miso, ?@poultry + soy, ?@fish + soy, ?@tofu
 pan sauce: !cream sauce + @poultry, !cream sauce + @chop, !cream sauce + @fish, ?@poultry + creamy, ?@chop + creamy, ?@fish + creamy,
   ?@prawn + creamy, ?@poultry + mushroom sauce, ?@chop + mushroom sauce, ?@steak + mushroom sauce, ?@chop + mustard sauce, ?creamed, ?@quickVegetable + creamy
 pan-fried, saute: ?pan fried, ?seared, ?fried, ?blackened, ?skillet, ?@steak, ?@chop, ?@poultry, ?@fish, ?@prawn, ?@sausage
-saute, pan-fried: saute, ?sauteed, ?garlicky, ?wilted
+saute, pan-fried: saute, ?sauteed, ?garlicky, ?wilted, ~@greens$, ~@quickVegetable$
 crumbed: schnitzel, katsu, milanese, goujon, nugget, escalope, ?breaded, ?crumbed
 battered: tempura, ?@fish + chip, ?battered, ?deep fried
 burger: burger, cheeseburger, hamburger, patty, slider, rissole
 meatballs: meatball, albondiga, polpette
 baked mince: meat loaf, meatloaf
-potato cakes: fishcake, @fish cake, @tinnedFish cake, crab cake, potato cake, croquette, tikki, @fish patty, @tinnedFish patty
+potato cakes: fishcake, fish cake, @fish cake, @tinnedFish cake, crab cake, potato cake, croquette, tikki, @fish patty, @tinnedFish patty
 fritters: fritter, jeon, pancake + @fritterVegetable, pancake + kimchi
 hash: hash
 grill: skewer, kebab, kabob
@@ -104,15 +105,21 @@ pancakes: pancake, pikelet, drop scone, hotcake, blini
 waffles: waffle
 crepes: crepe, pancake + thin
 eggy bread: french toast, eggy bread, pain perdu
-roast, traybake: ?roast, ?roasted
+roast, traybake: ?roast, ?roasted, ~@joint$
 slow roast: pulled lamb, pulled beef, !slow roast, !slow roasted, brisket
-traybake: traybake, tray bake, sheet pan, bake$, ?baked, en papillote, ?@bonyPoultry
+traybake: traybake, tray bake, sheet pan, bake$, ?baked, en papillote, ?@bonyPoultry, ~@root$, ~@roastingVegetable$
 sticky bake: wing$
 oven chips: wedge, chip$, fry$
 air-fried: !air fryer, !air fried, !airfryer
 air-fried chips: !air fryer + wedge, !air fryer + chip, !air fryer + fry
 gratin: gratin, @roastingVegetable cheese$, @quickVegetable cheese$
 stuffed: !stuffed
+glazed joint: glazed ham$, glazed gammon$, roast ham$, baked ham$, roast gammon$
+baked cheese: baked @meltingCheese$, baked @crumblyCheese$, baked @softCheese$
+fanned roast: !hasselback
+slow loaf: !no knead + bread, !no knead + loaf
+unbaked dough: pizza dough, pizza base
+open burrito: burrito bowl, taco bowl
 baked whole: jacket potato, baked potato, baked sweet potato
 topped pie: pie + mash
 pie, sweet tart: pie
@@ -134,7 +141,7 @@ pickle: pickle, ?pickled
 chutney: chutney, relish
 smoothie: smoothie, lassi, milkshake, shake
 drink: cooler, punch, iced tea, agua fresca, cordial
-yeast loaf: bread, bloomer, white loaf, wholemeal loaf, sandwich loaf, bread loaf
+yeast loaf: bread, bloomer, white loaf, sandwich loaf, bread loaf
 yeast rolls: bread roll, dinner roll, bap, burger bun
 yeast slab: fougasse, ciabatta
 pizza: pizza

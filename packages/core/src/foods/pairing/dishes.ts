@@ -36,7 +36,7 @@ type Name = {
   classic?: Classic;
 };
 
-const WEIGHTS: Record<string, number> = { "!": 2, "?": 0 };
+const WEIGHTS: Record<string, number> = { "!": 2, "?": 0, "~": -1 };
 const USUAL_WEIGHT = 1;
 /** What follows one of these is served beside the dish: "soup with dumplings" is a soup. */
 const ASIDES = new Set(["with", "in", "on", "over", "con", "for", "topped", "served"]);
@@ -48,7 +48,7 @@ const phraseOf = (text: string): string[] =>
   text
     .split(" ")
     .flatMap((word) =>
-      word.includes("@") ? word.replace(/[!?$]/g, "") : wordsOf(word).map(respell),
+      word.includes("@") ? word.replace(/[!?~$]/g, "") : wordsOf(word).map(respell),
     );
 
 const namesOf = (heading: string, entries: string, classic?: Classic): Name[] =>
@@ -172,7 +172,7 @@ const matchesIn = remember(RECENT_LINES, (title): Match[] => {
             beside,
             techniques,
             classic,
-            isPlain: weight === 0,
+            isPlain: weight < USUAL_WEIGHT,
             rank,
           },
         ];

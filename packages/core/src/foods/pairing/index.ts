@@ -3,7 +3,7 @@
 export { companionsOf, ITS_LIKE } from "./companions";
 export { type Condiment, condimentOf } from "./condiments";
 export { type Cuisine, cuisinesOf } from "./cuisines";
-export { cutFor, MIXED_VEGETABLES, meantInTitle, USUAL_FOOD } from "./cuts";
+export { cutFor, MIXED_VEGETABLES, meantInTitle, USUAL_FOOD, withMeatRaw } from "./cuts";
 export {
   asideOf,
   type Classic,

@@ -23,6 +23,8 @@ const ownPortion = foodAttribute<string>([
   ["60 g", "olive, sundried tomato"],
   ["120 g", "peanut butter, chocolate, chocolate chip, white chocolate, nutella, yogurt"],
   ["200 g", "kimchi"],
+  ["250 ml", "coconut milk"],
+  ["4", "anchovy"],
   ["150 ml", "wine, cider, beer, cream"],
 ]);
 
@@ -42,10 +44,15 @@ const PORTIONS: [amount: string, roles: Role[]][] = [
   ["350 g", ["poultry", "mince", "sausage", "steak", "fish", "prawn"]],
 ];
 
-const spoonful = ({ shelf }: Food): string => (shelf === "spice" ? "1 tsp" : "2 tbsp");
+const PORTIONS_BY_SHELF: Partial<Record<Food["shelf"], string>> = {
+  spice: "1 tsp",
+  vegetable: "150 g",
+  fruit: "150 g",
+};
 
 /** How much of a food that is not the main one goes into a dish for four. */
 export const portionOf = (food: Food): string | undefined =>
   ownPortion(food) ??
   PORTIONS.find(([, some]) => some.some((role) => rolesOf(food).includes(role)))?.[0] ??
-  (isStaple(food) ? spoonful(food) : undefined);
+  PORTIONS_BY_SHELF[food.shelf] ??
+  (isStaple(food) ? "2 tbsp" : undefined);

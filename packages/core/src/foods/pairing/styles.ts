@@ -22,6 +22,11 @@ const STYLES: [words: string, foods: string][] = [
   ["spicy, fiery", "1/2 tsp chilli flakes"],
   ["herby, herbed, herb", "2 tbsp parsley"],
   ["teriyaki", "2 tbsp mirin"],
+  ["shawarma, fajita, taco", "2 tsp ground cumin; 2 tsp paprika"],
+  ["masala, tikka, tandoori", "2 tsp garam masala; 1/2 tsp chilli powder"],
+  ["souvlaki, gyro", "2 tsp oregano"],
+  ["buffalo", "4 tbsp hot sauce"],
+  ["sichuan, szechuan", "2 tbsp chilli bean paste"],
   ["cheesy", "100 g cheddar"],
   ["bbq, barbecue", "5 tbsp barbecue sauce"],
 ];
@@ -32,15 +37,19 @@ const FLOURISHES =
   rustic homely homestyle fashioned everyday crispy crisp crunchy creamy fluffy chewy gooey fudgy moist juicy tender golden rich
   silky smooth zesty zingy tangy savoury savory fragrant aromatic spiced seasoned marinated loaded mixed mini bite bowl pot pan
   skillet oven sauce sauced dressing glaze topping infused flavoured flavored inspired twist delight medley veggie veg
-  american english british irish scottish grandma nana salad tarka tadka`);
+  american english british irish scottish welsh cornish dorset devon somerset southern texas california australian german dutch
+  swedish danish polish hungarian russian portuguese sicilian roman neapolitan cuban brazilian peruvian nigerian african
+  ethiopian egyptian syrian punjabi bengali pakistani filipino malaysian indonesian cantonese middle eastern
+  grandma nana salad tarka tadka`);
 
 export const isStyleWord = (word: string): boolean =>
   FLOURISHES.has(word) || STYLES.some(([words]) => wordsOf(words).includes(word));
 
 /** What a title's style is seasoned with. A word of a name is no style: French toast, Greek yoghurt. */
 export const styleFoods = (title: string): string[] => {
+  const { isPlain, words = [] } = namedDish(title) ?? {};
   const named = [
-    ...(namedDish(title)?.words ?? []),
+    ...(isPlain ? [] : words),
     ...findFoods(title).flatMap(({ name }) => (name.includes(" ") ? wordsOf(name) : [])),
   ];
   const said = ` ${wordsOf(title)

@@ -6,12 +6,15 @@ moussaka: lamb mince; aubergine; marjoram > 1 tsp cinnamon
 parmigiana, @roastingVegetable parmesan$: aubergine; 1 tsp oregano; 50 g parmesan, grated < mozzarella
 # stuffed
 !stuffed pepper, !stuffed bell pepper: marrow > 4 red peppers, halved and deseeded
-!stuffed mushroom: marrow > 8 large flat mushrooms
+!stuffed aubergine, imam bayildi: marrow > 2 aubergines, halved and hollowed
+!stuffed courgette, courgette boat: marrow > 4 courgettes, halved and hollowed
+!stuffed tomato: marrow > 6 beef tomatoes, hollowed
 # topped pie
 shepherd pie: lamb mince; 200 g carrots, diced
 cottage pie, cumberland pie: beef mince; 200 g carrots, diced
 fish pie, fisherman pie: cod; peas
 # pie
+steak and kidney pie: stewing beef; fennel > 200 g kidney, trimmed and diced
 pot pie: chicken; fennel > 200 g carrots, diced; 120 g peas
 pie + ale, pie + guinness: stewing beef; mushrooms; stock > ale
 # parcels
@@ -89,4 +92,8 @@ aloo paratha, paratha + potato, aloo kulcha: potatoes; 2 tsp garam masala
 spring onion pancake, scallion pancake, cong you bing: chervil > 6 spring onions, finely sliced
 # griddle cakes
 arepa: semolina > masarepa
+# filled caps
+!stuffed mushroom: fennel > 8 large flat mushrooms, stalks removed; parsley
+# yeast loaf
+wholemeal loaf, wholemeal bread, whole wheat bread, brown bread: flour > wholemeal bread flour; water > 350 ml warm water
 `;

@@ -16,6 +16,7 @@ larb, laab: pork mince; mangetout > 2 shallots; soy sauce > fish sauce; water > 
 mapo tofu: 200 g pork mince; mangetout > 450 g tofu, cubed; sugar > 2 tbsp chilli bean paste; 1 tbsp soy sauce; water > 200 ml water; 1 tsp sichuan pepper
 lettuce wrap, lettuce cup, san choy bau: pork mince; mangetout > 150 g carrots, diced; 1 lettuce, in whole leaves | + Spoon into the lettuce leaves.
 # glazed
+@tofu + peanut sauce, @poultry + peanut sauce: treacle > 4 tbsp peanut butter; water > 150 ml water; 1 tbsp lime juice
 honey mustard @poultry, honey mustard @chop, honey mustard @fish, honey and mustard @poultry: treacle > honey; soy sauce > 2 tbsp mustard; 1/2 tsp salt < water
 teriyaki: chicken; treacle > 2 tbsp sugar; water > mirin
 orange @poultry$: treacle > 2 tbsp sugar; water > 150 ml orange juice; 1 tbsp rice vinegar
@@ -38,7 +39,7 @@ scampi, gamba al ajillo: prawns; parsley; 2 tbsp lemon juice
 fried chicken$, popcorn chicken: chicken thighs; paprika
 karaage: chicken thighs; buttermilk > 4 tbsp soy sauce; flour > 120 g cornflour; allspice > 1 tsp ground ginger; -salt
 # crumbed with sauce
-katsu curry: chicken; 2 tbsp curry powder
+katsu curry, curry + katsu: chicken; 2 tbsp curry powder
 # crumbed
 tonkatsu: pork
 wiener schnitzel: veal escalopes
@@ -108,4 +109,9 @@ elote, street corn: butter > 4 tbsp mayonnaise; 1 tsp chilli powder; 1 tbsp lime
 carne asada: beef steak; 2 tsp ground cumin; 3 tbsp lime juice
 # riced
 cauliflower rice$: fennel > cauliflower
+# eggs on yoghurt
+turkish egg, cilbir: 1 tsp paprika
+# crisp stir-fry
+crispy chilli @steak$, crispy chilli @poultry$, crispy chilli @tofu$: red pepper; plum sauce > sweet chilli sauce; 1 chilli
+salt and pepper @tofu: green pepper; plum sauce > 1 tsp black pepper; 1 chilli
 `;

@@ -4,6 +4,7 @@ soup + cream, soup + creamy, bisque, veloute: 100 ml cream | + Stir in the cream
 leek and potato soup, potato and leek soup, potato leek soup, leek potato soup: 400 g leeks; 400 g potatoes; 1 l vegetable stock
 vichyssoise: 400 g leeks; 350 g potatoes; 150 ml cream | + Stir in the cream and chill for 3 hours.
 # chunky soup
+pasta e ceci: tinned chickpeas; turnips > 200 g tinned tomatoes; 1 tsp rosemary; 180 g macaroni | + Add the macaroni and simmer for 10 minutes more.
 caldo verde: 150 g chorizo; turnips > 600 g potatoes; 200 g kale
 zuppa toscana: sausage meat; turnips > 500 g potatoes; 150 g kale; 150 ml cream
 fasolada: tinned cannellini beans; carrots; 150 g celery; 3 tbsp tomato paste
@@ -76,6 +77,7 @@ picadillo: beef mince; 2 tsp ground cumin; 60 g olives; 40 g raisins
 sloppy joe: beef mince; 2 tsp paprika; stock > 4 tbsp ketchup; 4 burger buns | + Serve in the buns.
 ragu$, bolognese sauce: beef mince; 150 g carrots; 1 tsp oregano
 # simmered beans
+gigante: tinned butter beans; 2 tsp oregano; water > 400 g tinned tomatoes
 refried bean, frijole: tinned pinto beans; 1 tsp ground cumin | + Mash until creamy.
 baked bean$: tinned haricot beans; 1 tsp smoked paprika; water > 350 g passata; 1 tbsp brown sugar
 ful medame: tinned broad beans; 1 tsp ground cumin; 2 tbsp lemon juice

@@ -76,4 +76,11 @@ swiss roll, jelly roll: marmalade > raspberry jam
 fruit cake, fruitcake, christmas cake, dundee cake, bara brith, barmbrack: prunes > mixed dried fruit; mixed spice
 # steamed sponge
 syrup sponge, treacle sponge, steamed pudding, sponge pudding: marmalade > golden syrup
+# saucing pudding
+!self saucing: malt powder > cocoa
+# small tarts
+jam tart: marmalade > raspberry jam
+mince pie$: marmalade > sweet mincemeat
+# custard tart
+custard tart, custard pie, milk tart: nutmeg
 `;
