@@ -106,3 +106,24 @@ test.each([
 ])("%j is read as %j", (query, reading) => {
   expect(readWish(query)).toMatchObject(reading);
 });
+
+test.each([
+  ["a stir fry, gluten free", /stir-fry/],
+  ["wraps for lunch", /wraps/],
+  ["muffins without egg", /muffins/],
+  ["no cook lunch", /salad|sandwiches|wraps|dip/],
+])("%s gives only that", (query, kind) => {
+  const titles = choose(query).map(({ title }) => title);
+  expect(titles.length).toBeGreaterThan(0);
+  for (const title of titles) expect(title).toMatch(kind);
+});
+
+test.each([
+  ["lunch, but not soup", /soup/],
+  ["a side to go with roast chicken", /chicken/i],
+  ["no-bake dessert", /crumble|baked|pie|tart/i],
+])("%s gives none of that", (query, kind) => {
+  const titles = choose(query).map(({ title }) => title);
+  expect(titles).toHaveLength(5);
+  expect(titles.join()).not.toMatch(kind);
+});

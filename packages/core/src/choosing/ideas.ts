@@ -10,6 +10,8 @@ import {
   isStarchy,
   keepsDays,
   type Role,
+  tagSentence,
+  tagsOf,
   wordsOf,
 } from "../foods";
 import { isMeatOrFish, isSameFood, itemsNamedIn, type Provision } from "./provisions";
@@ -36,6 +38,7 @@ const PERISHABLE_DAYS = 7;
 /** What moves a food or an idea up or down. Chance is small enough to break only near ties. */
 const WEIGHT = {
   wished: 20,
+  forTheMeal: 8,
   useSoon: 2,
   perishable: 0.4,
   onAnotherCard: -3,
@@ -48,6 +51,9 @@ const WEIGHT = {
   chance: 1.5,
 };
 
+const methodsIn = (steps: string): string[] =>
+  tagsOf(tagSentence(steps), "verb").flatMap(({ verb }) => verb.method ?? []);
+
 const suitsWish = (
   { offer, technique, minutes, tools, steps, takes }: Base,
   wish: Wish,
@@ -59,6 +65,8 @@ const suitsWish = (
   if (wish.lackedTools.some(isNeeded)) return false;
   if (wish.leaning === "protein" && !takes[0]?.some(isProtein)) return false;
   if (wish.leaning === "lowStarch" && takes.some((roles) => roles.every(isStarchy))) return false;
+  if (wish.leaning === "unbaked" && methodsIn(steps).includes("oven")) return false;
+  if (wish.leaning === "uncooked" && methodsIn(steps).length > 0) return false;
   if (wish.dish) return wish.dish.techniques.includes(technique);
   const hasTool = ({ name }: Provision): boolean => tools.some((tool) => isSameFood(tool, name));
   const meals = wish.meal ? [wish.meal] : wish.foods.length > 0 ? offer.meals : ["lunch", "dinner"];
@@ -102,12 +110,14 @@ export const chooseIdeas = (choice: Choice, count: number): Idea[] => {
   const worth = new Map(
     foods.map((one) => {
       const days = (one.food && keepsDays(one.food)) ?? Infinity;
+      const isWished =
+        wished.includes(one) || (wish.leaning === "spicy" && one.roles.includes("chilli"));
       const urgency = useSoon.has(one.name)
         ? WEIGHT.useSoon
         : days <= PERISHABLE_DAYS
           ? WEIGHT.perishable
           : 0;
-      return [one, urgency + (wished.includes(one) ? WEIGHT.wished : 0) + random() * WEIGHT.chance];
+      return [one, urgency + (isWished ? WEIGHT.wished : 0) + random() * WEIGHT.chance];
     }),
   );
   const worthOf = (one: Provision): number => worth.get(one) ?? 0;
@@ -122,7 +132,13 @@ export const chooseIdeas = (choice: Choice, count: number): Idea[] => {
     const cost = lacks.map((food) => (food && isStaple(food) ? WEIGHT.lackedStaple : WEIGHT.lack));
     const dishWord = wordsOf(base.offer?.as ?? "").at(-1) ?? "";
     const timesSeen = seenWords.filter((words) => words.includes(dishWord)).length;
-    return sum(cost) + timesSeen * WEIGHT.dishSeenBefore + random() * WEIGHT.chance;
+    const isForMeal = !!wish.meal && base.offer?.meals.includes(wish.meal);
+    return (
+      (isForMeal ? WEIGHT.forTheMeal : 0) +
+      sum(cost) +
+      timesSeen * WEIGHT.dishSeenBefore +
+      random() * WEIGHT.chance
+    );
   };
   const hasAppliance = (base: Base): boolean =>
     !base.offer?.appliance ||
@@ -142,6 +158,7 @@ export const chooseIdeas = (choice: Choice, count: number): Idea[] => {
   const holdsUp = ({ base, title, foods }: Idea): boolean =>
     !titles.has(title) &&
     breachesOf(rules, title).every(({ isDish }) => isDish) &&
+    !rules.some(({ kind, name }) => kind === "food" && wordsOf(title).includes(name)) &&
     baseFor({ title, foods: foods.map(({ name }) => name) }, (one) => keepsRules(one, rules)) ===
       base;
   while (ideas.length < count) {

@@ -9,6 +9,7 @@ import {
   type NamedDish,
   namedDish,
   type Occasion,
+  plainWish,
   readOccasion,
   wordsOf,
 } from "../foods";
@@ -42,7 +43,8 @@ export const foodsOfDish = (text: string): Provision[] => {
 };
 
 export const readWish = (query: string): Wish => {
-  const text = withoutRules(query);
+  const unruled = withoutRules(query);
+  const text = plainWish(unruled);
   const foods = foodsOfDish(text);
   const isLacked = ({ start }: Mention): boolean =>
     /\b(?:no|not|without|dont have)(?: \w+)? $/.test(foldText(text.slice(0, start)));
@@ -52,9 +54,10 @@ export const readWish = (query: string): Wish => {
   const foodWords = foods.flatMap(({ name }) => wordsOf(name));
   const dish = namedDish(text);
   // "A pudding" is only a course, and "the penne" only a food.
-  const isDish = dish?.words.some(
-    (word) => readOccasion(word).saysMore && !foodWords.includes(word),
-  );
+  const isDish = dish?.words.some((word) => {
+    const { saysMore, meal } = readOccasion(word);
+    return (saysMore || !(dish.isPlain || meal)) && !foodWords.includes(word);
+  });
   const named = new Set([
     ...foodWords,
     ...allTools.flatMap(({ name }) => wordsOf(name)),
@@ -62,7 +65,7 @@ export const readWish = (query: string): Wish => {
   ]);
   const rest = wordsOf(text).filter((word) => !named.has(word));
   return {
-    ...readOccasion(rest.join(" "), named.size > 0 || text !== query),
+    ...readOccasion(rest.join(" "), named.size > 0 || unruled !== query),
     dish: isDish ? dish : undefined,
     namesRecipe: !!dish?.classic || (!!isDish && !!dish && !isKindOfDish(dish)),
     foods,

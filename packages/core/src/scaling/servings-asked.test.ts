@@ -29,6 +29,7 @@ test.each([
   ["cooking for myself", 1],
   ["instead of 4 people make it for 2", 2],
   ["me and 3 friends", 4],
+  ["stew for 6, two of us are coeliac", 6],
 ])("%j asks for %i", (text, servings) => {
   expect(servingsAskedFor(text)).toBe(servings);
 });
@@ -44,6 +45,7 @@ test.each([
   "a cake for me to take to work",
   "5 ingredient pasta",
   "not for 4",
+  "one of us is vegan",
   "a buffet for 200 people",
 ])("%j names no servings", (text) => {
   expect(servingsAskedFor(text)).toBeUndefined();

@@ -21,9 +21,12 @@ const NO_NOUN = `(?= ?(?:$|[,;:!?()\\n]|\\.(?!\\d)|- |(?:and|but|with|without|pl
 const NOT_A_DURATION = String.raw`(?<!\b(?:boil|simmer|rest|chill|microwave|(?:bake|fry|roast) it) |^(?:bake|fry|roast) )`;
 const FOR = `(?:for|serves?|serving|feeds?|feeding|servings(?: to|:)?|we(?: are|['’]re| will be)|(?:family|party|group|table|crowd) of|scale(?: ${WHOLE})?(?: up| down)? to)`;
 
+/** "One of us" and "two of us are vegan" speak of only some. */
+const ALL_OF_US = String.raw`(?<!\b(?:one|1) )of us(?! (?:are|have|can['’]?t|don['’]?t|won['’]?t|hate)\b)`;
+
 /** Each gives the words that count, in its first group. The earlier one wins. */
 const WAYS = [
-  String.raw`\b(?:(?:for|to|serves?|feeds?|makes?) )?(?:the )?(${COUNT}) (?:servings?|portions?|of us)\b`,
+  String.raw`\b(?:(?:for|to|serves?|feeds?|makes?) )?(?:the )?(${COUNT}) (?:servings?|portions?|${ALL_OF_US})\b`,
   String.raw`\b(?:(?:for|to|serves?|feeds?|feeding|makes?) (?:just |only )?|(?=${COUNT} |me and |a couple ))(${PARTY})`,
   String.raw`${NOT_A_DURATION}\b${FOR} (?:just |about |only )?(${COUNT}|a couple)${NO_NOUN}`,
   String.raw`\b(?:for just|just for|just|cooking for) (me|myself)${NO_NOUN}`,

@@ -10,7 +10,7 @@ import {
   supplyOf,
 } from "@recipe-writer/core/choosing";
 import { breachesOf, type Rule, withoutRules } from "@recipe-writer/core/diets";
-import { capitalised, findFoods, isRaw, wordsOf } from "@recipe-writer/core/foods";
+import { capitalised, findFoods, isRaw, portionOf, wordsOf } from "@recipe-writer/core/foods";
 import type { Suggestion } from "@recipe-writer/core/schemas";
 import type { CardsWanted } from "./prompt";
 
@@ -38,9 +38,10 @@ export const withoutInventions = (card: Suggestion, wanted: CardsWanted): Sugges
   );
   const isTrue = (clause: string): boolean =>
     findFoods(clause).every(
-      ({ name }) => !isRaw(name) || wordsOf(name).some((word) => own.includes(word)),
+      ({ name, food }) =>
+        !(isRaw(name) || portionOf(food)) || wordsOf(name).some((word) => own.includes(word)),
     );
-  const clauses = card.description.replace(/\.$/, "").split(/, (?=with )/);
+  const clauses = card.description.replace(/\.$/, "").split(/, (?=(?:\w+ )?with )/);
   const said = clauses.filter(isTrue).join(", ");
   const plain = `Made with ${idea.foods.map(({ name }) => name.toLowerCase()).join(", ")}`;
   return { ...card, description: `${capitalised(said || plain)}.` };

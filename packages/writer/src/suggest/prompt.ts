@@ -6,7 +6,7 @@ import { grammarOf, literal, numbered } from "../gbnf";
 import { NOT_FOOD, orRefusal } from "../not-food";
 import { conversation, dietOf, type Prompt, question } from "../prompt";
 
-const SYSTEM = `You suggest real, simple dishes to home cooks, each on a line with a short description. If ideas are numbered, repeat the title of each, describe it, and mention no food that it does not list. Otherwise give five clearly different dishes, or five versions of the dish that is wanted. If what is wanted is not food or drink, reply only: ${NOT_FOOD}`;
+const SYSTEM = `You suggest real, simple dishes to home cooks, each on a line with a short description. If ideas are numbered, repeat the title of each, describe it plainly, and mention no food, sauce or glaze that it does not list. Otherwise give five clearly different dishes, or five versions of the dish that is wanted. If what is wanted is not food or drink, reply only: ${NOT_FOOD}`;
 
 /** With `ideas`, the model only describes them. Without, it thinks of dishes for the wish. */
 export type CardsWanted = {

@@ -37,7 +37,7 @@ const dishKey = (title: string): string =>
 const suitedTo = (wish: Wish, ideas: Idea[], provisions: Provision[]): Provision[] => {
   // Shown more than a main food for a named dish, a small model turns it into another.
   if (wish.namesRecipe) return ideas.flatMap(({ foods }) => foods.slice(0, 1));
-  return ideas.length > 0 ? ideas.flatMap(({ foods }) => foods) : provisions;
+  return ideas.length > 0 || wish.dish ? ideas.flatMap(({ foods }) => foods) : provisions;
 };
 
 /** A stir-fry is no answer to a wish for pad thai, nor tacos to a wish to use up the buttermilk. */
@@ -80,10 +80,7 @@ export const suggestDishes = async (
     return {
       wish: query,
       rules,
-      ideas:
-        ideas.length === count && !wish.saysMore && !wish.namesRecipe && provisions.length > 0
-          ? ideas
-          : [],
+      ideas: !wish.saysMore && !wish.namesRecipe && provisions.length > 0 ? ideas : [],
       kitchen: kitchen.slice(0, KITCHEN_IN_PROMPT),
       avoid: seen.slice(-AVOIDED_IN_PROMPT),
       banned,
@@ -91,8 +88,7 @@ export const suggestDishes = async (
   };
 
   /** Takes cards from one reply. Says whether it was cut off at a card that breaks a rule. */
-  const ask = async (mayRestart: boolean): Promise<boolean> => {
-    const wanted = cardsWanted();
+  const ask = async (wanted: CardsWanted, mayRestart: boolean): Promise<boolean> => {
     for await (const written of readCards(readLines(model, { ...suggestPrompt(wanted), signal }))) {
       const claimed = withClaims(rules, withoutInventions(written, wanted));
       const breaches = breachesOnCard(rules, claimed);
@@ -117,7 +113,10 @@ export const suggestDishes = async (
     attempt++
   ) {
     try {
-      if (await ask(restarts < MOST_RESTARTS)) restarts++;
+      const wanted = cardsWanted();
+      // The model thinks of the rest, if the kitchen gives fewer ideas than are needed.
+      const isPart = attempt === 0 && wanted.ideas.length % SUGGESTION_COUNT !== 0;
+      if ((await ask(wanted, restarts < MOST_RESTARTS)) || isPart) restarts++;
     } catch (error) {
       if (!(error instanceof Overrun)) throw error;
     }

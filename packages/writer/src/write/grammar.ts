@@ -11,17 +11,37 @@ const RULES = {
   ingredient: String.raw`"\n- " ([1-9] [^\n]{3,200} | ("salt" | "black pepper" | "pinch") [^\n]{0,40})`,
   tool: String.raw`"\n- " [a-zA-Z0-9] [^\n]{2,40}`,
   step: STEP_RULE,
+  sentence: String.raw`[ ,] ([^.\n] | "." [0-9])+ "."`,
   amount: `[1-9] [0-9/ ]{0,4} (" " ("g" | "ml" | "oz" | "tbsp" | "tsp"))?`,
 };
 
 const more = (rule: string, least: number, left: number): string =>
   `${rule}{${least},${Math.max(least, left)}}`;
 
+/**
+ * Steps whose sentences each open as the fitted base's do. Left to open them as it likes, a small
+ * model drifts into its own method, and adds one food twice and another never.
+ */
+const following = ({ example }: Brief): string =>
+  example.steps
+    .flatMap(({ text }, step) =>
+      text.split(/(?<=\.) /).map((sentence, at) => {
+        const [opening] = sentence.split(/[ ,]/);
+        return `${literal(`${at > 0 ? "" : `\n${step + 1}.`} ${opening}`)} sentence`;
+      }),
+    )
+    .join(" ");
+
 /** The shape of a recipe, or of what is left of one. */
-export const recipeGrammar = ({ title, description, servings }: Brief, retry?: Setback): string => {
+export const recipeGrammar = (brief: Brief, retry?: Setback): string => {
+  const { title, description, servings, plan } = brief;
   const { ingredients = [], tools = [], steps = [] } = retry?.kept ?? {};
   const least = retry?.needsLine ? 1 : 0;
-  const method = `${literal("\nSteps:\n")} ${numbered("step", 2, MOST.steps)}`;
+  const isFirstMethod = !retry || (ingredients.length > 0 && tools.length === 0);
+  const method =
+    plan.isNear && isFirstMethod
+      ? `${literal("\nSteps:")} ${following(brief)}`
+      : `${literal("\nSteps:\n")} ${numbered("step", 2, MOST.steps)}`;
   const afterList = `${literal("\nTools:")} ${more("tool", 1, MOST.tools)} ${method}`;
   const list = (fewest: number): string =>
     `${more("ingredient", fewest, MOST.ingredients - ingredients.length)} ${afterList}`;

@@ -111,6 +111,7 @@ export const CAKES: Base[] = [
       ["cocoa", "citrus", "bakingFruit", "softFruit"],
       ["bakingNut", "sweetSpice"],
     ],
+    offer: { as: "cake", meals: ["cake", "baking", "pudding"] },
     minutes: 50,
     needs: { raising: true, oven: true, leastMinutes: 15 },
     serves: 8,

@@ -5,6 +5,7 @@ import { CAKES } from "./cakes";
 import { COLD } from "./cold";
 import { CURRIES } from "./curries";
 import { DUMPLINGS } from "./dumplings";
+import { EGGLESS } from "./eggless";
 import { EGGS } from "./eggs";
 import { FRIED } from "./fried";
 import { GRAINS } from "./grains";
@@ -45,4 +46,5 @@ export const BASES: readonly Base[] = [
   PASTRIES,
   DUMPLINGS,
   SALADS,
+  EGGLESS,
 ].flat();

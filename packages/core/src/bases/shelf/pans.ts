@@ -83,11 +83,11 @@ export const PANS: Base[] = [
     minutes: 15,
     serves: 4,
     ingredients:
-      "2 tbsp olive oil; 3 cloves garlic, sliced; 500 g chard, chopped; 3 tbsp water; 1/2 tsp salt",
+      "2 tbsp olive oil; 3 cloves garlic, sliced; 400 g chard, chopped; 5 tbsp water; 1/2 tsp salt",
     tools: ["frying pan"],
     steps: `
       Heat the oil in a frying pan over medium heat. Fry the garlic for 1 minute.
-      Add the chard, water and salt. Cook for 7 minutes, stirring, until tender.`,
+      Add the chard, water and salt. Cover and cook for 8 minutes, stirring twice, until tender.`,
   },
   {
     technique: "hash",

@@ -105,7 +105,7 @@ pancakes: pancake, pikelet, drop scone, hotcake, blini
 waffles: waffle
 crepes: crepe, pancake + thin
 eggy bread: french toast, eggy bread, pain perdu
-roast, traybake: ?roast, ?roasted, ~@joint$
+roast, traybake: roast$, roast dinner, ?roast, ?roasted, ~@joint$
 slow roast: pulled lamb, pulled beef, !slow roast, !slow roasted, brisket
 traybake: traybake, tray bake, sheet pan, bake$, ?baked, en papillote, ?@bonyPoultry, ~@root$, ~@roastingVegetable$
 sticky bake: wing$
@@ -164,9 +164,9 @@ twice baked: biscotti, cantucci
 boiled cream: posset
 caramel: caramel sauce$, toffee sauce$, butterscotch sauce$, salted caramel$
 butter sauce: hollandaise$, hollandaise sauce$
-muffins, eggless cake: muffin
+muffins: muffin
 iced cakes, eggless cake: cupcake, fairy cake
-brownies, eggless cake: brownie
+brownies: brownie
 cookies, shortbread: cookie, biscuit
 shortbread: shortbread, sable, shortbread cookie, shortbread biscuit
 oat bars: flapjack, @oats bar, granola bar

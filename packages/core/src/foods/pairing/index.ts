@@ -12,7 +12,7 @@ export {
   servedWith,
   type Technique,
 } from "./dishes";
-export { type Meal, type Occasion, readOccasion } from "./occasions";
+export { type Meal, type Occasion, plainWish, readOccasion } from "./occasions";
 export { PORTION_SERVES, portionOf } from "./portions";
 export { isWeighedInPlural, preparationOf } from "./preparation";
 export {

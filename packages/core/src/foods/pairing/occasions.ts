@@ -29,19 +29,38 @@ const MEALS: Record<Meal, string> = {
 };
 
 const CUISINES: Record<Cuisine, string> = {
-  european: "european",
+  european: "european, italian, mediterranean, british",
   middleEastern: "lebanese, turkish, moroccan, persian",
   southAsian: "indian, pakistani",
   eastAsian: "chinese, asian",
   latin: "mexican",
 };
 
-const TO_BAKE = /\b(?:to|i|we|lets?) bake\b|\bbake (?:something|sale)\b/i;
+/** Phrases that would be misread word by word, and the word that each comes to. */
+const IDIOMS: [phrase: RegExp, word: string][] = [
+  [/\b(?:no|without)[ -]bak(?:e|ing)\b/i, "unbaked"],
+  [/\b(?:no|without)[ -]cook(?:ing)?\b/i, "uncooked"],
+  [/\b(?:to|i|we|lets?) bake\b|\bbake (?:something|sale)\b/i, "baking"],
+  [/\b(?:not|nothing|no|non)[ -](?:too |very )?(?:spicy|hot)\b/i, "mild"],
+  [/(?<=\b(?:for|friendly|quick|easy|kids'?) )tea\b/i, "dinner"],
+  // What a side is to go with is not what is wanted.
+  [/\bsides?(?: dish(?:es)?)? (?:for|with|to go with) [^,]*|\bsomething to go with [^,]*/i, "side"],
+];
+
+export const plainWish = (text: string): string =>
+  IDIOMS.reduce((rest, [phrase, word]) => rest.replace(phrase, word), text);
+
 const MINUTES = /\b(\d{1,3}) ?min/;
 const QUICK_MINUTES = 30;
 const QUICK = "quick, quickly, fast, speedy, hurry, rush, minute, min";
 
-const LEANINGS = { protein: "protein", lowStarch: "carb, keto" };
+const LEANINGS = {
+  protein: "protein",
+  lowStarch: "carb, keto",
+  spicy: "spicy, fiery",
+  unbaked: "unbaked",
+  uncooked: "uncooked",
+};
 
 /** Words of a wish that ask for nothing in particular. */
 const FILLERS = `a an the some something anything any i im ive id ill we weve were me my our us you he she hes shes
@@ -52,7 +71,7 @@ const FILLERS = `a an the some something anything any i im ive id ill we weve we
   use using used make making cook cooking eat eating serve feed go going gone come coming finish turn bad expire soon
   leftover left old spare extra dish meal food recipe idea option easy simple nice good great tasty yummy delicious
   healthy cheap budget cosy cozy warm filling fresh special lazy tired hungry busy
-  picky fussy mild spicy low high prep batch store shop shopping buy fridge kitchen cupboard pantry home school work
+  picky fussy mild low high prep batch store shop shopping buy fridge kitchen cupboard pantry home school work
   time hour day night today tomorrow week weekend monday tuesday wednesday thursday friday saturday sunday one two
   three four five six seven eight people person adult family friend guest kid child toddler teen son daughter wife
   husband partner sister brother mum mom dad parent starving grandma gran neighbour flatmate date law everyone myself
@@ -60,7 +79,9 @@ const FILLERS = `a an the some something anything any i im ive id ill we weve we
   need needs wilting sad limp overripe ripe open opened waste rid late early long rainy cold winter summer autumn spring
   proper decent fancy impressive impress different new usual boring fun best better ideally preferably maybe
   effort fuss faff washing less least most max keep take bring ahead freeze friendly based style kind sort thing
-  whip throw put together rustle knock got nothing else year birthday party sale`;
+  whip throw put together rustle knock got nothing else year birthday party sale
+  actually honestly basically quite pretty kinda super student pregnant soothing gentle poorly ill sick hungover exhausted
+  knackered nourishing wholesome satisfying affordable frugal straightforward foolproof beginner office desk gym`;
 
 /** In a longer wish, or past this many, unknown words are talk around it and not the name of a dish. */
 const LONGEST_UNKNOWN_NAME = 2;
@@ -88,7 +109,7 @@ export type Occasion = {
  * `isAboutFood` says that its other words did.
  */
 export const readOccasion = (text: string, isAboutFood = false): Occasion => {
-  const words = wordsOf(text.replace(TO_BAKE, "baking")).filter((word) => !/^\d/.test(word));
+  const words = wordsOf(text).filter((word) => !/^\d/.test(word));
   known ??= wordsIn([FILLERS, QUICK, ...[MEALS, CUISINES, LEANINGS].flatMap(Object.values)].join());
   // What follows "for" is the occasion, and no dish.
   const asked = words.includes("for") ? words.slice(0, words.lastIndexOf("for")) : words;
