@@ -100,6 +100,7 @@ const partsOf = (base: Base, foods: DishFood[]): Map<string, DishFood> => {
     !!replaces ||
     !needsHeat(roles) ||
     needsHeat(rolesOfOwn(base, own)) ||
+    roles.some((role) => base.takes.flat().includes(role)) ||
     isHeated(base, lineFor(base, own) ?? "");
   const tests: ((food: DishFood, own: string) => boolean)[] = [
     ({ replaces }, own) => !!replaces && lineFor(base, replaces) === lineFor(base, own),
@@ -162,6 +163,17 @@ const withPartSettled = (
   return { base, foods: [...foods, food], parts: new Map(parts).set(own, food) };
 };
 
+/** An own food that is ruled out would otherwise get a stand-in, which is not the food that has its part. */
+const withRuledOutReplaced = (casting: Casting, rules: readonly Rule[]): Casting => {
+  const steps = [...casting.parts]
+    .filter(([own]) => breachesOf(rules, own).length > 0)
+    .reduce(
+      (text, [own, { name }]) => text.replaceAll(own, () => name.toLowerCase()),
+      casting.base.steps,
+    );
+  return { ...casting, base: { ...casting.base, steps } };
+};
+
 /** A small model copies what it is shown, so the example gets a place for each food, and no spare one. */
 export const cast = (
   near: Base,
@@ -180,7 +192,8 @@ export const cast = (
   const fitted = withGroundworkFor(near, foods, title);
   const base = withSides(fitted, [...sidesFor(fitted, foods, title), ...condiments]);
   const parts = partsOf(base, foods);
-  return base.own
+  const settled = base.own
     .filter((own) => !parts.has(own))
     .reduce((casting, own) => withPartSettled(casting, own, title, rules), { base, foods, parts });
+  return withRuledOutReplaced(settled, rules);
 };

@@ -23,7 +23,9 @@ const lineBeside = ({ base, parts }: Casting, food: DishFood): string | undefine
   const others = [...parts, ...shared.map((name) => [name, provisionNamed(name)] as const)];
   const [like] =
     others.find(([, { roles }]) => roles.length > 0 && familyOf(roles) === family) ?? [];
-  return companionsOf(food.food)
+  const isExpected =
+    family === "protein" && food.roles.some((role) => base.takes.flat().includes(role));
+  return [...companionsOf(food.food), ...(isExpected ? parts.keys() : [])]
     .map((name) => (name === ITS_LIKE ? like : name))
     .map((name) => name && lineFor(base, name))
     .find((line) => line && (!needsHeat(food.roles) || isHeated(base, line)));

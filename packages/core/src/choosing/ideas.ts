@@ -1,9 +1,10 @@
-import { BASES, type Base, baseFor, keepsRules } from "../bases";
+import { BASES, type Base, baseFor, groundworkOf, keepsRules } from "../bases";
 import { breachesOf, type Rule } from "../diets";
 import {
   type Cuisine,
   cuisinesOf,
   describeName,
+  essentialsOf,
   findTools,
   isProtein,
   isStaple,
@@ -98,6 +99,14 @@ const fill = (base: Base, ranked: readonly Provision[]): Provision[] => {
   return foods;
 };
 
+/** Halloumi cooks like tofu, but does not make a scramble. */
+const hasEssentials = ({ base, title, foods }: Idea): boolean => {
+  const names = [...foods.map(({ name }) => name), ...groundworkOf(base)];
+  return essentialsOf(title).every((any) =>
+    any.some((needed) => names.some((name) => isSameFood(name, needed.name))),
+  );
+};
+
 /** Up to `count` ideas that keep the wish and the rules, each as unlike the others as the kitchen allows. */
 export const chooseIdeas = (choice: Choice, count: number): Idea[] => {
   const { wish, provisions, rules, random } = choice;
@@ -157,6 +166,7 @@ export const chooseIdeas = (choice: Choice, count: number): Idea[] => {
   /** A card is written from its title, which therefore has to lead back to its base. */
   const holdsUp = ({ base, title, foods }: Idea): boolean =>
     !titles.has(title) &&
+    hasEssentials({ base, title, foods }) &&
     breachesOf(rules, title).every(({ isDish }) => isDish) &&
     !rules.some(({ kind, name }) => kind === "food" && wordsOf(title).includes(name)) &&
     baseFor({ title, foods: foods.map(({ name }) => name) }, (one) => keepsRules(one, rules)) ===

@@ -130,7 +130,8 @@ export const listFor = (plan: DishPlan, example: RecipeLines, units: UnitSystem)
     } else if (line) {
       const place = left.findIndex((one) => isOnLineOf(one, line.name));
       const [food] = place < 0 ? [] : left.splice(place, 1);
-      const name = food?.name ?? nameAtHome(line.name, kitchen);
+      const isSpeltOut = line.name.includes(" ") && base.steps.includes(line.name);
+      const name = food?.name ?? (isSpeltOut ? line.name : nameAtHome(line.name, kitchen));
       lines.push(
         namesOwnFood({ own: [name] }, line.name)
           ? line

@@ -43,6 +43,10 @@ test.each([
   expect(planned(title).steps).toContain(words);
 });
 
+test("a ruled-out food of the example gives way to the dish's own", () => {
+  expect(planned("Prawn rice bowl", { query: "pescatarian" }).steps).toContain("Fry the prawn");
+});
+
 test("a description adds no second meat", () => {
   expect(planned("Tofu pad thai", { description: "With prawns and kale." }).list).toMatch(
     /^(?![\s\S]*prawn)[\s\S]*kale/,
