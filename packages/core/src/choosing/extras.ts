@@ -28,7 +28,7 @@ const lineBeside = ({ base, parts }: Casting, food: DishFood): string | undefine
   return [...companionsOf(food.food), ...(isExpected ? parts.keys() : [])]
     .map((name) => (name === ITS_LIKE ? like : name))
     .map((name) => name && lineFor(base, name))
-    .find((line) => line && (!needsHeat(food.roles) || isHeated(base, line)));
+    .find((line) => line && (isExpected || !needsHeat(food.roles) || isHeated(base, line)));
 };
 
 /**

@@ -56,7 +56,7 @@ const methodsIn = (steps: string): string[] =>
   tagsOf(tagSentence(steps), "verb").flatMap(({ verb }) => verb.method ?? []);
 
 const suitsWish = (
-  { offer, technique, minutes, tools, steps, takes }: Base,
+  { offer, technique, minutes, tools, steps, takes, isBatch }: Base,
   wish: Wish,
 ): boolean => {
   if (!offer || minutes > (wish.within ?? Infinity)) return false;
@@ -69,6 +69,7 @@ const suitsWish = (
   if (wish.leaning === "unbaked" && methodsIn(steps).includes("oven")) return false;
   if (wish.leaning === "uncooked" && methodsIn(steps).length > 0) return false;
   if (wish.dish) return wish.dish.techniques.includes(technique);
+  if (isBatch && wish.isForFew && wish.meal !== "cake" && wish.meal !== "baking") return false;
   const hasTool = ({ name }: Provision): boolean => tools.some((tool) => isSameFood(tool, name));
   const meals = wish.meal ? [wish.meal] : wish.foods.length > 0 ? offer.meals : ["lunch", "dinner"];
   return wish.tools.every(hasTool) && offer.meals.some((meal) => meals.includes(meal));
@@ -112,7 +113,10 @@ export const chooseIdeas = (choice: Choice, count: number): Idea[] => {
   const { wish, provisions, rules, random } = choice;
   const wished = wish.foods.map((food) => itemsNamedIn(food.name, provisions)[0] ?? food);
   const foods = [...new Set([...wished, ...provisions])].filter(
-    ({ roles }) => roles.length > 0 && !(wish.leaning === "lowStarch" && roles.some(isStarchy)),
+    ({ roles }) =>
+      roles.length > 0 &&
+      !(wish.leaning === "lowStarch" && roles.some(isStarchy)) &&
+      !(wish.meal === "side" && roles.some(isProtein)),
   );
   if (foods.length === 0) return [];
   const useSoon = new Set(choice.useSoon);

@@ -1,4 +1,5 @@
 export { chooseIdeas, type Idea } from "./ideas";
+export { methodFor } from "./method";
 export { listFor } from "./outline";
 export { type DishPlan, planDish } from "./plan-dish";
 export { isSameFood, itemsNamedIn, type Provision, readProvisions } from "./provisions";

@@ -1,10 +1,12 @@
 import { BASES } from "../bases";
 import { withoutRules } from "../diets";
 import {
+  capitalised,
   findFoods,
   findTools,
   foldText,
   isFlavouring,
+  isSmallWord,
   type Mention,
   type NamedDish,
   namedDish,
@@ -13,6 +15,7 @@ import {
   readOccasion,
   wordsOf,
 } from "../foods";
+import { servingsAskedFor } from "../scaling";
 import { type Provision, provisionNamed } from "./provisions";
 
 /** What a cook asked for, apart from rules and servings. */
@@ -20,6 +23,10 @@ export type Wish = Occasion & {
   dish?: NamedDish;
   /** Whether the dish is one recipe, such as pad thai, and not a kind, such as soup. */
   namesRecipe: boolean;
+  /** That recipe in the cook's words, without the talk around it. */
+  title?: string;
+  /** For too few to fill a tin. */
+  isForFew: boolean;
   foods: Provision[];
   tools: Provision[];
   /** "No oven". */
@@ -40,6 +47,18 @@ export const foodsOfDish = (text: string): Provision[] => {
       return food;
     return findFoods(name.replace(/\S+$/, "")).map((part) => provisionNamed(part.name));
   });
+};
+
+const FEW = 2;
+
+/** From the first of these words to the last, if nothing but small words comes between. */
+const spanOf = (text: string, words: string[]): string | undefined => {
+  const typed = text.split(/\s+/);
+  const isOne = (word: string): boolean => wordsOf(word).some((one) => words.includes(one));
+  const span = typed.slice(typed.findIndex(isOne), typed.findLastIndex(isOne) + 1);
+  const name = span.join(" ").replace(/\P{L}+$/u, "");
+  const isWhole = span.every((word) => isOne(word) || isSmallWord(foldText(word)));
+  return isWhole && /^[\p{L}'’ -]+$/u.test(name) ? capitalised(name) : undefined;
 };
 
 export const readWish = (query: string): Wish => {
@@ -64,10 +83,15 @@ export const readWish = (query: string): Wish => {
     ...(isDish ? (dish?.words ?? []) : []),
   ]);
   const rest = wordsOf(text).filter((word) => !named.has(word));
+  const occasion = readOccasion(rest.join(" "), named.size > 0 || unruled !== query);
+  const namesRecipe = !!dish?.classic || (!!isDish && !!dish && !isKindOfDish(dish));
+  const titleWords = [...foodWords, ...(dish?.words ?? []), ...(dish?.beside ?? [])];
   return {
-    ...readOccasion(rest.join(" "), named.size > 0 || unruled !== query),
+    ...occasion,
     dish: isDish ? dish : undefined,
-    namesRecipe: !!dish?.classic || (!!isDish && !!dish && !isKindOfDish(dish)),
+    namesRecipe,
+    title: namesRecipe && !occasion.saysMore ? spanOf(text, titleWords) : undefined,
+    isForFew: (servingsAskedFor(query) ?? Infinity) <= FEW,
     foods,
     tools,
     lackedTools,

@@ -15,6 +15,7 @@ import type { Suggestion } from "@recipe-writer/core/schemas";
 import type { CardsWanted } from "./prompt";
 
 const MOST_NEEDS = 4;
+const MOST_NAMED = 3;
 
 /** A dish that is only usually made with what is ruled out says so: "Nut-free pad thai". */
 export const withClaims = (rules: readonly Rule[], card: Suggestion): Suggestion => {
@@ -29,21 +30,23 @@ export const withClaims = (rules: readonly Rule[], card: Suggestion): Suggestion
 const ideaOf = ({ title }: Suggestion, { ideas }: CardsWanted): Idea | undefined =>
   ideas.find((idea) => title.toLowerCase().endsWith(idea.title.toLowerCase()));
 
-/** A model that describes five dishes lends one the foods of another. Such a clause goes. */
+/** A model lends one dish the foods of another. A clause that the recipe would not bear out goes. */
 export const withoutInventions = (card: Suggestion, wanted: CardsWanted): Suggestion => {
-  const idea = ideaOf(card, wanted);
-  if (!idea) return card;
-  const own = wordsOf(
-    [idea.title, ...idea.foods.map(({ name }) => name), ...groundworkOf(idea.base)].join(),
-  );
+  const dish = ideaOf(card, wanted) ?? planDish({ ...card, inventory: [] }, wanted.rules);
+  if ("isNear" in dish && !dish.isNear) return card;
+  const foods = dish.foods.map(({ name }) => name.toLowerCase());
+  const groundwork = groundworkOf(dish.base).map((name) => withStandIns(name, wanted.rules));
+  const own = wordsOf([card.title, ...foods, ...groundwork].join());
   const isTrue = (clause: string): boolean =>
     findFoods(clause).every(
       ({ name, food }) =>
-        !(isRaw(name) || portionOf(food)) || wordsOf(name).some((word) => own.includes(word)),
+        !(isRaw(name) || portionOf(food)) ||
+        wordsOf(name).some((word) => own.includes(word)) ||
+        foods.some((one) => isSameFood(one, name)),
     );
   const clauses = card.description.replace(/\.$/, "").split(/, (?=(?:\w+ )?with )/);
   const said = clauses.filter(isTrue).join(", ");
-  const plain = `Made with ${idea.foods.map(({ name }) => name.toLowerCase()).join(", ")}`;
+  const plain = `Made with ${(foods.length > 0 ? foods : groundwork).slice(0, MOST_NAMED).join(", ")}`;
   return { ...card, description: `${capitalised(said || plain)}.` };
 };
 

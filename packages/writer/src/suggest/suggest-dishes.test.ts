@@ -118,11 +118,20 @@ test("a dish with a course's word in its name is still a card", async () => {
 test("a description loses a food that its dish does not have", () => {
   const idea = { title: "Pear crumble", base: baseFor({ title: "Pear crumble" }), foods: [] };
   const card = { title: idea.title, description: "Soft pears, with a hint of mango." };
-  expect(withoutInventions(card, { ideas: [idea] }).description).toBe("Soft pears.");
+  expect(withoutInventions(card, { ideas: [idea], rules: [] }).description).toBe("Soft pears.");
 });
 
 test("a card that is not the classic wished for is passed over", async () => {
   const versions = ["Tofu", "Prawn", "Chicken", "Pork", "Beef"].map((main) => `${main} pad thai`);
   scripted.server.queue("suggest", list("Tofu stir-fry", ...versions));
   expect(await titles({ query: "pad thai" })).toEqual(versions);
+});
+
+test("a named dish is asked for without the talk around it, and other dishes are passed over", async () => {
+  const versions = ["Tofu", "Prawn", "Chicken", "Beef", "Pork"].map((food) => `${food} pad thai`);
+  scripted.server.queue("suggest", list("Thai-style stir-fry", ...versions));
+  expect(await titles({ query: "pad thai for 3, my son has a nut allergy" })).toEqual(
+    versions.map((title) => `Nut-free ${title.toLowerCase()}`),
+  );
+  expect(scripted.server.requests[0].question).toMatch(/^Wanted: Pad thai$/m);
 });

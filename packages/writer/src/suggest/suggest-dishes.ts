@@ -1,3 +1,4 @@
+import { baseFor } from "@recipe-writer/core/bases";
 import {
   chooseIdeas,
   type Idea,
@@ -7,7 +8,7 @@ import {
   type Wish,
 } from "@recipe-writer/core/choosing";
 import { rulesInForce } from "@recipe-writer/core/diets";
-import { wordsOf } from "@recipe-writer/core/foods";
+import { namedDish, wordsOf } from "@recipe-writer/core/foods";
 import { Failure, type SuggestRequest } from "@recipe-writer/core/protocol";
 import { SUGGESTION_COUNT, type Suggestion } from "@recipe-writer/core/schemas";
 import { breachesOnCard } from "../card-breaches";
@@ -26,6 +27,7 @@ const MOST_RESTARTS = 3;
 const MOST_STRAYS = 3;
 const AVOIDED_IN_PROMPT = 10;
 const KITCHEN_IN_PROMPT = 8;
+const MAINS_IN_PROMPT = 3;
 
 /** "Spinach and egg bake" is "Egg & Spinach Bake". */
 const dishKey = (title: string): string =>
@@ -36,14 +38,19 @@ const dishKey = (title: string): string =>
 
 const suitedTo = (wish: Wish, ideas: Idea[], provisions: Provision[]): Provision[] => {
   // Shown more than a main food for a named dish, a small model turns it into another.
-  if (wish.namesRecipe) return ideas.flatMap(({ foods }) => foods.slice(0, 1));
+  if (wish.namesRecipe) {
+    const base = wish.title && baseFor({ title: wish.title });
+    const alike = ideas.filter((idea) => !base || idea.base === base);
+    return alike.slice(0, MAINS_IN_PROMPT).flatMap(({ foods }) => foods.slice(0, 1));
+  }
   return ideas.length > 0 || wish.dish ? ideas.flatMap(({ foods }) => foods) : provisions;
 };
 
 /** A stir-fry is no answer to a wish for pad thai, nor tacos to a wish to use up the buttermilk. */
 const missesWish = ({ dish, foods }: Wish, { title, description }: Suggestion): boolean => {
-  const wished = dish?.classic ? dish.words : foods.flatMap(({ name }) => wordsOf(name));
-  const said = wordsOf(dish?.classic ? title : `${title} ${description}`);
+  if (dish?.classic) return namedDish(title)?.classic !== dish.classic;
+  const wished = foods.flatMap(({ name }) => wordsOf(name));
+  const said = wordsOf(`${title} ${description}`);
   return wished.length > 0 && !wished.some((word) => said.includes(word));
 };
 
@@ -78,7 +85,9 @@ export const suggestDishes = async (
       .filter((one) => provisions.includes(one))
       .map(({ name }) => name);
     return {
-      wish: query,
+      // The rules are given apart, and talk of an allergy leads a small model away from the dish.
+      wish: wish.title && wish.tools.length === 0 ? wish.title : query,
+      first: seen.length === 0 ? wish.title : undefined,
       rules,
       ideas: !wish.saysMore && !wish.namesRecipe && provisions.length > 0 ? ideas : [],
       kitchen: kitchen.slice(0, KITCHEN_IN_PROMPT),

@@ -1,8 +1,9 @@
-import { exampleOf } from "@recipe-writer/core/bases";
+import { type Base, exampleOf } from "@recipe-writer/core/bases";
 import {
   type DishPlan,
   isSameFood,
   listFor,
+  methodFor,
   planDish,
   readWish,
 } from "@recipe-writer/core/choosing";
@@ -25,12 +26,18 @@ export type Brief = {
   example: RecipeLines;
   /** The lines that the dish should have, if its base has been fitted to it. */
   outline: string[];
+  /** And its steps. The model is not shown these. */
+  method: string[];
   rules: Rule[];
   servings: number;
   /** Whether the cook chose `servings`. Otherwise a model may serve another number. */
   isServingsFixed: boolean;
   units: UnitSystem;
 };
+
+/** A cake fills its tin, however many live in the house, and less than half of one cannot be mixed. */
+const servingsWanted = (base: Base, asked?: number, household?: number): number | undefined =>
+  base.isBatch ? asked && Math.max(asked, Math.ceil(base.serves / 2)) : (asked ?? household);
 
 export const briefOf = (request: WriteRequest): Brief => {
   const { title, description = "", query = "", units = "metric" } = request;
@@ -39,8 +46,7 @@ export const briefOf = (request: WriteRequest): Brief => {
     ...claimsOf(`${title}. ${description}`),
   ]);
   const plan = planDish(request, rules);
-  // A cake fills its tin, however many live in the house.
-  const wanted = servingsAskedFor(query) ?? (plan.base.isBatch ? undefined : request.servings);
+  const wanted = servingsWanted(plan.base, servingsAskedFor(query), request.servings);
   const { saysMore, within, tools } = readWish(query);
   const isSaid = title.toLowerCase().includes(query.toLowerCase());
   const named = findFoods(
@@ -48,6 +54,7 @@ export const briefOf = (request: WriteRequest): Brief => {
   );
   const servings = wanted ?? plan.base.serves;
   const example = exampleOf(plan.base, { servings, units, rules });
+  const outline = plan.isNear ? listFor(plan, example, units) : [];
   return {
     title,
     description,
@@ -59,7 +66,8 @@ export const briefOf = (request: WriteRequest): Brief => {
     rules,
     servings,
     example,
-    outline: plan.isNear ? listFor(plan, example, units) : [],
+    outline,
+    method: plan.isNear ? methodFor(plan, example, outline) : [],
     isServingsFixed: wanted !== undefined,
     units,
   };

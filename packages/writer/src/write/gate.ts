@@ -3,13 +3,13 @@ import { judgeIngredients, judgeLine } from "@recipe-writer/core/checks";
 import { isSameFood } from "@recipe-writer/core/choosing";
 import { breachesOf } from "@recipe-writer/core/diets";
 import { findFoods } from "@recipe-writer/core/foods";
-import { readIngredientLine } from "@recipe-writer/core/lines";
 import { createLinker } from "@recipe-writer/core/links";
 import { inMetric } from "@recipe-writer/core/scaling";
 import type { Brief } from "./brief";
 import type { Entry } from "./read-entries";
 import { ruledOut, type Setback, setbackOf } from "./setbacks";
 import { bodyOfSheet, type Sheet, withEntry } from "./sheet";
+import { lostLines, stepMeant } from "./yardstick";
 
 /** The sheet as it goes on if the model is not asked again, and the reasons to ask. */
 export type Ruling = { sheet: Sheet; setbacks: Setback[] };
@@ -68,10 +68,7 @@ const recast = ({ plan, unwanted, outline }: Brief, { section, text }: Entry): s
       : (outline.find((line) => namesItself(meant, line)) ?? rest);
   }, text);
 
-/** Judges a line as it ends, before anyone sees it. */
-export const ruleOnEntry = (brief: Brief, sheet: Sheet, written: Entry): Ruling => {
-  const text = brief.units === "metric" ? inMetric(written.text) : written.text;
-  const entry = { ...written, text: recast(brief, { ...written, text }) };
+const ruleOnLine = (brief: Brief, sheet: Sheet, entry: Entry): Ruling => {
   const unwanted = [...breachesIn(brief, sheet, entry), ...leaksIn(brief, sheet, entry)];
   if (unwanted.length > 0) return { sheet, setbacks: unwanted };
   const judged = judgeLine(bodyOfSheet(sheet, brief.title), entry, brief);
@@ -85,20 +82,22 @@ export const ruleOnEntry = (brief: Brief, sheet: Sheet, written: Entry): Ruling 
   return { sheet: withEntry(sheet, mended), setbacks };
 };
 
-/** So many lines of the outline, word for word, shows that the model is following it. */
-const COPIED_LINES = 3;
-
-/** A model that follows the outline may lose a line of it, such as a stew's tomatoes. */
-const lostLines = (
-  { outline }: Brief,
+/** Judges a line as it ends, before anyone sees it. */
+export const ruleOnEntry = (
+  brief: Brief,
   sheet: Sheet,
-  isListed: (food: string) => boolean,
-): string[] => {
-  const openingOf = (text: string): string | undefined => text.split(",")[0];
-  const written = sheet.ingredients.map(({ text }) => openingOf(text));
-  const others = outline.filter((text) => !written.includes(openingOf(text)));
-  if (outline.length - others.length < COPIED_LINES || written.length >= outline.length) return [];
-  return others.filter((text) => readIngredientLine(text).every(({ name }) => !isListed(name)));
+  written: Entry,
+  isHeldToMethod: boolean,
+): Ruling => {
+  const text = brief.units === "metric" ? inMetric(written.text) : written.text;
+  const entry = { ...written, text: recast(brief, { ...written, text }) };
+  const meant = isHeldToMethod && entry.section === "steps" && stepMeant(brief, sheet, entry.text);
+  if (!meant) return ruleOnLine(brief, sheet, entry);
+  const { sheet: kept, setbacks } = ruleOnLine(brief, sheet, { ...entry, text: meant });
+  // The model goes on from the mended step, or it would make up for what it had left out.
+  const isLast = sheet.steps.length + 1 === brief.method.length;
+  const goOn = isLast ? [] : [{ key: `step ${sheet.steps.length}`, kept, isMend: true }];
+  return { sheet: kept, setbacks: [...setbacks, ...goOn] };
 };
 
 /** Judges the list of ingredients once it is whole, before any step is written from it. */

@@ -1,7 +1,8 @@
 import { grammarOf, literal, numbered, STEP_RULE } from "../gbnf";
 import { orRefusal } from "../not-food";
 import type { Brief } from "./brief";
-import type { Setback } from "./setbacks";
+import { keepsToMethod, type Setback } from "./setbacks";
+import { firstWordOf, followsMethod } from "./yardstick";
 
 /** The counts end the lists of a model that would go on naming spices for ever. */
 const MOST = { ingredients: 16, tools: 5, steps: 10 };
@@ -11,37 +12,30 @@ const RULES = {
   ingredient: String.raw`"\n- " ([1-9] [^\n]{3,200} | ("salt" | "black pepper" | "pinch") [^\n]{0,40})`,
   tool: String.raw`"\n- " [a-zA-Z0-9] [^\n]{2,40}`,
   step: STEP_RULE,
-  sentence: String.raw`[ ,] ([^.\n] | "." [0-9])+ "."`,
+  opened: String.raw`[ ,] [^\n]* "."`,
   amount: `[1-9] [0-9/ ]{0,4} (" " ("g" | "ml" | "oz" | "tbsp" | "tsp"))?`,
 };
 
 const more = (rule: string, least: number, left: number): string =>
   `${rule}{${least},${Math.max(least, left)}}`;
 
-/**
- * Steps whose sentences each open as the fitted base's do. Left to open them as it likes, a small
- * model drifts into its own method, and adds one food twice and another never.
- */
-const following = ({ example }: Brief): string =>
-  example.steps
-    .flatMap(({ text }, step) =>
-      text.split(/(?<=\.) /).map((sentence, at) => {
-        const [opening] = sentence.split(/[ ,]/);
-        return `${literal(`${at > 0 ? "" : `\n${step + 1}.`} ${opening}`)} sentence`;
-      }),
-    )
+/** Steps that each open as the fitted base's do, so that each can be held against its own. */
+const following = ({ method }: Brief, from: number): string =>
+  method
+    .map((text, at) => `${literal(`\n${at + 1}. ${firstWordOf(text)}`)} opened`)
+    .slice(from)
     .join(" ");
 
 /** The shape of a recipe, or of what is left of one. */
-export const recipeGrammar = (brief: Brief, retry?: Setback): string => {
-  const { title, description, servings, plan } = brief;
+export const recipeGrammar = (brief: Brief, setbacks: readonly Setback[]): string => {
+  const { title, description, servings } = brief;
+  const retry = setbacks.at(-1);
   const { ingredients = [], tools = [], steps = [] } = retry?.kept ?? {};
   const least = retry?.needsLine ? 1 : 0;
-  const isFirstMethod = !retry || (ingredients.length > 0 && tools.length === 0);
-  const method =
-    plan.isNear && isFirstMethod
-      ? `${literal("\nSteps:")} ${following(brief)}`
-      : `${literal("\nSteps:\n")} ${numbered("step", 2, MOST.steps)}`;
+  const isFollowing = keepsToMethod(setbacks) && followsMethod(brief, steps);
+  const method = isFollowing
+    ? `${literal("\nSteps:")} ${following(brief, 0)}`
+    : `${literal("\nSteps:\n")} ${numbered("step", 2, MOST.steps)}`;
   const afterList = `${literal("\nTools:")} ${more("tool", 1, MOST.tools)} ${method}`;
   const list = (fewest: number): string =>
     `${more("ingredient", fewest, MOST.ingredients - ingredients.length)} ${afterList}`;
@@ -49,6 +43,7 @@ export const recipeGrammar = (brief: Brief, retry?: Setback): string => {
 
   const rest = (): string => {
     if (steps.length > 0) {
+      if (isFollowing && steps.length < brief.method.length) return following(brief, steps.length);
       const next = steps.length + 1;
       return numbered("step", steps.length + least, Math.max(next, MOST.steps), next);
     }

@@ -66,7 +66,7 @@ export const writePrompt = (brief: Brief, setbacks: readonly Setback[] = []): Pr
     banned: setbacks.flatMap(({ banned }) => banned ?? []),
     maxTokens: 1_000,
     temperature: TEMPERATURES[tries] ?? TEMPERATURES.at(-1),
-    grammar: recipeGrammar(brief, last),
+    grammar: recipeGrammar(brief, setbacks),
   };
 };
 

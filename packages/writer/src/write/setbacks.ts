@@ -17,7 +17,13 @@ export type Setback = {
   nextFood?: string;
   /** The section that `kept` ends in is not finished. */
   needsLine?: boolean;
+  /** Code has put it right, and the model need only go on. */
+  isMend?: boolean;
 };
+
+/** Once the checks have found fault with the steps, the model is free to depart from the base's. */
+export const keepsToMethod = (setbacks: readonly Setback[]): boolean =>
+  setbacks.every(({ kept, needsLine }) => !needsLine || kept.tools.length === 0);
 
 const MOST_RETRIES = 5;
 
@@ -45,7 +51,9 @@ export const setbackOf = (
  */
 export const createPatience = (): ((setback: Setback) => boolean) => {
   const keys: string[] = [];
-  return ({ key, failure }) => {
+  const mended = new Set<string>();
+  return ({ key, failure, isMend }) => {
+    if (isMend) return !mended.has(key) && mended.add(key).size > 0;
     const tries = keys.filter((tried) => tried === key).length;
     if (keys.length < MOST_RETRIES && tries < (failure ? 2 : 1)) return keys.push(key) > 0;
     if (failure) throw failure;

@@ -147,6 +147,45 @@ describe("a faulty line", () => {
   });
 });
 
+describe("a model that follows the base", () => {
+  const soup = { ...card, title: "Carrot soup" };
+  const LIST = `Serves 4\nIngredients:\n- 2 tbsp olive oil\n- 1 onion\n- 2 cloves garlic\n- 700 g carrots\n- 800 ml vegetable stock\n- 1/2 tsp salt\nTools:\n- saucepan\n- blender\nSteps:`;
+  const FIRST =
+    "Heat the oil in a saucepan over medium heat, and cook the onion and garlic gently for 5 minutes.";
+  const LAST = "Take the pan off the heat and blend until smooth.";
+  const stepsAfter = async (second) => {
+    scripted.server.queue("write", `${LIST}\n1. ${FIRST}\n2. ${second}\n3. ${LAST}`, `3. ${LAST}`);
+    return (await write(soup)).steps.map(({ text }) => text);
+  };
+
+  test.each([
+    "Add the chopped carrots, the stock and salt, then cover and simmer for 20 minutes.",
+    "Tip in the carrots, stock and salt, and boil for 25 minutes.",
+  ])("keeps its own words: %s", async (step) => {
+    expect(await stepsAfter(step)).toEqual([FIRST, step, LAST]);
+  });
+
+  test.each([
+    ["loses a stage", "Add the carrots, stock and salt."],
+    ["loses a food", "Add the stock and salt. Cover and simmer for 20 minutes."],
+    ["cuts a time", "Add the carrots, stock and salt. Cover and simmer for 5 minutes."],
+    [
+      "adds a food twice",
+      "Add the onion, carrots, stock and salt. Cover and simmer for 20 minutes.",
+    ],
+    [
+      "invents a food",
+      "Add the carrots, turnips, stock and salt. Cover and simmer for 20 minutes.",
+    ],
+  ])("is put right when it %s", async (_, step) => {
+    expect(await stepsAfter(step)).toEqual([
+      FIRST,
+      "Add the carrots, stock and salt. Cover and simmer for 20 minutes, until tender.",
+      LAST,
+    ]);
+  });
+});
+
 describe("what the model is shown", () => {
   const asked = async (request) => {
     scripted.server.queue("write", SOUND);

@@ -12,7 +12,14 @@ import { type Brief, briefOf } from "./brief";
 import { ruleOnEntry, ruleOnList } from "./gate";
 import { writePrompt } from "./prompt";
 import { readEntries } from "./read-entries";
-import { createPatience, ruledOut, type Setback, setbackOf, unsound } from "./setbacks";
+import {
+  createPatience,
+  keepsToMethod,
+  ruledOut,
+  type Setback,
+  setbackOf,
+  unsound,
+} from "./setbacks";
 import {
   blankSheet,
   bodyOfSheet,
@@ -50,7 +57,7 @@ async function* attempt(
       const endsList: boolean =
         !isListJudged && entry.section !== "ingredients" && sheet.ingredients.length > 0;
       isListJudged ||= endsList;
-      const ruling = ruleOnEntry(brief, sheet, entry);
+      const ruling = ruleOnEntry(brief, sheet, entry, keepsToMethod(earlier));
       const setback = [...(endsList ? ruleOnList(brief, sheet) : []), ...ruling.setbacks].find(
         isWorthAsking,
       );

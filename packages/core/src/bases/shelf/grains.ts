@@ -217,7 +217,7 @@ export const GRAINS: Base[] = [
     tools: ["saucepan", "frying pan"],
     steps: `
       Boil the rice in a saucepan of water for 12 minutes, then drain.
-      Heat the oil in a frying pan over medium-high heat. Fry the turkey for 4 to 6 minutes, until cooked through, then lift it out.
+      Heat the oil in a frying pan over medium-high heat. Fry the turkey for 4 to 6 minutes, until cooked through, then lift out.
       Fry the mangetout and garlic for 4 minutes. Return the turkey, add the soy sauce and sugar, and toss for 1 minute.
       Spoon the rice into bowls and top with the turkey and mangetout.`,
   },

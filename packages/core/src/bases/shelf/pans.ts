@@ -19,7 +19,7 @@ export const PANS: Base[] = [
     tools: ["wok"],
     steps: `
       Stir the soy sauce, sugar and water together to make a sauce.
-      Heat the oil in a wok over high heat. Stir-fry the turkey for 4 to 6 minutes, until just cooked through, then lift it out.
+      Heat the oil in a wok over high heat. Stir-fry the turkey for 4 to 6 minutes, until just cooked through, then lift out.
       Add the mangetout and garlic, and stir-fry for 4 minutes.
       Return the turkey, pour in the sauce and toss for 1 minute.`,
   },
@@ -189,7 +189,7 @@ export const PANS: Base[] = [
       "4 turkey steaks; 1/2 tsp salt; 2 tbsp olive oil; 200 g fennel, sliced; 1 onion, finely chopped; 150 ml stock; 150 ml cream; 1 tsp chervil",
     tools: ["frying pan"],
     steps: `
-      Season the turkey with the salt. Heat the oil in a frying pan over medium-high heat. Fry the turkey for 5 minutes on each side, then lift it out.
+      Season the turkey with the salt. Heat the oil in a frying pan over medium-high heat. Fry the turkey for 5 minutes on each side, then lift out.
       Add the onion and fennel, and cook over medium heat for 6 minutes.
       Stir in the stock, cream and chervil. Return the turkey and simmer gently for 8 minutes, until cooked through.`,
   },
@@ -204,7 +204,7 @@ export const PANS: Base[] = [
       "500 g venison steak; 1/2 tsp salt; 2 tbsp olive oil; 250 g fennel, sliced; 1 onion, finely chopped; 150 ml stock; 150 ml cream; 1 tsp chervil",
     tools: ["frying pan"],
     steps: `
-      Season the venison with the salt. Heat the oil in a frying pan over high heat. Sear the venison for 5 minutes, turning once, then lift it out.
+      Season the venison with the salt. Heat the oil in a frying pan over high heat. Sear the venison for 5 minutes, turning once, then lift out.
       Add the onion and fennel, and cook over medium heat for 7 minutes.
       Add the stock and chervil, and simmer for 3 minutes. Stir in the cream, return the venison and warm gently for 2 minutes.`,
   },
@@ -237,7 +237,7 @@ export const PANS: Base[] = [
       "4 hake fillets; 1/2 tsp salt; 2 tbsp olive oil; 2 cloves garlic, chopped; 100 g samphire; 200 ml cream; 1 tsp chervil",
     tools: ["frying pan"],
     steps: `
-      Season the hake with the salt. Heat the oil in a frying pan over medium-high heat. Fry the hake for 3 minutes on each side, then lift it out.
+      Season the hake with the salt. Heat the oil in a frying pan over medium-high heat. Fry the hake for 3 minutes on each side, then lift out.
       Add the garlic and samphire, and cook over medium heat for 1 minute.
       Stir in the cream and chervil. Return the hake and simmer gently for 3 minutes, until cooked through.`,
   },

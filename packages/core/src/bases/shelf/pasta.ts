@@ -149,25 +149,25 @@ export const PASTA: Base[] = [
     tools: ["saucepan", "wok"],
     steps: `
       Boil the noodles in a saucepan of water for 4 minutes, then drain. Stir the soy sauce and sugar together to make a sauce.
-      Heat the oil in a wok over high heat. Stir-fry the turkey for 4 to 6 minutes, until just cooked through, then lift it out.
+      Heat the oil in a wok over high heat. Stir-fry the turkey for 4 to 6 minutes, until just cooked through, then lift out.
       Add the mangetout and garlic, and stir-fry for 3 minutes.
       Push everything aside, pour in the eggs and stir for 1 minute, until set.
       Add the turkey, noodles and sauce, and toss for 2 minutes.`,
   },
   {
     technique: "dumplings",
-    title: "Turkey and chive dumplings",
-    own: ["turkey", "chives"],
+    title: "Turkey and chard dumplings",
+    own: ["turkey", "chard"],
     takes: [["mince", "prawn"], ["greens"]],
     offer: { as: "dumplings", meals: ["dinner"], cuisines: ["eastAsian"] },
     minutes: 50,
     needs: { leastMinutes: 5 },
     serves: 4,
     ingredients:
-      "350 g turkey mince; 50 g chives, finely chopped; 1 tbsp grated ginger; 2 tbsp soy sauce; 30 dumpling wrappers; 1 tbsp vegetable oil; 150 ml water",
+      "350 g turkey mince; 120 g chard, finely chopped; 1 tbsp grated ginger; 2 tbsp soy sauce; 30 dumpling wrappers; 1 tbsp vegetable oil; 150 ml water",
     tools: ["bowl", "frying pan with a lid"],
     steps: `
-      Mix the mince, chives, ginger and soy sauce in a bowl.
+      Mix the turkey, chard, ginger and soy sauce in a bowl.
       Put a spoonful on each wrapper. Wet the edge, fold and press to seal.
       Heat the oil in a frying pan over medium heat. Fry the dumplings for 2 minutes, until golden underneath.
       Add the water, cover and steam for 8 minutes, until the filling is cooked through.`,

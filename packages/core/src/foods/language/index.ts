@@ -19,6 +19,7 @@ export {
   cooks,
   type HeatMethod,
   readVerb,
+  stageOf,
   type Verb,
   verbNamed,
 } from "./verbs";

@@ -5,7 +5,7 @@ import { IRREGULAR_PASTS, VERBS } from "./tables/verbs";
 const ACTIONS = [
   "heats", "readies", "cools", "stores", "preserves", "waits", "soaks", "serves", "tops", "coats",
   "greases", "seasons", "adds", "portions", "mixes", "grinds", "cuts", "trims", "shapes", "removes",
-  "drains", "discards", "washes", "turns", "repeats", "makes", "handles",
+  "drains", "discards", "washes", "turns", "repeats", "makes", "handles", "covers",
 ] as const;
 
 // biome-ignore format: as above
@@ -74,3 +74,21 @@ export const readVerb = (word: string): { verb: Verb; form: VerbForm } | undefin
 
 /** Whether a verb gives enough heat to cook a raw food. */
 export const cooks = ({ method }: Verb): boolean => method !== undefined && method !== "warm";
+
+/** What a dish would miss. How a food is put in or on does not count. */
+const STAGES: Action[] = [
+  "cools",
+  "waits",
+  "coats",
+  "mixes",
+  "grinds",
+  "cuts",
+  "shapes",
+  "drains",
+  "turns",
+  "covers",
+];
+
+/** The stage of a recipe that a verb stands for, which "whisk" shares with "beat", but "zest" not with "juice". */
+export const stageOf = ({ word, does, method }: Verb): string | undefined =>
+  method ?? (does.includes("trims") ? word : does.findLast((action) => STAGES.includes(action)));

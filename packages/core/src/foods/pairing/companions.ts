@@ -9,7 +9,7 @@ const LIQUIDS = "stock, tinned tomatoes, passata, coconut milk";
 
 const ownCompanions = foodAttribute<string>([
   [
-    "garlic, onion, salt, flour",
+    "garlic, onion, salt, flour, sugar",
     "onion, garlic, butter, ginger, lemongrass, tomato paste, curry paste, anchovy",
   ],
   [`${LIQUIDS}, milk, salt`, "cream, yogurt, wine, beer, cider, coconut milk, canned tomato"],
@@ -20,7 +20,10 @@ const BY_ROLE: [roles: Role[], companions: string][] = [
   [["nut", "bakingNut"], "oats, flour"],
   [["citrus"], "vinegar, soy sauce, parmesan, stock, garlic, flour, sugar, salt"],
   [["cocoa", "oats"], "flour, sugar, milk"],
-  [["spice", "chilli", "herb", "sweetSpice"], `${ITS_LIKE}, garlic, salt, flour, sugar, milk`],
+  [
+    ["spice", "chilli", "herb", "sweetSpice"],
+    `${ITS_LIKE}, garlic, salt, flour, sugar, milk, onion`,
+  ],
   [["bean", "greens", "lentil", "grain"], `${LIQUIDS}, ${ITS_LIKE}, salt`],
   [["cured", "ham"], "onion, garlic, salt"],
   [["poultry", "mince", "sausage"], `${ITS_LIKE}, onion`],
@@ -30,7 +33,7 @@ const BY_ROLE: [roles: Role[], companions: string][] = [
 const BY_FAMILY: Record<Family, string> = {
   protein: ITS_LIKE,
   vegetable: `${ITS_LIKE}, onion, garlic, salt`,
-  fruit: `${ITS_LIKE}, onion, garlic, sugar, milk`,
+  fruit: `${ITS_LIKE}, onion, garlic, milk, flour, sugar`,
   cheese: `${ITS_LIKE}, breadcrumbs, egg, cream`,
   flavouring: `soy sauce, fish sauce, ${LIQUIDS}, salt, sugar, milk, garlic`,
   pulse: "",

@@ -1,5 +1,8 @@
 import { foodAttribute } from "../attributes/attribute";
 import type { Food } from "../vocabulary";
+import { wordsOf } from "../words";
+
+const ZESTED_AND_JUICED = "zested and juiced";
 
 /** How a food goes into any dish, however the one that it replaces was cut. An empty note is as it comes. */
 const always = foodAttribute<string>([
@@ -13,7 +16,7 @@ const always = foodAttribute<string>([
   ],
   ["drained", "bean, chickpea, tuna"],
   ["crumbled", "feta, goat cheese, blue cheese"],
-  ["zested and juiced", "lemon, lime, orange"],
+  [ZESTED_AND_JUICED, "lemon, lime, orange"],
   [
     "",
     "chicken leg, drumstick, chicken wing, sausage, mussel, clam, lemon juice, lime juice, orange juice, ground ginger",
@@ -46,6 +49,15 @@ export const preparationOf = (food: Food, inherited?: string): string | undefine
   const ownCut = ownCuts(food)?.[/grated|finely/.test(inherited ?? "") ? 1 : 0];
   return (ownCut ?? always(food) ?? inherited ?? usually(food)) || undefined;
 };
+
+/** What a step calls a line that is not added whole, unless the method already says which part. */
+export const inSteps = (
+  { name, note }: { name: string; note?: string },
+  method: string,
+): string | undefined =>
+  note === ZESTED_AND_JUICED && !/\b(?:zest|juice)\b/.test(method)
+    ? `${wordsOf(name).join(" ")} zest and juice`
+    : undefined;
 
 const weighedInPlural = foodAttribute<boolean>([
   [

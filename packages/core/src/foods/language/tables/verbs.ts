@@ -46,7 +46,8 @@ washes: wash rinse scrub wipe clean? dry?
 turns: turn flip
 repeats: repeat continue
 makes: make
-handles: begin start bring check close cover uncover open get give grab hold push run set use reduce soften
+handles covers: cover uncover
+handles: begin start bring check close open get give grab hold push run set use reduce soften
 `;
 
 /** Past forms that no ending gives. */
