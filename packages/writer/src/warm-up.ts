@@ -5,7 +5,15 @@ import { questionFor } from "./write/prompt";
 
 /** The fixed starts of the prompts that a cook first waits on, for a model to read in advance. */
 export const warmUpPrompts = (): ChatMessage[][] => [
-  suggestPrompt({ wish: "", rules: [], ideas: [], kitchen: [], avoid: [], banned: [] }).messages,
+  suggestPrompt({
+    wish: "",
+    rules: [],
+    ideas: [],
+    versions: [],
+    kitchen: [],
+    avoid: [],
+    banned: [],
+  }).messages,
   ...Array.from({ length: SUGGESTION_COUNT }, (_, card) =>
     questionFor({ title: `Soup ${card}`, inventory: [] }),
   ),

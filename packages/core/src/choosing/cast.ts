@@ -16,6 +16,7 @@ import {
   isCarrier,
   isProtein,
   MIXED_VEGETABLES,
+  mostMinutesFor,
   namedDish,
   needsHeat,
   type Role,
@@ -174,6 +175,19 @@ const withRuledOutReplaced = (casting: Casting, rules: readonly Rule[]): Casting
   return { ...casting, base: { ...casting.base, steps } };
 };
 
+/** Prawns would be rubber by the time that the example's turkey was done. */
+const withTimesCut = (casting: Casting): Casting => {
+  const steps = [...casting.parts].reduce((text, [own, { roles }]) => {
+    const most = mostMinutesFor(roles);
+    if (!most || mostMinutesFor(rolesOfOwn(casting.base, own))) return text;
+    const alone = new RegExp(
+      `(the ${own}(?: and (?:simmer|fry|cook))? for )\\d+(?: to \\d+)?(?= minutes[,.])`,
+    );
+    return text.replace(alone, `$1${most}`);
+  }, casting.base.steps);
+  return { ...casting, base: { ...casting.base, steps } };
+};
+
 /** A small model copies what it is shown, so the example gets a place for each food, and no spare one. */
 export const cast = (
   near: Base,
@@ -195,5 +209,5 @@ export const cast = (
   const settled = base.own
     .filter((own) => !parts.has(own))
     .reduce((casting, own) => withPartSettled(casting, own, title, rules), { base, foods, parts });
-  return withRuledOutReplaced(settled, rules);
+  return withRuledOutReplaced(withTimesCut(settled), rules);
 };

@@ -85,7 +85,14 @@ const namedOnCard = (
   const most = foods.length + MOST_DESCRIBED;
   const [described = ""] = description.split(/\bserved?\b/i);
   for (const one of foodsOfDish(withoutRules(described))) {
-    if (foods.length < most && !isVague(one) && !(isMeatOrFish(one) && foods.some(isMeatOrFish)))
+    // "Sweet, roasted potatoes" are the card's sweet potatoes.
+    const isEcho = foods.some(({ name }) => wordsOf(name).at(-1) === normName(one.name));
+    if (
+      foods.length < most &&
+      !isEcho &&
+      !isVague(one) &&
+      !(isMeatOrFish(one) && foods.some(isMeatOrFish))
+    )
       add(one);
   }
   return foods;

@@ -4,5 +4,5 @@ export { listFor } from "./outline";
 export { type DishPlan, planDish } from "./plan-dish";
 export { isSameFood, itemsNamedIn, type Provision, readProvisions } from "./provisions";
 export { doesWorkOf, lacksFor, supplyOf } from "./supplies";
-export { namedInTitle } from "./title";
+export { namedInTitle, versionsOf } from "./title";
 export { readWish, type Wish } from "./wish";

@@ -36,7 +36,7 @@ export const methodFor = (plan: DishPlan, example: RecipeLines, outline: string[
       const [before, after] = [text.slice(0, start), text.slice(end)];
       const said = before.endsWith("each ") ? name : asListed(name, list, method);
       const verb = isPlural(said) ? " are " : " is ";
-      const isSubject = /until the (?:\w+ )?$/.test(before);
+      const isSubject = /(?:until|and) the (?:\w+ )?$/.test(before);
       return before + said + (isSubject ? after.replace(/^ (?:is|are) /, verb) : after);
     }, method)
     .split("\n");

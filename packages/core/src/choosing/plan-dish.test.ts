@@ -47,6 +47,15 @@ test("a ruled-out food of the example gives way to the dish's own", () => {
   expect(planned("Prawn rice bowl", { query: "pescatarian" }).steps).toContain("Fry the prawn");
 });
 
+test("prawns do not get the example's turkey's time", () => {
+  expect(planned("Prawn noodle soup").steps).toContain("simmer for 3 minutes");
+});
+
+test("a description does not add a food of the title again", () => {
+  const { list } = planned("Sweet potato soup", { description: "Sweet, soft potatoes." });
+  expect(list.match(/potatoes/g)).toHaveLength(1);
+});
+
 test("a description adds no second meat", () => {
   expect(planned("Tofu pad thai", { description: "With prawns and kale." }).list).toMatch(
     /^(?![\s\S]*prawn)[\s\S]*kale/,

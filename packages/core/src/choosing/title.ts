@@ -1,6 +1,7 @@
 import { capitalised, findFoods, isCarrier, isFlavouring } from "../foods";
 import { nameForCount } from "../lines";
-import type { Provision } from "./provisions";
+import { isMeatOrFish, type Provision } from "./provisions";
+import type { Wish } from "./wish";
 
 const MOST_NAMED = 2;
 
@@ -23,4 +24,11 @@ export const titleOf = (as: string, foods: readonly Provision[]): string => {
     ? names.join(" with ")
     : names.map((name) => nameForCount(name, 1)).join(" and ");
   return capitalised((as.includes("…") ? as.replace("…", () => named) : `${named} ${as}`).trim());
+};
+
+/** A cook who names a dish is offered just that, and then the same with each of these main foods. */
+export const versionsOf = ({ title, foods }: Wish, mains: readonly Provision[]): string[] => {
+  if (!title) return [];
+  const others = foods.length > 0 ? [] : [...new Set(mains)].filter(isMeatOrFish);
+  return [title, ...others.map((main) => titleOf(title.toLowerCase(), [main]))];
 };

@@ -46,7 +46,7 @@ export const withoutInventions = (card: Suggestion, wanted: CardsWanted): Sugges
     );
   const clauses = card.description.replace(/\.$/, "").split(/, (?=(?:\w+ )?with )/);
   const said = clauses.filter(isTrue).join(", ");
-  const plain = `Made with ${(foods.length > 0 ? foods : groundwork).slice(0, MOST_NAMED).join(", ")}`;
+  const plain = `Made with ${(foods.length > 0 ? foods : groundwork).slice(-MOST_NAMED).join(", ")}`;
   return { ...card, description: `${capitalised(said || plain)}.` };
 };
 

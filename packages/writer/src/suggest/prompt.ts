@@ -11,8 +11,8 @@ const SYSTEM = `You suggest real, simple dishes to home cooks, each on a line wi
 /** With `ideas`, the model only describes them. Without, it thinks of dishes for the wish. */
 export type CardsWanted = {
   wish: string;
-  /** The title of the first card: a cook who names a dish is offered just that. */
-  first?: string;
+  /** The titles that the list opens with. */
+  versions: string[];
   rules: readonly Rule[];
   ideas: readonly Idea[];
   kitchen: string[];
@@ -60,7 +60,7 @@ const MOST_LINES = SUGGESTION_COUNT + 3;
 
 export const suggestPrompt = ({
   wish,
-  first,
+  versions,
   rules,
   ideas,
   kitchen,
@@ -76,9 +76,11 @@ export const suggestPrompt = ({
           Diet: dietOf(rules),
           Wanted: wish,
         });
-  const described = ideas.map(({ title }, at) => `${literal(`${at + 1}. ${title}`)} about`);
-  const opening = first ? `${literal(`1. ${first}`)} about` : "";
-  const thought = `${opening} ${numbered("dish", MOST_LINES, MOST_LINES, first ? 2 : 1)}`;
+  const titles = ideas.length > 0 ? ideas.map(({ title }) => title) : versions;
+  const given = titles
+    .map((title, at) => `${literal(`${at + 1}. ${title}`)} about`)
+    .join(` ${literal("\n")} `);
+  const more = ideas.length > 0 ? "" : numbered("dish", MOST_LINES, MOST_LINES, titles.length + 1);
   return {
     messages: conversation(SYSTEM, ...EXAMPLES, asked),
     maxTokens: 400,
@@ -86,7 +88,7 @@ export const suggestPrompt = ({
     banned,
     grammar: grammarOf({
       root: orRefusal("dishes", ideas.length > 0 ? "" : wish),
-      dishes: described.join(` ${literal("\n")} `) || thought,
+      dishes: `${given} ${more}`,
       dish: String.raw`[^\n:*]{3,110} about`,
       about: String.raw`": " [^\n.]{8,160} "."`,
     }),

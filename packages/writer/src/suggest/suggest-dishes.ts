@@ -5,6 +5,7 @@ import {
   type Provision,
   readProvisions,
   readWish,
+  versionsOf,
   type Wish,
 } from "@recipe-writer/core/choosing";
 import { rulesInForce } from "@recipe-writer/core/diets";
@@ -43,6 +44,8 @@ const suitedTo = (wish: Wish, ideas: Idea[], provisions: Provision[]): Provision
     const alike = ideas.filter((idea) => !base || idea.base === base);
     return alike.slice(0, MAINS_IN_PROMPT).flatMap(({ foods }) => foods.slice(0, 1));
   }
+  // Code cannot tell what suits such a wish, and a small model would use all that it is shown.
+  if (wish.saysMore && !wish.dish && !wish.meal && wish.foods.length === 0) return [];
   return ideas.length > 0 || wish.dish ? ideas.flatMap(({ foods }) => foods) : provisions;
 };
 
@@ -87,7 +90,9 @@ export const suggestDishes = async (
     return {
       // The rules are given apart, and talk of an allergy leads a small model away from the dish.
       wish: wish.title && wish.tools.length === 0 ? wish.title : query,
-      first: seen.length === 0 ? wish.title : undefined,
+      versions: versionsOf(wish, suited).filter(
+        (title) => !taken.has(dishKey(withClaims(rules, { title, description: "" }).title)),
+      ),
       rules,
       ideas: !wish.saysMore && !wish.namesRecipe && provisions.length > 0 ? ideas : [],
       kitchen: kitchen.slice(0, KITCHEN_IN_PROMPT),

@@ -9,7 +9,7 @@ import type { Brief } from "./brief";
 import type { Entry } from "./read-entries";
 import { ruledOut, type Setback, setbackOf } from "./setbacks";
 import { bodyOfSheet, type Sheet, withEntry } from "./sheet";
-import { lostLines, stepMeant } from "./yardstick";
+import { lineMeant, lostLines } from "./yardstick";
 
 /** The sheet as it goes on if the model is not asked again, and the reasons to ask. */
 export type Ruling = { sheet: Sheet; setbacks: Setback[] };
@@ -91,12 +91,12 @@ export const ruleOnEntry = (
 ): Ruling => {
   const text = brief.units === "metric" ? inMetric(written.text) : written.text;
   const entry = { ...written, text: recast(brief, { ...written, text }) };
-  const meant = isHeldToMethod && entry.section === "steps" && stepMeant(brief, sheet, entry.text);
+  const meant = isHeldToMethod && lineMeant(brief, sheet, entry);
   if (!meant) return ruleOnLine(brief, sheet, entry);
   const { sheet: kept, setbacks } = ruleOnLine(brief, sheet, { ...entry, text: meant });
-  // The model goes on from the mended step, or it would make up for what it had left out.
-  const isLast = sheet.steps.length + 1 === brief.method.length;
-  const goOn = isLast ? [] : [{ key: `step ${sheet.steps.length}`, kept, isMend: true }];
+  // The model goes on from the mended line, or it would repeat its slip or make up for it.
+  const isLast = kept.steps.length === brief.method.length;
+  const goOn = isLast ? [] : [{ key: `meant ${meant}`, kept, isMend: true }];
   return { sheet: kept, setbacks: [...setbacks, ...goOn] };
 };
 

@@ -12,7 +12,7 @@ const RULES = {
   ingredient: String.raw`"\n- " ([1-9] [^\n]{3,200} | ("salt" | "black pepper" | "pinch") [^\n]{0,40})`,
   tool: String.raw`"\n- " [a-zA-Z0-9] [^\n]{2,40}`,
   step: STEP_RULE,
-  opened: String.raw`[ ,] [^\n]* "."`,
+  opened: String.raw`[ ,] [^\n(]* "."`,
   amount: `[1-9] [0-9/ ]{0,4} (" " ("g" | "ml" | "oz" | "tbsp" | "tsp"))?`,
 };
 

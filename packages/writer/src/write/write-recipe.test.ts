@@ -158,6 +158,15 @@ describe("a model that follows the base", () => {
     return (await write(soup)).steps.map(({ text }) => text);
   };
 
+  test("is put right when it carries an amount on to the next line", async () => {
+    const slipped = LIST.replace("1/2 tsp salt", "8 ml salt").replace("1 onion", "2 tbsp onion");
+    const reply = `${slipped}\n1. ${FIRST}\n2. Add it all.\n3. ${LAST}`;
+    scripted.server.queue("write", reply, reply, reply, reply);
+    expect(lines(await write(soup))).toEqual(
+      expect.arrayContaining(["1 onion, chopped", "½ tsp salt"]),
+    );
+  });
+
   test.each([
     "Add the chopped carrots, the stock and salt, then cover and simmer for 20 minutes.",
     "Tip in the carrots, stock and salt, and boil for 25 minutes.",

@@ -33,7 +33,7 @@ export const SANDWICHES: Base[] = [
       Toss the turkey with the cumin and salt.
       Heat the oil in a frying pan over medium-high heat. Fry the onion and turkey for 8 minutes, until cooked through.
       Warm the tortillas in a dry pan for 20 seconds on each side.
-      Fill them with the turkey. Top with the radishes.`,
+      Fill them with the mixture. Top with the radishes.`,
   },
   {
     technique: "toasted sandwich",

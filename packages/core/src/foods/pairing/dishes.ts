@@ -194,5 +194,7 @@ export const namedDish = (title: string): NamedDish | undefined => {
     (BROAD_KINDS.has(best.words.join(" ")) ||
       techniques.some((one) => best.techniques.includes(one)));
   const classic = others.find(isOfItsKind);
-  return classic ? { ...classic, words: [...classic.words, ...best.words] } : best;
+  if (classic) return { ...classic, words: [...classic.words, ...best.words] };
+  const otherNames = others.filter(({ techniques }) => techniques[0] === best.techniques[0]);
+  return { ...best, beside: [...(best.beside ?? []), ...otherNames.flatMap(({ words }) => words)] };
 };

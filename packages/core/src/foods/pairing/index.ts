@@ -21,6 +21,7 @@ export {
   isFlavouring,
   isProtein,
   isStarchy,
+  mostMinutesFor,
   needsHeat,
   type Role,
   rolesOf,

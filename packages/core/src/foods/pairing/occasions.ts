@@ -43,6 +43,12 @@ const IDIOMS: [phrase: RegExp, word: string][] = [
   [/\b(?:to|i|we|lets?) bake\b|\bbake (?:something|sale)\b/i, "baking"],
   [/\b(?:not|nothing|no|non)[ -](?:too |very )?(?:spicy|hot)\b/i, "mild"],
   [/(?<=\b(?:for|friendly|quick|easy|kids'?) )tea\b/i, "dinner"],
+  [/\bchocolate?y\b|\bchoccy\b/i, "chocolate"],
+  [/\bcheese?y\b/i, "cheese"],
+  [/\bgarlicky\b/i, "garlic"],
+  [/\b(lemon|tomato|ginger|coconut|mushroom|fish|mint)e?y\b/i, "$1"],
+  [/\bfruity\b/i, "dessert"],
+  [/\bmeaty\b/i, "protein"],
   // What a side is to go with is not what is wanted.
   [/\bsides?(?: dish(?:es)?)? (?:for|with|to go with) [^,]*|\bsomething to go with [^,]*/i, "side"],
 ];
@@ -81,6 +87,7 @@ const FILLERS = `a an the some something anything any i im ive id ill we weve we
   effort fuss faff washing less least most max keep take bring ahead freeze friendly based style kind sort thing
   whip throw put together rustle knock got nothing else year birthday party sale
   actually honestly basically quite pretty kinda super student pregnant soothing gentle poorly ill sick hungover exhausted
+  savoury savory crunchy crispy colourful summery wintry autumnal refreshing posh indulgent homely rustic
   knackered nourishing wholesome satisfying affordable frugal straightforward foolproof beginner office desk gym`;
 
 /** In a longer wish, or past this many, unknown words are talk around it and not the name of a dish. */

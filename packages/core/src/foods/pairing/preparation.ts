@@ -54,10 +54,13 @@ export const preparationOf = (food: Food, inherited?: string): string | undefine
 export const inSteps = (
   { name, note }: { name: string; note?: string },
   method: string,
-): string | undefined =>
-  note === ZESTED_AND_JUICED && !/\b(?:zest|juice)\b/.test(method)
-    ? `${wordsOf(name).join(" ")} zest and juice`
-    : undefined;
+): string | undefined => {
+  const fruit = wordsOf(name).join(" ");
+  const isSaid = [`${fruit} zest`, `${fruit} juice`, "the zest"].some((part) =>
+    method.includes(part),
+  );
+  return note === ZESTED_AND_JUICED && !isSaid ? `${fruit} zest and juice` : undefined;
+};
 
 const weighedInPlural = foodAttribute<boolean>([
   [

@@ -207,3 +207,7 @@ export const familyOf = ([role]: readonly Role[]): Family => {
   if (isProtein(role)) return "protein";
   return isCarrier(role) ? "carrier" : (OTHER_FAMILIES[role] ?? "vegetable");
 };
+
+/** The longest that a food can be fried or simmered, if it soon spoils. */
+export const mostMinutesFor = (roles: readonly Role[]): number | undefined =>
+  roles.includes("prawn") ? 3 : undefined;
