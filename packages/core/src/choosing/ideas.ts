@@ -5,19 +5,17 @@ import {
   cuisinesOf,
   describeName,
   essentialsOf,
-  findTools,
   isProtein,
   isStaple,
   isStarchy,
   keepsDays,
   type Role,
-  tagSentence,
-  tagsOf,
   wordsOf,
 } from "../foods";
 import { isMeatOrFish, isSameFood, itemsNamedIn, type Provision } from "./provisions";
+import { suitsWish } from "./suits-wish";
 import { lacksFor } from "./supplies";
-import { titleOf } from "./title";
+import { namedInTitle, titleOf } from "./title";
 import type { Wish } from "./wish";
 
 /** A dish for a model to describe: a technique, and a few foods that suit it and each other. */
@@ -50,29 +48,6 @@ const WEIGHT = {
   lackedStaple: -0.5,
   sameDish: -4,
   chance: 1.5,
-};
-
-const methodsIn = (steps: string): string[] =>
-  tagsOf(tagSentence(steps), "verb").flatMap(({ verb }) => verb.method ?? []);
-
-const suitsWish = (
-  { offer, technique, minutes, tools, steps, takes, isBatch }: Base,
-  wish: Wish,
-): boolean => {
-  if (!offer || minutes > (wish.within ?? Infinity)) return false;
-  if (wish.cuisine && !offer.cuisines?.includes(wish.cuisine)) return false;
-  const isNeeded = ({ name }: Provision): boolean =>
-    findTools(`${tools}. ${steps}`).some((tool) => isSameFood(tool.name, name));
-  if (wish.lackedTools.some(isNeeded)) return false;
-  if (wish.leaning === "protein" && !takes[0]?.some(isProtein)) return false;
-  if (wish.leaning === "lowStarch" && takes.some((roles) => roles.every(isStarchy))) return false;
-  if (wish.leaning === "unbaked" && methodsIn(steps).includes("oven")) return false;
-  if (wish.leaning === "uncooked" && methodsIn(steps).length > 0) return false;
-  if (wish.dish) return wish.dish.techniques.includes(technique);
-  if (isBatch && wish.isForFew && wish.meal !== "cake" && wish.meal !== "baking") return false;
-  const hasTool = ({ name }: Provision): boolean => tools.some((tool) => isSameFood(tool, name));
-  const meals = wish.meal ? [wish.meal] : wish.foods.length > 0 ? offer.meals : ["lunch", "dinner"];
-  return wish.tools.every(hasTool) && offer.meals.some((meal) => meals.includes(meal));
 };
 
 /** Where every one of these is at home; undefined is everywhere. */
@@ -165,6 +140,10 @@ export const chooseIdeas = (choice: Choice, count: number): Idea[] => {
     appeal: appeal(base),
   }));
 
+  /** A card lists what it uses from the kitchen. Any other food has to be in its title. */
+  const isPromised = (one: Provision, chosen: Provision[]): boolean =>
+    (provisions.includes(one) ? chosen : namedInTitle(chosen)).includes(one);
+
   const ideas: Idea[] = [];
   const titles = new Set(choice.seen);
   /** A card is written from its title, which therefore has to lead back to its base. */
@@ -180,7 +159,7 @@ export const chooseIdeas = (choice: Choice, count: number): Idea[] => {
     const best = bases
       .map(({ base, appeal }) => ({ base, appeal, foods: fill(base, ranked) }))
       .filter(({ foods }) => foods.length > 0)
-      .filter(({ foods }) => wished.length === 0 || wished.some((one) => foods.includes(one)))
+      .filter(({ foods }) => wished.length === 0 || wished.some((one) => isPromised(one, foods)))
       .map(({ base, appeal, foods }) => {
         const repeats = ideas.filter((idea) => idea.base.technique === base.technique).length;
         const score =

@@ -90,7 +90,10 @@ export const readWish = (query: string): Wish => {
     ...occasion,
     dish: isDish ? dish : undefined,
     namesRecipe,
-    title: namesRecipe && !occasion.saysMore ? spanOf(text, titleWords) : undefined,
+    title:
+      namesRecipe && !occasion.saysMore && (!dish?.isPlain || foods.length > 0)
+        ? spanOf(text, titleWords)
+        : undefined,
     isForFew: (servingsAskedFor(query) ?? Infinity) <= FEW,
     foods,
     tools,

@@ -49,6 +49,7 @@ const IDIOMS: [phrase: RegExp, word: string][] = [
   [/\b(lemon|tomato|ginger|coconut|mushroom|fish|mint)e?y\b/i, "$1"],
   [/\bfruity\b/i, "dessert"],
   [/\bmeaty\b/i, "protein"],
+  [/\b(?:one|1|single)[ -](?:pan|pot|tray)\b/i, "onepot"],
   // What a side is to go with is not what is wanted.
   [/\bsides?(?: dish(?:es)?)? (?:for|with|to go with) [^,]*|\bsomething to go with [^,]*/i, "side"],
 ];
@@ -66,6 +67,8 @@ const LEANINGS = {
   spicy: "spicy, fiery",
   unbaked: "unbaked",
   uncooked: "uncooked",
+  onePot: "onepot",
+  cooked: "warm, hot",
 };
 
 /** Words of a wish that ask for nothing in particular. */
@@ -76,7 +79,7 @@ const FILLERS = `a an the some something anything any i im ive id ill we weve we
   whats how who just only really very too all much many more lot bit also please pls thanks help give show suggest
   use using used make making cook cooking eat eating serve feed go going gone come coming finish turn bad expire soon
   leftover left old spare extra dish meal food recipe idea option easy simple nice good great tasty yummy delicious
-  healthy cheap budget cosy cozy warm filling fresh special lazy tired hungry busy
+  healthy cheap budget cosy cozy filling fresh special lazy tired hungry busy
   picky fussy mild low high prep batch store shop shopping buy fridge kitchen cupboard pantry home school work
   time hour day night today tomorrow week weekend monday tuesday wednesday thursday friday saturday sunday one two
   three four five six seven eight people person adult family friend guest kid child toddler teen son daughter wife
