@@ -28,8 +28,3 @@ export const withStandIns = (text: string, rules: readonly Rule[]): string =>
     const standIn = isAllowed(name) ? undefined : standInsFor(food)?.find(isAllowed);
     return standIn ? swapped.slice(0, start) + standIn + swapped.slice(end) : swapped;
   }, text);
-
-/** Whether the technique can be followed under the rules: an omelette cannot, without egg. */
-export const keepsRules = (base: Base, rules: readonly Rule[]): boolean =>
-  rules.length === 0 ||
-  groundworkOf(base).every((name) => breachesOf(rules, withStandIns(name, rules)).length === 0);

@@ -4,11 +4,11 @@ export { exampleOf } from "./example";
 export { type Extras, isHeated, lineFor, swapped, without, withPlacesFor } from "./fit";
 export {
   groundworkOf,
-  keepsRules,
   linesOf,
   namesOwnFood,
   stepsOf,
   withStandIns,
 } from "./groundwork";
+export { keepsRules, withoutRuledOut } from "./keeping-rules";
 export { BASES } from "./shelf";
 export { condimentSide, type Serving, SIDES, type Side, withSides } from "./sides";

@@ -102,6 +102,10 @@ test.each([
     "got home late and the lodger wants supper in 20 mins",
     { meal: "dinner", within: 20, saysMore: false },
   ],
+  [
+    "supper, but the oven is broken",
+    { tools: [], lackedTools: [{ name: "oven" }], saysMore: false },
+  ],
   ["a dessert, we have no oven", { tools: [], lackedTools: [{ name: "oven" }], saysMore: false }],
 ])("%j is read as %j", (query, reading) => {
   expect(readWish(query)).toMatchObject(reading);
@@ -110,6 +114,8 @@ test.each([
 test.each([
   ["a stir fry, gluten free", /stir-fry/],
   ["wraps for lunch", /wraps/],
+  ["a curry, no garlic", /curry/],
+  ["something chocolatey", /chocolate/i],
   ["muffins without egg", /muffins/],
   ["no cook lunch", /salad|sandwiches|wraps|dip/],
 ])("%s gives only that", (query, kind) => {
@@ -120,6 +126,9 @@ test.each([
 
 test.each([
   ["lunch, but not soup", /soup/],
+  ["a smooth soup", /noodle|broth|chowder/],
+  ["one pan dinner", /pasta bake|rice bowl|fried rice/],
+  ["a warm breakfast for one", /overnight|muffins|smoothie/],
   ["a side to go with roast chicken", /chicken/i],
   ["no-bake dessert", /crumble|baked|pie|tart/i],
 ])("%s gives none of that", (query, kind) => {

@@ -56,6 +56,11 @@ test("a description does not add a food of the title again", () => {
   expect(list.match(/potatoes/g)).toHaveLength(1);
 });
 
+test("a ruled-out seasoning is left out of the list and the steps", () => {
+  const { list, steps } = planned("Chicken curry", { query: "no garlic" });
+  expect(list + steps).not.toContain("garlic");
+});
+
 test("a description adds no second meat", () => {
   expect(planned("Tofu pad thai", { description: "With prawns and kale." }).list).toMatch(
     /^(?![\s\S]*prawn)[\s\S]*kale/,

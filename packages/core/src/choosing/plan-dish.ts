@@ -1,4 +1,4 @@
-import { baseFor, GENERAL, keepsRules, withStandIns } from "../bases";
+import { baseFor, GENERAL, keepsRules, withoutRuledOut, withStandIns } from "../bases";
 import { breachesOf, type Rule } from "../diets";
 import { namedDish, withMeatRaw } from "../foods";
 import { type Casting, cast } from "./cast";
@@ -41,7 +41,8 @@ export const planDish = (card: Card, rules: readonly Rule[]): DishPlan => {
   const [tip, ending] = [classic?.tip, classic?.ending]
     .map((words) => words && withStandIns(words, rules))
     .map((words) => (words && breachesOf(rules, words).length === 0 ? words : undefined));
-  const casting = near && isUnderstood(title) && cast(near, foods, title, rules);
+  const casting =
+    near && isUnderstood(title) && cast(withoutRuledOut(near, rules), foods, title, rules);
   return {
     ...(casting
       ? { ...casting, base: withExtrasPlaced(casting, title, { tip, ending }) }

@@ -25,9 +25,10 @@ export const suitsWish = (base: Base, wish: Wish): boolean => {
     findTools(`${tools}. ${steps}`).some((tool) => isSameFood(tool.name, name));
   if (wish.lackedTools.some(isNeeded)) return false;
   if (wish.leaning && !SUITS_LEANING[wish.leaning](base)) return false;
+  const hasTool = ({ name }: Provision): boolean => tools.some((tool) => isSameFood(tool, name));
+  if (!wish.tools.every(hasTool)) return false;
   if (wish.dish) return wish.dish.techniques.includes(technique);
   if (isBatch && wish.isForFew && wish.meal !== "cake" && wish.meal !== "baking") return false;
-  const hasTool = ({ name }: Provision): boolean => tools.some((tool) => isSameFood(tool, name));
   const meals = wish.meal ? [wish.meal] : wish.foods.length > 0 ? offer.meals : ["lunch", "dinner"];
-  return wish.tools.every(hasTool) && offer.meals.some((meal) => meals.includes(meal));
+  return offer.meals.some((meal) => meals.includes(meal));
 };

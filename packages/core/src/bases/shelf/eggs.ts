@@ -46,7 +46,7 @@ export const EGGS: Base[] = [
     technique: "scramble",
     title: "Scrambled eggs with chervil",
     own: ["chervil"],
-    takes: [["softHerb", "ham", "greens"], ["egg"], ["softCheese"]],
+    takes: [["softHerb", "ham"], ["egg"], ["softCheese"]],
     offer: { as: "scrambled eggs", meals: ["breakfast"], cuisines: ["european"] },
     minutes: 10,
     serves: 2,
@@ -56,6 +56,21 @@ export const EGGS: Base[] = [
       Beat the eggs and salt in a bowl.
       Melt the butter in a frying pan over low heat. Add the eggs and stir for 3 minutes, until just set.
       Fold in the chervil.`,
+  },
+  {
+    technique: "scramble",
+    title: "Scrambled eggs with chard",
+    own: ["chard"],
+    takes: [["greens", "quickVegetable", "tomato"], ["egg"], ["softCheese", "meltingCheese"]],
+    offer: { as: "scrambled eggs", meals: ["breakfast"], cuisines: ["european"] },
+    minutes: 15,
+    serves: 2,
+    ingredients: "5 eggs; 1/4 tsp salt; 25 g butter; 120 g chard, finely chopped",
+    tools: ["bowl", "frying pan"],
+    steps: `
+      Beat the eggs and salt in a bowl.
+      Melt the butter in a frying pan over medium heat. Cook the chard for 6 minutes, until tender.
+      Add the eggs and stir over low heat for 3 minutes, until just set.`,
   },
   {
     technique: "eggs in sauce",

@@ -142,7 +142,7 @@ export const GRAINS: Base[] = [
     technique: "rice pudding",
     title: "Cardamom rice pudding",
     own: ["cardamom"],
-    takes: [["sweetSpice", "softFruit", "bakingFruit"], ["rice"]],
+    takes: [["sweetSpice"], ["rice"]],
     offer: { as: "rice pudding", meals: ["pudding"] },
     minutes: 45,
     needs: { liquidToRice: [4, 14], leastMinutes: 15 },
@@ -152,6 +152,22 @@ export const GRAINS: Base[] = [
     steps: `
       Put the rice, milk, sugar and cardamom in a saucepan and bring to a simmer.
       Cook over low heat for 35 minutes, stirring often, until the rice is soft and creamy.`,
+  },
+  {
+    technique: "rice pudding",
+    title: "Rice pudding with greengages",
+    own: ["greengages"],
+    takes: [["softFruit", "bakingFruit"], ["rice"]],
+    offer: { as: "rice pudding", meals: ["pudding"] },
+    minutes: 45,
+    needs: { liquidToRice: [4, 14], leastMinutes: 15 },
+    serves: 4,
+    ingredients: "120 g pudding rice; 900 ml milk; 60 g sugar; 300 g greengages, chopped",
+    tools: ["saucepan", "small pan"],
+    steps: `
+      Put the rice, milk and sugar in a saucepan and bring to a simmer.
+      Cook over low heat for 35 minutes, stirring often, until the rice is soft and creamy.
+      Meanwhile, simmer the greengages with a splash of water in a small pan for 8 minutes, and spoon on top.`,
   },
   {
     technique: "fried rice",

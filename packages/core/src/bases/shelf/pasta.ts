@@ -60,7 +60,7 @@ export const PASTA: Base[] = [
     steps: `
       Boil the pasta in a saucepan of salted water for 10 minutes. Keep a mug of the water, then drain.
       Meanwhile, heat the oil in a frying pan over medium heat. Fry the fennel for 5 minutes. Add the garlic and fry for 1 minute.
-      Take the pan off the heat. Add the pasta, parmesan, pepper and a splash of the water, and toss until glossy.`,
+      Take the pan off the heat. Add the pasta, parmesan and pepper. Toss with a splash of the water until glossy.`,
   },
   {
     technique: "creamy pasta",
@@ -268,7 +268,7 @@ export const PASTA: Base[] = [
     steps: `
       Boil the pasta in a saucepan of salted water for 10 minutes. Keep a mug of the water, then drain.
       Meanwhile, heat the oil in a frying pan over medium heat. Fry the turkey for 8 minutes, until cooked through. Add the garlic and fry for 2 minutes.
-      Take the pan off the heat. Add the pasta, parmesan, pepper and a splash of the water, and toss until glossy.`,
+      Take the pan off the heat. Add the pasta, parmesan and pepper. Toss with a splash of the water until glossy.`,
   },
   {
     technique: "tomato pasta",

@@ -44,7 +44,7 @@ export const PUDDINGS: Base[] = [
       ["bakingFruit", "softFruit"],
       ["sweetSpice", "citrus"],
     ],
-    offer: { as: "compote", meals: ["pudding", "breakfast"] },
+    offer: { as: "compote", meals: ["pudding"] },
     minutes: 25,
     serves: 4,
     ingredients: "600 g greengages, quartered; 60 g sugar; 120 ml water",

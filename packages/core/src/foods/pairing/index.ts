@@ -26,5 +26,5 @@ export {
   type Role,
   rolesOf,
 } from "./roles";
-export { flavourInBatter, standInsFor, workOf } from "./stand-ins";
+export { canBeLeftOut, flavourInBatter, standInsFor, workOf } from "./stand-ins";
 export { isStyleWord, styleFoods } from "./styles";

@@ -50,6 +50,8 @@ const IDIOMS: [phrase: RegExp, word: string][] = [
   [/\bfruity\b/i, "dessert"],
   [/\bmeaty\b/i, "protein"],
   [/\b(?:one|1|single)[ -](?:pan|pot|tray)\b/i, "onepot"],
+  [/\b(\w+)(?:['’]s| is| has)? (?:broken?|bust|not working|isn['’]?t working)\b/i, "no $1"],
+  [/\b(?:smooth|blended) (?=(?:\w+ )?soup)/i, "blender "],
   // What a side is to go with is not what is wanted.
   [/\bsides?(?: dish(?:es)?)? (?:for|with|to go with) [^,]*|\bsomething to go with [^,]*/i, "side"],
 ];
