@@ -136,3 +136,10 @@ test.each([
   expect(titles).toHaveLength(5);
   expect(titles.join()).not.toMatch(kind);
 });
+
+test("a wish for nothing spicy gets no chilli", () => {
+  const kitchen = ["kale", "chilli flakes", "garlic", "olive oil"];
+  const foodsFor = (query) => choose(query, { kitchen }).flatMap(namesOf);
+  expect(foodsFor("lunch")).toContain("chilli flakes");
+  expect(foodsFor("lunch, not spicy")).not.toContain("chilli flakes");
+});

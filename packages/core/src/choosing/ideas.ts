@@ -91,6 +91,7 @@ export const chooseIdeas = (choice: Choice, count: number): Idea[] => {
     ({ roles }) =>
       roles.length > 0 &&
       !(wish.leaning === "lowStarch" && roles.some(isStarchy)) &&
+      !(wish.isMild && roles.includes("chilli")) &&
       !(wish.meal === "side" && roles.some(isProtein)),
   );
   if (foods.length === 0) return [];

@@ -10,7 +10,15 @@ import {
   supplyOf,
 } from "@recipe-writer/core/choosing";
 import { breachesOf, type Rule, withoutRules } from "@recipe-writer/core/diets";
-import { capitalised, findFoods, isRaw, portionOf, wordsOf } from "@recipe-writer/core/foods";
+import {
+  capitalised,
+  findFoods,
+  findWording,
+  isRaw,
+  portionOf,
+  says,
+  wordsOf,
+} from "@recipe-writer/core/foods";
 import type { Suggestion } from "@recipe-writer/core/schemas";
 import type { CardsWanted } from "./prompt";
 
@@ -30,9 +38,13 @@ export const withClaims = (rules: readonly Rule[], card: Suggestion): Suggestion
 const ideaOf = ({ title }: Suggestion, { ideas }: CardsWanted): Idea | undefined =>
   ideas.find((idea) => title.toLowerCase().endsWith(idea.title.toLowerCase()));
 
+const isAmong = (words: string[], text: string): boolean =>
+  wordsOf(text).every((word) => words.includes(word));
+
 /** A model lends one dish the foods of another. A clause that the recipe would not bear out goes. */
 export const withoutInventions = (card: Suggestion, wanted: CardsWanted): Suggestion => {
-  const dish = ideaOf(card, wanted) ?? planDish({ ...card, inventory: [] }, wanted.rules);
+  const idea = ideaOf(card, wanted);
+  const dish = idea ?? planDish({ ...card, inventory: [] }, wanted.rules);
   if ("isNear" in dish && !dish.isNear) return card;
   const foods = dish.foods.map(({ name }) => name.toLowerCase());
   const groundwork = groundworkOf(dish.base).map((name) => withStandIns(name, wanted.rules));
@@ -44,8 +56,21 @@ export const withoutInventions = (card: Suggestion, wanted: CardsWanted): Sugges
         wordsOf(name).some((word) => own.includes(word)) ||
         foods.some((one) => isSameFood(one, name)),
     );
+  const method = wordsOf(dish.base.steps);
+  // A step's "sauce" bears out "a sticky sauce", but only the list can bear out "peanut sauce".
+  const isMade = (clause: string): boolean =>
+    findWording(clause, "promisedPart").every(({ text }) => isAmong([...own, ...method], text)) &&
+    findFoods(clause).every(
+      ({ name }) =>
+        !name.includes(" ") ||
+        !says(name, "promisedPart") ||
+        [card.title, ...foods, ...groundwork].some((one) => isAmong(wordsOf(one), name)),
+    );
   const clauses = card.description.replace(/\.$/, "").split(/, (?=(?:\w+ )?with )/);
-  const said = clauses.filter(isTrue).join(", ");
+  const said = clauses
+    .filter(isTrue)
+    .filter((clause) => !idea || isMade(clause))
+    .join(", ");
   const plain = `Made with ${(foods.length > 0 ? foods : groundwork).slice(-MOST_NAMED).join(", ")}`;
   return { ...card, description: `${capitalised(said || plain)}.` };
 };

@@ -135,3 +135,17 @@ test("a named dish is asked for without the talk around it, and other dishes are
   );
   expect(scripted.server.requests[0].question).toMatch(/^Wanted: Pad thai$/m);
 });
+
+test.each([
+  ["Plum cake", "Rich, with a plum compote.", "Rich."],
+  ["Leek noodles", "Quick, with a peanut sauce.", "Quick."],
+  ["Leek noodles", "Quick, with a sticky sauce.", "Quick, with a sticky sauce."],
+])("a description keeps only the parts that are made: %s, %s", (title, description, kept) => {
+  const ideas = [{ title, base: baseFor({ title }), foods: [] }];
+  expect(withoutInventions({ title, description }, { ideas, rules: [] }).description).toBe(kept);
+});
+
+test("a model's own card is passed over if it takes longer than the wish allows", async () => {
+  scripted.server.queue("suggest", list("Beef stew", ..."ABCDE"));
+  expect(await titles({ query: "dinner, half an hour max" })).toEqual([..."ABCDE"]);
+});

@@ -50,8 +50,10 @@ const suitedTo = (wish: Wish, ideas: Idea[], provisions: Provision[]): Provision
 };
 
 /** A stir-fry is no answer to a wish for pad thai, nor tacos to a wish to use up the buttermilk. */
-const missesWish = ({ dish, foods }: Wish, { title, description }: Suggestion): boolean => {
+const missesWish = ({ dish, foods, within = Infinity }: Wish, card: Suggestion): boolean => {
+  const { title, description, minutes = 0 } = card;
   if (dish?.classic) return namedDish(title)?.classic !== dish.classic;
+  if (!dish && minutes > within) return true;
   const wished = foods.flatMap(({ name }) => wordsOf(name));
   const said = wordsOf(`${title} ${description}`);
   return wished.length > 0 && !wished.some((word) => said.includes(word));
@@ -109,10 +111,9 @@ export const suggestDishes = async (
       banned.push(...breaches.map(({ food }) => food.toLowerCase()));
       if (breaches.length > 0 && mayRestart) return true;
       if (breaches.length > 0 || taken.has(dishKey(claimed.title))) continue;
-      if (wanted.ideas.length === 0 && missesWish(wish, claimed) && strays++ < MOST_STRAYS)
-        continue;
-      taken.add(dishKey(claimed.title));
       const card = withFacts(claimed, wanted, provisions);
+      if (wanted.ideas.length === 0 && missesWish(wish, card) && strays++ < MOST_STRAYS) continue;
+      taken.add(dishKey(claimed.title));
       cards.push(card);
       onCard?.(card);
       if (cards.length === SUGGESTION_COUNT) break;

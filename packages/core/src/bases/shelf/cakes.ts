@@ -29,18 +29,18 @@ export const CAKES: Base[] = [
       ["bakingNut", "sweetSpice", "cocoa"],
     ],
     offer: { as: "loaf cake", meals: ["cake", "baking"] },
-    minutes: 75,
+    minutes: 80,
     needs: { raising: true, oven: true, leastMinutes: 25 },
     serves: 10,
     isBatch: true,
     ingredients:
-      "2 eggs; 150 g sugar; 120 ml vegetable oil; 250 g parsnips, grated; 225 g plain flour; 2 tsp baking powder",
+      "2 eggs; 150 g sugar; 120 ml vegetable oil; 4 tbsp milk; 250 g parsnips, grated; 225 g plain flour; 2 tsp baking powder",
     tools: ["bowl", "900 g loaf tin"],
     steps: `
       Heat the oven to 180°C and line a loaf tin.
-      Whisk the eggs, sugar and oil in a bowl. Stir in the parsnips.
+      Whisk the eggs, sugar, oil and milk in a bowl. Stir in the parsnips.
       Fold in the flour and baking powder. Spoon into the tin.
-      Bake for 55 minutes, until a skewer comes out clean. Cool in the tin.`,
+      Bake for 55 to 70 minutes, until a skewer comes out clean. Cool in the tin.`,
   },
   {
     technique: "cake",
@@ -62,7 +62,7 @@ export const CAKES: Base[] = [
       Heat the oven to 180°C and line a cake tin.
       Beat the butter and sugar in a bowl until pale, then beat in the eggs.
       Fold in the flour, baking powder, milk and figs. Spread in the tin.
-      Bake for 45 minutes, until a skewer comes out clean. Cool in the tin.`,
+      Bake for 45 to 55 minutes, until a skewer comes out clean. Cool in the tin.`,
   },
   {
     technique: "cake",
@@ -70,7 +70,7 @@ export const CAKES: Base[] = [
     own: ["malt extract"],
     takes: [["cocoa"], ["bakingNut", "softFruit"]],
     offer: { as: "cake", meals: ["cake", "pudding", "baking"] },
-    minutes: 55,
+    minutes: 60,
     needs: { oven: true, leastMinutes: 15 },
     serves: 8,
     isBatch: true,
@@ -81,7 +81,7 @@ export const CAKES: Base[] = [
       Heat the oven to 180°C and line a cake tin.
       Beat the butter and sugar in a bowl until pale, then beat in the eggs.
       Fold in the flour, cocoa, baking powder, milk and malt extract. Spread in the tin.
-      Bake for 40 minutes, until a skewer comes out clean. Cool in the tin.`,
+      Bake for 40 to 55 minutes, until a skewer comes out clean. Cool in the tin.`,
   },
   {
     technique: "soaked cake",

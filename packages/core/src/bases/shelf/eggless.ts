@@ -95,7 +95,7 @@ export const EGGLESS: Base[] = [
       Heat the oven to 180°C and line a loaf tin.
       Whisk the sugar, oil and milk in a bowl. Stir in the parsnips.
       Fold in the flour and baking powder. Spoon into the tin.
-      Bake for 55 minutes, until a skewer comes out clean. Cool in the tin.`,
+      Bake for 55 to 65 minutes, until a skewer comes out clean. Cool in the tin.`,
   },
   {
     technique: "fritters",

@@ -5,7 +5,7 @@ export const GRAINS: Base[] = [
     technique: "pilaf",
     title: "Fennel pilaf",
     own: ["fennel"],
-    takes: [["quickVegetable", "roastingVegetable", "bean"], ["rice"], ["nut", "spice"]],
+    takes: [["roastingVegetable", "bean"], ["rice"], ["nut", "spice"]],
     offer: { as: "pilaf", meals: ["lunch", "dinner"], cuisines: ["middleEastern", "southAsian"] },
     minutes: 35,
     needs: { liquidToRice: [1.2, 3.2], leastMinutes: 10 },
@@ -22,7 +22,7 @@ export const GRAINS: Base[] = [
     technique: "pilaf",
     title: "Turkey pilaf",
     own: ["turkey"],
-    takes: [["poultry", "sausage"], ["rice"], ["quickVegetable", "spice"]],
+    takes: [["poultry", "sausage"], ["rice"], ["roastingVegetable", "spice"]],
     offer: {
       as: "pilaf",
       meals: ["dinner"],

@@ -139,9 +139,8 @@ export const OVEN: Base[] = [
     own: ["hake", "marjoram"],
     takes: [
       ["fish", "prawn"],
-      ["spice", "citrus", "herb"],
+      ["spice", "citrus", "herb", "chilli"],
     ],
-    offer: { as: "air fryer …", appliance: "air fryer", meals: ["lunch", "dinner"] },
     minutes: 15,
     serves: 4,
     ingredients: "4 hake fillets; 1 tbsp olive oil; 1 tsp marjoram; 1/2 tsp salt",
@@ -149,7 +148,41 @@ export const OVEN: Base[] = [
     steps: `
       Heat the air fryer to 190°C.
       Rub the hake with the oil, marjoram and salt.
-      Air-fry in one layer for 10 minutes, until cooked through.`,
+      Air-fry in one layer for 6 to 10 minutes, until just cooked through.`,
+  },
+  {
+    technique: "air-fried",
+    title: "Air fryer hake with fennel",
+    own: ["hake", "fennel", "marjoram"],
+    takes: [["fish"], ["roastingVegetable", "quickVegetable"], ["spice", "citrus", "herb"]],
+    offer: { as: "air fryer …", appliance: "air fryer", meals: ["lunch", "dinner"] },
+    minutes: 25,
+    serves: 4,
+    ingredients:
+      "500 g fennel, sliced; 2 tbsp olive oil; 4 hake fillets; 1 tsp marjoram; 1/2 tsp salt",
+    tools: ["air fryer"],
+    steps: `
+      Heat the air fryer to 190°C.
+      Coat the hake and fennel with the oil, marjoram and salt.
+      Air-fry the fennel for 6 minutes.
+      Put in the hake and air-fry for 8 to 10 minutes, until cooked through.`,
+  },
+  {
+    technique: "air-fried",
+    title: "Air fryer scallops with fennel",
+    own: ["scallops", "fennel", "marjoram"],
+    takes: [["prawn"], ["roastingVegetable", "quickVegetable"], ["spice", "chilli", "herb"]],
+    offer: { as: "air fryer …", appliance: "air fryer", meals: ["lunch", "dinner"] },
+    minutes: 20,
+    serves: 4,
+    ingredients:
+      "500 g fennel, sliced; 2 tbsp olive oil; 600 g scallops; 1 tsp marjoram; 1/2 tsp salt",
+    tools: ["air fryer"],
+    steps: `
+      Heat the air fryer to 200°C.
+      Pat the scallops dry. Coat the scallops and fennel with the oil, marjoram and salt.
+      Air-fry the fennel for 8 minutes.
+      Put in the scallops and air-fry for 5 to 6 minutes, until just opaque.`,
   },
   {
     technique: "air-fried",

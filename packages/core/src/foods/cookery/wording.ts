@@ -135,6 +135,10 @@ const WORDING = {
   leftOut:
     "discard, discarding, remove, removing, trim, trimmed, removed, discarded, poisonous, toxic, never, not, avoid, dont, off",
 
+  /** Named on a card, it has to be made. */
+  promisedPart:
+    "sauce, gravy, dressing, salsa, dip, compote, glaze, icing, frosting, topping, crust, side of, on top",
+
   // The text itself
   chatter: `let me know, i/we hope, hope you/this, would you like, if youd like a/me/more/another, feel free to ask,
     bon appetit, happy cooking/baking/eating, enjoy your, i can also/help, as an ai, any other? question`,

@@ -18,7 +18,7 @@ const ownCompanions = foodAttribute<string>([
 const BY_ROLE: [roles: Role[], companions: string][] = [
   [["softHerb"], "vinegar, lemon juice, yoghurt, breadcrumbs, flour"],
   [["nut", "bakingNut"], "oats, flour"],
-  [["citrus"], "vinegar, soy sauce, parmesan, stock, garlic, flour, sugar, salt"],
+  [["citrus"], "vinegar, soy sauce, parmesan, stock, water, garlic, flour, sugar, salt"],
   [["cocoa", "oats"], "flour, sugar, milk"],
   [
     ["spice", "chilli", "herb", "sweetSpice"],

@@ -48,6 +48,7 @@ const IDIOMS: [phrase: RegExp, word: string][] = [
   [/\bgarlicky\b/i, "garlic"],
   [/\b(lemon|tomato|ginger|coconut|mushroom|fish|mint)e?y\b/i, "$1"],
   [/\bfruity\b/i, "dessert"],
+  [/\bhalf an? hour\b/i, "quick"],
   [/\bmeaty\b/i, "protein"],
   [/\b(?:one|1|single)[ -](?:pan|pot|tray)\b/i, "onepot"],
   [/\b(\w+)(?:['’]s| is| has)? (?:broken?|bust|not working|isn['’]?t working)\b/i, "no $1"],
@@ -110,6 +111,7 @@ export type Occasion = {
   meal?: Meal;
   cuisine?: Cuisine;
   leaning?: keyof typeof LEANINGS;
+  isMild: boolean;
   /** The longest that it may take, in minutes. */
   within?: number;
   /** Whether it says more than these, which only a model can make sense of. */
@@ -136,6 +138,7 @@ export const readOccasion = (text: string, isAboutFood = false): Occasion => {
     meal,
     cuisine: keyFor(CUISINES, words),
     leaning: keyFor(LEANINGS, words),
+    isMild: words.includes("mild"),
     within: Number(MINUTES.exec(text)?.[1]) || (isQuick ? QUICK_MINUTES : undefined),
     saysMore: unknown > 0 && !isTalk,
   };
