@@ -27,9 +27,10 @@ const READY_TO_EAT: Role[] = ["tofu", "tinnedFish"];
 const likeness = ({ takes: [main = [], ...others] }: Base, roles: Role[]): number => {
   const shared = main.filter((role) => roles.includes(role));
   const hasMeat = roles.some((role) => isProtein(role) && !READY_TO_EAT.includes(role));
-  if (shared.some(isProtein)) return 8 - roles.findIndex((role) => shared.includes(role)) / 100;
-  const isForMeat = main.length > 0 && main.every(isProtein);
   const fit = others.filter((slot) => slot.some((role) => roles.includes(role))).length;
+  if (shared.some(isProtein))
+    return 8 - roles.findIndex((role) => shared.includes(role)) / 100 + fit / 1000;
+  const isForMeat = main.length > 0 && main.every(isProtein);
   // An egg salad without the eggs is no guide to anything.
   if (main[0] === "egg" && shared.length === 0) return fit - 3;
   return (shared.length > 0 ? 3 : 0) + fit - (isForMeat !== hasMeat && roles.length > 0 ? 2 : 0);

@@ -37,6 +37,8 @@ test("every technique has both a name and a base", () => {
 
 test.each([
   ["Lemon drizzle cake", "Grapefruit syrup cake"],
+  ["Air fryer salmon", "Air fryer hake with marjoram"],
+  ["Air fryer salmon with courgettes", "Air fryer hake with fennel"],
   ["Jollof rice", "Fennel pilaf"],
   ["Chicken and chorizo pilau", "Turkey pilaf"],
   ["Chicken soup with dumplings", "Turkey and turnip soup"],

@@ -143,3 +143,9 @@ test("a wish for nothing spicy gets no chilli", () => {
   expect(foodsFor("lunch")).toContain("chilli flakes");
   expect(foodsFor("lunch, not spicy")).not.toContain("chilli flakes");
 });
+
+test("a kitchen's peppers are a vegetable, and its pepper is not", () => {
+  const foodsFor = (item) => choose("", { kitchen: ["eggs", item] }).flatMap(namesOf);
+  expect(foodsFor("peppers")).toContain("bell peppers");
+  expect(foodsFor("pepper").join()).not.toContain("pepper");
+});

@@ -33,6 +33,8 @@ export type Choice = {
 };
 
 const PERISHABLE_DAYS = 7;
+/** When the best foods make no new dish, the next best are tried this often. */
+const SPARE_TURNS = 3;
 
 /** What moves a food or an idea up or down. Chance is small enough to break only near ties. */
 const WEIGHT = {
@@ -155,9 +157,9 @@ export const chooseIdeas = (choice: Choice, count: number): Idea[] => {
     !rules.some(({ kind, name }) => kind === "food" && wordsOf(title).includes(name)) &&
     baseFor({ title, foods: foods.map(({ name }) => name) }, (one) => keepsRules(one, rules)) ===
       base;
-  while (ideas.length < count) {
+  for (let turn = 0; ideas.length < count && turn < count + SPARE_TURNS; turn++) {
     const ranked = foods.toSorted((a, b) => worthOf(b) - worthOf(a));
-    const best = bases
+    const candidates = bases
       .map(({ base, appeal }) => ({ base, appeal, foods: fill(base, ranked) }))
       .filter(({ foods }) => foods.length > 0)
       .filter(({ foods }) => wished.length === 0 || wished.some((one) => isPromised(one, foods)))
@@ -170,11 +172,12 @@ export const chooseIdeas = (choice: Choice, count: number): Idea[] => {
         return { score, idea: { base, title: titleOf(base.offer?.as ?? "", foods), foods } };
       })
       .sort((a, b) => b.score - a.score)
-      .find(({ idea }) => holdsUp(idea));
-    if (!best) break;
-    ideas.push(best.idea);
-    titles.add(best.idea.title);
-    mark(best.idea.foods, WEIGHT.onAnotherCard);
+      .map(({ idea }) => idea);
+    const best = candidates.find(holdsUp);
+    mark(best?.foods ?? candidates[0]?.foods.slice(0, 1) ?? [], WEIGHT.onAnotherCard);
+    if (!best) continue;
+    ideas.push(best);
+    titles.add(best.title);
   }
   return ideas;
 };

@@ -8,6 +8,7 @@ import {
   isTapWater,
   isVagueFood,
   kinKeys,
+  nameByAmount,
   type Role,
   rolesOf,
   says,
@@ -40,7 +41,8 @@ export const readProvisions = (
 ): Provision[] => {
   const provisions = new Map<string, Provision>();
   for (const entry of inventory) {
-    const provision = provisionNamed(withoutCount(oneLine(entry).slice(0, NAME_CHARS)));
+    const name = withoutCount(oneLine(entry).slice(0, NAME_CHARS));
+    const provision = provisionNamed(nameByAmount(name, {}) ?? name);
     if (provisions.has(provision.foodKey) || isHouseholdProduct(entry) || isTapWater(entry))
       continue;
     if (breachesOf(rules, entry).length === 0) provisions.set(provision.foodKey, provision);
