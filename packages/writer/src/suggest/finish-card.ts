@@ -15,8 +15,9 @@ import {
   findFoods,
   findWording,
   isRaw,
+  isStaple,
+  keepsPromises,
   portionOf,
-  says,
   wordsOf,
 } from "@recipe-writer/core/foods";
 import type { Suggestion } from "@recipe-writer/core/schemas";
@@ -57,21 +58,22 @@ export const withoutInventions = (card: Suggestion, wanted: CardsWanted): Sugges
         foods.some((one) => isSameFood(one, name)),
     );
   const method = wordsOf(dish.base.steps);
-  // A step's "sauce" bears out "a sticky sauce", but only the list can bear out "peanut sauce".
+  // A step's "sauce" bears out "a sticky sauce", but only the list can bear out "peanut sauce" or "corn tortillas".
   const isMade = (clause: string): boolean =>
     findWording(clause, "promisedPart").every(({ text }) => isAmong([...own, ...method], text)) &&
     findFoods(clause).every(
       ({ name }) =>
         !name.includes(" ") ||
-        !says(name, "promisedPart") ||
         [card.title, ...foods, ...groundwork].some((one) => isAmong(wordsOf(one), name)),
     );
+  const recipe = [...foods, ...groundwork, dish.base.steps].join(". ");
   const clauses = card.description.replace(/\.$/, "").split(/, (?=(?:\w+ )?with )/);
   const said = clauses
-    .filter(isTrue)
+    .filter((clause) => isTrue(clause) && keepsPromises(clause, recipe))
     .filter((clause) => !idea || isMade(clause))
     .join(", ");
-  const plain = `Made with ${(foods.length > 0 ? foods : groundwork).slice(-MOST_NAMED).join(", ")}`;
+  const telling = foods.filter((name) => !findFoods(name).some(({ food }) => isStaple(food)));
+  const plain = `Made with ${(telling.length > 0 ? telling : groundwork).slice(-MOST_NAMED).join(", ")}`;
   return { ...card, description: `${capitalised(said || plain)}.` };
 };
 

@@ -138,6 +138,9 @@ test("a named dish is asked for without the talk around it, and other dishes are
 
 test.each([
   ["Plum cake", "Rich, with a plum compote.", "Rich."],
+  ["Leek frittata", "Savoury, with a runny centre.", "Savoury."],
+  ["Leek frittata", "Savoury, with a grilled top.", "Savoury, with a grilled top."],
+  ["Bean tacos", "Quick, with a tangy finish, with corn tortillas.", "Quick."],
   ["Leek noodles", "Quick, with a peanut sauce.", "Quick."],
   ["Leek noodles", "Quick, with a sticky sauce.", "Quick, with a sticky sauce."],
 ])("a description keeps only the parts that are made: %s, %s", (title, description, kept) => {

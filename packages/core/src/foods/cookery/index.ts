@@ -16,4 +16,5 @@ export { formedFrom, gesturesAt, makingsOf } from "./made-from";
 export { type CookingPart, playsPart } from "./parts";
 export { endsText, type Phrase } from "./phrases";
 export { leastGramsOf, mostGramsOf, usualAmountOf } from "./portions";
+export { keepsPromises } from "./promises";
 export { findWording, says } from "./wording";
