@@ -37,6 +37,13 @@ const listsIn = (text: string, base: Base): Named[][] => {
 const means = ({ name }: Named, line: string): boolean =>
   name !== "sauce" && wordsOf(name).every((word) => wordsOf(nameOn(line)).includes(word));
 
+/** Of the lines that a step may mean, "the cream" is the double cream before the cream cheese. */
+const meansAnother = (mention: Named, line: string, base: Base): boolean => {
+  const isItsNoun = (one: string): boolean =>
+    means(mention, one) && wordsOf(nameOn(one)).at(-1) === wordsOf(mention.name).at(-1);
+  return !isItsNoun(line) && linesOf(base).some(isItsNoun);
+};
+
 const TIMED = /\b\d+ (?:minute|hour)/;
 
 /** Whether the step that first takes a line goes on to cook it. */
@@ -98,6 +105,7 @@ export const swapped = (base: Base, line: string, food: IngredientFields): Base 
   const steps = listsIn(base.steps, base)
     .flat()
     .filter((mention) => means(mention, line) && !means(mention, name))
+    .filter((mention) => !meansAnother(mention, line, base))
     .reduceRight(
       (rest, { start, end }) => rest.slice(0, start) + name + rest.slice(end),
       base.steps,

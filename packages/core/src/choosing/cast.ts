@@ -76,6 +76,17 @@ const withGroundworkFor = (base: Base, foods: DishFood[], title: string): Base =
   );
 };
 
+/** Ricotta on the cream cheese's line has to be in its steps too. */
+const withWorkHandedOver = (base: Base, foods: DishFood[]): Base =>
+  foods.reduce((fitted, food) => {
+    const old = groundworkOf(fitted).find((name) => isOnLineOf(food, name));
+    const line = old && !takesPlaceOf(food, old) && !isMadeInto(food, old) && lineFor(fitted, old);
+    const isFree = !foods.some((other) => old && takesPlaceOf(other, old));
+    return line && isFree
+      ? swapped(fitted, line, { name: food.name.toLowerCase(), scalable: true })
+      : fitted;
+  }, base);
+
 export const rolesOfOwn = (base: Base, own: string): readonly Role[] =>
   [readIngredientLine(lineFor(base, own) ?? own)[0]?.name ?? own, ...own.split(" ")]
     .map((name) => provisionNamed(name).roles)
@@ -203,7 +214,7 @@ export const cast = (
   const foods = withVegetablesNamed(near, named)
     .filter((food) => !isWhatItMakes(near, food))
     .map((food) => (isInSauce(food) ? { ...food, beside: sauce } : withCut(near, food)));
-  const fitted = withGroundworkFor(near, foods, title);
+  const fitted = withWorkHandedOver(withGroundworkFor(near, foods, title), foods);
   const base = withSides(fitted, [...sidesFor(fitted, foods, title), ...condiments]);
   const parts = partsOf(base, foods);
   const settled = base.own

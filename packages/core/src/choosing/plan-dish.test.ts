@@ -24,6 +24,12 @@ test.each([
   ["a fruit gives its juice", "Lemon curd", /150 ml lemon juice/, /zested/],
   ["a weighed food is plural", "Pea soup", /700 g peas/, /parsnip/],
   ["cheese makes a bake savoury", "Kale and feta muffins", /feta/, /sugar/],
+  [
+    "a firm cheese is no spread",
+    "Cheddar and celery wraps",
+    /cream cheese\n100 g cheddar/,
+    /pastrami/,
+  ],
   ["a food keeps its own cut", "Sweetcorn fritters", /300 g sweetcorn$/m, /grated/],
 ])("%s: %s", (_, title, listed, unlisted) => {
   expect(planned(title).list).toMatch(listed);
@@ -38,6 +44,11 @@ test.each([
   ["cook raw meat apart from a cold dish", "Chicken Caesar salad", "Fry the chicken breast"],
   ["stir a sauce apart", "Lamb burgers with dill yoghurt", "the yoghurt and dill in a clean bowl"],
   ["leave a condiment for the table", "Waffles with maple syrup", "Serve with the maple syrup."],
+  [
+    "name the food that does the work of another",
+    "Ricotta cheesecake",
+    "the ricotta and icing sugar in a bowl. Add the cream",
+  ],
   ["cook a side", "Sausages and mash", "mash with the milk. Serve everything together."],
 ])("the example's steps %s: %s", (_, title, words) => {
   expect(planned(title).steps).toContain(words);

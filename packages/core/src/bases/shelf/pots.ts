@@ -133,7 +133,7 @@ export const POTS: Base[] = [
     own: ["turkey", "fennel", "marjoram"],
     takes: [
       ["poultry", "bonyPoultry", "sausage", "chop"],
-      ["roastingVegetable", "bean", "quickVegetable"],
+      ["roastingVegetable", "bean"],
       ["herb", "spice"],
     ],
     offer: { as: "braised …", meals: ["dinner"], cuisines: ["european", "middleEastern"] },
