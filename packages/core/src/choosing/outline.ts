@@ -6,6 +6,7 @@ import {
   portionOf,
   preparationOf,
   type Role,
+  trimmingOf,
 } from "../foods";
 import { formatIngredient, nameForCount, readIngredientLine, splitNote } from "../lines";
 import type { IngredientFields, UnitSystem } from "../schemas";
@@ -79,6 +80,8 @@ const noteOf = (
   const cut = replaced && (isAlike || replaces) ? splitNote(replaced).tail : undefined;
   // A fillet stays whole where the example's did, but a leek never does.
   const note = food && preparationOf(food, family === "protein" ? cut : cut || undefined);
+  const trimming = food && traits.length === 0 && trimmingOf(food);
+  if (note && trimming && !note.includes(trimming)) return `${trimming}, ${note}`;
   return family === "protein" && traits.includes("frozen")
     ? ["thawed", note].filter(Boolean).join(", ")
     : note;

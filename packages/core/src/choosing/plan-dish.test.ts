@@ -30,6 +30,7 @@ test.each([
     /cream cheese\n100 g cheddar/,
     /pastrami/,
   ],
+  ["a fruit loses its core", "Pear compote", /pears, cored, quartered/, /stoned/],
   ["a food keeps its own cut", "Sweetcorn fritters", /300 g sweetcorn$/m, /grated/],
 ])("%s: %s", (_, title, listed, unlisted) => {
   expect(planned(title).list).toMatch(listed);

@@ -14,7 +14,7 @@ export {
 } from "./dishes";
 export { type Meal, type Occasion, plainWish, readOccasion } from "./occasions";
 export { PORTION_SERVES, portionOf } from "./portions";
-export { inSteps, isWeighedInPlural, preparationOf } from "./preparation";
+export { inSteps, isWeighedInPlural, preparationOf, trimmingOf } from "./preparation";
 export {
   familyOf,
   isCarrier,

@@ -44,6 +44,13 @@ const usually = foodAttribute<string>([
   ["", "soft cheese, ricotta, mascarpone"],
 ]);
 
+/** What comes out of a fresh food before it is cut, in any dish. */
+export const trimmingOf = foodAttribute<string>([
+  ["cored", "apple, pear, quince"],
+  ["stoned", "plum, peach, nectarine, cherry, greengage, damson"],
+  ["peeled and stoned", "mango, avocado"],
+]);
+
 /** The note for a food's line. `inherited` is that of the line which it replaces. */
 export const preparationOf = (food: Food, inherited?: string): string | undefined => {
   const ownCut = ownCuts(food)?.[/grated|finely/.test(inherited ?? "") ? 1 : 0];
