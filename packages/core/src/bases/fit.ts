@@ -1,4 +1,4 @@
-import { findFoods, findTools, wordsOf } from "../foods";
+import { findFoods, findTools, hasOnlyWords, wordsOf } from "../foods";
 import { formatIngredient, readIngredientLine } from "../lines";
 import type { IngredientFields } from "../schemas";
 import type { Base } from "./base";
@@ -35,7 +35,7 @@ const listsIn = (text: string, base: Base): Named[][] => {
 
 /** Steps say "the flour" of the list's plain flour, but "the sauce" is not its soy sauce. */
 const means = ({ name }: Named, line: string): boolean =>
-  name !== "sauce" && wordsOf(name).every((word) => wordsOf(nameOn(line)).includes(word));
+  name !== "sauce" && hasOnlyWords(name, wordsOf(nameOn(line)));
 
 /** Of the lines that a step may mean, "the cream" is the double cream before the cream cheese. */
 const meansAnother = (mention: Named, line: string, base: Base): boolean => {

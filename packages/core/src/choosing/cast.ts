@@ -80,11 +80,9 @@ const withGroundworkFor = (base: Base, foods: DishFood[], title: string): Base =
 const withWorkHandedOver = (base: Base, foods: DishFood[]): Base =>
   foods.reduce((fitted, food) => {
     const old = groundworkOf(fitted).find((name) => isOnLineOf(food, name));
-    const line = old && !takesPlaceOf(food, old) && !isMadeInto(food, old) && lineFor(fitted, old);
-    const isFree = !foods.some((other) => old && takesPlaceOf(other, old));
-    return line && isFree
-      ? swapped(fitted, line, { name: food.name.toLowerCase(), scalable: true })
-      : fitted;
+    if (!old || isMadeInto(food, old) || foods.some((one) => takesPlaceOf(one, old))) return fitted;
+    const line = lineFor(fitted, old);
+    return line ? swapped(fitted, line, { name: food.name.toLowerCase(), scalable: true }) : fitted;
   }, base);
 
 export const rolesOfOwn = (base: Base, own: string): readonly Role[] =>

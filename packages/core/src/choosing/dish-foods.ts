@@ -4,6 +4,7 @@ import {
   asideOf,
   familyOf,
   findTools,
+  hasOnlyWords,
   isFlavouring,
   isRaw,
   isStaple,
@@ -52,7 +53,7 @@ const foodsInTitle = (title: string): Provision[] => {
   const isInName = ({ name, roles }: Provision): boolean =>
     !!classic &&
     (roles.includes("wrap") || !["protein", "carrier"].includes(familyOf(roles))) &&
-    wordsOf(name).every((word) => words.includes(word));
+    hasOnlyWords(name, words);
   return (
     foodsOfDish(withoutRules(title))
       .filter((one) => !isInName(one))

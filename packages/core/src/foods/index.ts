@@ -12,4 +12,4 @@ export type { Shelf } from "./tables";
 export { isTapWater } from "./tap-water";
 export { isPiece } from "./traits";
 export { anyOf, wordSet, wordTable } from "./word-set";
-export { capitalised, foldText, isPlural, wordsOf } from "./words";
+export { capitalised, foldText, hasOnlyWords, isPlural, wordsOf } from "./words";

@@ -42,6 +42,9 @@ export const nameWords = remember(RECENT_LINES, (name): readonly string[] => {
   return wordsOf(cut < 0 ? name : `${name.slice(cut)} ${name.slice(0, cut)}`);
 });
 
+export const hasOnlyWords = (text: string, words: readonly string[]): boolean =>
+  wordsOf(text).every((word) => words.includes(word));
+
 export const isPlural = (name: string): boolean => {
   const last = foldText(name).match(WORD)?.at(-1) ?? "";
   return singular(last) !== last;

@@ -1,4 +1,4 @@
-import { groundworkOf, withStandIns } from "@recipe-writer/core/bases";
+import { withStandIns } from "@recipe-writer/core/bases";
 import {
   doesWorkOf,
   type Idea,
@@ -10,21 +10,11 @@ import {
   supplyOf,
 } from "@recipe-writer/core/choosing";
 import { breachesOf, type Rule, withoutRules } from "@recipe-writer/core/diets";
-import {
-  capitalised,
-  findFoods,
-  findWording,
-  isRaw,
-  isStaple,
-  keepsPromises,
-  portionOf,
-  wordsOf,
-} from "@recipe-writer/core/foods";
+import { capitalised } from "@recipe-writer/core/foods";
 import type { Suggestion } from "@recipe-writer/core/schemas";
 import type { CardsWanted } from "./prompt";
 
 const MOST_NEEDS = 4;
-const MOST_NAMED = 3;
 
 /** A dish that is only usually made with what is ruled out says so: "Nut-free pad thai". */
 export const withClaims = (rules: readonly Rule[], card: Suggestion): Suggestion => {
@@ -36,46 +26,8 @@ export const withClaims = (rules: readonly Rule[], card: Suggestion): Suggestion
   return { ...card, title: capitalised(title) };
 };
 
-const ideaOf = ({ title }: Suggestion, { ideas }: CardsWanted): Idea | undefined =>
+export const ideaOf = ({ title }: Suggestion, { ideas }: CardsWanted): Idea | undefined =>
   ideas.find((idea) => title.toLowerCase().endsWith(idea.title.toLowerCase()));
-
-const isAmong = (words: string[], text: string): boolean =>
-  wordsOf(text).every((word) => words.includes(word));
-
-/** A model lends one dish the foods of another. A clause that the recipe would not bear out goes. */
-export const withoutInventions = (card: Suggestion, wanted: CardsWanted): Suggestion => {
-  const idea = ideaOf(card, wanted);
-  const dish = idea ?? planDish({ ...card, inventory: [] }, wanted.rules);
-  if ("isNear" in dish && !dish.isNear) return card;
-  const foods = dish.foods.map(({ name }) => name.toLowerCase());
-  const groundwork = groundworkOf(dish.base).map((name) => withStandIns(name, wanted.rules));
-  const own = wordsOf([card.title, ...foods, ...groundwork].join());
-  const isTrue = (clause: string): boolean =>
-    findFoods(clause).every(
-      ({ name, food }) =>
-        !(isRaw(name) || portionOf(food)) ||
-        wordsOf(name).some((word) => own.includes(word)) ||
-        foods.some((one) => isSameFood(one, name)),
-    );
-  const method = wordsOf(dish.base.steps);
-  // A step's "sauce" bears out "a sticky sauce", but only the list can bear out "peanut sauce" or "corn tortillas".
-  const isMade = (clause: string): boolean =>
-    findWording(clause, "promisedPart").every(({ text }) => isAmong([...own, ...method], text)) &&
-    findFoods(clause).every(
-      ({ name }) =>
-        !name.includes(" ") ||
-        [card.title, ...foods, ...groundwork].some((one) => isAmong(wordsOf(one), name)),
-    );
-  const recipe = [...foods, ...groundwork, dish.base.steps].join(". ");
-  const clauses = card.description.replace(/\.$/, "").split(/, (?=(?:\w+ )?with )/);
-  const said = clauses
-    .filter((clause) => isTrue(clause) && keepsPromises(clause, recipe))
-    .filter((clause) => !idea || isMade(clause))
-    .join(", ");
-  const telling = foods.filter((name) => !findFoods(name).some(({ food }) => isStaple(food)));
-  const plain = `Made with ${(telling.length > 0 ? telling : groundwork).slice(-MOST_NAMED).join(", ")}`;
-  return { ...card, description: `${capitalised(said || plain)}.` };
-};
 
 /** Adds what a cook chooses by: a rough time, what it uses from the kitchen and what it needs bought. */
 export const withFacts = (

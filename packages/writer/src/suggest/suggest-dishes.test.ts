@@ -3,7 +3,7 @@ import { suggestionListSchema } from "@recipe-writer/core/schemas";
 import { collect, signal } from "../testing/harness";
 import { useScriptedModel } from "../testing/use-scripted-model";
 import { writeRecipe } from "../write/write-recipe";
-import { withoutInventions } from "./finish-card";
+import { withoutInventions } from "./inventions";
 import { readCards } from "./read-cards";
 import { suggestDishes } from "./suggest-dishes";
 

@@ -17,7 +17,8 @@ import { type ChatModel, Overrun } from "../chat/model";
 import { readLines } from "../chat/read-lines";
 import { refuseHouseholdProduct } from "../not-food";
 import { questionFor } from "../write/prompt";
-import { withClaims, withFacts, withoutInventions } from "./finish-card";
+import { withClaims, withFacts } from "./finish-card";
+import { withoutInventions } from "./inventions";
 import { type CardsWanted, suggestPrompt } from "./prompt";
 import { readCards } from "./read-cards";
 
