@@ -140,6 +140,12 @@ test("a shared file leaves out what is private, and opens as tested by its sende
   expect(bytes.toString()).not.toContain("Private");
   expect(bodyOf(readRecipeFile(bytes.toString()))).toEqual(bodyOf(recipe));
 
+  // The toast covers Delete, and stays for as long as the pointer rests on it.
+  const toast = page.getByText("Saved to your downloads");
+  await expect(toast).toBeVisible();
+  await page.mouse.move(0, 0);
+  await expect(toast).toBeHidden();
+
   await page.getByRole("button", { name: "Delete" }).click();
   await page.getByRole("dialog").getByRole("button", { name: "Delete" }).click();
   await page.getByRole("button", { name: "Settings" }).click();
